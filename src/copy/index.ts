@@ -1,0 +1,56 @@
+import { languages, type Language } from '@huacal/contract';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { account } from './account';
+import { call } from './call';
+import { catalog } from './catalog';
+import { chat } from './chat';
+import { common } from './common';
+import { driver } from './driver';
+import { kitchen } from './kitchen';
+import { map } from './map';
+import { money } from './money';
+import { notices } from './notices';
+import { order } from './order';
+import { shopping } from './shopping';
+import { signIn } from './signIn';
+import { tracking } from './tracking';
+
+const topics = {
+  account,
+  call,
+  catalog,
+  chat,
+  common,
+  driver,
+  kitchen,
+  map,
+  money,
+  notices,
+  order,
+  shopping,
+  signIn,
+  tracking,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: { [Topic in keyof typeof topics]: (typeof topics)[Topic]['es'] };
+  }
+}
+
+const wordsIn = (language: Language) =>
+  Object.fromEntries(Object.entries(topics).map(([topic, words]) => [topic, words[language]]));
+
+export const translator = createInstance();
+
+void translator.use(initReactI18next).init({
+  resources: Object.fromEntries(languages.map(language => [language, wordsIn(language)])),
+  lng: 'es',
+  fallbackLng: 'es',
+  defaultNS: 'common',
+  initAsync: false,
+  // React Native draws text as text, so HTML escaping would only garble names.
+  interpolation: { escapeValue: false },
+});

@@ -1,0 +1,9 @@
+import type { CreateAxiosDefaults } from 'axios';
+
+export interface Network {
+  /** The operator's server, with no trailing slash. */
+  apiUrl: string;
+  httpAdapter: CreateAxiosDefaults['adapter'];
+  /** Reports the present state, then every change, until the returned function is called. */
+  watch(listener: (hasInternet: boolean) => void): () => void;
+}

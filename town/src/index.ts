@@ -1,0 +1,1 @@
+export type { Town, Trip } from './town';

@@ -1,0 +1,24 @@
+import type { Box, Point } from '@huacal/contract';
+
+export interface Trip {
+  meters: number;
+  /** Driving time at the speeds of each road's class. */
+  seconds: number;
+  line: Point[];
+}
+
+export interface Town {
+  name: string;
+  timeZone: string;
+  box: Box;
+  center: Point;
+  /**
+   * The shortest legal driving distance from each origin to the destination, in one search.
+   * Null for an origin beyond `limitMeters`, or when either end lies outside the box.
+   */
+  roadMeters(origins: readonly Point[], destination: Point, limitMeters: number): (number | null)[];
+  /** The quickest legal way, for the driver's line and the ETA. */
+  quickestTrip(from: Point, to: Point): Trip;
+  /** The neighbourhood, or failing that the nearest street: a place's name without its address. */
+  areaName(at: Point): string | null;
+}

@@ -1,0 +1,17 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+    // Each file opens a pool of its own, and PostgreSQL allows 100 connections by default.
+    maxWorkers: 3,
+    projects: [
+      {
+        extends: true,
+        test: { name: 'unit', include: ['test/{contract,town,server,app,dev}/**/*.test.ts'] },
+      },
+      { extends: true, test: { name: 'outside', include: ['test/outside/**/*.test.ts'] } },
+    ],
+  },
+});
