@@ -1,0 +1,63 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** The tabs of all three roles. Only the active role's are mounted. */
+export type TabParams = {
+  NearbyStores: undefined;
+  OrderHistory: undefined;
+
+  Kitchen: { orderId: string } | undefined;
+  MenuEditor: undefined;
+  Payouts: undefined;
+
+  Offers: undefined;
+  ActiveDelivery: undefined;
+  Earnings: undefined;
+
+  Account: undefined;
+};
+
+export type StackParams = {
+  PhoneNumber: undefined;
+  CodeEntry: { phone: string };
+  NameStep: undefined;
+
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+
+  StoreMenu: { storeId: string; productId?: string };
+  Basket: undefined;
+  ConfirmOrder: undefined;
+
+  AddressBook: { choosing?: boolean } | undefined;
+  AddressEditor: { addressId?: string; choosing?: boolean } | undefined;
+
+  Tracking: { orderId: string };
+  Receipt: { orderId: string };
+
+  MenuImport: undefined;
+  StoreSettings: undefined;
+  StoreRatings: undefined;
+
+  Chat: { orderId: string };
+  SavedCard: undefined;
+  StoreApplication: undefined;
+  DriverApplication: undefined;
+  PersonalDetails: undefined;
+  NoticeSettings: undefined;
+  Privacy: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParams | keyof TabParams> =
+  Name extends keyof StackParams
+    ? NativeStackScreenProps<StackParams, Name>
+    : CompositeScreenProps<
+        BottomTabScreenProps<TabParams, Name & keyof TabParams>,
+        NativeStackScreenProps<StackParams>
+      >;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParams {}
+  }
+}

@@ -1,0 +1,3 @@
+export function PhoneNumberScreen() {
+  return null;
+}

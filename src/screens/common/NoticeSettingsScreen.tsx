@@ -1,0 +1,3 @@
+export function NoticeSettingsScreen() {
+  return null;
+}

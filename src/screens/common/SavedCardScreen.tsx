@@ -1,0 +1,3 @@
+export function SavedCardScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StoreApplicationScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ConfirmOrderScreen() {
+  return null;
+}

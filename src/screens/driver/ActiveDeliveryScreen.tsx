@@ -1,0 +1,3 @@
+export function ActiveDeliveryScreen() {
+  return null;
+}

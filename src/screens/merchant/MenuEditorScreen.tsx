@@ -1,0 +1,3 @@
+export function MenuEditorScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MenuImportScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StoreRatingsScreen() {
+  return null;
+}

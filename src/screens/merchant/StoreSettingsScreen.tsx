@@ -1,0 +1,3 @@
+export function StoreSettingsScreen() {
+  return null;
+}
