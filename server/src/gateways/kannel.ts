@@ -1,0 +1,75 @@
+import { randomInt } from 'node:crypto';
+import type { SmsGateway } from './sms';
+
+export interface KannelSettings {
+  /** Where smsbox listens, such as `http://127.0.0.1:13013`. */
+  url: string;
+  username: string;
+  password: string;
+}
+
+const TIMEOUT_MS = 10_000;
+const E164 = /^\+[1-9]\d{7,14}$/;
+// Sizes in UTF-16 units. The header that joins the parts takes three from each.
+const WHOLE_SIZE = 70;
+const PART_SIZE = 67;
+
+/** Kannel cuts a long text short and still answers 202, so it only gets parts that fit. */
+function partsOf(text: string): string[] {
+  if (text.length <= WHOLE_SIZE) {
+    return [text];
+  }
+  const parts: string[] = [];
+  let part = '';
+  for (const character of text) {
+    if (part.length + character.length > PART_SIZE) {
+      parts.push(part);
+      part = '';
+    }
+    part += character;
+  }
+  return [...parts, part];
+}
+
+/** The user data header by which a phone shows several parts as one message. */
+const joiningHeader = (reference: number, count: number, position: number): string =>
+  [5, 0, 3, reference, count, position]
+    .map(byte => `%${byte.toString(16).padStart(2, '0')}`)
+    .join('');
+
+export function createKannel({ url, username, password }: KannelSettings): SmsGateway {
+  const endpoint = `${url.replace(/\/+$/, '')}/cgi-bin/sendsms`;
+  return {
+    async send({ to, text, validMinutes }) {
+      // Kannel reads a space as the start of a second recipient.
+      if (!E164.test(to)) {
+        throw new Error('An SMS needs one number in E.164 form.');
+      }
+      const parts = partsOf(text);
+      const reference = randomInt(256);
+      for (const [index, part] of parts.entries()) {
+        const response = await fetch(endpoint, {
+          method: 'POST',
+          headers: {
+            'Content-Type': 'text/plain; charset=UTF-8',
+            'X-Kannel-Username': username,
+            'X-Kannel-Password': password,
+            'X-Kannel-To': to,
+            // UCS-2. The default alphabet turns á, í, ó and ú into question marks.
+            'X-Kannel-Coding': '2',
+            'X-Kannel-Validity': String(Math.ceil(validMinutes)),
+            ...(parts.length > 1 && {
+              'X-Kannel-UDH': joiningHeader(reference, parts.length, index + 1),
+            }),
+          },
+          body: part,
+          signal: AbortSignal.timeout(TIMEOUT_MS),
+        });
+        const answer = await response.text();
+        if (response.status !== 202) {
+          throw new Error(`Kannel answered ${response.status}: ${answer}`);
+        }
+      }
+    },
+  };
+}
