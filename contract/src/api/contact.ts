@@ -1,0 +1,5 @@
+import type { EventTable, RefusalTable } from './route';
+
+export const contactRoutes = {};
+export const contactRefusals = {} satisfies RefusalTable;
+export const contactServerEvents = {} satisfies EventTable;

@@ -1,0 +1,5 @@
+import type { EventTable, RefusalTable } from './route';
+
+export const menuRoutes = {};
+export const menuRefusals = {} satisfies RefusalTable;
+export const menuServerEvents = {} satisfies EventTable;

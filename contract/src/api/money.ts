@@ -1,0 +1,5 @@
+import type { EventTable, RefusalTable } from './route';
+
+export const moneyRoutes = {};
+export const moneyRefusals = {} satisfies RefusalTable;
+export const moneyServerEvents = {} satisfies EventTable;

@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import type { Bilingual } from './language';
+import { limits } from './limits';
+
+/** The options of a `refine` whose message people read. */
+export const explained = (text: Bilingual) => ({ params: { text } });
+
+export const id = z.guid().toLowerCase();
+
+export const timestamp = z.iso.datetime();
+
+export const cents = z.int().min(0).max(limits.amountCents);
+
+// PostgreSQL stores neither NUL nor half of a surrogate pair, and the other control
+// characters would let a person's text steer the operator's terminal.
+// eslint-disable-next-line no-control-regex
+const UNSTORABLE = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\u007f-\u009f\ud800-\udfff]/;
+const SURROGATE_PAIRS = /[\ud800-\udbff][\udc00-\udfff]/g;
+
+const typedText = (tidy: (text: string) => string, max: number, min: number) =>
+  z
+    .string()
+    .overwrite(text => tidy(text.normalize('NFC')).trim())
+    .min(min)
+    .max(max)
+    .refine(
+      text => !UNSTORABLE.test(text.replace(SURROGATE_PAIRS, '')),
+      explained({
+        es: 'Tiene caracteres que no se pueden guardar',
+        en: 'Contains characters that cannot be saved',
+      }),
+    );
+
+/** A name or label: trimmed, with runs of white space reduced to one space. */
+export const lineOfText = (max: number, min = 1) =>
+  typedText(text => text.replace(/\s+/g, ' '), max, min);
+
+/** A note or message: trimmed, with its line breaks kept. */
+export const freeText = (max: number, min = 1) => typedText(text => text, max, min);
+
+/** Blank becomes null. An absent field stays absent, so that a PATCH leaves it alone. */
+export const optionalText = (max: number) =>
+  freeText(max, 0)
+    .nullable()
+    .overwrite(text => text || null)
+    .optional();
+
+export const roles = ['customer', 'store', 'driver'] as const;
+export const role = z.enum(roles);
+export type Role = z.infer<typeof role>;
+
+export const approval = z.enum(['pending', 'approved', 'refused', 'suspended']);
+export type Approval = z.infer<typeof approval>;
