@@ -1,0 +1,81 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import express from 'express';
+import { findPayment } from './bank';
+import { cardPage } from './cardPage';
+import { createFaultPlan, plannedFault } from './faults';
+import { caughtUp, loadRecords, saveRecords } from './records';
+import { switchApi } from './switchApi';
+
+export { submitCardPage, testCards, type TestCardName } from './testCards';
+
+const API_KEY = 'dev_card_gateway_key';
+
+/**
+ * A card gateway on loopback that speaks Hyperswitch's HTTP API, so that the real adapter runs in
+ * development and in every test. With `file`, its cards and holds outlive a restart.
+ *
+ * Another process steers it over HTTP: `GET /control/records`, `POST` and `DELETE /control/faults`,
+ * and `POST /control/expire/:paymentId`.
+ */
+export async function startCardStandIn({ port = 0, file }: { port?: number; file?: string } = {}) {
+  const records = loadRecords(file);
+  const plan = createFaultPlan();
+
+  const payments = () =>
+    Object.values(records.payments)
+      .filter(payment => payment.amount > 0)
+      .map(caughtUp);
+  const refunds = () => Object.values(records.refunds);
+
+  function expireHold(paymentId: string): void {
+    const payment = findPayment(records, paymentId);
+    if (payment.status === 'requires_capture') {
+      payment.status = 'expired';
+    }
+  }
+
+  const app = express().set('etag', false).use(express.json());
+  if (file) {
+    app.use((_request, response, next) => {
+      response.once('close', () => saveRecords(file, records));
+      next();
+    });
+  }
+  app.use(switchApi(records, plan, API_KEY), cardPage(records));
+  app.get('/control/records', (_request, response) => {
+    response.json({ payments: payments(), refunds: refunds() });
+  });
+  app.post('/control/faults', (request, response) => {
+    plan.add(plannedFault.parse(request.body));
+    response.sendStatus(204);
+  });
+  app.delete('/control/faults', (_request, response) => {
+    plan.clear();
+    response.sendStatus(204);
+  });
+  app.post('/control/expire/:id', (request, response) => {
+    expireHold(request.params.id);
+    response.sendStatus(204);
+  });
+
+  const server = app.listen(port, '127.0.0.1');
+  await once(server, 'listening');
+
+  return {
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    apiKey: API_KEY,
+    /** Every attempt to hold money, oldest first. */
+    payments,
+    refunds,
+    cards: () => Object.values(records.cards),
+    planFault: plan.add,
+    clearFaults: plan.clear,
+    expireHold,
+    async close(): Promise<void> {
+      server.close().closeAllConnections();
+      await once(server, 'close');
+    },
+  };
+}
+export type CardStandIn = Awaited<ReturnType<typeof startCardStandIn>>;

@@ -1,0 +1,196 @@
+import type { CardGateway, GatewayPayment } from './cards';
+import {
+  cardListAnswer,
+  cardPageAnswer,
+  cardSavingAnswer,
+  declineReasonOf,
+  errorAnswer,
+  paymentOf,
+  refundAnswer,
+} from './hyperswitchAnswers';
+
+export interface HyperswitchSettings {
+  url: string;
+  apiKey: string;
+  /** The longest wait for a hold. The switch itself gives the processor 30 s. */
+  timeoutMs?: number;
+}
+
+/** For calls that a sweep repeats anyway. */
+const SHORT_TIMEOUT_MS = 8_000;
+
+const DUPLICATE = 'HE_01';
+const NOT_FOUND = 'HE_02';
+const CUSTOMER_DELETED = 'IR_11';
+const CUSTOMER_EXISTS = 'IR_12';
+const REFUND_TOO_LARGE = 'IR_13';
+const WRONG_STATE = 'IR_14';
+
+class SwitchError extends Error {
+  constructor(
+    status: number,
+    readonly code: string | undefined,
+  ) {
+    super(`Hyperswitch answered ${status} ${code ?? 'with no code'}`);
+  }
+}
+
+const hasCode = (error: unknown, ...codes: string[]): boolean =>
+  error instanceof SwitchError && codes.includes(error.code ?? '');
+
+/** A `catch` handler for the codes that a call expects; any other failure is thrown on. */
+const on =
+  <Result>(codes: string[], instead: () => Result) =>
+  (error: unknown): Result => {
+    if (!hasCode(error, ...codes)) {
+      throw error;
+    }
+    return instead();
+  };
+
+export function createHyperswitch(settings: HyperswitchSettings): CardGateway {
+  const { apiKey, timeoutMs = 35_000 } = settings;
+  const base = settings.url.replace(/\/+$/, '');
+
+  async function call(
+    method: 'GET' | 'POST' | 'DELETE',
+    path: string,
+    body?: object,
+    options: { signal?: AbortSignal; headers?: Record<string, string> } = {},
+  ): Promise<unknown> {
+    const response = await fetch(base + path, {
+      method,
+      headers: { 'api-key': apiKey, 'Content-Type': 'application/json', ...options.headers },
+      body: body && JSON.stringify(body),
+      signal: options.signal ?? AbortSignal.timeout(Math.min(timeoutMs, SHORT_TIMEOUT_MS)),
+    });
+    if (response.ok) {
+      return response.json();
+    }
+    const refusal = errorAnswer.safeParse(await response.json().catch(() => undefined));
+    throw new SwitchError(response.status, refusal.data?.error.code);
+  }
+
+  const find = (reference: string): Promise<GatewayPayment> =>
+    call('GET', `/payments/${reference}?force_sync=true`).then(
+      paymentOf,
+      on([NOT_FOUND], () => ({ state: 'absent', raw: null }) as const),
+    );
+
+  /** The switch refuses a repeat and does not replay its first answer, so the payment is read. */
+  const change = (reference: string, action: 'capture' | 'cancel', body: object) =>
+    call('POST', `/payments/${reference}/${action}`, body).then(
+      paymentOf,
+      on([WRONG_STATE, NOT_FOUND], () => find(reference)),
+    );
+
+  return {
+    async openCardPage({ reference, customerId, returnUrl, language, validSeconds }) {
+      await call('POST', '/customers', { customer_id: customerId }).catch(
+        on([CUSTOMER_EXISTS], () => {}),
+      );
+      const setup = {
+        payment_id: reference,
+        amount: 0,
+        currency: 'MXN',
+        customer: { id: customerId },
+        confirm: false,
+        payment_link: true,
+        setup_future_usage: 'off_session',
+        payment_type: 'setup_mandate',
+        authentication_type: 'three_ds',
+        return_url: returnUrl,
+        session_expiry: validSeconds,
+      };
+      const headers = { 'Accept-Language': language };
+      const answer = await call('POST', '/payments', setup, { headers });
+      return cardPageAnswer.parse(answer).payment_link.link;
+    },
+
+    async readCardPage(reference, customerId) {
+      const setup = cardSavingAnswer.parse(
+        await call('GET', `/payments/${reference}?force_sync=true`).catch(
+          on([NOT_FOUND], () => ({ status: 'expired' })),
+        ),
+      );
+      if (['failed', 'cancelled', 'expired'].includes(setup.status)) {
+        return { state: 'declined', reason: declineReasonOf(setup) };
+      }
+      const token = setup.payment_method_id;
+      if (setup.status !== 'succeeded' || !token) {
+        return { state: 'waiting' };
+      }
+      const method = cardListAnswer
+        .parse(await call('GET', `/customers/${customerId}/payment_methods`))
+        .customer_payment_methods.find(each => each.payment_method_id === token);
+      // Without `recurring_enabled` the card cannot be charged while its holder is away.
+      if (!method?.recurring_enabled || !method.card?.last4_digits) {
+        return { state: 'declined', reason: 'declined' };
+      }
+      const brand = method.card.card_network ?? method.card.scheme ?? null;
+      return { state: 'saved', card: { token, brand, lastFour: method.card.last4_digits } };
+    },
+
+    async forgetCard(token) {
+      await call('DELETE', `/payment_methods/${encodeURIComponent(token)}`).catch(
+        on([NOT_FOUND], () => {}),
+      );
+    },
+
+    async forgetCustomer(customerId) {
+      await call('DELETE', `/customers/${customerId}`).catch(
+        on([NOT_FOUND, CUSTOMER_DELETED], () => {}),
+      );
+    },
+
+    async hold({ reference, customerId, cardToken, amountCents }) {
+      const payment = {
+        payment_id: reference,
+        amount: amountCents,
+        currency: 'MXN',
+        customer: { id: customerId },
+        confirm: true,
+        off_session: true,
+        capture_method: 'manual',
+        authentication_type: 'no_three_ds',
+        recurring_details: { type: 'payment_method_id', data: cardToken },
+      };
+      const signal = AbortSignal.timeout(timeoutMs);
+      const send = () => call('POST', '/payments', payment, { signal }).then(paymentOf);
+      try {
+        return await send();
+      } catch (error) {
+        const found = await find(reference);
+        if (found.state !== 'absent' || signal.aborted) {
+          return found;
+        }
+        if (hasCode(error, NOT_FOUND)) {
+          return { state: 'declined', reason: 'save_again', raw: null };
+        }
+        return send().catch(on([DUPLICATE], () => find(reference)));
+      }
+    },
+
+    find,
+    capture: (reference, cents) => change(reference, 'capture', { amount_to_capture: cents }),
+    // No reason is sent: it is passed on, and some processors take only fixed words.
+    release: reference => change(reference, 'cancel', {}),
+
+    async refund({ reference, paymentReference, amountCents }) {
+      const refund = { payment_id: paymentReference, refund_id: reference, amount: amountCents };
+      // The switch checks the amount first, so a repeat of a paid refund can read as too large.
+      const answer = await call('POST', '/refunds', refund)
+        .catch(
+          on([DUPLICATE, REFUND_TOO_LARGE, WRONG_STATE], () =>
+            call('GET', `/refunds/${reference}`),
+          ),
+        )
+        .catch(on([NOT_FOUND], () => ({ status: 'failed' })));
+      const { status } = refundAnswer.parse(answer);
+      if (status === 'succeeded') {
+        return 'paid';
+      }
+      return status === 'failed' ? 'refused' : 'pending';
+    },
+  };
+}
