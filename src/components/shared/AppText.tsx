@@ -1,0 +1,48 @@
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { fonts, lettering, palette, type PaletteColor } from '../../theme';
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof lettering;
+  weight?: keyof typeof fonts;
+  color?: PaletteColor;
+  align?: 'left' | 'center' | 'right';
+  caps?: boolean;
+  /** Takes the rest of its row, and wraps there. */
+  grow?: boolean;
+}
+
+const LARGE_TYPE = lettering.heading.fontSize;
+
+/** All text, on the theme's scale. */
+export function AppText({
+  variant = 'body',
+  weight,
+  color = 'ink',
+  align,
+  caps,
+  grow,
+  style,
+  ...rest
+}: AppTextProps) {
+  return (
+    <Text
+      maxFontSizeMultiplier={lettering[variant].fontSize >= LARGE_TYPE ? 1.3 : 2}
+      {...rest}
+      style={[
+        styles.text,
+        lettering[variant],
+        { color: palette[color], textAlign: align },
+        weight && { fontFamily: fonts[weight] },
+        caps && styles.caps,
+        grow && styles.grow,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { includeFontPadding: false },
+  caps: { textTransform: 'uppercase', letterSpacing: 0.5 },
+  grow: { flex: 1 },
+});

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { phone } from '../../services/core/phone';
+import { palette, size, space } from '../../theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Stacks';
+
+interface BandProps {
+  title?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** The white row under the heading. */
+  children?: ReactNode;
+}
+
+/** The flat orange band atop each role's first tab. */
+export function Band({ title, leading, trailing, children }: BandProps) {
+  const { top } = useSafeAreaInsets();
+  return (
+    <Column gap="md" style={[styles.band, { paddingTop: top + space.md }]}>
+      {title !== undefined && (
+        <Row gap="md">
+          {leading}
+          <AppText role="heading" variant="heading" color="white" grow numberOfLines={2}>
+            {title}
+          </AppText>
+          {trailing}
+        </Row>
+      )}
+      {children}
+    </Column>
+  );
+}
+
+interface GlassHeaderProps {
+  title: string;
+  subtitle?: string;
+  trailing?: ReactNode;
+  /** False on a tab, which has nowhere to go back to. */
+  back?: boolean;
+}
+
+/** The frosted header of an inner screen. */
+export function GlassHeader({ title, subtitle, trailing, back = true }: GlassHeaderProps) {
+  const { top } = useSafeAreaInsets();
+  const { Frost } = phone().surfaces;
+  return (
+    <View style={[styles.glass, { paddingTop: top }]}>
+      <Frost blur={20} />
+      <Row style={styles.bar}>
+        {back && <BackButton />}
+        <Column grow>
+          <AppText role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+              {subtitle}
+            </AppText>
+          ) : null}
+        </Column>
+        {trailing}
+      </Row>
+    </View>
+  );
+}
+
+/** The round white button that goes back. */
+export function BackButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return <IconButton icon={ArrowLeft} label={t('back')} onPress={() => navigation.goBack()} />;
+}
+
+const styles = StyleSheet.create({
+  band: { padding: space.lg, backgroundColor: palette.brand },
+  glass: { borderBottomWidth: 1, borderBottomColor: palette.hairline },
+  bar: { minHeight: size.header, paddingHorizontal: space.lg },
+});

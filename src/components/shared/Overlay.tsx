@@ -1,0 +1,101 @@
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useId,
+  useState,
+  type ReactNode,
+} from 'react';
+import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStore, useStore } from 'zustand';
+import { motion, palette, space } from '../../theme';
+
+const createStage = () => createStore<{ holder?: string }>(() => ({}));
+const Stage = createContext(createStage());
+
+/**
+ * iOS drops a modal that opens while a sibling is up or still leaving, so siblings take turns.
+ * A modal nested in another has that one as its own stage.
+ */
+function useTurn(isWanted: boolean) {
+  const id = useId();
+  const stage = useContext(Stage);
+  const holder = useStore(stage, state => state.holder);
+
+  const leave = useCallback(() => {
+    if (stage.getState().holder === id) {
+      stage.setState({ holder: undefined });
+    }
+  }, [stage, id]);
+
+  useEffect(() => {
+    if (isWanted && !stage.getState().holder) {
+      stage.setState({ holder: id });
+    }
+  }, [isWanted, holder, stage, id]);
+  useEffect(() => leave, [leave]);
+
+  return { hasTurn: holder === id, leave };
+}
+
+interface OverlayProps {
+  visible: boolean;
+  label: string;
+  place: 'foot' | 'centre';
+  /** Called for the scrim and for Android's back button. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** The scrim, motion and keyboard handling under sheets and dialogs. */
+export function Overlay({ visible, label, place, onClose, children }: OverlayProps) {
+  const { hasTurn, leave } = useTurn(visible);
+  const [ownStage] = useState(createStage);
+  const { width, height } = useSafeAreaFrame();
+  const { top } = useSafeAreaInsets();
+  const slides = !useReducedMotion() && place === 'foot';
+
+  if (!hasTurn) {
+    return null;
+  }
+  return (
+    <Modal
+      isVisible={visible}
+      aria-label={label}
+      onModalHide={leave}
+      onBackButtonPress={onClose}
+      animationIn={slides ? 'slideInUp' : 'fadeIn'}
+      animationOut={slides ? 'slideOutDown' : 'fadeOut'}
+      animationInTiming={slides ? motion.calmMs : motion.quickMs}
+      animationOutTiming={motion.quickMs}
+      backdropTransitionOutTiming={motion.quickMs}
+      backdropOpacity={1}
+      customBackdrop={
+        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.scrim} />
+      }
+      deviceWidth={width}
+      deviceHeight={height}
+      statusBarTranslucent
+      style={styles.modal}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.room, styles[place], { paddingTop: top + space.lg }]}
+      >
+        <Stage value={ownStage}>{children}</Stage>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: space.none },
+  scrim: { flex: 1, backgroundColor: palette.scrim },
+  room: { flex: 1, pointerEvents: 'box-none' },
+  foot: { justifyContent: 'flex-end' },
+  centre: { justifyContent: 'center', alignItems: 'center', paddingHorizontal: space.xl },
+});

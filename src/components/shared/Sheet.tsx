@@ -1,0 +1,93 @@
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { palette, radius, size, space } from '../../theme';
+import { AppText } from './AppText';
+import { DiscardDialog } from './DiscardGuard';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { Row } from './Stacks';
+
+interface SheetProps {
+  visible: boolean;
+  onClose: () => void;
+  title: string;
+  footer?: ReactNode;
+  /** Asks before closing, so that typed text is not lost to a stray tap. */
+  dirty?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+/** A bottom sheet whose body scrolls and whose footer stays above the keyboard. */
+export function Sheet({ visible, onClose, title, footer, dirty, scrollRef, children }: SheetProps) {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const [isAsking, setAsking] = useState(false);
+  const close = dirty ? () => setAsking(true) : onClose;
+
+  return (
+    <Overlay visible={visible} label={title} place="foot" onClose={close}>
+      <View style={[styles.sheet, { paddingBottom: Math.max(bottom, space.lg) }]}>
+        <SheetHandle />
+        <Row style={styles.heading}>
+          <AppText role="heading" variant="heading" grow numberOfLines={3}>
+            {title}
+          </AppText>
+          <IconButton icon={X} label={t('close')} onPress={close} />
+        </Row>
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          style={styles.scroll}
+          contentContainerStyle={styles.body}
+        >
+          {children}
+        </ScrollView>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+      <DiscardDialog
+        visible={isAsking}
+        onKeep={() => setAsking(false)}
+        onDiscard={() => {
+          setAsking(false);
+          onClose();
+        }}
+      />
+    </Overlay>
+  );
+}
+
+/** The short grey bar atop a sheet, also for the panels that lie over a map. */
+export function SheetHandle() {
+  return <View style={styles.handle} />;
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: palette.white,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: size.disc,
+    height: space.xs,
+    marginTop: space.sm,
+    borderRadius: radius.round,
+    backgroundColor: palette.handle,
+  },
+  heading: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+  scroll: { flexGrow: 0 },
+  body: { gap: space.lg, padding: space.lg, paddingTop: space.sm },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    borderTopWidth: 1,
+    borderTopColor: palette.hairline,
+  },
+});

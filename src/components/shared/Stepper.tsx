@@ -1,0 +1,121 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { palette, radius, size, space } from '../../theme';
+import { AppText } from './AppText';
+import { Row } from './Stacks';
+import { Tappable } from './Tappable';
+
+interface StepperProps {
+  /** What is being counted, for the two buttons' spoken labels. */
+  label: string;
+  value: number;
+  min: number;
+  max: number;
+  step?: number;
+  onChange: (value: number) => void;
+  format?: (value: number) => string;
+  /** The small box of a product tile or a cart line. */
+  compact?: boolean;
+}
+
+/** Minus, a number, plus. */
+export function Stepper({
+  label,
+  value,
+  min,
+  max,
+  step = 1,
+  onChange,
+  format = String,
+  compact,
+}: StepperProps) {
+  const { t } = useTranslation();
+
+  const stepButton = (Icon: LucideIcon, spoken: string, next: number) => (
+    <Tappable
+      label={spoken}
+      haptic
+      disabled={next === value}
+      onPress={() => onChange(next)}
+      style={styles.step}
+    >
+      <Icon
+        size={compact ? size.smallIcon : size.icon}
+        strokeWidth={2.5}
+        color={next === value ? palette.handle : palette.brandText}
+      />
+    </Tappable>
+  );
+
+  return (
+    <Row gap="none" spread style={compact ? styles.compact : styles.full}>
+      {compact && <View style={styles.box} />}
+      {stepButton(Minus, t('less', { label }), Math.max(min, value - step))}
+      <View style={compact ? styles.compactValue : styles.value}>
+        <AppText
+          variant={compact ? 'body' : 'title'}
+          weight="bold"
+          align="center"
+          aria-live="polite"
+          maxFontSizeMultiplier={1.3}
+        >
+          {format(value)}
+        </AppText>
+      </View>
+      {stepButton(Plus, t('more', { label }), Math.min(max, value + step))}
+    </Row>
+  );
+}
+
+interface AddControlProps {
+  name: string;
+  addLabel: string;
+  value: number;
+  max: number;
+  onChange: (value: number) => void;
+}
+
+/** An add button that becomes a stepper in the same box. */
+export function AddControl({ name, addLabel, value, max, onChange }: AddControlProps) {
+  if (value > 0) {
+    return <Stepper compact label={name} value={value} min={0} max={max} onChange={onChange} />;
+  }
+  return (
+    <Tappable
+      label={`${addLabel} ${name}`}
+      haptic
+      onPress={() => onChange(1)}
+      style={styles.compact}
+    >
+      <View style={styles.box}>
+        <AppText variant="tag" color="brandText" align="center" caps maxFontSizeMultiplier={1.3}>
+          {addLabel}
+        </AppText>
+      </View>
+    </Tappable>
+  );
+}
+
+const tinted = { backgroundColor: palette.brandTint, borderWidth: 1.5, borderColor: palette.brand };
+
+const styles = StyleSheet.create({
+  full: { ...tinted, minHeight: size.button, borderRadius: radius.card },
+  // The box is drawn smaller than the two touch targets that lie over it.
+  compact: { width: size.touch * 2, marginHorizontal: -space.xs },
+  box: {
+    ...tinted,
+    position: 'absolute',
+    top: 6,
+    bottom: 6,
+    left: space.xs,
+    right: space.xs,
+    justifyContent: 'center',
+    borderRadius: radius.tag,
+  },
+  step: { alignItems: 'center' },
+  value: { minWidth: space.xl },
+  compactValue: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
+});

@@ -1,0 +1,5 @@
+export * from './depth';
+export * from './lettering';
+export * from './measures';
+export * from './motion';
+export * from './palette';

@@ -1,0 +1,17 @@
+/** A weight is chosen by file: `fontWeight` would make Android fall back to the system face. */
+export const fonts = {
+  regular: 'NotoSansMono-Regular',
+  medium: 'NotoSansMono-Medium',
+  bold: 'NotoSansMono-Bold',
+} as const;
+
+export const lettering = {
+  tag: { fontFamily: fonts.bold, fontSize: 11, lineHeight: 14 },
+  caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
+  body: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
+  title: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 22 },
+  heading: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 26, letterSpacing: -0.5 },
+  amount: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 30, letterSpacing: -0.5 },
+  display: { fontFamily: fonts.bold, fontSize: 32, lineHeight: 38, letterSpacing: -0.5 },
+  hero: { fontFamily: fonts.bold, fontSize: 36, lineHeight: 44, letterSpacing: -0.5 },
+} as const;
