@@ -23,7 +23,7 @@ function addressOf(path: string, thumbnail?: boolean): string {
   if (!path.startsWith('/')) {
     return path;
   }
-  return phone().network.apiUrl + (thumbnail ? thumbnailOf(path) : path);
+  return phone().network.apiUrl + (thumbnail ? path : path);
 }
 
 /** A cached photo. One that is missing or fails shows its category's picture on a pastel. */
