@@ -1,0 +1,40 @@
+import type { RequestOf, User } from '@huacal/contract';
+import { queryOptions } from '@tanstack/react-query';
+import { settleRole } from '../../state/role';
+import { api } from '../core/api';
+import { queryClient } from '../core/queries';
+import { endSignIn } from '../core/tokens';
+
+export const meQuery = queryOptions({
+  queryKey: ['me'],
+  async queryFn() {
+    const me = await api('getMe');
+    settleRole(me);
+    return me;
+  },
+  staleTime: Infinity,
+  meta: { keepOffline: true },
+});
+
+export const refreshMe = (): Promise<void> =>
+  queryClient.invalidateQueries({ queryKey: meQuery.queryKey, exact: true });
+
+export async function updateMe(body: RequestOf<'updateMe'>['body']): Promise<User> {
+  const me = await api('updateMe', { body });
+  queryClient.setQueryData(meQuery.queryKey, me);
+  return me;
+}
+
+export const privacyNoticeQuery = (language: string) =>
+  queryOptions({
+    queryKey: ['privacyNotice', language],
+    queryFn: () => api('getPrivacyNotice'),
+    meta: { keepOffline: true },
+  });
+
+export const previewDeletion = () => api('previewDeletion');
+
+export async function deleteAccount(acceptOpenBalance: boolean): Promise<void> {
+  await api('deleteMe', { body: { acceptOpenBalance } });
+  await endSignIn();
+}

@@ -1,0 +1,35 @@
+import type { RefusalCode } from '@huacal/contract';
+import { translator } from '../../copy';
+
+export interface Refusal {
+  code: RefusalCode;
+  message: string;
+  details?: Record<string, unknown>;
+}
+
+/** A call that failed. Its message is ready to show, in the person's language. */
+export class ApiError extends Error {
+  override readonly name = 'ApiError';
+  readonly code: RefusalCode | 'unreachable';
+  /** 0 when no answer came from our server. */
+  readonly status: number;
+  readonly details: Record<string, unknown>;
+
+  constructor(refusal?: Refusal, status = 0) {
+    super(refusal?.message ?? translator.t('account:failure.unreachable'));
+    this.code = refusal?.code ?? 'unreachable';
+    this.status = status;
+    this.details = refusal?.details ?? {};
+  }
+
+  /** The server may or may not have acted on the call. */
+  get isUnreachable(): boolean {
+    return this.code === 'unreachable' || this.code === 'unavailable';
+  }
+}
+
+export const isRefusal = (error: unknown, code: RefusalCode): error is ApiError =>
+  error instanceof ApiError && error.code === code;
+
+export const messageOf = (error: unknown): string =>
+  error instanceof ApiError ? error.message : translator.t('account:failure.unexpected');

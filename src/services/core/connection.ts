@@ -1,0 +1,96 @@
+import type { ClientEvents, ServerEvents } from '@huacal/contract';
+import { AppState } from 'react-native';
+import { useAccount } from '../../state/account';
+import { useLink } from '../../state/link';
+import { listeners } from './listeners';
+import { phone } from './phone';
+import { refetchEverything } from './queries';
+import { StubbornSocket } from './StubbornSocket';
+import { currentSignIn } from './tokens';
+import { callOutcomes } from './transport';
+
+const serverEvents = listeners<[name: keyof ServerEvents, payload: unknown]>();
+const connections = listeners();
+
+let socket: StubbornSocket | undefined;
+
+/** Returns the function that stops listening. */
+export const onServerEvent = <Name extends keyof ServerEvents>(
+  name: Name,
+  handler: (payload: ServerEvents[Name]) => unknown,
+): (() => void) =>
+  serverEvents.add((sent, payload) => sent === name && handler(payload as ServerEvents[Name]));
+
+/** Runs each time the socket opens. */
+export const onConnected = connections.add;
+
+/** False when there is no connection; nothing is queued. */
+export const sendToServer = <Name extends keyof ClientEvents>(
+  name: Name,
+  payload: ClientEvents[Name],
+): boolean => socket?.send(name, payload) ?? false;
+
+/** Ties the app's one socket to the sign-in, the network and the app's state. */
+export function keepConnected(): () => void {
+  let hasInternet = true;
+  let isFailing = false;
+
+  function showStatus() {
+    // An open socket outranks the system's opinion of the network.
+    const isOffline = !hasInternet && !socket?.isOpen;
+    useLink.setState({ status: isOffline ? 'noInternet' : isFailing ? 'unreachable' : 'online' });
+  }
+
+  function followSignIn() {
+    const signIn = useAccount.getState().isSignedIn && currentSignIn();
+    socket?.stop();
+    socket = signIn ? new StubbornSocket(signIn, { onOpen, onFailure, onEvent }) : undefined;
+    isFailing = false;
+    showStatus();
+    socket?.tryNow();
+  }
+
+  function onOpen() {
+    isFailing = false;
+    showStatus();
+    void refetchEverything();
+    connections.emit();
+  }
+
+  function onFailure() {
+    isFailing = true;
+    showStatus();
+  }
+
+  const onEvent = serverEvents.emit;
+
+  function followNetwork(isUp: boolean) {
+    if (isUp !== hasInternet) {
+      hasInternet = isUp;
+      // A socket outlives its network by a whole heartbeat unless it is replaced.
+      socket?.reopen();
+      showStatus();
+    }
+  }
+
+  const appState = AppState.addEventListener('change', state => {
+    if (state === 'active' && socket) {
+      socket.tryNow();
+      void refetchEverything();
+    }
+  });
+  const stops = [
+    () => appState.remove(),
+    phone().network.watch(followNetwork),
+    useAccount.subscribe((now, before) => now.isSignedIn !== before.isSignedIn && followSignIn()),
+    callOutcomes.add(wasAnswered => (wasAnswered ? socket?.tryNow() : socket?.doubt())),
+    onServerEvent('resync', refetchEverything),
+  ];
+  followSignIn();
+
+  return () => {
+    stops.forEach(stop => stop());
+    socket?.stop();
+    socket = undefined;
+  };
+}

@@ -1,0 +1,81 @@
+import { fillPath, routes, type ReplyOf, type RouteName } from '@huacal/contract';
+import axios, { isCancel, type AxiosResponse } from 'axios';
+import { translator } from '../../copy';
+import { useLink } from '../../state/link';
+import { ApiError, type Refusal } from './ApiError';
+import { listeners } from './listeners';
+import { phone } from './phone';
+
+const TIMEOUT_MS = 25_000;
+/** Enough for a full-size photo over one bar of signal. */
+const UPLOAD_TIMEOUT_MS = 120_000;
+
+export interface Sendable {
+  params?: Record<string, string>;
+  query?: unknown;
+  headers?: object;
+  body?: unknown;
+  /** For an upload route, from the files port's `toForm`. */
+  form?: FormData;
+  signal?: AbortSignal;
+}
+
+/** Tells, after each call, whether our server answered it. */
+export const callOutcomes = listeners<[wasAnswered: boolean]>();
+
+/** Countdowns follow the server's clock, since a phone's own may be minutes off. */
+function noteServerClock({ headers }: AxiosResponse, sentAt: number) {
+  // The header is cut to whole seconds, and was written at some point of the round trip.
+  const clockOffsetMs = Date.parse(String(headers.date)) + 500 - Date.now();
+  const marginMs = 1_000 + Date.now() - sentAt;
+  if (Math.abs(clockOffsetMs - useLink.getState().clockOffsetMs) > marginMs) {
+    useLink.setState({ clockOffsetMs });
+  }
+}
+
+function unanswered(): never {
+  callOutcomes.emit(false);
+  throw new ApiError();
+}
+
+export async function send<Name extends RouteName>(
+  name: Name,
+  { params, query, headers, body, form, signal }: Sendable,
+  accessToken?: string,
+): Promise<ReplyOf<Name>> {
+  const { apiUrl, httpAdapter } = phone().network;
+  const { method, path } = routes[name];
+  const sentAt = Date.now();
+  const response = await axios
+    .request({
+      adapter: httpAdapter,
+      baseURL: apiUrl,
+      url: fillPath(path, params),
+      method,
+      params: query,
+      data: form ?? body,
+      headers: {
+        ...headers,
+        'Accept-Language': translator.language,
+        ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
+        // Left alone, axios labels a React Native form as URL-encoded, which Android refuses.
+        ...(form && { 'Content-Type': 'multipart/form-data' }),
+      },
+      signal,
+      timeout: form ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
+      validateStatus: null,
+    })
+    .catch((error: unknown) => (isCancel(error) ? Promise.reject(error) : unanswered()));
+
+  const refusal: Refusal | undefined = response.data?.error;
+  if (response.status >= 300 && !refusal?.code) {
+    // A proxy's own error page: our server is down behind it.
+    unanswered();
+  }
+  noteServerClock(response, sentAt);
+  callOutcomes.emit(true);
+  if (response.status >= 300) {
+    throw new ApiError(refusal, response.status);
+  }
+  return response.data;
+}

@@ -1,0 +1,28 @@
+import type { Role, User } from '@huacal/contract';
+import { keptSlice } from '../services/core/kept';
+
+interface RoleState {
+  active: Role;
+  isSettled: boolean;
+}
+
+export const useRole = keptSlice<RoleState>('role', 1, () => ({
+  active: 'customer',
+  isSettled: false,
+}));
+
+/** The one role beside customer that the operator has approved, if any. */
+export const workRoleOf = (me: User) =>
+  (['store', 'driver'] as const).find(role => me[role]?.approval === 'approved');
+
+export function switchRole(active: Role): void {
+  useRole.setState({ active, isSettled: true });
+}
+
+/** An owner or driver who signs in starts at work. One who loses the role goes back to customer. */
+export function settleRole(me: User): void {
+  const { active, isSettled } = useRole.getState();
+  if (!isSettled || active !== 'customer') {
+    switchRole(workRoleOf(me) ?? 'customer');
+  }
+}
