@@ -1,0 +1,46 @@
+import type { Town } from '@huacal/town';
+import type { Logger } from 'pino';
+import type { CardGateway } from '../gateways/cards';
+import type { PushGateway } from '../gateways/push';
+import type { CallRelay } from '../gateways/relay';
+import type { SmsGateway } from '../gateways/sms';
+import type { Database } from './database';
+import type { Keys } from './keys';
+import type { Live } from './live';
+import type { Rules } from './rules';
+
+export interface Clock {
+  now(): Date;
+}
+
+export interface Gateways {
+  sms: SmsGateway;
+  push: PushGateway;
+  relay: CallRelay;
+  /** Null in a cash-only town. */
+  cards: CardGateway | null;
+}
+
+/** What an entry point hands in. */
+export interface Environment {
+  databaseUrl: string;
+  secret: string;
+  /** The address at which phones reach this server, with no trailing slash. */
+  publicUrl: string;
+  photoDir: string;
+  operator: { name: string; contact: string; phone: string };
+  rules: Rules;
+  town: Town;
+  clock: Clock;
+  gateways: Gateways;
+  log: Logger;
+}
+
+/** What every rule works with. */
+export interface Context extends Omit<Environment, 'databaseUrl' | 'secret'> {
+  db: Database;
+  keys: Keys;
+  live: Live;
+  /** Runs a duty now instead of at its next turn. */
+  wake(dutyName: string): void;
+}
