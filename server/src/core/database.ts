@@ -40,7 +40,8 @@ types.setTypeParser(pg.types.builtins.DATE, String);
 // Every statement is prepared once per connection, so its text must never hold a value.
 const statements = new Map<string, { name: string; keys?: string[] }>();
 
-const camelCase = (column: string) => column.replace(/_(.)/g, (_, next: string) => next.toUpperCase());
+const camelCase = (column: string) =>
+  column.replace(/_(.)/g, (_, next: string) => next.toUpperCase());
 
 function rethrow(error: unknown): never {
   const isOutage = !(error instanceof pg.DatabaseError) || OUTAGE_CLASSES.test(error.code ?? '');
@@ -51,7 +52,9 @@ function sqlOn(client: pg.Pool | pg.PoolClient): Sql {
   async function execute<Row>(text: string, values?: unknown[]) {
     const statement = statements.get(text) ?? { name: `s${statements.size}` };
     statements.set(text, statement);
-    const result = await client.query({ name: statement.name, text, values, rowMode: 'array' }).catch(rethrow);
+    const result = await client
+      .query({ name: statement.name, text, values, rowMode: 'array' })
+      .catch(rethrow);
     const keys = (statement.keys ??= result.fields.map(field => camelCase(field.name)));
     const rows = result.rows.map(cells => {
       const row: Record<string, unknown> = {};
@@ -62,7 +65,8 @@ function sqlOn(client: pg.Pool | pg.PoolClient): Sql {
   }
   return {
     rows: async <Row>(text: string, values?: unknown[]) => (await execute<Row>(text, values)).rows,
-    row: async <Row>(text: string, values?: unknown[]) => (await execute<Row>(text, values)).rows[0],
+    row: async <Row>(text: string, values?: unknown[]) =>
+      (await execute<Row>(text, values)).rows[0],
     async one<Row>(text: string, values?: unknown[]) {
       const [row] = (await execute<Row>(text, values)).rows;
       if (!row) {
@@ -85,9 +89,14 @@ export function openDatabase(connectionString: string, log: Logger): Database {
   // Without listeners, a dropped connection would end the process. The statement in flight
   // fails by itself, and the pool replaces the connection.
   pool.on('error', () => undefined);
-  pool.on('connect', client => client.on('error', err => log.warn({ err }, 'lost a connection to PostgreSQL')));
+  pool.on('connect', client =>
+    client.on('error', err => log.warn({ err }, 'lost a connection to PostgreSQL')),
+  );
 
-  async function transaction<Result>(work: (tx: Transaction) => Promise<Result>, triesLeft = DEADLOCK_TRIES): Promise<Result> {
+  async function transaction<Result>(
+    work: (tx: Transaction) => Promise<Result>,
+    triesLeft = DEADLOCK_TRIES,
+  ): Promise<Result> {
     const client = await pool.connect().catch(rethrow);
     const effects: (() => unknown)[] = [];
     let result: Result;

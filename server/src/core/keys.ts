@@ -11,6 +11,12 @@ export function keysFrom(secret: string): Keys {
     createHmac('sha256', secret).update(`${purpose}:${value}`).digest();
   return {
     hash: (purpose, value) => digest(purpose, value).toString('base64url'),
-    accessTokenKey: webcrypto.subtle.importKey('raw', digest('access-token', ''), { name: 'HMAC', hash: 'SHA-256' }, false, ['sign', 'verify']),
+    accessTokenKey: webcrypto.subtle.importKey(
+      'raw',
+      digest('access-token', ''),
+      { name: 'HMAC', hash: 'SHA-256' },
+      false,
+      ['sign', 'verify'],
+    ),
   };
 }

@@ -2,9 +2,17 @@ import type { ServerEvents } from '@huacal/contract';
 
 /** Reaches people's open apps, on whichever server they are. */
 export interface Live {
-  send<Name extends keyof ServerEvents>(userIds: readonly string[], name: Name, payload: ServerEvents[Name]): void;
+  send<Name extends keyof ServerEvents>(
+    userIds: readonly string[],
+    name: Name,
+    payload: ServerEvents[Name],
+  ): void;
   /** To one phone of an account. */
-  sendToSignIn<Name extends keyof ServerEvents>(signInId: string, name: Name, payload: ServerEvents[Name]): void;
+  sendToSignIn<Name extends keyof ServerEvents>(
+    signInId: string,
+    name: Name,
+    payload: ServerEvents[Name],
+  ): void;
   closeSockets(of: { userId: string } | { signInId: string }): void;
 }
 
@@ -23,7 +31,12 @@ export function liveThrough(carryOut: (command: LiveCommand) => void): Live {
         carryOut({ kind: 'send', rooms: userIds.map(userRoom), name, payload });
       }
     },
-    sendToSignIn: (signInId, name, payload) => carryOut({ kind: 'send', rooms: [signInRoom(signInId)], name, payload }),
-    closeSockets: of => carryOut({ kind: 'close', rooms: ['userId' in of ? userRoom(of.userId) : signInRoom(of.signInId)] }),
+    sendToSignIn: (signInId, name, payload) =>
+      carryOut({ kind: 'send', rooms: [signInRoom(signInId)], name, payload }),
+    closeSockets: of =>
+      carryOut({
+        kind: 'close',
+        rooms: ['userId' in of ? userRoom(of.userId) : signInRoom(of.signInId)],
+      }),
   };
 }

@@ -1,4 +1,11 @@
-import type { ClientEvents, Language, ParsedRequestOf, ReplyOf, RouteName, routes } from '@huacal/contract';
+import type {
+  ClientEvents,
+  Language,
+  ParsedRequestOf,
+  ReplyOf,
+  RouteName,
+  routes,
+} from '@huacal/contract';
 import type { Router } from 'express';
 import type { Context } from './context';
 import type { PreparedReply } from './preparedReply';
@@ -16,17 +23,26 @@ export interface Caller {
 
 type Definition<Name extends RouteName> = (typeof routes)[Name];
 
-export type Call<Name extends RouteName> = ParsedRequestOf<Name> & { language: Language; networkAddress: string }
-  & (Definition<Name> extends { isPublic: true } ? object : { caller: Caller })
-  & (Definition<Name> extends { upload: object } ? { file: Buffer } : object);
+export type Call<Name extends RouteName> = ParsedRequestOf<Name> & {
+  language: Language;
+  networkAddress: string;
+} & (Definition<Name> extends { isPublic: true } ? object : { caller: Caller }) &
+  (Definition<Name> extends { upload: object } ? { file: Buffer } : object);
 
 export type Handlers<Name extends RouteName = RouteName> = {
-  [Each in Name]: (ctx: Context, call: Call<Each>) => Promise<ReplyOf<Each> | PreparedReply<ReplyOf<Each>>>;
+  [Each in Name]: (
+    ctx: Context,
+    call: Call<Each>,
+  ) => Promise<ReplyOf<Each> | PreparedReply<ReplyOf<Each>>>;
 };
 
 /** `caller` is as it was when the socket opened. */
 export type Listeners = {
-  [Name in keyof ClientEvents]?: (ctx: Context, caller: Caller, payload: ClientEvents[Name]) => Promise<unknown>;
+  [Name in keyof ClientEvents]?: (
+    ctx: Context,
+    caller: Caller,
+    payload: ClientEvents[Name],
+  ) => Promise<unknown>;
 };
 
 /** Work that falls due. Every server runs every duty, so each claims its rows in SQL. */
