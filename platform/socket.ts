@@ -1,0 +1,31 @@
+import { io } from 'socket.io-client';
+import type { OpenSocket } from '../src/ports/socket';
+
+/** The server's live events. `apiUrl` may end in a path, as it does behind a proxy. */
+export function socketTo(apiUrl: string): OpenSocket {
+  // socket.io would take the address's path for a namespace.
+  const origin = apiUrl.split('/').slice(0, 3).join('/');
+  const path = `${apiUrl.slice(origin.length)}/socket.io`;
+
+  return (token, { onOpen, onClose, onEvent }) => {
+    const socket = io(origin, {
+      path,
+      auth: { token },
+      transports: ['websocket'],
+      reconnection: false,
+      forceNew: true,
+    });
+    const close = () => void socket.off().offAny().disconnect();
+    const end: typeof onClose = cause => {
+      close();
+      onClose(cause);
+    };
+
+    socket.on('connect', onOpen);
+    socket.on('connect_error', error => end(error.message === 'unauthorized' ? 'refused' : 'lost'));
+    socket.on('disconnect', () => end('lost'));
+    socket.onAny(onEvent);
+
+    return { send: (name, payload) => void socket.emit<string>(name, payload), close };
+  };
+}
