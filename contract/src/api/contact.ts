@@ -1,5 +1,150 @@
-import type { EventTable, RefusalTable } from './route';
+import { z } from 'zod';
+import { freeText, id, role, timestamp } from '../fields';
+import { limits } from '../limits';
+import { listOf, route, type EventTable, type RefusalTable } from './route';
 
-export const contactRoutes = {};
-export const contactRefusals = {} satisfies RefusalTable;
-export const contactServerEvents = {} satisfies EventTable;
+export const noticeKinds = [
+  'order_placed',
+  'order_accepted',
+  'order_delayed',
+  'order_ready',
+  'order_picked_up',
+  'order_delivered',
+  'order_rejected',
+  'order_cancelled',
+  'order_timed_out',
+  'driver_assigned',
+  'driver_released',
+  'nobody_at_door',
+  'customer_answered',
+  'offer_nearby',
+  'problem_reported',
+  'problem_resolved',
+  'payment_failed',
+  'refund_issued',
+  'missed_call',
+  'chat_message',
+  'store_approved',
+  'store_refused',
+  'store_suspended',
+  'store_closed',
+  'driver_approved',
+  'driver_refused',
+  'driver_suspended',
+  'handover_recorded',
+  'handover_confirmed',
+  'handover_disputed',
+  'payout_recorded',
+  'balance_adjusted',
+] as const;
+export type NoticeKind = (typeof noticeKinds)[number];
+
+export const notice = z
+  .object({
+    /** The same by socket, by push and in the list of missed notices. */
+    id,
+    kind: z.enum(noticeKinds),
+    /** The role in which the person is told. */
+    role,
+    orderId: id.nullable(),
+    title: z.string(),
+    body: z.string(),
+  })
+  .meta({ id: 'Notice' });
+export type Notice = z.infer<typeof notice>;
+
+/** The most notices that one request lists or acknowledges. */
+export const NOTICE_BATCH = 100;
+
+export const messageBody = freeText(limits.message);
+
+const message = z
+  .object({
+    id,
+    orderId: id,
+    /** Its place in the thread, from 1. */
+    position: z.int(),
+    senderId: id,
+    senderRole: role,
+    /** Null, as the body is, once the sender's data has been deleted. */
+    senderName: z.string().nullable(),
+    body: z.string().nullable(),
+    sentAt: timestamp,
+  })
+  .meta({ id: 'Message' });
+export type Message = z.infer<typeof message>;
+
+export const contactRoutes = {
+  setPushToken: route({
+    method: 'put',
+    path: '/me/push-token',
+    summary: "Set or clear this sign-in's push token",
+    body: z.object({
+      token: z
+        .string()
+        .regex(/^[\w-]{16,64}$/)
+        .nullable(),
+    }),
+  }),
+  listMissedNotices: route({
+    method: 'get',
+    path: '/notices',
+    summary: 'List the notices that this sign-in has yet to acknowledge, oldest first',
+    reply: listOf(notice),
+  }),
+  acknowledgeNotices: route({
+    method: 'post',
+    path: '/notices/acknowledge',
+    summary: 'Say that notices were shown, so that none is repeated or sent as an SMS',
+    body: z.object({ ids: z.array(id).min(1).max(NOTICE_BATCH) }),
+  }),
+  listMessages: route({
+    method: 'get',
+    path: '/orders/:id/messages',
+    summary: "Read an order's chat, oldest first",
+    reply: listOf(message),
+  }),
+  sendMessage: route({
+    method: 'post',
+    path: '/orders/:id/messages',
+    summary: "Write in an open order's chat; with an id it is safe to repeat",
+    body: z.object({ id: id.optional(), body: messageBody }),
+    reply: message,
+    status: 201,
+  }),
+  markMessagesRead: route({
+    method: 'post',
+    path: '/orders/:id/messages/read',
+    summary: 'Mark the chat as read up to a position',
+    body: z.object({ position: z.int32().min(1) }),
+  }),
+  listUnreadCounts: route({
+    method: 'get',
+    path: '/messages/unread',
+    summary: 'Count the unread messages of each open order',
+    reply: listOf(z.object({ orderId: id, count: z.int() })),
+  }),
+};
+
+export const contactRefusals = {
+  chat_closed: {
+    status: 409,
+    es: 'El pedido ya terminó y el chat está cerrado.',
+    en: 'The order has ended and its chat is closed.',
+  },
+  too_many_messages: {
+    status: 409,
+    es: 'Puedes enviar hasta {limit} mensajes por pedido.',
+    en: 'You can send up to {limit} messages per order.',
+  },
+  message_id_taken: {
+    status: 409,
+    es: 'Ese id ya es de otro mensaje.',
+    en: 'That id belongs to another message.',
+  },
+} satisfies RefusalTable;
+
+export const contactServerEvents = {
+  notice: notice.describe('Something to show once, then acknowledge'),
+  'chat:message': message.describe('Someone on the order wrote, the person themselves included'),
+} satisfies EventTable;
