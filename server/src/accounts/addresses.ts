@@ -1,0 +1,76 @@
+import { limits, type Address, type ParsedRequestOf } from '@huacal/contract';
+import type { Context } from '../core/context';
+import type { Sql } from '../core/database';
+import { found, Refusal } from '../core/refusal';
+import { holdAccount } from './holdAccount';
+
+const COLUMNS = 'id, user_id, label, text, reference, lat, lng';
+
+export const listAddresses = (sql: Sql, userId: string) =>
+  sql.rows<Address>(
+    `select ${COLUMNS} from addresses where user_id = $1 order by created_at desc, id`,
+    [userId],
+  );
+
+export const addAddress = (
+  ctx: Context,
+  userId: string,
+  address: ParsedRequestOf<'addAddress'>['body'],
+) =>
+  ctx.db.transaction(async tx => {
+    await holdAccount(tx, userId);
+    const others = (await listAddresses(tx, userId)).filter(saved => saved.id !== address.id);
+    if (others.length >= limits.addressesPerPerson) {
+      throw new Refusal('too_many_addresses', { limit: limits.addressesPerPerson });
+    }
+    return found(
+      await tx.row<Address>(
+        `insert into addresses (${COLUMNS}, created_at)
+         values (coalesce($1, gen_random_uuid()), $2, $3, $4, $5, $6, $7, $8)
+         on conflict (id) do update set (label, text, reference, lat, lng) = ($3, $4, $5, $6, $7)
+           where addresses.user_id = $2
+         returning ${COLUMNS}`,
+        [
+          address.id,
+          userId,
+          address.label,
+          address.text,
+          address.reference,
+          address.lat,
+          address.lng,
+          ctx.clock.now(),
+        ],
+      ),
+    );
+  });
+
+export const updateAddress = async (
+  sql: Sql,
+  userId: string,
+  addressId: string,
+  change: ParsedRequestOf<'updateAddress'>['body'],
+) =>
+  found(
+    await sql.row<Address>(
+      `update addresses set
+         label = coalesce($3, label), text = coalesce($4, text),
+         lat = coalesce($5, lat), lng = coalesce($6, lng),
+         reference = case when $7 then $8 else reference end
+       where id = $1 and user_id = $2
+       returning ${COLUMNS}`,
+      [
+        addressId,
+        userId,
+        change.label,
+        change.text,
+        change.lat,
+        change.lng,
+        change.reference !== undefined,
+        change.reference,
+      ],
+    ),
+  );
+
+export async function deleteAddress(sql: Sql, userId: string, addressId: string): Promise<void> {
+  await sql.run('delete from addresses where id = $1 and user_id = $2', [addressId, userId]);
+}

@@ -1,0 +1,34 @@
+import type { Subject } from '../core/subject';
+import { addAddress, deleteAddress, listAddresses, updateAddress } from './addresses';
+import { forgetOldCodes, sendCode, spendCode } from './codes';
+import { endIdleSignIns, endSignIn, refreshSignIn, startSignIn } from './signIns';
+import { readUser, updateUser } from './users';
+
+export const accounts = {
+  handlers: {
+    requestCode: (ctx, { body, networkAddress, language }) =>
+      sendCode(ctx, { phone: body.phone, networkAddress, language }),
+    verifyCode: async (ctx, { body, language }) =>
+      startSignIn(ctx, { phone: await spendCode(ctx, body), language, deviceKey: body.deviceKey }),
+    refreshTokens: (ctx, { body }) => refreshSignIn(ctx, body.refreshToken),
+    signOut: (ctx, { body }) => endSignIn(ctx, body.refreshToken),
+
+    getMe: ({ db }, { caller }) => readUser(db, caller.userId),
+    async updateMe({ db }, { caller, body }) {
+      await updateUser(db, caller.userId, body);
+      return readUser(db, caller.userId);
+    },
+
+    listAddresses: async ({ db }, { caller }) => ({
+      items: await listAddresses(db, caller.userId),
+    }),
+    addAddress: (ctx, { caller, body }) => addAddress(ctx, caller.userId, body),
+    updateAddress: ({ db }, { caller, params, body }) =>
+      updateAddress(db, caller.userId, params.id, body),
+    deleteAddress: ({ db }, { caller, params }) => deleteAddress(db, caller.userId, params.id),
+  },
+  duties: [
+    { name: 'forgetOldCodes', everySeconds: 600, run: forgetOldCodes },
+    { name: 'endIdleSignIns', everySeconds: 3600, run: endIdleSignIns },
+  ],
+} satisfies Subject;

@@ -1,0 +1,100 @@
+import { randomUUID, timingSafeEqual } from 'node:crypto';
+import type { Language, Tokens } from '@huacal/contract';
+import type { Context } from '../core/context';
+import type { Sql, Transaction } from '../core/database';
+import { Refusal } from '../core/refusal';
+import { daysAfter } from '../core/time';
+import { issueAccessToken } from './accessTokens';
+
+// A refresh token is a signed "sign-in, generation". A phone that lost an answer asks again with
+// the same token and gets the same successor, so a weak signal never signs anyone out.
+const refreshTokenOf = (ctx: Context, signInId: string, generation: number) =>
+  `${signInId}.${generation}.${ctx.keys.hash('refresh', `${signInId}.${generation}`)}`;
+
+function readRefreshToken(ctx: Context, token: string) {
+  const [signInId = '', generation] = token.split('.');
+  const given = Buffer.from(token);
+  const genuine = Buffer.from(refreshTokenOf(ctx, signInId, Number(generation)));
+  const isGenuine = given.length === genuine.length && timingSafeEqual(given, genuine);
+  return isGenuine ? { signInId, generation: Number(generation) } : undefined;
+}
+
+const tokensOf = async (ctx: Context, signInId: string, generation: number): Promise<Tokens> => ({
+  accessToken: await issueAccessToken(ctx, signInId),
+  refreshToken: refreshTokenOf(ctx, signInId, generation),
+});
+
+export async function startSignIn(
+  ctx: Context,
+  person: { phone: string; language: Language; deviceKey?: string },
+) {
+  const signIn = await ctx.db.row<{ id: string; isNew: boolean }>(
+    `with account as (
+       insert into users (phone, language, created_at) values ($1, $2, $3)
+       on conflict (phone) do update set phone = excluded.phone
+       returning id, name, suspended_at
+     )
+     insert into sign_ins (user_id, device_hash, refreshed_at)
+     select id, $4, $3 from account where suspended_at is null
+     returning id, (select name is null from account) as is_new`,
+    [
+      person.phone,
+      person.language,
+      ctx.clock.now(),
+      ctx.keys.hash('device', person.deviceKey ?? randomUUID()),
+    ],
+  );
+  if (!signIn) {
+    throw new Refusal('account_suspended', { contact: ctx.operator.contact });
+  }
+  return { ...(await tokensOf(ctx, signIn.id, 1)), isNew: signIn.isNew };
+}
+
+export async function refreshSignIn(ctx: Context, refreshToken: string): Promise<Tokens> {
+  const token = readRefreshToken(ctx, refreshToken);
+  const isCurrent =
+    token &&
+    (await ctx.db.run(
+      'update sign_ins set used_generation = $2, refreshed_at = $3 where id = $1 and used_generation <= $2',
+      [token.signInId, token.generation, ctx.clock.now()],
+    ));
+  if (!isCurrent) {
+    // A token that returns after its successor was used has been copied.
+    await endSignIn(ctx, refreshToken);
+    throw new Refusal('unauthorized');
+  }
+  return tokensOf(ctx, token.signInId, token.generation + 1);
+}
+
+export async function endSignIn(ctx: Context, refreshToken: string): Promise<void> {
+  const token = readRefreshToken(ctx, refreshToken);
+  if (token) {
+    await ctx.db.run(
+      `with ended as (delete from sign_ins where id = $1 returning user_id)
+       update drivers d set online = false from ended
+       where d.user_id = ended.user_id
+         and not exists (select from sign_ins where user_id = d.user_id and id <> $1)`,
+      [token.signInId],
+    );
+    ctx.live.closeSockets({ signInId: token.signInId });
+  }
+}
+
+export async function endAllSignIns(ctx: Context, tx: Transaction, userId: string): Promise<void> {
+  await tx.run('delete from sign_ins where user_id = $1', [userId]);
+  await tx.run('update drivers set online = false where user_id = $1', [userId]);
+  tx.afterCommit(() => ctx.live.closeSockets({ userId }));
+}
+
+export const endIdleSignIns = (ctx: Context) =>
+  ctx.db.run('delete from sign_ins where refreshed_at < $1', [
+    daysAfter(ctx.clock.now(), -ctx.rules.idleSignInDays),
+  ]);
+
+export async function endedAmong(sql: Sql, signInIds: string[]): Promise<string[]> {
+  const ended = await sql.rows<{ id: string }>(
+    'select id from unnest($1::uuid[]) as open (id) where not exists (select from sign_ins where id = open.id)',
+    [signInIds],
+  );
+  return ended.map(({ id }) => id);
+}

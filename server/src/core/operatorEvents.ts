@@ -1,0 +1,57 @@
+import pg from 'pg';
+import type { Context } from './context';
+import type { LiveCommand } from './live';
+
+const CHANNEL = 'operator_events';
+const RETRY_MS = 1000;
+
+/** The operator's commands have no sockets, so they reach the servers through PostgreSQL. */
+export async function relayToServers(ctx: Context, command: LiveCommand): Promise<void> {
+  // The event travels by its id, because a notification holds less than a large order.
+  await ctx.db.run(
+    `with pruned as (delete from relayed_events where created_at < $2::timestamptz - interval '1 minute'),
+          added as (insert into relayed_events (event, created_at) values ($1, $2) returning id)
+     select pg_notify('${CHANNEL}', id::text) from added`,
+    [JSON.stringify(command), ctx.clock.now()],
+  );
+}
+
+export async function listenToOperator(
+  ctx: Context,
+  databaseUrl: string,
+  on: { command(command: LiveCommand): void; gap(): void },
+): Promise<() => Promise<void>> {
+  let client: pg.Client;
+  let retry: NodeJS.Timeout | undefined;
+
+  async function connect() {
+    const fresh = new pg.Client({
+      connectionString: databaseUrl,
+      keepAlive: true,
+      connectionTimeoutMillis: 15_000,
+    });
+    client = fresh;
+    let previous: Promise<unknown> = Promise.resolve();
+    fresh.on('error', () => undefined);
+    fresh.on('end', () => {
+      retry = setTimeout(() => connect().then(on.gap, () => undefined), RETRY_MS);
+    });
+    fresh.on('notification', ({ payload }) => {
+      previous = previous
+        .then(() =>
+          ctx.db.one<{ event: LiveCommand }>('select event from relayed_events where id = $1', [
+            payload,
+          ]),
+        )
+        .then(({ event }) => on.command(event), on.gap);
+    });
+    await fresh.connect();
+    await fresh.query(`listen ${CHANNEL}`);
+  }
+
+  await connect();
+  return async () => {
+    clearTimeout(retry);
+    await client.removeAllListeners('end').end();
+  };
+}

@@ -1,0 +1,69 @@
+import { promisify } from 'node:util';
+import { id, issuesIn, limits, type Language, type Route } from '@huacal/contract';
+import express, { type Request, type Response } from 'express';
+import multer from 'multer';
+import { z } from 'zod';
+import { found, Refusal } from './refusal';
+
+export function validated<Schema extends z.ZodType>(
+  schema: Schema,
+  input: unknown,
+  language: Language,
+): z.output<Schema> {
+  const result = schema.safeParse(input, issuesIn(language));
+  if (result.success) {
+    return result.data;
+  }
+  const issues = result.error.issues
+    .slice(0, 20)
+    .map(issue => ({ field: issue.path.join('.') || 'body', problem: issue.message }));
+  throw new Refusal('invalid_input', { ...issues[0], issues });
+}
+
+const isOverSize = (error: unknown) =>
+  error instanceof multer.MulterError
+    ? error.code === 'LIMIT_FILE_SIZE'
+    : error instanceof Error && 'status' in error && error.status === 413;
+
+function bodyReader({ upload }: Route) {
+  const parse = promisify(
+    upload
+      ? multer({
+          limits: { fileSize: upload.maxBytes, files: 1, fields: 5, fieldSize: 1000 },
+        }).single(upload.field)
+      : express.json({ limit: limits.bodyBytes, type: () => true }),
+  );
+  const limit = upload ? `${upload.maxBytes / 2 ** 20} MB` : `${limits.bodyBytes / 1000} KB`;
+  return (req: Request, res: Response) =>
+    parse(req, res).catch(error => {
+      throw isOverSize(error)
+        ? new Refusal('too_large', { limit })
+        : new Refusal('unreadable_request');
+    });
+}
+
+/** Reads and validates every part of a request that its route declares. */
+export function requestReader(route: Route) {
+  const { body, query, headers, upload } = route;
+  const readBody = bodyReader(route);
+  const uploaded = upload && z.object({ [upload.field]: z.instanceof(Buffer) });
+
+  return async (req: Request, res: Response, language: Language) => {
+    if (body || upload) {
+      await readBody(req, res);
+    }
+    const ids = Object.entries(req.params).map(([name, value]) => [
+      name,
+      found(id.safeParse(value).data),
+    ]);
+    return {
+      params: Object.fromEntries(ids),
+      query: query && validated(query, req.query, language),
+      headers: headers && validated(headers, req.headers, language),
+      body: body && validated(body, req.body ?? {}, language),
+      file:
+        uploaded &&
+        validated(uploaded, { [upload.field]: req.file?.buffer }, language)[upload.field],
+    };
+  };
+}

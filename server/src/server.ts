@@ -1,0 +1,87 @@
+import type { RequestListener, Server as HttpServer } from 'node:http';
+import { endedAmong } from './accounts/signIns';
+import type { Context, Environment } from './core/context';
+import { openDatabase } from './core/database';
+import { startDuties } from './core/duties';
+import { keysFrom } from './core/keys';
+import { liveThrough, signInRoom } from './core/live';
+import { createMetrics } from './core/metrics';
+import { listenToOperator } from './core/operatorEvents';
+import { trustProxies } from './core/proxy';
+import type { Duty } from './core/subject';
+import { createHttpApp } from './http';
+import { shareSockets } from './redis';
+import { carryOut, createSocketServer, serveSockets, type SocketServer } from './sockets';
+import { subjects } from './subjects';
+
+export interface Hosting {
+  createListener(app: RequestListener): HttpServer;
+  trustedProxies?: string[];
+  redisUrl?: string;
+}
+
+// The order to close a socket can be lost with Redis, or with the server that gave it.
+const closeEndedSockets = (io: SocketServer): Duty => ({
+  name: 'closeEndedSockets',
+  everySeconds: 30,
+  async run(ctx) {
+    const open = [...io.sockets.sockets.values()].map(socket => socket.data.signInId);
+    for (const signInId of await endedAmong(ctx.db, open)) {
+      carryOut(io.local, { kind: 'close', rooms: [signInRoom(signInId)] });
+    }
+  },
+});
+
+/** The whole server on a migrated database. The caller makes `listener` listen. */
+export async function createServer(environment: Environment, hosting: Hosting) {
+  const { databaseUrl, secret, ...shared } = environment;
+  const proxies = trustProxies(hosting.trustedProxies ?? []);
+  const io = createSocketServer(proxies);
+  const ctx: Context = {
+    ...shared,
+    db: openDatabase(databaseUrl, shared.log),
+    keys: keysFrom(secret),
+    live: liveThrough(command => carryOut(io, command)),
+    wake: name => duties.wake(name),
+  };
+  const resync = () => io.local.emit('resync', {});
+
+  const leaveRedis = hosting.redisUrl
+    ? await shareSockets(io, hosting.redisUrl, ctx.log, resync)
+    : undefined;
+  const leaveOperator = await listenToOperator(ctx, databaseUrl, {
+    command: command => carryOut(io.local, command),
+    gap: resync,
+  });
+  const duties = startDuties(ctx, [
+    ...subjects.flatMap(subject => subject.duties ?? []),
+    closeEndedSockets(io),
+  ]);
+
+  const metrics = createMetrics();
+  metrics.gauge('huacal_sockets', 'Open sockets on this server', () => io.sockets.sockets.size);
+  metrics.gauge(
+    'huacal_database_waiting',
+    'Statements waiting for a connection',
+    () => ctx.db.pool.waitingCount,
+  );
+
+  const listener = hosting.createListener(createHttpApp(ctx, metrics, proxies));
+  // A new TLS handshake costs seconds on a weak signal.
+  listener.keepAliveTimeout = 65_000;
+  io.attach(listener);
+  serveSockets(io, ctx);
+
+  /** Lets requests and duties in flight finish. */
+  async function close() {
+    const closingIdle = setInterval(() => listener.closeIdleConnections(), 50);
+    await io.close();
+    clearInterval(closingIdle);
+    await duties.stop();
+    await leaveOperator();
+    leaveRedis?.();
+    await ctx.db.pool.end();
+  }
+
+  return { ctx, listener, metrics, runDuties: duties.runAll, resync, close };
+}

@@ -1,0 +1,73 @@
+import { clientEvents, limits, type ClientEvents } from '@huacal/contract';
+import { Server, type DefaultEventsMap } from 'socket.io';
+import { callerOf } from './accounts/caller';
+import type { Context } from './core/context';
+import { signInRoom, userRoom, type LiveCommand } from './core/live';
+import type { ProxyTrust } from './core/proxy';
+import { perMinute } from './core/rateLimit';
+import { validated } from './core/readRequest';
+import { Refusal } from './core/refusal';
+import type { Caller } from './core/subject';
+import { listeners } from './subjects';
+
+export type SocketServer = Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, Caller>;
+type AnyListener = (ctx: Context, caller: Caller, payload: unknown) => Promise<unknown>;
+
+export const createSocketServer = (proxies: ProxyTrust): SocketServer =>
+  new Server({
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: limits.socketMessageBytes,
+    allowRequest: (req, answer) => answer(null, proxies.admits(req)),
+  });
+
+export function carryOut(on: Pick<SocketServer, 'to'>, command: LiveCommand): void {
+  if (command.kind === 'send') {
+    on.to(command.rooms).emit(command.name, command.payload);
+  } else {
+    on.to(command.rooms).disconnectSockets(true);
+  }
+}
+
+export function serveSockets(io: SocketServer, ctx: Context): void {
+  const limit = perMinute(ctx.rules.socketMessagesPerMinute);
+
+  io.use(async (socket, next) => {
+    try {
+      socket.data = await callerOf(ctx, socket.handshake.auth.token);
+      await limit(socket.data.userId);
+      next();
+    } catch (error) {
+      // Only `unauthorized` makes a phone refresh its token; after any other word it tries again.
+      const isRefused = error instanceof Refusal && error.code !== 'too_many_requests';
+      next(new Error(isRefused ? 'unauthorized' : 'unavailable'));
+    }
+  });
+
+  async function receive(caller: Caller, name: string, payload: unknown) {
+    await limit(caller.userId);
+    if (Object.hasOwn(clientEvents, name)) {
+      const event = name as keyof ClientEvents;
+      const listen = listeners[event] as AnyListener;
+      await listen(ctx, caller, validated(clientEvents[event], payload, caller.language));
+    }
+  }
+
+  io.on('connection', socket => {
+    const caller = socket.data;
+    void socket.join([userRoom(caller.userId), signInRoom(caller.signInId)]);
+    // One at a time, so that a call's candidates never overtake its description.
+    let previous: Promise<void> = Promise.resolve();
+    socket.onAny((name, payload) => {
+      previous = previous
+        .then(() => receive(caller, name, payload))
+        .catch(err => {
+          if (!(err instanceof Refusal)) {
+            ctx.log.error({ err }, 'a socket event failed');
+          } else if (err.code === 'too_many_requests') {
+            socket.disconnect(true);
+          }
+        });
+    });
+  });
+}
