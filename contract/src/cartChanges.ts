@@ -1,0 +1,95 @@
+import { z } from 'zod';
+import type { Bilingual, Language } from './language';
+import { optionFault, type OptionFault } from './linePrice';
+import { formatPesos } from './money';
+
+/** `line` is the position in the `items` that were sent. */
+const onLine = { line: z.int(), productId: z.string() };
+const amounts = { fromCents: z.int(), toCents: z.int() };
+
+/** One way in which a cart differs from what the store can sell now. Any of them blocks placing. */
+export const cartChange = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('unavailable'), ...onLine, name: z.string().nullable() }),
+  z.object({ kind: z.literal('price'), ...onLine, name: z.string(), ...amounts }),
+  z.object({ kind: z.literal('options'), ...onLine, name: z.string(), fault: optionFault }),
+  z.object({ kind: z.literal('fee'), ...amounts }),
+  z.object({ kind: z.literal('total'), ...amounts }),
+  z.object({ kind: z.literal('minimum'), minOrderCents: z.int(), shortCents: z.int() }),
+  z.object({ kind: z.literal('closed'), opensAt: z.iso.datetime().nullable() }),
+  z.object({ kind: z.literal('no_cards') }),
+  z.object({ kind: z.literal('cash_limit'), limitCents: z.int() }),
+  z.object({ kind: z.literal('too_far') }),
+]);
+export type CartChange = z.infer<typeof cartChange>;
+
+function wordFault(fault: OptionFault): Bilingual {
+  switch (fault.kind) {
+    case 'too_few':
+      return {
+        es: `elige al menos ${fault.min} en “${fault.group}”`,
+        en: `choose at least ${fault.min} in “${fault.group}”`,
+      };
+    case 'too_many':
+      return {
+        es: `elige hasta ${fault.max} en “${fault.group}”`,
+        en: `choose at most ${fault.max} in “${fault.group}”`,
+      };
+    case 'gone':
+      return {
+        es: `${fault.option ?? 'una opción'} ya no está disponible`,
+        en: `${fault.option ?? 'an option'} is no longer available`,
+      };
+  }
+}
+
+function wordAmount(what: Bilingual, change: { fromCents: number; toCents: number }): Bilingual {
+  const [from, to] = [formatPesos(change.fromCents), formatPesos(change.toCents)];
+  return {
+    es: `${what.es} cambió de ${from} a ${to}.`,
+    en: `${what.en} changed from ${from} to ${to}.`,
+  };
+}
+
+function wordChange(change: CartChange): Bilingual {
+  switch (change.kind) {
+    case 'unavailable':
+      return {
+        es: `${change.name ?? 'Un producto'} ya no está disponible.`,
+        en: `${change.name ?? 'An item'} is no longer available.`,
+      };
+    case 'price':
+      return wordAmount({ es: change.name, en: change.name }, change);
+    case 'options': {
+      const { es, en } = wordFault(change.fault);
+      return { es: `${change.name}: ${es}.`, en: `${change.name}: ${en}.` };
+    }
+    case 'fee':
+      return wordAmount({ es: 'El envío', en: 'The delivery fee' }, change);
+    case 'total':
+      return wordAmount({ es: 'El total', en: 'The total' }, change);
+    case 'minimum': {
+      const [short, minimum] = [formatPesos(change.shortCents), formatPesos(change.minOrderCents)];
+      return {
+        es: `Te faltan ${short} para el pedido mínimo de ${minimum}.`,
+        en: `Add ${short} to reach the minimum order of ${minimum}.`,
+      };
+    }
+    case 'closed':
+      return { es: 'La tienda está cerrada.', en: 'The store is closed.' };
+    case 'no_cards':
+      return { es: 'Esta tienda no acepta tarjeta.', en: 'This store does not take cards.' };
+    case 'cash_limit':
+      return {
+        es: `En efectivo puedes pedir hasta ${formatPesos(change.limitCents)}.`,
+        en: `Cash orders can be up to ${formatPesos(change.limitCents)}.`,
+      };
+    case 'too_far':
+      return {
+        es: 'La tienda no entrega en esta dirección.',
+        en: 'The store does not deliver to this address.',
+      };
+  }
+}
+
+export const describeChange = (change: CartChange, language: Language): string =>
+  wordChange(change)[language];

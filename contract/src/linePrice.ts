@@ -1,0 +1,66 @@
+import { z } from 'zod';
+
+/** As much of a product as its price depends on. */
+export interface Priced {
+  priceCents: number;
+  optionGroups: readonly {
+    id: string;
+    name: string;
+    min: number;
+    max: number;
+    options: readonly { id: string; name: string; priceCents: number; available?: boolean }[];
+  }[];
+}
+
+/** Copied onto the line, so that later edits to the menu leave the order as it was. */
+export const chosenOption = z.object({
+  id: z.string(),
+  group: z.string(),
+  name: z.string(),
+  priceCents: z.int(),
+});
+export type ChosenOption = z.infer<typeof chosenOption>;
+
+export const optionFault = z.discriminatedUnion('kind', [
+  z.object({
+    kind: z.enum(['too_few', 'too_many']),
+    groupId: z.string(),
+    group: z.string(),
+    min: z.int(),
+    max: z.int(),
+  }),
+  /** Sold out, or, with no name, no longer on the menu. */
+  z.object({ kind: z.literal('gone'), optionId: z.string(), option: z.string().nullable() }),
+]);
+export type OptionFault = z.infer<typeof optionFault>;
+
+export interface LinePrice {
+  unitPriceCents: number;
+  /** In the menu's order. */
+  options: ChosenOption[];
+  /** The line can be ordered only when there are none. */
+  faults: OptionFault[];
+}
+
+export function priceLine(product: Priced, optionIds: readonly string[] = []): LinePrice {
+  const unmatched = new Set(optionIds);
+  const options: ChosenOption[] = [];
+  const faults: OptionFault[] = [];
+
+  for (const { id: groupId, name: group, min, max, options: offered } of product.optionGroups) {
+    const chosen = offered.filter(option => unmatched.delete(option.id));
+    for (const { id, name, priceCents, available } of chosen) {
+      options.push({ id, group, name, priceCents });
+      if (available === false) {
+        faults.push({ kind: 'gone', optionId: id, option: name });
+      }
+    }
+    if (chosen.length < min || chosen.length > max) {
+      faults.push({ kind: chosen.length < min ? 'too_few' : 'too_many', groupId, group, min, max });
+    }
+  }
+  unmatched.forEach(optionId => faults.push({ kind: 'gone', optionId, option: null }));
+
+  const extrasCents = options.reduce((sum, option) => sum + option.priceCents, 0);
+  return { unitPriceCents: product.priceCents + extrasCents, options, faults };
+}
