@@ -1,0 +1,23 @@
+import type { Clock } from '@huacal/server/core/context';
+import type { PushMessage } from '@huacal/server/gateways/push';
+
+export function smsInbox(clock: Clock) {
+  const texts: { to: string; text: string; sentAt: string }[] = [];
+  return {
+    async send({ to, text }: { to: string; text: string }): Promise<void> {
+      texts.push({ to, text, sentAt: clock.now().toISOString() });
+    },
+    /** Newest first; everyone's unless a number is given. */
+    read: (phone?: string) => texts.filter(({ to }) => !phone || to === phone).reverse(),
+  };
+}
+
+export function pushInbox() {
+  const sent: PushMessage[] = [];
+  return {
+    sent,
+    async send(message: PushMessage): Promise<void> {
+      sent.push(message);
+    },
+  };
+}

@@ -1,0 +1,22 @@
+import { id, limits, lineOfText } from '@huacal/contract';
+import { InvalidArgumentError } from 'commander';
+
+export function idArgument(typed: string): string {
+  const parsed = id.safeParse(typed.trim());
+  if (!parsed.success) {
+    throw new InvalidArgumentError('That is not an id.');
+  }
+  return parsed.data;
+}
+
+/** As people read it off a screen: `#k7m4qd` is `K7M4QD`. */
+export const orderCodeArgument = (typed: string): string =>
+  typed.replace(/[#\s]/g, '').toUpperCase();
+
+export function reasonArgument(typed: string): string {
+  const parsed = lineOfText(limits.reason).safeParse(typed);
+  if (!parsed.success) {
+    throw new InvalidArgumentError(`It takes 1 to ${limits.reason} printable characters.`);
+  }
+  return parsed.data;
+}

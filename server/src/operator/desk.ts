@@ -1,0 +1,83 @@
+import { userInfo } from 'node:os';
+import type { Writable } from 'node:stream';
+import type { Command } from 'commander';
+import type { Context, Environment } from '../core/context';
+import { openDatabase } from '../core/database';
+import { keysFrom } from '../core/keys';
+import { liveThrough, type LiveCommand } from '../core/live';
+import { relayToServers } from '../core/operatorEvents';
+import { asTable, type Outcome } from './table';
+
+type Work<Args extends unknown[], Result> = (ctx: Context, ...args: Args) => Promise<Result>;
+
+/** Runs `work` and its audit row as one transaction, into which the rules' own are folded. */
+function audited<Result>(ctx: Context, command: Command, work: () => Promise<Result>) {
+  const { db } = ctx;
+  return db.transaction(async tx => {
+    await tx.run(
+      'insert into operator_actions (at, operator, command, arguments) values ($1, $2, $3, $4)',
+      [
+        ctx.clock.now(),
+        process.env.SUDO_USER ?? userInfo().username,
+        command.name(),
+        JSON.stringify({ values: command.args, ...command.opts() }),
+      ],
+    );
+    ctx.db = { ...tx, pool: db.pool, transaction: inner => inner(tx) };
+    return work().finally(() => (ctx.db = db));
+  });
+}
+
+/** Makes commander actions. Each gets the context, then commander's arguments and options. */
+export function createDesk(loadEnvironment: () => Promise<Environment>, out: Writable) {
+  async function withContext(work: (ctx: Context) => Promise<void>) {
+    const { databaseUrl, secret, ...shared } = await loadEnvironment();
+    const forOpenApps: LiveCommand[] = [];
+    const ctx: Context = {
+      ...shared,
+      db: openDatabase(databaseUrl, shared.log),
+      keys: keysFrom(secret),
+      live: liveThrough(command => forOpenApps.push(command)),
+      // The servers' own sweeps find new work within a second.
+      wake: () => undefined,
+    };
+    try {
+      await work(ctx);
+      for (const command of forOpenApps) {
+        await relayToServers(ctx, command);
+      }
+    } finally {
+      await ctx.db.pool.end();
+    }
+  }
+
+  function print(ctx: Context, command: Command, outcome: Outcome) {
+    const text = command.optsWithGlobals().json
+      ? JSON.stringify(outcome, null, 2)
+      : asTable(outcome, ctx.town.timeZone);
+    out.write(`${text}\n`);
+  }
+
+  return {
+    out,
+    /** Reads, and prints what it returns. */
+    report: <Args extends unknown[]>(work: Work<Args, Outcome>) =>
+      function (this: Command, ...args: Args) {
+        return withContext(async ctx => print(ctx, this, await work(ctx, ...args)));
+      },
+    /** Changes something, is audited, and prints what it returns. */
+    change: <Args extends unknown[]>(work: Work<Args, Outcome>) =>
+      function (this: Command, ...args: Args) {
+        return withContext(async ctx =>
+          print(ctx, this, await audited(ctx, this, () => work(ctx, ...args))),
+        );
+      },
+    /** Writes its own output. */
+    stream:
+      <Args extends unknown[]>(work: Work<Args, void>) =>
+      (...args: Args) =>
+        withContext(ctx => work(ctx, ...args)),
+  };
+}
+
+export type Desk = ReturnType<typeof createDesk>;

@@ -1,0 +1,53 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createHyperswitch } from '@huacal/server/gateways/hyperswitch';
+import { startCardStandIn } from '../../dev/cards';
+import { startDevServer } from '../../dev/server';
+import { movableClock } from '../../dev/server/clock';
+import { throwawayDatabase } from '../../dev/server/databases';
+
+/**
+ * The real server on a throwaway database, with the real card adapter on the gateway's stand-in.
+ * Takes `startDevServer`'s options, and `cardTimeoutMs`.
+ */
+export async function startTestServer({ cardTimeoutMs, ...overrides } = {}) {
+  const database = await throwawayDatabase();
+  const photoDir = await mkdtemp(join(tmpdir(), 'huacal-photos-'));
+  const cards = await startCardStandIn();
+  const options = {
+    databaseUrl: database.url,
+    photoDir,
+    clock: movableClock(),
+    ...overrides,
+    // Every test signs in from the same address.
+    rules: { codesPerNetworkPerHour: 100_000, ...overrides.rules },
+    gateways: {
+      cards: createHyperswitch({ ...cards, timeoutMs: cardTimeoutMs }),
+      ...overrides.gateways,
+    },
+  };
+
+  let running;
+  const server = {
+    options,
+    cards,
+    databaseUrl: database.url,
+    /** After `stop`, comes back on the same port, database and clock. */
+    async start() {
+      running = await startDevServer({ ...options, port: server.port ?? options.port });
+      Object.assign(server, running, { close });
+    },
+    async stop() {
+      await running?.close();
+      running = undefined;
+    },
+  };
+  async function close() {
+    // A call that the gateway was told to hang would hold the server open.
+    await Promise.all([server.stop(), cards.close()]);
+    await Promise.all([database.drop(), rm(photoDir, { recursive: true, force: true })]);
+  }
+  await server.start();
+  return server;
+}
