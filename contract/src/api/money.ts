@@ -1,5 +1,248 @@
-import type { EventTable, RefusalTable } from './route';
+import { z } from 'zod';
+import { periods } from '../businessDays';
+import { cents, id, optionalText, timestamp } from '../fields';
+import { limits } from '../limits';
+import { route, type EventTable, type RefusalTable } from './route';
 
-export const moneyRoutes = {};
-export const moneyRefusals = {} satisfies RefusalTable;
-export const moneyServerEvents = {} satisfies EventTable;
+export * from '../businessDays';
+
+const day = z.iso.date();
+const periodsAgo = z.coerce.number<number | string>().int().min(0).max(600).default(0);
+
+const savedCard = z.object({ brand: z.string().nullable(), lastFour: z.string() });
+export type SavedCard = z.infer<typeof savedCard>;
+
+const wallet = z
+  .object({
+    /** Null on any phone but the one that saved it. */
+    card: savedCard.nullable(),
+    /** The latest visit to the gateway's page, unless it saved a card or ran out of time. */
+    saving: z.enum(['waiting', 'declined']).nullable(),
+  })
+  .meta({ id: 'Wallet' });
+export type Wallet = z.infer<typeof wallet>;
+
+export const handoverForm = z.object({ amountCents: cents.min(1) });
+export const disputeForm = z.object({ note: optionalText(limits.reason) });
+
+const handover = z
+  .object({
+    id,
+    driverId: id,
+    driverName: z.string().nullable(),
+    storeId: id,
+    storeName: z.string(),
+    amountCents: cents,
+    /** `settled` is the operator's word on one that was disputed or never answered. */
+    status: z.enum(['pending', 'confirmed', 'disputed', 'settled']),
+    note: z.string().nullable(),
+    createdAt: timestamp,
+  })
+  .meta({ id: 'Handover' });
+export type Handover = z.infer<typeof handover>;
+
+const holding = handover
+  .pick({ driverId: true, driverName: true, storeId: true, storeName: true })
+  .extend({ heldCents: z.int() })
+  .meta({ id: 'Holding', description: "A store's cash that a driver has yet to hand over" });
+export type Holding = z.infer<typeof holding>;
+
+const movement = z
+  .object({
+    id: z.string(),
+    kind: z.enum(['refund', 'adjustment', 'shortfall_allowed', 'payout', 'payment_received']),
+    /** Its effect on the balance. */
+    amountCents: z.int(),
+    orderCode: z.string().nullable(),
+    note: z.string().nullable(),
+    at: timestamp,
+  })
+  .meta({ id: 'Movement' });
+export type Movement = z.infer<typeof movement>;
+
+/** What both a driver and a store see of their account. */
+const standing = z.object({
+  today: day,
+  from: day,
+  to: day,
+  /** What the platform owes them; below zero, what they owe it. */
+  balanceCents: z.int(),
+  /** Cash whose handover awaits the store's answer does not count. */
+  cashHeldCents: z.int(),
+  holdings: z.array(holding),
+  /** Pending and disputed ones, oldest first. */
+  handovers: z.array(handover),
+  /** What the operator recorded in the period, newest first. */
+  movements: z.array(movement),
+});
+export type Standing = z.infer<typeof standing>;
+
+const earning = z.object({
+  orderId: id,
+  code: z.string(),
+  storeName: z.string(),
+  paymentMethod: z.enum(['card', 'cash']),
+  day,
+  deliveredAt: timestamp,
+  /** From taking the order to delivering it. */
+  workedSeconds: z.int(),
+  deliveryFeeCents: cents,
+  tipCents: cents,
+  driverPayoutCents: cents,
+});
+export type Earning = z.infer<typeof earning>;
+
+const earnings = standing
+  .extend({
+    todayCents: z.int(),
+    todayDeliveries: z.int(),
+    weekCents: z.int(),
+    /** The week's deliveries, newest first. */
+    items: z.array(earning),
+  })
+  .meta({ id: 'Earnings' });
+export type Earnings = z.infer<typeof earnings>;
+
+const takings = z
+  .object({
+    orders: z.int(),
+    salesCents: z.int(),
+    /** Refunds that the store bore, before the commission on them was returned. */
+    refundsCents: z.int(),
+    commissionCents: z.int(),
+    netCents: z.int(),
+  })
+  .meta({ id: 'Takings' });
+export type Takings = z.infer<typeof takings>;
+
+const takingsByMethod = z.object({ card: takings, cash: takings, total: takings });
+export type TakingsByMethod = z.infer<typeof takingsByMethod>;
+
+const payouts = standing
+  .extend({
+    ...takingsByMethod.shape,
+    /** The days on which money moved, newest first. */
+    days: z.array(takingsByMethod.extend({ day })),
+  })
+  .meta({ id: 'Payouts' });
+export type Payouts = z.infer<typeof payouts>;
+
+export const moneyRoutes = {
+  getCard: route({
+    method: 'get',
+    path: '/me/card',
+    summary: "Read this phone's saved card",
+    reply: wallet,
+  }),
+  openCardPage: route({
+    method: 'post',
+    path: '/me/card',
+    summary: "Get the address of the gateway's page, where a card is saved or replaced",
+    reply: z.object({ url: z.url() }),
+  }),
+  removeCard: route({ method: 'delete', path: '/me/card', summary: 'Remove the saved card' }),
+  getEarnings: route({
+    method: 'get',
+    path: '/drivers/me/earnings',
+    summary: "Read a week of the driver's earnings, and the cash held",
+    query: z.object({ weeksAgo: periodsAgo }),
+    reply: earnings,
+  }),
+  getPayouts: route({
+    method: 'get',
+    path: '/stores/:id/payouts',
+    summary: "Read a store's takings by day and method, and its balance",
+    query: z.object({ period: z.enum(periods).default('week'), ago: periodsAgo }),
+    reply: payouts,
+  }),
+  recordHandover: route({
+    method: 'put',
+    path: '/handovers/:id',
+    summary: 'Record cash handed to a store. The phone makes the id, so it is safe to repeat',
+    body: handoverForm.extend({ storeId: id }),
+    reply: handover,
+  }),
+  confirmHandover: route({
+    method: 'post',
+    path: '/handovers/:id/confirm',
+    summary: 'Confirm, as the store, that the cash arrived',
+    reply: handover,
+  }),
+  disputeHandover: route({
+    method: 'post',
+    path: '/handovers/:id/dispute',
+    summary: 'Say, as the store, that the amount does not match',
+    body: disputeForm,
+    reply: handover,
+  }),
+};
+
+export const moneyRefusals = {
+  cash_only_town: {
+    status: 409,
+    es: 'Por ahora solo se puede pagar en efectivo.',
+    en: 'Only cash is accepted for now.',
+  },
+  card_missing: {
+    status: 402,
+    es: 'No tienes una tarjeta guardada en este teléfono. Agrega una o paga en efectivo.',
+    en: 'You have no card saved on this phone. Add one, or pay in cash.',
+  },
+  card_no_funds: {
+    status: 402,
+    es: 'Tu tarjeta no tiene fondos suficientes. Usa otra o paga en efectivo.',
+    en: 'Your card has insufficient funds. Use another, or pay in cash.',
+  },
+  card_expired: {
+    status: 402,
+    es: 'Tu tarjeta está vencida. Usa otra o paga en efectivo.',
+    en: 'Your card has expired. Use another, or pay in cash.',
+  },
+  card_save_again: {
+    status: 402,
+    es: 'Tu banco pide verificar la tarjeta. Agrégala de nuevo o paga en efectivo.',
+    en: 'Your bank wants to verify the card. Add it again, or pay in cash.',
+  },
+  card_bank_down: {
+    status: 402,
+    es: 'El banco no contestó y no se te cobrará. Intenta de nuevo o paga en efectivo.',
+    en: "The bank didn't answer, and you won't be charged. Try again, or pay in cash.",
+  },
+  card_declined: {
+    status: 402,
+    es: 'Tu banco rechazó la tarjeta. Usa otra o paga en efectivo.',
+    en: 'Your bank declined the card. Use another, or pay in cash.',
+  },
+  card_tried_too_often: {
+    status: 429,
+    es: 'Hiciste demasiados intentos con tarjeta. Espera una hora o paga en efectivo.',
+    en: 'Too many card attempts. Wait an hour, or pay in cash.',
+  },
+  card_page_unavailable: {
+    status: 424,
+    es: 'No pudimos abrir la página de pago. Intenta de nuevo en un momento.',
+    en: "We couldn't open the payment page. Try again in a moment.",
+  },
+  handover_too_large: {
+    status: 409,
+    es: 'Solo tienes {heldCents} por liquidar con esta tienda.',
+    en: 'You only hold {heldCents} for this store.',
+  },
+  handover_differs: {
+    status: 409,
+    es: 'Esta entrega ya quedó registrada por {amountCents}.',
+    en: 'This handover was already recorded, for {amountCents}.',
+  },
+  handover_answered: {
+    status: 409,
+    es: 'Esta entrega de efectivo ya tiene respuesta.',
+    en: 'This handover has already been answered.',
+  },
+} satisfies RefusalTable;
+
+export const moneyServerEvents = {
+  'money:changed': z
+    .object({})
+    .describe('Earnings, payouts or a handover changed: read them again'),
+  'card:changed': z.object({}).describe('The saved card changed: read it again'),
+} satisfies EventTable;
