@@ -1,0 +1,63 @@
+import { formatPesos, type ProblemReason } from '@huacal/contract';
+import type { Context } from '../core/context';
+import type { Transaction } from '../core/database';
+import { textOperator } from '../notices/outbox';
+import { markOrderChanged } from '../orders/announce';
+
+/** How the operator's text names each kind. */
+const KINDS = {
+  reported: 'alguien reportó un problema',
+  preparing_too_long: 'cancelado, la tienda nunca lo marcó listo',
+  no_driver: 'cancelado, ningún repartidor lo tomó',
+  nobody_at_door: 'cancelado, nadie abrió la puerta',
+  late_on_road: 'sigue en camino mucho después de su hora',
+  cash_short: 'faltó efectivo',
+  capture_failed: 'no se pudo cobrar la tarjeta',
+  void_failed: 'no se pudo liberar el cargo a la tarjeta',
+  refund_failed: 'no se pudo hacer el reembolso',
+  handover_disputed: 'una tienda no reconoce una entrega de efectivo',
+  handover_unanswered: 'una tienda no ha confirmado una entrega de efectivo',
+};
+export type ProblemKind = keyof typeof KINDS;
+
+export interface NewProblem {
+  kind: ProblemKind;
+  orderId?: string | null;
+  handoverId?: string;
+  /** Whoever typed the note, so that it goes when their data is deleted. */
+  reporterId?: string;
+  reason?: ProblemReason;
+  note?: string | null;
+  amountCents?: number;
+}
+
+/** Puts a problem before the operator, by text too. False when the very same one is already open. */
+export async function openProblem(
+  ctx: Context,
+  tx: Transaction,
+  { kind, orderId, handoverId, reporterId, reason, note, amountCents }: NewProblem,
+): Promise<boolean> {
+  const opened = await tx.row<{ id: number; code: string | null }>(
+    `insert into problems
+       (kind, order_id, handover_id, reporter_id, reason, note, amount_cents, opened_at)
+     select $1::text, $2::uuid, $3::uuid, $4::uuid, $5::text, $6::text, $7::int, $8
+     where not exists (
+       select from problems where settled_at is null and kind = $1
+         and (order_id, handover_id, reporter_id, reason, note, amount_cents)
+           is not distinct from ($2, $3, $4, $5, $6, $7)
+     )
+     returning id, (select code from orders where id = $2)`,
+    [kind, orderId, handoverId, reporterId, reason, note, amountCents, ctx.clock.now()],
+  );
+  if (!opened) {
+    return false;
+  }
+  // The note stays out of the text: a person's words must not outlive their deletion.
+  const subject = opened.code ? `, pedido ${opened.code}` : '';
+  const amount = amountCents === undefined ? '' : ` (${formatPesos(amountCents)})`;
+  await textOperator(ctx, tx, `Problema ${opened.id}${subject}: ${KINDS[kind]}${amount}.`);
+  if (orderId) {
+    await markOrderChanged(ctx, tx, orderId);
+  }
+  return true;
+}
