@@ -1,3 +1,16 @@
 import type { Subject } from '../core/subject';
+import { sendMessage } from './send';
+import { readThread } from './thread';
+import { markRead, unreadCounts } from './unread';
 
-export const chat = { handlers: {} } satisfies Subject;
+export const chat = {
+  handlers: {
+    listMessages: async ({ db }, { caller, params }) => ({
+      items: await readThread(db, caller, params.id),
+    }),
+    sendMessage: (ctx, { caller, params, body }) => sendMessage(ctx, caller, params.id, body),
+    markMessagesRead: ({ db }, { caller, params, body }) =>
+      markRead(db, caller, params.id, body.position),
+    listUnreadCounts: async ({ db }, { caller }) => ({ items: await unreadCounts(db, caller) }),
+  },
+} satisfies Subject;

@@ -1,3 +1,15 @@
 import type { Subject } from '../core/subject';
+import { fallBackToTexts } from './fallback';
+import { pruneNotices } from './forget';
+import { acknowledgeNotices, missedNotices } from './inbox';
+import { sendPushes, setPushToken } from './pushes';
+import { sendTexts } from './texts';
 
-export const notices = { handlers: {} } satisfies Subject;
+export const notices = {
+  handlers: {
+    setPushToken: (ctx, { caller, body }) => setPushToken(ctx, caller.signInId, body.token),
+    listMissedNotices: async (ctx, { caller }) => ({ items: await missedNotices(ctx, caller) }),
+    acknowledgeNotices: (ctx, { caller, body }) => acknowledgeNotices(ctx, caller, body.ids),
+  },
+  duties: [sendPushes, fallBackToTexts, sendTexts, pruneNotices],
+} satisfies Subject;

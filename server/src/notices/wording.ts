@@ -6,11 +6,10 @@ import {
   type Notice,
 } from '@huacal/contract';
 
-/** All that a notice may tell. It shows on a locked phone, so it holds no name, address or typed text. */
-export interface NoticeFacts {
-  code?: string;
-  minutes?: number;
-  amountCents?: number;
+export interface StoredNotice extends Omit<Notice, 'title' | 'body'> {
+  /** A notice shows on a locked phone, so it holds no name, address or typed text. */
+  facts: { code?: string; minutes?: number; amountCents?: number };
+  language: Language;
 }
 
 type Words = Bilingual<[title: string, body: string]>;
@@ -76,6 +75,10 @@ const WORDING: Record<NoticeKind, Words & Partial<Record<Notice['role'], Words>>
   driver_assigned: {
     es: ['Repartidor asignado', 'Ya va hacia la tienda.'],
     en: ['Driver assigned', 'They are heading to the store.'],
+    driver: {
+      es: ['Tienes una entrega', 'Huacal te asignó este pedido.'],
+      en: ['You have a delivery', 'Huacal assigned you this order.'],
+    },
   },
   driver_released: {
     es: ['Buscando repartidor', 'El anterior ya no puede llevar el pedido.'],
@@ -171,12 +174,13 @@ const WORDING: Record<NoticeKind, Words & Partial<Record<Notice['role'], Words>>
   },
 };
 
-export function wordNotice(
-  { kind, role, facts }: Pick<Notice, 'kind' | 'role'> & { facts: NoticeFacts },
-  language: Language,
-): Pick<Notice, 'title' | 'body'> {
+export function wordNotice({ id, kind, role, orderId, facts, language }: StoredNotice): Notice {
   const [title, body] = (WORDING[kind][role] ?? WORDING[kind])[language];
   return {
+    id,
+    kind,
+    role,
+    orderId,
     title: facts.code ? `${title} #${facts.code}` : title,
     body: body
       .replace('{minutes}', String(facts.minutes))

@@ -1,0 +1,55 @@
+import type { Message, Role } from '@huacal/contract';
+import type { Sql } from '../core/database';
+import { found } from '../core/refusal';
+import type { Caller } from '../core/subject';
+
+interface OrderPeople {
+  id: string;
+  code: string;
+  isClosed: boolean;
+  customerId: string;
+  ownerId: string;
+  driverId: string | null;
+}
+
+interface Member {
+  userId: string;
+  role: Role;
+}
+
+/** Only those on the order now may enter, so a released driver is told that there is no such thread. */
+export async function enterThread(sql: Sql, orderId: string, userId: string) {
+  const { customerId, ownerId, driverId, ...order } = found(
+    await sql.row<OrderPeople>(
+      `select o.id, o.code, o.closed_at is not null as is_closed, o.customer_id, s.owner_id, o.driver_id
+       from orders o join stores s on s.id = o.store_id where o.id = $1`,
+      [orderId],
+    ),
+  );
+  const members: Member[] = [{ userId: customerId, role: 'customer' }];
+  // An owner who orders from their own store is in the thread once.
+  if (ownerId !== customerId) {
+    members.push({ userId: ownerId, role: 'store' });
+  }
+  if (driverId) {
+    members.push({ userId: driverId, role: 'driver' });
+  }
+  return { order, members, me: found(members.find(member => member.userId === userId)) };
+}
+
+/** The store writes under its own name, not its owner's. */
+export const messagesFrom = (sql: Sql, orderId: string, firstPosition = 1) =>
+  sql.rows<Message>(
+    `select m.id, m.order_id, m.position, m.sender_id, m.sender_role, m.body,
+       to_char(m.sent_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as sent_at,
+       case m.sender_role
+         when 'store' then (select name from stores where owner_id = m.sender_id)
+         else (select name from users where id = m.sender_id) end as sender_name
+     from messages m where m.order_id = $1 and m.position >= $2 order by m.position`,
+    [orderId, firstPosition],
+  );
+
+export async function readThread(sql: Sql, caller: Caller, orderId: string): Promise<Message[]> {
+  await enterThread(sql, orderId, caller.userId);
+  return messagesFrom(sql, orderId);
+}

@@ -1,0 +1,59 @@
+import type { Notice, NoticeKind, NotificationSettings, OrderStatus, Role } from '@huacal/contract';
+
+interface Policy {
+  /** The switch in Profile that turns it off. With none, it is always sent. */
+  setting?: keyof NotificationSettings;
+  /** After this long it is old news, and a phone that was away is not shown it. */
+  lifeMinutes: number;
+  /** It goes out as an SMS when no phone acknowledges it. */
+  matters?: true;
+  /** The SMS is dropped once the order has left this status. */
+  whileStatus?: OrderStatus;
+}
+
+const progress: Policy = { setting: 'orderUpdates', lifeMinutes: 120 };
+const ending: Policy = { ...progress, matters: true };
+const stopWork: Policy = { lifeMinutes: 120, matters: true };
+const standing: Policy = { lifeMinutes: 3 * 24 * 60 };
+
+/** A role that is not named gets the kind's own policy. */
+const POLICIES: Record<NoticeKind, Policy & Partial<Record<Role, Policy>>> = {
+  order_placed: { lifeMinutes: 30, matters: true, whileStatus: 'placed' },
+  order_accepted: progress,
+  order_delayed: progress,
+  order_ready: progress,
+  order_picked_up: {
+    ...progress,
+    customer: { ...progress, matters: true, whileStatus: 'picked_up' },
+  },
+  order_delivered: progress,
+  order_rejected: ending,
+  order_cancelled: { ...stopWork, customer: ending },
+  order_timed_out: { ...stopWork, customer: ending },
+  driver_assigned: { ...progress, driver: { lifeMinutes: 120 } },
+  driver_released: { ...progress, driver: { lifeMinutes: 120 } },
+  nobody_at_door: { lifeMinutes: 30, matters: true, whileStatus: 'picked_up' },
+  customer_answered: { lifeMinutes: 30 },
+  offer_nearby: { setting: 'offers', lifeMinutes: 5 },
+  problem_reported: progress,
+  problem_resolved: standing,
+  payment_failed: standing,
+  refund_issued: standing,
+  missed_call: { lifeMinutes: 60 },
+  chat_message: { setting: 'chat', lifeMinutes: 60 },
+  store_approved: standing,
+  store_refused: standing,
+  store_suspended: standing,
+  store_closed: standing,
+  driver_approved: standing,
+  driver_refused: standing,
+  driver_suspended: standing,
+  handover_recorded: standing,
+  handover_confirmed: standing,
+  handover_disputed: standing,
+  payout_recorded: standing,
+  balance_adjusted: standing,
+};
+
+export const policyOf = ({ kind, role }: Pick<Notice, 'kind' | 'role'>): Policy =>
+  POLICIES[kind][role] ?? POLICIES[kind];
