@@ -1,5 +1,6 @@
 import { tzOffset } from '@date-fns/tz';
 import { z } from 'zod';
+import { explained, timestamp } from './fields';
 import { limits } from './limits';
 
 export const weekdays = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
@@ -12,7 +13,13 @@ export const hourRange = z
     close: z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/),
   })
   // Equal ends could mean all day or never.
-  .refine(range => range.open !== range.close, { path: ['close'] });
+  .refine(range => range.open !== range.close, {
+    path: ['close'],
+    ...explained({
+      es: 'No puede abrir y cerrar a la misma hora',
+      en: 'It cannot open and close at the same time',
+    }),
+  });
 export type HourRange = z.infer<typeof hourRange>;
 
 export const ALL_DAY: HourRange = { open: '00:00', close: '24:00' };
@@ -34,9 +41,9 @@ export interface Schedule {
 export const opening = z.object({
   openNow: z.boolean(),
   /** Null when closed, or open all week. */
-  closesAt: z.iso.datetime().nullable(),
+  closesAt: timestamp.nullable(),
   /** Null when open, switched off or without hours. */
-  opensAt: z.iso.datetime().nullable(),
+  opensAt: timestamp.nullable(),
 });
 export type Opening = z.infer<typeof opening>;
 

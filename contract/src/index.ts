@@ -17,5 +17,6 @@ export * from './language';
 export * from './limits';
 export * from './money';
 export * from './phoneNumber';
+export * from './search';
 export * from './text';
 export * from './townTime';

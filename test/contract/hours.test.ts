@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { ALL_DAY, openingOf, weekdayAt, weekdays, weekHours } from '../../contract/src/hours';
+import { ALL_DAY, openingOf, weekdayAt, weekdays, weekHours } from '@huacal/contract';
 
 const ZONE = 'America/Mexico_City';
 const MINUTE = 60_000;

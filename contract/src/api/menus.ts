@@ -1,5 +1,246 @@
-import type { EventTable, RefusalTable } from './route';
+import { z } from 'zod';
+import { cents, explained, id, lineOfText, optionalText } from '../fields';
+import { limits } from '../limits';
+import { route, type EventTable, type RefusalTable } from './route';
+import { photoUpload } from './stores';
 
-export const menuRoutes = {};
-export const menuRefusals = {} satisfies RefusalTable;
-export const menuServerEvents = {} satisfies EventTable;
+const productOption = z.object({ id, name: lineOfText(limits.optionName), priceCents: cents });
+export type ProductOption = z.infer<typeof productOption>;
+
+const optionGroup = z.object({
+  id,
+  name: lineOfText(limits.optionName),
+  min: z.int().min(0),
+  max: z.int().min(1).max(limits.optionsPerGroup),
+  options: z.array(productOption),
+});
+export type OptionGroup = z.infer<typeof optionGroup>;
+
+const optionGroupForm = optionGroup
+  .partial({ id: true })
+  .extend({
+    options: z
+      .array(productOption.partial({ id: true }))
+      .min(1)
+      .max(limits.optionsPerGroup),
+  })
+  .refine(({ min, max, options }) => min <= max && min <= options.length, {
+    path: ['min'],
+    ...explained({
+      es: 'El mínimo no puede pasar del máximo ni del número de opciones',
+      en: 'The minimum cannot exceed the maximum or the number of options',
+    }),
+  });
+
+function hasDistinctIds(groups: z.infer<typeof optionGroupForm>[]): boolean {
+  const ids = groups.flatMap(group => [group, ...group.options]).flatMap(each => each.id ?? []);
+  return new Set(ids).size === ids.length;
+}
+
+export const productForm = z.object({
+  sectionId: id,
+  name: lineOfText(limits.productName),
+  description: optionalText(limits.productDescription),
+  priceCents: cents,
+  available: z.boolean(),
+  optionGroups: z.array(optionGroupForm).max(limits.optionGroups).refine(hasDistinctIds),
+});
+
+export const sectionForm = z.object({ name: lineOfText(limits.sectionName) });
+
+/** In a request, the place to take in the list, from 0. The others make room. */
+const position = z.int().min(0).max(limits.productsPerStore);
+
+const product = productForm
+  .extend({
+    id,
+    storeId: id,
+    description: z.string().nullable(),
+    photoUrl: z.string().nullable(),
+    position,
+    optionGroups: z.array(optionGroup),
+  })
+  .meta({ id: 'Product' });
+export type Product = z.infer<typeof product>;
+
+const sectionHeading = sectionForm.extend({ id, storeId: id, position });
+export type SectionHeading = z.infer<typeof sectionHeading>;
+
+const menuSection = sectionHeading
+  .extend({ products: z.array(product) })
+  .meta({ id: 'MenuSection' });
+export type MenuSection = z.infer<typeof menuSection>;
+
+const menu = z.object({ version: z.int(), sections: z.array(menuSection) });
+export type Menu = z.infer<typeof menu>;
+
+const importedValues = product.pick({ description: true, priceCents: true, available: true });
+
+const importChange = importedValues.extend({
+  name: z.string(),
+  section: z.string(),
+  /** Null for a new product. */
+  before: importedValues.nullable(),
+});
+export type ImportChange = z.infer<typeof importChange>;
+
+const importFault = z.object({ row: z.int(), message: z.string() });
+export type ImportFault = z.infer<typeof importFault>;
+
+const importReport = z
+  .object({
+    added: z.int(),
+    changed: z.int(),
+    unchanged: z.int(),
+    faulty: z.int(),
+    newSections: z.array(z.string()),
+    /** Columns and sheets that were not read. */
+    ignored: z.array(z.string()),
+    changes: z.array(importChange),
+    /** The first hundred. While there are any, nothing can be saved. */
+    faults: z.array(importFault),
+  })
+  .meta({ id: 'ImportReport' });
+export type ImportReport = z.infer<typeof importReport>;
+
+export const menuRoutes = {
+  getMenu: route({
+    method: 'get',
+    path: '/stores/:id/menu',
+    summary: "Read a store's whole menu; honours If-None-Match",
+    reply: menu,
+  }),
+  addSection: route({
+    method: 'post',
+    path: '/stores/:id/sections',
+    summary: 'Add a section; with an id it is safe to repeat',
+    body: sectionForm.extend({ id: id.optional(), position: position.optional() }),
+    reply: sectionHeading,
+    status: 201,
+  }),
+  updateSection: route({
+    method: 'patch',
+    path: '/stores/:id/sections/:sid',
+    summary: 'Rename or move a section',
+    body: sectionForm.extend({ position }).partial(),
+    reply: sectionHeading,
+  }),
+  archiveSection: route({
+    method: 'delete',
+    path: '/stores/:id/sections/:sid',
+    summary: 'Archive a section and its products',
+  }),
+  addProduct: route({
+    method: 'post',
+    path: '/stores/:id/products',
+    summary: 'Add a product; with an id it is safe to repeat',
+    body: productForm
+      .extend({ id, position })
+      .partial({ id: true, position: true, available: true, optionGroups: true }),
+    reply: product,
+    status: 201,
+  }),
+  updateProduct: route({
+    method: 'patch',
+    path: '/stores/:id/products/:pid',
+    summary: 'Change or move a product',
+    body: productForm.extend({ position }).partial(),
+    reply: product,
+  }),
+  archiveProduct: route({
+    method: 'delete',
+    path: '/stores/:id/products/:pid',
+    summary: 'Archive a product',
+  }),
+  uploadProductPhoto: route({
+    ...photoUpload,
+    path: '/stores/:id/products/:pid/photo',
+    summary: "Replace a product's photo with a JPEG",
+  }),
+  removeProductPhoto: route({
+    method: 'delete',
+    path: '/stores/:id/products/:pid/photo',
+    summary: "Remove a product's photo",
+  }),
+  importMenu: route({
+    method: 'post',
+    path: '/stores/:id/menu/import',
+    summary: 'Add and change products from a CSV or XLSX, all or nothing; a preview saves nothing',
+    query: z.object({ preview: z.stringbool().optional() }),
+    upload: { field: 'file', maxBytes: limits.menuFile.bytes },
+    reply: importReport,
+  }),
+  exportMenu: route({
+    method: 'get',
+    path: '/stores/:id/menu/export',
+    summary: 'Read the menu as CSV text that the import takes back',
+    reply: z.object({ fileName: z.string(), csv: z.string() }),
+  }),
+};
+
+export const menuRefusals = {
+  section_archived: {
+    status: 404,
+    es: 'Esa sección ya no está en tu menú.',
+    en: 'That section is no longer on your menu.',
+  },
+  product_archived: {
+    status: 404,
+    es: 'Ese producto ya no está en tu menú.',
+    en: 'That product is no longer on your menu.',
+  },
+  too_many_sections: {
+    status: 409,
+    es: 'Un menú puede tener hasta {limit} secciones.',
+    en: 'A menu can have up to {limit} sections.',
+  },
+  too_many_products: {
+    status: 409,
+    es: 'Un menú puede tener hasta {limit} productos.',
+    en: 'A menu can have up to {limit} products.',
+  },
+  import_not_utf8: {
+    status: 422,
+    es: 'No pudimos leer el texto del archivo. Guárdalo como XLSX o como "CSV UTF-8".',
+    en: 'We couldn\'t read the text in the file. Save it as XLSX or "CSV UTF-8".',
+  },
+  import_unreadable: {
+    status: 422,
+    es: 'El archivo está dañado o no es un libro de Excel. Guárdalo como XLSX o como "CSV UTF-8".',
+    en: 'The file is damaged or is not an Excel workbook. Save it as XLSX or "CSV UTF-8".',
+  },
+  import_too_large: {
+    status: 413,
+    es: 'El libro es demasiado grande al abrirlo. Copia solo los productos a un libro nuevo.',
+    en: 'The workbook is too large once opened. Copy only the products into a new workbook.',
+  },
+  import_too_many_rows: {
+    status: 413,
+    es: 'El archivo tiene más de {limit} filas.',
+    en: 'The file has more than {limit} rows.',
+  },
+  import_no_header: {
+    status: 422,
+    es: 'Falta la fila de encabezados con las columnas "Nombre" y "Precio".',
+    en: 'There is no header row with the columns "Name" and "Price".',
+  },
+  import_repeated_column: {
+    status: 422,
+    es: 'Fila {row}: las columnas "{first}" y "{second}" significan lo mismo. Deja solo una.',
+    en: 'Row {row}: the columns "{first}" and "{second}" mean the same. Keep only one.',
+  },
+  import_empty: {
+    status: 422,
+    es: 'El archivo no tiene productos.',
+    en: 'The file has no products.',
+  },
+  import_faulty: {
+    status: 422,
+    es: 'No se importó nada. {first}',
+    en: 'Nothing was imported. {first}',
+  },
+} satisfies RefusalTable;
+
+export const menuServerEvents = {
+  'menu:changed': z.object({}).describe("The owner's menu changed: read it again"),
+} satisfies EventTable;
