@@ -1,0 +1,29 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary, ToastHost } from './src/components/shared';
+import { translator } from './src/copy';
+import { AppNavigation } from './src/navigation/AppNavigation';
+import type { Ports } from './src/ports';
+import { plugInPhone } from './src/services/core/phone';
+import { queryClient } from './src/services/core/queries';
+
+export function App({ ports }: { ports: Ports }) {
+  plugInPhone(ports);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <I18nextProvider i18n={translator}>
+          <QueryClientProvider client={queryClient}>
+            <ErrorBoundary>
+              <AppNavigation />
+            </ErrorBoundary>
+            <ToastHost />
+          </QueryClientProvider>
+        </I18nextProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

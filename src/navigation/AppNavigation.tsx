@@ -1,0 +1,40 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useAccountUpdates } from '../hooks/useAccountUpdates';
+import { ResidentContext } from '../hooks/useResident';
+import { useStartUp } from '../hooks/useStartUp';
+import { SplashScreen } from '../screens/auth/SplashScreen';
+import { meQuery } from '../services/auth/account.service';
+import { townQuery } from '../services/core/town.service';
+import { useAccount } from '../state/account';
+import { useRole } from '../state/role';
+import { StageStack } from './StageStack';
+
+function SignedIn() {
+  const role = useRole(state => state.active);
+  const { data: me, error: meError, refetch: refetchMe } = useQuery(meQuery);
+  const { data: town, error: townError, refetch: refetchTown } = useQuery(townQuery);
+  const resident = useMemo(() => me && town && { me, town }, [me, town]);
+  useAccountUpdates(me?.id);
+
+  if (!resident) {
+    const retry = () => Promise.all([refetchMe(), refetchTown()]);
+    return <SplashScreen error={meError ?? townError} onRetry={retry} />;
+  }
+  const isNamed = resident.me.name !== null;
+  return (
+    <ResidentContext value={resident}>
+      <StageStack stage={isNamed ? role : 'unnamed'} />
+    </ResidentContext>
+  );
+}
+
+export function AppNavigation() {
+  const startUp = useStartUp();
+  const isSignedIn = useAccount(state => state.isSignedIn);
+
+  if (!startUp.isDone) {
+    return <SplashScreen error={startUp.error} onRetry={startUp.retry} />;
+  }
+  return isSignedIn ? <SignedIn /> : <StageStack stage="signedOut" />;
+}

@@ -1,0 +1,76 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import House from 'lucide-react-native/icons/house';
+import Package from 'lucide-react-native/icons/package';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Route from 'lucide-react-native/icons/route';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import User from 'lucide-react-native/icons/user';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { useTranslation } from 'react-i18next';
+import { TabBar, tabIcon } from '../components/shared';
+import { AccountScreen } from '../screens/common/AccountScreen';
+import { NearbyStoresScreen } from '../screens/customer/NearbyStoresScreen';
+import { OrderHistoryScreen } from '../screens/customer/OrderHistoryScreen';
+import { ActiveDeliveryScreen } from '../screens/driver/ActiveDeliveryScreen';
+import { EarningsScreen } from '../screens/driver/EarningsScreen';
+import { OffersScreen } from '../screens/driver/OffersScreen';
+import { KitchenScreen } from '../screens/merchant/KitchenScreen';
+import { MenuEditorScreen } from '../screens/merchant/MenuEditorScreen';
+import { PayoutsScreen } from '../screens/merchant/PayoutsScreen';
+import { useRole } from '../state/role';
+import type { TabParams } from './routes';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const icons = {
+  NearbyStores: tabIcon(House),
+  OrderHistory: tabIcon(ShoppingBag),
+  Kitchen: tabIcon(ReceiptText),
+  MenuEditor: tabIcon(BookOpen),
+  Payouts: tabIcon(Wallet),
+  Offers: tabIcon(Package),
+  ActiveDelivery: tabIcon(Route),
+  Earnings: tabIcon(Wallet),
+  Account: tabIcon(User),
+};
+
+const drawTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+
+export function RoleTabs() {
+  const { t } = useTranslation('account');
+  const role = useRole(state => state.active);
+
+  return (
+    <Tab.Navigator
+      tabBar={drawTabBar}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        title: t(`tab.${route.name}`),
+        tabBarIcon: icons[route.name],
+      })}
+    >
+      {role === 'customer' && (
+        <>
+          <Tab.Screen name="NearbyStores" component={NearbyStoresScreen} />
+          <Tab.Screen name="OrderHistory" component={OrderHistoryScreen} />
+        </>
+      )}
+      {role === 'store' && (
+        <>
+          <Tab.Screen name="Kitchen" component={KitchenScreen} />
+          <Tab.Screen name="MenuEditor" component={MenuEditorScreen} />
+          <Tab.Screen name="Payouts" component={PayoutsScreen} />
+        </>
+      )}
+      {role === 'driver' && (
+        <>
+          <Tab.Screen name="Offers" component={OffersScreen} />
+          <Tab.Screen name="ActiveDelivery" component={ActiveDeliveryScreen} />
+          <Tab.Screen name="Earnings" component={EarningsScreen} />
+        </>
+      )}
+      <Tab.Screen name="Account" component={AccountScreen} />
+    </Tab.Navigator>
+  );
+}

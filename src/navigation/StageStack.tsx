@@ -1,0 +1,96 @@
+import type { Role } from '@huacal/contract';
+import { NavigationContainer, DefaultTheme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
+import { CodeEntryScreen } from '../screens/auth/CodeEntryScreen';
+import { NameStepScreen } from '../screens/auth/NameStepScreen';
+import { PhoneNumberScreen } from '../screens/auth/PhoneNumberScreen';
+import { ChatScreen } from '../screens/common/ChatScreen';
+import { DriverApplicationScreen } from '../screens/common/DriverApplicationScreen';
+import { NoticeSettingsScreen } from '../screens/common/NoticeSettingsScreen';
+import { PersonalDetailsScreen } from '../screens/common/PersonalDetailsScreen';
+import { PrivacyScreen } from '../screens/common/PrivacyScreen';
+import { SavedCardScreen } from '../screens/common/SavedCardScreen';
+import { StoreApplicationScreen } from '../screens/common/StoreApplicationScreen';
+import { AddressBookScreen } from '../screens/customer/AddressBookScreen';
+import { AddressEditorScreen } from '../screens/customer/AddressEditorScreen';
+import { BasketScreen } from '../screens/customer/BasketScreen';
+import { ConfirmOrderScreen } from '../screens/customer/ConfirmOrderScreen';
+import { ReceiptScreen } from '../screens/customer/ReceiptScreen';
+import { StoreMenuScreen } from '../screens/customer/StoreMenuScreen';
+import { TrackingScreen } from '../screens/customer/TrackingScreen';
+import { MenuImportScreen } from '../screens/merchant/MenuImportScreen';
+import { StoreRatingsScreen } from '../screens/merchant/StoreRatingsScreen';
+import { StoreSettingsScreen } from '../screens/merchant/StoreSettingsScreen';
+import { palette } from '../theme';
+import { RoleTabs } from './RoleTabs';
+import type { StackParams } from './routes';
+import { makeWaitingMove, navigationRef } from './shortcuts';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+const theme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: palette.brand, background: palette.page },
+};
+
+const untitled = { enabled: false };
+
+/** Another order gets a screen of its own, with none of the first one's state. */
+const byOrder = ({ params }: { params: { orderId: string } }) => params.orderId;
+
+/** The app's one stack. Each stage starts afresh, with only the screens that belong to it. */
+export function StageStack({ stage }: { stage: 'signedOut' | 'unnamed' | Role }) {
+  const animation = useReducedMotion() ? 'fade' : 'slide_from_right';
+  const hasRole = stage !== 'signedOut' && stage !== 'unnamed';
+
+  return (
+    <NavigationContainer
+      key={stage}
+      ref={navigationRef}
+      theme={theme}
+      documentTitle={untitled}
+      onReady={hasRole ? makeWaitingMove : undefined}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+        {stage === 'signedOut' && (
+          <>
+            <Stack.Screen name="PhoneNumber" component={PhoneNumberScreen} />
+            <Stack.Screen name="CodeEntry" component={CodeEntryScreen} />
+          </>
+        )}
+        {stage === 'unnamed' && <Stack.Screen name="NameStep" component={NameStepScreen} />}
+        {hasRole && (
+          <>
+            <Stack.Screen name="Tabs" component={RoleTabs} />
+            <Stack.Screen name="Chat" component={ChatScreen} getId={byOrder} />
+            <Stack.Screen name="PersonalDetails" component={PersonalDetailsScreen} />
+            <Stack.Screen name="NoticeSettings" component={NoticeSettingsScreen} />
+            <Stack.Screen name="AddressBook" component={AddressBookScreen} />
+            <Stack.Screen name="AddressEditor" component={AddressEditorScreen} />
+            <Stack.Screen name="SavedCard" component={SavedCardScreen} />
+            <Stack.Screen name="StoreApplication" component={StoreApplicationScreen} />
+            <Stack.Screen name="DriverApplication" component={DriverApplicationScreen} />
+          </>
+        )}
+        {stage === 'customer' && (
+          <>
+            <Stack.Screen name="StoreMenu" component={StoreMenuScreen} />
+            <Stack.Screen name="Basket" component={BasketScreen} />
+            <Stack.Screen name="ConfirmOrder" component={ConfirmOrderScreen} />
+            <Stack.Screen name="Tracking" component={TrackingScreen} getId={byOrder} />
+            <Stack.Screen name="Receipt" component={ReceiptScreen} getId={byOrder} />
+          </>
+        )}
+        {stage === 'store' && (
+          <>
+            <Stack.Screen name="MenuImport" component={MenuImportScreen} />
+            <Stack.Screen name="StoreSettings" component={StoreSettingsScreen} />
+            <Stack.Screen name="StoreRatings" component={StoreRatingsScreen} />
+          </>
+        )}
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
