@@ -1,0 +1,94 @@
+import type { Notice, Point } from '@huacal/contract';
+import { createStore } from 'zustand';
+import { persist } from 'zustand/middleware';
+import type { AlertText } from '../../src/ports/alarm';
+import type { BackgroundNeed } from '../../src/ports/background';
+import type { PermissionAnswer } from '../../src/ports/permission';
+
+export type Permission =
+  'location' | 'backgroundLocation' | 'camera' | 'microphone' | 'notifications';
+
+/** What the dev page or a test sets on a phone. */
+export interface Controls {
+  airplane: boolean;
+  languageTag: string;
+  /** Null: the phone cannot find itself. */
+  position: Point | null;
+  /** What the person answers when the system asks. One that is left out is granted. */
+  answers: Partial<Record<Permission, PermissionAnswer>>;
+  /** Whether a new notification slides over the app. It reaches the tray either way. */
+  headsUp: boolean;
+}
+
+export interface ShownNotification extends AlertText {
+  id: string;
+  notice?: Notice;
+}
+
+/** What the app has done to a phone. */
+export interface Traces {
+  asked: Permission[];
+  ringing: AlertText | null;
+  chimes: AlertText[];
+  keptAliveFor: BackgroundNeed[];
+  locationWatchers: number;
+  notifications: ShownNotification[];
+  keptPhotos: string[];
+  shared: { name: string; text: string }[];
+  openedUrls: string[];
+  settingsOpened: number;
+  lastHaptic: string | null;
+}
+
+export type HandsetState = Controls & Traces;
+
+const outOfTheBox: HandsetState = {
+  airplane: false,
+  languageTag: 'es-MX',
+  position: null,
+  answers: {},
+  headsUp: true,
+  asked: [],
+  ringing: null,
+  chimes: [],
+  keptAliveFor: [],
+  locationWatchers: 0,
+  notifications: [],
+  keptPhotos: [],
+  shared: [],
+  openedUrls: [],
+  settingsOpened: 0,
+  lastHaptic: null,
+};
+
+/** Phones on one origin share localStorage, so each keeps to keys under its own name. */
+export const shelfOf = (phoneName: string, shelf: 'handset' | 'storage' | 'secrets') =>
+  `phone/${phoneName}/${shelf}`;
+
+export const handsetNamed = (phoneName: string) =>
+  createStore<HandsetState>()(
+    persist(() => outOfTheBox, {
+      name: shelfOf(phoneName, 'handset'),
+      // What a real phone still has after the app restarts.
+      partialize: state => ({
+        airplane: state.airplane,
+        languageTag: state.languageTag,
+        position: state.position,
+        answers: state.answers,
+        headsUp: state.headsUp,
+        asked: state.asked,
+        notifications: state.notifications,
+        keptPhotos: state.keptPhotos,
+      }),
+    }),
+  );
+
+/** How the dev page and tests reach into a phone page. */
+export interface Remote {
+  handset: ReturnType<typeof handsetNamed>;
+  tapNotification(id: string): void;
+}
+
+declare global {
+  var remote: Remote;
+}

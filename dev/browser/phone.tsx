@@ -1,0 +1,20 @@
+import { createRoot } from 'react-dom/client';
+import { AppRegistry } from 'react-native';
+import { App } from '../../App';
+import { loadFonts } from './fonts';
+import { HeadsUp } from './HeadsUp';
+import { ports } from './ports';
+import { handset } from './standIns/thisPhone';
+import { tapNotification } from './standIns/tray';
+
+globalThis.remote = { handset, tapNotification };
+
+await loadFonts();
+
+AppRegistry.registerComponent('Huacal', () => App);
+AppRegistry.runApplication('Huacal', {
+  rootTag: document.getElementById('app'),
+  initialProps: { ports },
+});
+
+createRoot(document.getElementById('tray')!).render(<HeadsUp />);

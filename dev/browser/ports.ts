@@ -1,0 +1,31 @@
+import type { Ports } from '../../src/ports';
+import { camera } from './standIns/camera';
+import { files } from './standIns/files';
+import { locator } from './standIns/locator';
+import { network, openSocket } from './standIns/network';
+import { secrets, storage } from './standIns/storage';
+import { surfaces } from './standIns/surfaces';
+import { alarm, background, device } from './standIns/system';
+import { notificationTray } from './standIns/tray';
+
+export const ports: Ports = {
+  alarm,
+  background,
+  camera,
+  device,
+  files,
+  location: locator,
+  MapSurface: () => null,
+  network,
+  openSocket,
+  push: {
+    ...notificationTray,
+    register: async () => null,
+    unregister: notificationTray.clear,
+    onMessage: () => () => {},
+  },
+  secrets,
+  storage,
+  surfaces,
+  voice: {},
+};

@@ -1,0 +1,47 @@
+import type { Locator } from '../../../src/ports/location';
+import { askFor, handset, isGranted } from './thisPhone';
+
+const FIX_EVERY_MS = 2_500;
+
+const permissionFor = { foreground: 'location', background: 'backgroundLocation' } as const;
+
+const fix = () => (isGranted('location') ? handset.getState().position : null);
+
+const countWatchers = (change: number) =>
+  handset.setState(state => ({ locationWatchers: state.locationWatchers + change }));
+
+export const locator: Locator = {
+  isAllowed: async use => isGranted('location') && isGranted(permissionFor[use]),
+
+  async ask(use) {
+    const whileInUse = askFor('location');
+    return whileInUse === 'granted' ? askFor(permissionFor[use]) : whileInUse;
+  },
+
+  async current() {
+    const position = fix();
+    if (!position) {
+      throw new Error('The phone cannot find itself.');
+    }
+    return position;
+  },
+
+  watch(onPosition, onLost) {
+    const report = () => {
+      const position = fix();
+      return position ? onPosition(position) : onLost();
+    };
+    const first = setTimeout(report);
+    const later = setInterval(report, FIX_EVERY_MS);
+    const stopFollowing = handset.subscribe(
+      (now, before) => now.position !== before.position && report(),
+    );
+    countWatchers(1);
+    return () => {
+      clearTimeout(first);
+      clearInterval(later);
+      stopFollowing();
+      countWatchers(-1);
+    };
+  },
+};

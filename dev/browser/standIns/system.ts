@@ -1,0 +1,37 @@
+import type { Alarm } from '../../../src/ports/alarm';
+import type { BackgroundWork } from '../../../src/ports/background';
+import type { Device } from '../../../src/ports/device';
+import { handset } from './thisPhone';
+
+export const alarm: Alarm = {
+  async ring(text) {
+    handset.setState({ ringing: text });
+  },
+  async silence() {
+    handset.setState({ ringing: null });
+  },
+  async chime(text) {
+    handset.setState(({ chimes }) => ({ chimes: [...chimes, text] }));
+  },
+};
+
+export const background: BackgroundWork = {
+  async keepAlive(needs) {
+    handset.setState({ keptAliveFor: needs });
+  },
+};
+
+export const device: Device = {
+  languageTag: () => handset.getState().languageTag,
+  randomId: () => crypto.randomUUID(),
+  haptic(kind) {
+    handset.setState({ lastHaptic: kind });
+  },
+  async openSettings() {
+    handset.setState(({ settingsOpened }) => ({ settingsOpened: settingsOpened + 1 }));
+  },
+  async openInBrowser(url) {
+    handset.setState(({ openedUrls }) => ({ openedUrls: [...openedUrls, url] }));
+    window.open(url, '_blank');
+  },
+};

@@ -1,0 +1,51 @@
+import { test as base, expect } from '@playwright/test';
+import { serveBuiltEntry } from '../../../dev/web';
+import { startTestServer } from '../../support/server';
+import { launchChromium } from './chromium';
+import { openPhoneIn } from './phone';
+
+export { expect };
+export { sizes } from './phone';
+
+export const test = base.extend({
+  browser: [
+    async ({ headless }, provide) => {
+      const browser = await launchChromium({ headless });
+      await provide(browser);
+      await browser.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  /** For `startTestServer`; set them with `test.use`. */
+  serverOptions: [{}, { option: true }],
+
+  /** Each test has a server, a database and a clock of its own. */
+  async server({ serverOptions }, provide) {
+    const server = await startTestServer(serverOptions);
+    await provide(server);
+    await server.close();
+  },
+
+  async webUrl({ server }, provide) {
+    const web = await serveBuiltEntry(process.env.HUACAL_BUILT_DIR, {
+      port: 0,
+      apiUrl: server.url,
+    });
+    await provide(web.url);
+    await web.close();
+  },
+
+  /** `openPhone(person, options)`. A console error on any phone fails the test. */
+  async openPhone({ browser, server, webUrl }, provide) {
+    const phones = [];
+    await provide(async (person, options) => {
+      const phone = await openPhoneIn(browser, { server, webUrl }, person, options);
+      phones.push(phone);
+      return phone;
+    });
+    const errors = phones.flatMap(phone => phone.errors);
+    await Promise.all(phones.map(phone => phone.context().close()));
+    expect(errors, 'console errors').toEqual([]);
+  },
+});

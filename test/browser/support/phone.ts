@@ -1,0 +1,88 @@
+import axe from 'axe-core';
+import { shelfOf } from '../../../dev/browser/handset';
+import { signInByInbox } from '../../../dev/server/apiClient';
+
+export const sizes = {
+  large: { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
+  small: { width: 360, height: 640, insets: { top: 24, bottom: 0 } },
+};
+
+const HARMLESS = [
+  // react-native-modal and react-native-ratings, in a browser.
+  /element\.ref|useNativeDriver/,
+  // Chromium's own log of a refusal, or of a server that the test has stopped.
+  /status of (4\d\d|502|503) .*\/api\/(?!.*\.(png|jpe?g|webp)$)/,
+  /WebSocket connection to .* failed/,
+];
+
+/** A sign-in of the phone's own, since a refresh token cannot be shared with the test's client. */
+async function secretsOf(server, { phone, language, deviceKey }) {
+  const { connection } = await signInByInbox(server.url, phone, { language, deviceKey });
+  return { tokens: JSON.stringify(connection.tokens), ...(deviceKey && { deviceKey }) };
+}
+
+/**
+ * A Playwright page that shows the app, signed in as `person` or, with null, freshly installed.
+ * `controls` are those of dev/browser/handset.ts.
+ */
+export async function openPhoneIn(
+  browser,
+  { server, webUrl },
+  person,
+  { language = person?.language ?? 'en', size = sizes.large, timeZone, ...controls } = {},
+) {
+  const state = {
+    languageTag: language === 'en' ? 'en-US' : 'es-MX',
+    position: server.ctx.town.center,
+    headsUp: false,
+    ...controls,
+  };
+  const secrets = Object.entries(person ? await secretsOf(server, person) : {});
+  const localStorage = [
+    { name: shelfOf('test', 'handset'), value: JSON.stringify({ state, version: 0 }) },
+    ...secrets.map(([name, value]) => ({ name: `${shelfOf('test', 'secrets')}/${name}`, value })),
+  ];
+  const context = await browser.newContext({
+    viewport: { width: size.width, height: size.height },
+    deviceScaleFactor: size.scale,
+    timezoneId: timeZone,
+    storageState: { cookies: [], origins: [{ origin: webUrl, localStorage }] },
+  });
+
+  const page = await context.newPage();
+  const errors = [];
+  page.on('pageerror', error => errors.push(error.stack ?? error.message));
+  page.on('console', message => {
+    const line = `${message.text()} ${message.location().url}`;
+    if (message.type() === 'error' && !HARMLESS.some(pattern => pattern.test(line))) {
+      errors.push(line);
+    }
+  });
+  const devTools = await context.newCDPSession(page);
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: size.insets ?? {} });
+  await page.goto(`${webUrl}/phone.html?phone=test`);
+
+  return Object.assign(page, {
+    errors,
+    /** Changes the phone: `airplane`, `position`, `answers`. */
+    set: change => page.evaluate(next => globalThis.remote.handset.setState(next), change),
+    /** What the app has done to the phone: `notifications`, `ringing`, `keptAliveFor` and more. */
+    read: () => page.evaluate(() => globalThis.remote.handset.getState()),
+    tapNotification: id => page.evaluate(shown => globalThis.remote.tapNotification(shown), id),
+    /** All that the app has in storage and in the Keychain, by key. */
+    stored: () =>
+      page.evaluate(() =>
+        Object.fromEntries(
+          Object.entries(globalThis.localStorage).filter(([key]) => !key.endsWith('/handset')),
+        ),
+      ),
+    /** What axe finds serious or critical on the screen. */
+    async accessFaults() {
+      await page.evaluate(axe.source);
+      const { violations } = await page.evaluate(() => globalThis.axe.run());
+      return violations
+        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+        .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}`));
+    },
+  });
+}
