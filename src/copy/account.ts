@@ -18,7 +18,7 @@ export const account = bilingual(
       unexpected: 'Algo salió mal. Intenta de nuevo.',
     },
     role: { label: 'Usar Huacal como', customer: 'Cliente', store: 'Tienda', driver: 'Repartidor' },
-    heading: { account: 'Tu cuenta', work: 'Trabaja con Huacal', privacy: 'Privacidad' },
+    heading: { work: 'Trabaja con Huacal', privacy: 'Privacidad' },
     details: {
       title: 'Nombre y correo',
       noEmail: 'Sin correo',
@@ -45,7 +45,6 @@ export const account = bilingual(
     },
     approvalNote: {
       pending: 'Estamos revisando tu solicitud. Aquí verás la respuesta.',
-      approved: 'Tu solicitud fue aprobada.',
       refused: 'Corrige tu solicitud y envíala otra vez.',
       suspended: 'Para aclararlo, escribe a {{contact}}.',
     },
@@ -72,15 +71,19 @@ export const account = bilingual(
     },
     deletion: {
       action: 'Eliminar mis datos',
-      title: '¿Eliminar tus datos?',
+      title: {
+        plain: '¿Eliminar tus datos?',
+        blocked: 'Tienes un pedido en curso',
+        moneyOwed: 'Aún hay dinero pendiente',
+      },
       message:
         'Borraremos tu nombre, número, correo, direcciones, mensajes y tarjeta. No se puede deshacer.',
       store: 'Tu tienda dejará de aparecer.',
       confirm: 'Eliminar',
-      blockedTitle: 'Aún no se puede',
-      understood: 'Entendido',
-      owedTitle: 'Hay dinero pendiente',
-      owedConfirm: 'Eliminar igual',
+      blocked: 'Podrás eliminar tus datos en cuanto termine.',
+      moneyOwed:
+        'Solo el operador conservará tu nombre y número hasta saldarlo, 30 días como máximo.',
+      confirmAnyway: 'Eliminar igual',
       done: 'Eliminamos tus datos',
     },
   },
@@ -101,7 +104,7 @@ export const account = bilingual(
       unexpected: 'Something went wrong. Try again.',
     },
     role: { label: 'Use Huacal as', customer: 'Customer', store: 'Store', driver: 'Driver' },
-    heading: { account: 'Your account', work: 'Work with Huacal', privacy: 'Privacy' },
+    heading: { work: 'Work with Huacal', privacy: 'Privacy' },
     details: {
       title: 'Name and e-mail',
       noEmail: 'No e-mail',
@@ -124,7 +127,6 @@ export const account = bilingual(
     },
     approvalNote: {
       pending: 'We are reviewing your application. The answer will show here.',
-      approved: 'Your application was approved.',
       refused: 'Correct your application and send it again.',
       suspended: 'To clear it up, contact {{contact}}.',
     },
@@ -151,15 +153,19 @@ export const account = bilingual(
     },
     deletion: {
       action: 'Request data deletion',
-      title: 'Delete your data?',
+      title: {
+        plain: 'Delete your data?',
+        blocked: 'You have an active order',
+        moneyOwed: 'Money is still owed',
+      },
       message:
         'We will erase your name, number, e-mail, addresses, messages and card. This cannot be undone.',
       store: 'Your store will no longer be listed.',
       confirm: 'Delete',
-      blockedTitle: 'Not just yet',
-      understood: 'Got it',
-      owedTitle: 'Money is still owed',
-      owedConfirm: 'Delete anyway',
+      blocked: 'You can delete your data as soon as it ends.',
+      moneyOwed:
+        'Only the operator keeps your name and number until it is settled, 30 days at most.',
+      confirmAnyway: 'Delete anyway',
       done: 'Your data was deleted',
     },
   },

@@ -1,3 +1,66 @@
-export function AccountScreen() {
-  return null;
+import Bell from 'lucide-react-native/icons/bell';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import User from 'lucide-react-native/icons/user';
+import { useTranslation } from 'react-i18next';
+import { Applications } from '../../components/account/Applications';
+import { DeletionRow } from '../../components/account/DeletionRow';
+import { LanguageRow } from '../../components/account/LanguageRow';
+import { RoleSwitcher } from '../../components/account/RoleSwitcher';
+import { RowGroup } from '../../components/account/RowGroup';
+import { SignOutButton } from '../../components/account/SignOutButton';
+import { AccountBand } from '../../components/account/AccountBand';
+import { ListRow, RuledHeading, Screen, Wordmark } from '../../components/shared';
+import { useResident } from '../../hooks/useResident';
+import type { ScreenProps } from '../../navigation/routes';
+import { refreshMe } from '../../services/auth/account.service';
+
+export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
+  const { t } = useTranslation('account');
+  const { me, town } = useResident();
+
+  return (
+    <Screen header={<AccountBand />} statusBar="light" onRefresh={refreshMe}>
+      <RoleSwitcher />
+      <RowGroup>
+        <ListRow
+          icon={User}
+          label={t('details.title')}
+          detail={me.email ?? t('details.noEmail')}
+          onPress={() => navigation.navigate('PersonalDetails')}
+        />
+        <ListRow
+          icon={MapPin}
+          label={t('addresses')}
+          onPress={() => navigation.navigate('AddressBook')}
+        />
+        {town.takesCards && (
+          <ListRow
+            icon={CreditCard}
+            label={t('card')}
+            onPress={() => navigation.navigate('SavedCard')}
+          />
+        )}
+        <ListRow
+          icon={Bell}
+          label={t('notices.title')}
+          onPress={() => navigation.navigate('NoticeSettings')}
+        />
+        <LanguageRow />
+      </RowGroup>
+      <Applications />
+      <RuledHeading title={t('heading.privacy')} />
+      <RowGroup>
+        <ListRow
+          icon={ShieldCheck}
+          label={t('privacy')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
+        <DeletionRow />
+      </RowGroup>
+      <SignOutButton />
+      <Wordmark />
+    </Screen>
+  );
 }

@@ -1,3 +1,51 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Package from 'lucide-react-native/icons/package';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import { useTranslation } from 'react-i18next';
+import { RowGroup } from '../../components/account/RowGroup';
+import { Banner, GlassHeader, ListRow, Screen, ToggleRow } from '../../components/shared';
+import { useMe } from '../../hooks/useMe';
+import { useNoticeSettings } from '../../hooks/useNoticeSettings';
+import { messageOf } from '../../services/core/ApiError';
+import { phone } from '../../services/core/phone';
+import { useIsOnline } from '../../state/link';
+
+const TOPICS = [
+  { topic: 'orderUpdates', icon: ShoppingBag },
+  { topic: 'chat', icon: MessageCircle },
+  { topic: 'offers', icon: Package },
+] as const;
+
 export function NoticeSettingsScreen() {
-  return null;
+  const { t } = useTranslation('account');
+  const me = useMe();
+  const isOnline = useIsOnline();
+  const { settings, change, failure } = useNoticeSettings();
+
+  return (
+    <Screen header={<GlassHeader title={t('notices.title')} />}>
+      {TOPICS.filter(({ topic }) => topic !== 'offers' || me.driver).map(({ topic, icon }) => (
+        <ToggleRow
+          key={topic}
+          icon={icon}
+          label={t(`notices.${topic}.label`)}
+          detail={t(`notices.${topic}.detail`)}
+          value={settings[topic]}
+          disabled={!isOnline}
+          onChange={isOn => change({ [topic]: isOn })}
+        />
+      ))}
+      {failure && <Banner tone="red" message={messageOf(failure)} />}
+      <Banner tone="neutral" message={t(me.store ? 'notices.alwaysForStore' : 'notices.always')} />
+      <RowGroup>
+        <ListRow
+          icon={Volume2}
+          label={t('notices.system')}
+          detail={t('notices.systemDetail')}
+          onPress={() => phone().device.openSettings()}
+        />
+      </RowGroup>
+    </Screen>
+  );
 }

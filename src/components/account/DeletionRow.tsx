@@ -1,0 +1,47 @@
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { useDeletion } from '../../hooks/useDeletion';
+import { useMe } from '../../hooks/useMe';
+import { palette } from '../../theme';
+import { Banner, Dialog, ListRow } from '../shared';
+
+const ICONS = { plain: Trash, blocked: Hourglass, moneyOwed: HandCoins };
+
+export function DeletionRow() {
+  const { t } = useTranslation('account');
+  const me = useMe();
+  const deletion = useDeletion();
+  const { question } = deletion;
+  const isBlocked = question === 'blocked';
+
+  return (
+    <>
+      <ListRow
+        icon={Trash}
+        danger
+        label={t('deletion.action')}
+        disabled={deletion.isChecking}
+        trailing={deletion.isChecking && <ActivityIndicator aria-hidden color={palette.red} />}
+        onPress={deletion.begin}
+      />
+      <Dialog
+        visible={deletion.isAsking}
+        icon={ICONS[question]}
+        tone={isBlocked ? 'amber' : 'red'}
+        title={t(`deletion.title.${question}`)}
+        message={t(isBlocked ? 'deletion.blocked' : 'deletion.message')}
+        confirmLabel={t(question === 'moneyOwed' ? 'deletion.confirmAnyway' : 'deletion.confirm')}
+        onConfirm={isBlocked ? undefined : deletion.confirm}
+        onClose={deletion.close}
+        busy={deletion.isDeleting}
+        error={deletion.error}
+      >
+        {question === 'moneyOwed' && <Banner message={t('deletion.moneyOwed')} />}
+        {!isBlocked && me.store && <Banner message={t('deletion.store')} />}
+      </Dialog>
+    </>
+  );
+}

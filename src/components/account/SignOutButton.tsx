@@ -1,0 +1,34 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMe } from '../../hooks/useMe';
+import { useSignOut } from '../../hooks/useSignOut';
+import { workRoleOf } from '../../state/role';
+import { Button, Dialog } from '../shared';
+
+export function SignOutButton() {
+  const { t } = useTranslation('account');
+  const workRole = workRoleOf(useMe());
+  const signOut = useSignOut();
+  const [isAsking, setAsking] = useState(false);
+
+  return (
+    <>
+      <Button
+        variant="soft"
+        icon={LogOut}
+        label={t('signOut.action')}
+        onPress={() => setAsking(true)}
+      />
+      <Dialog
+        visible={isAsking}
+        icon={LogOut}
+        title={t('signOut.title')}
+        message={t(`signOut.${workRole ?? 'message'}`)}
+        confirmLabel={t('signOut.confirm')}
+        onConfirm={() => signOut.mutate()}
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
+}
