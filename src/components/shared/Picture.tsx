@@ -1,3 +1,4 @@
+import { thumbnailOf } from '@huacal/contract';
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -23,7 +24,7 @@ function addressOf(path: string, thumbnail?: boolean): string {
   if (!path.startsWith('/')) {
     return path;
   }
-  return phone().network.apiUrl + (thumbnail ? path : path);
+  return phone().network.apiUrl + (thumbnail ? thumbnailOf(path) : path);
 }
 
 /** A cached photo. One that is missing or fails shows its category's picture on a pastel. */

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode, type Ref } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +14,8 @@ interface SheetProps {
   visible: boolean;
   onClose: () => void;
   title: string;
+  /** A picture above the title. The two scroll away with the body. */
+  hero?: ReactElement;
   footer?: ReactNode;
   /** Asks before closing, so that typed text is not lost to a stray tap. */
   dirty?: boolean;
@@ -22,30 +24,48 @@ interface SheetProps {
 }
 
 /** A bottom sheet whose body scrolls and whose footer stays above the keyboard. */
-export function Sheet({ visible, onClose, title, footer, dirty, scrollRef, children }: SheetProps) {
+export function Sheet({
+  visible,
+  onClose,
+  title,
+  hero,
+  footer,
+  dirty,
+  scrollRef,
+  children,
+}: SheetProps) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const [isAsking, setAsking] = useState(false);
   const close = dirty ? () => setAsking(true) : onClose;
+  const closeButton = <IconButton icon={X} label={t('close')} onPress={close} />;
+  const heading = (
+    <AppText role="heading" variant="heading" grow numberOfLines={hero ? undefined : 3}>
+      {title}
+    </AppText>
+  );
 
   return (
     <Overlay visible={visible} label={title} place="foot" onClose={close}>
       <View style={[styles.sheet, { paddingBottom: Math.max(bottom, space.lg) }]}>
         <SheetHandle />
-        <Row style={styles.heading}>
-          <AppText role="heading" variant="heading" grow numberOfLines={3}>
-            {title}
-          </AppText>
-          <IconButton icon={X} label={t('close')} onPress={close} />
-        </Row>
+        {!hero && (
+          <Row style={styles.heading}>
+            {heading}
+            {closeButton}
+          </Row>
+        )}
         <ScrollView
           ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           style={styles.scroll}
           contentContainerStyle={styles.body}
         >
+          {hero}
+          {hero && <Row style={styles.underHero}>{heading}</Row>}
           {children}
         </ScrollView>
+        {hero && <View style={styles.overHero}>{closeButton}</View>}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
       <DiscardDialog
@@ -81,6 +101,8 @@ const styles = StyleSheet.create({
     backgroundColor: palette.handle,
   },
   heading: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+  underHero: { marginBottom: -space.md },
+  overHero: { position: 'absolute', top: space.xl, right: size.icon },
   scroll: { flexGrow: 0 },
   body: { gap: space.lg, padding: space.lg, paddingTop: space.sm },
   footer: {

@@ -1,0 +1,25 @@
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ClearQuestion } from '../../hooks/useBasketFiller';
+import { currentBasket } from '../../state/basket';
+import { Dialog } from '../shared';
+
+export function ClearBasketDialog(question: ClearQuestion) {
+  const { t } = useTranslation('shopping');
+  // The name outlasts its basket by as long as the dialog takes to fade.
+  const [store, setStore] = useState<string>();
+  if (question.visible && store !== currentBasket()?.store.name) {
+    setStore(currentBasket()?.store.name);
+  }
+  return (
+    <Dialog
+      {...question}
+      icon={ShoppingBasket}
+      title={t('clear.title')}
+      message={t('clear.message', { store })}
+      confirmLabel={t('clear.confirm')}
+      cancelLabel={t('clear.keep')}
+    />
+  );
+}

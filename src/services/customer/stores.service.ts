@@ -1,0 +1,42 @@
+import type { Point } from '@huacal/contract';
+import { keepPreviousData, queryOptions, skipToken } from '@tanstack/react-query';
+import { api } from '../core/api';
+
+/** Where stores are measured from: a saved address, or else the phone. */
+export interface Origin {
+  /** Stays the same while the phone's position wanders, so that the kept list is found offline. */
+  name: string;
+  point: Point | undefined;
+}
+
+export const nearbyStoresQuery = ({ name, point }: Origin) =>
+  queryOptions({
+    queryKey: ['nearbyStores', name],
+    queryFn: point
+      ? async ({ signal }) => (await api('listStores', { query: point, signal })).items
+      : skipToken,
+    meta: { keepOffline: true },
+  });
+
+export const storeSearchQuery = ({ name, point }: Origin, q: string) =>
+  queryOptions({
+    queryKey: ['storeSearch', name, q],
+    queryFn:
+      point && q
+        ? async ({ signal }) => (await api('listStores', { query: { ...point, q }, signal })).items
+        : skipToken,
+    placeholderData: q ? keepPreviousData : undefined,
+    gcTime: 60_000,
+  });
+
+export const storefrontQuery = (id: string, point?: Point) =>
+  queryOptions({
+    queryKey: ['storefront', id, point],
+    queryFn: ({ signal }) => api('getStore', { params: { id }, query: point ?? {}, signal }),
+  });
+
+export const shelvesQuery = (id: string) =>
+  queryOptions({
+    queryKey: ['shelves', id],
+    queryFn: ({ signal }) => api('getMenu', { params: { id }, signal }),
+  });
