@@ -1,5 +1,12 @@
 -- Up Migration
 
+create extension if not exists pg_trgm;
+
+-- The same form as `searchable` in the contract, which makes the search terms.
+create function searchable(text) returns text language sql immutable parallel safe
+return ' ' || regexp_replace(
+  lower(regexp_replace(normalize($1, nfd), '[\u0300-\u036f]', '', 'g')), '[^a-z0-9]+', ' ', 'g');
+
 create type approval as enum ('pending', 'approved', 'refused', 'suspended');
 
 create table stores (
@@ -7,6 +14,7 @@ create table stores (
   owner_id uuid not null unique references users,
   name text not null,
   category text not null check (category in ('restaurant', 'grocery', 'pharmacy', 'other')),
+  address_text text,
   logo_url text,
   cover_url text,
   lat float8 not null,
@@ -33,6 +41,7 @@ create table menu_sections (
   name text not null,
   position int not null,
   archived boolean not null default false,
+  search_text text generated always as (searchable(name)) stored,
   unique (store_id, id)
 );
 
@@ -48,6 +57,24 @@ create table products (
   position int not null,
   option_groups jsonb not null default '[]',
   archived boolean not null default false,
+  search_text text generated always as (searchable(name)) stored,
   foreign key (store_id, section_id) references menu_sections (store_id, id)
 );
-create index on products (store_id);
+create index on products (store_id, section_id) where not archived;
+create index on products using gin (search_text gin_trgm_ops) where not archived;
+
+-- Servers keep each menu by its version, so no write may leave the version behind.
+create function bump_menu_version() returns trigger language plpgsql as $$
+begin
+  update stores set menu_version = menu_version + 1 where id in (select store_id from written);
+  return null;
+end $$;
+
+create trigger bump_on_insert after insert on menu_sections referencing new table as written
+  for each statement execute function bump_menu_version();
+create trigger bump_on_update after update on menu_sections referencing new table as written
+  for each statement execute function bump_menu_version();
+create trigger bump_on_insert after insert on products referencing new table as written
+  for each statement execute function bump_menu_version();
+create trigger bump_on_update after update on products referencing new table as written
+  for each statement execute function bump_menu_version();

@@ -1,0 +1,77 @@
+import type { Context } from '../core/context';
+import type { Transaction } from '../core/database';
+import { Refusal } from '../core/refusal';
+import { editMenu } from './menu';
+import { removePhotoFiles, savePhotoFiles } from './photoFiles';
+import { productOnMenu } from './products';
+
+export const setProductPhoto = (
+  ctx: Context,
+  storeId: string,
+  productId: string,
+  photoUrl: string | null,
+): Promise<void> =>
+  editMenu(ctx, storeId, async tx => {
+    const before = await productOnMenu(tx, storeId, productId);
+    await tx.run('update products set photo_url = $2 where id = $1', [productId, photoUrl]);
+    tx.afterCommit(() => removePhotoFiles(ctx, before.photoUrl));
+  });
+
+export async function uploadProductPhoto(
+  ctx: Context,
+  storeId: string,
+  productId: string,
+  upload: Buffer,
+): Promise<{ photoUrl: string }> {
+  const photoUrl = await savePhotoFiles(ctx, 'product', upload);
+  try {
+    await setProductPhoto(ctx, storeId, productId, photoUrl);
+  } catch (error) {
+    // After any other failure the commit may have gone through, and would need the files.
+    if (error instanceof Refusal) {
+      await removePhotoFiles(ctx, photoUrl);
+    }
+    throw error;
+  }
+  return { photoUrl };
+}
+
+interface StorePictures {
+  ownerId: string;
+  logo: string | null;
+  cover: string | null;
+}
+
+export async function setStorePictures(
+  ctx: Context,
+  tx: Transaction,
+  storeId: string,
+  pictures: Partial<Omit<StorePictures, 'ownerId'>>,
+): Promise<void> {
+  const before = await tx.one<StorePictures>(
+    `select owner_id, logo_url as logo, cover_url as cover from stores
+     where id = $1 for no key update`,
+    [storeId],
+  );
+  const { logo, cover } = { ...before, ...pictures };
+  await tx.run('update stores set logo_url = $2, cover_url = $3 where id = $1', [
+    storeId,
+    logo,
+    cover,
+  ]);
+  for (const url of [before.logo, before.cover].filter(each => each !== logo && each !== cover)) {
+    tx.afterCommit(() => removePhotoFiles(ctx, url));
+  }
+  tx.afterCommit(() => ctx.live.send([before.ownerId], 'store:changed', {}));
+}
+
+export async function uploadStorePicture(
+  ctx: Context,
+  storeId: string,
+  kind: 'logo' | 'cover',
+  upload: Buffer,
+): Promise<{ photoUrl: string }> {
+  const photoUrl = await savePhotoFiles(ctx, kind, upload);
+  await ctx.db.transaction(tx => setStorePictures(ctx, tx, storeId, { [kind]: photoUrl }));
+  return { photoUrl };
+}

@@ -1,0 +1,60 @@
+import {
+  openingsAt,
+  type Approval,
+  type Opening,
+  type OwnStore,
+  type Store,
+} from '@huacal/contract';
+import type { Context } from '../core/context';
+import { found, Refusal } from '../core/refusal';
+import type { Caller } from '../core/subject';
+
+export interface StoreRow extends Omit<Store, keyof Opening | 'pausedUntil' | 'rating'> {
+  pausedUntil: Date | null;
+  ratingCount: number;
+  ratingStars: number;
+}
+
+export const STORE_COLUMNS = `id, name, category, address_text, logo_url, cover_url, lat, lng,
+  hours, is_open, paused_until, approved, delivery_fee_cents, min_order_cents, accepts_card,
+  rating_count, rating_stars`;
+
+/** Turns rows into stores as they stand at this moment. */
+export function storesNow(ctx: Context): (row: StoreRow) => Store {
+  const now = ctx.clock.now();
+  const openingOf = openingsAt(now, ctx.town.timeZone);
+  return row => {
+    const { ratingCount: count, ratingStars: stars, pausedUntil, ...settings } = row;
+    return Object.assign(settings, openingOf(row), {
+      pausedUntil: pausedUntil && pausedUntil > now ? pausedUntil.toISOString() : null,
+      rating: count > 0 ? { average: Math.round((stars * 10) / count) / 10, count } : null,
+    });
+  };
+}
+
+interface OwnStoreRow extends StoreRow {
+  ownerId: string;
+  approval: Approval;
+  approvalReason: string | null;
+  closedByTimeouts: boolean;
+}
+
+export async function readOwnStore(ctx: Context, userId: string): Promise<OwnStore> {
+  const { ownerId, approval, approvalReason, closedByTimeouts, ...row } = found(
+    await ctx.db.row<OwnStoreRow>(
+      `select ${STORE_COLUMNS}, owner_id, approval, approval_reason,
+         not is_open and timeouts_in_a_row >= $2 as closed_by_timeouts
+       from stores where owner_id = $1`,
+      [userId, ctx.rules.timeoutsToClose],
+    ),
+  );
+  return { ...storesNow(ctx)(row), ownerId, approval, approvalReason, closedByTimeouts };
+}
+
+/** The store in the path, provided that it is the caller's. */
+export function ownStoreId({ caller, params }: { caller: Caller; params: { id: string } }): string {
+  if (caller.storeId !== params.id) {
+    throw new Refusal('forbidden');
+  }
+  return params.id;
+}

@@ -1,0 +1,59 @@
+import { isInBox, type ParsedRequestOf, type Point } from '@huacal/contract';
+import type { Context } from '../core/context';
+import { Refusal } from '../core/refusal';
+import { minutesAfter } from '../core/time';
+
+export function checkPin(ctx: Context, pin: Point): void {
+  if (!isInBox(pin, ctx.town.box)) {
+    throw new Refusal('store_outside_town', { town: ctx.town.name });
+  }
+}
+
+export function updateStore(
+  ctx: Context,
+  storeId: string,
+  changes: ParsedRequestOf<'updateStore'>['body'],
+): Promise<void> {
+  // Turning the switch either way is a fresh start: it ends a pause and forgets missed orders.
+  const paused = changes.paused ?? (changes.isOpen === undefined ? undefined : false);
+
+  return ctx.db.transaction(async tx => {
+    const { ownerId, ...pin } = await tx.one<Point & { ownerId: string }>(
+      `update stores set
+         name = coalesce($2, name),
+         category = coalesce($3, category),
+         address_text = case when $4 then $5 else address_text end,
+         lat = coalesce($6, lat),
+         lng = coalesce($7, lng),
+         hours = coalesce($8, hours),
+         delivery_fee_cents = coalesce($9, delivery_fee_cents),
+         min_order_cents = coalesce($10, min_order_cents),
+         accepts_card = coalesce($11, accepts_card),
+         is_open = coalesce($12, is_open),
+         timeouts_in_a_row = case when $12 is null then timeouts_in_a_row else 0 end,
+         paused_until = case when $13::boolean is null then paused_until when $13 then $14 end
+       where id = $1
+       returning owner_id, lat, lng`,
+      [
+        storeId,
+        changes.name,
+        changes.category,
+        changes.addressText !== undefined,
+        changes.addressText,
+        changes.lat,
+        changes.lng,
+        changes.hours,
+        changes.deliveryFeeCents,
+        changes.minOrderCents,
+        changes.acceptsCard,
+        changes.isOpen,
+        paused,
+        minutesAfter(ctx.clock.now(), ctx.rules.pauseMinutes),
+      ],
+    );
+    if (changes.lat !== undefined || changes.lng !== undefined) {
+      checkPin(ctx, pin);
+    }
+    tx.afterCommit(() => ctx.live.send([ownerId], 'store:changed', {}));
+  });
+}

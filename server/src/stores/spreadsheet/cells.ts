@@ -1,0 +1,83 @@
+import {
+  foldText,
+  formatPesosShort,
+  issuesIn,
+  limits,
+  parsePesos,
+  type Bilingual,
+  type Language,
+} from '@huacal/contract';
+import type { z } from 'zod';
+import { causes } from './faults';
+import { columnTitles, type Cell, type Column } from './header';
+
+export class BadCell extends Error {
+  constructor(readonly reason: Bilingual) {
+    super(reason.en);
+  }
+}
+
+/** The export puts an apostrophe before such text, so that no spreadsheet runs it. */
+export const FORMULA_START = /^'*[=+\-@]/;
+
+/** What is left of an accent once a file was opened in the wrong encoding and saved again. */
+const GARBLED = /\ufffd|[ÃÂ][\u0080-\u00bf‘“‰š]/;
+
+const YES = /^(si|s|yes|y|true|verdadero|1|x|✓|✔|disponible|available|activo|hay|in stock)$/;
+const NO =
+  /^(no|n|false|falso|0|agotad[oa]|no disponible|no hay|inactivo|sold out|unavailable|out of stock)$/;
+
+export const isBlank = (cell: Cell | undefined): boolean => String(cell ?? '').trim() === '';
+
+function typedIn(column: Column, cell: Cell): string {
+  if (cell instanceof Date) {
+    throw new BadCell(causes.becameDate(columnTitles[column]));
+  }
+  return String(cell ?? '').trim();
+}
+
+export function readText<Text>(column: Column, cell: Cell, schema: z.ZodType<Text>): Text {
+  const typed = typedIn(column, cell);
+  if (GARBLED.test(typed)) {
+    throw new BadCell(causes.garbled(typed));
+  }
+  const text = FORMULA_START.test(typed) ? typed.replace(/^'/, '') : typed;
+  const read = schema.safeParse(text);
+  if (read.success) {
+    return read.data;
+  }
+  const problemIn = (language: Language) =>
+    schema.safeParse(text, issuesIn(language)).error?.issues[0]?.message ?? '';
+  throw new BadCell(
+    causes.badText(columnTitles[column], { es: problemIn('es'), en: problemIn('en') }),
+  );
+}
+
+/** A formula or a till gives 14.4999999 or 12.5000, which the spreadsheet shows rounded. */
+const UNROUNDED = /^\d+[.,]\d{4,}$/;
+const roundedCents = (pesos: number) => Math.round(Number((pesos * 100).toPrecision(12)));
+
+export function readPrice(cell: Cell): number {
+  const typed = typedIn('price', cell);
+  const isNumber = (typeof cell === 'number' && cell >= 0) || UNROUNDED.test(typed);
+  const price = isNumber
+    ? { cents: roundedCents(Number(typed.replace(',', '.'))) }
+    : parsePesos(typed);
+  if ('fault' in price) {
+    const cause = price.fault === 'ambiguous' ? causes.ambiguousPrice : causes.notAPrice;
+    throw new BadCell(cause(typed));
+  }
+  if (price.cents > limits.amountCents) {
+    throw new BadCell(causes.priceTooHigh(formatPesosShort(limits.amountCents)));
+  }
+  return price.cents;
+}
+
+export function readAvailable(cell: Cell): boolean | undefined {
+  const typed = typedIn('available', cell);
+  const word = foldText(typed);
+  if (word && !YES.test(word) && !NO.test(word)) {
+    throw new BadCell(causes.notYesOrNo(typed));
+  }
+  return word ? YES.test(word) : undefined;
+}

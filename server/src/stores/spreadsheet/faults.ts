@@ -1,0 +1,81 @@
+import type { Bilingual, ImportFault, Language } from '@huacal/contract';
+
+export interface Place {
+  /** As the spreadsheet numbers it. */
+  row: number;
+  /** Given when several sheets were read. */
+  sheet?: string;
+}
+
+export interface Fault extends Place {
+  cause: Bilingual;
+}
+
+const QUOTED_LENGTH = 40;
+const quoted = (text: string) => {
+  const letters = [...text.slice(0, 2 * QUOTED_LENGTH)];
+  return `"${letters.slice(0, QUOTED_LENGTH).join('')}${letters.length > QUOTED_LENGTH ? '…' : ''}"`;
+};
+
+const numberOf = ({ row, sheet }: Place) => (sheet ? `${row} (${sheet})` : row);
+
+export const causes = {
+  brokenQuotes: {
+    es: 'tiene comillas (") sin pareja.',
+    en: 'it has an unpaired quotation mark (").',
+  },
+  extraCells: {
+    es: 'tiene más celdas que el encabezado. Pon entre comillas los textos y precios que llevan coma.',
+    en: 'it has more cells than the header. Put quotation marks around text and prices that hold a comma.',
+  },
+  noName: { es: 'falta el nombre.', en: 'the name is missing.' },
+  noPrice: (name: string) => ({
+    es: `falta el precio de ${quoted(name)}.`,
+    en: `${quoted(name)} has no price.`,
+  }),
+  ambiguousPrice: (typed: string) => ({
+    es: `no queda claro si el precio ${quoted(typed)} lleva miles o centavos. Escríbelo como 1250 o 1250.50.`,
+    en: `it is unclear whether the price ${quoted(typed)} has thousands or cents. Write it like 1250 or 1250.50.`,
+  }),
+  notAPrice: (typed: string) => ({
+    es: `${quoted(typed)} no es un precio en pesos.`,
+    en: `${quoted(typed)} is not a price in pesos.`,
+  }),
+  priceTooHigh: (limit: string) => ({
+    es: `el precio pasa de ${limit}.`,
+    en: `the price is over ${limit}.`,
+  }),
+  zeroPrice: (name: string) => ({
+    es: `${quoted(name)} quedaría en $0. Si de verdad es gratis, ponle ese precio desde el menú.`,
+    en: `${quoted(name)} would cost $0. If it really is free, set that price in the menu editor.`,
+  }),
+  notYesOrNo: (typed: string) => ({
+    es: `en Disponible dice ${quoted(typed)}. Escribe "sí" o "no".`,
+    en: `Available says ${quoted(typed)}. Write "yes" or "no".`,
+  }),
+  becameDate: (title: Bilingual) => ({
+    es: `Excel convirtió la celda de ${title.es} en una fecha. Cámbiale el formato y escríbela de nuevo.`,
+    en: `Excel turned the ${title.en} cell into a date. Change its format and type it again.`,
+  }),
+  garbled: (typed: string) => ({
+    es: `${quoted(typed)} tiene acentos dañados. Escríbelo de nuevo.`,
+    en: `${quoted(typed)} has damaged accents. Type it again.`,
+  }),
+  badText: (title: Bilingual, problem: Bilingual) => ({
+    es: `${title.es}: ${problem.es.toLowerCase()}.`,
+    en: `${title.en}: ${problem.en.toLowerCase()}.`,
+  }),
+  contradicts: (name: string, other: Place) => ({
+    es: `${quoted(name)} también está en la fila ${numberOf(other)}, con otros datos.`,
+    en: `${quoted(name)} is also on row ${numberOf(other)}, with other values.`,
+  }),
+  severalProducts: (name: string) => ({
+    es: `tu menú tiene varios productos llamados ${quoted(name)}. Indica la sección, o cámbiale el nombre a uno.`,
+    en: `your menu has several products named ${quoted(name)}. Give the section, or rename one.`,
+  }),
+};
+
+export const wordFault = (fault: Fault, language: Language): ImportFault => ({
+  row: fault.row,
+  message: `${language === 'es' ? 'Fila' : 'Row'} ${numberOf(fault)}: ${fault.cause[language]}`,
+});

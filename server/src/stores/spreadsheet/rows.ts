@@ -1,0 +1,141 @@
+import { limits, lineOfText, productForm } from '@huacal/contract';
+import { Refusal } from '../../core/refusal';
+import { BadCell, isBlank, readAvailable, readPrice, readText } from './cells';
+import { causes, type Fault, type Place } from './faults';
+import { columnOf, headerIndexOf, isHeader, type Cell, type Column } from './header';
+import type { Sheet } from './sheets';
+
+/** A value that is undefined was not given, and stays as it is on the menu. */
+export interface ListedProduct {
+  place: Place;
+  section?: string;
+  name: string;
+  description?: string | null;
+  priceCents: number;
+  available?: boolean;
+}
+
+export interface Listing {
+  products: ListedProduct[];
+  faults: Fault[];
+  ignored: Set<string>;
+}
+
+interface Header {
+  width: number;
+  indexOf: Map<Column, number>;
+}
+
+const sectionName = lineOfText(limits.sectionName, 0);
+const TOTAL = /^\s*(sub|gran |grand )?total(es| general)?:?\s*$/i;
+
+const isFilled = (cells: Cell[]) => !cells.every(isBlank);
+
+function readHeader(titles: Cell[], row: number, ignored: Set<string>): Header {
+  const indexOf = new Map<Column, number>();
+  titles.forEach((title, index) => {
+    const column = columnOf(title);
+    const earlier = column && indexOf.get(column);
+    if (earlier !== undefined) {
+      throw new Refusal('import_repeated_column', { row, first: titles[earlier], second: title });
+    }
+    if (column) {
+      indexOf.set(column, index);
+    } else if (!isBlank(title)) {
+      ignored.add(String(title).trim());
+    }
+  });
+  return { width: titles.length, indexOf };
+}
+
+/** An unquoted `1,250.50` in a file of commas would otherwise be read as one peso. */
+function hasSpilled(cells: Cell[], { width, indexOf }: Header): boolean {
+  const afterPrice = String(cells[(indexOf.get('price') ?? 0) + 1]);
+  return cells.length > width && (isFilled(cells.slice(width)) || /^[\d.]+$/.test(afterPrice));
+}
+
+type RowReading = { product: Omit<ListedProduct, 'place'> } | { heading: string } | undefined;
+
+function readRow(cells: Cell[], header: Header): RowReading {
+  const cell = (column: Column) => cells[header.indexOf.get(column) ?? -1] ?? null;
+  if (hasSpilled(cells, header)) {
+    throw new BadCell(causes.extraCells);
+  }
+  const labels = [cell('section'), cell('name'), cell('description')].filter(
+    each => !isBlank(each),
+  );
+  if (labels.length <= 1 && TOTAL.test(String(labels[0] ?? cells[0]))) {
+    return undefined;
+  }
+  const section = readText('section', cell('section'), sectionName) || undefined;
+  if (isBlank(cell('name'))) {
+    if (isFilled([cell('price'), cell('description')])) {
+      throw new BadCell(causes.noName);
+    }
+    return section ? { heading: section } : undefined;
+  }
+  const name = readText('name', cell('name'), productForm.shape.name);
+  if (isBlank(cell('price'))) {
+    throw new BadCell(causes.noPrice(name));
+  }
+  const description = header.indexOf.has('description')
+    ? readText('description', cell('description'), productForm.shape.description)
+    : undefined;
+  const priceCents = readPrice(cell('price'));
+  const available = readAvailable(cell('available'));
+  return { product: { section, name, description, priceCents, available } };
+}
+
+function readSheet({ rows, brokenRow }: Sheet, sheet: string | undefined, listing: Listing): void {
+  let header: Header | undefined;
+  let heading: string | undefined;
+
+  for (const [index, cells] of rows.entries()) {
+    const place = { row: index + 1, sheet };
+    try {
+      if (index === brokenRow) {
+        throw new BadCell(causes.brokenQuotes);
+      }
+      // A list that was printed, or pasted together, repeats its header.
+      if (isHeader(cells)) {
+        header = readHeader(cells, place.row, listing.ignored);
+        continue;
+      }
+      const read = header && isFilled(cells) ? readRow(cells, header) : undefined;
+      if (read && 'heading' in read) {
+        heading = read.heading;
+      } else if (read) {
+        heading = read.product.section ? undefined : heading;
+        listing.products.push({ ...read.product, section: read.product.section ?? heading, place });
+      }
+    } catch (error) {
+      if (!(error instanceof BadCell)) {
+        throw error;
+      }
+      listing.faults.push({ ...place, cause: error.reason });
+    }
+  }
+}
+
+/** Reads every sheet that has a header. */
+export function readListing(sheets: Sheet[]): Listing {
+  const filled = sheets.filter(({ rows }) => rows.some(isFilled));
+  const headed = filled.filter(({ rows }) => headerIndexOf(rows) >= 0);
+  if (filled.length > 0 && headed.length === 0) {
+    throw new Refusal('import_no_header');
+  }
+  const belowHeaders = headed.flatMap(({ rows }) =>
+    rows.slice(headerIndexOf(rows) + 1).filter(isFilled),
+  );
+  if (belowHeaders.length > limits.menuFile.rows) {
+    throw new Refusal('import_too_many_rows', { limit: limits.menuFile.rows.toLocaleString('en') });
+  }
+
+  const unread = filled.filter(sheet => !headed.includes(sheet)).map(({ name }) => name);
+  const listing: Listing = { products: [], faults: [], ignored: new Set(unread) };
+  headed.forEach(sheet => readSheet(sheet, headed.length > 1 ? sheet.name : undefined, listing));
+  if (listing.products.length + listing.faults.length === 0) {
+    throw new Refusal('import_empty');
+  }
+  return listing;
+}
