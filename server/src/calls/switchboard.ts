@@ -1,0 +1,143 @@
+import {
+  roles,
+  type CallEnding,
+  type CallSignal,
+  type Role,
+  type VoiceCall,
+} from '@huacal/contract';
+import type { Context } from '../core/context';
+import type { Transaction } from '../core/database';
+import { found, Refusal } from '../core/refusal';
+import type { Caller } from '../core/subject';
+import { minutesAfter, secondsAfter } from '../core/time';
+import { queueNotice } from '../notices/outbox';
+import { masked } from './masking';
+import {
+  callsOf,
+  deleteUnchanged,
+  farPhone,
+  insertCall,
+  lapsedCalls,
+  lockCall,
+  markAnswered,
+  otherSignIns,
+  partiesOf,
+  takeDialingTurn,
+  type CallRow,
+  type OrderParties,
+} from './queries';
+
+// A call that changes network signs in to the relay again, so access outlasts the ringing.
+const RELAY_ACCESS_MINUTES = 60;
+
+type Phone = Pick<Caller, 'userId' | 'signInId'>;
+
+const holds = (phone: Phone, call: CallRow) =>
+  phone.signInId === call.fromSignInId || phone.signInId === call.toSignInId;
+
+const isRungBy = (phone: Phone, call: CallRow) => phone.userId === call.toId && !call.toSignInId;
+
+function seenBy(ctx: Context, userId: string, call: CallRow, order: OrderParties): VoiceCall {
+  const isOutgoing = userId === call.fromId;
+  const otherRole = isOutgoing ? call.toRole : call.fromRole;
+  return {
+    id: call.id,
+    orderId: call.orderId,
+    orderCode: order.code,
+    direction: isOutgoing ? 'outgoing' : 'incoming',
+    status: call.toSignInId ? 'answered' : 'ringing',
+    ownRole: isOutgoing ? call.fromRole : call.toRole,
+    other: { role: otherRole, name: order.names[otherRole] ?? '' },
+    relay: ctx.gateways.relay.accessUntil(minutesAfter(ctx.clock.now(), RELAY_ACCESS_MINUTES)),
+  };
+}
+
+async function finish(ctx: Context, tx: Transaction, call: CallRow, ending: CallEnding) {
+  if (!(await deleteUnchanged(tx, call))) {
+    return;
+  }
+  tx.afterCommit(() =>
+    ctx.live.send([call.fromId, call.toId], 'call:ended', { callId: call.id, ending }),
+  );
+  if (!call.toSignInId && (ending === 'no_answer' || ending === 'hung_up')) {
+    const { code } = found(await partiesOf(tx, call.orderId));
+    const order = { id: call.orderId, code };
+    await queueNotice(ctx, tx, {
+      userId: call.toId,
+      role: call.toRole,
+      kind: 'missed_call',
+      order,
+    });
+  }
+}
+
+export const dial = (ctx: Context, phone: Phone, orderId: string, toRole: Role) =>
+  ctx.db.transaction(async tx => {
+    const order = found(await partiesOf(tx, orderId));
+    const fromRole = found(roles.find(role => order.ids[role] === phone.userId));
+    const toId = order.ids[toRole];
+    if (!order.isOpen || !toId || (fromRole === 'driver') === (toRole === 'driver')) {
+      throw new Refusal('call_not_possible');
+    }
+
+    await takeDialingTurn(tx);
+    for (const earlier of await callsOf(tx, [phone.userId, toId])) {
+      if (!holds(phone, earlier)) {
+        const isOwn = [earlier.fromId, earlier.toId].includes(phone.userId);
+        throw new Refusal(isOwn ? 'already_on_call' : 'line_busy');
+      }
+      // A phone that dials has left its last call, though its hang-up never arrived.
+      await finish(ctx, tx, earlier, 'dropped');
+    }
+
+    const call = await insertCall(
+      tx,
+      { orderId, fromId: phone.userId, fromRole, fromSignInId: phone.signInId, toId, toRole },
+      secondsAfter(ctx.clock.now(), ctx.rules.ringSeconds),
+    );
+    tx.afterCommit(() => ctx.live.send([toId], 'call:changed', seenBy(ctx, toId, call, order)));
+    return seenBy(ctx, phone.userId, call, order);
+  });
+
+export async function callsOn(ctx: Context, phone: Phone): Promise<VoiceCall[]> {
+  const calls = await callsOf(ctx.db, [phone.userId]);
+  const call = calls.find(each => holds(phone, each) || isRungBy(phone, each));
+  return call
+    ? [seenBy(ctx, phone.userId, call, found(await partiesOf(ctx.db, call.orderId)))]
+    : [];
+}
+
+export async function answer(ctx: Context, phone: Phone, callId: string): Promise<void> {
+  const { userId, signInId } = phone;
+  const call = found(await markAnswered(ctx.db, callId, userId, signInId, ctx.clock.now()));
+  const order = found(await partiesOf(ctx.db, call.orderId));
+  ctx.live.sendToSignIn(call.fromSignInId, 'call:changed', seenBy(ctx, call.fromId, call, order));
+  for (const other of await otherSignIns(ctx.db, userId, signInId)) {
+    ctx.live.sendToSignIn(other.id, 'call:ended', { callId, ending: 'answered_elsewhere' });
+  }
+}
+
+export const hangUp = (ctx: Context, phone: Phone, callId: string, hasDropped: boolean) =>
+  ctx.db.transaction(async tx => {
+    const call = found(await lockCall(tx, callId));
+    if (!holds(phone, call) && !isRungBy(phone, call)) {
+      throw new Refusal('not_found');
+    }
+    const chosenEnding = holds(phone, call) ? 'hung_up' : 'declined';
+    await finish(ctx, tx, call, hasDropped ? 'dropped' : chosenEnding);
+  });
+
+export async function passSignal(ctx: Context, phone: Phone, callId: string, sent: CallSignal) {
+  const signal = masked(sent);
+  const far = signal && (await farPhone(ctx.db, callId, phone.signInId));
+  if (signal && far) {
+    ctx.live.sendToSignIn(far.signInId, 'call:signal', { callId, signal });
+  }
+}
+
+/** Ends the calls that rang out, whose delivery is over, or whose party signed out. */
+export async function endLapsedCalls(ctx: Context): Promise<void> {
+  for (const call of await lapsedCalls(ctx.db, ctx.clock.now())) {
+    await ctx.db.transaction(tx => finish(ctx, tx, call, call.ending));
+  }
+}

@@ -1,0 +1,2 @@
+export { CallButton } from './CallButton';
+export { CallOverlay } from './CallOverlay';
