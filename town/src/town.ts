@@ -7,11 +7,14 @@ export interface Trip {
   line: Point[];
 }
 
-export interface Town {
+export interface TownFacts {
   name: string;
   timeZone: string;
   box: Box;
   center: Point;
+}
+
+export interface Town extends TownFacts {
   /**
    * The shortest legal driving distance from each origin to the destination, in one search.
    * Null for an origin beyond `limitMeters`, or when either end lies outside the box.
