@@ -1,4 +1,5 @@
 import type { Ports } from '../../src/ports';
+import { createSocketChannel } from '../push/socketChannel';
 import { camera } from './standIns/camera';
 import { files } from './standIns/files';
 import { locator } from './standIns/locator';
@@ -18,12 +19,7 @@ export const ports: Ports = {
   MapSurface: () => null,
   network,
   openSocket,
-  push: {
-    ...notificationTray,
-    register: async () => null,
-    unregister: notificationTray.clear,
-    onMessage: () => () => {},
-  },
+  push: createSocketChannel(notificationTray),
   secrets,
   storage,
   surfaces,

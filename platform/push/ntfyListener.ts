@@ -24,13 +24,8 @@ interface Subscription {
   onMessage(id: string, heard: Notice | null): void;
 }
 
-export interface NtfyListener {
-  reconnect(): void;
-  stop(): void;
-}
-
-/** Listens to one topic until stopped, and asks for what it missed after every gap. */
-export function listenToNtfy({ url, topic, lastId, onMessage }: Subscription): NtfyListener {
+/** Listens to one topic until the returned function is called, and asks for what it missed after every gap. */
+export function listenToNtfy({ url, topic, lastId, onMessage }: Subscription): () => void {
   const address = `${url.replace(/^http/, 'ws').replace(/\/+$/, '')}/${topic}/ws`;
   let since = lastId ?? 'all';
   let link: WebSocket | undefined;
@@ -77,5 +72,5 @@ export function listenToNtfy({ url, topic, lastId, onMessage }: Subscription): N
   }
 
   reconnect();
-  return { reconnect, stop };
+  return stop;
 }

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { StayInTouch } from '../components/order';
 import { useAccountUpdates } from '../hooks/useAccountUpdates';
 import { ResidentContext } from '../hooks/useResident';
 import { useStartUp } from '../hooks/useStartUp';
@@ -25,6 +26,7 @@ function SignedIn() {
   return (
     <ResidentContext value={resident}>
       <StageStack stage={isNamed ? role : 'unnamed'} />
+      {isNamed && <StayInTouch />}
     </ResidentContext>
   );
 }

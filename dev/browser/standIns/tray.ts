@@ -8,6 +8,8 @@ const tapHandlers = new Set<(notice: Notice) => void>();
 export const notificationTray = {
   ask: async () => askFor('notifications') === 'granted',
 
+  isAllowed: async () => isGranted('notifications'),
+
   async display(title: string, body: string, notice?: Notice) {
     if (!isGranted('notifications')) {
       throw new Error('Notifications are not allowed.');

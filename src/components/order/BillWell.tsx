@@ -1,0 +1,24 @@
+import type { Bill } from '@huacal/contract';
+import { useTranslation } from 'react-i18next';
+import { AmountRow, Rule, Well } from '../shared';
+
+interface BillWellProps {
+  bill: Omit<Bill, 'driverPayoutCents'>;
+  itemCount?: number;
+}
+
+export function BillWell({ bill, itemCount }: BillWellProps) {
+  const { t } = useTranslation('order');
+  return (
+    <Well>
+      <AmountRow
+        label={itemCount ? t('bill.subtotalOf', { count: itemCount }) : t('bill.subtotal')}
+        cents={bill.subtotalCents}
+      />
+      <AmountRow label={t('bill.fee')} cents={bill.deliveryFeeCents} />
+      {bill.tipCents > 0 && <AmountRow label={t('bill.tip')} cents={bill.tipCents} />}
+      <Rule />
+      <AmountRow label={t('bill.total')} cents={bill.totalCents} total />
+    </Well>
+  );
+}

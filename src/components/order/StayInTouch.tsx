@@ -1,0 +1,35 @@
+import { useEffect } from 'react';
+import { useBackgroundWork } from '../../hooks/useBackgroundWork';
+import { useKitchenAlarm } from '../../hooks/useKitchenAlarm';
+import { useMe } from '../../hooks/useMe';
+import { useOccupation } from '../../hooks/useOccupation';
+import { openNotice } from '../../navigation/openNotice';
+import { followChat } from '../../services/chat/followChat';
+import { phone } from '../../services/core/phone';
+import { reportPosition } from '../../services/driver/positionReports';
+import { followNotices } from '../../services/notices/inbox';
+import { keepPushRegistered } from '../../services/notices/registration';
+import { followOrders } from '../../services/orders/followOrders';
+
+/** Draws nothing. It runs all that must go on while signed in, whichever screen or role is showing. */
+export function StayInTouch() {
+  const me = useMe();
+  const hasStore = me.store !== null;
+  const occupation = useOccupation();
+
+  useEffect(() => followOrders({ hasStore }), [hasStore]);
+  useEffect(() => followChat(me.id), [me.id]);
+  useEffect(followNotices, []);
+  useEffect(keepPushRegistered, []);
+  useEffect(() => phone().push.onOpen(openNotice), []);
+  useEffect(
+    () =>
+      occupation === 'online' || occupation === 'delivering'
+        ? reportPosition(occupation)
+        : undefined,
+    [occupation],
+  );
+  useKitchenAlarm();
+  useBackgroundWork(occupation);
+  return null;
+}

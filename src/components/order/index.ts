@@ -1,0 +1,12 @@
+export { BillWell } from './BillWell';
+export { CashWell } from './CashWell';
+export { ChatButton } from './ChatButton';
+export { KitchenCancellations } from './KitchenCancellations';
+export { NotificationsOffBanner } from './NotificationsOffBanner';
+export { OrderCard } from './OrderCard';
+export { OrderLines } from './OrderLines';
+export { PaymentTag, StatusTag } from './OrderTags';
+export { OrderTimeline } from './OrderTimeline';
+export { PaymentStrip } from './PaymentStrip';
+export { PersonWell } from './PersonWell';
+export { StayInTouch } from './StayInTouch';

@@ -1,0 +1,64 @@
+import type { Message } from '@huacal/contract';
+import { queryOptions } from '@tanstack/react-query';
+import { dropUnsentMessage } from '../../state/chat';
+import { api } from '../core/api';
+import { isRefusal } from '../core/ApiError';
+import { queryClient } from '../core/queries';
+
+const threadKey = (orderId: string) => ['chat', orderId];
+
+// As a default, so that a message is kept even if its thread has never been opened.
+queryClient.setQueryDefaults(['chat'], { meta: { keepOffline: true } });
+
+const cachedThread = (orderId: string) =>
+  queryClient.getQueryData<Message[] | null>(threadKey(orderId)) ?? [];
+
+const merged = (older: Message[], newer: Message[]): Message[] =>
+  [...new Map([...older, ...newer].map(message => [message.id, message])).values()].sort(
+    (one, other) => one.position - other.position,
+  );
+
+/** Oldest first. Null for a driver who is no longer on the order. */
+export const threadQuery = (orderId: string) =>
+  queryOptions({
+    queryKey: threadKey(orderId),
+    async queryFn({ signal }): Promise<Message[] | null> {
+      try {
+        const { items } = await api('listMessages', { params: { id: orderId }, signal });
+        // Messages that came by socket while the answer travelled are already in the cache.
+        return merged(cachedThread(orderId), items);
+      } catch (error) {
+        if (isRefusal(error, 'not_found')) {
+          return null;
+        }
+        throw error;
+      }
+    },
+  });
+
+export function rememberMessage(message: Message): void {
+  const { orderId } = message;
+  queryClient.setQueryData(threadKey(orderId), merged(cachedThread(orderId), [message]));
+  dropUnsentMessage(message.id);
+}
+
+export function leaveThread(orderId: string): void {
+  queryClient.setQueryData(threadKey(orderId), null);
+}
+
+export const unreadQuery = queryOptions({
+  queryKey: ['unreadMessages'],
+  queryFn: async ({ signal }) => (await api('listUnreadCounts', { signal })).items,
+  staleTime: Infinity,
+});
+
+export const refreshUnread = (): Promise<void> =>
+  queryClient.invalidateQueries({ queryKey: unreadQuery.queryKey });
+
+export async function markRead(orderId: string, position: number): Promise<void> {
+  queryClient.setQueryData(unreadQuery.queryKey, counts =>
+    counts?.filter(count => count.orderId !== orderId),
+  );
+  await api('markMessagesRead', { params: { id: orderId }, body: { position } });
+  await refreshUnread();
+}

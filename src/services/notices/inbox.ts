@@ -1,0 +1,87 @@
+import { NOTICE_BATCH, type Notice } from '@huacal/contract';
+import { useLink } from '../../state/link';
+import { api } from '../core/api';
+import { onConnected, onServerEvent } from '../core/connection';
+import { onForeground } from '../core/foreground';
+import { keptSlice } from '../core/kept';
+import { phone } from '../core/phone';
+import { refreshOpenOrders } from '../orders/orderCache';
+import { showNotice } from './showNotice';
+
+const REMEMBERED_IDS = 500;
+const SAFETY_NET_MS = 3 * 60_000;
+
+/** A notice comes by socket, by push and in the missed list, also after a restart. */
+const shown = keptSlice<{ ids: string[] }>('shownNotices', 1, () => ({ ids: [] }));
+const beingShown = new Set<string>();
+
+const wasShown = ({ id }: Notice) => shown.getState().ids.includes(id);
+const isNew = (notice: Notice) => !wasShown(notice) && !beingShown.has(notice.id);
+
+async function showOnce(notice: Notice) {
+  if (isNew(notice)) {
+    beingShown.add(notice.id);
+    if (await showNotice(notice)) {
+      shown.setState(({ ids }) => ({ ids: [...ids, notice.id].slice(-REMEMBERED_IDS) }));
+    }
+    beingShown.delete(notice.id);
+  }
+}
+
+// What a failed call leaves unacknowledged is in the missed list at the next try.
+const tryLater = () => {};
+
+/** Shows each notice once and acknowledges it, until the returned function is called. */
+export function followNotices(): () => void {
+  let isStopped = false;
+
+  async function receive(notices: Notice[]): Promise<number> {
+    for (const notice of notices) {
+      if (!isStopped) {
+        await showOnce(notice);
+      }
+    }
+    const ids = isStopped ? [] : notices.filter(wasShown).map(notice => notice.id);
+    if (ids.length > 0) {
+      await api('acknowledgeNotices', { body: { ids } });
+    }
+    return ids.length;
+  }
+
+  async function receiveMissed(): Promise<void> {
+    const { items } = await api('listMissedNotices');
+    if ((await receive(items)) === NOTICE_BATCH) {
+      await receiveMissed();
+    }
+  }
+
+  const hear = (notice: Notice) => isNew(notice) && receive([notice]).catch(tryLater);
+  const catchUp = () => receiveMissed().catch(tryLater);
+
+  function hearPush(notice: Notice) {
+    // A push that beats the socket may mean a dead socket, and the alarm goes by the orders.
+    if (isNew(notice) && notice.kind.startsWith('order_')) {
+      void refreshOpenOrders();
+    }
+    void hear(notice);
+  }
+
+  const safetyNet = setInterval(
+    () => useLink.getState().status === 'online' && catchUp(),
+    SAFETY_NET_MS,
+  );
+  const stops = [
+    () => clearInterval(safetyNet),
+    onServerEvent('notice', hear),
+    phone().push.onMessage(hearPush),
+    onServerEvent('resync', catchUp),
+    onConnected(catchUp),
+    onForeground(catchUp),
+  ];
+  void catchUp();
+
+  return () => {
+    isStopped = true;
+    stops.forEach(stop => stop());
+  };
+}

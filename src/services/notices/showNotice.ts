@@ -1,0 +1,40 @@
+import type { Notice } from '@huacal/contract';
+import { useOpenThread } from '../../state/chat';
+import { pinCancellation } from '../../state/notices';
+import { showToast } from '../../state/toasts';
+import { isInForeground } from '../core/foreground';
+import { phone } from '../core/phone';
+
+function warnKitchen({ role, kind, orderId, title, body }: Notice) {
+  if (role !== 'store' || !orderId) {
+    return;
+  }
+  if (kind === 'order_cancelled' || kind === 'order_timed_out') {
+    pinCancellation({ orderId, title, body });
+  }
+  // Nobody is cooking an order that timed out, so the end of its alarm says enough.
+  if (kind === 'order_cancelled') {
+    phone()
+      .alarm.chime({ title, body })
+      .catch(() => {});
+  }
+}
+
+/** False when it could not be put before the person, so that the server still sends its SMS. */
+export async function showNotice(notice: Notice): Promise<boolean> {
+  const isOfOpenThread =
+    notice.kind === 'chat_message' && notice.orderId === useOpenThread.getState().orderId;
+  if (isOfOpenThread && isInForeground()) {
+    return true;
+  }
+  warnKitchen(notice);
+  try {
+    await phone().push.display(notice.title, notice.body, notice);
+    return true;
+  } catch {
+    if (isInForeground()) {
+      showToast(notice.title, 'brand');
+    }
+    return isInForeground();
+  }
+}

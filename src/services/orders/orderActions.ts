@@ -1,0 +1,39 @@
+import type { Order, ReplyOf, RequestOf, RouteName, routes } from '@huacal/contract';
+import { api } from '../core/api';
+import { refreshOpenOrders, refreshOrder, rememberOrder } from './orderCache';
+
+export type OrderAction =
+  | 'releaseOrder'
+  | {
+      [Name in RouteName]: [(typeof routes)[Name]['path'], ReplyOf<Name>] extends [
+        `/orders/:id/${string}`,
+        Order,
+      ]
+        ? Name
+        : never;
+    }[RouteName];
+
+export type ActionBody<Name extends OrderAction> =
+  RequestOf<Name> extends { body: infer Body } ? Body : void;
+
+export async function actOnOrder<Name extends OrderAction>(
+  name: Name,
+  orderId: string,
+  body: ActionBody<Name>,
+): Promise<ReplyOf<Name>> {
+  const request = { params: { id: orderId }, body };
+  try {
+    const order = await api<OrderAction>(name, request);
+    if (order === undefined || name === 'releaseOrder') {
+      await refreshOpenOrders();
+    } else {
+      rememberOrder(order);
+    }
+    return order as ReplyOf<Name>;
+  } catch (error) {
+    // A refusal mostly means that the order moved on, and a lost answer that it may have.
+    void refreshOpenOrders();
+    void refreshOrder(orderId);
+    throw error;
+  }
+}

@@ -1,0 +1,108 @@
+import { isOpenOrder, type Order, type Role } from '@huacal/contract';
+import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
+import { api } from '../core/api';
+import { queryClient } from '../core/queries';
+import { onSignOut } from '../core/signOutTasks';
+import { refreshRoute } from './liveRoute';
+import { newestFirst, OrderVersions } from './OrderVersions';
+
+const OPEN_KEY = ['orders', 'open'];
+const PAST_KEY = ['orders', 'past'];
+const orderKey = (orderId: string) => ['orders', 'one', orderId];
+
+const versions = new OrderVersions();
+onSignOut(() => versions.clear());
+
+export const cachedOpenOrders = (): Order[] => queryClient.getQueryData<Order[]>(OPEN_KEY) ?? [];
+
+const cachedOpenOrder = (orderId: string) => cachedOpenOrders().find(({ id }) => id === orderId);
+
+function replaceOpenOrder(orderId: string, order?: Order) {
+  queryClient.setQueryData<Order[]>(OPEN_KEY, open =>
+    open
+      ?.filter(({ id }) => id !== orderId)
+      .concat(order && isOpenOrder(order) ? order : [])
+      .sort(newestFirst),
+  );
+}
+
+/** Updates what hangs on an order, before the open list takes it. */
+function spread(order: Order) {
+  if (queryClient.getQueryState(orderKey(order.id))) {
+    queryClient.setQueryData(orderKey(order.id), order);
+  }
+  if (isOpenOrder(order) && order.version !== cachedOpenOrder(order.id)?.version) {
+    void refreshRoute(order.id);
+  }
+}
+
+/** Takes an order from any source, unless a newer version of it is already here. */
+export function rememberOrder(order: Order): void {
+  const isChanged = order.version !== versions.newest(order.id)?.version;
+  if (versions.learn(order)) {
+    spread(order);
+    replaceOpenOrder(order.id, order);
+    if (isChanged && !isOpenOrder(order)) {
+      void queryClient.invalidateQueries({ queryKey: PAST_KEY });
+    }
+  }
+}
+
+/** For a driver who no longer has the order, and so must not keep its address. */
+export function forgetOrder(orderId: string, version: number): void {
+  if (versions.lose(orderId, version)) {
+    replaceOpenOrder(orderId);
+    void queryClient.resetQueries({ queryKey: orderKey(orderId) });
+  }
+}
+
+export const refreshOpenOrders = (): Promise<void> =>
+  queryClient.invalidateQueries({ queryKey: OPEN_KEY });
+
+export const refreshOrder = (orderId: string): Promise<void> =>
+  queryClient.invalidateQueries({ queryKey: orderKey(orderId) });
+
+/** Of every role that the person holds, so that the alarm and the driver's reports outlast a role switch. */
+export const openOrdersQuery = queryOptions({
+  queryKey: OPEN_KEY,
+  async queryFn({ signal }) {
+    const askedAt = versions.moment;
+    const { items } = await api('listOrders', { query: { state: 'open' }, signal });
+    const open = versions.settleOpen(items, askedAt);
+    open.forEach(spread);
+    const endedUnseen = cachedOpenOrders().filter(({ id }) => !open.some(now => now.id === id));
+    endedUnseen.forEach(({ id }) => refreshOrder(id));
+    if (endedUnseen.length > 0) {
+      void queryClient.invalidateQueries({ queryKey: PAST_KEY });
+    }
+    return open;
+  },
+  staleTime: Infinity,
+  meta: { keepOffline: true },
+});
+
+export const pastOrdersQuery = (role: Role) =>
+  infiniteQueryOptions({
+    queryKey: [...PAST_KEY, role],
+    initialPageParam: null as string | null,
+    async queryFn({ pageParam, signal }) {
+      const query = { role, state: 'past', cursor: pageParam ?? undefined } as const;
+      const page = await api('listOrders', { query, signal });
+      page.items.filter(order => versions.learn(order)).forEach(spread);
+      return { ...page, items: page.items.map(order => versions.newest(order.id) ?? order) };
+    },
+    getNextPageParam: page => page.nextCursor,
+  });
+
+export const orderQuery = (orderId: string) =>
+  queryOptions({
+    queryKey: orderKey(orderId),
+    async queryFn({ signal }) {
+      const answer = await api('getOrder', { params: { id: orderId }, signal });
+      rememberOrder(answer);
+      return versions.newest(orderId) ?? answer;
+    },
+    initialData: () => versions.newest(orderId) ?? cachedOpenOrder(orderId),
+    initialDataUpdatedAt: () => queryClient.getQueryState(OPEN_KEY)?.dataUpdatedAt ?? 0,
+    staleTime: 60_000,
+  });
