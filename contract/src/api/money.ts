@@ -188,6 +188,11 @@ export const moneyRefusals = {
     es: 'No tienes una tarjeta guardada en este teléfono. Agrega una o paga en efectivo.',
     en: 'You have no card saved on this phone. Add one, or pay in cash.',
   },
+  card_nothing_to_pay: {
+    status: 409,
+    es: 'No hay nada que cobrar a tu tarjeta. Elige efectivo.',
+    en: 'There is nothing to charge to your card. Choose cash.',
+  },
   card_no_funds: {
     status: 402,
     es: 'Tu tarjeta no tiene fondos suficientes. Usa otra o paga en efectivo.',
@@ -237,6 +242,21 @@ export const moneyRefusals = {
     status: 409,
     es: 'Esta entrega de efectivo ya tiene respuesta.',
     en: 'This handover has already been answered.',
+  },
+  nothing_collected: {
+    status: 409,
+    es: 'No se ha cobrado nada de este pedido: su pago está en «{paymentStatus}».',
+    en: 'Nothing has been collected for this order: its payment is "{paymentStatus}".',
+  },
+  refund_too_large: {
+    status: 409,
+    es: 'A cargo de esa parte solo quedan {limitCents} por reembolsar.',
+    en: 'Only {limitCents} is left to refund at that party’s cost.',
+  },
+  more_than_owed: {
+    status: 409,
+    es: 'Es más de lo que se debe: {limitCents}.',
+    en: 'That is more than is owed: {limitCents}.',
   },
 } satisfies RefusalTable;
 

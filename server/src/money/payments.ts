@@ -1,0 +1,131 @@
+import { formatPesos } from '@huacal/contract';
+import type { Context } from '../core/context';
+import type { Transaction } from '../core/database';
+import { secondsAfter } from '../core/time';
+import type { CardGateway, GatewayPayment } from '../gateways/cards';
+import { queueNotice } from '../notices/outbox';
+import { openProblem } from '../problems/open';
+import { post } from './ledger';
+import { lockOrderMoney, setPaymentStatus, type OrderMoney } from './orderMoney';
+import { uncollectedLines } from './postings';
+import { gatewayDuty } from './sweep';
+import { LEASE_SECONDS, PAYMENTS_DUTY } from './timing';
+
+interface DuePayment {
+  id: string;
+  providerRef: string;
+  orderId: string | null;
+  amountCents: number;
+  state: 'capturing' | 'voiding';
+  tries: number;
+  isLate: boolean;
+}
+
+type Ending = 'captured' | 'voided' | 'failed';
+
+const CAPTURE_TRIES = 3;
+
+/** How the gateway's answer ends a payment, if it does. */
+function endingOf(due: DuePayment, { state }: GatewayPayment): Ending | undefined {
+  const isReleased = state === 'voided' || state === 'expired';
+  if (state === 'captured') {
+    return 'captured';
+  }
+  if (due.state === 'capturing') {
+    const isRefused = state === 'declined' || state === 'absent';
+    return isReleased || (isRefused && due.tries >= CAPTURE_TRIES) ? 'failed' : undefined;
+  }
+  if (state === 'declined') {
+    // With an order, it was the void that the bank refused. Without one, it was the hold.
+    return due.orderId ? 'failed' : 'voided';
+  }
+  // A request that the gateway has not seen may yet arrive, so it is watched for a while.
+  return isReleased || (state === 'absent' && due.isLate) ? 'voided' : undefined;
+}
+
+const noteOn = (due: DuePayment, answer: GatewayPayment | undefined) =>
+  `${due.state === 'capturing' ? 'Capture' : 'Void'} of ${formatPesos(due.amountCents)}, ` +
+  `${due.providerRef}: ${answer?.state ?? 'no answer'}`;
+
+async function bookUncollected(ctx: Context, tx: Transaction, order: OrderMoney): Promise<void> {
+  await queueNotice(ctx, tx, {
+    userId: order.customerId,
+    role: 'customer',
+    kind: 'payment_failed',
+    order,
+  });
+  await post(ctx, tx, { kind: 'capture_failed', order, lines: uncollectedLines(order.totalCents) });
+}
+
+const conclude = (ctx: Context, due: DuePayment, ending: Ending, answer: GatewayPayment) =>
+  ctx.db.transaction(async tx => {
+    const order = due.orderId ? await lockOrderMoney(tx, due.orderId) : undefined;
+    const isFirstToFinish = await tx.run(
+      `update payment_records set state = $3, due_at = null,
+         raw = (select $4::jsonb from users where id = customer_id and deletion_requested_at is null)
+       where id = $1 and state = $2`,
+      [due.id, due.state, ending, answer.raw],
+    );
+    if (!isFirstToFinish) {
+      return;
+    }
+    if (order) {
+      await setPaymentStatus(ctx, tx, order.id, ending);
+    }
+    const problem = { orderId: order?.id, note: noteOn(due, answer) };
+    if (due.state === 'voiding' && ending !== 'voided') {
+      await openProblem(ctx, tx, { kind: 'payment_stuck', ...problem });
+    } else if (order && ending === 'failed') {
+      await openProblem(ctx, tx, { kind: 'capture_failed', ...problem });
+      await bookUncollected(ctx, tx, order);
+    }
+  });
+
+async function retryLater(ctx: Context, due: DuePayment, answer?: GatewayPayment): Promise<void> {
+  await ctx.db.run('update payment_records set due_at = $3 where id = $1 and state = $2', [
+    due.id,
+    due.state,
+    secondsAfter(ctx.clock.now(), Math.min(2 ** due.tries, LEASE_SECONDS)),
+  ]);
+  if (!due.isLate && answer?.state !== 'stuck') {
+    return;
+  }
+  await ctx.db.transaction(async tx => {
+    const order = due.orderId ? await lockOrderMoney(tx, due.orderId) : undefined;
+    const isUntold = await tx.run(
+      'update payment_records set late_at = null where id = $1 and state = $2 and late_at is not null',
+      [due.id, due.state],
+    );
+    if (isUntold) {
+      const note = noteOn(due, answer);
+      await openProblem(ctx, tx, { kind: 'payment_stuck', orderId: order?.id, note });
+    }
+  });
+}
+
+async function settleHold(ctx: Context, gateway: CardGateway, due: DuePayment): Promise<void> {
+  const call =
+    due.state === 'capturing'
+      ? gateway.capture(due.providerRef, due.amountCents)
+      : gateway.release(due.providerRef);
+  const answer = await call.catch(async error => {
+    await retryLater(ctx, due);
+    throw error;
+  });
+  const ending = endingOf(due, answer);
+  await (ending ? conclude(ctx, due, ending, answer) : retryLater(ctx, due, answer));
+}
+
+/** Captures and voids. An attempt that is due while still authorizing has lost its checkout. */
+export const paymentsDuty = gatewayDuty<DuePayment>(
+  PAYMENTS_DUTY,
+  `update payment_records
+   set state = case state when 'authorizing' then 'voiding' else state end,
+     due_at = $2, tries = tries + 1
+   where id = any (array(
+     select id from payment_records where due_at <= $1
+     order by due_at limit $3 for update skip locked))
+   returning id, provider_ref, order_id, amount_cents, state, tries,
+     coalesce(late_at <= $1, true) as is_late`,
+  settleHold,
+);

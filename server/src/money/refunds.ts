@@ -1,0 +1,134 @@
+import { formatPesos } from '@huacal/contract';
+import type { Context } from '../core/context';
+import type { Transaction } from '../core/database';
+import { Refusal } from '../core/refusal';
+import { daysAfter } from '../core/time';
+import type { CardGateway } from '../gateways/cards';
+import { queueNotice } from '../notices/outbox';
+import { openProblem } from '../problems/open';
+import { post, type Party } from './ledger';
+import { lockOrderMoney, setPaymentStatus, type OrderMoney } from './orderMoney';
+import { refundLines } from './postings';
+import { newReference } from './reference';
+import { gatewayDuty } from './sweep';
+import { REFUNDS_DUTY } from './timing';
+
+interface RefundRequest {
+  orderId: string;
+  amountCents: number;
+  bearer: Party;
+  reason: string;
+}
+type Refund = RefundRequest & { id: string };
+type DueRefund = Refund & { reference: string; paymentReference: string };
+
+/** What the order's refunds in these states add up to, in all and for one bearer. */
+const refundedSoFar = (tx: Transaction, { orderId, bearer }: RefundRequest, states: string[]) =>
+  tx.one<{ inAll: number; borne: number }>(
+    `select coalesce(sum(amount_cents), 0) as in_all,
+       coalesce(sum(amount_cents) filter (where bearer = $2), 0) as borne
+     from refunds where order_id = $1 and state = any ($3)`,
+    [orderId, bearer, states],
+  );
+
+const close = (tx: Transaction, refund: Refund, state: 'paid' | 'refused') =>
+  tx.run(`update refunds set state = $2, due_at = null where id = $1 and state = 'pending'`, [
+    refund.id,
+    state,
+  ]);
+
+async function bookPaid(ctx: Context, tx: Transaction, order: OrderMoney, refund: Refund) {
+  const { amountCents, bearer } = refund;
+  const before = await refundedSoFar(tx, refund, ['paid']);
+  if (!(await close(tx, refund, 'paid'))) {
+    return;
+  }
+  if (before.inAll + amountCents === order.paidCents) {
+    await setPaymentStatus(ctx, tx, order.id, 'refunded');
+  }
+  const userId = order.customerId;
+  await queueNotice(ctx, tx, {
+    userId,
+    role: 'customer',
+    kind: 'refund_issued',
+    order,
+    amountCents,
+  });
+  await post(ctx, tx, {
+    kind: 'refund',
+    order,
+    driverId: bearer === 'driver' ? order.driverId : null,
+    storeId: bearer === 'store' ? order.storeId : null,
+    sourceId: refund.id,
+    note: refund.reason,
+    lines: refundLines(order, bearer, amountCents, before.borne),
+  });
+}
+
+/** A card refund is booked once the gateway has paid it. A cash one is paid by hand, so at once. */
+export const refundOrder = (ctx: Context, request: RefundRequest) =>
+  ctx.db.transaction(async (tx): Promise<'paid' | 'pending'> => {
+    const { orderId, amountCents, bearer, reason } = request;
+    const order = await lockOrderMoney(tx, orderId);
+    if (!['captured', 'cash_collected', 'refunded'].includes(order.paymentStatus)) {
+      throw new Refusal('nothing_collected', { paymentStatus: order.paymentStatus });
+    }
+    const share = {
+      store: order.subtotalCents,
+      driver: order.driverPayoutCents,
+      platform: order.paidCents,
+    }[bearer];
+    const { inAll, borne } = await refundedSoFar(tx, request, ['paid', 'pending']);
+    const limitCents = Math.min(order.paidCents - inAll, share - borne);
+    if (amountCents > limitCents) {
+      throw new Refusal('refund_too_large', { limitCents });
+    }
+
+    const now = ctx.clock.now();
+    const { id } = await tx.one<{ id: string }>(
+      `insert into refunds
+         (provider_ref, order_id, amount_cents, bearer, reason, created_at, due_at, late_at)
+       values ($1, $2, $3, $4, $5, $6, $6, $7) returning id`,
+      // Banks often take hours over a refund.
+      [newReference('ref'), orderId, amountCents, bearer, reason, now, daysAfter(now, 1)],
+    );
+    if (order.paymentMethod === 'cash') {
+      await bookPaid(ctx, tx, order, { ...request, id });
+      return 'paid';
+    }
+    tx.afterCommit(() => ctx.wake(REFUNDS_DUTY));
+    return 'pending';
+  });
+
+async function payRefund(ctx: Context, gateway: CardGateway, refund: DueRefund): Promise<void> {
+  const outcome = await gateway.refund(refund).catch(err => {
+    ctx.log.warn({ err }, 'the card gateway did not answer a refund');
+    return 'pending' as const;
+  });
+  await ctx.db.transaction(async tx => {
+    const order = await lockOrderMoney(tx, refund.orderId);
+    if (outcome === 'paid') {
+      return bookPaid(ctx, tx, order, refund);
+    }
+    const needsOperator = await (outcome === 'refused'
+      ? close(tx, refund, 'refused')
+      : tx.run(
+          `update refunds set late_at = null where id = $1 and state = 'pending' and late_at <= $2`,
+          [refund.id, ctx.clock.now()],
+        ));
+    if (needsOperator) {
+      const note = `Refund of ${formatPesos(refund.amountCents)}, ${refund.reference}: ${outcome}`;
+      await openProblem(ctx, tx, { kind: 'refund_failed', orderId: order.id, note });
+    }
+  });
+}
+
+export const refundsDuty = gatewayDuty<DueRefund>(
+  REFUNDS_DUTY,
+  `update refunds r set due_at = $2
+   where id = any (array(
+     select id from refunds where due_at <= $1 order by due_at limit $3 for update skip locked))
+   returning id, provider_ref as reference, order_id, amount_cents, bearer, reason,
+     (select provider_ref from payment_records where order_id = r.order_id) as payment_reference`,
+  payRefund,
+);

@@ -1,0 +1,39 @@
+import type { Context } from '../core/context';
+import type { Transaction } from '../core/database';
+import { minutesAfter } from '../core/time';
+import { post } from './ledger';
+import { lockOrderMoney } from './orderMoney';
+import { deliveryLines } from './postings';
+import { LATE_MINUTES, PAYMENTS_DUTY } from './timing';
+
+/** Runs once, in the transaction that closes an order, which also announces the change. */
+export async function settleOrder(ctx: Context, tx: Transaction, orderId: string): Promise<void> {
+  const order = await lockOrderMoney(tx, orderId);
+  const isDelivered = order.status === 'delivered';
+
+  if (order.paymentMethod === 'cash') {
+    await tx.run('update orders set payment_status = $2 where id = $1', [
+      orderId,
+      isDelivered ? 'cash_collected' : 'voided',
+    ]);
+  } else {
+    const now = ctx.clock.now();
+    await tx.run(
+      `update payment_records set state = $2, due_at = $3, late_at = $4
+       where order_id = $1 and state = 'authorized'`,
+      [orderId, isDelivered ? 'capturing' : 'voiding', now, minutesAfter(now, LATE_MINUTES)],
+    );
+    tx.afterCommit(() => ctx.wake(PAYMENTS_DUTY));
+  }
+
+  if (isDelivered) {
+    const { driverId, storeId } = order;
+    await post(ctx, tx, {
+      kind: 'delivery',
+      order,
+      driverId,
+      storeId,
+      lines: deliveryLines(order),
+    });
+  }
+}
