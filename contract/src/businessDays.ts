@@ -13,7 +13,8 @@ export interface DaySpan {
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
-const STARTS_AT_MINUTE = 4 * 60;
+export const BUSINESS_DAY_STARTS_AT_HOUR = 4;
+const STARTS_AT_MINUTE = BUSINESS_DAY_STARTS_AT_HOUR * 60;
 
 const dateOf = (utcMs: number): BusinessDay => new Date(utcMs).toISOString().slice(0, 10);
 

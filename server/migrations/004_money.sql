@@ -256,3 +256,6 @@ select driver_id, store_id, cents - (
 ) as held_cents
 from cash_holdings h
 where cents > 0;
+
+-- For the export. Open orders come last.
+create index orders_by_closing on orders ((coalesce(closed_at, 'infinity')));

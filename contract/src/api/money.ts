@@ -5,6 +5,7 @@ import { limits } from '../limits';
 import { route, type EventTable, type RefusalTable } from './route';
 
 export * from '../businessDays';
+export * from '../moneySums';
 
 const day = z.iso.date();
 const periodsAgo = z.coerce.number<number | string>().int().min(0).max(600).default(0);
@@ -252,6 +253,11 @@ export const moneyRefusals = {
     status: 409,
     es: 'A cargo de esa parte solo quedan {limitCents} por reembolsar.',
     en: 'Only {limitCents} is left to refund at that party’s cost.',
+  },
+  no_shortfall: {
+    status: 409,
+    es: 'Este pedido no tiene un faltante por cubrir.',
+    en: 'This order has no shortfall left to allow.',
   },
   more_than_owed: {
     status: 409,

@@ -1,4 +1,4 @@
-import type { Handover } from '@huacal/contract';
+import { formatPesos, type Handover } from '@huacal/contract';
 import type { Context } from '../core/context';
 import type { Sql, Transaction } from '../core/database';
 import { found, Refusal } from '../core/refusal';
@@ -6,6 +6,7 @@ import type { Caller, Duty } from '../core/subject';
 import { minutesAfter } from '../core/time';
 import { queueNotice } from '../notices/outbox';
 import { openProblem } from '../problems/open';
+import { closeHandoverProblems } from './closeProblems';
 import { announceMoney, post } from './ledger';
 import { handoverLines } from './postings';
 import { asHandover, HANDOVER_COLUMNS, type HandoverRow } from './standing';
@@ -119,6 +120,7 @@ export const answerHandover = (
     }
     const answered = await saveAnswer(ctx, tx, { ...handover, ...answer });
     if (answer.status === 'confirmed') {
+      await closeHandoverProblems(ctx, tx, id, 'The store confirmed it.');
       await bookReceived(ctx, tx, handover, amountCents);
     } else {
       const notice = { userId: driverId, role: 'driver', amountCents } as const;
@@ -127,7 +129,8 @@ export const answerHandover = (
         kind: 'handover_disputed',
         handoverId: id,
         reporterId: caller.userId,
-        note: answer.note ?? undefined,
+        note: answer.note,
+        amountCents,
       });
     }
     return answered;
@@ -146,6 +149,7 @@ export const settleHandover = (ctx: Context, id: string, receivedCents: number) 
       throw new Refusal('more_than_owed', { limitCents });
     }
     const settled = await saveAnswer(ctx, tx, { ...handover, status: 'settled' });
+    await closeHandoverProblems(ctx, tx, id, `${formatPesos(receivedCents)} reached the store.`);
     if (receivedCents > 0) {
       await bookReceived(ctx, tx, handover, receivedCents);
     }
@@ -163,14 +167,14 @@ export const unansweredHandoversDuty: Duty = {
   everySeconds: 30,
   run: ctx =>
     ctx.db.transaction(async tx => {
-      const unanswered = await tx.rows<{ id: string }>(
+      const unanswered = await tx.rows<{ handoverId: string; amountCents: number }>(
         `update handovers set due_at = null
          where id = any (array(select id from handovers where due_at <= $1 for update skip locked))
-         returning id`,
+         returning id as handover_id, amount_cents`,
         [ctx.clock.now()],
       );
-      for (const { id } of unanswered) {
-        await openProblem(ctx, tx, { kind: 'handover_unanswered', handoverId: id });
+      for (const handover of unanswered) {
+        await openProblem(ctx, tx, { kind: 'handover_unanswered', ...handover });
       }
     }),
 };

@@ -1,10 +1,10 @@
-import { formatPesos } from '@huacal/contract';
 import type { Context } from '../core/context';
 import type { Transaction } from '../core/database';
 import { secondsAfter } from '../core/time';
 import type { CardGateway, GatewayPayment } from '../gateways/cards';
 import { queueNotice } from '../notices/outbox';
-import { openProblem } from '../problems/open';
+import { openProblem, type NewProblem } from '../problems/open';
+import { closeOrderProblems } from './closeProblems';
 import { post } from './ledger';
 import { lockOrderMoney, setPaymentStatus, type OrderMoney } from './orderMoney';
 import { uncollectedLines } from './postings';
@@ -43,9 +43,12 @@ function endingOf(due: DuePayment, { state }: GatewayPayment): Ending | undefine
   return isReleased || (state === 'absent' && due.isLate) ? 'voided' : undefined;
 }
 
-const noteOn = (due: DuePayment, answer: GatewayPayment | undefined) =>
-  `${due.state === 'capturing' ? 'Capture' : 'Void'} of ${formatPesos(due.amountCents)}, ` +
-  `${due.providerRef}: ${answer?.state ?? 'no answer'}`;
+const problemWith = (due: DuePayment, answer?: GatewayPayment): NewProblem => ({
+  kind: due.state === 'capturing' ? 'capture_failed' : 'void_failed',
+  orderId: due.orderId,
+  amountCents: due.amountCents,
+  note: `${due.providerRef} at the gateway: ${answer?.state ?? 'no answer'}`,
+});
 
 async function bookUncollected(ctx: Context, tx: Transaction, order: OrderMoney): Promise<void> {
   await queueNotice(ctx, tx, {
@@ -72,11 +75,13 @@ const conclude = (ctx: Context, due: DuePayment, ending: Ending, answer: Gateway
     if (order) {
       await setPaymentStatus(ctx, tx, order.id, ending);
     }
-    const problem = { orderId: order?.id, note: noteOn(due, answer) };
-    if (due.state === 'voiding' && ending !== 'voided') {
-      await openProblem(ctx, tx, { kind: 'payment_stuck', ...problem });
-    } else if (order && ending === 'failed') {
-      await openProblem(ctx, tx, { kind: 'capture_failed', ...problem });
+    const problem = problemWith(due, answer);
+    if (ending !== (due.state === 'capturing' ? 'captured' : 'voided')) {
+      await openProblem(ctx, tx, problem);
+    } else if (order && due.isLate) {
+      await closeOrderProblems(ctx, tx, order.id, problem.kind, `The hold was ${ending} at last.`);
+    }
+    if (order && due.state === 'capturing' && ending === 'failed') {
       await bookUncollected(ctx, tx, order);
     }
   });
@@ -91,14 +96,15 @@ async function retryLater(ctx: Context, due: DuePayment, answer?: GatewayPayment
     return;
   }
   await ctx.db.transaction(async tx => {
-    const order = due.orderId ? await lockOrderMoney(tx, due.orderId) : undefined;
+    if (due.orderId) {
+      await lockOrderMoney(tx, due.orderId);
+    }
     const isUntold = await tx.run(
       'update payment_records set late_at = null where id = $1 and state = $2 and late_at is not null',
       [due.id, due.state],
     );
     if (isUntold) {
-      const note = noteOn(due, answer);
-      await openProblem(ctx, tx, { kind: 'payment_stuck', orderId: order?.id, note });
+      await openProblem(ctx, tx, problemWith(due, answer));
     }
   });
 }

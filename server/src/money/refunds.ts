@@ -1,4 +1,3 @@
-import { formatPesos } from '@huacal/contract';
 import type { Context } from '../core/context';
 import type { Transaction } from '../core/database';
 import { Refusal } from '../core/refusal';
@@ -117,8 +116,12 @@ async function payRefund(ctx: Context, gateway: CardGateway, refund: DueRefund):
           [refund.id, ctx.clock.now()],
         ));
     if (needsOperator) {
-      const note = `Refund of ${formatPesos(refund.amountCents)}, ${refund.reference}: ${outcome}`;
-      await openProblem(ctx, tx, { kind: 'refund_failed', orderId: order.id, note });
+      await openProblem(ctx, tx, {
+        kind: 'refund_failed',
+        orderId: order.id,
+        amountCents: refund.amountCents,
+        note: `${refund.reference} at the gateway: ${outcome}`,
+      });
     }
   });
 }

@@ -1,0 +1,96 @@
+import type { Writable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { BUSINESS_DAY_STARTS_AT_HOUR, type DaySpan } from '@huacal/contract';
+import Papa from 'papaparse';
+import type { Context } from '../core/context';
+
+const pesos = (cents: string) => `(${cents} / 100.0)::numeric(14, 2)::text`;
+const townTime = (moment: string) => `to_char(${moment} at time zone $3, 'YYYY-MM-DD HH24:MI:SS')`;
+const DAY_START = `interval '${BUSINESS_DAY_STARTS_AT_HOUR} hours'`;
+
+const PARTIES = {
+  store_id: 'x.store_id',
+  store: '(select name from stores where id = x.store_id)',
+  driver_id: 'x.driver_id',
+  driver: '(select name from users where id = x.driver_id)',
+};
+
+/** Each takes the first day, the last day and the time zone. */
+const SHEETS = {
+  orders: {
+    columns: {
+      code: 'code',
+      status: 'status',
+      business_day: `((closed_at at time zone $3) - ${DAY_START})::date`,
+      placed_at: townTime('created_at'),
+      closed_at: townTime('closed_at'),
+      ...PARTIES,
+      payment_method: 'payment_method',
+      payment_status: 'payment_status',
+      subtotal: pesos('subtotal_cents'),
+      delivery_fee: pesos('delivery_fee_cents'),
+      tip: pesos('tip_cents'),
+      total: pesos('total_cents'),
+      commission: pesos('commission_cents'),
+      cash_collected: pesos('cash_collected_cents'),
+      refunded: pesos(
+        `(select coalesce(sum(amount_cents), 0) from refunds where order_id = x.id and state = 'paid')`,
+      ),
+    },
+    rows: `from orders x
+      where coalesce(closed_at, 'infinity')
+        between ($1::date + ${DAY_START}) at time zone $3
+        and ($2::date + 1 + ${DAY_START} - interval '1 microsecond') at time zone $3
+      order by coalesce(closed_at, 'infinity')`,
+  },
+  ledger: {
+    columns: {
+      entry: 'x.id',
+      business_day: 'day',
+      at: townTime('at'),
+      kind: 'kind',
+      order_code: '(select code from orders where id = order_id)',
+      payment_method: 'method',
+      ...PARTIES,
+      party: 'party',
+      account: 'account',
+      amount: pesos('cents'),
+      note: 'note',
+    },
+    rows: `from ledger_entries x join ledger_lines on entry_id = x.id
+      where day between $1 and $2 order by day, x.id`,
+  },
+};
+
+export type Sheet = keyof typeof SHEETS;
+export const sheets = Object.keys(SHEETS) as Sheet[];
+
+// Excel reads accents wrongly without it.
+const BYTE_ORDER_MARK = '\ufeff';
+/** Text that a spreadsheet would run. A negative amount is left a number. */
+const FORMULA = /^(?!-\d+\.\d\d$)\s*[=+\-@\t\r＝＋－＠]/;
+
+// Quotes keep a semicolon inside a name from starting a new cell, where a formula could hide.
+const asCsv = (rows: unknown[][]) =>
+  `${Papa.unparse(rows, { escapeFormulae: FORMULA, quotes: cell => /[;\t]/.test(cell) })}\r\n`;
+
+/** Writes one consistent snapshot, a batch at a time, so that memory stays flat. */
+export function exportSheet(ctx: Context, sheet: Sheet, span: Partial<DaySpan>, out: Writable) {
+  const { columns, rows } = SHEETS[sheet];
+  const selected = Object.entries(columns).map(([name, value]) => `${value} as "${name}_cell"`);
+  return ctx.db.transaction(async tx => {
+    await tx.run(`declare ${sheet}_sheet no scroll cursor for select ${selected.join()} ${rows}`, [
+      span.from ?? '-infinity',
+      span.to ?? 'infinity',
+      ctx.town.timeZone,
+    ]);
+    const nextBatch = () => tx.rows<object>(`fetch 2000 from ${sheet}_sheet`);
+    async function* text() {
+      yield BYTE_ORDER_MARK + asCsv([Object.keys(columns)]);
+      for (let batch = await nextBatch(); batch.length > 0; batch = await nextBatch()) {
+        yield asCsv(batch.map(Object.values));
+      }
+    }
+    await pipeline(text, out, { end: false });
+  });
+}
