@@ -11,6 +11,8 @@ const driver = z
     userId: id,
     approved: z.boolean(),
     online: z.boolean(),
+    /** Has an open order. */
+    isBusy: z.boolean(),
     vehicle,
     lat: z.number().nullable(),
     lng: z.number().nullable(),
@@ -30,6 +32,7 @@ const offer = order
     distanceMeters: true,
     promisedAt: true,
     paymentMethod: true,
+    subtotalCents: true,
     totalCents: true,
     cashPayWithCents: true,
     changeCents: true,

@@ -13,8 +13,6 @@ export * from '../order';
 export * from '../orderStates';
 export * from '../routeLine';
 
-export const EXTRA_PREP_MINUTES = 10;
-
 const cartLine = z.object({
   productId: id,
   qty: z.int().min(limits.quantity.min).max(limits.quantity.max),
@@ -47,6 +45,7 @@ const quote = z
     deliveryFeeCents: cents,
     tipCents: cents,
     totalCents: z.int(),
+    driverPayoutCents: z.int(),
     minOrderCents: cents,
     /** Both the store and the town take cards. */
     acceptsCard: z.boolean(),

@@ -1,0 +1,109 @@
+import {
+  limits,
+  straightMeters,
+  type Offer,
+  type OfferList,
+  type PaymentMethod,
+  type Point,
+} from '@huacal/contract';
+import type { Context } from '../core/context';
+import type { Transaction } from '../core/database';
+import { cashHeldBy } from '../money/balances';
+import { queueNotice } from '../notices/outbox';
+import { OFFER_COLUMNS, withTextTimes } from '../orders/read';
+import { freshPositionOf, readDriver, staleAt } from './record';
+
+// Every driver in reach sees a new order; only the nearest have their phones buzz for it.
+const DRIVERS_NOTIFIED = 20;
+
+interface Payable {
+  paymentMethod: PaymentMethod;
+  subtotalCents: number;
+}
+
+/** The driver keeps fee and tip, so the subtotal is what a cash order adds to what they hold. */
+export const passesCashLimit = (ctx: Context, order: Payable, heldCents = 0): boolean =>
+  order.paymentMethod === 'cash' && heldCents + order.subtotalCents > ctx.rules.cashLimitCents;
+
+/** Those within a driver's reach of a point, nearest first. */
+function inReach<Item>(ctx: Context, from: Point, items: Item[], placeOf: (item: Item) => Point) {
+  return items
+    .map(item => ({ item, meters: straightMeters(from, placeOf(item)) }))
+    .filter(({ meters }) => meters <= ctx.rules.driverRadiusMeters)
+    .sort((one, other) => one.meters - other.meters);
+}
+
+export async function listOffers(ctx: Context, userId: string): Promise<OfferList> {
+  const none = (paused: OfferList['paused']) => ({ items: [], paused, heldBack: null });
+  const driver = await readDriver(ctx.db, userId);
+  const position = freshPositionOf(ctx, driver);
+  if (!driver.approved) {
+    return none('not_approved');
+  }
+  if (driver.isBusy) {
+    return none('on_delivery');
+  }
+  if (!driver.online || !position) {
+    return none(driver.online ? 'no_position' : 'offline');
+  }
+
+  const waiting = await ctx.db.rows<Omit<Offer, 'metersToStore'> & Payable>(
+    `select ${OFFER_COLUMNS}, o.subtotal_cents from orders o join stores s on s.id = o.store_id
+     where o.status in ('accepted', 'preparing', 'ready') and o.driver_id is null
+       and o.customer_id <> $1
+     order by o.promised_at`,
+    [userId],
+  );
+  const near = inReach(ctx, position, waiting, order => order.store);
+  const cashHeldCents = (await cashHeldBy(ctx.db, [userId])).get(userId) ?? 0;
+  const allowed = near.filter(({ item }) => !passesCashLimit(ctx, item, cashHeldCents));
+  const count = near.length - allowed.length;
+  return {
+    items: allowed
+      .slice(0, limits.pageSize)
+      .map(({ item, meters }) => ({ ...withTextTimes(item), metersToStore: Math.round(meters) })),
+    paused: null,
+    heldBack: count > 0 ? { count, cashHeldCents, limitCents: ctx.rules.cashLimitCents } : null,
+  };
+}
+
+interface Offered extends Payable {
+  id: string;
+  code: string;
+  store: Point;
+  customerId: string;
+  /** The driver who has just let it go, if any. */
+  driverId: string | null;
+  driverPayoutCents: number;
+}
+
+export async function announceOffer(
+  ctx: Context,
+  tx: Transaction,
+  order: Offered,
+  { isNew }: { isNew: boolean },
+): Promise<void> {
+  const free = await tx.rows<Point & { userId: string }>(
+    `select user_id, lat, lng from drivers
+     where online and approved and last_seen_at > $1 and lat is not null and user_id <> $2
+       and not exists (select from orders where driver_id = user_id and closed_at is null)`,
+    [staleAt(ctx), order.customerId],
+  );
+  const near = inReach(ctx, order.store, free, driver => driver).map(({ item }) => item.userId);
+  tx.afterCommit(() => ctx.live.send(near, 'offers:changed', {}));
+
+  const nearest = near.filter(userId => userId !== order.driverId).slice(0, DRIVERS_NOTIFIED);
+  if (isNew && nearest.length > 0) {
+    const held = await cashHeldBy(tx, nearest);
+    const notices = nearest
+      .filter(userId => !passesCashLimit(ctx, order, held.get(userId)))
+      .map(userId => ({
+        userId,
+        role: 'driver' as const,
+        kind: 'offer_nearby' as const,
+        order: { id: order.id, code: order.code },
+        amountCents: order.driverPayoutCents,
+      }));
+    await queueNotice(ctx, tx, ...notices);
+  }
+}

@@ -1,0 +1,40 @@
+import type { Driver, Point } from '@huacal/contract';
+import type { Context } from '../core/context';
+import type { Sql, Transaction } from '../core/database';
+import { found, Refusal } from '../core/refusal';
+import { minutesAfter } from '../core/time';
+import { withTextTimes } from '../orders/read';
+
+const DRIVERS = `
+  select user_id, approved, online, vehicle, lat, lng, last_seen_at,
+    exists (select from orders where driver_id = user_id and closed_at is null) as is_busy
+  from drivers`;
+
+export async function readDriver(sql: Sql, userId: string): Promise<Driver> {
+  const driver = await sql.row<Driver>(`${DRIVERS} where user_id = $1`, [userId]);
+  if (!driver) {
+    throw new Refusal('driver_not_approved');
+  }
+  return withTextTimes(driver);
+}
+
+/** For the operator: the driver's own calls, which hold their account too, wait their turn. */
+export async function lockDriver(tx: Transaction, userId: string): Promise<Driver> {
+  found(
+    await tx.row(
+      `select from users where id = $1 and 'driver' = any (roles) and deletion_requested_at is null
+       for no key update`,
+      [userId],
+    ),
+  );
+  return readDriver(tx, userId);
+}
+
+/** A position from this moment or before no longer says where a driver is. */
+export const staleAt = ({ clock, rules }: Context): Date =>
+  minutesAfter(clock.now(), -rules.stalePositionMinutes);
+
+export function freshPositionOf(ctx: Context, { lat, lng, lastSeenAt }: Driver): Point | null {
+  const isFresh = lastSeenAt !== null && new Date(lastSeenAt) > staleAt(ctx);
+  return isFresh && lat !== null && lng !== null ? { lat, lng } : null;
+}

@@ -1,0 +1,54 @@
+import type { OrderActor, OrderMove, OrderStatus } from '@huacal/contract';
+import type { Context } from '../core/context';
+import type { Sql, Transaction } from '../core/database';
+import { found } from '../core/refusal';
+import { assign, release } from '../drivers/claims';
+import { lockDriver } from '../drivers/record';
+import { applyMove } from './moves';
+import { changeOrder, notify } from './turns';
+
+/** Takes a code as people write it: `#k7m4qd` finds K7M4QD. */
+export async function orderIdOf(sql: Sql, code: string): Promise<string> {
+  const bare = code.replace(/[#\s]/g, '').toUpperCase();
+  return found(await sql.row<{ id: string }>('select id from orders where code = $1', [bare])).id;
+}
+
+/** In any open state. A delivered order is put right by a refund. */
+export const cancelAsOperator = (ctx: Context, tx: Transaction, orderId: string, reason: string) =>
+  changeOrder(ctx, tx, orderId, async turn => {
+    if (turn.order.status !== 'cancelled') {
+      await applyMove(turn, 'admin', 'abort', { cancel_cause: 'operator', cancel_reason: reason });
+      await notify(turn, 'order_cancelled');
+    }
+  });
+
+/** To any approved, free driver, however far or loaded with cash. With none, back on offer. */
+export async function reassignOrder(
+  ctx: Context,
+  tx: Transaction,
+  orderId: string,
+  driverId: string | null,
+) {
+  const driver = driverId ? await lockDriver(tx, driverId) : null;
+  return changeOrder(ctx, tx, orderId, async turn => {
+    if (turn.order.driverId !== driverId) {
+      await (driver ? assign(turn, 'reassign', driver) : release(turn, 'admin'));
+    }
+  });
+}
+
+interface HistoryEntry {
+  at: Date;
+  move: OrderMove | 'place';
+  status: OrderStatus | null;
+  actor: OrderActor;
+  driverId: string | null;
+  note: string | null;
+}
+
+export const historyOf = (sql: Sql, orderId: string) =>
+  sql.rows<HistoryEntry>(
+    `select at, move, status, actor, driver_id, note from order_history
+     where order_id = $1 order by id`,
+    [orderId],
+  );

@@ -1,0 +1,64 @@
+import type { OrderStatus, Point, Vehicle } from '@huacal/contract';
+import type { Town, Trip } from '@huacal/town';
+import type { Context } from '../core/context';
+import { found } from '../core/refusal';
+import { secondsAfter } from '../core/time';
+
+const BIKE_METERS_PER_SECOND = 15 / 3.6;
+
+export interface Journey {
+  status: OrderStatus;
+  store: Point;
+  addressSnapshot: Point | null;
+  promisedAt: Date | null;
+  distanceMeters: number;
+  rideSeconds: number | null;
+}
+
+export interface Rider {
+  vehicle: Vehicle;
+  position: Point | null;
+}
+
+export interface Outlook {
+  nextStop: 'store' | 'customer';
+  /** From the driver to the next stop, or from store to customer when no driver is in sight. */
+  leg: Trip;
+  etaAt: Date;
+}
+
+const secondsOn = (rider: Rider | null, { meters, seconds }: Omit<Trip, 'line'>) =>
+  Math.round(
+    rider?.vehicle === 'bike' ? Math.max(seconds, meters / BIKE_METERS_PER_SECOND) : seconds,
+  );
+
+export const rideOf = (town: Town, order: Journey): Trip =>
+  town.quickestTrip(order.store, found(order.addressSnapshot));
+
+/** The later of food ready and driver at the store, plus the ride. */
+export function outlookOf(
+  { town, clock }: Pick<Context, 'town' | 'clock'>,
+  order: Journey,
+  rider: Rider | null,
+): Outlook {
+  const now = clock.now();
+  const isCooking = order.status === 'accepted' || order.status === 'preparing';
+  const cookingSeconds =
+    isCooking && order.promisedAt ? (order.promisedAt.getTime() - now.getTime()) / 1000 : 0;
+  const nextStop = rider?.position && order.status !== 'picked_up' ? 'store' : 'customer';
+  const trip = town.quickestTrip(
+    rider?.position ?? order.store,
+    nextStop === 'store' ? order.store : found(order.addressSnapshot),
+  );
+  const leg = { ...trip, seconds: secondsOn(rider, trip) };
+
+  const [toStoreSeconds, rideSeconds] =
+    nextStop === 'store'
+      ? [
+          leg.seconds,
+          secondsOn(rider, { meters: order.distanceMeters, seconds: order.rideSeconds ?? 0 }),
+        ]
+      : [0, leg.seconds];
+  const etaAt = secondsAfter(now, Math.max(cookingSeconds, toStoreSeconds) + rideSeconds);
+  return { nextStop, leg, etaAt };
+}
