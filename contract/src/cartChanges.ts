@@ -35,10 +35,7 @@ function wordFault(fault: OptionFault): Bilingual {
         en: `choose at most ${fault.max} in “${fault.group}”`,
       };
     case 'gone':
-      return {
-        es: `${fault.option ?? 'una opción'} ya no está disponible`,
-        en: `${fault.option ?? 'an option'} is no longer available`,
-      };
+      return { es: 'una opción ya no está disponible', en: 'an option is no longer available' };
   }
 }
 

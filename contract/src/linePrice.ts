@@ -8,7 +8,7 @@ export interface Priced {
     name: string;
     min: number;
     max: number;
-    options: readonly { id: string; name: string; priceCents: number; available?: boolean }[];
+    options: readonly { id: string; name: string; priceCents: number }[];
   }[];
 }
 
@@ -29,8 +29,7 @@ export const optionFault = z.discriminatedUnion('kind', [
     min: z.int(),
     max: z.int(),
   }),
-  /** Sold out, or, with no name, no longer on the menu. */
-  z.object({ kind: z.literal('gone'), optionId: z.string(), option: z.string().nullable() }),
+  z.object({ kind: z.literal('gone'), optionId: z.string() }),
 ]);
 export type OptionFault = z.infer<typeof optionFault>;
 
@@ -49,17 +48,12 @@ export function priceLine(product: Priced, optionIds: readonly string[] = []): L
 
   for (const { id: groupId, name: group, min, max, options: offered } of product.optionGroups) {
     const chosen = offered.filter(option => unmatched.delete(option.id));
-    for (const { id, name, priceCents, available } of chosen) {
-      options.push({ id, group, name, priceCents });
-      if (available === false) {
-        faults.push({ kind: 'gone', optionId: id, option: name });
-      }
-    }
+    options.push(...chosen.map(({ id, name, priceCents }) => ({ id, group, name, priceCents })));
     if (chosen.length < min || chosen.length > max) {
       faults.push({ kind: chosen.length < min ? 'too_few' : 'too_many', groupId, group, min, max });
     }
   }
-  unmatched.forEach(optionId => faults.push({ kind: 'gone', optionId, option: null }));
+  unmatched.forEach(optionId => faults.push({ kind: 'gone', optionId }));
 
   const extrasCents = options.reduce((sum, option) => sum + option.priceCents, 0);
   return { unitPriceCents: product.priceCents + extrasCents, options, faults };

@@ -26,7 +26,7 @@ export interface Problem {
 const PROBLEMS = `
   select p.id, p.kind, p.order_id, o.code as order_code, p.handover_id, p.reporter_id,
     case when p.reporter_id = o.customer_id then 'customer'
-      when p.reporter_id = o.driver_id then 'driver'
+      when exists (select from drivers where user_id = p.reporter_id) then 'driver'
       when p.reporter_id is not null then 'store' end as reporter_role,
     p.reason, p.note, p.amount_cents, p.opened_at, p.settled_at, p.resolution
   from problems p left join orders o on o.id = p.order_id`;
