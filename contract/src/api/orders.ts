@@ -13,6 +13,8 @@ export * from '../order';
 export * from '../orderStates';
 export * from '../routeLine';
 
+const idempotencyKey = z.string().regex(/^[ -~]{1,100}$/);
+
 const cartLine = z.object({
   productId: id,
   qty: z.int().min(limits.quantity.min).max(limits.quantity.max),
@@ -103,7 +105,7 @@ export const orderRoutes = {
     method: 'post',
     path: '/orders',
     summary: 'Place an order; repeating a key answers with the order that it placed',
-    headers: z.object({ 'idempotency-key': z.string().regex(/^[\x21-\x7e]{1,100}$/) }),
+    headers: z.object({ 'idempotency-key': idempotencyKey }),
     body: cart,
     reply: order,
     status: 201,
@@ -117,6 +119,8 @@ export const orderRoutes = {
       role: role.optional(),
       state: z.enum(['open', 'past']).optional(),
       cursor: id.optional(),
+      /** Only the order that this key placed, if it did: for a phone that lost the answer. */
+      idempotencyKey: idempotencyKey.optional(),
     }),
     reply: listOf(order),
   }),

@@ -106,8 +106,16 @@ function pageStatement(state: keyof typeof STATES): string {
 export async function listOrders(
   sql: Sql,
   { userId, storeId }: Caller,
-  { role, state, cursor }: ParsedRequestOf<'listOrders'>['query'],
+  { role, state, cursor, idempotencyKey }: ParsedRequestOf<'listOrders'>['query'],
 ) {
+  const view = (row: WholeOrder) => seenBy(withTextTimes(row), userId);
+  if (idempotencyKey) {
+    const placed = await sql.rows<WholeOrder>(
+      `${WHOLE_ORDERS} where o.customer_id = $1 and o.idempotency_key = $2`,
+      [userId, idempotencyKey],
+    );
+    return { items: placed.map(view) };
+  }
   const size = state === 'open' ? OPEN_PAGE_SIZE : limits.pageSize;
   const as = (wanted: Role, id: string | null) => ((role ?? wanted) === wanted ? id : null);
   const rows = await sql.rows<WholeOrder>(pageStatement(state ?? 'any'), [
@@ -117,6 +125,6 @@ export async function listOrders(
     cursor,
     size + 1,
   ]);
-  const items = rows.slice(0, size).map(row => seenBy(withTextTimes(row), userId));
+  const items = rows.slice(0, size).map(view);
   return { items, nextCursor: rows.length > size ? items.at(-1)?.id : undefined };
 }

@@ -21,7 +21,7 @@ export const actOf = (call: { caller: { userId: string }; params: { id: string }
 
 type Work = (turn: Turn) => Promise<unknown>;
 
-/** Does the work, and sends the order to its parties once that is committed. */
+/** A repeat announces the order again, in case a server died between its commit and its event. */
 export async function takeTurn(turn: Turn, work: Work): Promise<WholeOrder> {
   await work(turn);
   const order = await readOrder(turn.tx, turn.order.id);

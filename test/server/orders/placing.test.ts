@@ -17,7 +17,7 @@ const server = await startTestServer();
 afterAll(() => server.close());
 
 const cast = async store => [await customerWithAddress(server), await openStore(server, store)];
-const ordersOf = async person => (await person.call('listOrders')).items;
+const ordersOf = async (person, query) => (await person.call('listOrders', { query })).items;
 const changesIn = async placing => (await refusalOf(placing)).details.changes;
 const updateStore = (shop, body) => shop.owner.call('updateStore', { params: shop.params, body });
 const productParams = (shop, product) => ({ ...shop.params, pid: product.id });
@@ -83,6 +83,8 @@ test('a repeat finds its order after the store has closed, and another cart cann
     details: { orderId: twins[0].id },
   });
   expect(await ordersOf(customer)).toHaveLength(1);
+  expect(await ordersOf(customer, { idempotencyKey: key })).toEqual([twins[0]]);
+  expect(await ordersOf(shop.owner, { idempotencyKey: key })).toEqual([]);
 });
 
 test('case 6: a store that closes while the gateway answers gets no order, and the hold is voided', async () => {
