@@ -1,6 +1,8 @@
 import { createKannel } from '@huacal/server/gateways/kannel';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { apiClient } from '../../dev/server/apiClient';
 import { startKannel } from '../support/kannel';
+import { startTestServer } from '../support/server';
 
 let kannel;
 beforeAll(async () => {
@@ -22,6 +24,19 @@ const shownOn = phone =>
         .join(''),
     { timeout: 15_000 },
   );
+
+test('a sign-in code travels through Kannel and opens the account', async () => {
+  const server = await startTestServer({ gateways: { sms: createKannel(kannel.settings) } });
+  onTestFinished(server.close);
+  const call = apiClient({ url: server.url, language: 'es' });
+  const { phone } = await call('requestCode', { body: { phone: '951 234 5678' } });
+
+  await shownOn(phone).toMatch(/^\d{6} .*código de Huacal/);
+  const [message, ...more] = kannel.partsTo(phone);
+  expect(more).toEqual([]);
+  const code = message.text.slice(0, 6);
+  expect(await call('verifyCode', { body: { phone, code } })).toMatchObject({ isNew: true });
+});
 
 test('accents arrive intact', async () => {
   const text = '¿Código? ¡Aquí está! áéíóú ÁÉÍÓÚ ñÑ ü';

@@ -4,6 +4,7 @@ import type { Context } from '../core/context';
 import { found, Refusal } from '../core/refusal';
 import type { Caller } from '../core/subject';
 import { queueNotice } from '../notices/outbox';
+import { stopDoorTimer } from '../orders/door';
 import { enterThread, messagesFrom } from './thread';
 
 export function sendMessage(
@@ -14,7 +15,7 @@ export function sendMessage(
 ): Promise<Message> {
   return ctx.db.transaction(async tx => {
     // The lock gives each message its place, and holds off a closing or a change of driver.
-    await tx.run('select from orders where id = $1 for update', [orderId]);
+    await tx.run('select from orders where id = $1 for no key update', [orderId]);
     const { order, members, me } = await enterThread(tx, orderId, caller.userId);
     const thread = await tx.one<{ length: number; mine: number; repeatOf: number | null }>(
       `select count(*) as length, count(*) filter (where sender_id = $2) as mine,
@@ -53,6 +54,7 @@ export function sendMessage(
       tx,
       ...others.map(member => ({ ...member, kind: 'chat_message' as const, order })),
     );
+    await stopDoorTimer(ctx, tx, orderId, me.userId);
     return message;
   });
 }
