@@ -1,3 +1,130 @@
+import type { Earning } from '@huacal/contract';
+import { FlashList } from '@shopify/flash-list';
+import Share2 from 'lucide-react-native/icons/share-2';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { BalanceCard } from '../../components/money/BalanceCard';
+import { CashToHandOver } from '../../components/money/CashToHandOver';
+import { EarningRow } from '../../components/money/EarningRow';
+import { EarningsSummary } from '../../components/money/EarningsSummary';
+import { HandoverSheet } from '../../components/money/HandoverSheet';
+import { PeriodStepper } from '../../components/money/PeriodStepper';
+import {
+  Column,
+  EmptyState,
+  GlassHeader,
+  IconButton,
+  QueryView,
+  RuledHeading,
+  Screen,
+  Segments,
+  SkeletonList,
+  useBottomInset,
+  usePullToRefresh,
+} from '../../components/shared';
+import { useEarnings, useShareStatement } from '../../hooks/useEarnings';
+import { useHandoverForm } from '../../hooks/useHandovers';
+import { openTab } from '../../navigation/shortcuts';
+import { space } from '../../theme';
+
+const renderEarning = ({ item }: { item: Earning }) => (
+  <View style={styles.row}>
+    <EarningRow item={item} />
+  </View>
+);
+
 export function EarningsScreen() {
-  return null;
+  const { t } = useTranslation('money');
+  const [view, setView] = useState<'today' | 'week'>('today');
+  const [weeksAgo, setWeeksAgo] = useState(0);
+  // Cash and balance come from the present week, so they stay put while an earlier one loads.
+  const present = useEarnings();
+  const shown = useEarnings(weeksAgo);
+  const handover = useHandoverForm();
+  const share = useShareStatement();
+  const refreshControl = usePullToRefresh(() => Promise.all([present.refetch(), shown.refetch()]));
+  const bottom = useBottomInset();
+
+  const week = shown.data;
+  const items = week?.items.filter(item => view === 'week' || item.day === week.today) ?? [];
+
+  const overview = (
+    <QueryView query={present}>
+      {standing => (
+        <Column gap="md">
+          <Segments
+            label={t('period.label')}
+            options={[
+              { value: 'today', label: t('period.current.day') },
+              { value: 'week', label: t('period.week') },
+            ]}
+            value={view}
+            onChange={chosen => {
+              setView(chosen);
+              setWeeksAgo(0);
+            }}
+          />
+          {view === 'week' && (
+            <PeriodStepper
+              period="week"
+              today={standing.today}
+              ago={weeksAgo}
+              onChange={setWeeksAgo}
+            />
+          )}
+          <QueryView query={shown} skeleton={<SkeletonList rows={3} />}>
+            {loaded => (
+              <EarningsSummary
+                label={t(view === 'today' ? 'earnings.earnedToday' : 'earnings.earned')}
+                week={loaded}
+                items={items}
+              />
+            )}
+          </QueryView>
+          <CashToHandOver standing={standing} onHandOver={handover.open} />
+          <BalanceCard holder="driver" cents={standing.balanceCents} movements={week?.movements} />
+          {week && <RuledHeading title={t('earnings.deliveries')} />}
+        </Column>
+      )}
+    </QueryView>
+  );
+  const seeOffers = { label: t('earnings.seeOffers'), onPress: () => openTab('Offers') };
+  const shareButton = week && (
+    <IconButton icon={Share2} label={t('statement.share')} onPress={() => share.mutate(week)} />
+  );
+
+  return (
+    <Screen
+      scroll={false}
+      header={<GlassHeader title={t('earnings.title')} back={false} trailing={shareButton} />}
+    >
+      <FlashList
+        data={items}
+        keyExtractor={item => item.orderId}
+        renderItem={renderEarning}
+        // The cards above the rows change height, and must not be scrolled away when they do.
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={refreshControl}
+        contentContainerStyle={{ padding: space.lg, paddingBottom: bottom + space.lg }}
+        ListHeaderComponent={overview}
+        ListEmptyComponent={
+          week && (
+            <EmptyState
+              icon={Wallet}
+              title={t(`earnings.none.${view}`)}
+              message={t('earnings.noneYet')}
+              action={weeksAgo === 0 ? seeOffers : undefined}
+            />
+          )
+        }
+      />
+      <HandoverSheet form={handover} />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingTop: space.md },
+});

@@ -1,0 +1,55 @@
+import { formatPesos, type Movement } from '@huacal/contract';
+import Landmark from 'lucide-react-native/icons/landmark';
+import { useTranslation } from 'react-i18next';
+import { useTownTime } from '../../hooks/useTownTime';
+import { balanceWord } from '../../services/money/statement';
+import { AppText, Card, Column, IconDisc, Row, Rule } from '../shared';
+import { Headline } from './Headline';
+
+interface BalanceCardProps {
+  holder: 'driver' | 'store';
+  cents: number;
+  movements?: Movement[];
+}
+
+/** The balance with the platform, and what the operator recorded in the period shown. */
+export function BalanceCard({ holder, cents, movements = [] }: BalanceCardProps) {
+  const { t } = useTranslation('money');
+  const owed = cents > 0 ? 'green' : undefined;
+  return (
+    <Card large>
+      <Row gap="md">
+        <Headline label={t(balanceWord(cents))} cents={Math.abs(cents)} color={owed} grow />
+        <IconDisc icon={Landmark} tone={owed ?? 'neutral'} square />
+      </Row>
+      <AppText variant="caption" color="muted">
+        {t(`balance.${holder}`)}
+      </AppText>
+      {movements.length > 0 && <Rule dashed />}
+      {movements.map(movement => (
+        <MovementRow key={movement.id} {...movement} />
+      ))}
+    </Card>
+  );
+}
+
+function MovementRow({ kind, amountCents, orderCode, note, at }: Movement) {
+  const { t } = useTranslation('money');
+  const townTime = useTownTime();
+  return (
+    <Column accessible>
+      <Row top>
+        <AppText weight="medium" grow>
+          {t(`balance.kind.${kind}`)}
+        </AppText>
+        <AppText weight="bold" color={amountCents > 0 ? 'green' : 'ink'}>
+          {amountCents > 0 ? '+' : ''}
+          {formatPesos(amountCents)}
+        </AppText>
+      </Row>
+      <AppText variant="caption" color="muted">
+        {[townTime(at, 'day'), orderCode && `#${orderCode}`, note].filter(Boolean).join(' · ')}
+      </AppText>
+    </Column>
+  );
+}

@@ -1,0 +1,76 @@
+import { formatPesos, formatPesosShort, type Holding, type Standing } from '@huacal/contract';
+import { useTranslation } from 'react-i18next';
+import { useTown } from '../../hooks/useTown';
+import { useIsOnline } from '../../state/link';
+import { AppText, Banner, Button, Column, Row, Tag } from '../shared';
+import { CashCard, CashSlip } from './CashCard';
+
+interface CashToHandOverProps {
+  standing: Standing;
+  onHandOver: (holding: Holding) => void;
+}
+
+/** What a driver holds for each store, and the handovers that are still open. */
+export function CashToHandOver({ standing, onHandOver }: CashToHandOverProps) {
+  const { t } = useTranslation('money');
+  const { cashLimitCents } = useTown();
+  const isOnline = useIsOnline();
+  const { cashHeldCents, holdings, handovers } = standing;
+
+  if (holdings.length + handovers.length === 0) {
+    return <Banner tone="green" message={t('cash.allClear')} />;
+  }
+  return (
+    <CashCard
+      label={t('cash.title')}
+      cents={cashHeldCents}
+      detail={t('cash.limit', { limit: formatPesosShort(cashLimitCents) })}
+    >
+      {holdings.map(holding => (
+        <CashSlip key={holding.storeId}>
+          <StoreAmount name={holding.storeName} cents={holding.heldCents} />
+          <Button
+            compact
+            label={t('cash.handOver')}
+            spokenLabel={t('cash.handOverTo', { store: holding.storeName })}
+            disabled={!isOnline}
+            onPress={() => onHandOver(holding)}
+          />
+        </CashSlip>
+      ))}
+      {handovers.map(({ id, storeName, amountCents, status, note }) => (
+        <CashSlip key={id} accessible>
+          <Column grow gap="xs">
+            <Row>
+              <StoreAmount name={storeName} cents={amountCents} />
+              <Column>
+                {status === 'disputed' ? (
+                  <Tag tone="red" label={t('cash.disputed')} />
+                ) : (
+                  <Tag tone="neutral" label={t('cash.pending')} />
+                )}
+              </Column>
+            </Row>
+            {status === 'disputed' && (
+              <AppText variant="caption" color="muted">
+                {note ? `“${note}” ` : ''}
+                {t('cash.underReview')}
+              </AppText>
+            )}
+          </Column>
+        </CashSlip>
+      ))}
+    </CashCard>
+  );
+}
+
+function StoreAmount({ name, cents }: { name: string; cents: number }) {
+  return (
+    <Column grow>
+      <AppText variant="caption" color="muted" numberOfLines={2}>
+        {name}
+      </AppText>
+      <AppText variant="title">{formatPesos(cents)}</AppText>
+    </Column>
+  );
+}

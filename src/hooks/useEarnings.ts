@@ -1,0 +1,31 @@
+import type { Earnings } from '@huacal/contract';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { messageOf } from '../services/core/ApiError';
+import { phone } from '../services/core/phone';
+import { earningsQuery, refreshMoney } from '../services/money/money.service';
+import { statementOf } from '../services/money/statement';
+import { serverNow } from '../state/link';
+import { showToast } from '../state/toasts';
+import { useLanguage } from './useLanguage';
+import { useRefreshOn } from './useRefreshOn';
+import { useResident } from './useResident';
+
+export function useEarnings(weeksAgo = 0) {
+  useRefreshOn('money:changed', refreshMoney);
+  return useQuery(earningsQuery(weeksAgo));
+}
+
+export function useShareStatement() {
+  const { t } = useTranslation('money');
+  const { me, town } = useResident();
+  const reader = { name: me.name ?? '', language: useLanguage(), timeZone: town.timeZone };
+  return useMutation({
+    mutationFn: (week: Earnings) =>
+      phone().files.shareText(
+        t('statement.title'),
+        statementOf(week, { ...reader, now: serverNow() }),
+      ),
+    onError: error => showToast(messageOf(error), 'red'),
+  });
+}

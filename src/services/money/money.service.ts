@@ -1,0 +1,38 @@
+import type { Period } from '@huacal/contract';
+import { queryOptions } from '@tanstack/react-query';
+import { api } from '../core/api';
+import { queryClient } from '../core/queries';
+
+// No event marks the end of the business day, and a counter's phone may never leave the app.
+const RECHECK_MS = 15 * 60_000;
+
+export const earningsQuery = (weeksAgo: number) =>
+  queryOptions({
+    queryKey: ['money', 'earnings', weeksAgo],
+    queryFn: ({ signal }) => api('getEarnings', { query: { weeksAgo }, signal }),
+    refetchInterval: RECHECK_MS,
+    meta: { keepOffline: weeksAgo === 0 },
+  });
+
+export const payoutsQuery = (storeId: string, period: Period, ago: number) =>
+  queryOptions({
+    queryKey: ['money', 'payouts', storeId, period, ago],
+    queryFn: ({ signal }) =>
+      api('getPayouts', { params: { id: storeId }, query: { period, ago }, signal }),
+    refetchInterval: RECHECK_MS,
+    meta: { keepOffline: ago === 0 },
+  });
+
+export async function refreshMoney(): Promise<void> {
+  // Invalidating alone would let a first fetch finish with figures from before the change.
+  await queryClient.cancelQueries({ queryKey: ['money'] });
+  await queryClient.invalidateQueries({ queryKey: ['money'] });
+}
+
+export const recordHandover = (id: string, storeId: string, amountCents: number) =>
+  api('recordHandover', { params: { id }, body: { storeId, amountCents } });
+
+export const confirmHandover = (id: string) => api('confirmHandover', { params: { id } });
+
+export const disputeHandover = (id: string, note?: string | null) =>
+  api('disputeHandover', { params: { id }, body: { note } });
