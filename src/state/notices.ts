@@ -22,4 +22,5 @@ export function dismissCancellation(orderId: string): void {
   useCancellations.setState({ items: allBut(orderId) });
 }
 
-export const usePushPermission = create(() => ({ isRefused: false }));
+/** Empty until the person has answered. */
+export const usePushPermission = create<{ isRefused?: boolean }>(() => ({}));

@@ -21,6 +21,9 @@ auth-file: ${join(folder, 'auth.db')}
 auth-default-access: deny-all
 web-root: disable
 visitor-request-limit-exempt-hosts: 127.0.0.1
+visitor-subscription-limit: 5000
+visitor-request-limit-burst: 5000
+visitor-request-limit-replenish: 50ms
 `,
   );
 

@@ -60,20 +60,21 @@ function asPush(due: DuePush, token: string, now: Date): PushMessage {
   };
 }
 
-/** Answers the sign-ins whose push the gateway did not take. */
-async function pushToPhones(ctx: Context, due: DuePush): Promise<string[]> {
-  const failed = await Promise.all(
-    due.phones.map(({ signInId, token }) =>
-      ctx.gateways.push.send(asPush(due, token, ctx.clock.now())).then(
-        () => [],
-        err => {
-          ctx.log.warn({ err, noticeId: due.id }, 'a push failed and will be retried');
-          return [signInId];
-        },
-      ),
-    ),
-  );
-  return failed.flat();
+/**
+ * Answers the sign-ins that did not get it. One that has failed in this batch is not tried again,
+ * so that a hung gateway costs one timeout and not one for each notice.
+ */
+async function pushToPhones(ctx: Context, due: DuePush, failed: Set<string>): Promise<string[]> {
+  const sending = due.phones
+    .filter(({ signInId }) => !failed.has(signInId))
+    .map(({ signInId, token }) =>
+      ctx.gateways.push.send(asPush(due, token, ctx.clock.now())).catch(err => {
+        ctx.log.warn({ err, noticeId: due.id }, 'a push failed and will be retried');
+        failed.add(signInId);
+      }),
+    );
+  await Promise.all(sending);
+  return due.phones.map(({ signInId }) => signInId).filter(signInId => failed.has(signInId));
 }
 
 async function sendBatch(ctx: Context): Promise<number> {
@@ -81,11 +82,12 @@ async function sendBatch(ctx: Context): Promise<number> {
   if (batch.length === 0) {
     return 0;
   }
+  const failed = new Set<string>();
   // People are served side by side, and each one's notices in order.
   const turns = new Map<string, Promise<unknown>>();
   const outcomes = batch.map(due => {
     const turn = Promise.resolve(turns.get(due.userId)).then(async () => {
-      const left = await pushToPhones(ctx, due);
+      const left = await pushToPhones(ctx, due, failed);
       const retryAt = left.length > 0 ? nextTry(ctx.clock.now(), due.pushAttempts) : null;
       return { id: due.id, push_to: left, push_due_at: retryAt };
     });
