@@ -16,7 +16,10 @@ async function main() {
   const { settings, environment } = await loadProduction(process.env);
   const { log } = environment;
   const { TLS_CERT_FILE, TLS_KEY_FILE, TRUSTED_PROXY, METRICS_PORT } = settings;
-  const readCertificate = TLS_CERT_FILE && TLS_KEY_FILE ? () => ({ cert: readFileSync(TLS_CERT_FILE), key: readFileSync(TLS_KEY_FILE) }) : undefined;
+  const readCertificate =
+    TLS_CERT_FILE && TLS_KEY_FILE
+      ? () => ({ cert: readFileSync(TLS_CERT_FILE), key: readFileSync(TLS_KEY_FILE) })
+      : undefined;
 
   await migrate(environment.databaseUrl);
   const server = await createServer(environment, {
@@ -38,7 +41,8 @@ async function main() {
     },
   });
   await once(server.listener.listen(settings.PORT, settings.HOST), 'listening');
-  const metricsPort = METRICS_PORT === undefined ? undefined : await serveMetrics(server, METRICS_PORT);
+  const metricsPort =
+    METRICS_PORT === undefined ? undefined : await serveMetrics(server, METRICS_PORT);
 
   async function shutDown() {
     setTimeout(() => process.exit(1), SHUTDOWN_LIMIT_MS);

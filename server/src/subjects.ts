@@ -24,12 +24,18 @@ export const subjects: Subject[] = [
   notices,
 ];
 
-export const handlers: Partial<Handlers> = Object.assign(
-  {},
-  ...subjects.map(subject => subject.handlers),
-);
+// Spelled out, so that a route or event with no handler fails the type check.
+export const handlers: Handlers = {
+  ...general.handlers,
+  ...accounts.handlers,
+  ...stores.handlers,
+  ...orders.handlers,
+  ...drivers.handlers,
+  ...problems.handlers,
+  ...chat.handlers,
+  ...calls.handlers,
+  ...money.handlers,
+  ...notices.handlers,
+};
 
-export const listeners: Listeners = Object.assign(
-  {},
-  ...subjects.map(subject => subject.listeners),
-);
+export const listeners: Required<Listeners> = { ...drivers.listeners, ...calls.listeners };

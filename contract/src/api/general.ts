@@ -15,6 +15,10 @@ const townFacts = z
     commissionBasisPoints: z.int(),
     deliveryRadiusMeters: z.int(),
     driverRadiusMeters: z.int(),
+    extraPrepMinutes: z.int(),
+    doorWaitMinutes: z.int(),
+    pauseMinutes: z.int(),
+    deletionDays: z.int(),
     operator: z.object({ name: z.string(), contact: z.string() }),
   })
   .meta({ id: 'Town' });

@@ -1,6 +1,8 @@
 import type { Subject } from '../core/subject';
 import { addAddress, deleteAddress, listAddresses, updateAddress } from './addresses';
 import { forgetOldCodes, sendCode, spendCode } from './codes';
+import { deleteAccount, finishDeletions, previewDeletion } from './deletion';
+import { deletionPage } from './deletionPage';
 import { endIdleSignIns, endSignIn, refreshSignIn, startSignIn } from './signIns';
 import { readUser, updateUser } from './users';
 
@@ -18,6 +20,8 @@ export const accounts = {
       await updateUser(db, caller.userId, body);
       return readUser(db, caller.userId);
     },
+    previewDeletion: ({ db }, { caller }) => previewDeletion(db, caller.userId),
+    deleteMe: (ctx, { caller, body }) => deleteAccount(ctx, caller.userId, body),
 
     listAddresses: async ({ db }, { caller }) => ({
       items: await listAddresses(db, caller.userId),
@@ -27,7 +31,9 @@ export const accounts = {
       updateAddress(db, caller.userId, params.id, body),
     deleteAddress: ({ db }, { caller, params }) => deleteAddress(db, caller.userId, params.id),
   },
+  pages: deletionPage,
   duties: [
+    { name: 'finishDeletions', everySeconds: 60, run: finishDeletions },
     { name: 'forgetOldCodes', everySeconds: 600, run: forgetOldCodes },
     { name: 'endIdleSignIns', everySeconds: 3600, run: endIdleSignIns },
   ],

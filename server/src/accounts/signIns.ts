@@ -1,4 +1,4 @@
-import { randomUUID, timingSafeEqual } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import type { Language, Tokens } from '@huacal/contract';
 import type { Context } from '../core/context';
 import type { Sql, Transaction } from '../core/database';
@@ -8,20 +8,14 @@ import { issueAccessToken } from './accessTokens';
 
 // A refresh token is a signed "sign-in, generation". A phone that lost an answer asks again with
 // the same token and gets the same successor, so a weak signal never signs anyone out.
-const refreshTokenOf = (ctx: Context, signInId: string, generation: number) =>
-  `${signInId}.${generation}.${ctx.keys.hash('refresh', `${signInId}.${generation}`)}`;
-
 function readRefreshToken(ctx: Context, token: string) {
-  const [signInId = '', generation] = token.split('.');
-  const given = Buffer.from(token);
-  const genuine = Buffer.from(refreshTokenOf(ctx, signInId, Number(generation)));
-  const isGenuine = given.length === genuine.length && timingSafeEqual(given, genuine);
-  return isGenuine ? { signInId, generation: Number(generation) } : undefined;
+  const [signInId, generation] = ctx.keys.unseal('refresh', token)?.split('.') ?? [];
+  return signInId ? { signInId, generation: Number(generation) } : undefined;
 }
 
 const tokensOf = async (ctx: Context, signInId: string, generation: number): Promise<Tokens> => ({
   accessToken: await issueAccessToken(ctx, signInId),
-  refreshToken: refreshTokenOf(ctx, signInId, generation),
+  refreshToken: ctx.keys.seal('refresh', `${signInId}.${generation}`),
 });
 
 export async function startSignIn(

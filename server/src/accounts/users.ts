@@ -1,19 +1,22 @@
 import type { ParsedRequestOf, User } from '@huacal/contract';
 import type { Sql } from '../core/database';
+import { found } from '../core/refusal';
 
 type UserRow = Omit<User, 'createdAt' | 'deletionRequestedAt'> & { createdAt: Date };
 
 export async function readUser(sql: Sql, userId: string): Promise<User> {
-  const row = await sql.one<UserRow>(
-    `select id, phone, name, email, roles, language, created_at,
+  const row = found(
+    await sql.row<UserRow>(
+      `select id, phone, name, email, roles, language, created_at,
        json_build_object('orderUpdates', notify_order_updates, 'chat', notify_chat,
                          'offers', notify_offers) as notifications,
        (select json_build_object('id', id, 'approval', approval, 'reason', approval_reason)
         from stores where owner_id = u.id) as store,
        (select json_build_object('approval', approval, 'reason', approval_reason)
         from drivers where user_id = u.id) as driver
-     from users u where id = $1`,
-    [userId],
+     from users u where id = $1 and deletion_requested_at is null`,
+      [userId],
+    ),
   );
   return { ...row, createdAt: row.createdAt.toISOString(), deletionRequestedAt: null };
 }

@@ -1,4 +1,9 @@
+import { languageOf } from '@huacal/contract';
+import { Router } from 'express';
+import { html, sendPage } from '../core/page';
+import { PreparedReply } from '../core/preparedReply';
 import type { Subject } from '../core/subject';
+import { describeApi } from './openApi';
 import { privacyNotice } from './privacyNotice';
 
 export const general = {
@@ -18,8 +23,30 @@ export const general = {
       commissionBasisPoints: rules.commissionBasisPoints,
       deliveryRadiusMeters: rules.deliveryRadiusMeters,
       driverRadiusMeters: rules.driverRadiusMeters,
+      extraPrepMinutes: rules.extraPrepMinutes,
+      doorWaitMinutes: rules.doorWaitMinutes,
+      pauseMinutes: rules.pauseMinutes,
+      deletionDays: rules.deletionDays,
       operator: { name: operator.name, contact: operator.contact },
     }),
     getPrivacyNotice: async (ctx, { language }) => ({ sections: privacyNotice(ctx, language) }),
+  },
+  pages(ctx) {
+    let description: PreparedReply<object> | undefined;
+    return Router()
+      .get('/openapi.json', (req, res) => {
+        description ??= new PreparedReply(describeApi(ctx.publicUrl));
+        description.send(req, res);
+      })
+      .get('/privacy', (req, res) => {
+        const language = languageOf(req.headers['accept-language']);
+        const sections = privacyNotice(ctx, language).map(
+          ({ title, body }) =>
+            html`<h2>${title}</h2>
+              <p>${body}</p>`,
+        );
+        const title = { es: 'Aviso de privacidad', en: 'Privacy notice' }[language];
+        sendPage(res, language, title, html`${sections}`);
+      });
   },
 } satisfies Subject;

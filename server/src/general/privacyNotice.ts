@@ -31,7 +31,7 @@ export function privacyNotice({ operator, rules }: Context, language: Language) 
       ],
       [
         'Eliminar tus datos',
-        `Pídelo en Perfil, sin pedidos en curso. Borramos al momento tu número, nombre, correo, direcciones, notas, mensajes, comentarios y tarjeta. Los importes de los pedidos se conservan sin tus datos, por contabilidad. Si hay dinero pendiente, solo el operador conserva tu nombre y número hasta saldarlo, ${rules.deletionDays} días como máximo. Una huella ilegible de tu número y de tu red dura un día, para limitar el envío de códigos.`,
+        `Pídelo en Perfil, sin pedidos en curso. Borramos al momento tu número, nombre, correo, direcciones, notas, mensajes, comentarios y tarjeta. Los importes y productos de los pedidos, y el nombre y lugar de una tienda, se conservan sin tus datos, por contabilidad. Si hay dinero pendiente, solo el operador conserva tu nombre y número hasta saldarlo, ${rules.deletionDays} días como máximo. Una huella ilegible de tu número y de tu red dura un día, para limitar el envío de códigos.`,
       ],
       [
         'Tus derechos',
@@ -65,7 +65,7 @@ export function privacyNotice({ operator, rules }: Context, language: Language) 
       ],
       [
         'Deleting your data',
-        `Ask in Profile, with no active order. We erase your number, name, e-mail, addresses, notes, messages, comments and card at once. Order amounts are kept without your details, for accounting. If money is still owed, only the operator keeps your name and number until it is settled, ${rules.deletionDays} days at most. An unreadable fingerprint of your number and network lasts a day, to limit how many codes are sent.`,
+        `Ask in Profile, with no active order. We erase your number, name, e-mail, addresses, notes, messages, comments and card at once. Orders' amounts and products, and a store's name and place, are kept without your details, for accounting. If money is still owed, only the operator keeps your name and number until it is settled, ${rules.deletionDays} days at most. An unreadable fingerprint of your number and network lasts a day, to limit how many codes are sent.`,
       ],
       [
         'Your rights',

@@ -5,6 +5,8 @@ import type { Environment } from '../core/context';
 import { Refusal } from '../core/refusal';
 import { createDesk } from './desk';
 import { addMoneyCommands } from './moneyCommands';
+import { addOrderCommands } from './orderCommands';
+import { addPeopleCommands } from './peopleCommands';
 
 /** Runs one command and returns its exit code. Help needs no settings, so they load on use. */
 export async function runOperator(
@@ -18,6 +20,8 @@ export async function runOperator(
     .configureOutput({ writeOut: text => stdout.write(text), writeErr: text => stderr.write(text) })
     .exitOverride();
   const desk = createDesk(loadEnvironment, stdout);
+  addPeopleCommands(program, desk);
+  addOrderCommands(program, desk);
   addMoneyCommands(program, desk);
 
   try {

@@ -10,7 +10,9 @@ export const commaList = text.transform(list => list.split(',').map(item => item
 
 export const wholeNumber = (min: number, max: number) => {
   const error = `must be a whole number from ${min} to ${max}`;
-  return z.coerce.number({ error }).refine(value => Number.isInteger(value) && value >= min && value <= max, error);
+  return z.coerce
+    .number({ error })
+    .refine(value => Number.isInteger(value) && value >= min && value <= max, error);
 };
 
 export const secret = (length: number) =>
@@ -27,10 +29,13 @@ export const existingPath = text
 const isThisMachine = (host: string) => /^(localhost|127(\.\d+){3}|\[?::1\]?|\/.*)$/.test(host);
 
 const url = (...schemes: string[]) =>
-  text.refine(value => URL.canParse(value) && schemes.some(scheme => value.startsWith(`${scheme}://`)), {
-    error: `must be an address that starts with ${schemes[0]}://`,
-    abort: true,
-  });
+  text.refine(
+    value => URL.canParse(value) && schemes.some(scheme => value.startsWith(`${scheme}://`)),
+    {
+      error: `must be an address that starts with ${schemes[0]}://`,
+      abort: true,
+    },
+  );
 
 export const httpsUrl = url('https').transform(value => value.replace(/\/+$/, ''));
 

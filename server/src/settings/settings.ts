@@ -2,7 +2,17 @@ import { readPhone } from '@huacal/contract';
 import { z } from 'zod';
 import { defaultRules, type Rules } from '../core/rules';
 import { StartupError } from '../core/startupError';
-import { commaList, existingPath, httpsUrl, networkAddresses, postgresUrl, secret, serviceUrl, text, wholeNumber } from './fields';
+import {
+  commaList,
+  existingPath,
+  httpsUrl,
+  networkAddresses,
+  postgresUrl,
+  secret,
+  serviceUrl,
+  text,
+  wholeNumber,
+} from './fields';
 
 const port = wholeNumber(0, 65_535);
 const gatewayUrl = serviceUrl('https', 'http');
@@ -15,7 +25,9 @@ const settings = z.object({
   PHOTO_DIR: existingPath,
   OPERATOR_NAME: text,
   OPERATOR_CONTACT: text,
-  OPERATOR_PHONE: text.transform(typed => readPhone(typed)?.e164).pipe(z.string({ error: 'is not a phone number' })),
+  OPERATOR_PHONE: text
+    .transform(typed => readPhone(typed)?.e164)
+    .pipe(z.string({ error: 'is not a phone number' })),
   HOST: text.optional(),
   PORT: port.default(4000),
   METRICS_PORT: port.optional(),
@@ -27,7 +39,10 @@ const settings = z.object({
   KANNEL_PASSWORD: secret(16),
   NTFY_URL: gatewayUrl,
   NTFY_TOKEN: secret(16),
-  TURN_URLS: commaList.refine(urls => urls.every(url => /^turns?:\S+$/.test(url)), 'must list turn: or turns: addresses'),
+  TURN_URLS: commaList.refine(
+    urls => urls.every(url => /^turns?:\S+$/.test(url)),
+    'must list turn: or turns: addresses',
+  ),
   TURN_SECRET: secret(16),
   HYPERSWITCH_URL: gatewayUrl.optional(),
   HYPERSWITCH_API_KEY: secret(16).optional(),
@@ -40,7 +55,10 @@ const settingOf = (rule: string) => rule.replace(/[A-Z]/g, '_$&').toUpperCase();
 function ruleSchema(rule: string) {
   switch (rule) {
     case 'codeCountries':
-      return text.toUpperCase().regex(/^[A-Z]{2}(, *[A-Z]{2})*$/, 'must list countries, such as MX,US').pipe(commaList);
+      return text
+        .toUpperCase()
+        .regex(/^[A-Z]{2}(, *[A-Z]{2})*$/, 'must list countries, such as MX,US')
+        .pipe(commaList);
     case 'commissionBasisPoints':
       return wholeNumber(0, 10_000);
     default:
@@ -48,14 +66,21 @@ function ruleSchema(rule: string) {
   }
 }
 
-const ruleSettings = z.object(Object.fromEntries(Object.keys(defaultRules).map(rule => [settingOf(rule), ruleSchema(rule).optional()])));
+const ruleSettings = z.object(
+  Object.fromEntries(
+    Object.keys(defaultRules).map(rule => [settingOf(rule), ruleSchema(rule).optional()]),
+  ),
+);
 
 function faultsBetween(given: Record<string, unknown>): string[] {
-  const needs = (one: string, other: string) => (given[one] && !given[other] ? [`${other} is missing, and ${one} needs it`] : []);
+  const needs = (one: string, other: string) =>
+    given[one] && !given[other] ? [`${other} is missing, and ${one} needs it`] : [];
   const together = (one: string, other: string) => [...needs(one, other), ...needs(other, one)];
   const isEncrypted = given.TLS_CERT_FILE || given.TLS_KEY_FILE || given.TRUSTED_PROXY;
   return [
-    ...(isEncrypted ? [] : ['TLS_CERT_FILE and TLS_KEY_FILE, or TRUSTED_PROXY, are missing: all traffic uses TLS']),
+    ...(isEncrypted
+      ? []
+      : ['TLS_CERT_FILE and TLS_KEY_FILE, or TRUSTED_PROXY, are missing: all traffic uses TLS']),
     ...together('TLS_CERT_FILE', 'TLS_KEY_FILE'),
     ...together('HYPERSWITCH_URL', 'HYPERSWITCH_API_KEY'),
   ];
@@ -65,7 +90,9 @@ export type Settings = z.output<typeof settings> & { rules: Rules };
 
 /** Names everything that is missing or weak in one message, and never repeats a value. */
 export function readSettings(env: NodeJS.ProcessEnv): Settings {
-  const given = Object.fromEntries(Object.entries(env).map(([name, value]) => [name, value?.trim() || undefined]));
+  const given = Object.fromEntries(
+    Object.entries(env).map(([name, value]) => [name, value?.trim() || undefined]),
+  );
   const main = settings.safeParse(given);
   const changed = ruleSettings.safeParse(given);
   const faults = [main, changed]
@@ -73,8 +100,13 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
     .map(issue => `${String(issue.path[0])} ${issue.message}`)
     .concat(faultsBetween(given));
   if (!main.success || !changed.success || faults.length > 0) {
-    throw new StartupError(["Huacal can't start until these settings are fixed:", ...faults].join('\n- '));
+    throw new StartupError(
+      ["Huacal can't start until these settings are fixed:", ...faults].join('\n- '),
+    );
   }
-  const rules = Object.entries(defaultRules).map(([rule, value]) => [rule, changed.data[settingOf(rule)] ?? value]);
+  const rules = Object.entries(defaultRules).map(([rule, value]) => [
+    rule,
+    changed.data[settingOf(rule)] ?? value,
+  ]);
   return { ...main.data, rules: Object.fromEntries(rules) };
 }

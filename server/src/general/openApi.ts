@@ -25,9 +25,17 @@ function describeRoute([operationId, route]: [string, Route]): RouteConfig {
     summary,
     path: route.path.replace(/:(\w+)/g, '{$1}'),
     security: route.isPublic ? [] : [{ accessToken: [] }],
-    request: { params: z.object(Object.fromEntries(params)), query, headers, body: content && { content } },
+    request: {
+      params: z.object(Object.fromEntries(params)),
+      query,
+      headers,
+      body: content && { content },
+    },
     responses: {
-      [reply ? (route.status ?? 200) : 204]: { description: 'Done', content: reply && asJson(reply) },
+      [reply ? (route.status ?? 200) : 204]: {
+        description: 'Done',
+        content: reply && asJson(reply),
+      },
       default: { description: 'Refused', content: asJson(refusal) },
     },
   };
@@ -35,6 +43,18 @@ function describeRoute([operationId, route]: [string, Route]): RouteConfig {
 
 export const describeApi = (publicUrl: string) =>
   new OpenApiGeneratorV31([
-    { type: 'component', componentType: 'securitySchemes', name: 'accessToken', component: { type: 'http', scheme: 'bearer' } },
-    ...Object.entries(routes).map(entry => ({ type: 'route' as const, route: describeRoute(entry) })),
-  ]).generateDocument({ openapi: '3.1.0', info: { title: 'Huacal', version: '1' }, servers: [{ url: publicUrl }] });
+    {
+      type: 'component',
+      componentType: 'securitySchemes',
+      name: 'accessToken',
+      component: { type: 'http', scheme: 'bearer' },
+    },
+    ...Object.entries(routes).map(entry => ({
+      type: 'route' as const,
+      route: describeRoute(entry),
+    })),
+  ]).generateDocument({
+    openapi: '3.1.0',
+    info: { title: 'Huacal', version: '1' },
+    servers: [{ url: publicUrl }],
+  });

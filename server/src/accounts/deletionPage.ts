@@ -1,0 +1,159 @@
+import { languageOf, refusalMessage, refusals, type Language } from '@huacal/contract';
+import express, { type Response, type Router } from 'express';
+import { z } from 'zod';
+import type { Context } from '../core/context';
+import { html, sendPage, type Markup } from '../core/page';
+import { perMinute } from '../core/rateLimit';
+import { validated } from '../core/readRequest';
+import { Refusal } from '../core/refusal';
+import { minutesAfter } from '../core/time';
+import { sendCode, spendCode } from './codes';
+import { deleteAccount, previewDeletion } from './deletion';
+
+const WORDS = {
+  es: {
+    title: 'Eliminar mis datos',
+    intro: 'Te enviaremos un código para comprobar que el número es tuyo.',
+    phone: 'Tu celular',
+    sendCode: 'Enviar código',
+    code: 'Código de 6 dígitos',
+    goOn: 'Continuar',
+    warning:
+      'Borraremos tu cuenta, direcciones, mensajes y tarjeta. Los importes de tus pedidos se conservan sin tus datos. No se puede deshacer.',
+    done: 'Listo: eliminamos tus datos.',
+    noAccount: 'No hay ninguna cuenta con ese número.',
+    restart: 'Empezar de nuevo',
+    privacy: 'Aviso de privacidad',
+  },
+  en: {
+    title: 'Delete my data',
+    intro: 'We will text you a code to check that the number is yours.',
+    phone: 'Your mobile number',
+    sendCode: 'Send code',
+    code: '6-digit code',
+    goOn: 'Continue',
+    warning:
+      'We will erase your account, addresses, messages and card. The amounts of your orders are kept without your details. This cannot be undone.',
+    done: 'Done: your data is deleted.',
+    noAccount: 'There is no account with that number.',
+    restart: 'Start again',
+    privacy: 'Privacy notice',
+  },
+};
+
+const PATH = '/delete-account';
+const field = z.string().max(200).optional();
+const submission = z.object({ phone: field, code: field, ticket: field });
+type Submission = z.infer<typeof submission>;
+
+const form = (fields: Markup, action: string) =>
+  html`<form method="post">${fields}<button class="button">${action}</button></form>`;
+
+/** The form whose fields those are. */
+function formFor({ phone, code, ticket }: Submission, language: Language): Markup {
+  const words = WORDS[language];
+  if (ticket !== undefined) {
+    return form(
+      html`<p>${words.warning}</p>
+        <input type="hidden" name="ticket" value="${ticket}" />`,
+      words.title,
+    );
+  }
+  if (code !== undefined) {
+    return form(
+      html`<input type="hidden" name="phone" value="${phone}" />
+        <label
+          >${words.code}<input
+            name="code"
+            inputmode="numeric"
+            autocomplete="one-time-code"
+            required
+        /></label>`,
+      words.goOn,
+    );
+  }
+  return form(
+    html`<p>${words.intro}</p>
+      <label
+        >${words.phone}<input name="phone" type="tel" autocomplete="tel" value="${phone}" required
+      /></label>`,
+    words.sendCode,
+  );
+}
+
+async function nextStep(
+  ctx: Context,
+  { phone = '', code, ticket }: Submission,
+  language: Language,
+  networkAddress: string,
+): Promise<Markup> {
+  const words = WORDS[language];
+  if (ticket !== undefined) {
+    const [userId, expiresAt] = ctx.keys.unseal('deletion', ticket)?.split('.') ?? [];
+    if (!userId || Number(expiresAt) < ctx.clock.now().getTime()) {
+      throw new Refusal('code_expired');
+    }
+    await deleteAccount(ctx, userId, { acceptOpenBalance: true });
+    return html`<p role="status">${words.done}</p>`;
+  }
+  if (code === undefined) {
+    await sendCode(ctx, { phone, networkAddress, language });
+    return formFor({ phone, code: '' }, language);
+  }
+
+  const user = await ctx.db.row<{ id: string }>('select id from users where phone = $1', [
+    await spendCode(ctx, { phone, code }),
+  ]);
+  if (!user) {
+    return html`<p role="status">${words.noAccount}</p>`;
+  }
+  const { hasOpenBalance } = await previewDeletion(ctx.db, user.id);
+  const owed = refusalMessage('open_balance', language, { days: ctx.rules.deletionDays });
+  const expiresAt = minutesAfter(ctx.clock.now(), ctx.rules.codeMinutes).getTime();
+  const confirmation = formFor(
+    { ticket: ctx.keys.seal('deletion', `${user.id}.${expiresAt}`) },
+    language,
+  );
+  return html`${hasOpenBalance && html`<p role="alert">${owed}</p>`}${confirmation}`;
+}
+
+function show(res: Response, language: Language, step: Markup): void {
+  const { title, restart, privacy } = WORDS[language];
+  sendPage(
+    res,
+    language,
+    title,
+    html`${step}
+      <p><a href="${PATH}">${restart}</a> · <a href="/privacy">${privacy}</a></p>`,
+  );
+}
+
+/** Deletion without the app, which Google Play requires. It needs no script and no cookie. */
+export function deletionPage(ctx: Context): Router {
+  const limitNetwork = perMinute(ctx.rules.requestsPerNetworkPerMinute);
+  return express
+    .Router()
+    .get(PATH, (req, res) => {
+      const language = languageOf(req.headers['accept-language']);
+      show(res, language, formFor({}, language));
+    })
+    .post(PATH, express.urlencoded({ limit: '2kb' }), async (req, res) => {
+      const language = languageOf(req.headers['accept-language']);
+      const submitted = validated(submission, req.body ?? {}, language);
+      try {
+        await limitNetwork(req.ip ?? '');
+        show(res, language, await nextStep(ctx, submitted, language, req.ip ?? ''));
+      } catch (error) {
+        if (!(error instanceof Refusal)) {
+          throw error;
+        }
+        const reason = refusalMessage(error.code, language, error.details);
+        show(
+          res.status(refusals[error.code].status),
+          language,
+          html`<p role="alert">${reason}</p>
+            ${formFor(submitted, language)}`,
+        );
+      }
+    });
+}

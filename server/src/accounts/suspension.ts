@@ -1,0 +1,23 @@
+import type { Context } from '../core/context';
+import { decideOnDriver } from '../drivers/profile';
+import { endAllSignIns } from './signIns';
+import { readUser } from './users';
+import { decideOnStore } from '../stores/application';
+
+/** Shuts a person out of every role. Their store or driving needs approving again afterwards. */
+export const suspendAccount = (ctx: Context, userId: string, reason: string): Promise<void> =>
+  ctx.db.transaction(async tx => {
+    const { store, driver } = await readUser(tx, userId);
+    await tx.run('update users set suspended_at = $2 where id = $1', [userId, ctx.clock.now()]);
+    if (store) {
+      await decideOnStore(ctx, store.id, { approval: 'suspended', reason });
+    }
+    if (driver) {
+      await decideOnDriver(ctx, tx, userId, 'suspended', reason);
+    }
+    await endAllSignIns(ctx, tx, userId);
+  });
+
+export async function restoreAccount(ctx: Context, userId: string): Promise<void> {
+  await ctx.db.run('update users set suspended_at = null where id = $1', [userId]);
+}

@@ -1,0 +1,48 @@
+import { id, readPhone } from '@huacal/contract';
+import type { Context } from '../core/context';
+import type { Sql } from '../core/database';
+
+const PEOPLE = `
+  select u.id as user_id, u.name, u.phone, s.id as store_id, s.name as store, d.vehicle,
+    coalesce(s.approval, d.approval) as approval, u.suspended_at as account_suspended_at
+  from users u
+  left join stores s on s.owner_id = u.id
+  left join drivers d on d.user_id = u.id
+  where u.deletion_requested_at is null`;
+
+export const personWithId = (sql: Sql, userId: string) =>
+  sql.one<object>(`${PEOPLE} and u.id = $1`, [userId]);
+
+export const findPeople = (sql: Sql, typed: string) =>
+  sql.rows<object>(
+    `${PEOPLE} and (u.phone = $1 or $2 in (u.id, s.id) or strpos(fold_text(concat_ws(' ', u.name, s.name)), fold_text($3)) > 0)
+     order by u.name limit 50`,
+    [readPhone(typed)?.e164, id.safeParse(typed.trim()).data, typed.trim()],
+  );
+
+export const listApplications = async (sql: Sql) => ({
+  stores: await sql.rows<object>(
+    `select s.id as store_id, s.name as store, s.category, s.address_text as address,
+       u.name as owner, u.phone, s.created_at as applied_at
+     from stores s join users u on u.id = s.owner_id
+     where s.approval = 'pending' order by s.created_at`,
+  ),
+  drivers: await sql.rows<object>(
+    `select d.user_id, u.name, u.phone, d.vehicle, d.created_at as applied_at
+     from drivers d join users u on u.id = d.user_id
+     where d.approval = 'pending' order by d.created_at`,
+  ),
+});
+
+export const listDeletions = ({ db, rules }: Context) =>
+  db.rows<object>(
+    `select user_id, requested_at, kept_name, kept_phone,
+       case when kept_phone is not null then requested_at + $1 * interval '24 hours' end as kept_until
+     from deletions order by kept_phone is null, requested_at desc`,
+    [rules.deletionDays],
+  );
+
+export const listAudit = (sql: Sql) =>
+  sql.rows<object>(
+    'select at, operator, command, arguments from operator_actions order by id desc limit 100',
+  );

@@ -1,0 +1,105 @@
+import type { Command } from 'commander';
+import { restoreAccount, suspendAccount } from '../accounts/suspension';
+import { readUser } from '../accounts/users';
+import type { Context } from '../core/context';
+import { found } from '../core/refusal';
+import { decideOnDriver } from '../drivers/profile';
+import { decideOnStore, type StoreVerdict } from '../stores/application';
+import { idArgument, reasonArgument } from './arguments';
+import type { Desk } from './desk';
+import { findPeople, listApplications, listAudit, listDeletions, personWithId } from './people';
+
+/** Each returns the id of the person concerned. */
+const DECIDE_ON = {
+  store: async (ctx: Context, storeId: string, verdict: StoreVerdict) =>
+    (await decideOnStore(ctx, storeId, verdict)).ownerId,
+  async driver(ctx: Context, userId: string, { approval, reason }: StoreVerdict) {
+    found((await readUser(ctx.db, userId)).driver);
+    await ctx.db.transaction(tx => decideOnDriver(ctx, tx, userId, approval, reason));
+    return userId;
+  },
+};
+
+const VERDICTS = [
+  ['approve', 'approved', 'approve a ROLE, or lift its suspension'],
+  ['refuse', 'refused', "refuse a ROLE's application; they may apply again"],
+  ['suspend', 'suspended', 'stop a ROLE from taking orders'],
+] as const;
+
+function addVerdicts(program: Command, desk: Desk, role: keyof typeof DECIDE_ON): void {
+  for (const [verb, approval, description] of VERDICTS) {
+    const command = program
+      .command(`${verb}-${role}`)
+      .description(description.replace('ROLE', role))
+      .argument(
+        role === 'store' ? '<store-id>' : '<user-id>',
+        'as in `applications` or `find`',
+        idArgument,
+      );
+    if (approval !== 'approved') {
+      command.requiredOption('--reason <text>', 'why; they read it', reasonArgument);
+    }
+    command.action(
+      desk.change(async (ctx, id: string, { reason }: { reason: string }) => {
+        const userId = await DECIDE_ON[role](
+          ctx,
+          id,
+          approval === 'approved' ? { approval } : { approval, reason },
+        );
+        if (approval === 'suspended') {
+          ctx.live.closeSockets({ userId });
+        }
+        return personWithId(ctx.db, userId);
+      }),
+    );
+  }
+}
+
+export function addPeopleCommands(program: Command, desk: Desk): void {
+  program
+    .command('applications')
+    .description('list the stores and drivers that await a decision')
+    .action(desk.report(ctx => listApplications(ctx.db)));
+
+  program
+    .command('find')
+    .description('find people and stores')
+    .argument('<text>', 'a phone number, an id or part of a name')
+    .action(desk.report((ctx, text: string) => findPeople(ctx.db, text)));
+
+  addVerdicts(program, desk, 'store');
+  addVerdicts(program, desk, 'driver');
+
+  program
+    .command('suspend')
+    .description('sign a person out everywhere and keep them out, in every role')
+    .argument('<user-id>', 'as in `find`', idArgument)
+    .requiredOption('--reason <text>', 'why', reasonArgument)
+    .action(
+      desk.change(async (ctx, userId: string, { reason }: { reason: string }) => {
+        await suspendAccount(ctx, userId, reason);
+        return personWithId(ctx.db, userId);
+      }),
+    );
+
+  program
+    .command('restore')
+    .description('let a suspended person sign in again, as a customer')
+    .argument('<user-id>', 'as in `find`', idArgument)
+    .action(
+      desk.change(async (ctx, userId: string) => {
+        await restoreAccount(ctx, (await readUser(ctx.db, userId)).id);
+        return personWithId(ctx.db, userId);
+      }),
+    );
+
+  program
+    .command('deletions')
+    .description('list deleted accounts, with name and number while money is still owed')
+    .action(desk.report(listDeletions));
+
+  program
+    .command('audit')
+    .description('list the last 100 changes made with these commands')
+    .action(desk.report(ctx => listAudit(ctx.db)));
+}

@@ -1,0 +1,45 @@
+import { openTown, TownError } from '@huacal/town';
+import type { DestinationStream } from 'pino';
+import type { Environment } from '../core/context';
+import { createLog } from '../core/log';
+import { StartupError } from '../core/startupError';
+import { coturnRelay } from '../gateways/coturn';
+import { createHyperswitch } from '../gateways/hyperswitch';
+import { createKannel } from '../gateways/kannel';
+import { createNtfy } from '../gateways/ntfy';
+import { readSettings } from './settings';
+
+/** The real clock, town and gateways, for the server and for the operator's commands. */
+export async function loadProduction(env: NodeJS.ProcessEnv, logTo?: DestinationStream) {
+  const settings = readSettings(env);
+  const { HYPERSWITCH_URL: cardsUrl, HYPERSWITCH_API_KEY: apiKey } = settings;
+  const town = await openTown(settings.TOWN_DIR).catch(error => {
+    throw error instanceof TownError ? new StartupError(`TOWN_DIR: ${error.message}`) : error;
+  });
+  const environment: Environment = {
+    databaseUrl: settings.DATABASE_URL,
+    secret: settings.SECRET,
+    publicUrl: settings.PUBLIC_URL,
+    photoDir: settings.PHOTO_DIR,
+    operator: {
+      name: settings.OPERATOR_NAME,
+      contact: settings.OPERATOR_CONTACT,
+      phone: settings.OPERATOR_PHONE,
+    },
+    rules: settings.rules,
+    town,
+    clock: { now: () => new Date() },
+    gateways: {
+      sms: createKannel({
+        url: settings.KANNEL_URL,
+        username: settings.KANNEL_USERNAME,
+        password: settings.KANNEL_PASSWORD,
+      }),
+      push: createNtfy({ url: settings.NTFY_URL, token: settings.NTFY_TOKEN }),
+      relay: coturnRelay({ urls: settings.TURN_URLS, secret: settings.TURN_SECRET }),
+      cards: cardsUrl && apiKey ? createHyperswitch({ url: cardsUrl, apiKey }) : null,
+    },
+    log: createLog(settings.LOG_LEVEL, logTo),
+  };
+  return { settings, environment };
+}
