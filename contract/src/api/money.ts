@@ -244,6 +244,11 @@ export const moneyRefusals = {
     es: 'Esta entrega de efectivo ya tiene respuesta.',
     en: 'This handover has already been answered.',
   },
+  handover_recorded_again: {
+    status: 409,
+    es: 'El repartidor ya registró ese efectivo en otra entrega. Huacal cerrará esta.',
+    en: 'The driver has since recorded that cash in another handover. Huacal will close this one.',
+  },
   nothing_collected: {
     status: 409,
     es: 'No se ha cobrado nada de este pedido: su pago está en «{paymentStatus}».',

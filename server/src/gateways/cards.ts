@@ -50,7 +50,6 @@ export interface CardGateway {
     cardToken: string;
     amountCents: number;
   }): Promise<GatewayPayment>;
-  find(reference: string): Promise<GatewayPayment>;
   capture(reference: string, amountCents: number): Promise<GatewayPayment>;
   release(reference: string): Promise<GatewayPayment>;
   refund(request: {

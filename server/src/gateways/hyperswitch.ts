@@ -171,7 +171,6 @@ export function createHyperswitch(settings: HyperswitchSettings): CardGateway {
       }
     },
 
-    find,
     capture: (reference, cents) => change(reference, 'capture', { amount_to_capture: cents }),
     // No reason is sent: it is passed on, and some processors take only fixed words.
     release: reference => change(reference, 'cancel', {}),

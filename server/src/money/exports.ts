@@ -6,13 +6,19 @@ import type { Context } from '../core/context';
 
 const pesos = (cents: string) => `(${cents} / 100.0)::numeric(14, 2)::text`;
 const townTime = (moment: string) => `to_char(${moment} at time zone $3, 'YYYY-MM-DD HH24:MI:SS')`;
+/**
+ * An apostrophe goes before whatever a spreadsheet would run: at the start, and after a semicolon,
+ * tab or line break, where one that is set to another separator would begin a cell.
+ */
+const plainText = (text: string) =>
+  String.raw`regexp_replace(${text}, '(^|[;\t\r\n])(?=[\s"]*[-=+@])', '\1''', 'g')`;
 const DAY_START = `interval '${BUSINESS_DAY_STARTS_AT_HOUR} hours'`;
 
 const PARTIES = {
   store_id: 'x.store_id',
-  store: '(select name from stores where id = x.store_id)',
+  store: plainText('(select name from stores where id = x.store_id)'),
   driver_id: 'x.driver_id',
-  driver: '(select name from users where id = x.driver_id)',
+  driver: plainText('(select name from users where id = x.driver_id)'),
 };
 
 /** Each takes the first day, the last day and the time zone. */
@@ -55,7 +61,7 @@ const SHEETS = {
       party: 'party',
       account: 'account',
       amount: pesos('cents'),
-      note: 'note',
+      note: plainText('note'),
     },
     rows: `from ledger_entries x join ledger_lines on entry_id = x.id
       where day between $1 and $2 order by day, x.id`,
@@ -67,12 +73,8 @@ export const sheets = Object.keys(SHEETS) as Sheet[];
 
 // Excel reads accents wrongly without it.
 const BYTE_ORDER_MARK = '\ufeff';
-/** Text that a spreadsheet would run. A negative amount is left a number. */
-const FORMULA = /^(?!-\d+\.\d\d$)\s*[=+\-@\t\r＝＋－＠]/;
 
-// Quotes keep a semicolon inside a name from starting a new cell, where a formula could hide.
-const asCsv = (rows: unknown[][]) =>
-  `${Papa.unparse(rows, { escapeFormulae: FORMULA, quotes: cell => /[;\t]/.test(cell) })}\r\n`;
+const asCsv = (rows: unknown[][]) => `${Papa.unparse(rows)}\r\n`;
 
 /** Writes one consistent snapshot, a batch at a time, so that memory stays flat. */
 export function exportSheet(ctx: Context, sheet: Sheet, span: Partial<DaySpan>, out: Writable) {

@@ -40,6 +40,12 @@ async function lockHandover(tx: Transaction, id: string) {
   return { heldCents, handover: found(await readHandover(tx, id)) };
 }
 
+function requireOpen({ status }: Handover): void {
+  if (status !== 'pending' && status !== 'disputed') {
+    throw new Refusal('handover_answered');
+  }
+}
+
 const ownerOf = async (sql: Sql, storeId: string): Promise<string> =>
   (await sql.one<{ id: string }>('select owner_id as id from stores where id = $1', [storeId])).id;
 
@@ -114,9 +120,9 @@ export const answerHandover = (
     if (status === answer.status) {
       return handover;
     }
-    // After a dispute the driver may have recorded the same cash again.
-    if (status !== 'pending' && (status !== 'disputed' || amountCents > heldCents)) {
-      throw new Refusal('handover_answered');
+    requireOpen(handover);
+    if (status === 'disputed' && amountCents > heldCents) {
+      throw new Refusal('handover_recorded_again');
     }
     const answered = await saveAnswer(ctx, tx, { ...handover, ...answer });
     if (answer.status === 'confirmed') {
@@ -141,9 +147,7 @@ export const settleHandover = (ctx: Context, id: string, receivedCents: number) 
   ctx.db.transaction(async (tx): Promise<Handover> => {
     const { handover, heldCents } = await lockHandover(tx, id);
     const { status, amountCents } = handover;
-    if (status !== 'pending' && status !== 'disputed') {
-      throw new Refusal('handover_answered');
-    }
+    requireOpen(handover);
     const limitCents = heldCents + (status === 'pending' ? amountCents : 0);
     if (receivedCents > limitCents) {
       throw new Refusal('more_than_owed', { limitCents });

@@ -1,0 +1,195 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { createHyperswitch } from '@huacal/server/gateways/hyperswitch';
+import { paymentOf } from '@huacal/server/gateways/hyperswitchAnswers';
+import { newReference } from '@huacal/server/money/reference';
+import Ajv from 'ajv';
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
+import { startCardStandIn, submitCardPage } from '../../dev/cards';
+
+const { REFERENCE_DIR } = process.env;
+
+/** OpenAPI 3.0's `nullable`, as JSON Schema says it. */
+function allowNull(_key, value) {
+  if (value?.nullable !== true) {
+    return value;
+  }
+  delete value.nullable;
+  return { anyOf: [value, { type: 'null' }] };
+}
+
+function openDescription() {
+  const file = join(REFERENCE_DIR, 'hyperswitch-v1.openapi.json');
+  const { paths, components } = JSON.parse(readFileSync(file, 'utf8'), allowNull);
+  const { schemas } = components;
+  // The file requires it, but the switch sends null until a card is entered.
+  for (const { properties } of [schemas.PaymentsResponse, schemas.PaymentsCreateResponseOpenApi]) {
+    properties.payment_method = { anyOf: [properties.payment_method, { type: 'null' }] };
+  }
+  const ajv = new Ajv({ strict: false, validateFormats: false }).addSchema({ components }, 'api');
+
+  function fieldsOf(schema) {
+    const { properties, allOf, anyOf, oneOf } = schemas[schema.$ref?.split('/').pop()] ?? schema;
+    const parts = allOf ?? anyOf ?? oneOf ?? (schema.items ? [schema.items] : []);
+    return Object.assign({}, ...parts.map(fieldsOf), properties);
+  }
+  /** A misspelt field passes the schema, though the switch refuses it or never sends it. */
+  function strayFields(schema, value) {
+    if (Array.isArray(value)) {
+      return value.flatMap(item => strayFields(schema, item));
+    }
+    const fields = fieldsOf(schema);
+    return Object.entries(typeof value === 'object' ? (value ?? {}) : {}).flatMap(
+      ([name, inner]) =>
+        fields[name] ? strayFields(fields[name], inner) : [`unknown field ${name}`],
+    );
+  }
+  function faultsIn(schema, value) {
+    const validate = ajv.getSchema(`api${schema.$ref}`);
+    return validate(value) ? strayFields(schema, value) : [ajv.errorsText(validate.errors)];
+  }
+
+  const operations = Object.entries(paths).flatMap(([path, methods]) =>
+    Object.entries(methods).map(([method, { requestBody, responses, parameters = [] }]) => ({
+      name: `${method} ${path}`,
+      pattern: new RegExp(`^${method} ${path.replace(/\{\w+\}/g, '[^/]+')}$`, 'i'),
+      parameters: parameters.map(parameter => parameter.name),
+      request: requestBody?.content['application/json'].schema,
+      // Cancel describes no answer, and sends a payment.
+      reply: responses[200].content?.['application/json'].schema ?? {
+        $ref: '#/components/schemas/PaymentsResponse',
+      },
+    })),
+  );
+  return { operations, faultsIn, schemas };
+}
+
+/** Takes the adapter through everything that it can do, checking what it makes of each answer. */
+async function exercise(gateway, standIn) {
+  const customerId = randomUUID();
+  async function save(cardName) {
+    const reference = newReference('pay');
+    const page = {
+      reference,
+      customerId,
+      returnUrl: `${standIn.url}/back`,
+      language: 'es',
+      validSeconds: 900,
+    };
+    const url = await gateway.openCardPage(page);
+    expect(await gateway.readCardPage(reference, customerId)).toEqual({ state: 'waiting' });
+    await submitCardPage(url, cardName);
+    return gateway.readCardPage(reference, customerId);
+  }
+  async function hold(cardName, expected) {
+    const cardToken = (await save(cardName)).card.token;
+    const request = { reference: newReference('pay'), customerId, cardToken, amountCents: 24_000 };
+    expect(await gateway.hold(request)).toMatchObject(expected);
+    return request;
+  }
+
+  expect((await save('cannotBeSaved')).state).toBe('declined');
+  await hold('noFunds', { state: 'declined', reason: 'no_funds' });
+  await hold('slowBank', { state: 'undecided' });
+  const challenged = await hold('challenged', { state: 'challenged' });
+  const expiring = await hold('losesAnswer', { state: 'held' });
+  const held = await hold('approves', { state: 'held' });
+  expect((await gateway.hold(held)).state).toBe('held');
+  standIn.expireHold(expiring.reference);
+
+  const refund = {
+    reference: newReference('ref'),
+    paymentReference: held.reference,
+    amountCents: 5000,
+  };
+  for (let repeat = 0; repeat < 2; repeat++) {
+    expect((await gateway.release(challenged.reference)).state).toBe('voided');
+    expect((await gateway.capture(expiring.reference, 24_000)).state).toBe('expired');
+    expect((await gateway.capture(held.reference, 24_000)).state).toBe('captured');
+    expect(await gateway.refund(refund)).toBe('paid');
+    await gateway.forgetCard(held.cardToken);
+  }
+  expect(
+    await gateway.refund({ ...refund, reference: newReference('ref'), amountCents: 19_001 }),
+  ).toBe('refused');
+  expect((await gateway.hold({ ...held, reference: newReference('pay') })).reason).toBe(
+    'save_again',
+  );
+  expect((await gateway.release(newReference('pay'))).state).toBe('absent');
+  await gateway.forgetCustomer(customerId);
+  await gateway.forgetCustomer(customerId);
+  expect(standIn.cards()).toEqual([]);
+}
+
+describe.skipIf(!REFERENCE_DIR)(
+  'Hyperswitch’s OpenAPI file (skipped without REFERENCE_DIR)',
+  () => {
+    const exchanges = [];
+    let description;
+    let standIn;
+
+    beforeAll(async () => {
+      description = openDescription();
+      standIn = await startCardStandIn();
+      const realFetch = fetch;
+      vi.stubGlobal('fetch', async (url, request) => {
+        const response = await realFetch(url, request);
+        if (request.headers?.['api-key']) {
+          const { pathname, searchParams } = new URL(url);
+          exchanges.push({
+            operation: description.operations.find(({ pattern }) =>
+              pattern.test(`${request.method} ${pathname}`),
+            ),
+            query: [...searchParams.keys()],
+            sent: request.body && JSON.parse(request.body),
+            answer: response.ok && (await response.clone().json()),
+          });
+        }
+        return response;
+      });
+      await exercise(createHyperswitch(standIn), standIn);
+    });
+    afterAll(() => {
+      vi.unstubAllGlobals();
+      return standIn?.close();
+    });
+
+    test('describes every call of the adapter, and the adapter uses each of its operations', () => {
+      expect(new Set(exchanges.map(({ operation }) => operation?.name))).toEqual(
+        new Set(description.operations.map(({ name }) => name)),
+      );
+    });
+
+    test('accepts everything that the adapter sends', () => {
+      const faults = exchanges.flatMap(({ operation, sent, query }) => [
+        ...(operation.request ? description.faultsIn(operation.request, sent) : []),
+        ...query.filter(name => !operation.parameters.includes(name)),
+      ]);
+      expect(faults).toEqual([]);
+    });
+
+    // The file's error schema is flat, unlike the switch's real errors, so those are not checked.
+    test('accepts every successful answer of the stand-in', () => {
+      const faults = exchanges.flatMap(({ operation, answer }) =>
+        answer ? description.faultsIn(operation.reply, answer) : [],
+      );
+      expect(faults).toEqual([]);
+    });
+
+    test('would refuse a misspelt field or a reference of the wrong length', () => {
+      const { operation, sent } = exchanges.find(exchange => exchange.sent?.off_session);
+      const faultsWith = change => description.faultsIn(operation.request, { ...sent, ...change });
+
+      expect(faultsWith({ customer: { id: 'a', nmae: 'b' } })).toEqual(['unknown field nmae']);
+      expect(faultsWith({ payment_id: randomUUID() })).toEqual([expect.stringContaining('30')]);
+    });
+
+    test('lists no status but one that the adapter takes for money held', () => {
+      const statuses = description.schemas.IntentStatus.enum;
+      expect(statuses.filter(status => paymentOf({ status }).state === 'held')).toEqual([
+        'requires_capture',
+      ]);
+    });
+  },
+);

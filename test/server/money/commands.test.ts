@@ -1,0 +1,115 @@
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { exported, payoutsOf } from '../../support/money';
+import { operator, runCommand } from '../../support/operator';
+import { onlineDriver, orderAt } from '../../support/orders';
+import { startTestServer } from '../../support/server';
+import { openStore } from '../../support/stores';
+
+let server;
+let scene;
+beforeAll(async () => {
+  server = await startTestServer();
+  server.clock.set('2031-03-05T03:30:00-06:00');
+  scene = await orderAt(server, 'delivered');
+});
+afterAll(() => server?.close());
+
+const adjustment = (pesos, to = 'store', ...more) => [
+  'adjust',
+  pesos,
+  '--to',
+  to,
+  '--bearer',
+  'platform',
+  '--reason',
+  'Bono',
+  ...more,
+];
+
+test('an amount is read as people type it, audited, and reaches the open app', async () => {
+  const shop = await openStore(server, { name: 'Panadería La Espiga' });
+  const live = await shop.owner.connect();
+  onTestFinished(() => void live.socket.close());
+
+  await operator(
+    server,
+    ...adjustment(' $1,250.50 ', 'Store', '--store', shop.store.id.toUpperCase()),
+  );
+
+  await live.waitFor('money:changed');
+  expect((await payoutsOf(shop)).balanceCents).toBe(125_050);
+  expect((await runCommand(server, 'balances')).out).toMatch(/Panadería La Espiga.*\$1,250\.50/);
+  expect(await server.ctx.db.rows('select command from operator_actions')).toEqual([
+    { command: 'adjust' },
+  ]);
+});
+
+test.each([
+  ['two ways', () => adjustment('1.250')],
+  ['takes pesos', () => adjustment('0')],
+  ['takes pesos', () => adjustment('99999999999')],
+  ['one of driver, store, platform', () => adjustment('5', 'customer')],
+  ['must differ', () => adjustment('5', 'platform')],
+  ['name the store', () => adjustment('5')],
+  ['name the store', () => adjustment('5', 'store', '--store', scene.driver.id)],
+  ['--bearer', () => ['refund', scene.order.code, '5', '--reason', 'Frío']],
+  ['2027-01-31', () => ['export', 'orders', '--from', '2031-02-30']],
+  ['after --to', () => ['export', 'ledger', '--from', '2031-03-02', '--to', '2031-03-01']],
+])('a faulty command says "%s" and changes nothing', async (words, args) => {
+  const before = await exported(server, 'ledger');
+
+  const { exitCode, errors } = await runCommand(server, ...args());
+
+  expect(errors).toContain(words);
+  expect(exitCode).toBe(1);
+  expect(await exported(server, 'ledger')).toEqual(before);
+});
+
+test('an export goes by business day, in pesos and town time', async () => {
+  server.clock.set('2031-03-05T04:00:00-06:00');
+  const later = await orderAt(server, 'delivered');
+  const open = await orderAt(server, 'preparing');
+  const codes = async (...span) => (await exported(server, 'orders', ...span)).map(row => row.code);
+
+  expect(
+    await exported(server, 'orders', '--from', '2031-03-04', '--to', '2031-03-04'),
+  ).toMatchObject([
+    {
+      code: scene.order.code,
+      business_day: '2031-03-04',
+      closed_at: expect.stringContaining('2031-03-05 03:3'),
+      store: 'Taquería Doña Lupe',
+      total: '130.00',
+      commission: '10.00',
+    },
+  ]);
+  expect(await codes('--from', '2031-03-05')).toEqual([later.order.code, open.order.code]);
+  expect(await codes('--to', '2031-03-03')).toEqual([]);
+  const ledger = await exported(server, 'ledger', '--from', '2031-03-05');
+  expect(new Set(ledger.map(line => line.order_code))).toEqual(new Set([later.order.code]));
+});
+
+test('people’s text never becomes a formula, and a negative amount stays a number', async () => {
+  const shop = await openStore(server, { name: '=SUM(1,2) "Tacos"' });
+  const driver = await onlineDriver(server, { name: 'Beto;=1+1' });
+  const { order } = await orderAt(server, 'delivered', { shop, driver });
+  await operator(
+    server,
+    'refund',
+    `#${order.code.toLowerCase()}`,
+    '5',
+    '--bearer',
+    'driver',
+    '--reason=-2+3',
+  );
+
+  const line = (await exported(server, 'ledger')).find(row => row.account === 'refunds');
+  expect(line).toMatchObject({
+    store: `'=SUM(1,2) "Tacos"`,
+    driver: `Beto;'=1+1`,
+    note: `'-2+3`,
+    amount: '-5.00',
+  });
+  const row = (await exported(server, 'orders')).find(each => each.code === order.code);
+  expect(row.store).toBe(`'=SUM(1,2) "Tacos"`);
+});

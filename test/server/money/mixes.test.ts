@@ -1,0 +1,250 @@
+import { formatPesos } from '@huacal/contract';
+import fc from 'fast-check';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { earningsOf, exported, handOver, holdsOf, payoutsOf } from '../../support/money';
+import { operator } from '../../support/operator';
+import { act, customerWithAddress, onlineDriver, orderAt } from '../../support/orders';
+import { startTestServer } from '../../support/server';
+import { openStore } from '../../support/stores';
+
+let server;
+beforeAll(async () => {
+  server = await startTestServer({ rules: { cashLimitCents: 10_000_000 } });
+});
+afterAll(() => server?.close());
+
+const HOUR_MS = 3_600_000;
+const sum = (rows, of) => rows.reduce((total, row) => total + of(row), 0);
+const part = (cents, percent) => Math.ceil((cents * percent) / 100);
+const tenth = cents => Math.round(cents / 10);
+const centsIn = cell => Math.round(Number(cell) * 100);
+const why = ['--reason', 'Prueba'];
+
+/** The books as a person would keep them on paper, with no ledger. */
+async function openBooks() {
+  const stores = [];
+  const drivers = [];
+  for (const deliveryFeeCents of [2550, 0]) {
+    const takings = () => ({ orders: 0, salesCents: 0, refundsCents: 0, commissionCents: 0 });
+    const shop = await openStore(server, { deliveryFeeCents });
+    stores.push({ shop, id: shop.store.id, owed: 0, card: takings(), cash: takings() });
+    const person = await onlineDriver(server);
+    drivers.push({ person, id: person.id, owed: 0, earned: 0, holds: [0, 0] });
+  }
+  return { stores, drivers, customer: await customerWithAddress(server), paid: [], atGateway: 0 };
+}
+
+const STEPS = {
+  async order(books, { s, d, method, subtotal, tip, ending, percent }) {
+    const [store, driver] = [books.stores[s], books.drivers[d]];
+    const { order } = await orderAt(server, ending === 'rejected' ? 'placed' : 'picked_up', {
+      shop: store.shop,
+      driver: driver.person,
+      customer: books.customer,
+      paymentMethod: method,
+      subtotalCents: subtotal,
+      tipCents: tip,
+    });
+    if (ending === 'rejected') {
+      return act(store.shop.owner, 'rejectOrder', order, { reason: 'Sin gas' });
+    }
+    if (ending === 'cancelled') {
+      return operator(server, 'cancel', order.code, ...why);
+    }
+    const payout = store.shop.store.deliveryFeeCents + tip;
+    const total = subtotal + payout;
+    let collected = total;
+    if (method === 'card') {
+      if (ending === 'unpaid') {
+        server.cards.expireHold(holdsOf(server, books.customer).at(-1).id);
+        collected = 0;
+      }
+      await act(driver.person, 'deliverOrder', order, {});
+      store.owed += subtotal;
+      driver.owed += payout;
+      books.atGateway += collected;
+    } else {
+      collected -= ending === 'unpaid' ? part(total, percent) : 0;
+      await act(driver.person, 'deliverOrder', order, {
+        cashCollectedCents: collected,
+        shortfallReason: 'No completó',
+      });
+      driver.holds[s] += subtotal;
+      if (collected < total && percent % 2 === 0) {
+        await operator(server, 'allow-shortfall', order.code, ...why);
+        driver.owed += total - collected;
+      }
+    }
+    driver.earned += payout;
+    store.owed -= tenth(subtotal);
+    store[method].orders += 1;
+    store[method].salesCents += subtotal;
+    store[method].commissionCents += tenth(subtotal);
+    const left = { all: collected, platform: collected, store: subtotal, driver: payout };
+    books.paid.push({ code: order.code, method, store, driver, left });
+  },
+
+  async refund(books, { which, bearer, percent }) {
+    const sale = books.paid[which % books.paid.length];
+    const cents = sale ? part(Math.min(sale.left.all, sale.left[bearer]), percent) : 0;
+    if (cents === 0) {
+      return;
+    }
+    await operator(server, 'refund', sale.code, formatPesos(cents), '--bearer', bearer, ...why);
+    if (bearer === 'store') {
+      const returned = tenth(sale.left.store) - tenth(sale.left.store - cents);
+      sale.store.owed -= cents - returned;
+      sale.store[sale.method].refundsCents += cents;
+      sale.store[sale.method].commissionCents -= returned;
+    }
+    sale.driver.owed -= bearer === 'driver' ? cents : 0;
+    books.atGateway -= sale.method === 'card' ? cents : 0;
+    sale.left.all -= cents;
+    sale.left[bearer] -= cents;
+  },
+
+  async handover(books, { which, answer, percent }) {
+    const pairs = books.drivers.flatMap(each =>
+      [0, 1].filter(s => each.holds[s] > 0).map(s => [each, s]),
+    );
+    if (pairs.length === 0) {
+      return;
+    }
+    const [driver, s] = pairs[which % pairs.length];
+    const { shop } = books.stores[s];
+    const cents = part(driver.holds[s], percent);
+    const handover = await handOver(driver.person, shop, cents);
+    if (answer !== 'none') {
+      const isConfirmed = answer === 'confirmed';
+      await act(
+        shop.owner,
+        isConfirmed ? 'confirmHandover' : 'disputeHandover',
+        handover,
+        isConfirmed ? undefined : {},
+      );
+    }
+    const arrived = { none: cents, confirmed: cents, disputed: 0, settled: part(cents, 50) }[
+      answer
+    ];
+    if (answer === 'settled') {
+      await operator(server, 'settle-handover', handover.id, '--received', formatPesos(arrived));
+    }
+    driver.holds[s] -= arrived;
+  },
+
+  async transfer(books, { which, percent }) {
+    const open = [...books.stores, ...books.drivers].filter(each => each.owed !== 0);
+    const holder = open[which % open.length];
+    if (holder) {
+      const cents = part(Math.abs(holder.owed), percent);
+      await operator(
+        server,
+        holder.owed > 0 ? 'record-payout' : 'record-payment',
+        holder.id,
+        formatPesos(cents),
+      );
+      holder.owed -= Math.sign(holder.owed) * cents;
+    }
+  },
+};
+
+const either = fc.constantFrom(0, 1);
+const stepOf = (name, weight, fields) => ({
+  weight,
+  arbitrary: fc.record({
+    name: fc.constant(name),
+    hoursLater: fc.nat(5),
+    which: fc.nat(99),
+    percent: fc.oneof(fc.integer({ min: 1, max: 100 }), fc.constant(100)),
+    ...fields,
+  }),
+});
+const anyStep = fc.oneof(
+  stepOf('order', 5, {
+    s: either,
+    d: either,
+    method: fc.constantFrom('card', 'cash'),
+    subtotal: fc.integer({ min: 1, max: 99_999 }),
+    tip: fc.nat(5000),
+    ending: fc.constantFrom('paid', 'paid', 'paid', 'unpaid', 'rejected', 'cancelled'),
+  }),
+  stepOf('refund', 2, { bearer: fc.constantFrom('store', 'driver', 'platform') }),
+  stepOf('handover', 2, { answer: fc.constantFrom('confirmed', 'none', 'disputed', 'settled') }),
+  stepOf('transfer', 1),
+);
+
+async function expectAgreement(books, from) {
+  const ledger = await exported(server, 'ledger', '--from', from);
+  const orders = (await exported(server, 'orders', '--from', from)).filter(
+    row => row.status === 'delivered',
+  );
+  const booked = matches => sum(ledger.filter(matches), line => centsIn(line.amount));
+  expect(booked(() => true)).toBe(0);
+
+  for (const { person, id, owed, earned, holds } of books.drivers) {
+    const earnings = await earningsOf(person);
+    expect(earnings).toMatchObject({
+      weekCents: earned,
+      balanceCents: owed,
+      cashHeldCents: holds[0] + holds[1],
+    });
+    expect(sum(earnings.items, item => item.deliveryFeeCents + item.tipCents)).toBe(earned);
+    expect(booked(line => line.party === 'driver' && line.driver_id === id)).toBe(owed);
+    const own = orders.filter(row => row.driver_id === id);
+    expect(sum(own, row => centsIn(row.delivery_fee) + centsIn(row.tip))).toBe(earned);
+  }
+
+  for (const [s, { shop, id, owed, card, cash }] of books.stores.entries()) {
+    const payouts = await payoutsOf(shop);
+    const cashHeldCents = sum(books.drivers, driver => driver.holds[s]);
+    const netCents = sum(
+      [card, cash],
+      each => each.salesCents - each.refundsCents - each.commissionCents,
+    );
+    expect(payouts).toMatchObject({
+      balanceCents: owed,
+      card,
+      cash,
+      cashHeldCents,
+      total: { netCents },
+    });
+    expect(sum(payouts.days, day => day.total.netCents)).toBe(netCents);
+    expect(booked(line => line.party === 'store' && line.store_id === id)).toBe(owed);
+    const own = orders.filter(row => row.store_id === id);
+    expect(sum(own, row => centsIn(row.subtotal))).toBe(card.salesCents + cash.salesCents);
+  }
+
+  const holds = holdsOf(server, books.customer);
+  const refunds = server.cards
+    .refunds()
+    .filter(each => holds.some(({ id }) => id === each.paymentId));
+  expect(holds.filter(hold => hold.status === 'requires_capture')).toEqual([]);
+  expect(sum(holds, hold => hold.capturedAmount) - sum(refunds, each => each.amount)).toBe(
+    books.atGateway,
+  );
+  expect(booked(line => line.account === 'gateway') + books.atGateway).toBe(0);
+}
+
+test('any mix of orders, refunds, handovers and payouts agrees with books kept apart', async () => {
+  // Each mix gets a week of its own, from a Monday noon.
+  let monday = Date.parse('2031-03-03T18:00:00Z');
+  const mixes = fc.asyncProperty(
+    fc.array(anyStep, { minLength: 20, maxLength: 30 }),
+    async steps => {
+      monday += 7 * 24 * HOUR_MS;
+      server.clock.set(new Date(monday));
+      const books = await openBooks();
+      for (const step of steps) {
+        await STEPS[step.name](books, step);
+        await server.advance(step.hoursLater * 3600);
+      }
+      await expectAgreement(books, new Date(monday).toISOString().slice(0, 10));
+    },
+  );
+  await fc.assert(mixes, { seed: 2210, numRuns: 6, endOnFailure: true });
+
+  const unbooked = await server.ctx.db.rows(
+    'select unnest(enum_range(null::ledger_kind)) except select kind from ledger_entries',
+  );
+  expect(unbooked, 'kinds of entry that no mix reached').toEqual([]);
+}, 300_000);
