@@ -23,9 +23,11 @@ function openDescription() {
   const file = join(REFERENCE_DIR, 'hyperswitch-v1.openapi.json');
   const { paths, components } = JSON.parse(readFileSync(file, 'utf8'), allowNull);
   const { schemas } = components;
-  // The file requires it, but the switch sends null until a card is entered.
+  // Against its own file, the switch sends no method until a card is entered, and 0 as the
+  // capturable amount of a captured payment.
   for (const { properties } of [schemas.PaymentsResponse, schemas.PaymentsCreateResponseOpenApi]) {
     properties.payment_method = { anyOf: [properties.payment_method, { type: 'null' }] };
+    properties.amount_capturable.minimum = 0;
   }
   const ajv = new Ajv({ strict: false, validateFormats: false }).addSchema({ components }, 'api');
 

@@ -45,8 +45,8 @@ const SHEETS = {
     },
     rows: `from orders x
       where coalesce(closed_at, 'infinity')
-        between ($1::date + ${DAY_START}) at time zone $3
-        and ($2::date + 1 + ${DAY_START} - interval '1 microsecond') at time zone $3
+        between (($1::date + ${DAY_START}) at time zone $3)
+        and (($2::date + 1 + ${DAY_START} - interval '1 microsecond') at time zone $3)
       order by coalesce(closed_at, 'infinity')`,
   },
   ledger: {
@@ -79,7 +79,7 @@ const asCsv = (rows: unknown[][]) => `${Papa.unparse(rows)}\r\n`;
 /** Writes one consistent snapshot, a batch at a time, so that memory stays flat. */
 export function exportSheet(ctx: Context, sheet: Sheet, span: Partial<DaySpan>, out: Writable) {
   const { columns, rows } = SHEETS[sheet];
-  const selected = Object.entries(columns).map(([name, value]) => `${value} as "${name}_cell"`);
+  const selected = Object.entries(columns).map(([name, value]) => `${value} as "${name}"`);
   return ctx.db.transaction(async tx => {
     await tx.run(`declare ${sheet}_sheet no scroll cursor for select ${selected.join()} ${rows}`, [
       span.from ?? '-infinity',
