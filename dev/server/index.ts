@@ -5,6 +5,7 @@ import { answerError } from '@huacal/server/core/answerError';
 import type { Environment, Gateways } from '@huacal/server/core/context';
 import { createLog } from '@huacal/server/core/log';
 import { defaultRules, type Rules } from '@huacal/server/core/rules';
+import { coturnRelay } from '@huacal/server/gateways/coturn';
 import { createServer } from '@huacal/server/server';
 import express, { type Router } from 'express';
 import { demoTown } from '../town';
@@ -43,7 +44,13 @@ export function devEnvironment(options: DevOptions) {
     },
     rules: { ...defaultRules, ...options.rules },
     town: options.town ?? demoTown(),
-    gateways: { sms, push, cards: null, relay: {}, ...options.gateways },
+    gateways: {
+      sms,
+      push,
+      cards: null,
+      relay: coturnRelay({ urls: ['turn:127.0.0.1:3478'], secret: 'for development only' }),
+      ...options.gateways,
+    },
     log: options.log ?? createLog('warn'),
   };
   return { environment, clock, sms, push };

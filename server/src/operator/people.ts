@@ -15,7 +15,7 @@ export const personWithId = (sql: Sql, userId: string) =>
 
 export const findPeople = (sql: Sql, typed: string) =>
   sql.rows<object>(
-    `${PEOPLE} and (u.phone = $1 or $2 in (u.id, s.id) or strpos(fold_text(concat_ws(' ', u.name, s.name)), fold_text($3)) > 0)
+    `${PEOPLE} and (u.phone = $1 or $2 in (u.id, s.id) or strpos(searchable(concat_ws(' ', u.name, s.name)), searchable($3)) > 0)
      order by u.name limit 50`,
     [readPhone(typed)?.e164, id.safeParse(typed.trim()).data, typed.trim()],
   );
