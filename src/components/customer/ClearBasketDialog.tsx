@@ -8,9 +8,10 @@ import { Dialog } from '../shared';
 export function ClearBasketDialog(question: ClearQuestion) {
   const { t } = useTranslation('shopping');
   // The name outlasts its basket by as long as the dialog takes to fade.
-  const [store, setStore] = useState<string>();
-  if (question.visible && store !== currentBasket()?.store.name) {
-    setStore(currentBasket()?.store.name);
+  const [store, setStore] = useState('');
+  const held = currentBasket()?.store.name;
+  if (question.visible && held && held !== store) {
+    setStore(held);
   }
   return (
     <Dialog
