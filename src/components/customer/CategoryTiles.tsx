@@ -1,0 +1,58 @@
+import { storeCategories, type StoreCategory } from '@huacal/contract';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { palette, pastels, radius, size, space } from '../../theme';
+import { AppText, Picture, Row, SpringIn, Tappable } from '../shared';
+
+const STAGGER_MS = 100;
+
+interface CategoryTilesProps {
+  chosen: StoreCategory | undefined;
+  onChange: (category: StoreCategory | undefined) => void;
+}
+
+/** Home's category chips. A second tap clears the choice. */
+export function CategoryTiles({ chosen, onChange }: CategoryTilesProps) {
+  const { t } = useTranslation();
+  return (
+    <Row>
+      {storeCategories.map((category, position) => (
+        <SpringIn
+          key={category}
+          from={space.md}
+          delayMs={position * STAGGER_MS}
+          style={styles.slot}
+        >
+          <Tappable
+            role="checkbox"
+            label={t(`category.${category}`)}
+            aria-checked={category === chosen}
+            onPress={() => onChange(category === chosen ? undefined : category)}
+            style={[
+              styles.tile,
+              { backgroundColor: pastels[category] },
+              category === chosen && styles.chosen,
+            ]}
+          >
+            <Picture category={category} style={styles.picture} />
+            <AppText variant="tag" align="center" numberOfLines={1} adjustsFontSizeToFit>
+              {t(`category.${category}`)}
+            </AppText>
+          </Tappable>
+        </SpringIn>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  slot: { flex: 1 },
+  tile: {
+    paddingBottom: space.md,
+    borderRadius: radius.tile,
+    borderWidth: 2,
+    borderColor: palette.clear,
+  },
+  chosen: { borderColor: palette.brand },
+  picture: { height: size.logo + space.xs, borderRadius: radius.tile },
+});
