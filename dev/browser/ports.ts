@@ -8,6 +8,7 @@ import { secrets, storage } from './standIns/storage';
 import { surfaces } from './standIns/surfaces';
 import { alarm, background, device } from './standIns/system';
 import { notificationTray } from './standIns/tray';
+import { voice } from './voice';
 
 export const ports: Ports = {
   alarm,
@@ -23,5 +24,5 @@ export const ports: Ports = {
   secrets,
   storage,
   surfaces,
-  voice: {},
+  voice,
 };

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { CallOverlay } from '../components/call';
 import { StayInTouch } from '../components/order';
 import { useAccountUpdates } from '../hooks/useAccountUpdates';
 import { ResidentContext } from '../hooks/useResident';
@@ -27,6 +28,7 @@ function SignedIn() {
     <ResidentContext value={resident}>
       <StageStack stage={isNamed ? role : 'unnamed'} />
       {isNamed && <StayInTouch />}
+      {isNamed && <CallOverlay />}
     </ResidentContext>
   );
 }

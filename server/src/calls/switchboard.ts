@@ -11,6 +11,7 @@ import { found, Refusal } from '../core/refusal';
 import type { Caller } from '../core/subject';
 import { minutesAfter, secondsAfter } from '../core/time';
 import { queueNotice } from '../notices/outbox';
+import { stopDoorTimer } from '../orders/door';
 import { masked } from './masking';
 import {
   callsOf,
@@ -80,6 +81,7 @@ export const dial = (ctx: Context, phone: Phone, orderId: string, toRole: Role) 
       throw new Refusal('call_not_possible');
     }
 
+    await stopDoorTimer(ctx, tx, orderId, phone.userId);
     await takeDialingTurn(tx);
     for (const earlier of await callsOf(tx, [phone.userId, toId])) {
       if (!holds(phone, earlier)) {
@@ -115,6 +117,7 @@ export async function answer(ctx: Context, phone: Phone, callId: string): Promis
   for (const other of await otherSignIns(ctx.db, userId, signInId)) {
     ctx.live.sendToSignIn(other.id, 'call:ended', { callId, ending: 'answered_elsewhere' });
   }
+  await ctx.db.transaction(tx => stopDoorTimer(ctx, tx, call.orderId, userId));
 }
 
 export const hangUp = (ctx: Context, phone: Phone, callId: string, hasDropped: boolean) =>
