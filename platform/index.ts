@@ -1,0 +1,38 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Ports } from '../src/ports';
+import type { PushChannel } from '../src/ports/push';
+import { camera } from './camera';
+import { device } from './device';
+import { files } from './files';
+import { locator } from './locator';
+import { MapSurface } from './map/MapSurface';
+import { networkTo } from './network';
+import { alarm } from './notifications/alarm';
+import { registerBackgroundWork } from './notifications/background';
+import { listenForTaps } from './notifications/tray';
+import { secrets } from './secrets';
+import { socketTo } from './socket';
+import { Frost } from './surfaces/Frost';
+import { Gradient } from './surfaces/Gradient';
+import { voice } from './voice';
+
+/** The real phone behind every port. Call it once, as the entry loads: Notifee needs its handlers by then. */
+export function phonePorts(apiUrl: string, push: PushChannel): Ports {
+  listenForTaps();
+  return {
+    alarm,
+    background: registerBackgroundWork(),
+    camera,
+    device,
+    files,
+    location: locator,
+    MapSurface,
+    network: networkTo(apiUrl),
+    openSocket: socketTo(apiUrl),
+    push,
+    secrets,
+    storage: AsyncStorage,
+    surfaces: { Frost, Gradient },
+    voice,
+  };
+}

@@ -1,0 +1,18 @@
+import { routes } from '@huacal/contract';
+import NetInfo from '@react-native-community/netinfo';
+import type { Network } from '../src/ports/network';
+
+export function networkTo(apiUrl: string): Network {
+  // Left alone, NetInfo probes a Google address. Our socket already tells whether the server answers.
+  NetInfo.configure({
+    reachabilityUrl: apiUrl + routes.ping.path,
+    reachabilityShouldRun: () => false,
+  });
+  return {
+    apiUrl,
+    // Expo's `fetch` refuses the `{uri, name, type}` parts of an upload.
+    httpAdapter: 'xhr',
+    watch: listener =>
+      NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
+  };
+}

@@ -1,0 +1,76 @@
+import type { Notice } from '@huacal/contract';
+import notifee, {
+  AndroidStyle,
+  AuthorizationStatus,
+  EventType,
+  type Event,
+  type Notification,
+  type NotificationSettings,
+} from '@notifee/react-native';
+import type { NotificationTray } from '../../src/ports/push';
+import { inOrder, show } from './show';
+
+const openers = new Set<(notice: Notice) => void>();
+let unopened: Notice | undefined;
+let lastTappedId: string | undefined;
+
+function open(notification?: Notification) {
+  const carried = notification?.data?.notice;
+  // The tap that starts the app is reported twice: as an event, and as the initial notification.
+  if (typeof carried !== 'string' || notification?.id === lastTappedId) {
+    return;
+  }
+  lastTappedId = notification?.id;
+  const notice: Notice = JSON.parse(carried);
+  unopened = openers.size === 0 ? notice : undefined;
+  openers.forEach(opener => opener(notice));
+}
+
+export function listenForTaps(): void {
+  async function onEvent({ type, detail }: Event) {
+    if (type === EventType.PRESS) {
+      open(detail.notification);
+    }
+  }
+  notifee.onForegroundEvent(onEvent);
+  notifee.onBackgroundEvent(onEvent);
+  void notifee.getInitialNotification().then(initial => open(initial?.notification));
+}
+
+const allows = ({ authorizationStatus }: NotificationSettings) =>
+  authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+
+const isAllowed = async () =>
+  allows(await notifee.getNotificationSettings()) && !(await notifee.isChannelBlocked('notices'));
+
+export const tray: NotificationTray = {
+  ask: async () => allows(await notifee.requestPermission()),
+  isAllowed,
+
+  async display(title, body, notice) {
+    if (!(await isAllowed())) {
+      throw new Error('Notifications are turned off.');
+    }
+    await show('notices', {
+      ...(notice && { id: notice.id, data: { notice: JSON.stringify(notice) } }),
+      title,
+      body,
+      android: { showTimestamp: true, style: { type: AndroidStyle.BIGTEXT, text: body } },
+      ios: { sound: 'default' },
+    });
+  },
+
+  onOpen(opener) {
+    openers.add(opener);
+    if (unopened) {
+      opener(unopened);
+      unopened = undefined;
+    }
+    return () => void openers.delete(opener);
+  },
+
+  clear() {
+    unopened = undefined;
+    return inOrder(() => notifee.cancelDisplayedNotifications());
+  },
+};

@@ -1,0 +1,43 @@
+import InCallManager from 'react-native-incall-manager';
+import { mediaDevices, RTCPeerConnection } from 'react-native-webrtc';
+import type { Voice } from '../src/ports/voice';
+import { announceCall, withdrawCall } from './notifications/incomingCall';
+import { askPermission } from './permissions';
+
+const UNTIL_STOPPED = -1;
+// A pattern is played once, so it spells out half a minute of pulses.
+const PULSES = Array.from({ length: 30 }, () => 1_000);
+
+async function openMicrophone() {
+  if ((await askPermission('microphone')) !== 'granted') {
+    return null;
+  }
+  const stream = await mediaDevices.getUserMedia({ audio: true });
+  return { stream, close: () => stream.release() };
+}
+
+export const voice: Voice = {
+  openMicrophone: () => openMicrophone().catch(() => null),
+
+  createPeer: settings => new RTCPeerConnection(settings),
+
+  ring(text) {
+    InCallManager.startRingtone('_DEFAULT_', PULSES, 'playback', UNTIL_STOPPED);
+    announceCall(text);
+  },
+
+  setSound(sound) {
+    withdrawCall();
+    InCallManager.stopRingtone();
+    InCallManager.stopRingback();
+    if (sound === 'off') {
+      InCallManager.stop();
+    } else {
+      InCallManager.start({ media: 'audio', ringback: sound === 'ringback' ? '_DTMF_' : '' });
+    }
+  },
+
+  // `false` would force the earpiece even on a driver's headset. Null, which the library
+  // documents but does not type, returns to the usual route.
+  setSpeaker: isOn => InCallManager.setForceSpeakerphoneOn((isOn || null) as boolean),
+};
