@@ -1,0 +1,3 @@
+<resources>
+    <string name="js_entry" translatable="false">dev/phone/index</string>
+</resources>

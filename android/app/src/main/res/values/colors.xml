@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand">#FF4700</color>
+</resources>
