@@ -1,0 +1,3 @@
+export { MapMark } from './MapMark';
+export { PinPicker } from './PinPicker';
+export { TownMap } from './TownMap';

@@ -1,0 +1,33 @@
+import type { Address, RequestOf } from '@huacal/contract';
+import { queryOptions } from '@tanstack/react-query';
+import { api } from '../core/api';
+import { queryClient } from '../core/queries';
+
+export const addressesQuery = queryOptions({
+  queryKey: ['addresses'],
+  queryFn: async ({ signal }) => (await api('listAddresses', { signal })).items,
+  meta: { keepOffline: true },
+});
+
+async function changeList(change: (addresses: Address[]) => Address[]): Promise<void> {
+  const { queryKey } = addressesQuery;
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, (addresses = []) => change(addresses));
+  void queryClient.invalidateQueries({ queryKey });
+}
+
+/** Adds or replaces by id, so that trying again after a lost answer makes no twin. */
+export async function keepAddress(body: RequestOf<'addAddress'>['body']): Promise<Address> {
+  const kept = await api('addAddress', { body });
+  await changeList(addresses =>
+    addresses.some(({ id }) => id === kept.id)
+      ? addresses.map(address => (address.id === kept.id ? kept : address))
+      : [kept, ...addresses],
+  );
+  return kept;
+}
+
+export async function forgetAddress(id: string): Promise<void> {
+  await api('deleteAddress', { params: { id } });
+  await changeList(addresses => addresses.filter(address => address.id !== id));
+}
