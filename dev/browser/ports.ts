@@ -1,5 +1,6 @@
 import type { Ports } from '../../src/ports';
 import { createSocketChannel } from '../push/socketChannel';
+import { MapSurface } from './map/MapSurface';
 import { camera } from './standIns/camera';
 import { files } from './standIns/files';
 import { locator } from './standIns/locator';
@@ -17,7 +18,7 @@ export const ports: Ports = {
   device,
   files,
   location: locator,
-  MapSurface: () => null,
+  MapSurface,
   network,
   openSocket,
   push: createSocketChannel(notificationTray),
