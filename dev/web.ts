@@ -95,7 +95,7 @@ export async function startBrowserEntry(addresses: Addresses): Promise<WebServer
 }
 
 export async function buildBrowserEntry(outDir: string): Promise<void> {
-  const input = [join(root, 'index.html'), join(root, 'phone.html')];
+  const input = ['index.html', 'phone.html', 'elsewhere.html'].map(page => join(root, page));
   await build({
     ...configFor('production'),
     build: {

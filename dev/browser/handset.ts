@@ -26,7 +26,7 @@ export interface ShownNotification extends AlertText {
 }
 
 /** What the app has done to a phone. */
-export interface Traces {
+interface Traces {
   asked: Permission[];
   ringing: AlertText | null;
   chimes: AlertText[];
@@ -62,8 +62,14 @@ const outOfTheBox: HandsetState = {
 };
 
 /** Phones on one origin share localStorage, so each keeps to keys under its own name. */
-export const shelfOf = (phoneName: string, shelf: 'handset' | 'storage' | 'secrets') =>
+export const shelfOf = (phoneName: string, shelf: 'handset' | 'storage' | 'secrets' | '') =>
   `phone/${phoneName}/${shelf}`;
+
+export function eraseHandset(phoneName: string): void {
+  Object.keys(localStorage)
+    .filter(key => key.startsWith(shelfOf(phoneName, '')))
+    .forEach(key => localStorage.removeItem(key));
+}
 
 export const handsetNamed = (phoneName: string) =>
   createStore<HandsetState>()(
@@ -83,8 +89,8 @@ export const handsetNamed = (phoneName: string) =>
     }),
   );
 
-/** How the dev page and tests reach into a phone page. */
-export interface Remote {
+/** How a test reaches into a phone page. */
+interface Remote {
   handset: ReturnType<typeof handsetNamed>;
   tapNotification(id: string): void;
 }

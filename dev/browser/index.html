@@ -2,9 +2,13 @@
 <html lang="en">
   <head>
     <meta charset="utf-8" />
-    <title>Huacal</title>
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Huacal in development</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./desk/desk.css" />
   </head>
   <body>
-    <a href="./phone.html?phone=customer">Open a phone</a>
+    <div id="desk"></div>
+    <script type="module" src="./desk/main.tsx"></script>
   </body>
 </html>

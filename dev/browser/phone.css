@@ -20,6 +20,12 @@ textarea {
   outline: none;
 }
 
+/* The app picks bold by font file. Saying so lets axe hold large bold text to the right contrast. */
+[style*='NotoSansMono-Bold'] {
+  font-weight: 700 !important;
+  font-synthesis: none;
+}
+
 #tray {
   position: fixed;
   inset: calc(env(safe-area-inset-top) + 8px) 8px auto;

@@ -3,13 +3,15 @@ import { AppRegistry } from 'react-native';
 import { App } from '../../App';
 import { loadFonts } from './fonts';
 import { HeadsUp } from './HeadsUp';
+import { obeyDesk } from './obeyDesk';
 import { ports } from './ports';
+import { startInTown } from './standIns/locator';
 import { handset } from './standIns/thisPhone';
 import { tapNotification } from './standIns/tray';
 
 globalThis.remote = { handset, tapNotification };
 
-await loadFonts();
+await Promise.all([loadFonts(), startInTown()]);
 
 AppRegistry.registerComponent('Huacal', () => App);
 AppRegistry.runApplication('Huacal', {
@@ -18,3 +20,4 @@ AppRegistry.runApplication('Huacal', {
 });
 
 createRoot(document.getElementById('tray')!).render(<HeadsUp />);
+obeyDesk();

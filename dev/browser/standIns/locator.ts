@@ -1,5 +1,6 @@
 import type { Locator } from '../../../src/ports/location';
-import { askFor, handset, isGranted } from './thisPhone';
+import { shelfOf } from '../handset';
+import { askFor, handset, isGranted, phoneName } from './thisPhone';
 
 const FIX_EVERY_MS = 2_500;
 
@@ -45,3 +46,11 @@ export const locator: Locator = {
     };
   },
 };
+
+/** A phone that is switched on for the first time stands in the middle of the town. */
+export async function startInTown(): Promise<void> {
+  if (localStorage.getItem(shelfOf(phoneName, 'handset')) === null) {
+    const town = await (await fetch('/api/town')).json();
+    handset.setState({ position: town.center });
+  }
+}

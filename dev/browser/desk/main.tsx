@@ -1,0 +1,45 @@
+import type { TownFacts } from '@huacal/contract';
+import { createRoot } from 'react-dom/client';
+import { loadFonts } from '../fonts';
+import { Inbox } from './Inbox';
+import { deskPhones, openAlone, useReports } from './phones';
+import { PhoneStand } from './PhoneStand';
+import { Whereabouts } from './Whereabouts';
+
+const signInEveryone = () =>
+  deskPhones.forEach(({ send, person }) => send({ kind: 'signIn', phone: person.phone }));
+
+function Desk({ town }: { town: TownFacts }) {
+  const areOn = useReports(reports => deskPhones.every(({ name }) => reports[name]));
+  return (
+    <>
+      <aside>
+        <header>
+          <h1>Huacal</h1>
+          <p>{town.name}</p>
+        </header>
+        <div className="buttons">
+          <button className="main" disabled={!areOn} onClick={signInEveryone}>
+            Sign in all three
+          </button>
+          <button onClick={() => openAlone(`phone.html?phone=${crypto.randomUUID()}`)}>
+            Fresh phone
+          </button>
+        </div>
+        <Whereabouts town={town} />
+        <Inbox />
+      </aside>
+      <main>
+        {deskPhones.map(phone => (
+          <PhoneStand key={phone.name} phone={phone} town={town} />
+        ))}
+      </main>
+    </>
+  );
+}
+
+const [town] = await Promise.all([
+  fetch('/api/town').then(response => response.json()),
+  loadFonts(),
+]);
+createRoot(document.getElementById('desk')!).render(<Desk town={town} />);
