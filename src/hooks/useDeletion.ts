@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deleteAccount, previewDeletion } from '../services/auth/account.service';
 import { isRefusal, messageOf } from '../services/core/ApiError';
+import { showFailure } from '../services/core/showFailure';
 import { showToast } from '../state/toasts';
 
 type Question = 'plain' | 'blocked' | 'moneyOwed';
@@ -21,7 +22,7 @@ export function useDeletion() {
       setError(undefined);
       setAsking(true);
     },
-    onError: failure => showToast(messageOf(failure), 'red'),
+    onError: showFailure,
   });
 
   const deletion = useMutation({

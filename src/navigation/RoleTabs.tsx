@@ -35,6 +35,9 @@ const icons = {
   Account: tabIcon(User),
 };
 
+/** A screen sets its own badge, so it must be mounted before its tab is first opened. */
+const withBadge = { lazy: false };
+
 const drawTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export function RoleTabs() {
@@ -60,7 +63,7 @@ export function RoleTabs() {
         <>
           <Tab.Screen name="Kitchen" component={KitchenScreen} />
           <Tab.Screen name="MenuEditor" component={MenuEditorScreen} />
-          <Tab.Screen name="Payouts" component={PayoutsScreen} />
+          <Tab.Screen name="Payouts" component={PayoutsScreen} options={withBadge} />
         </>
       )}
       {role === 'driver' && (

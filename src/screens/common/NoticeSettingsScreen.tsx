@@ -4,6 +4,7 @@ import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../components/account/RowGroup';
+import { NotificationsOffBanner } from '../../components/order';
 import { Banner, GlassHeader, ListRow, Screen, ToggleRow } from '../../components/shared';
 import { useMe } from '../../hooks/useMe';
 import { useNoticeSettings } from '../../hooks/useNoticeSettings';
@@ -25,6 +26,7 @@ export function NoticeSettingsScreen() {
 
   return (
     <Screen header={<GlassHeader title={t('notices.title')} />}>
+      <NotificationsOffBanner />
       {TOPICS.filter(({ topic }) => topic !== 'offers' || me.driver).map(({ topic, icon }) => (
         <ToggleRow
           key={topic}

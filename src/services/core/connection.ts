@@ -1,7 +1,7 @@
 import type { ClientEvents, ServerEvents } from '@huacal/contract';
-import { AppState } from 'react-native';
 import { useAccount } from '../../state/account';
 import { useLink } from '../../state/link';
+import { onForeground } from './foreground';
 import { listeners } from './listeners';
 import { phone } from './phone';
 import { refetchEverything } from './queries';
@@ -73,14 +73,9 @@ export function keepConnected(): () => void {
     }
   }
 
-  const appState = AppState.addEventListener('change', state => {
-    if (state === 'active' && socket) {
-      socket.tryNow();
-      void refetchEverything();
-    }
-  });
   const stops = [
-    () => appState.remove(),
+    onForeground(() => socket?.tryNow()),
+    onForeground(refetchEverything),
     phone().network.watch(followNetwork),
     useAccount.subscribe((now, before) => now.isSignedIn !== before.isSignedIn && followSignIn()),
     callOutcomes.add(wasAnswered => (wasAnswered ? socket?.tryNow() : socket?.doubt())),
