@@ -71,7 +71,7 @@ const standing = z.object({
   /** Cash whose handover awaits the store's answer does not count. */
   cashHeldCents: z.int(),
   holdings: z.array(holding),
-  /** Pending and disputed ones, oldest first. */
+  /** Pending ones, then disputed ones, oldest first. */
   handovers: z.array(handover),
   /** What the operator recorded in the period, newest first. */
   movements: z.array(movement),

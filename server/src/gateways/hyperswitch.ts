@@ -23,12 +23,11 @@ const DUPLICATE = 'HE_01';
 const NOT_FOUND = 'HE_02';
 const CUSTOMER_DELETED = 'IR_11';
 const CUSTOMER_EXISTS = 'IR_12';
-const REFUND_TOO_LARGE = 'IR_13';
 const WRONG_STATE = 'IR_14';
 
 class SwitchError extends Error {
   constructor(
-    status: number,
+    readonly status: number,
     readonly code: string | undefined,
   ) {
     super(`Hyperswitch answered ${status} ${code ?? 'with no code'}`);
@@ -177,12 +176,13 @@ export function createHyperswitch(settings: HyperswitchSettings): CardGateway {
 
     async refund({ reference, paymentReference, amountCents }) {
       const refund = { payment_id: paymentReference, refund_id: reference, amount: amountCents };
-      // The switch checks the amount first, so a repeat of a paid refund can read as too large.
+      // The switch checks amount, age and count before the id, so a repeat of a paid refund can
+      // be refused for any of them. Only reading the refund tells the two apart.
       const answer = await call('POST', '/refunds', refund)
-        .catch(
-          on([DUPLICATE, REFUND_TOO_LARGE, WRONG_STATE], () =>
-            call('GET', `/refunds/${reference}`),
-          ),
+        .catch(error =>
+          error instanceof SwitchError && error.status === 400
+            ? call('GET', `/refunds/${reference}`)
+            : Promise.reject(error),
         )
         .catch(on([NOT_FOUND], () => ({ status: 'failed' })));
       const { status } = refundAnswer.parse(answer);

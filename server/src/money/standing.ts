@@ -33,7 +33,8 @@ export async function standingOf(
     ),
     sql.rows<HandoverRow>(
       `select ${HANDOVER_COLUMNS} from handovers h
-       where h.${holder}_id = $1 and status in ('pending', 'disputed') order by created_at`,
+       where h.${holder}_id = $1 and status in ('pending', 'disputed')
+       order by status = 'disputed', created_at`,
       [id],
     ),
     sql.rows<Omit<Movement, 'at'> & { at: Date }>(

@@ -53,8 +53,8 @@ export function CashToHandOver({ standing, onHandOver }: CashToHandOverProps) {
             </Row>
             {status === 'disputed' && (
               <AppText variant="caption" color="muted">
-                {note ? `“${note}” ` : ''}
-                {t('cash.underReview')}
+                {note ? `“${note}”\n` : ''}
+                {t('cash.stillOwed')}
               </AppText>
             )}
           </Column>
