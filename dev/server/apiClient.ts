@@ -83,11 +83,13 @@ export type ApiClient = ReturnType<typeof apiClient>;
 export async function signInByInbox(
   url: string,
   phone: string,
-  options: { language?: Language; deviceKey?: string } = {},
+  options: { language?: Language; deviceKey?: string; inboxUrl?: string } = {},
 ) {
   const call = apiClient({ url, language: options.language });
   const sent = await call('requestCode', { body: { phone } });
-  const inbox = await fetch(`${url}/dev/sms?phone=${encodeURIComponent(sent.phone)}`);
+  const inbox = await fetch(
+    `${options.inboxUrl ?? url}/dev/sms?phone=${encodeURIComponent(sent.phone)}`,
+  );
   const { items } = (await inbox.json()) as { items: { text: string }[] };
   const code = items.map(({ text }) => /^\d{6}/.exec(text)?.[0]).find(Boolean) ?? '';
   const tokens: Tokens = await call('verifyCode', {

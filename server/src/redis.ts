@@ -4,12 +4,11 @@ import type { Logger } from 'pino';
 import { StartupError } from './core/startupError';
 import type { SocketServer } from './sockets';
 
-/** Lets several servers reach each other's sockets. `onGap` follows any loss of the link. */
+/** Lets several servers reach each other's sockets. */
 export async function shareSockets(
   io: SocketServer,
   redisUrl: string,
   log: Logger,
-  onGap: () => void,
 ): Promise<() => void> {
   // The adapter never awaits a publish, so one that failed would end the process: they wait instead.
   const publisher = new Redis(redisUrl, { lazyConnect: true, maxRetriesPerRequest: null });
@@ -23,6 +22,7 @@ export async function shareSockets(
     );
   });
   io.adapter(createAdapter(publisher, subscriber));
-  subscriber.on('ready', onGap);
+  // While the link was down, events were lost in both directions.
+  clients.forEach(client => client.on('ready', () => io.emit('resync', {})));
   return () => clients.forEach(client => client.disconnect());
 }

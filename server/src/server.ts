@@ -47,7 +47,7 @@ export async function createServer(environment: Environment, hosting: Hosting) {
   const resync = () => io.local.emit('resync', {});
 
   const leaveRedis = hosting.redisUrl
-    ? await shareSockets(io, hosting.redisUrl, ctx.log, resync)
+    ? await shareSockets(io, hosting.redisUrl, ctx.log)
     : undefined;
   const leaveOperator = await listenToOperator(ctx, databaseUrl, {
     command: command => carryOut(io.local, command),

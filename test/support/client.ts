@@ -27,12 +27,13 @@ export const refusalOf = pending =>
   );
 
 /** A socket that keeps every event that it is sent. */
-export async function connectSocket(url, token) {
+export async function connectSocket(url, token, options = {}) {
   const socket = io(url, {
     transports: ['websocket'],
     auth: { token },
     reconnection: false,
     forceNew: true,
+    ...options,
   });
   const events = [];
   socket.onAny((name, payload) => events.push({ name, payload }));
@@ -51,6 +52,7 @@ export async function signIn(
   const { connection, call: unchecked } = await signInByInbox(server.url, phone, {
     language,
     deviceKey,
+    inboxUrl: server.inboxUrl,
   });
   async function call(route, request) {
     const reply = await unchecked(route, request);
@@ -59,7 +61,7 @@ export async function signIn(
   }
   async function connect() {
     await call('getMe');
-    return connectSocket(connection.url, connection.tokens.accessToken);
+    return connectSocket(connection.url, connection.tokens.accessToken, { ca: server.certificate });
   }
   const me = await call('updateMe', { body: { name, language } });
   return { id: me.id, phone: me.phone, name, language, deviceKey, connection, call, connect };

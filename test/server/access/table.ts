@@ -1,0 +1,148 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { act, cartOf } from '../../support/orders';
+import { plainPicture, storeApplication } from '../../support/stores';
+
+const jpeg = await plainPicture().jpeg().toBuffer();
+
+/**
+ * A row says who may call a route, how to call it (`request`, given a scene) and a `stage` at
+ * which the first of them succeeds. `driver` counts only once the order has one.
+ */
+const only = (who, stage, request) => ({ who, stage, request });
+const everyone = { who: 'everyone' };
+/** It concerns only the caller's own account, or what any customer may see. */
+const signedIn = (request = () => ({})) => ({ who: 'signedIn', stage: 'placed', request });
+
+const onOrder = (who, stage, body) =>
+  only(who, stage, ({ order }) => ({
+    params: { id: order.id },
+    body: typeof body === 'function' ? body(order) : body,
+  }));
+const PARTIES = ['customer', 'owner', 'driver'];
+
+const onStore = (parts = {}) =>
+  only(['owner'], 'placed', ({ shop }) => ({
+    params: { id: shop.store.id, sid: shop.section.id, pid: shop.products[0].id },
+    ...parts,
+    body: parts.body && { sectionId: shop.section.id, ...parts.body },
+  }));
+
+const checkout = only(['customer'], 'placed', ({ people, shop }) => ({
+  headers: { 'idempotency-key': randomUUID() },
+  body: cartOf(people.customer, shop),
+}));
+
+/** Approved drivers, on the order or not. */
+const APPROVED = ['freeDriver', 'driver', 'releasedDriver'];
+const asAnyDriver = only(
+  [...APPROVED, 'unapprovedDriver', 'suspendedDriver'],
+  'placed',
+  () => ({}),
+);
+
+const handover = ({ shop }) => ({
+  params: { id: shop.store.id },
+  body: { storeId: shop.store.id, amountCents: 100 },
+});
+/** These need something that exists at only one stage, which `prepare` makes. */
+const onHandover = {
+  ...only(['owner'], 'delivered', handover),
+  prepare: scene => scene.people.driver.call('recordHandover', handover(scene)),
+};
+const onCall = who => ({
+  ...only(who, 'claimed', ({ call }) => ({ params: { id: call.id } })),
+  async prepare(scene) {
+    scene.call ??= await act(scene.people.driver, 'startCall', scene.order, { to: 'customer' });
+  },
+});
+
+export const access = {
+  health: everyone,
+  ping: everyone,
+  getTown: everyone,
+  getPrivacyNotice: everyone,
+  requestCode: everyone,
+  verifyCode: everyone,
+  refreshTokens: everyone,
+  signOut: everyone,
+
+  getMe: signedIn(),
+  updateMe: signedIn(),
+  previewDeletion: signedIn(),
+  deleteMe: signedIn(),
+  listAddresses: signedIn(),
+  addAddress: signedIn(({ people }) => ({ body: { ...people.customer.address, id: undefined } })),
+  updateAddress: only(['customer'], 'placed', ({ people }) => ({
+    params: people.customer.address,
+    body: { label: 'Trabajo' },
+  })),
+  deleteAddress: signedIn(({ people }) => ({ params: people.customer.address })),
+
+  listStores: signedIn(({ shop: { store } }) => ({ query: { lat: store.lat, lng: store.lng } })),
+  getStore: signedIn(({ shop }) => ({ params: shop.params })),
+  getMenu: signedIn(({ shop }) => ({ params: shop.params })),
+  applyAsStore: signedIn(({ server }) => ({ body: storeApplication(server) })),
+  getOwnStore: only(['owner', 'otherStore'], 'placed', () => ({})),
+  updateStore: onStore({ body: { isOpen: false } }),
+  uploadStoreLogo: onStore({ file: jpeg }),
+  uploadStoreCover: onStore({ file: jpeg }),
+  listStoreRatings: onStore(),
+  addSection: onStore({ body: { name: 'Postres' } }),
+  updateSection: onStore({ body: { name: 'Postres' } }),
+  archiveSection: onStore(),
+  addProduct: onStore({ body: { name: 'Flan', priceCents: 100 } }),
+  updateProduct: onStore({ body: { priceCents: 100 } }),
+  archiveProduct: onStore(),
+  uploadProductPhoto: onStore({ file: jpeg }),
+  removeProductPhoto: onStore(),
+  importMenu: onStore({ file: Buffer.from('nombre,precio\nFlan,30\n') }),
+  exportMenu: onStore(),
+  getPayouts: onStore(),
+
+  quoteOrder: checkout,
+  placeOrder: checkout,
+  listOrders: signedIn(),
+  getOrder: onOrder(PARTIES, 'placed'),
+  getOrderRoute: onOrder(['customer', 'driver'], 'claimed'),
+  acceptOrder: onOrder(['owner'], 'placed', { prepMinutes: 20 }),
+  rejectOrder: onOrder(['owner'], 'placed', { reason: 'Sin gas' }),
+  extendOrder: onOrder(['owner'], 'preparing', { fromPrepMinutes: 20 }),
+  readyOrder: onOrder(['owner'], 'preparing'),
+  claimOrder: onOrder(APPROVED, 'ready'),
+  releaseOrder: onOrder(['driver'], 'claimed'),
+  pickUpOrder: onOrder(['driver'], 'claimed'),
+  reportNobodyAtDoor: onOrder(['driver'], 'picked_up'),
+  deliverOrder: onOrder(['driver'], 'picked_up', order => ({
+    cashCollectedCents: order.totalCents,
+  })),
+  cancelOrder: onOrder(['customer'], 'placed'),
+  answerDoor: onOrder(['customer'], 'picked_up'),
+  rateOrder: onOrder(['customer'], 'delivered', { stars: 1 }),
+  reportProblem: onOrder(PARTIES, 'claimed', { reason: 'other', note: 'Algo pasó' }),
+
+  applyAsDriver: signedIn(() => ({ body: { vehicle: 'car' } })),
+  getDriver: asAnyDriver,
+  updateDriver: only(APPROVED, 'placed', () => ({ body: { online: true } })),
+  listOffers: asAnyDriver,
+  getEarnings: asAnyDriver,
+  recordHandover: { ...only(['driver'], 'delivered', handover), refusedWith: [403, 404, 409] },
+  confirmHandover: onHandover,
+  disputeHandover: onHandover,
+
+  getCard: signedIn(),
+  openCardPage: signedIn(),
+  removeCard: signedIn(),
+
+  setPushToken: signedIn(() => ({ body: { token: `up${randomBytes(16).toString('hex')}` } })),
+  listMissedNotices: signedIn(),
+  acknowledgeNotices: signedIn(() => ({ body: { ids: [randomUUID()] } })),
+  listUnreadCounts: signedIn(),
+  listMessages: onOrder(PARTIES, 'placed'),
+  sendMessage: onOrder(PARTIES, 'placed', () => ({ id: randomUUID(), body: 'Hola' })),
+  markMessagesRead: onOrder(PARTIES, 'placed', { position: 1 }),
+
+  startCall: onOrder(PARTIES, 'claimed', { to: 'driver' }),
+  listCalls: signedIn(),
+  answerCall: onCall(['customer']),
+  endCall: onCall(['customer', 'driver']),
+};
