@@ -7,11 +7,7 @@ import { order, paymentMethod, problemReasons } from '../order';
 import { encodedLine } from '../routeLine';
 import { listOf, route, type EventTable, type RefusalTable } from './route';
 
-export * from '../cartChanges';
-export * from '../linePrice';
-export * from '../order';
-export * from '../orderStates';
-export * from '../routeLine';
+export * from '../cashAtDoor';
 
 const idempotencyKey = z.string().regex(/^[ -~]{1,100}$/);
 

@@ -1,7 +1,7 @@
-import type { ParsedRequestOf } from '@huacal/contract';
+import { cashFaultOf, type ParsedRequestOf } from '@huacal/contract';
 import type { Context } from '../core/context';
 import { Refusal } from '../core/refusal';
-import { applyMove, requireMove, type LockedOrder } from '../orders/moves';
+import { applyMove, requireMove } from '../orders/moves';
 import { actAs, isRepeat, notify, type Act } from '../orders/turns';
 import { openProblem } from '../problems/open';
 import { etaAfter } from './rider';
@@ -18,20 +18,6 @@ export const pickUpOrder = (ctx: Context, act: Act) =>
 
 type Handoff = ParsedRequestOf<'deliverOrder'>['body'];
 
-function shortfallOf({ totalCents }: LockedOrder, handoff: Handoff): number {
-  if (handoff.cashCollectedCents === undefined) {
-    throw new Refusal('confirm_cash');
-  }
-  const shortCents = totalCents - handoff.cashCollectedCents;
-  if (shortCents < 0) {
-    throw new Refusal('cash_over_total', { totalCents });
-  }
-  if (shortCents > 0 && !handoff.shortfallReason) {
-    throw new Refusal('shortfall_needs_reason', { shortCents });
-  }
-  return shortCents;
-}
-
 export const deliverOrder = (ctx: Context, act: Act, handoff: Handoff) =>
   actAs(ctx, 'driver', act, async turn => {
     const { tx, order } = turn;
@@ -40,11 +26,14 @@ export const deliverOrder = (ctx: Context, act: Act, handoff: Handoff) =>
     }
     requireMove(order, 'driver', 'deliver');
     const isCash = order.paymentMethod === 'cash';
-    const shortCents = isCash ? shortfallOf(order, handoff) : 0;
-    await applyMove(turn, 'driver', 'deliver', {
-      cash_collected_cents: isCash ? handoff.cashCollectedCents : undefined,
-    });
+    const fault = isCash && cashFaultOf(order.totalCents, handoff);
+    if (fault) {
+      throw new Refusal(fault.code, fault.details);
+    }
+    const keptCents = isCash ? handoff.cashCollectedCents : undefined;
+    await applyMove(turn, 'driver', 'deliver', { cash_collected_cents: keptCents });
     await notify(turn, 'order_delivered', ['customer', 'store']);
+    const shortCents = order.totalCents - (keptCents ?? order.totalCents);
     if (shortCents > 0) {
       await openProblem(ctx, tx, {
         kind: 'cash_short',

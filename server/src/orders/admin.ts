@@ -7,10 +7,8 @@ import { lockDriver } from '../drivers/record';
 import { applyMove } from './moves';
 import { changeOrder, notify } from './turns';
 
-/** Takes a code as people write it: `#k7m4qd` finds K7M4QD. */
 export async function orderIdOf(sql: Sql, code: string): Promise<string> {
-  const bare = code.replace(/[#\s]/g, '').toUpperCase();
-  return found(await sql.row<{ id: string }>('select id from orders where code = $1', [bare])).id;
+  return found(await sql.row<{ id: string }>('select id from orders where code = $1', [code])).id;
 }
 
 /** In any open state. A delivered order is put right by a refund. */

@@ -1,3 +1,159 @@
+import { canMove, formatPesos, isOpenOrder, type Order } from '@huacal/contract';
+import Ban from 'lucide-react-native/icons/ban';
+import Banknote from 'lucide-react-native/icons/banknote';
+import PackageCheck from 'lucide-react-native/icons/package-check';
+import Route from 'lucide-react-native/icons/route';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { DeliverButton, PickUpButton } from '../../components/delivery/DeliveryButtons';
+import { DeliveryDetails } from '../../components/delivery/DeliveryDetails';
+import { DeliveryMap } from '../../components/delivery/DeliveryMap';
+import { DoorWait } from '../../components/delivery/DeliverySetbacks';
+import { LocationBanner } from '../../components/delivery/LocationBanner';
+import {
+  Banner,
+  CodeTicket,
+  EmptyState,
+  GlassHeader,
+  QueryView,
+  Screen,
+  SheetHandle,
+} from '../../components/shared';
+import { useActiveDelivery } from '../../hooks/useActiveDelivery';
+import { useOrder } from '../../hooks/useOrders';
+import { openTab } from '../../navigation/shortcuts';
+import { depth, palette, radius, space } from '../../theme';
+
 export function ActiveDeliveryScreen() {
-  return null;
+  const { t } = useTranslation(['driver', 'account']);
+  const { query, order, endedOrderId, dismissEnding } = useActiveDelivery();
+  if (order) {
+    return <UnderWay key={order.id} order={order} />;
+  }
+
+  const action = {
+    label: t('delivery.seeOffers'),
+    onPress() {
+      dismissEnding();
+      openTab('Offers');
+    },
+  };
+  return (
+    <Screen header={<GlassHeader title={t('account:tab.ActiveDelivery')} back={false} />}>
+      <QueryView query={query}>
+        {() =>
+          endedOrderId ? (
+            <Ending orderId={endedOrderId} action={action} />
+          ) : (
+            <Idle action={action} />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
 }
+
+function UnderWay({ order }: { order: Order }) {
+  const { t } = useTranslation('driver');
+  const isCarrying = canMove(order, 'driver', 'deliver');
+  return (
+    <Screen
+      scroll={false}
+      ground="white"
+      header={
+        <GlassHeader
+          title={t('delivery.title')}
+          subtitle={t(isCarrying ? 'delivery.next.customer' : 'delivery.next.store')}
+          trailing={<CodeTicket code={order.code} />}
+          back={false}
+        />
+      }
+      footer={isCarrying ? <DeliverButton order={order} /> : <PickUpButton order={order} />}
+    >
+      <View style={styles.map}>
+        <DeliveryMap order={order} />
+      </View>
+      <View style={styles.sheet}>
+        <SheetHandle />
+        {/* The key returns it to the top, where each new stage's news is. */}
+        <ScrollView
+          key={`${isCarrying} ${order.doorDeadlineAt}`}
+          contentContainerStyle={styles.details}
+        >
+          <LocationBanner />
+          {order.doorDeadlineAt ? <DoorWait until={order.doorDeadlineAt} /> : null}
+          <DeliveryDetails order={order} />
+        </ScrollView>
+      </View>
+    </Screen>
+  );
+}
+
+interface WayOn {
+  action: { label: string; onPress: () => void };
+}
+
+function Idle({ action }: WayOn) {
+  const { t } = useTranslation('driver');
+  return (
+    <EmptyState
+      icon={Route}
+      title={t('delivery.none.title')}
+      message={t('delivery.none.message')}
+      action={action}
+    />
+  );
+}
+
+function Ending({ orderId, action }: WayOn & { orderId: string }) {
+  const { t } = useTranslation('driver');
+  const { data: order } = useOrder(orderId);
+  if (!order || isOpenOrder(order)) {
+    return <Idle action={action} />;
+  }
+  const { code, cancelReason } = order;
+  const store = order.store.name;
+
+  if (order.status !== 'delivered') {
+    const next = order.pickedUpAt ? t('outcome.takeItBack', { store }) : t('outcome.leaveIt');
+    return (
+      <EmptyState
+        icon={Ban}
+        tone="red"
+        title={t('outcome.cancelled', { code })}
+        message={cancelReason ? `“${cancelReason}”\n${next}` : next}
+        action={action}
+      />
+    );
+  }
+  return (
+    <>
+      <EmptyState
+        icon={PackageCheck}
+        tone="green"
+        title={t('outcome.delivered', { code })}
+        message={t('outcome.earned', { amount: formatPesos(order.driverPayoutCents) })}
+        action={action}
+      />
+      {order.paymentMethod === 'cash' && (
+        <Banner
+          icon={Banknote}
+          message={t('outcome.owed', { store, amount: formatPesos(order.subtotalCents) })}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+  sheet: {
+    flex: 1,
+    marginTop: -radius.sheet,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: palette.white,
+    ...depth.sheet,
+  },
+  details: { gap: space.md, padding: space.lg, paddingTop: space.xs },
+});

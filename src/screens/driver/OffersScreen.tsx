@@ -1,3 +1,146 @@
+import { formatPesosShort, type Vehicle } from '@huacal/contract';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Route from 'lucide-react-native/icons/route';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { LocationBanner } from '../../components/delivery/LocationBanner';
+import { OfferList } from '../../components/delivery/OfferList';
+import { MapMark } from '../../components/map';
+import { NotificationsOffBanner } from '../../components/order';
+import {
+  AppText,
+  Band,
+  Banner,
+  Dialog,
+  EmptyState,
+  FigureTile,
+  InitialDisc,
+  QueryView,
+  Row,
+  Screen,
+  ToggleRow,
+} from '../../components/shared';
+import { useActiveDelivery } from '../../hooks/useActiveDelivery';
+import { useEarnings } from '../../hooks/useEarnings';
+import { useMe } from '../../hooks/useMe';
+import { refreshOffers } from '../../hooks/useOffers';
+import { useShift } from '../../hooks/useShift';
+import { useTown } from '../../hooks/useTown';
+import { openTab } from '../../navigation/shortcuts';
+import { useIsOnline } from '../../state/link';
+import { palette, radius, size, space } from '../../theme';
+
 export function OffersScreen() {
-  return null;
+  const { t } = useTranslation(['driver', 'common']);
+  const name = useMe().name ?? '';
+  const km = useTown().driverRadiusMeters / 1000;
+  const shift = useShift();
+  const driver = shift.query.data;
+  const { order } = useActiveDelivery();
+  const isConnected = useIsOnline();
+  const failure = shift.obstacle === 'notFound' ? t('location.notFound') : shift.failure;
+
+  const band = (
+    <Band
+      title={t('greeting', { name: name.split(' ')[0] ?? name })}
+      leading={<InitialDisc name={name} variant="white" />}
+      trailing={driver && <VehicleCapsule vehicle={driver.vehicle} />}
+    >
+      {driver && (
+        <ToggleRow
+          icon={Navigation}
+          label={t(driver.online ? 'online' : 'offline')}
+          detail={driver.online ? t('within', { km }) : t('noOffers')}
+          value={driver.online}
+          disabled={!isConnected || shift.isChanging}
+          onChange={shift.setOnline}
+        />
+      )}
+    </Band>
+  );
+
+  return (
+    <Screen
+      statusBar="light"
+      header={band}
+      onRefresh={() => Promise.all([shift.query.refetch(), refreshOffers()])}
+    >
+      {failure ? <Banner tone="red" message={failure} /> : null}
+      {(driver?.online || shift.obstacle === 'refused') && <LocationBanner />}
+      <NotificationsOffBanner />
+      <DayFigures />
+      {order ? (
+        <EmptyState
+          icon={Route}
+          title={t('busy.title')}
+          message={t('busy.message')}
+          action={{ label: t('busy.action'), onPress: () => openTab('ActiveDelivery') }}
+        />
+      ) : (
+        <QueryView query={shift.query}>
+          {({ online }) =>
+            online ? (
+              <OfferList />
+            ) : (
+              <EmptyState
+                icon={Navigation}
+                title={t('resting.title')}
+                message={t('resting.message')}
+                action={{
+                  label: t('resting.action'),
+                  busy: shift.isChanging,
+                  disabled: !isConnected,
+                  onPress: () => shift.setOnline(true),
+                }}
+              />
+            )
+          }
+        </QueryView>
+      )}
+      <Dialog
+        visible={shift.obstacle === 'unexplained'}
+        icon={MapPin}
+        title={t('location.title')}
+        message={t('location.message')}
+        cancelLabel={t('common:notNow')}
+        onConfirm={shift.askForLocation}
+        onClose={shift.dismissObstacle}
+      />
+    </Screen>
+  );
 }
+
+function VehicleCapsule({ vehicle }: { vehicle: Vehicle }) {
+  const { t } = useTranslation('driver');
+  return (
+    <Row gap="xs" style={styles.vehicle}>
+      <MapMark kind="driver" vehicle={vehicle} size={size.icon} />
+      <AppText variant="caption" weight="medium" color="white">
+        {t(`vehicle.${vehicle}`)}
+      </AppText>
+    </Row>
+  );
+}
+
+function DayFigures() {
+  const { t } = useTranslation('driver');
+  const { data } = useEarnings();
+  const pesos = (cents?: number) => (cents === undefined ? '—' : formatPesosShort(cents));
+  return (
+    <Row>
+      <FigureTile tone="green" label={t('figures.today')} value={pesos(data?.todayCents)} />
+      <FigureTile label={t('figures.deliveries')} value={data?.todayDeliveries ?? '—'} />
+      <FigureTile tone="amber" label={t('figures.cash')} value={pesos(data?.cashHeldCents)} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  vehicle: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.round,
+    backgroundColor: palette.brandText,
+  },
+});

@@ -1,5 +1,5 @@
 import { canMove, isLegalPath } from '@huacal/contract';
-import { cancelAsOperator, historyOf, orderIdOf } from '@huacal/server/orders/admin';
+import { cancelAsOperator, historyOf } from '@huacal/server/orders/admin';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 import { refusalOf, signIn } from '../../support/client';
@@ -134,7 +134,7 @@ test.each(['placed', 'preparing', 'claimed', 'picked_up'])(
   'the operator cancels an order that is %s',
   async stage => {
     const { customer, order } = await orderAt(server, stage);
-    await abort({ id: await orderIdOf(server.ctx.db, ` #${order.code.toLowerCase()}`) });
+    await abort(order);
     expect(await act(customer, 'getOrder', order)).toMatchObject({
       status: 'cancelled',
       cancelCause: 'operator',

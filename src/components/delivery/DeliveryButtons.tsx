@@ -1,0 +1,74 @@
+import { canMove, type Order } from '@huacal/contract';
+import Check from 'lucide-react-native/icons/check';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFinishDelivery } from '../../hooks/useActiveDelivery';
+import { useOrderStep } from '../../hooks/useOrderStep';
+import { useIsOnline } from '../../state/link';
+import { Banner, Button, Dialog } from '../shared';
+import { CashSheet } from './CashSheet';
+
+export function PickUpButton({ order }: { order: Order }) {
+  const { t } = useTranslation(['driver', 'common']);
+  const { take, button } = useOrderStep('pickUpOrder', order.id);
+  return (
+    <Button
+      label={t('delivery.pickUp')}
+      icon={ShoppingBag}
+      busy={button.busy}
+      disabled={button.disabled || !canMove(order, 'driver', 'pickup')}
+      reason={t(button.disabled ? 'common:needsConnection' : 'delivery.notReady')}
+      onPress={() => take()}
+    />
+  );
+}
+
+/** It takes the place of Picked up, so even a card order asks: a double tap must not charge anyone. */
+export function DeliverButton({ order }: { order: Order }) {
+  const { t } = useTranslation(['driver', 'common']);
+  const { finish, isPending, isUnsent, failure } = useFinishDelivery(order.id);
+  const isOnline = useIsOnline();
+  const [isConfirming, setConfirming] = useState(false);
+  const confirmation = {
+    visible: isConfirming && !isUnsent,
+    busy: isPending,
+    error: failure,
+    onClose: () => setConfirming(false),
+  };
+
+  return (
+    <>
+      {isUnsent ? (
+        <Banner
+          tone="green"
+          icon={CloudUpload}
+          title={t('delivery.unsent.title')}
+          message={t('delivery.unsent.message')}
+        />
+      ) : (
+        <Button
+          label={t('delivery.deliver')}
+          icon={Check}
+          variant="green"
+          disabled={!isOnline}
+          reason={t('common:needsConnection')}
+          onPress={() => setConfirming(true)}
+        />
+      )}
+      {order.paymentMethod === 'cash' ? (
+        <CashSheet {...confirmation} order={order} onConfirm={finish} />
+      ) : (
+        <Dialog
+          {...confirmation}
+          tone="green"
+          title={t('delivery.handedOver')}
+          message={t('delivery.paidByCard')}
+          confirmLabel={t('delivery.confirm')}
+          onConfirm={() => finish({})}
+        />
+      )}
+    </>
+  );
+}

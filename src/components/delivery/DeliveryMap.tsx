@@ -1,0 +1,62 @@
+import { decodeLine, type Order } from '@huacal/contract';
+import Navigation from 'lucide-react-native/icons/navigation';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useOwnPosition } from '../../hooks/useDriverLocation';
+import { useLiveRoute } from '../../hooks/useLiveRoute';
+import { useIsOnline } from '../../state/link';
+import { depth, palette, radius, size, space } from '../../theme';
+import { formatDistance } from '../../utils/distance';
+import { TownMap } from '../map';
+import { AppText, Row } from '../shared';
+
+/** The ETA capsule covers the top of the map, and the sheet's corners its foot. */
+const COVERED = { top: size.chip + space.md, bottom: radius.sheet };
+
+export function DeliveryMap({ order }: { order: Order }) {
+  const { t } = useTranslation('driver');
+  const route = useLiveRoute(order.id);
+  const isOnline = useIsOnline();
+  const position = useOwnPosition(!isOnline) ?? route?.driver;
+  const line = useMemo(() => route && decodeLine(route.line), [route]);
+  const onward = route?.nextStop === 'store' ? route.storeToCustomer : undefined;
+  const onwardLine = useMemo(() => onward && decodeLine(onward), [onward]);
+
+  return (
+    <>
+      <TownMap
+        store={order.store}
+        customer={order.addressSnapshot && { ...order.addressSnapshot, label: undefined }}
+        driver={position && { ...position, vehicle: order.driver?.vehicle }}
+        route={line}
+        dottedRoute={onwardLine}
+        padding={COVERED}
+      />
+      {isOnline && route?.driver && (
+        <Row style={styles.eta}>
+          <Navigation size={size.smallIcon} color={palette.brand} />
+          <AppText weight="bold">
+            {t('delivery.leg', {
+              minutes: Math.max(1, Math.round(route.seconds / 60)),
+              distance: formatDistance(route.meters),
+            })}
+          </AppText>
+        </Row>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  eta: {
+    position: 'absolute',
+    top: space.md,
+    left: space.lg,
+    minHeight: size.chip,
+    paddingHorizontal: space.md,
+    borderRadius: radius.round,
+    backgroundColor: palette.white,
+    ...depth.control,
+  },
+});

@@ -1,0 +1,51 @@
+import { formatPesosShort } from '@huacal/contract';
+import Banknote from 'lucide-react-native/icons/banknote';
+import LocateOff from 'lucide-react-native/icons/locate-off';
+import Radar from 'lucide-react-native/icons/radar';
+import { useTranslation } from 'react-i18next';
+import { useOffers } from '../../hooks/useOffers';
+import { useTabBadge } from '../../hooks/useTabBadge';
+import { openTab } from '../../navigation/shortcuts';
+import { Banner, EmptyState, QueryView, RuledHeading } from '../shared';
+import { OfferCard } from './OfferCard';
+
+export function OfferList() {
+  const { t } = useTranslation('driver');
+  const offers = useOffers();
+  useTabBadge(offers.data?.items.length ?? 0);
+
+  return (
+    <QueryView query={offers}>
+      {({ items, paused, heldBack }) => {
+        const emptiness = paused === 'no_position' ? 'lost' : 'waiting';
+        return (
+          <>
+            {heldBack && (
+              <Banner
+                icon={Banknote}
+                title={t('heldBack.title', { count: heldBack.count })}
+                message={t('heldBack.message', {
+                  held: formatPesosShort(heldBack.cashHeldCents),
+                  limit: formatPesosShort(heldBack.limitCents),
+                })}
+                action={{ label: t('heldBack.action'), onPress: () => openTab('Earnings') }}
+              />
+            )}
+            {items.length > 0 ? (
+              <RuledHeading title={t('nearby', { count: items.length })} />
+            ) : (
+              <EmptyState
+                icon={emptiness === 'lost' ? LocateOff : Radar}
+                title={t(`${emptiness}.title`)}
+                message={t(`${emptiness}.message`)}
+              />
+            )}
+            {items.map(offer => (
+              <OfferCard key={offer.id} offer={offer} />
+            ))}
+          </>
+        );
+      }}
+    </QueryView>
+  );
+}

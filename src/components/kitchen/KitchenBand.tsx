@@ -1,0 +1,71 @@
+import type { OwnStore } from '@huacal/contract';
+import { useNavigation } from '@react-navigation/native';
+import Settings from 'lucide-react-native/icons/settings';
+import Store from 'lucide-react-native/icons/store';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useTownTime } from '../../hooks/useTownTime';
+import { useStoreSwitch } from '../../hooks/useOwnStore';
+import { useIsOnline } from '../../state/link';
+import { showToast } from '../../state/toasts';
+import { palette, radius, size } from '../../theme';
+import { Band, IconButton, Picture, ToggleRow } from '../shared';
+
+export function KitchenBand({ store }: { store?: OwnStore }) {
+  const { t } = useTranslation('kitchen');
+  const navigation = useNavigation();
+  return (
+    <Band
+      title={store?.name ?? 'Huacal'}
+      leading={
+        <Picture
+          path={store?.logoUrl}
+          category={store?.category}
+          size={size.touch}
+          thumbnail
+          style={styles.logo}
+        />
+      }
+      trailing={
+        <IconButton
+          icon={Settings}
+          variant="brand"
+          label={t('settings')}
+          onPress={() => navigation.navigate('StoreSettings')}
+        />
+      }
+    >
+      {store && <OpenSwitch store={store} />}
+    </Band>
+  );
+}
+
+function standingOf({ isOpen, openNow, pausedUntil }: OwnStore) {
+  if (!isOpen || openNow) {
+    return isOpen ? 'open' : 'closed';
+  }
+  return pausedUntil ? 'paused' : 'outsideHours';
+}
+
+function OpenSwitch({ store }: { store: OwnStore }) {
+  const { t } = useTranslation('kitchen');
+  const change = useStoreSwitch();
+  const isOnline = useIsOnline();
+  const openingLine = useTownTime()(store.closesAt ?? store.opensAt ?? 0);
+  return (
+    <ToggleRow
+      icon={Store}
+      label={t(standingOf(store))}
+      detail={store.isOpen ? openingLine : t('notTaking')}
+      value={store.isOpen}
+      disabled={!isOnline || change.isPending}
+      onChange={isOpen =>
+        change.mutate({ isOpen }, { onError: error => showToast(error.message, 'red') })
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  logo: { borderRadius: radius.round, backgroundColor: palette.white },
+});

@@ -1,0 +1,89 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  issuesIn,
+  limits,
+  problemForm,
+  problemReasons,
+  type Order,
+  type Role,
+} from '@huacal/contract';
+import Flag from 'lucide-react-native/icons/flag';
+import { useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useOrderStep } from '../../hooks/useOrderStep';
+import { AppText, Banner, Button, Chip, ChipRow, FieldError, FormField, Sheet } from '../shared';
+
+/** The way to put an order before the operator, and the sign that someone has. */
+export function ReportProblem({ order, role }: { order: Order; role: Role }) {
+  const { t } = useTranslation(['problem', 'common']);
+  const [isOpen, setOpen] = useState(false);
+  const { control, handleSubmit, reset, formState } = useForm({
+    resolver: zodResolver(problemForm, issuesIn(useLanguage())),
+    defaultValues: { note: '' },
+  });
+  const chosen = useController({ control, name: 'reason' });
+  const report = useOrderStep('reportProblem', order.id, {
+    inModal: true,
+    done: t('sent'),
+    onDone: close,
+  });
+
+  function close() {
+    setOpen(false);
+    reset();
+    report.reset();
+  }
+
+  return (
+    <>
+      {order.hasOpenProblem && <Banner icon={Flag} message={t('open')} />}
+      <Button
+        label={t('report')}
+        icon={Flag}
+        variant="link"
+        compact
+        onPress={() => setOpen(true)}
+      />
+      <Sheet
+        visible={isOpen}
+        title={t('report')}
+        dirty={formState.dirtyFields.note}
+        onClose={close}
+        footer={
+          <>
+            {report.failure ? <Banner tone="red" message={report.failure} /> : null}
+            <Button
+              label={t('send')}
+              reason={t('common:needsConnection')}
+              onPress={() => handleSubmit(report.take)()}
+              {...report.button}
+            />
+          </>
+        }
+      >
+        <AppText weight="bold">{t('what')}</AppText>
+        <ChipRow label={t('what')}>
+          {problemReasons[role].map(reason => (
+            <Chip
+              key={reason}
+              label={t(`reason.${reason}`)}
+              selected={chosen.field.value === reason}
+              onPress={() => chosen.field.onChange(reason)}
+            />
+          ))}
+        </ChipRow>
+        {chosen.fieldState.error && <FieldError message={t('chooseOne')} />}
+        <FormField
+          control={control}
+          name="note"
+          label={t('note')}
+          maxLength={limits.comment}
+          multiline
+          showCount
+        />
+      </Sheet>
+    </>
+  );
+}

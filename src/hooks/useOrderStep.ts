@@ -1,0 +1,49 @@
+import { messageOf } from '../services/core/ApiError';
+import { phone } from '../services/core/phone';
+import type { ActionBody, OrderAction } from '../services/orders/orderActions';
+import { useIsOnline } from '../state/link';
+import { showToast } from '../state/toasts';
+import { useOrderAction } from './useOrderAction';
+
+interface StepOptions {
+  /** The toast that says it worked. */
+  done?: string;
+  onDone?: () => void;
+  /** A sheet or dialog covers the toasts, and shows `failure` itself. */
+  inModal?: boolean;
+}
+
+/** An order's button: its action, its busy and offline states, and how the outcome is told. */
+export function useOrderStep<Name extends OrderAction>(
+  name: Name,
+  orderId: string,
+  { done, onDone, inModal }: StepOptions = {},
+) {
+  const action = useOrderAction(name, orderId);
+  const isOnline = useIsOnline();
+
+  // Awaited, since `mutate` drops its callbacks when the change takes the card off the screen.
+  async function take(body: ActionBody<Name>): Promise<void> {
+    try {
+      await action.mutateAsync(body);
+    } catch (error) {
+      phone().device.haptic('error');
+      if (!inModal) {
+        showToast(messageOf(error), 'red');
+      }
+      return;
+    }
+    phone().device.haptic('success');
+    if (done) {
+      showToast(done);
+    }
+    onDone?.();
+  }
+
+  return {
+    take,
+    button: { busy: action.isPending, disabled: !isOnline },
+    failure: action.error ? messageOf(action.error) : undefined,
+    reset: action.reset,
+  };
+}
