@@ -109,7 +109,8 @@ export const access = {
   extendOrder: onOrder(['owner'], 'preparing', { fromPrepMinutes: 20 }),
   readyOrder: onOrder(['owner'], 'preparing'),
   claimOrder: onOrder(APPROVED, 'ready'),
-  releaseOrder: onOrder(['driver'], 'claimed'),
+  // A release is safe to repeat, and its answer is empty.
+  releaseOrder: onOrder(['driver', 'releasedDriver'], 'claimed'),
   pickUpOrder: onOrder(['driver'], 'claimed'),
   reportNobodyAtDoor: onOrder(['driver'], 'picked_up'),
   deliverOrder: onOrder(['driver'], 'picked_up', order => ({
