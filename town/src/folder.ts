@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { box, point } from '@huacal/contract';
 import { z } from 'zod';
 import { routedTown } from './routing/routedTown';
+import type { Scenery } from './scenery/scenery';
 import type { Streets } from './streets/streets';
 import type { Town, TownFacts } from './town';
 import { TownError } from './townError';
@@ -21,7 +22,7 @@ export const TOWN_FILES = {
 const stamp = z.object({ huacalTownFormat: z.number() });
 const townFacts = z.object({ name: z.string(), timeZone: z.string(), box, center: point });
 
-export async function readTownFile<Content>(dir: string, file: string): Promise<Content> {
+async function readTownFile<Content>(dir: string, file: string): Promise<Content> {
   try {
     return JSON.parse(await readFile(join(dir, file), 'utf8'));
   } catch (cause) {
@@ -50,3 +51,5 @@ export async function readFacts(dir: string): Promise<TownFacts> {
 export async function openTown(dir: string): Promise<Town> {
   return routedTown(await readFacts(dir), await readTownFile<Streets>(dir, TOWN_FILES.streets));
 }
+
+export const readScenery = (dir: string) => readTownFile<Scenery>(dir, TOWN_FILES.scenery);
