@@ -31,6 +31,9 @@ export const weekHours = z.partialRecord(
 );
 export type WeekHours = z.infer<typeof weekHours>;
 
+export const sameEveryDay = (ranges: HourRange[]): WeekHours =>
+  Object.fromEntries(weekdays.map(day => [day, ranges]));
+
 export interface Schedule {
   hours: WeekHours;
   /** The owner's switch. */

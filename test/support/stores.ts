@@ -1,9 +1,9 @@
-import { ALL_DAY, weekdays } from '@huacal/contract';
+import { ALL_DAY, sameEveryDay } from '@huacal/contract';
 import { decideOnStore } from '@huacal/server/stores/application';
 import sharp from 'sharp';
 import { signIn } from './client';
 
-export const everyDay = (...ranges) => Object.fromEntries(weekdays.map(day => [day, ranges]));
+export const everyDay = (...ranges) => sameEveryDay(ranges);
 
 const USUAL_PRODUCTS = [
   { name: 'Tacos al pastor', priceCents: 5000 },

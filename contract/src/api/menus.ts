@@ -37,6 +37,17 @@ function hasDistinctIds(groups: z.infer<typeof optionGroupForm>[]): boolean {
   return new Set(ids).size === ids.length;
 }
 
+/** Groups and options that are new get their ids here. */
+export const withOptionIds = (
+  groups: z.infer<typeof optionGroupForm>[],
+  newId: () => string,
+): OptionGroup[] =>
+  groups.map(group => ({
+    ...group,
+    id: group.id ?? newId(),
+    options: group.options.map(option => ({ ...option, id: option.id ?? newId() })),
+  }));
+
 export const productForm = z.object({
   sectionId: id,
   name: lineOfText(limits.productName),
@@ -45,6 +56,9 @@ export const productForm = z.object({
   available: z.boolean(),
   optionGroups: z.array(optionGroupForm).max(limits.optionGroups).refine(hasDistinctIds),
 });
+
+/** For a product that was given no section. It reads the same in both languages. */
+export const FALLBACK_SECTION = 'General';
 
 export const sectionForm = z.object({ name: lineOfText(limits.sectionName) });
 

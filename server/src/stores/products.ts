@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { limits, type ParsedRequestOf, type Product } from '@huacal/contract';
+import { limits, withOptionIds, type ParsedRequestOf, type Product } from '@huacal/contract';
 import type { Context } from '../core/context';
 import type { Transaction } from '../core/database';
 import { found, Refusal } from '../core/refusal';
@@ -32,13 +32,6 @@ export function checkProductCount(count: number): void {
     throw new Refusal('too_many_products', { limit: limits.productsPerStore });
   }
 }
-
-const withIds = (groups: NewProduct['optionGroups'] = []) =>
-  groups.map(group => ({
-    id: randomUUID(),
-    ...group,
-    options: group.options.map(option => ({ id: randomUUID(), ...option })),
-  }));
 
 async function moveProduct(
   tx: Transaction,
@@ -87,7 +80,7 @@ export const appendProducts = (
         products.map((each, place) => ({
           ...each,
           place,
-          optionGroups: withIds(each.optionGroups),
+          optionGroups: withOptionIds(each.optionGroups ?? [], randomUUID),
         })),
       ),
     ],
@@ -135,7 +128,7 @@ export const updateProduct = (
         after.description,
         after.priceCents,
         after.available,
-        JSON.stringify(withIds(after.optionGroups)),
+        JSON.stringify(withOptionIds(after.optionGroups, randomUUID)),
       ],
     );
     await moveProduct(tx, after, position ?? (changesSection ? Infinity : undefined));

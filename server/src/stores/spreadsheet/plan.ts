@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  FALLBACK_SECTION,
   foldText,
   type ImportChange,
   type ImportReport,
@@ -13,8 +14,6 @@ import { causes, wordFault } from './faults';
 import { agreesWith, matchToMenu } from './match';
 import type { Listing } from './rows';
 
-/** For new products whose row names no section. It reads the same in both languages. */
-const FALLBACK_SECTION = 'General';
 const LISTED_AT_MOST = 100;
 
 type Values = Pick<Product, 'description' | 'priceCents' | 'available'>;

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import type { MenuEditor } from '../../../hooks/useMenuEditor';
+import { SOLD_OUT, WHOLE_MENU } from '../../../utils/editorRows';
+import { Chip, ChipRow, Column, SearchBox, Segments } from '../../shared';
+
+/** Search and section chips or, while sorting, the choice of what to sort. */
+export function MenuFilters({ editor }: { editor: MenuEditor }) {
+  const { t } = useTranslation('catalog');
+  const { view, sections } = editor;
+  const filters = [
+    { id: WHOLE_MENU, name: t('menu.all') },
+    ...(view.sorting ? [] : [{ id: SOLD_OUT, name: t('menu.soldOut') }]),
+    ...sections,
+  ];
+  const chosen = filters.some(({ id }) => id === view.filter) ? view.filter : WHOLE_MENU;
+
+  return (
+    <Column gap="xs">
+      {view.sorting ? (
+        <Segments
+          label={t('menu.sort')}
+          value={view.sorting}
+          onChange={editor.sort}
+          options={[
+            { value: 'products', label: t('menu.sortProducts') },
+            { value: 'sections', label: t('menu.sortSections') },
+          ]}
+        />
+      ) : (
+        <SearchBox label={t('menu.search')} value={view.search} onChangeText={editor.search} />
+      )}
+      {view.sorting !== 'sections' && (
+        <ChipRow label={t('menu.sortSections')} scroll>
+          {filters.map(({ id, name }) => (
+            <Chip
+              key={id}
+              variant="filter"
+              label={name}
+              selected={id === chosen}
+              onPress={() => editor.filterBy(id)}
+            />
+          ))}
+        </ChipRow>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,85 @@
+import { formatPesosShort, type Product, type StoreCategory } from '@huacal/contract';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { size, space } from '../../../theme';
+import type { Rank } from '../../../utils/editorRows';
+import type { Marks } from '../../../utils/editQueue';
+import { AppText, Card, Column, Picture, Row, Tag, Tappable, Toggle } from '../../shared';
+import { PhotoProgress } from '../PhotoProgress';
+import { EditMark } from './EditMark';
+import { MoveButtons } from './MoveButtons';
+
+interface ProductRowProps {
+  product: Product;
+  category?: StoreCategory;
+  marks?: Marks;
+  /** Given while sorting. */
+  rank?: Rank;
+  onOpen: (start: { product: Product }) => void;
+  onSwitch: (product: Product, available: boolean) => void;
+  onMove: (product: Product, position: number) => void;
+  onRetry: (productId: string) => void;
+}
+
+export const ProductRow = memo(function ProductRowContent(props: ProductRowProps) {
+  const { product, category, marks, rank, onOpen, onSwitch, onMove, onRetry } = props;
+  const { t } = useTranslation('catalog');
+  const { name, available, optionGroups } = product;
+  const price = formatPesosShort(product.priceCents);
+
+  return (
+    <Card style={styles.card}>
+      <Row>
+        <Tappable
+          label={t('menu.edit', { name })}
+          accessibilityHint={price}
+          feedback="dim"
+          onPress={() => onOpen({ product })}
+          style={styles.body}
+        >
+          <Picture
+            path={product.photoUrl}
+            category={category}
+            size={size.logo}
+            thumbnail
+            faded={!available}
+          />
+          <Column grow gap="xs">
+            <AppText weight="bold" color={available ? 'ink' : 'muted'} numberOfLines={3}>
+              {name}
+            </AppText>
+            <Row wrap style={styles.facts}>
+              <AppText weight="medium" color={available ? 'ink' : 'muted'}>
+                {price}
+              </AppText>
+              {available && optionGroups.length > 0 && (
+                <AppText variant="caption" color="muted">
+                  {t('menu.withOptions')}
+                </AppText>
+              )}
+              {!available && <Tag label={t('menu.soldOutTag')} />}
+              {marks?.text && <EditMark mark={marks.text} />}
+            </Row>
+          </Column>
+        </Tappable>
+        {rank ? (
+          <MoveButtons name={name} {...rank} onMove={position => onMove(product, position)} />
+        ) : (
+          <Toggle
+            label={t('menu.available', { name })}
+            value={available}
+            onChange={value => onSwitch(product, value)}
+          />
+        )}
+      </Row>
+      <PhotoProgress mark={marks?.photo} name={name} onRetry={() => onRetry(product.id)} />
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm, padding: space.sm, paddingRight: space.md, marginBottom: space.sm },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  facts: { rowGap: space.xs },
+});

@@ -1,0 +1,64 @@
+import type { MenuSection } from '@huacal/contract';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { space } from '../../../theme';
+import type { Rank } from '../../../utils/editorRows';
+import type { Marks } from '../../../utils/editQueue';
+import { AppText, Card, Column, IconButton, Row } from '../../shared';
+import { EditMark } from './EditMark';
+import { MoveButtons } from './MoveButtons';
+
+interface SectionRowProps {
+  section: MenuSection;
+  marks?: Marks;
+  /** Given while sorting sections. */
+  rank?: Rank;
+  onOpen: () => void;
+  onMove: (position: number) => void;
+}
+
+export function SectionRow({
+  section: { name, products },
+  marks,
+  rank,
+  onOpen,
+  onMove,
+}: SectionRowProps) {
+  const { t } = useTranslation('catalog');
+  const title = (
+    <Column grow>
+      <AppText role="heading" variant="title">
+        {name}
+      </AppText>
+      <Row wrap>
+        <AppText variant="caption" color="muted">
+          {t('menu.products', { count: products.length })}
+        </AppText>
+        {marks?.text && <EditMark mark={marks.text} />}
+      </Row>
+    </Column>
+  );
+
+  return rank ? (
+    <Card style={styles.card}>
+      {title}
+      <MoveButtons name={name} {...rank} onMove={onMove} />
+    </Card>
+  ) : (
+    <Row style={styles.heading}>
+      {title}
+      <IconButton
+        icon={Pencil}
+        variant="plain"
+        label={t('section.edit', { name })}
+        onPress={onOpen}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingVertical: space.sm },
+  card: { flexDirection: 'row', alignItems: 'center', marginTop: space.sm },
+});

@@ -1,0 +1,15 @@
+import { useCallback, useState } from 'react';
+
+/** A sheet keeps its subject while it slides away, and gets a new `key` each time that it opens. */
+export function useSheet<Subject>() {
+  const [state, setState] = useState<{ subject?: Subject; key: number; visible: boolean }>({
+    key: 0,
+    visible: false,
+  });
+  const open = useCallback(
+    (subject: Subject) => setState(({ key }) => ({ subject, key: key + 1, visible: true })),
+    [],
+  );
+  const close = useCallback(() => setState(before => ({ ...before, visible: false })), []);
+  return { ...state, open, close };
+}
