@@ -9,6 +9,7 @@ import {
 } from '@huacal/contract';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import type { LocalFile } from '../ports/files';
 import { phone } from '../services/core/phone';
 import { withdrawEdits } from '../services/merchant/edits.service';
@@ -18,6 +19,7 @@ import {
   saveProduct,
   valuesOf,
 } from '../services/merchant/menuEditing.service';
+import { showToast } from '../state/toasts';
 import type { ProductValues } from '../utils/storeEdit';
 import { useLanguage } from './useLanguage';
 
@@ -34,6 +36,7 @@ export interface ProductStart {
 const schema = productForm.partial({ sectionId: true });
 
 export function useProductForm(start: ProductStart, sections: MenuSection[], onDone: () => void) {
+  const { t } = useTranslation('catalog');
   const { product, corrects } = start;
   const given = { ...(product && valuesOf(product)), ...start.values };
   const section = sections.find(({ id }) => id === given.sectionId) ?? sections[0];
@@ -76,6 +79,9 @@ export function useProductForm(start: ProductStart, sections: MenuSection[], onD
         optionGroups: withOptionIds(values.optionGroups, () => phone().device.randomId()),
       };
       saveProduct(product, draft, photo);
+      if (!product) {
+        showToast(t('product.added'));
+      }
     }),
   );
 

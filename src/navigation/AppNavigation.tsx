@@ -5,6 +5,7 @@ import { StayInTouch } from '../components/order';
 import { useAccountUpdates } from '../hooks/useAccountUpdates';
 import { ResidentContext } from '../hooks/useResident';
 import { useStartUp } from '../hooks/useStartUp';
+import { useStoreUpkeep } from '../hooks/useStoreUpkeep';
 import { SplashScreen } from '../screens/auth/SplashScreen';
 import { meQuery } from '../services/auth/account.service';
 import { townQuery } from '../services/core/town.service';
@@ -18,6 +19,7 @@ function SignedIn() {
   const { data: town, error: townError, refetch: refetchTown } = useQuery(townQuery);
   const resident = useMemo(() => me && town && { me, town }, [me, town]);
   useAccountUpdates(me?.id);
+  useStoreUpkeep(me?.store?.id);
 
   if (!resident) {
     const retry = () => Promise.all([refetchMe(), refetchTown()]);

@@ -19,6 +19,7 @@ import { ConfirmOrderScreen } from '../screens/customer/ConfirmOrderScreen';
 import { ReceiptScreen } from '../screens/customer/ReceiptScreen';
 import { StoreMenuScreen } from '../screens/customer/StoreMenuScreen';
 import { TrackingScreen } from '../screens/customer/TrackingScreen';
+import { MenuEditorScreen } from '../screens/merchant/MenuEditorScreen';
 import { MenuImportScreen } from '../screens/merchant/MenuImportScreen';
 import { StoreRatingsScreen } from '../screens/merchant/StoreRatingsScreen';
 import { StoreSettingsScreen } from '../screens/merchant/StoreSettingsScreen';
@@ -82,8 +83,10 @@ export function StageStack({ stage }: { stage: 'signedOut' | 'unnamed' | Role })
             <Stack.Screen name="Receipt" component={ReceiptScreen} getId={byOrder} />
           </>
         )}
-        {stage === 'store' && (
+        {/* An owner who awaits approval is still a customer, and builds the menu from there. */}
+        {(stage === 'store' || stage === 'customer') && (
           <>
+            <Stack.Screen name="MenuDraft" component={MenuEditorScreen} />
             <Stack.Screen name="MenuImport" component={MenuImportScreen} />
             <Stack.Screen name="StoreSettings" component={StoreSettingsScreen} />
             <Stack.Screen name="StoreRatings" component={StoreRatingsScreen} />

@@ -35,6 +35,7 @@ export type StackParams = {
   Tracking: { orderId: string };
   Receipt: { orderId: string };
 
+  MenuDraft: undefined;
   MenuImport: undefined;
   StoreSettings: undefined;
   StoreRatings: undefined;
