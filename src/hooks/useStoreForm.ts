@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { issuesIn, sameEveryDay, storeForm, type OwnStore, type StoreForm } from '@huacal/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, type DefaultValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { LocalFile } from '../ports/files';
 import { messageOf } from '../services/core/ApiError';
@@ -15,8 +15,11 @@ import { changedFields, type StoreEdit } from '../utils/storeEdit';
 import { useLanguage } from './useLanguage';
 import { useTown } from './useTown';
 
-function useStoreFields(defaultValues: Partial<StoreForm>) {
-  return useForm({ resolver: zodResolver(storeForm, issuesIn(useLanguage())), defaultValues });
+function useStoreFields(defaultValues: DefaultValues<StoreForm>) {
+  return useForm<StoreForm>({
+    resolver: zodResolver(storeForm, issuesIn(useLanguage())),
+    defaultValues,
+  });
 }
 
 export type StoreControl = ReturnType<typeof useStoreFields>['control'];

@@ -40,14 +40,18 @@ export function ApplicationOutcome({
       );
     case 'refused':
       return (
-        <Banner tone="red" title={t('apply.refused', { reason })} message={t('apply.correct')} />
+        <Banner
+          tone="red"
+          title={t('apply.refused', { reason: reason ?? '' })}
+          message={t('apply.correct')}
+        />
       );
     case 'suspended':
       return (
         <EmptyState
           icon={Ban}
           tone="red"
-          title={t('apply.suspended', { reason })}
+          title={t('apply.suspended', { reason: reason ?? '' })}
           message={t('apply.contact', { contact })}
         />
       );

@@ -2,7 +2,7 @@ import { limits, lineOfText, productForm } from '@huacal/contract';
 import { Refusal } from '../../core/refusal';
 import { BadCell, isBlank, readAvailable, readPrice, readText } from './cells';
 import { causes, type Fault, type Place } from './faults';
-import { columnOf, headerIndexOf, isHeader, type Cell, type Column } from './header';
+import { columnOf, columns, headerIndexOf, isHeader, type Cell, type Column } from './header';
 import type { Sheet } from './sheets';
 
 /** A value that is undefined was not given, and stays as it is on the menu. */
@@ -61,9 +61,10 @@ function readRow(cells: Cell[], header: Header): RowReading {
   if (hasSpilled(cells, header)) {
     throw new BadCell(causes.extraCells);
   }
-  const labels = [cell('section'), cell('name'), cell('description')].filter(
-    each => !isBlank(each),
-  );
+  const labels = columns
+    .filter(column => column !== 'price')
+    .map(cell)
+    .filter(each => !isBlank(each));
   if (labels.length <= 1 && TOTAL.test(String(labels[0] ?? cells[0]))) {
     return undefined;
   }
