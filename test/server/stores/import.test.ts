@@ -47,6 +47,7 @@ test.each(
     'semicolons, decimal commas, a title and empty rows': `Abarrotes El Güero, lista de precios;;;;
 ;;;;
 PRECIO ($); Descripcion ;Sección;¿Disponible?;Nombre del producto
+$;;;;
 32,5;Con canela, piloncillo;Bebidas;SÍ;  Café  de olla
 ;;;;
 
@@ -115,7 +116,7 @@ describe('on a menu that has products', () => {
     expect((await refusalOf(send(shop, 'name,price\nPastor,20'))).message).toMatch(
       /Row 2: .*several products named "Pastor"/,
     );
-    await send(shop, 'section,name,price\nTORTAS,pastor,60');
+    await send(shop, 'section,name,price\nTORTAS.,pastor,60');
     expect((await menuRows(shop)).map(row => row[3])).toEqual([1800, 6000]);
   });
 

@@ -27,6 +27,9 @@ const YES = /^(si|s|yes|y|true|verdadero|1|x|✓|✔|disponible|available|activo
 const NO =
   /^(no|n|false|falso|0|agotad[oa]|no disponible|no hay|inactivo|sold out|unavailable|out of stock)$/;
 
+/** Names and answers are compared without case, accents or a closing full stop. */
+export const plainForm = (text: string): string => foldText(text).replace(/ ?[.:]$/, '');
+
 export const isBlank = (cell: Cell | undefined): boolean => String(cell ?? '').trim() === '';
 
 function typedIn(column: Column, cell: Cell): string {
@@ -75,7 +78,7 @@ export function readPrice(cell: Cell): number {
 
 export function readAvailable(cell: Cell): boolean | undefined {
   const typed = typedIn('available', cell);
-  const word = foldText(typed);
+  const word = plainForm(typed);
   if (word && !YES.test(word) && !NO.test(word)) {
     throw new BadCell(causes.notYesOrNo(typed));
   }

@@ -1,4 +1,5 @@
-import { foldText, type MenuSection, type Product } from '@huacal/contract';
+import type { MenuSection, Product } from '@huacal/contract';
+import { plainForm } from './cells';
 import { causes, type Fault } from './faults';
 import type { ListedProduct } from './rows';
 
@@ -19,7 +20,7 @@ export const agreesWith = (listed: Values, other: Values): boolean =>
   (listed.description === undefined ||
     plainLines(listed.description) === plainLines(other.description));
 
-const keyOf = (name: string, section = '') => `${foldText(section)}\n${foldText(name)}`;
+const keyOf = (name: string, section = '') => `${plainForm(section)}\n${plainForm(name)}`;
 
 function addTo<Item>(groups: Map<string, Item[]>, key: string, item: Item): void {
   const group = groups.get(key) ?? [];

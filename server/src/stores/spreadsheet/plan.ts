@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
   FALLBACK_SECTION,
-  foldText,
   type ImportChange,
   type ImportReport,
   type Language,
@@ -10,6 +9,7 @@ import {
 } from '@huacal/contract';
 import { checkProductCount, type NewProduct } from '../products';
 import { checkSectionCount } from '../sections';
+import { plainForm } from './cells';
 import { causes, wordFault } from './faults';
 import { agreesWith, matchToMenu } from './match';
 import type { Listing } from './rows';
@@ -35,14 +35,14 @@ const valuesOf = ({ description, priceCents, available }: Values): Values => ({
 /** What importing a file would do to a menu. */
 export function planImport(listing: Listing, menu: MenuSection[], language: Language): Plan {
   const sections: Heading[] = [];
-  const sectionNamed = new Map<string, Heading>(menu.map(each => [foldText(each.name), each]));
+  const sectionNamed = new Map<string, Heading>(menu.map(each => [plainForm(each.name), each]));
   const nameOfSection = new Map(menu.map(({ id, name }) => [id, name]));
 
   function sectionFor(name = FALLBACK_SECTION): Heading {
-    let section = sectionNamed.get(foldText(name));
+    let section = sectionNamed.get(plainForm(name));
     if (!section) {
       section = { id: randomUUID(), name };
-      sectionNamed.set(foldText(name), section);
+      sectionNamed.set(plainForm(name), section);
       sections.push(section);
     }
     return section;

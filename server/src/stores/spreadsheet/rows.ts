@@ -70,7 +70,8 @@ function readRow(cells: Cell[], header: Header): RowReading {
   }
   const section = readText('section', cell('section'), sectionName) || undefined;
   if (isBlank(cell('name'))) {
-    if (isFilled([cell('price'), cell('description')])) {
+    // A row of units under the header has "$" for its price.
+    if (/\d/.test(String(cell('price'))) || !isBlank(cell('description'))) {
       throw new BadCell(causes.noName);
     }
     return section ? { heading: section } : undefined;

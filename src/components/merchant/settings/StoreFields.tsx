@@ -30,7 +30,7 @@ export function StoreFields({ control }: { control: StoreControl }) {
       <Column gap="sm">
         <AppText weight="bold">{t('settings.category')}</AppText>
         <CategoryTiles
-          value={category.value}
+          chosen={category.value}
           onChange={chosen => chosen && category.onChange(chosen)}
         />
       </Column>
