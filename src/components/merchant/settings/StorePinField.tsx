@@ -61,7 +61,7 @@ export function StorePinField({ control }: { control: StoreControl }) {
         <AppText variant="caption" color="muted">
           {t('pin.hint')}
         </AppText>
-        <PinPicker value={moved} onChange={setMoved} style={styles.picker} />
+        <PinPicker kind="store" value={moved} onChange={setMoved} style={styles.picker} />
       </Sheet>
     </Column>
   );
