@@ -11,8 +11,8 @@ import { formatDistance } from '../../utils/distance';
 import { TownMap } from '../map';
 import { AppText, Row } from '../shared';
 
-/** The ETA capsule covers the top of the map, and the sheet's corners its foot. */
-const COVERED = { top: size.chip + space.md, bottom: radius.sheet };
+/** The ETA capsule reaches into the top of the map, and the sheet's corners cover its foot. */
+const COVERED = { top: space.lg, bottom: radius.sheet };
 
 export function DeliveryMap({ order }: { order: Order }) {
   const { t } = useTranslation('driver');
@@ -26,7 +26,7 @@ export function DeliveryMap({ order }: { order: Order }) {
   return (
     <>
       <TownMap
-        store={order.store}
+        store={order.pickedUpAt ? null : order.store}
         customer={order.addressSnapshot && { ...order.addressSnapshot, label: undefined }}
         driver={position && { ...position, vehicle: order.driver?.vehicle }}
         route={line}

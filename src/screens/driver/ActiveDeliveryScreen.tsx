@@ -1,8 +1,10 @@
 import { canMove, formatPesos, isOpenOrder, type Order } from '@huacal/contract';
 import Ban from 'lucide-react-native/icons/ban';
-import Banknote from 'lucide-react-native/icons/banknote';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import Minimize2 from 'lucide-react-native/icons/minimize-2';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import Route from 'lucide-react-native/icons/route';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { DeliverButton, PickUpButton } from '../../components/delivery/DeliveryButtons';
@@ -11,10 +13,10 @@ import { DeliveryMap } from '../../components/delivery/DeliveryMap';
 import { DoorWait } from '../../components/delivery/DeliverySetbacks';
 import { LocationBanner } from '../../components/delivery/LocationBanner';
 import {
-  Banner,
   CodeTicket,
   EmptyState,
   GlassHeader,
+  IconButton,
   QueryView,
   Screen,
   SheetHandle,
@@ -22,7 +24,7 @@ import {
 import { useActiveDelivery } from '../../hooks/useActiveDelivery';
 import { useOrder } from '../../hooks/useOrders';
 import { openTab } from '../../navigation/shortcuts';
-import { depth, palette, radius, space } from '../../theme';
+import { depth, palette, radius, size, space } from '../../theme';
 
 export function ActiveDeliveryScreen() {
   const { t } = useTranslation(['driver', 'account']);
@@ -55,6 +57,7 @@ export function ActiveDeliveryScreen() {
 
 function UnderWay({ order }: { order: Order }) {
   const { t } = useTranslation('driver');
+  const [isMapLarge, setMapLarge] = useState(false);
   const isCarrying = canMove(order, 'driver', 'deliver');
   return (
     <Screen
@@ -70,10 +73,16 @@ function UnderWay({ order }: { order: Order }) {
       }
       footer={isCarrying ? <DeliverButton order={order} /> : <PickUpButton order={order} />}
     >
-      <View style={styles.map}>
+      <View style={styles.half}>
         <DeliveryMap order={order} />
+        <IconButton
+          icon={isMapLarge ? Minimize2 : Maximize2}
+          label={t(isMapLarge ? 'delivery.shrinkMap' : 'delivery.enlargeMap')}
+          style={styles.resize}
+          onPress={() => setMapLarge(!isMapLarge)}
+        />
       </View>
-      <View style={styles.sheet}>
+      <View style={[styles.sheet, isMapLarge ? styles.folded : styles.half]}>
         <SheetHandle />
         {/* The key returns it to the top, where each new stage's news is. */}
         <ScrollView
@@ -126,29 +135,24 @@ function Ending({ orderId, action }: WayOn & { orderId: string }) {
       />
     );
   }
+  const earned = t('outcome.earned', { amount: formatPesos(order.driverPayoutCents) });
+  const owed = t('outcome.owed', { store, amount: formatPesos(order.subtotalCents) });
   return (
-    <>
-      <EmptyState
-        icon={PackageCheck}
-        tone="green"
-        title={t('outcome.delivered', { code })}
-        message={t('outcome.earned', { amount: formatPesos(order.driverPayoutCents) })}
-        action={action}
-      />
-      {order.paymentMethod === 'cash' && (
-        <Banner
-          icon={Banknote}
-          message={t('outcome.owed', { store, amount: formatPesos(order.subtotalCents) })}
-        />
-      )}
-    </>
+    <EmptyState
+      icon={PackageCheck}
+      tone="green"
+      title={t('outcome.delivered', { code })}
+      message={order.paymentMethod === 'cash' ? `${earned} ${owed}` : earned}
+      action={action}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  map: { flex: 1 },
+  half: { flex: 1 },
+  folded: { height: 2 * size.touch },
+  resize: { position: 'absolute', top: space.sm, right: space.md },
   sheet: {
-    flex: 1,
     marginTop: -radius.sheet,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
