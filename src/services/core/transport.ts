@@ -67,14 +67,18 @@ export async function send<Name extends RouteName>(
     })
     .catch((error: unknown) => (isCancel(error) ? Promise.reject(error) : unanswered()));
 
+  const isRefused = response.status >= 300;
   const refusal: Refusal | undefined = response.data?.error;
-  if (response.status >= 300 && !refusal?.code) {
-    // A proxy's own error page: our server is down behind it.
+  const isOurs = isRefused
+    ? refusal?.code
+    : response.status === 204 || typeof response.data === 'object';
+  if (!isOurs) {
+    // A proxy's own page, or an answer that was cut short.
     unanswered();
   }
   noteServerClock(response, sentAt);
   callOutcomes.emit(true);
-  if (response.status >= 300) {
+  if (isRefused) {
     throw new ApiError(refusal, response.status);
   }
   return response.data;

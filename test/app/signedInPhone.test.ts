@@ -1,0 +1,143 @@
+import { randomUUID } from 'node:crypto';
+import { getAdapter } from 'axios';
+import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
+import { newPhone } from '../support/client';
+import { startTestServer } from '../support/server';
+
+let server, disk, calls, intercept, app;
+
+/** A new run of the app on the same phone. */
+async function launch() {
+  vi.resetModules();
+  // A copy, so that timers left from the last run can no longer write.
+  const own = (disk = new Map(disk));
+  const read = async key => own.get(key) ?? null;
+  const write = async (key, value) => own.set(key, value);
+  const remove = async key => own.delete(key);
+  const nothing = async () => {};
+  (await import('../../src/services/core/phone')).plugInPhone({
+    storage: { getItem: read, setItem: write, removeItem: remove },
+    secrets: { read, write, remove },
+    device: { randomId: randomUUID },
+    push: { unregister: nothing },
+    camera: { discardAll: nothing },
+    alarm: { silence: nothing },
+    network: {
+      apiUrl: server.url,
+      async httpAdapter(request) {
+        calls.push(request.url);
+        return intercept(request, await getAdapter('http')({ ...request, proxy: false }));
+      },
+    },
+  });
+  app = {
+    ...(await import('../../src/services/auth/signIn.service')),
+    ...(await import('../../src/services/core/api')),
+    ...(await import('../../src/services/core/kept')),
+    ...(await import('../../src/services/core/queries')),
+    ...(await import('../../src/state/account')),
+    ...(await import('../../src/state/link')),
+  };
+  await app.resumeSignIn();
+}
+
+const isSignedIn = () => app.useAccount.getState().isSignedIn;
+const expireToken = () => server.clock.advance((server.ctx.rules.accessTokenMinutes + 1) * 60);
+const onRefresh = change => (request, answer) =>
+  request.url === '/auth/refresh' ? change(answer) : answer;
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.close());
+
+beforeEach(async () => {
+  [disk, calls, intercept] = [new Map(), [], (_, answer) => answer];
+  await launch();
+  const { phone } = await app.requestCode(newPhone());
+  await app.signInWithCode(phone, server.sms.read(phone)[0].text.slice(0, 6));
+  return () => app.signOut();
+});
+
+test('calls that meet an expired token together share one refresh', async () => {
+  expireToken();
+  await Promise.all(Array.from({ length: 8 }, () => app.api('getMe')));
+  expect(calls.filter(url => url === '/auth/refresh')).toHaveLength(1);
+});
+
+test.each([
+  ['is lost', () => Promise.reject(new Error('Network Error'))],
+  ['is a proxy’s 502', () => ({ status: 502, data: '<h1>Bad gateway</h1>', headers: {} })],
+  ['is a hotspot’s 401', () => ({ status: 401, data: 'Pay first', headers: {} })],
+  ['is a hotspot’s page', () => ({ status: 200, data: '<h1>Welcome</h1>', headers: {} })],
+])('a refresh whose answer %s does not sign anyone out', async (_, fault) => {
+  expireToken();
+  intercept = onRefresh(fault);
+  await expect(app.api('getMe')).rejects.toMatchObject({ code: 'unreachable' });
+  expect(isSignedIn()).toBe(true);
+
+  intercept = onRefresh(answer => answer);
+  await launch();
+  await expect(app.api('getMe')).resolves.toHaveProperty('id');
+});
+
+test('a refresh that ends after signing out does not bring the tokens back', async () => {
+  expireToken();
+  intercept = onRefresh(answer => app.signOut().then(() => answer));
+  await expect(app.api('getMe')).rejects.toThrow();
+  expect([...disk.keys()]).toEqual(['deviceKey']);
+});
+
+test('an answer that arrives after signing out is withheld', async () => {
+  intercept = (request, answer) =>
+    request.url === '/me' ? app.signOut().then(() => answer) : answer;
+  await expect(app.api('getMe')).rejects.toMatchObject({ code: 'unreachable' });
+});
+
+test('a refusal carries its code and a message in the person’s language', async () => {
+  await expect(app.requestCode('123')).rejects.toMatchObject({
+    status: 400,
+    code: 'invalid_phone',
+    message: 'Revisa el número: son 10 dígitos.',
+  });
+});
+
+test('the app keeps the server’s time', async () => {
+  server.clock.advance(300);
+  await app.api('getTown');
+  expect(Math.round((app.serverNow() - server.clock.now()) / 60_000)).toBeCloseTo(0);
+});
+
+test('a slice survives a restart, but not a change of format', async () => {
+  const notes = version => app.keptSlice('notes', version, () => ({ text: '' }));
+  await notes(1).setState({ text: 'sin cebolla' });
+  await launch();
+  expect(notes(1).getState()).toEqual({ text: 'sin cebolla' });
+  await launch();
+  expect(notes(2).getState()).toEqual({ text: '' });
+});
+
+test('signing out wipes a slice whose module never ran, and nothing is written afterwards', async () => {
+  await app.keptSlice('notes', 1, () => ({ text: '' })).setState({ text: 'portón verde' });
+  await launch();
+  const late = app.keptSlice('late', 1, () => ({ text: '' }));
+  await app.signOut();
+  await late.setState({ text: 'portón verde' });
+  expect([...disk.keys()]).toEqual(['deviceKey']);
+});
+
+test('only answers that ask for it are kept, and a huge one does not push out the rest', async () => {
+  const fetch = (name, data, keepOffline) =>
+    app.queryClient.fetchQuery({ queryKey: [name], queryFn: () => data, meta: { keepOffline } });
+  await fetch('small', 'tacos', true);
+  await fetch('private', 'secret', false);
+  await fetch('huge', 'x'.repeat(2_000_000), true);
+  await vi.waitFor(() => expect(disk.get('kept/queries')).toContain('tacos'), 30_000);
+
+  await launch();
+  const kept = app.queryClient
+    .getQueryCache()
+    .getAll()
+    .map(query => query.queryKey[0]);
+  expect(kept.sort()).toEqual(['me', 'small', 'town']);
+});
