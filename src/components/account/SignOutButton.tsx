@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { useMe } from '../../hooks/useMe';
 import { useSignOut } from '../../hooks/useSignOut';
 import { workRoleOf } from '../../state/role';
-import { Button, Dialog } from '../shared';
+import { useStoreEdits } from '../../state/storeEdits';
+import { Banner, Button, Dialog } from '../shared';
 
 export function SignOutButton() {
   const { t } = useTranslation('account');
   const workRole = workRoleOf(useMe());
   const signOut = useSignOut();
+  const unsentEdits = useStoreEdits(edits => edits.queue.length);
   const [isAsking, setAsking] = useState(false);
 
   return (
@@ -28,7 +30,11 @@ export function SignOutButton() {
         confirmLabel={t('signOut.confirm')}
         onConfirm={() => signOut.mutate()}
         onClose={() => setAsking(false)}
-      />
+      >
+        {unsentEdits > 0 && (
+          <Banner tone="red" message={t('signOut.unsent', { count: unsentEdits })} />
+        )}
+      </Dialog>
     </>
   );
 }

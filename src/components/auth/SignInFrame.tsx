@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { phone } from '../../services/core/phone';
 import { gradients, palette, radius, space } from '../../theme';
 import { Column, Screen, useBottomInset } from '../shared';
@@ -16,13 +16,29 @@ interface SignInFrameProps {
 export function SignInFrame({ corner, actions, children }: SignInFrameProps) {
   const { Gradient } = phone().surfaces;
   const bottom = useBottomInset();
+  const page = useRef<ScrollView>(null);
+  const lastHeight = useRef(0);
+
+  // The keyboard leaves a small phone room for the fields or the headline, not both.
+  function keepFieldsInView({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (layout.height < lastHeight.current) {
+      page.current?.scrollToEnd();
+    }
+    lastHeight.current = layout.height;
+  }
+
   return (
     <View style={styles.ground}>
       <Gradient colors={gradients.signIn} />
       <View style={[styles.circle, styles.sun]} />
       <View style={[styles.circle, styles.moon]} />
       <Screen ground="clear" scroll={false}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
+        <ScrollView
+          ref={page}
+          onLayout={keepFieldsInView}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.page}
+        >
           <View style={styles.corner}>{corner}</View>
           <Column gap="xl" style={styles.form}>
             {children}

@@ -3,6 +3,7 @@ import Package from 'lucide-react-native/icons/package';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { RowGroup } from '../../components/account/RowGroup';
 import { NotificationsOffBanner } from '../../components/order';
 import { Banner, GlassHeader, ListRow, Screen, ToggleRow } from '../../components/shared';
@@ -11,6 +12,7 @@ import { useNoticeSettings } from '../../hooks/useNoticeSettings';
 import { messageOf } from '../../services/core/ApiError';
 import { phone } from '../../services/core/phone';
 import { useIsOnline } from '../../state/link';
+import { space } from '../../theme';
 
 const TOPICS = [
   { topic: 'orderUpdates', icon: ShoppingBag },
@@ -27,17 +29,20 @@ export function NoticeSettingsScreen() {
   return (
     <Screen header={<GlassHeader title={t('notices.title')} />}>
       <NotificationsOffBanner />
-      {TOPICS.filter(({ topic }) => topic !== 'offers' || me.driver).map(({ topic, icon }) => (
-        <ToggleRow
-          key={topic}
-          icon={icon}
-          label={t(`notices.${topic}.label`)}
-          detail={t(`notices.${topic}.detail`)}
-          value={settings[topic]}
-          disabled={!isOnline}
-          onChange={isOn => change({ [topic]: isOn })}
-        />
-      ))}
+      <RowGroup>
+        {TOPICS.filter(({ topic }) => topic !== 'offers' || me.driver).map(({ topic, icon }) => (
+          <ToggleRow
+            key={topic}
+            icon={icon}
+            label={t(`notices.${topic}.label`)}
+            detail={t(`notices.${topic}.detail`)}
+            value={settings[topic]}
+            disabled={!isOnline}
+            style={styles.flush}
+            onChange={isOn => change({ [topic]: isOn })}
+          />
+        ))}
+      </RowGroup>
       {failure && <Banner tone="red" message={messageOf(failure)} />}
       <Banner tone="neutral" message={t(me.store ? 'notices.alwaysForStore' : 'notices.always')} />
       <RowGroup>
@@ -51,3 +56,7 @@ export function NoticeSettingsScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  flush: { paddingHorizontal: space.none },
+});

@@ -1,29 +1,36 @@
 import { useTranslation } from 'react-i18next';
-import { AppText, Card, Column, GlassHeader, QueryView, Screen } from '../../components/shared';
+import { StyleSheet } from 'react-native';
+import { AppText, Column, GlassHeader, QueryView, Screen } from '../../components/shared';
 import { usePrivacyNotice } from '../../hooks/usePrivacyNotice';
+import { space } from '../../theme';
 
 export function PrivacyScreen() {
   const { t } = useTranslation('account');
   const notice = usePrivacyNotice();
 
   return (
-    <Screen header={<GlassHeader title={t('privacy')} />} onRefresh={notice.refetch}>
+    <Screen
+      ground="white"
+      contentStyle={styles.page}
+      header={<GlassHeader title={t('privacy')} />}
+      onRefresh={notice.refetch}
+    >
       <QueryView query={notice}>
         {({ sections }) =>
           sections.map(({ title, body }) => (
-            <Card key={title} large>
-              <Column gap="sm">
-                <AppText role="heading" variant="title">
-                  {title}
-                </AppText>
-                <AppText color="muted" selectable>
-                  {body}
-                </AppText>
-              </Column>
-            </Card>
+            <Column key={title} gap="sm">
+              <AppText role="heading" variant="title" color="brandText">
+                {title}
+              </AppText>
+              <AppText selectable>{body}</AppText>
+            </Column>
           ))
         }
       </QueryView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  page: { gap: space.xl },
+});

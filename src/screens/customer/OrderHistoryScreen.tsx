@@ -1,3 +1,102 @@
-export function OrderHistoryScreen() {
-  return null;
+import type { Order } from '@huacal/contract';
+import { FlashList } from '@shopify/flash-list';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  Banner,
+  EmptyState,
+  GlassHeader,
+  QueryView,
+  RuledHeading,
+  Screen,
+  SkeletonList,
+  useBottomInset,
+  usePullToRefresh,
+} from '../../components/shared';
+import { HistoryCard } from '../../components/tracking/HistoryCard';
+import { useOpenOrders, usePastOrders } from '../../hooks/useOrders';
+import type { ScreenProps } from '../../navigation/routes';
+import { messageOf } from '../../services/core/ApiError';
+import { space } from '../../theme';
+
+type HistoryRow = Order | string;
+
+const section = (heading: string, orders: Order[]): HistoryRow[] =>
+  orders.length > 0 ? [heading, ...orders] : [];
+
+const drawRow = ({ item }: { item: HistoryRow }) => (
+  <View style={styles.row}>
+    {typeof item === 'string' ? <RuledHeading title={item} /> : <HistoryCard order={item} />}
+  </View>
+);
+
+// Otherwise a new order is inserted above the first row, out of sight.
+const showNewRows = { disabled: true };
+
+export function OrderHistoryScreen({ navigation }: ScreenProps<'OrderHistory'>) {
+  const { t } = useTranslation(['tracking', 'common']);
+  const open = useOpenOrders('customer');
+  const past = usePastOrders('customer');
+  const refreshControl = usePullToRefresh(() => Promise.all([open.refetch(), past.refetch()]));
+  const paddingBottom = useBottomInset() + space.sm;
+
+  const rows = [
+    ...section(t('history.open'), open.data ?? []),
+    ...section(t('history.past'), past.data ?? []),
+  ];
+
+  function loadMore() {
+    if (past.hasNextPage && !past.isFetching) {
+      void past.fetchNextPage();
+    }
+  }
+
+  function endOfList() {
+    if (past.isFetchingNextPage || (past.isFetching && rows.length === 0)) {
+      return <SkeletonList rows={1} />;
+    }
+    if (past.isFetchNextPageError) {
+      return (
+        <Banner
+          message={messageOf(past.error)}
+          action={{ label: t('common:retry'), onPress: loadMore }}
+        />
+      );
+    }
+    return (
+      rows.length === 0 && (
+        <EmptyState
+          icon={ShoppingBag}
+          title={t('history.emptyTitle')}
+          message={t('history.emptyMessage')}
+          action={{
+            label: t('history.browse'),
+            onPress: () => navigation.navigate('NearbyStores'),
+          }}
+        />
+      )
+    );
+  }
+
+  return (
+    <Screen header={<GlassHeader title={t('history.title')} back={false} />} scroll={false}>
+      <FlashList
+        data={rows}
+        renderItem={drawRow}
+        keyExtractor={row => (typeof row === 'string' ? row : row.id)}
+        getItemType={row => typeof row}
+        maintainVisibleContentPosition={showNewRows}
+        onEndReached={loadMore}
+        refreshControl={refreshControl}
+        ListFooterComponent={<QueryView query={open.data ? past : open}>{endOfList}</QueryView>}
+        ListFooterComponentStyle={styles.row}
+        contentContainerStyle={{ paddingTop: space.md, paddingBottom }}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: space.lg, paddingBottom: space.md },
+});

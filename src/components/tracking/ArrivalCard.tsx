@@ -1,0 +1,81 @@
+import type { LiveRoute, Order } from '@huacal/contract';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useLiveRoute } from '../../hooks/useLiveRoute';
+import { useNow } from '../../hooks/useNow';
+import { useTownTime } from '../../hooks/useTownTime';
+import { space } from '../../theme';
+import { atTime, minutesUntil, stalenessOf } from '../../utils/arrival';
+import { formatDistance } from '../../utils/distance';
+import { AppText, Card, Column, Row, Tag } from '../shared';
+
+const NEARLY_THERE_METERS = 50;
+
+export function ArrivalCard({ order }: { order: Order }) {
+  const { t } = useTranslation('tracking');
+  const route = useLiveRoute(order.id);
+  const now = useNow(5_000);
+  const etaAt = route?.etaAt ?? order.etaAt;
+
+  return (
+    <Card role="group" aria-label={t('eta.label')} style={styles.card}>
+      <Row gap="md">
+        {etaAt && <Countdown etaAt={etaAt} now={now} />}
+        <Column grow gap="sm" style={styles.driver}>
+          {order.driver && route?.seenAt && <Freshness seenAt={route.seenAt} now={now} />}
+          <AppText variant="caption" color="muted" align="right">
+            <Whereabouts order={order} route={route} />
+          </AppText>
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+function Countdown({ etaAt, now }: { etaAt: string; now: number }) {
+  const { t } = useTranslation('tracking');
+  const time = useTownTime()(etaAt);
+  const minutes = minutesUntil(etaAt, now);
+  return (
+    <Column style={styles.countdown}>
+      <AppText variant="caption" color="muted">
+        {minutes ? t('eta.at', atTime(time)) : t('eta.wasDue', { time })}
+      </AppText>
+      <AppText variant={minutes ? 'display' : 'heading'} color={minutes ? 'brand' : 'amber'}>
+        {minutes ? t('eta.minutes', { minutes }) : t('eta.late')}
+      </AppText>
+    </Column>
+  );
+}
+
+function Freshness({ seenAt, now }: { seenAt: string; now: number }) {
+  const { t } = useTranslation('tracking');
+  const stale = stalenessOf(seenAt, now);
+  return stale ? (
+    <Tag tone="amber" label={t(`eta.${stale.unit}Old`, { age: stale.age })} />
+  ) : (
+    <Tag tone="green" dot label={t('eta.live')} />
+  );
+}
+
+function Whereabouts({ order, route }: { order: Order; route?: LiveRoute }) {
+  const { t } = useTranslation('tracking');
+  if (!order.driver) {
+    return t('eta.noDriver');
+  }
+  if (!route?.driver) {
+    return t('eta.noPosition');
+  }
+  if (route.nextStop === 'store') {
+    return t('eta.toStore');
+  }
+  return route.meters < NEARLY_THERE_METERS
+    ? t('eta.near')
+    : t('eta.away', { distance: formatDistance(route.meters) });
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: space.lg },
+  countdown: { maxWidth: '60%' },
+  driver: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,62 @@
+import { formatPesosShort, isOpenOrder, type Order } from '@huacal/contract';
+import { useNavigation } from '@react-navigation/native';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useTownTime } from '../../hooks/useTownTime';
+import { OrderCard, StatusTag } from '../order';
+import { AppText, Button, Column, Picture, Row, Rule } from '../shared';
+import { DoorAlert } from './DoorAlert';
+
+export const HistoryCard = memo(({ order }: { order: Order }) => {
+  const { t } = useTranslation('tracking');
+  const navigation = useNavigation();
+  const townTime = useTownTime();
+  const { id: orderId, store, items } = order;
+  const doorDeadline = isOpenOrder(order) ? order.doorDeadlineAt : null;
+
+  return (
+    <OrderCard
+      code={order.code}
+      urgent={doorDeadline !== null}
+      tags={
+        <AppText variant="caption" color="muted">
+          {townTime(order.placedAt, 'dayAndTime')}
+        </AppText>
+      }
+    >
+      <Row gap="md">
+        <Picture path={store.logoUrl} category={store.category} size={48} thumbnail />
+        <Column grow gap="xxs">
+          <AppText weight="bold" numberOfLines={2}>
+            {store.name}
+          </AppText>
+          <AppText variant="caption" color="muted" numberOfLines={2}>
+            {items.map(item => `${item.qty}× ${item.nameSnapshot}`).join(', ')}
+          </AppText>
+        </Column>
+        <AppText variant="title">{formatPesosShort(order.totalCents)}</AppText>
+      </Row>
+      {doorDeadline && <DoorAlert orderId={orderId} deadline={doorDeadline} />}
+      <Rule />
+      <Row spread wrap>
+        <StatusTag order={order} />
+        {isOpenOrder(order) ? (
+          <Button
+            compact
+            label={t('history.follow')}
+            trailingIcon={ArrowRight}
+            onPress={() => navigation.navigate('Tracking', { orderId })}
+          />
+        ) : (
+          <Button
+            compact
+            variant="quiet"
+            label={t('receipt.view')}
+            onPress={() => navigation.navigate('Receipt', { orderId })}
+          />
+        )}
+      </Row>
+    </OrderCard>
+  );
+});

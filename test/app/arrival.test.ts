@@ -1,0 +1,33 @@
+import { expect, test } from 'vitest';
+import { translator } from '../../src/copy';
+import { atTime, minutesUntil, stalenessOf } from '../../src/utils/arrival';
+
+const NOON = '2027-03-09T18:00:00Z';
+const after = seconds => Date.parse(NOON) + seconds * 1_000;
+
+test.each([
+  [-240, 4],
+  [-10, 1],
+  [60, 1],
+  [61, null],
+])('%d s from the ETA, the minutes to go are %s', (seconds, minutes) => {
+  expect(minutesUntil(NOON, after(seconds))).toBe(minutes);
+});
+
+test.each([
+  [-5, null],
+  [29, null],
+  [45, { unit: 'seconds', age: 45 }],
+  [150, { unit: 'minutes', age: 2 }],
+])('a marker seen %d s ago has the age %o', (seconds, staleness) => {
+  expect(stalenessOf(NOON, after(seconds))).toEqual(staleness);
+});
+
+test('Spanish agrees with the hour', () => {
+  const arrives = time => translator.t('tracking:eta.at', atTime(time));
+  expect(['0:30', '1:05', '13:05'].map(arrives)).toEqual([
+    'Llega a las 0:30',
+    'Llega a la 1:05',
+    'Llega a las 13:05',
+  ]);
+});
