@@ -1,6 +1,6 @@
 import { eventually, signIn } from '../support/client';
 import { openStore } from '../support/stores';
-import { expect, test } from './support/fixtures';
+import { expect, sizes, test } from './support/fixtures';
 
 const NUMBER = '+529511234567';
 
@@ -114,4 +114,14 @@ test('the privacy notice can be read before giving a number', async ({ server, o
   const phone = await openPhone(null);
   await button(phone, 'Privacy notice').click();
   await expect(phone.getByText(server.ctx.operator.contact).first()).toBeVisible();
+});
+
+test('the number and its button stay in view when a keyboard takes half of a small phone', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone(null, { size: sizes.small });
+  await expect(button(phone, 'Continue')).toBeInViewport();
+  await phone.setViewportSize({ width: 360, height: 340 });
+  await expect(phone.getByRole('textbox')).toBeInViewport({ ratio: 1 });
+  await expect(button(phone, 'Continue')).toBeInViewport({ ratio: 1 });
 });

@@ -1,20 +1,16 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOrderAction } from '../../hooks/useOrderAction';
-import { useIsOnline } from '../../state/link';
-import { showFailure } from '../../services/core/showFailure';
+import { useOrderStep } from '../../hooks/useOrderStep';
 import { Button, Dialog } from '../shared';
 
 export function CancelOrder({ orderId }: { orderId: string }) {
   const { t } = useTranslation('tracking');
-  const isOnline = useIsOnline();
   const [isAsking, setAsking] = useState(false);
-  const cancel = useOrderAction('cancelOrder', orderId);
+  const cancel = useOrderStep('cancelOrder', orderId);
 
   async function confirm() {
-    // Awaited, since a store that accepts first takes this button away before the refusal comes.
-    await cancel.mutateAsync().catch(showFailure);
+    await cancel.take();
     setAsking(false);
   }
 
@@ -23,7 +19,7 @@ export function CancelOrder({ orderId }: { orderId: string }) {
       <Button
         variant="quietDanger"
         label={t('cancel.action')}
-        disabled={!isOnline}
+        disabled={cancel.button.disabled}
         onPress={() => setAsking(true)}
       />
       <Dialog
@@ -34,7 +30,7 @@ export function CancelOrder({ orderId }: { orderId: string }) {
         message={t('cancel.message')}
         confirmLabel={t('cancel.confirm')}
         cancelLabel={t('cancel.keep')}
-        busy={cancel.isPending}
+        busy={cancel.button.busy}
         onConfirm={confirm}
         onClose={() => setAsking(false)}
       />

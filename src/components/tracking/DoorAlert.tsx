@@ -1,10 +1,7 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useTranslation } from 'react-i18next';
-import { useOrderAction } from '../../hooks/useOrderAction';
+import { useOrderStep } from '../../hooks/useOrderStep';
 import { useTownTime } from '../../hooks/useTownTime';
-import { showFailure } from '../../services/core/showFailure';
-import { useIsOnline } from '../../state/link';
-import { showToast } from '../../state/toasts';
 import { atTime } from '../../utils/arrival';
 import { Banner, Button } from '../shared';
 
@@ -12,8 +9,7 @@ import { Banner, Button } from '../shared';
 export function DoorAlert({ orderId, deadline }: { orderId: string; deadline: string }) {
   const { t } = useTranslation('tracking');
   const townTime = useTownTime();
-  const isOnline = useIsOnline();
-  const answer = useOrderAction('answerDoor', orderId);
+  const answer = useOrderStep('answerDoor', orderId, { done: t('door.answered') });
 
   return (
     <>
@@ -23,12 +19,7 @@ export function DoorAlert({ orderId, deadline }: { orderId: string; deadline: st
         title={t('door.title')}
         message={t('door.message', atTime(townTime(deadline)))}
       />
-      <Button
-        label={t('door.answer')}
-        busy={answer.isPending}
-        disabled={!isOnline}
-        onPress={() => answer.mutateAsync().then(() => showToast(t('door.answered')), showFailure)}
-      />
+      <Button label={t('door.answer')} {...answer.button} onPress={() => answer.take()} />
     </>
   );
 }

@@ -4,10 +4,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useLanguage } from '../../hooks/useLanguage';
-import { useOrderAction } from '../../hooks/useOrderAction';
-import { messageOf } from '../../services/core/ApiError';
-import { useIsOnline } from '../../state/link';
-import { showToast } from '../../state/toasts';
+import { useOrderStep } from '../../hooks/useOrderStep';
 import { size } from '../../theme';
 import { AppText, Banner, Button, Column, FormField, Picture, Sheet } from '../shared';
 import { StarPicker } from './Stars';
@@ -22,18 +19,12 @@ interface RateSheetProps {
 
 export function RateSheet({ order, visible, onClose }: RateSheetProps) {
   const { t } = useTranslation(['tracking', 'common']);
-  const isOnline = useIsOnline();
-  const rate = useOrderAction('rateOrder', order.id);
+  const rate = useOrderStep('rateOrder', order.id, { done: t('rate.thanks'), inModal: true });
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(ratingForm, issuesIn(useLanguage())),
     defaultValues: { stars: 0, comment: '' },
   });
   const { value: stars, onChange: pickStars } = useController({ control, name: 'stars' }).field;
-
-  function thank() {
-    showToast(t('rate.thanks'));
-    onClose();
-  }
 
   return (
     <Sheet
@@ -42,13 +33,13 @@ export function RateSheet({ order, visible, onClose }: RateSheetProps) {
       onClose={onClose}
       footer={
         <>
-          {rate.error && <Banner tone="red" message={messageOf(rate.error)} />}
+          {rate.failure !== undefined && <Banner tone="red" message={rate.failure} />}
           <Button
             label={t('rate.send')}
-            busy={rate.isPending}
-            disabled={stars === 0 || !isOnline}
-            reason={isOnline ? undefined : t('common:needsConnection')}
-            onPress={handleSubmit(rating => rate.mutate(rating, { onSuccess: thank }))}
+            busy={rate.button.busy}
+            disabled={stars === 0 || rate.button.disabled}
+            reason={rate.button.disabled ? t('common:needsConnection') : undefined}
+            onPress={handleSubmit(rate.take)}
           />
           <Button variant="link" compact label={t('common:notNow')} onPress={onClose} />
         </>

@@ -1,4 +1,5 @@
 import { test as base, expect } from '@playwright/test';
+import { tileRoutes } from '../../../dev/town/tiles';
 import { serveBuiltEntry } from '../../../dev/web';
 import { startTestServer } from '../../support/server';
 import { launchChromium } from './chromium';
@@ -22,7 +23,7 @@ export const test = base.extend({
 
   /** Each test has a server, a database and a clock of its own. */
   async server({ serverOptions }, provide) {
-    const server = await startTestServer(serverOptions);
+    const server = await startTestServer({ routers: [tileRoutes()], ...serverOptions });
     await provide(server);
     await server.close();
   },

@@ -15,6 +15,19 @@ const HARMLESS = [
   /WebSocket connection to .* failed/,
 ];
 
+/** A list that grows with each error that the page logs or throws. */
+export function consoleErrorsOf(page) {
+  const errors = [];
+  page.on('pageerror', error => errors.push(error.stack ?? error.message));
+  page.on('console', message => {
+    const line = `${message.text()} ${message.location().url}`;
+    if (message.type() === 'error' && !HARMLESS.some(pattern => pattern.test(line))) {
+      errors.push(line);
+    }
+  });
+  return errors;
+}
+
 /** A sign-in of the phone's own, since a refresh token cannot be shared with the test's client. */
 async function secretsOf(server, { phone, language, deviceKey }) {
   const { connection } = await signInByInbox(server.url, phone, { language, deviceKey });
@@ -50,14 +63,7 @@ export async function openPhoneIn(
   });
 
   const page = await context.newPage();
-  const errors = [];
-  page.on('pageerror', error => errors.push(error.stack ?? error.message));
-  page.on('console', message => {
-    const line = `${message.text()} ${message.location().url}`;
-    if (message.type() === 'error' && !HARMLESS.some(pattern => pattern.test(line))) {
-      errors.push(line);
-    }
-  });
+  const errors = consoleErrorsOf(page);
   const devTools = await context.newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: size.insets ?? {} });
   await page.goto(`${webUrl}/phone.html?phone=test`);
