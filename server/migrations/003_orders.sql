@@ -96,11 +96,15 @@ create index on orders (customer_id, created_at, id);
 create index on orders (store_id, created_at, id);
 create index on orders (driver_id, created_at, id) where driver_id is not null;
 
--- These hold only open orders, so the work of the day does not grow with the past.
+-- These hold only open orders, so the work of the day does not grow with the past. Statistics
+-- taken at night show them all empty, and so alike: each `is not null` keeps the planner from
+-- reading one of them whole in place of another.
 create unique index one_order_per_driver on orders (driver_id)
   where closed_at is null and driver_id is not null;
-create index open_orders_of_customer on orders (customer_id, created_at, id) where closed_at is null;
-create index open_orders_of_store on orders (store_id, created_at, id) where closed_at is null;
+create index open_orders_of_customer on orders (customer_id, created_at)
+  where closed_at is null and customer_id is not null;
+create index open_orders_of_store on orders (store_id, created_at)
+  where closed_at is null and store_id is not null;
 create index unanswered_orders on orders (answer_by) where status = 'placed';
 create index orders_under_way on orders (status)
   where status in ('accepted', 'preparing', 'ready', 'picked_up');

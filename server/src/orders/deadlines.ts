@@ -87,7 +87,8 @@ async function enforce(ctx: Context, { name, isDue, minutes, act }: Deadline) {
       await ctx.db.transaction(async tx => {
         // Asked again under the lock, since a person or another server may have come first.
         const order = await tx.row<LockedOrder>(
-          `${LOCKABLE_ORDERS} where o.id = $2 and ${isDue} for no key update of o skip locked`,
+          `${LOCKABLE_ORDERS} where o.id = $2 and ${isDue}
+           limit 1 for no key update of o skip locked`,
           [cutoff, id],
         );
         if (order) {
