@@ -16,7 +16,6 @@ export const catalog = bilingual(
       sortSections: 'Secciones',
       up: 'Subir {{name}}',
       down: 'Bajar {{name}}',
-      edit: 'Editar {{name}}',
       available: 'Disponible: {{name}}',
       more: 'Más opciones',
       empty: 'Tu menú está vacío',
@@ -88,8 +87,7 @@ export const catalog = bilingual(
       failed: 'No pudimos usar esa foto. Prueba con otra.',
     },
     queue: {
-      pending: 'Pendiente',
-      notSaved: 'No se guardó',
+      mark: { pending: 'Pendiente', refused: 'No se guardó' },
       heldUp_one: '{{count}} cambio guardado en tu teléfono. Se enviará solo al volver la señal.',
       heldUp_other:
         '{{count}} cambios guardados en tu teléfono. Se enviarán solos al volver la señal.',
@@ -258,7 +256,6 @@ export const catalog = bilingual(
       sortSections: 'Sections',
       up: 'Move {{name}} up',
       down: 'Move {{name}} down',
-      edit: 'Edit {{name}}',
       available: 'Available: {{name}}',
       more: 'More options',
       empty: 'Your menu is empty',
@@ -330,8 +327,7 @@ export const catalog = bilingual(
       failed: "We couldn't use that photo. Try another.",
     },
     queue: {
-      pending: 'Pending',
-      notSaved: 'Not saved',
+      mark: { pending: 'Pending', refused: 'Not saved' },
       heldUp_one:
         '{{count}} change is saved on your phone. It will be sent when the signal is back.',
       heldUp_other:

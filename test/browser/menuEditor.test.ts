@@ -1,12 +1,19 @@
 import { menuRows, openStore } from '../support/stores';
 import { expect, test } from './support/fixtures';
-import { button, enterProductWithPhoto, field, openMenuTab, saveSheet } from './support/menuEditor';
+import {
+  button,
+  enterProductWithPhoto,
+  field,
+  openMenuTab,
+  productRow,
+  saveSheet,
+} from './support/menuEditor';
 
 async function openEditor(server, openPhone, options) {
   const shop = await openStore(server);
   const phone = await openPhone(shop.owner, options);
   await openMenuTab(phone);
-  await expect(button(phone, 'Edit Tacos al pastor')).toBeVisible();
+  await expect(productRow(phone, 'Tacos al pastor')).toBeVisible();
   return { shop, phone };
 }
 
@@ -30,7 +37,7 @@ for (const restarts of [false, true]) {
       await openMenuTab(phone);
     }
 
-    const row = button(phone, 'Edit Tlayuda');
+    const row = productRow(phone, 'Tlayuda');
     await expect(row).toContainText('$95.50');
     await expect(row).toContainText(/pending/i);
     await button(phone, 'Retry photo: Tlayuda').click();
@@ -80,7 +87,7 @@ test('edits made offline arrive in order', async ({ server, openPhone }) => {
   await field(phone, 'Name').fill('Bebidas');
   await saveSheet(phone);
 
-  await button(phone, 'Edit Agua de jamaica').click();
+  await productRow(phone, 'Agua de jamaica').click();
   await phone.getByRole('dialog').getByRole('radio', { name: 'Bebidas' }).click();
   await field(phone, 'Price').fill('22,50');
   await saveSheet(phone);
@@ -133,7 +140,7 @@ test('an owner adds options, searches and removes a product', async ({ server, o
   const { shop, phone } = await openEditor(server, openPhone, { answers: { camera: 'blocked' } });
   expect(await phone.accessFaults()).toEqual([]);
 
-  await button(phone, 'Edit Tacos al pastor').click();
+  await productRow(phone, 'Tacos al pastor').click();
   await button(phone, 'Camera').click();
   await expect(phone.getByText('Huacal may not use the camera')).toBeVisible();
   await button(phone, 'Add option group').click();
@@ -162,11 +169,11 @@ test('an owner adds options, searches and removes a product', async ({ server, o
       priceCents: 6000,
       optionGroups: [{ name: 'Tortilla', min: 1, max: 1, options }],
     });
-  await expect(button(phone, 'Edit Tacos al pastor')).toContainText('$60');
+  await expect(productRow(phone, 'Tacos al pastor')).toContainText('$60');
 
   await phone.getByLabel('Search your menu').fill('JAMÁICA');
-  await expect(button(phone, 'Edit Tacos al pastor')).toBeHidden();
-  await button(phone, 'Edit Agua de jamaica').click();
+  await expect(productRow(phone, 'Tacos al pastor')).toBeHidden();
+  await productRow(phone, 'Agua de jamaica').click();
   await button(phone, 'Remove from menu').click();
   await button(phone, 'Remove').click();
   await expect(phone.getByText('Nothing by that name')).toBeVisible();

@@ -1,6 +1,6 @@
 import { menuRows, openStore } from '../support/stores';
 import { expect, test } from './support/fixtures';
-import { button, chooseMenuFile, openMenuTab, openTool } from './support/menuEditor';
+import { button, chooseMenuFile, openMenuTab, productRow, openTool } from './support/menuEditor';
 
 const PRICES = `Lista de precios;;
 Sección;Nombre;Precio
@@ -32,8 +32,8 @@ test('an owner previews a file, imports it, and exports what imports back unchan
   expect(await menuRows(shop)).toEqual(before);
 
   await button(phone, 'Import').click();
-  await expect(button(phone, 'Edit Taquiza para 20')).toContainText('$1,250.50');
-  await expect(button(phone, 'Edit Tacos al pastor')).toContainText('$55.50');
+  await expect(productRow(phone, 'Taquiza para 20')).toContainText('$1,250.50');
+  await expect(productRow(phone, 'Tacos al pastor')).toContainText('$55.50');
 
   await openTool(phone, 'Import and export');
   await button(phone, 'Export my menu').click();

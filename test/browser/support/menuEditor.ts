@@ -3,6 +3,8 @@ import { expect } from '@playwright/test';
 export const button = (within, name) => within.getByRole('button', { name, exact: true });
 export const field = (within, name) => within.getByRole('textbox', { name, exact: true });
 
+export const productRow = (phone, name) => phone.getByRole('button', { name: `${name}, $` });
+
 export const openMenuTab = phone => phone.getByRole('tab', { name: 'Menu' }).click();
 
 export async function openTool(phone, name) {

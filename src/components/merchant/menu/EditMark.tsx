@@ -18,7 +18,7 @@ export function EditMark({ mark }: { mark: 'pending' | 'refused' }) {
   }, []);
 
   if (mark === 'refused') {
-    return <Tag tone="red" icon={CircleAlert} label={t('queue.notSaved')} />;
+    return <Tag tone="red" icon={CircleAlert} label={t('queue.mark.refused')} />;
   }
-  return (isSlow || !isOnline) && <Tag tone="amber" icon={Clock} label={t('queue.pending')} />;
+  return (isSlow || !isOnline) && <Tag tone="amber" icon={Clock} label={t('queue.mark.pending')} />;
 }

@@ -27,13 +27,16 @@ export const ProductRow = memo(function ProductRowContent(props: ProductRowProps
   const { t } = useTranslation('catalog');
   const { name, available, optionGroups } = product;
   const price = formatPesosShort(product.priceCents);
+  const optionsNote = available && optionGroups.length > 0 && t('menu.withOptions');
+  const soldOut = !available && t('menu.soldOutTag');
+  const spoken = [name, price, optionsNote, soldOut, marks?.text && t(`queue.mark.${marks.text}`)];
 
   return (
     <Card style={styles.card}>
       <Row>
         <Tappable
-          label={t('menu.edit', { name })}
-          accessibilityHint={price}
+          label={spoken.filter(Boolean).join(', ')}
+          accessibilityHint={t('product.edit')}
           feedback="dim"
           onPress={() => onOpen({ product })}
           style={styles.body}
@@ -53,12 +56,12 @@ export const ProductRow = memo(function ProductRowContent(props: ProductRowProps
               <AppText weight="medium" color={available ? 'ink' : 'muted'}>
                 {price}
               </AppText>
-              {available && optionGroups.length > 0 && (
+              {optionsNote && (
                 <AppText variant="caption" color="muted">
-                  {t('menu.withOptions')}
+                  {optionsNote}
                 </AppText>
               )}
-              {!available && <Tag label={t('menu.soldOutTag')} />}
+              {soldOut && <Tag label={soldOut} />}
               {marks?.text && <EditMark mark={marks.text} />}
             </Row>
           </Column>
