@@ -12,6 +12,7 @@ import { map } from './map';
 import { money } from './money';
 import { notices } from './notices';
 import { order } from './order';
+import { problem } from './problem';
 import { shopping } from './shopping';
 import { signIn } from './signIn';
 import { tracking } from './tracking';
@@ -28,6 +29,7 @@ const topics = {
   money,
   notices,
   order,
+  problem,
   shopping,
   signIn,
   tracking,

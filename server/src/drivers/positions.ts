@@ -1,7 +1,13 @@
-import { encodeLine, type LiveRoute, type Point, type ReplyOf } from '@huacal/contract';
+import {
+  encodeLine,
+  isOpenOrder,
+  type LiveRoute,
+  type Point,
+  type ReplyOf,
+} from '@huacal/contract';
 import simplify from 'simplify-js';
 import type { Context } from '../core/context';
-import { found } from '../core/refusal';
+import { found, Refusal } from '../core/refusal';
 import { outlookOf, rideOf, type Journey, type Rider } from '../orders/eta';
 import { RIDER } from './rider';
 
@@ -22,8 +28,7 @@ const trackedOrders = (drivers: string) => `
   select o.id, o.version, o.status, o.customer_id, o.address_snapshot, o.promised_at, o.eta_at,
     o.distance_meters, o.ride_seconds, json_build_object('lat', s.lat, 'lng', s.lng) as store,
     case when o.driver_id is not null then ${RIDER} end as rider, d.last_seen_at
-  from orders o join stores s on s.id = o.store_id ${drivers} d on d.user_id = o.driver_id
-  where o.closed_at is null`;
+  from orders o join stores s on s.id = o.store_id ${drivers} d on d.user_id = o.driver_id`;
 
 function shortLine(line: Point[]) {
   const corners = simplify(
@@ -57,10 +62,13 @@ export async function readRoute(
 ): Promise<ReplyOf<'getOrderRoute'>> {
   const order = found(
     await ctx.db.row<Tracked>(
-      `${trackedOrders('left join drivers')} and o.id = $1 and $2 in (o.customer_id, o.driver_id)`,
+      `${trackedOrders('left join drivers')} where o.id = $1 and $2 in (o.customer_id, o.driver_id)`,
       [orderId, userId],
     ),
   );
+  if (!isOpenOrder(order)) {
+    throw new Refusal('not_found');
+  }
   const route = liveRouteOf(ctx, order);
   const storeToCustomer = route.driver ? shortLine(rideOf(ctx.town, order).line) : route.line;
   return { ...route, storeToCustomer };
@@ -75,7 +83,7 @@ export async function reportPosition(ctx: Context, driverId: string, { lat, lng 
          and (online or exists (select from orders where driver_id = $1 and closed_at is null))
        returning *
      )
-     ${trackedOrders('join moved')} and o.driver_id = $1`,
+     ${trackedOrders('join moved')} where o.driver_id = $1 and o.closed_at is null`,
     [driverId, lat, lng, ctx.clock.now()],
   );
   if (!order) {
