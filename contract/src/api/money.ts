@@ -4,9 +4,6 @@ import { cents, id, optionalText, timestamp } from '../fields';
 import { limits } from '../limits';
 import { route, type EventTable, type RefusalTable } from './route';
 
-export * from '../businessDays';
-export * from '../moneySums';
-
 const day = z.iso.date();
 const periodsAgo = z.coerce.number<number | string>().int().min(0).max(600).default(0);
 

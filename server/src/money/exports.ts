@@ -21,50 +21,60 @@ const PARTIES = {
   driver: plainText('(select name from users where id = x.driver_id)'),
 };
 
-/** Each takes the first day, the last day and the time zone. */
+const ORDER = {
+  code: 'code',
+  status: 'status',
+  business_day: `((closed_at at time zone $3) - ${DAY_START})::date`,
+  placed_at: townTime('created_at'),
+  closed_at: townTime('closed_at'),
+  ...PARTIES,
+  payment_method: 'payment_method',
+  payment_status: 'payment_status',
+  subtotal: pesos('subtotal_cents'),
+  delivery_fee: pesos('delivery_fee_cents'),
+  tip: pesos('tip_cents'),
+  total: pesos('total_cents'),
+  commission: pesos(`case status when 'delivered' then commission_cents else 0 end`),
+  cash_collected: pesos('cash_collected_cents'),
+  refunded: pesos(
+    `(select coalesce(sum(amount_cents), 0) from refunds where order_id = x.id and state = 'paid')`,
+  ),
+};
+
+const ENTRY = {
+  entry: 'x.id',
+  business_day: 'day',
+  at: townTime('at'),
+  kind: 'kind',
+  order_code: '(select code from orders where id = order_id)',
+  payment_method: 'method',
+  ...PARTIES,
+  note: plainText('note'),
+};
+
+const LINE = { party: 'party', account: 'account', amount: pesos('cents') };
+
+const selecting = (columns: Record<string, string>) =>
+  `select ${Object.entries(columns).map(([name, value]) => `${value} as "${name}"`)}`;
+
+/** Each query takes the first day, the last day and the time zone. */
 const SHEETS = {
   orders: {
-    columns: {
-      code: 'code',
-      status: 'status',
-      business_day: `((closed_at at time zone $3) - ${DAY_START})::date`,
-      placed_at: townTime('created_at'),
-      closed_at: townTime('closed_at'),
-      ...PARTIES,
-      payment_method: 'payment_method',
-      payment_status: 'payment_status',
-      subtotal: pesos('subtotal_cents'),
-      delivery_fee: pesos('delivery_fee_cents'),
-      tip: pesos('tip_cents'),
-      total: pesos('total_cents'),
-      commission: pesos('commission_cents'),
-      cash_collected: pesos('cash_collected_cents'),
-      refunded: pesos(
-        `(select coalesce(sum(amount_cents), 0) from refunds where order_id = x.id and state = 'paid')`,
-      ),
-    },
-    rows: `from orders x
+    header: Object.keys(ORDER),
+    query: `${selecting(ORDER)} from orders x
       where coalesce(closed_at, 'infinity')
         between (($1::date + ${DAY_START}) at time zone $3)
         and (($2::date + 1 + ${DAY_START} - interval '1 microsecond') at time zone $3)
       order by coalesce(closed_at, 'infinity')`,
   },
   ledger: {
-    columns: {
-      entry: 'x.id',
-      business_day: 'day',
-      at: townTime('at'),
-      kind: 'kind',
-      order_code: '(select code from orders where id = order_id)',
-      payment_method: 'method',
-      ...PARTIES,
-      party: 'party',
-      account: 'account',
-      amount: pesos('cents'),
-      note: plainText('note'),
-    },
-    rows: `from ledger_entries x join ledger_lines on entry_id = x.id
-      where day between $1 and $2 order by day, x.id`,
+    header: Object.keys({ ...ENTRY, ...LINE }),
+    // `offset 0` has an entry's cells worked out once, and not again for each of its lines.
+    query: `select * from (
+        ${selecting(ENTRY)} from ledger_entries x
+        where day between $1 and $2 order by day, id offset 0
+      ) e, lateral (${selecting(LINE)} from ledger_lines where entry_id = e.entry offset 0) l
+      order by business_day, entry`,
   },
 };
 
@@ -78,17 +88,16 @@ const asCsv = (rows: unknown[][]) => `${Papa.unparse(rows)}\r\n`;
 
 /** Writes one consistent snapshot, a batch at a time, so that memory stays flat. */
 export function exportSheet(ctx: Context, sheet: Sheet, span: Partial<DaySpan>, out: Writable) {
-  const { columns, rows } = SHEETS[sheet];
-  const selected = Object.entries(columns).map(([name, value]) => `${value} as "${name}"`);
+  const { header, query } = SHEETS[sheet];
   return ctx.db.transaction(async tx => {
-    await tx.run(`declare ${sheet}_sheet no scroll cursor for select ${selected.join()} ${rows}`, [
+    await tx.run(`declare ${sheet}_sheet no scroll cursor for ${query}`, [
       span.from ?? '-infinity',
       span.to ?? 'infinity',
       ctx.town.timeZone,
     ]);
     const nextBatch = () => tx.rows<object>(`fetch 2000 from ${sheet}_sheet`);
     async function* text() {
-      yield BYTE_ORDER_MARK + asCsv([Object.keys(columns)]);
+      yield BYTE_ORDER_MARK + asCsv([header]);
       for (let batch = await nextBatch(); batch.length > 0; batch = await nextBatch()) {
         yield asCsv(batch.map(Object.values));
       }

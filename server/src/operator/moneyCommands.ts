@@ -1,25 +1,17 @@
 import type { DaySpan } from '@huacal/contract';
 import { Argument, type Command } from 'commander';
 import type { Context } from '../core/context';
-import { found } from '../core/refusal';
 import { listBalances } from '../money/balances';
 import { accountHolder, adjustBalance, allowShortfall, recordTransfer } from '../money/corrections';
 import { exportSheet, sheets, type Sheet } from '../money/exports';
 import { listOpenHandovers, settleHandover } from '../money/handovers';
 import type { Party } from '../money/ledger';
-import type { OrderMoney } from '../money/orderMoney';
 import { refundOrder } from '../money/refunds';
+import { orderIdOf } from '../orders/admin';
+import { readOrder } from '../orders/read';
 import { idArgument, orderCodeArgument, reasonArgument } from './arguments';
 import type { Desk } from './desk';
 import { dayArgument, partyOption, pesosArgument, pesosOrZeroArgument } from './moneyArguments';
-
-const orderCoded = async (ctx: Context, code: string) =>
-  found(
-    await ctx.db.row<Pick<OrderMoney, 'id' | 'paymentMethod' | 'storeId' | 'driverId'>>(
-      'select id, payment_method, store_id, driver_id from orders where code = $1',
-      [code],
-    ),
-  );
 
 async function balanceOf(ctx: Context, holderId: string) {
   const { party, id, name, balanceCents } = await accountHolder(ctx.db, holderId);
@@ -40,7 +32,9 @@ async function adjust(
   if (options.to === options.bearer) {
     command.error('error: --to and --bearer must differ.');
   }
-  const order = options.order ? await orderCoded(ctx, options.order) : undefined;
+  const order = options.order
+    ? await readOrder(ctx.db, await orderIdOf(ctx.db, options.order))
+    : undefined;
   async function holderFor(party: Party) {
     if (party === 'platform') {
       return null;
@@ -73,7 +67,7 @@ function addCorrections(program: Command, desk: Desk): void {
     .requiredOption(...REASON)
     .action(
       desk.change(async (ctx, code: string, amountCents: number, { bearer, reason }: Blame) => {
-        const orderId = (await orderCoded(ctx, code)).id;
+        const orderId = await orderIdOf(ctx.db, code);
         const state = await refundOrder(ctx, { orderId, amountCents, bearer, reason });
         return { code, amountCents, bearer, state };
       }),
@@ -100,7 +94,7 @@ function addCorrections(program: Command, desk: Desk): void {
     .action(
       desk.change(
         async (ctx, code: string, amountCents: number | undefined, options: { reason: string }) => {
-          const orderId = (await orderCoded(ctx, code)).id;
+          const orderId = await orderIdOf(ctx.db, code);
           const allowed = await allowShortfall(ctx, { orderId, amountCents, ...options });
           return {
             allowedCents: allowed.allowedCents,
