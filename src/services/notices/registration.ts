@@ -21,7 +21,7 @@ export function keepPushRegistered(): () => void {
 
   async function register() {
     token = await push.register();
-    usePushPermission.setState({ isRefused: token === null });
+    usePushPermission.setState({ isRefused: !(await push.isAllowed()) });
     await tellServer();
   }
 
