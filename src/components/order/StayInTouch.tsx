@@ -6,6 +6,7 @@ import { useOccupation } from '../../hooks/useOccupation';
 import { openNotice } from '../../navigation/openNotice';
 import { followChat } from '../../services/chat/followChat';
 import { phone } from '../../services/core/phone';
+import { resendDelivery } from '../../services/driver/finishDelivery';
 import { reportPosition } from '../../services/driver/positionReports';
 import { followNotices } from '../../services/notices/inbox';
 import { keepPushRegistered } from '../../services/notices/registration';
@@ -21,6 +22,7 @@ export function StayInTouch() {
   useEffect(() => followChat(me.id), [me.id]);
   useEffect(followNotices, []);
   useEffect(keepPushRegistered, []);
+  useEffect(resendDelivery, []);
   useEffect(() => phone().push.onOpen(openNotice), []);
   useEffect(
     () =>
