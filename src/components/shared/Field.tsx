@@ -1,16 +1,18 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useState, type ReactNode, type Ref } from 'react';
+import { useContext, useRef, useState, type ReactNode, type Ref } from 'react';
 import {
   StyleSheet,
   TextInput,
   type StyleProp,
   type TextInputProps,
+  View,
   type ViewStyle,
 } from 'react-native';
 import { fonts, lettering, palette, radius, size, space } from '../../theme';
 import { AppText } from './AppText';
 import { IconDisc } from './Discs';
-import { Column, Row } from './Stacks';
+import { FocusedField } from './FormScroll';
+import { Row } from './Stacks';
 
 export interface FieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -41,9 +43,11 @@ export function Field({
   ...input
 }: FieldProps) {
   const [isFocused, setFocused] = useState(false);
+  const frame = useRef<View>(null);
+  const focusedField = useContext(FocusedField);
 
   return (
-    <Column gap="sm" style={style}>
+    <View ref={frame} collapsable={false} style={[styles.frame, style]}>
       <Row>
         <AppText weight="bold" grow aria-hidden>
           {label}
@@ -65,10 +69,14 @@ export function Field({
           {...input}
           onFocus={event => {
             setFocused(true);
+            focusedField.current = frame.current;
             onFocus?.(event);
           }}
           onBlur={event => {
             setFocused(false);
+            if (focusedField.current === frame.current) {
+              focusedField.current = null;
+            }
             onBlur?.(event);
           }}
           style={[bareInput, large && styles.large, input.multiline && styles.multiline]}
@@ -81,7 +89,7 @@ export function Field({
           {hint}
         </AppText>
       ) : null}
-    </Column>
+    </View>
   );
 }
 
@@ -95,20 +103,23 @@ export function FieldError({ message }: { message: string }) {
 }
 
 /** A text input with no edge of its own, for a box that draws the edge and the focus. */
-export const bareInput = {
-  flex: 1,
-  minWidth: 0,
-  minHeight: size.touch,
-  alignSelf: 'stretch',
-  padding: space.none,
-  fontFamily: fonts.regular,
-  fontSize: lettering.body.fontSize,
-  color: palette.ink,
-  outlineStyle: 'solid',
-  outlineWidth: 0,
-} as const;
+export const { bareInput } = StyleSheet.create({
+  bareInput: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.touch,
+    alignSelf: 'stretch',
+    padding: space.none,
+    fontFamily: fonts.regular,
+    fontSize: lettering.body.fontSize,
+    color: palette.ink,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});
 
 const styles = StyleSheet.create({
+  frame: { gap: space.sm },
   box: {
     minHeight: size.field,
     paddingHorizontal: space.lg,

@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: radius.photo,
   },
-  faded: { opacity: 0.6, filter: 'grayscale(1)' },
+  faded: { opacity: 0.7, filter: 'grayscale(1)' },
   photo: { width: '100%', height: '100%' },
   standIn: { width: '62%', height: '62%' },
 });

@@ -4,7 +4,7 @@ import { useContext, useState, type ReactNode, type Ref } from 'react';
 import {
   KeyboardAvoidingView,
   RefreshControl,
-  ScrollView,
+  type ScrollView,
   StatusBar,
   StyleSheet,
   View,
@@ -12,9 +12,11 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsKeyboardUp } from '../../hooks/useIsKeyboardUp';
 import { useIsOnline } from '../../state/link';
 import { depth, palette, space } from '../../theme';
 import { OfflineBanner } from './Banner';
+import { FormScroll } from './FormScroll';
 
 /** How much of the screen's foot the tab bar or the home bar covers. */
 export function useBottomInset(): number {
@@ -24,7 +26,7 @@ export function useBottomInset(): number {
 }
 
 /** A list's `refreshControl`, which spins only for a pull and never for a background refetch. */
-export function usePullToRefresh(refresh?: () => unknown) {
+export function usePullToRefresh(refresh?: () => unknown, coveredAtTop = 0) {
   const isOnline = useIsOnline();
   const [isRefreshing, setRefreshing] = useState(false);
   if (!refresh) {
@@ -42,6 +44,7 @@ export function usePullToRefresh(refresh?: () => unknown) {
     <RefreshControl
       refreshing={isRefreshing && isOnline}
       onRefresh={pull}
+      progressViewOffset={coveredAtTop}
       colors={[palette.brand]}
       tintColor={palette.brand}
     />
@@ -83,7 +86,8 @@ export function Screen({
   children,
 }: ScreenProps) {
   const { top } = useSafeAreaInsets();
-  const bottom = useBottomInset();
+  const inset = useBottomInset();
+  const bottom = useIsKeyboardUp() ? 0 : inset;
   const isOverTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const refreshControl = usePullToRefresh(onRefresh);
   const footerClearance = isOverTabs ? bottom + space.md : Math.max(bottom, space.md);
@@ -98,10 +102,9 @@ export function Screen({
       {offlineBanner && <OfflineBanner />}
       <View style={styles.fill}>
         {scroll ? (
-          <ScrollView
+          <FormScroll
             ref={scrollRef}
             tabIndex={0}
-            keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={[
               styles.content,
@@ -110,7 +113,7 @@ export function Screen({
             ]}
           >
             {children}
-          </ScrollView>
+          </FormScroll>
         ) : (
           children
         )}

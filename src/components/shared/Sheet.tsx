@@ -1,11 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, radius, size, space } from '../../theme';
 import { AppText } from './AppText';
 import { DiscardDialog } from './DiscardGuard';
+import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Row } from './Stacks';
@@ -55,16 +56,11 @@ export function Sheet({
             {closeButton}
           </Row>
         )}
-        <ScrollView
-          ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
-          style={styles.scroll}
-          contentContainerStyle={styles.body}
-        >
+        <FormScroll ref={scrollRef} style={styles.scroll} contentContainerStyle={styles.body}>
           {hero}
           {hero && <Row style={styles.underHero}>{heading}</Row>}
           {children}
-        </ScrollView>
+        </FormScroll>
         {hero && <View style={styles.overHero}>{closeButton}</View>}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
@@ -97,12 +93,13 @@ const styles = StyleSheet.create({
     width: size.disc,
     height: space.xs,
     marginTop: space.sm,
+    marginBottom: space.xs,
     borderRadius: radius.round,
     backgroundColor: palette.handle,
   },
   heading: { paddingHorizontal: space.lg, paddingVertical: space.xs },
   underHero: { marginBottom: -space.md },
-  overHero: { position: 'absolute', top: space.xl, right: size.icon },
+  overHero: { position: 'absolute', top: space.xl + space.xs, right: size.icon },
   scroll: { flexGrow: 0 },
   body: { gap: space.lg, padding: space.lg, paddingTop: space.sm },
   footer: {

@@ -62,20 +62,11 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
               onPress={open}
               style={styles.tab}
             >
-              <View>
-                {tabBarIcon?.({
-                  focused,
-                  size: size.tabIcon,
-                  color: focused ? palette.brand : palette.muted,
-                })}
-                {tabBarBadge ? (
-                  <View style={styles.badge}>
-                    <AppText variant="tag" color="white" numberOfLines={1} allowFontScaling={false}>
-                      {tabBarBadge}
-                    </AppText>
-                  </View>
-                ) : null}
-              </View>
+              {tabBarIcon?.({
+                focused,
+                size: size.tabIcon,
+                color: focused ? palette.brand : palette.muted,
+              })}
               <AppText
                 variant="tag"
                 weight={focused ? 'bold' : 'medium'}
@@ -85,6 +76,13 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
               >
                 {title}
               </AppText>
+              {tabBarBadge ? (
+                <View style={styles.badge}>
+                  <AppText variant="tag" color="white" numberOfLines={1} allowFontScaling={false}>
+                    {tabBarBadge}
+                  </AppText>
+                </View>
+              ) : null}
             </Tappable>
           );
         })}
@@ -106,8 +104,9 @@ const styles = StyleSheet.create({
   tab: { flex: 1, minHeight: size.tabBar, alignItems: 'center', gap: space.xs },
   badge: {
     position: 'absolute',
-    top: -space.sm,
-    right: -space.md,
+    top: space.xxs,
+    left: '50%',
+    marginLeft: space.xs,
     minWidth: size.icon,
     height: size.icon,
     alignItems: 'center',
