@@ -1,0 +1,110 @@
+import { billOf, formatPesosShort } from '@huacal/contract';
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
+import { useBasket } from '../../state/basket';
+import { depth, motion, palette, radius, size, space } from '../../theme';
+import { countOf } from '../../utils/basket';
+import { AppText, Column, Picture, Row, SpringIn, Tappable } from '../shared';
+
+const HEIGHT = 60;
+const PHOTOS = 3;
+
+/** The room that a list leaves at its end for the capsule. */
+export const CAPSULE_CLEARANCE = HEIGHT + space.xxl;
+
+/** The green capsule that floats over Home and a store while the basket holds something. */
+export function BasketCapsule({ lift }: { lift: number }) {
+  const { t } = useTranslation('shopping');
+  const navigation = useNavigation();
+  const basket = useBasket();
+  const count = countOf(basket?.lines ?? []);
+
+  const swell = useSharedValue(1);
+  useEffect(() => {
+    const beat = { duration: motion.quickMs / 2 };
+    swell.set(withSequence(withTiming(1.05, beat), withTiming(1, beat)));
+  }, [count, swell]);
+  const rise = useAnimatedStyle(() => ({
+    transform: [{ translateY: withTiming(-lift, { duration: motion.calmMs }) }],
+  }));
+  const pulse = useAnimatedStyle(() => ({ transform: [{ scale: swell.get() }] }));
+
+  if (!basket) {
+    return null;
+  }
+  const summary = `${t('products', { count })} · ${formatPesosShort(billOf(basket.lines, 0, 0).subtotalCents)}`;
+
+  return (
+    <Animated.View style={[styles.dock, rise]}>
+      <SpringIn from={HEIGHT}>
+        <Animated.View style={pulse}>
+          <Tappable
+            label={`${t('basket.see')}, ${summary}`}
+            haptic
+            onPress={() => navigation.navigate('Basket', undefined, { pop: true })}
+            style={styles.capsule}
+          >
+            <Row gap="none">
+              {basket.lines.slice(-PHOTOS).map((line, position) => (
+                <Picture
+                  key={line.key}
+                  path={line.photoUrl}
+                  category={basket.store.category}
+                  size={size.touch}
+                  thumbnail
+                  style={[styles.photo, position > 0 && styles.overlap]}
+                />
+              ))}
+            </Row>
+            <Column style={styles.words}>
+              <AppText weight="bold" color="white" numberOfLines={1}>
+                {t('basket.see')}
+              </AppText>
+              <AppText variant="caption" color="white">
+                {summary}
+              </AppText>
+            </Column>
+            <View style={styles.chevron}>
+              <ChevronRight size={size.icon} strokeWidth={3} color={palette.white} />
+            </View>
+          </Tappable>
+        </Animated.View>
+      </SpringIn>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: { position: 'absolute', bottom: space.md, alignSelf: 'center', maxWidth: '94%' },
+  capsule: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: HEIGHT,
+    padding: space.sm,
+    paddingRight: space.md,
+    borderRadius: radius.round,
+    backgroundColor: palette.green,
+    ...depth.floating,
+  },
+  photo: { borderRadius: radius.round, borderWidth: 2, borderColor: palette.green },
+  overlap: { marginLeft: -size.icon },
+  words: { flexShrink: 1 },
+  chevron: {
+    width: size.chip,
+    height: size.chip,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: palette.greenDeep,
+  },
+});

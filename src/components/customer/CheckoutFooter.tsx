@@ -1,0 +1,77 @@
+import { formatPesos } from '@huacal/contract';
+import { useNavigation } from '@react-navigation/native';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useTranslation } from 'react-i18next';
+import type { Checkout } from '../../hooks/useCheckout';
+import { useIsKeyboardUp } from '../../hooks/useIsKeyboardUp';
+import { useSavedCard } from '../../hooks/useSavedCard';
+import { useIsOnline } from '../../state/link';
+import { AppText, Button, Column, IconDisc, Row, Tappable } from '../shared';
+import { CheckoutNotice } from './CheckoutNotice';
+
+export function CheckoutFooter({ checkout, onPlace }: { checkout: Checkout; onPlace: () => void }) {
+  const { t } = useTranslation(['shopping', 'common']);
+  // On a small phone the keyboard leaves room for the field or the address, not both.
+  const isKeyboardUp = useIsKeyboardUp();
+  const isOnline = useIsOnline();
+  const savedCard = useSavedCard();
+  const { address, choices, bill, changes, obstacles, placing } = checkout;
+
+  const reason = [
+    !isOnline && t('common:needsConnection'),
+    !address && t('checkout.needsAddress'),
+    choices.method === 'card' && savedCard.data?.card === null && t('checkout.needsCard'),
+  ].find(words => words !== false);
+
+  return (
+    <>
+      <CheckoutNotice {...checkout} />
+      {!isKeyboardUp && <DeliveryRow {...checkout} />}
+      <Button
+        label={t('checkout.place')}
+        amount={formatPesos(bill.totalCents)}
+        trailingIcon={ArrowRight}
+        busy={placing.status === 'sending'}
+        disabled={reason !== undefined || changes.length > 0 || obstacles.length > 0}
+        reason={reason}
+        onPress={onPlace}
+      />
+    </>
+  );
+}
+
+function DeliveryRow({ address, placing }: Checkout) {
+  const { t } = useTranslation('shopping');
+  const navigation = useNavigation();
+  return address ? (
+    <Tappable
+      label={`${t('home.changeAddress')}: ${address.label}, ${address.text}`}
+      feedback="dim"
+      disabled={placing.status === 'sending'}
+      onPress={() => navigation.navigate('AddressBook', { choosing: true })}
+    >
+      <Row gap="md">
+        <IconDisc icon={MapPin} square />
+        <Column grow>
+          <AppText weight="medium" numberOfLines={1}>
+            {t('home.deliverTo', { label: address.label })}
+          </AppText>
+          <AppText variant="caption" color="muted" numberOfLines={1}>
+            {address.text}
+          </AppText>
+        </Column>
+        <AppText variant="caption" weight="bold" color="brandText">
+          {t('checkout.changeAddress')}
+        </AppText>
+      </Row>
+    </Tappable>
+  ) : (
+    <Button
+      variant="dashed"
+      icon={MapPin}
+      label={t('checkout.addAddress')}
+      onPress={() => navigation.navigate('AddressEditor', { choosing: true })}
+    />
+  );
+}

@@ -1,0 +1,122 @@
+import { formatPesos, formatPesosShort, limits, priceLine, type Product } from '@huacal/contract';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type ScrollView } from 'react-native';
+import { useBasketFiller } from '../../hooks/useBasketFiller';
+import { phone } from '../../services/core/phone';
+import { radius } from '../../theme';
+import { lineOf, type BasketStore } from '../../utils/basket';
+import { AppText, Banner, Button, Column, Field, Picture, Row, Sheet, Stepper } from '../shared';
+import { ClearBasketDialog } from './ClearBasketDialog';
+import { OptionGroupChoice } from './OptionGroupChoice';
+
+interface ItemSheetProps {
+  store: BasketStore;
+  product: Product;
+  visible: boolean;
+  onClose: () => void;
+}
+
+/** One product with its options, note and quantity. */
+export function ItemSheet({ store, product, visible, onClose }: ItemSheetProps) {
+  const { t } = useTranslation('shopping');
+  const { fill, question } = useBasketFiller();
+  const [qty, setQty] = useState(1);
+  const [note, setNote] = useState('');
+  const [optionIds, setOptionIds] = useState<string[]>([]);
+  const [insists, setInsists] = useState(false);
+  const [tooMany, setTooMany] = useState<string>();
+  const scroll = useRef<ScrollView>(null);
+  const groupTops = useRef<Record<string, number>>({});
+  const { unitPriceCents, faults } = priceLine(product, optionIds);
+
+  function add() {
+    const unmet = faults.find(fault => fault.kind !== 'gone');
+    if (unmet) {
+      setInsists(true);
+      phone().device.haptic('error');
+      scroll.current?.scrollTo({ y: groupTops.current[unmet.groupId] });
+    } else if (visible) {
+      // A second tap while the sheet slides away must not add the line again.
+      fill({
+        store,
+        lines: [lineOf(product, { qty, optionIds, note })],
+        onDone: onClose,
+        onTooMany: setTooMany,
+      });
+    }
+  }
+
+  return (
+    <Sheet
+      visible={visible}
+      onClose={onClose}
+      title={product.name}
+      dirty={note.trim() !== ''}
+      scrollRef={scroll}
+      hero={
+        product.photoUrl ? (
+          <Picture path={product.photoUrl} category={store.category} style={styles.photo} />
+        ) : undefined
+      }
+      footer={
+        <>
+          {tooMany ? <Banner message={tooMany} /> : null}
+          <Row>
+            <Stepper
+              label={t('product.quantity')}
+              value={qty}
+              {...limits.quantity}
+              onChange={setQty}
+            />
+            <Button
+              variant="green"
+              label={t(product.available ? 'product.add' : 'product.soldOut')}
+              spokenLabel={`${t('product.addToBasket')}, ${formatPesos(unitPriceCents * qty)}`}
+              amount={formatPesosShort(unitPriceCents * qty)}
+              disabled={!product.available}
+              onPress={add}
+              style={styles.add}
+            />
+          </Row>
+        </>
+      }
+    >
+      <Column gap="xs">
+        {product.description ? <AppText color="muted">{product.description}</AppText> : null}
+        <AppText variant="title" color="brandText">
+          {formatPesosShort(product.priceCents)}
+        </AppText>
+      </Column>
+      {product.optionGroups.map(group => (
+        <OptionGroupChoice
+          key={group.id}
+          group={group}
+          optionIds={optionIds}
+          onChange={setOptionIds}
+          insists={insists}
+          onLayout={event => {
+            groupTops.current[group.id] = event.nativeEvent.layout.y;
+          }}
+        />
+      ))}
+      <Field
+        label={t('product.note')}
+        placeholder={t(
+          store.category === 'restaurant' ? 'product.dishNoteHint' : 'product.noteHint',
+        )}
+        value={note}
+        onChangeText={setNote}
+        maxLength={limits.lineNote}
+        showCount
+        multiline
+      />
+      <ClearBasketDialog {...question} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { aspectRatio: 16 / 9, borderRadius: radius.card },
+  add: { flex: 1 },
+});

@@ -1,0 +1,82 @@
+import { formatPesosShort, limits, type Product, type StoreCategory } from '@huacal/contract';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { takeOneOut, useQuantityInBasket } from '../../state/basket';
+import { size, space } from '../../theme';
+import { AddControl, AppText, Card, Column, Picture, Row, Tag, Tappable } from '../shared';
+
+interface ProductTileProps {
+  product: Product;
+  category: StoreCategory;
+  onOpen: (product: Product) => void;
+  onAddOne: (product: Product) => void;
+}
+
+export const ProductTile = memo(function ProductTileBody({
+  product,
+  category,
+  onOpen,
+  onAddOne,
+}: ProductTileProps) {
+  const { t } = useTranslation('shopping');
+  const { id, name, description, available } = product;
+  const quantity = useQuantityInBasket(id);
+  const price = formatPesosShort(product.priceCents);
+  const color = available ? 'ink' : 'muted';
+
+  return (
+    <Card style={[styles.tile, !available && styles.flat]}>
+      <Tappable
+        label={`${name}, ${available ? price : t('product.soldOut')}`}
+        disabled={!available}
+        feedback="dim"
+        onPress={() => onOpen(product)}
+        style={styles.face}
+      >
+        <Picture
+          path={product.photoUrl}
+          category={category}
+          thumbnail
+          faded={!available}
+          style={styles.photo}
+        />
+        <Column style={styles.words}>
+          <AppText weight="bold" color={color} numberOfLines={3}>
+            {name}
+          </AppText>
+          {description ? (
+            <AppText variant="caption" color="muted" numberOfLines={2}>
+              {description}
+            </AppText>
+          ) : null}
+        </Column>
+      </Tappable>
+      <Row spread wrap gap="none" style={styles.foot}>
+        <AppText variant={price.length > 5 ? 'body' : 'title'} weight="bold" color={color}>
+          {price}
+        </AppText>
+        {available ? (
+          <AddControl
+            name={name}
+            addLabel={t('product.add')}
+            value={quantity}
+            max={Math.max(quantity, limits.quantity.max)}
+            onChange={next => (next > quantity ? onAddOne(product) : takeOneOut(id))}
+          />
+        ) : (
+          <Tag label={t('product.soldOut')} />
+        )}
+      </Row>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  tile: { flex: 1, gap: space.none, padding: space.sm, paddingBottom: space.xxs },
+  flat: { boxShadow: 'none' },
+  face: { flexGrow: 1, justifyContent: 'flex-start', gap: 6 },
+  photo: { aspectRatio: 5 / 3 },
+  words: { paddingHorizontal: space.xs },
+  foot: { minHeight: size.touch, paddingLeft: space.xs },
+});

@@ -1,0 +1,95 @@
+import { formatPesosShort, type NearbyStore } from '@huacal/contract';
+import { useNavigation } from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useOpeningWords } from '../../hooks/useOpeningWords';
+import { palette, radius, size, space } from '../../theme';
+import { formatDistance } from '../../utils/distance';
+import { AppText, Card, Column, ListRow, Picture, Row, Rule, Tappable } from '../shared';
+import { DeliveryFacts, OpenTag, RatingFact } from './StoreFacts';
+
+/** A store on Home, with the products that a search found in it. */
+export const StoreCard = memo(function StoreCardBody({ store }: { store: NearbyStore }) {
+  const { t } = useTranslation(['shopping', 'common']);
+  const navigation = useNavigation();
+  const openingWords = useOpeningWords(store);
+  const { id: storeId, name, category, openNow } = store;
+  const kindAndDistance = `${t(`common:category.${category}`)} · ${formatDistance(store.distanceMeters)}`;
+  const spokenTerms = openNow
+    ? [
+        t('store.open'),
+        t('store.minutes', { minutes: store.etaMinutes }),
+        `${t('store.fee')} ${formatPesosShort(store.deliveryFeeCents)}`,
+      ]
+    : [t('store.closed'), openingWords];
+
+  return (
+    <Card style={[styles.card, !openNow && styles.closed]}>
+      <Tappable
+        label={[name, kindAndDistance, ...spokenTerms].join(', ')}
+        feedback="dim"
+        onPress={() => navigation.navigate('StoreMenu', { storeId })}
+      >
+        {openNow && store.coverUrl && store.matches.length === 0 ? (
+          <Picture path={store.coverUrl} category={category} thumbnail style={styles.cover} />
+        ) : null}
+        <Row gap="md" top style={styles.facts}>
+          <Picture
+            path={store.logoUrl}
+            category={category}
+            size={size.logo}
+            thumbnail
+            faded={!openNow}
+          />
+          <Column grow gap="xxs">
+            <Row top>
+              <AppText weight="bold" color={openNow ? 'ink' : 'muted'} grow numberOfLines={2}>
+                {name}
+              </AppText>
+              <OpenTag openNow={openNow} />
+            </Row>
+            <Row spread>
+              <AppText variant="caption" color="muted" grow>
+                {kindAndDistance}
+              </AppText>
+              <RatingFact rating={store.rating} />
+            </Row>
+            {openNow ? (
+              <Row gap="md" wrap style={styles.terms}>
+                <DeliveryFacts {...store} />
+              </Row>
+            ) : (
+              <Row gap="xs" style={styles.terms}>
+                <Clock size={size.inlineIcon} color={palette.muted} />
+                <AppText variant="caption" color="muted" grow>
+                  {openingWords}
+                </AppText>
+              </Row>
+            )}
+          </Column>
+        </Row>
+      </Tappable>
+      {store.matches.map(product => (
+        <Column key={product.id} style={styles.match}>
+          <Rule dashed />
+          <ListRow
+            label={product.name}
+            value={formatPesosShort(product.priceCents)}
+            onPress={() => navigation.navigate('StoreMenu', { storeId, productId: product.id })}
+          />
+        </Column>
+      ))}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: space.none, padding: space.sm, marginHorizontal: space.lg, marginBottom: space.md },
+  closed: { boxShadow: 'none' },
+  cover: { height: 116, marginBottom: space.sm, borderRadius: radius.photo },
+  facts: { padding: space.xs },
+  terms: { marginTop: space.xxs, rowGap: space.xxs },
+  match: { marginTop: space.sm, marginBottom: -space.sm, paddingHorizontal: space.xs },
+});

@@ -1,0 +1,70 @@
+import Search from 'lucide-react-native/icons/search';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { phone } from '../../services/core/phone';
+import { size, space } from '../../theme';
+import { AppText, BackButton, Button, IconButton, OfflineBanner, Row, SearchBox } from '../shared';
+
+export const STORE_BAR_HEIGHT = size.header + space.sm;
+
+interface StoreTopBarProps {
+  name: string;
+  /** The cover has scrolled away, so the bar needs a ground and the store's name. */
+  isSolid: boolean;
+  /** Undefined while the search box is closed. */
+  search: string | undefined;
+  onSearch: (text: string | undefined) => void;
+  children?: ReactNode;
+}
+
+/** Back and search over a store's cover, which become a glass header as the menu scrolls. */
+export function StoreTopBar({ name, isSolid, search, onSearch, children }: StoreTopBarProps) {
+  const { t } = useTranslation(['shopping', 'common']);
+  const { top } = useSafeAreaInsets();
+  const { Frost } = phone().surfaces;
+
+  return (
+    <View style={[styles.bar, search === undefined && styles.floating]}>
+      {isSolid && <Frost blur={20} />}
+      <View style={{ height: top }} />
+      {search === undefined ? (
+        <Row spread style={styles.row}>
+          <BackButton />
+          {isSolid && (
+            <AppText role="heading" variant="title" grow numberOfLines={1}>
+              {name}
+            </AppText>
+          )}
+          <IconButton icon={Search} label={t('store.search')} onPress={() => onSearch('')} />
+        </Row>
+      ) : (
+        <Row gap="md" style={styles.row}>
+          <SearchBox
+            label={t('store.search')}
+            value={search}
+            onChangeText={onSearch}
+            autoFocus
+            style={styles.search}
+          />
+          <Button
+            variant="link"
+            compact
+            label={t('common:cancel')}
+            onPress={() => onSearch(undefined)}
+          />
+        </Row>
+      )}
+      {children}
+      <OfflineBanner />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { zIndex: 1, pointerEvents: 'box-none' },
+  floating: { position: 'absolute', top: 0, left: 0, right: 0 },
+  row: { height: STORE_BAR_HEIGHT, paddingHorizontal: space.lg, pointerEvents: 'box-none' },
+  search: { flex: 1 },
+});

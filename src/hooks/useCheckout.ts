@@ -1,0 +1,129 @@
+import { billOf, formatPesos, limits, type CartChange, type PaymentMethod } from '@huacal/contract';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { phone } from '../services/core/phone';
+import { isAttemptAt, quoteQuery } from '../services/customer/checkout.service';
+import { setBasket } from '../state/basket';
+import { useAttempt } from '../state/placing';
+import { canBeTaken, itemsOf, shortfallOf, withChangesTaken, type Basket } from '../utils/basket';
+import { useChosenAddress } from './useAddresses';
+import { usePlacing } from './usePlacing';
+import { useTown } from './useTown';
+
+const RECHECK_MS = 60_000;
+
+/** An amount is null while its field holds something unreadable. */
+export interface PaymentChoices {
+  method: PaymentMethod;
+  payWith: 'exact' | number | null;
+  tipCents: number | null;
+}
+
+function firstChoices(basket: Basket): PaymentChoices {
+  const { attempt } = useAttempt.getState();
+  const sent = attempt && isAttemptAt(attempt, basket) ? attempt.request : undefined;
+  return {
+    method: sent?.paymentMethod ?? 'cash',
+    payWith: sent?.cashPayWithCents ?? 'exact',
+    tipCents: sent?.tipCents ?? 0,
+  };
+}
+
+/** The customer's choices at Checkout, what stands in the order's way, and placing it. */
+export function useCheckout(basket: Basket) {
+  const { t } = useTranslation(['shopping', 'common']);
+  const { store, lines } = basket;
+  const town = useTown();
+  const { address } = useChosenAddress();
+  const { data: quote, refetch } = useQuery({
+    ...quoteQuery(basket, address),
+    refetchInterval: RECHECK_MS,
+  });
+  const placing = usePlacing(refetch);
+  const [choices, setChoices] = useState(() => firstChoices(basket));
+  const [hasTried, setTried] = useState(false);
+
+  const { method, payWith, tipCents } = choices;
+  const bill = billOf(lines, store.deliveryFeeCents, tipCents ?? 0);
+  const acceptsCard = quote?.acceptsCard ?? (town.takesCards && store.acceptsCard);
+
+  const changes = quote?.changes.filter(canBeTaken) ?? [];
+  const shortfall = shortfallOf(basket);
+  const obstacles: CartChange[] =
+    quote?.changes.filter(change => !canBeTaken(change)) ?? (shortfall ? [shortfall] : []);
+  if (method === 'cash' && bill.totalCents > town.cashLimitCents) {
+    obstacles.push({ kind: 'cash_limit', limitCents: town.cashLimitCents });
+  }
+  if (method === 'card' && !acceptsCard) {
+    obstacles.push({ kind: 'no_cards' });
+  }
+
+  function faultIn(cents: number | null, min: number, max: number): string | undefined {
+    if (cents === null) {
+      return t('common:pesos.empty');
+    }
+    if (cents < min) {
+      return t('checkout.payAtLeast', { amount: formatPesos(min) });
+    }
+    return cents > max ? t('checkout.atMost', { amount: formatPesos(max) }) : undefined;
+  }
+  const payWithCents = payWith === 'exact' ? bill.totalCents : payWith;
+  const payWithFault =
+    method === 'cash' ? faultIn(payWithCents, bill.totalCents, limits.amountCents) : undefined;
+  const tipFault = faultIn(tipCents, 0, limits.tipCents);
+
+  function forgetRefusal() {
+    if (placing.status === 'refused') {
+      placing.dismiss();
+    }
+  }
+
+  return {
+    address,
+    choices,
+    bill,
+    acceptsCard,
+    changes,
+    obstacles,
+    placing,
+    // A field that is being retyped is not yet at fault.
+    payWithError: hasTried || payWith !== null ? payWithFault : undefined,
+    tipError: hasTried || tipCents !== null ? tipFault : undefined,
+
+    choose(change: Partial<PaymentChoices>) {
+      if (placing.status !== 'sending') {
+        forgetRefusal();
+        setChoices(held => ({ ...held, ...change }));
+      }
+    },
+
+    takeChanges() {
+      forgetRefusal();
+      setBasket(quote ? withChangesTaken(basket, quote) : basket);
+    },
+
+    /** Answers with the field that stopped the order, if one did. */
+    place(): 'payWith' | 'tip' | undefined {
+      setTried(true);
+      if (payWithFault || tipFault) {
+        phone().device.haptic('error');
+        return payWithFault ? 'payWith' : 'tip';
+      }
+      if (address && placing.status !== 'sending') {
+        placing.send({
+          storeId: store.id,
+          addressId: address.id,
+          items: itemsOf(lines),
+          tipCents: bill.tipCents,
+          totalCents: bill.totalCents,
+          paymentMethod: method,
+          cashPayWithCents: method === 'cash' ? payWithCents : undefined,
+        });
+      }
+      return undefined;
+    },
+  };
+}
+
+export type Checkout = ReturnType<typeof useCheckout>;

@@ -1,0 +1,43 @@
+import { foldText, openingsAt, type StoreCategory } from '@huacal/contract';
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import {
+  nearbyStoresQuery,
+  storeSearchQuery,
+  type Origin,
+} from '../services/customer/stores.service';
+import { useIsOnline } from '../state/link';
+import { useNow } from './useNow';
+import { useSettledText } from './useSettledText';
+import { useTown } from './useTown';
+
+/** Open stores by distance, then closed ones. With no signal, search looks at the kept names. */
+export function useNearbyStores(
+  origin: Origin,
+  category: StoreCategory | undefined,
+  typed: string,
+) {
+  const { timeZone } = useTown();
+  const now = useNow(30_000);
+  const sought = useSettledText(foldText(typed));
+  const asksServer = useIsOnline() && sought !== '';
+  const nearby = useQuery({ ...nearbyStoresQuery(origin), subscribed: useIsFocused() });
+  const found = useQuery(storeSearchQuery(origin, asksServer ? sought : ''));
+  const { data: stores, error, isFetching, refetch } = asksServer ? found : nearby;
+
+  const data = useMemo(() => {
+    // A kept list may be hours old, so each opening is worked out again from the store's hours.
+    const openingOf = openingsAt(now, timeZone);
+    return stores
+      ?.filter(store => !category || store.category === category)
+      .filter(store => asksServer || foldText(store.name).includes(sought))
+      .map(store => ({ ...store, ...openingOf(store) }))
+      .sort(
+        (one, other) =>
+          Number(other.openNow) - Number(one.openNow) || one.distanceMeters - other.distanceMeters,
+      );
+  }, [stores, category, asksServer, sought, now, timeZone]);
+
+  return { data, error, isFetching, refetch };
+}

@@ -1,0 +1,86 @@
+import type { OrderRequest } from '@huacal/contract';
+import { useIsMutating, useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { navigationRef, showPlacedOrder } from '../navigation/shortcuts';
+import { onServerEvent } from '../services/core/connection';
+import { phone } from '../services/core/phone';
+import {
+  attemptOutcomeQuery,
+  isAttemptAt,
+  leavesDoubt,
+  settleAttempt,
+  submitOrder,
+} from '../services/customer/checkout.service';
+import { useBasket } from '../state/basket';
+import { useAttempt } from '../state/placing';
+import { showToast } from '../state/toasts';
+
+const mutationKey = ['placing'];
+
+export type Placing =
+  | { status: 'sending' }
+  | { status: 'ready' | 'unconfirmed'; send: (request: OrderRequest) => void }
+  | { status: 'refused'; send: (request: OrderRequest) => void; error: Error; dismiss: () => void };
+
+export function usePlacing(onRefused: () => unknown): Placing {
+  const { t } = useTranslation('shopping');
+  const attempt = useAttempt(slice => slice.attempt);
+  const basket = useBasket();
+
+  const {
+    mutate: send,
+    isPending,
+    error,
+    reset,
+  } = useMutation({
+    mutationKey,
+    mutationFn: submitOrder,
+    onSuccess: ({ order, isEarlier }) => {
+      phone().device.haptic('success');
+      showPlacedOrder(order.id);
+      settleAttempt(order);
+      if (isEarlier) {
+        showToast(t('checkout.earlierArrived'), 'amber');
+      }
+    },
+    onError: async failure => {
+      phone().device.haptic('error');
+      if (!leavesDoubt(failure)) {
+        await onRefused();
+      }
+    },
+  });
+
+  if (isPending) {
+    return { status: 'sending' };
+  }
+  if (error && !leavesDoubt(error)) {
+    return { status: 'refused', send, error, dismiss: reset };
+  }
+  return { status: attempt && isAttemptAt(attempt, basket) ? 'unconfirmed' : 'ready', send };
+}
+
+/** Notices that an order whose answer was lost did go through, and spends its basket. */
+export function useLostAnswerWatch(): void {
+  const { t } = useTranslation('shopping');
+  const key = useAttempt(slice => slice.attempt?.key);
+  const keyInDoubt = useIsMutating({ mutationKey }) > 0 ? undefined : key;
+  const { data: order, refetch } = useQuery(attemptOutcomeQuery(keyInDoubt));
+
+  // A slow bank can let the order through after the phone has given up on the call.
+  useEffect(
+    () => (keyInDoubt ? onServerEvent('order:changed', () => refetch()) : undefined),
+    [keyInDoubt, refetch],
+  );
+
+  useEffect(() => {
+    if (order) {
+      if (navigationRef.getCurrentRoute()?.name === 'ConfirmOrder') {
+        showPlacedOrder(order.id);
+      }
+      settleAttempt(order);
+      showToast(t('checkout.arrived'));
+    }
+  }, [order, t]);
+}
