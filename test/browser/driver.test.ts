@@ -1,17 +1,9 @@
 import { historyOf } from '@huacal/server/orders/admin';
 import { act, beside, onlineDriver, orderAt } from '../support/orders';
+import { button, LOCATED, openDelivery } from './support/delivery';
 import { expect, test } from './support/fixtures';
 
-const LOCATED = { asked: ['location', 'backgroundLocation'] };
-
-const button = (within, name) => within.getByRole('button', { name, exact: true });
 const heading = (phone, name) => phone.getByRole('heading', { name });
-
-async function openDelivery(openPhone, driver, options) {
-  const phone = await openPhone(driver, { ...LOCATED, ...options });
-  await button(phone, 'See delivery').click();
-  return phone;
-}
 
 async function restingDriver(server) {
   const driver = await onlineDriver(server);

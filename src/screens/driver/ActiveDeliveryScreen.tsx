@@ -12,6 +12,7 @@ import { DeliveryDetails } from '../../components/delivery/DeliveryDetails';
 import { DeliveryMap } from '../../components/delivery/DeliveryMap';
 import { DoorWait } from '../../components/delivery/DeliverySetbacks';
 import { LocationBanner } from '../../components/delivery/LocationBanner';
+import { ReportProblem } from '../../components/problem/ReportProblem';
 import {
   CodeTicket,
   EmptyState,
@@ -115,11 +116,20 @@ function Idle({ action }: WayOn) {
 }
 
 function Ending({ orderId, action }: WayOn & { orderId: string }) {
-  const { t } = useTranslation('driver');
   const { data: order } = useOrder(orderId);
   if (!order || isOpenOrder(order)) {
     return <Idle action={action} />;
   }
+  return (
+    <>
+      <Outcome order={order} action={action} />
+      <ReportProblem order={order} role="driver" />
+    </>
+  );
+}
+
+function Outcome({ order, action }: WayOn & { order: Order }) {
+  const { t } = useTranslation('driver');
   const { code, cancelReason } = order;
   const store = order.store.name;
 
