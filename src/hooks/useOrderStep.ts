@@ -1,5 +1,6 @@
 import { messageOf } from '../services/core/ApiError';
 import { phone } from '../services/core/phone';
+import { showFailure } from '../services/core/showFailure';
 import type { ActionBody, OrderAction } from '../services/orders/orderActions';
 import { useIsOnline } from '../state/link';
 import { showToast } from '../state/toasts';
@@ -27,11 +28,7 @@ export function useOrderStep<Name extends OrderAction>(
     try {
       await action.mutateAsync(body);
     } catch (error) {
-      phone().device.haptic('error');
-      if (!inModal) {
-        showToast(messageOf(error), 'red');
-      }
-      return;
+      return inModal ? phone().device.haptic('error') : showFailure(error);
     }
     phone().device.haptic('success');
     if (done) {

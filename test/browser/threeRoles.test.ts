@@ -1,4 +1,4 @@
-import { act, beside, customerWithAddress, onlineDriver, orderAt } from '../support/orders';
+import { customerWithAddress, onlineDriver, orderAt } from '../support/orders';
 import { openStore } from '../support/stores';
 import { button, LOCATED, openDelivery } from './support/delivery';
 import { expect, test } from './support/fixtures';
@@ -54,4 +54,46 @@ test("acceptance 8: after Picked up, the customer's marker and line follow the d
   await road.set({ position: way.at(-3) });
   await expect.poll(marker).toBeLessThan(0.5);
   await expect.poll(line).toBeLessThan(0.5);
+});
+
+test('one cash order goes from the menu to its rating, on three phones', async ({
+  server,
+  openPhone,
+}) => {
+  const [shop, customer] = [await openStore(server), await customerWithAddress(server)];
+  const [home, kitchen, road] = await Promise.all([
+    openPhone(customer),
+    openPhone(shop.owner),
+    openPhone(await onlineDriver(server), LOCATED),
+  ]);
+
+  await home.getByRole('button', { name: shop.store.name }).click();
+  await home.getByRole('button', { name: /^Add.*Tacos al pastor/ }).click();
+  await home.getByRole('button', { name: 'View cart' }).click();
+  await home.getByRole('button', { name: 'Continue' }).click();
+  await home.getByRole('radio', { name: '$10', exact: true }).click();
+  await home.getByRole('textbox', { name: 'Pay with' }).fill('200');
+  await home.getByRole('button', { name: /Place order/ }).click();
+  await expect(step(home, 'Accepted, pending')).toBeVisible();
+
+  await button(kitchen, 'Accept · 20 min').click();
+  await button(road, 'Accept').click();
+  await expect(home.getByText('Beto Ramírez')).toBeVisible();
+  await button(kitchen, 'Mark ready').click();
+  await button(road, 'Picked up').click();
+  await expect(step(home, /^On its way, \d/)).toBeVisible();
+
+  await button(road, 'Delivered').click();
+  await expect(road.getByRole('dialog')).toContainText(/Collect\$90\.00.*Change\$110\.00/);
+  await button(road, 'Confirm delivery').click();
+  await expect(road.getByText('You earned $40.00. $50.00 of the cash belongs to')).toBeVisible();
+  await button(road, 'See orders').click();
+  await expect(road.getByRole('group', { name: 'Cash held: $50' })).toBeVisible();
+  await expect(kitchen.getByText('No new orders')).toBeVisible();
+
+  await home.getByRole('radio', { name: '5 stars' }).click();
+  await button(home, 'Send rating').click();
+  await expect
+    .poll(async () => (await customer.call('listOrders')).items)
+    .toMatchObject([{ paymentStatus: 'cash_collected', totalCents: 9_000, rating: { stars: 5 } }]);
 });

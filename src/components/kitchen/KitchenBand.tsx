@@ -4,10 +4,10 @@ import Settings from 'lucide-react-native/icons/settings';
 import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useTownTime } from '../../hooks/useTownTime';
+import { useOpeningWords } from '../../hooks/useOpeningWords';
 import { useStoreSwitch } from '../../hooks/useOwnStore';
+import { showFailure } from '../../services/core/showFailure';
 import { useIsOnline } from '../../state/link';
-import { showToast } from '../../state/toasts';
 import { palette, radius, size } from '../../theme';
 import { Band, IconButton, Picture, ToggleRow } from '../shared';
 
@@ -51,7 +51,7 @@ function OpenSwitch({ store }: { store: OwnStore }) {
   const { t } = useTranslation('kitchen');
   const change = useStoreSwitch();
   const isOnline = useIsOnline();
-  const openingLine = useTownTime()(store.closesAt ?? store.opensAt ?? 0);
+  const openingLine = useOpeningWords(store);
   return (
     <ToggleRow
       icon={Store}
@@ -59,9 +59,7 @@ function OpenSwitch({ store }: { store: OwnStore }) {
       detail={store.isOpen ? openingLine : t('notTaking')}
       value={store.isOpen}
       disabled={!isOnline || change.isPending}
-      onChange={isOpen =>
-        change.mutate({ isOpen }, { onError: error => showToast(error.message, 'red') })
-      }
+      onChange={isOpen => change.mutate({ isOpen }, { onError: showFailure })}
     />
   );
 }
