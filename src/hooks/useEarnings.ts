@@ -1,12 +1,11 @@
 import type { Earnings } from '@huacal/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { messageOf } from '../services/core/ApiError';
 import { phone } from '../services/core/phone';
+import { showFailure } from '../services/core/showFailure';
 import { earningsQuery, refreshMoney } from '../services/money/money.service';
 import { statementOf } from '../services/money/statement';
 import { serverNow } from '../state/link';
-import { showToast } from '../state/toasts';
 import { useLanguage } from './useLanguage';
 import { useRefreshOn } from './useRefreshOn';
 import { useResident } from './useResident';
@@ -26,6 +25,6 @@ export function useShareStatement() {
         t('statement.title'),
         statementOf(week, { ...reader, now: serverNow() }),
       ),
-    onError: error => showToast(messageOf(error), 'red'),
+    onError: showFailure,
   });
 }

@@ -1,0 +1,82 @@
+import { holdsOf } from '../support/money';
+import { customerWithAddress, orderAt } from '../support/orders';
+import { expect, test } from './support/fixtures';
+import { openTracking } from './support/tracking';
+
+const byCard = { paymentMethod: 'card' };
+
+/** Follows a button to the gateway's page, types a card there and answers the return page's title. */
+async function typeCard(phone, buttonName, number) {
+  const opening = phone.context().waitForEvent('page');
+  await phone.getByRole('button', { name: buttonName }).click();
+  const page = await opening;
+  await page.getByRole('textbox', { name: 'Card number' }).fill(number);
+  await page.getByRole('button', { name: 'Save card' }).click();
+  const wayBack = page.getByRole('link', { name: 'Return to Huacal' });
+  await expect(wayBack).toHaveAttribute('href', 'huacal://card-saved');
+  const title = await page.getByRole('heading').textContent();
+  await page.close();
+  return title;
+}
+
+test('acceptance 9: a delivered card order is captured, and earnings rise by fee plus tip', async ({
+  server,
+  openPhone,
+}) => {
+  const { customer, driver } = await orderAt(server, 'picked_up', { ...byCard, tipCents: 1000 });
+  const customers = await openTracking(openPhone, customer);
+  await expect(customers.getByText('Card: charged on delivery')).toBeVisible();
+  const drivers = await openPhone(driver, { asked: ['location', 'backgroundLocation'] });
+  await drivers.getByRole('tab', { name: 'Earnings' }).click();
+  await expect(drivers.getByRole('group', { name: 'Earned today: $0.00' })).toBeVisible();
+
+  await drivers.getByRole('tab', { name: 'Delivery' }).click();
+  await drivers.getByRole('button', { name: 'Delivered' }).click();
+  await drivers.getByRole('button', { name: 'Confirm delivery' }).click();
+  await drivers.getByRole('tab', { name: 'Earnings' }).click();
+
+  await expect(drivers.getByRole('group', { name: 'Earned today: $40.00' })).toBeVisible();
+  await expect(drivers.getByRole('group', { name: 'Huacal owes you: $40.00' })).toBeVisible();
+  await expect(drivers.getByRole('group', { name: 'Tips: $10.00' })).toBeVisible();
+  await expect(customers.getByText('Paid by card')).toBeVisible();
+  expect(holdsOf(server, customer)).toMatchObject([{ capturedAmount: 14_000 }]);
+});
+
+test('acceptance 11: with no answer in 10 minutes the hold is voided and the customer is told', async ({
+  server,
+  openPhone,
+}) => {
+  const { customer } = await orderAt(server, 'placed', byCard);
+  const phone = await openTracking(openPhone, customer);
+  await expect(phone.getByText('Card: charged on delivery')).toBeVisible();
+
+  await server.advance(600);
+
+  await expect(
+    phone.getByRole('status').filter({ hasText: 'Order cancelled' }).first(),
+  ).toBeVisible();
+  await expect(phone.getByText('You were not charged')).toBeVisible();
+  await expect
+    .poll(async () => (await phone.read()).notifications.map(({ body }) => body))
+    .toContain('The store did not answer. No charge.');
+  await expect.poll(() => holdsOf(server, customer)).toMatchObject([{ status: 'cancelled' }]);
+});
+
+test('a card is added, seen and removed in Profile', async ({ server, openPhone }) => {
+  const phone = await openPhone(await customerWithAddress(server));
+  await phone.getByRole('tab', { name: 'Profile' }).click();
+  await phone.getByRole('button', { name: /card/i }).click();
+  await expect(phone.getByRole('heading', { name: 'No card yet' })).toBeVisible();
+
+  expect(await typeCard(phone, 'Add card', '4000 0000 0000 0002')).toBe('Your card was not saved');
+  await expect(phone.getByRole('alert')).toHaveText('The card was not saved. Try another.');
+  expect(await typeCard(phone, 'Add card', '5555-5555-5555-4444')).toBe('Card saved');
+  await expect(phone.getByRole('img', { name: 'Mastercard ending in 4444' })).toBeVisible();
+  await expect(phone.getByRole('alert')).toBeHidden();
+  expect(await phone.accessFaults()).toEqual([]);
+
+  await phone.getByRole('button', { name: 'Remove card' }).click();
+  await phone.getByRole('dialog').getByRole('button', { name: 'Remove card' }).click();
+  await expect(phone.getByRole('heading', { name: 'No card yet' })).toBeVisible();
+  await expect.poll(server.cards.cards).toEqual([]);
+});
