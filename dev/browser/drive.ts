@@ -1,6 +1,5 @@
 import { decodeLine, straightMeters, type Point } from '@huacal/contract';
 import { api } from '../../src/services/core/api';
-import { locator } from './standIns/locator';
 import { handset } from './standIns/thisPhone';
 
 // About five times a motorbike's pace in town.
@@ -32,8 +31,6 @@ export async function driveTheRoute(signal: AbortSignal): Promise<void> {
   if (!items[0]) {
     throw new Error('Accept an order first: there is no route to drive.');
   }
-  // A driver who went online on another phone was never asked on this one.
-  await locator.ask('background');
   const { line } = await api('getOrderRoute', { params: { id: items[0].id } });
   for (const position of stepsAlong(decodeLine(line))) {
     if (signal.aborted) {

@@ -4,6 +4,7 @@ import { useRole } from '../../src/state/role';
 import { driveTheRoute } from './drive';
 import { eraseHandset } from './handset';
 import { readTexts } from './smsInbox';
+import { locator } from './standIns/locator';
 import { handset, phoneName } from './standIns/thisPhone';
 import { tetherTo, type TetherMessage } from './tether';
 
@@ -12,6 +13,7 @@ async function signInAs(phone: string) {
   await requestCode(phone);
   const [newest] = await readTexts(phone);
   await signOut();
+  await locator.ask('background');
   await signInWithCode(phone, /\d{6}/.exec(newest?.text ?? '')?.[0] ?? '');
 }
 
@@ -23,7 +25,9 @@ export function obeyDesk(): void {
   async function obey(message: TetherMessage) {
     switch (message.kind) {
       case 'set':
-        return handset.setState(message.controls);
+        handset.setState(message.controls);
+        // A permission is changed in Settings, from which the person then returns to the app.
+        return message.controls.answers && document.dispatchEvent(new Event('visibilitychange'));
       case 'signIn':
         return signInAs(message.phone);
       case 'drive':

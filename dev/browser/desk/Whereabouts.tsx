@@ -2,6 +2,7 @@ import type { TownFacts } from '@huacal/contract';
 import L from 'leaflet';
 import 'leaflet/dist/leaflet.css';
 import { useCallback } from 'react';
+import { tileSet } from '../../../src/ports/map';
 import { deskPhones, useReports, type DeskPhone } from './phones';
 
 const PIN_SIZE = 26;
@@ -32,9 +33,10 @@ export function Whereabouts({ town }: { town: TownFacts }) {
   const drawMap = useCallback(
     (element: HTMLDivElement) => {
       const { south, west, north, east } = town.box;
+      const { minZoom, maxZoom, path } = tileSet;
       const bounds = L.latLngBounds([south, west], [north, east]);
-      const map = L.map(element, { center: town.center, zoom: 14, minZoom: 12, maxZoom: 17 });
-      L.tileLayer('/api/dev/tiles/{z}/{x}/{y}.png', {
+      const map = L.map(element, { center: town.center, zoom: 14, minZoom, maxZoom });
+      L.tileLayer(`/api/dev/${path}`, {
         bounds,
         attribution: '© OpenStreetMap',
       }).addTo(map);

@@ -1,13 +1,22 @@
 import type { TownFacts } from '@huacal/contract';
 import { createRoot } from 'react-dom/client';
 import { loadFonts } from '../fonts';
+import { eraseHandset } from '../handset';
 import { Inbox } from './Inbox';
 import { deskPhones, openAlone, useReports } from './phones';
 import { PhoneStand } from './PhoneStand';
 import { Whereabouts } from './Whereabouts';
 
-const signInEveryone = () =>
-  deskPhones.forEach(({ send, person }) => send({ kind: 'signIn', phone: person.phone }));
+function signInEveryone() {
+  deskPhones
+    .filter(({ name }) => !useReports.getState()[name]?.role)
+    .forEach(({ send, person }) => send({ kind: 'signIn', phone: person.phone }));
+}
+
+function openFreshPhone() {
+  eraseHandset('fresh');
+  openAlone('phone.html?phone=fresh');
+}
 
 function Desk({ town }: { town: TownFacts }) {
   const areOn = useReports(reports => deskPhones.every(({ name }) => reports[name]));
@@ -22,9 +31,7 @@ function Desk({ town }: { town: TownFacts }) {
           <button className="main" disabled={!areOn} onClick={signInEveryone}>
             Sign in all three
           </button>
-          <button onClick={() => openAlone(`phone.html?phone=${crypto.randomUUID()}`)}>
-            Fresh phone
-          </button>
+          <button onClick={openFreshPhone}>Fresh phone</button>
         </div>
         <Whereabouts town={town} />
         <Inbox />
