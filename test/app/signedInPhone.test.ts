@@ -41,6 +41,11 @@ async function launch() {
   await app.resumeSignIn();
 }
 
+async function signInAfresh() {
+  const { phone } = await app.requestCode(newPhone());
+  await app.signInWithCode(phone, server.sms.read(phone)[0].text.slice(0, 6));
+}
+
 const isSignedIn = () => app.useAccount.getState().isSignedIn;
 const expireToken = () => server.clock.advance((server.ctx.rules.accessTokenMinutes + 1) * 60);
 const onRefresh = change => (request, answer) =>
@@ -54,8 +59,7 @@ afterAll(() => server.close());
 beforeEach(async () => {
   [disk, calls, intercept] = [new Map(), [], (_, answer) => answer];
   await launch();
-  const { phone } = await app.requestCode(newPhone());
-  await app.signInWithCode(phone, server.sms.read(phone)[0].text.slice(0, 6));
+  await signInAfresh();
   return () => app.signOut();
 });
 
@@ -92,6 +96,21 @@ test('an answer that arrives after signing out is withheld', async () => {
   intercept = (request, answer) =>
     request.url === '/me' ? app.signOut().then(() => answer) : answer;
   await expect(app.api('getMe')).rejects.toMatchObject({ code: 'unreachable' });
+});
+
+test('drawing the app anew keeps the sign-in that calls and the socket already hold', async () => {
+  intercept = (_, answer) => app.resumeSignIn().then(() => answer);
+  await expect(app.api('getMe')).resolves.toHaveProperty('id');
+});
+
+test('what the last person’s unfinished work wrote does not reach the next', async () => {
+  const notes = app.keptSlice('notes', 1, () => ({ text: '' }));
+  await app.signOut();
+  notes.setState({ text: 'portón verde' });
+  app.queryClient.setQueryData(['addresses'], ['Hidalgo 214']);
+  await signInAfresh();
+  expect(notes.getState().text).toBe('');
+  expect(app.queryClient.getQueryData(['addresses'])).toBeUndefined();
 });
 
 test('a refusal carries its code and a message in the person’s language', async () => {

@@ -1,4 +1,4 @@
-import type { LiveRoute, Order } from '@huacal/contract';
+import { straightMeters, type LiveRoute, type Order } from '@huacal/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useLiveRoute } from '../../hooks/useLiveRoute';
@@ -69,7 +69,9 @@ function Whereabouts({ order, route }: { order: Order; route?: LiveRoute }) {
   if (route.nextStop === 'store') {
     return t('eta.toStore');
   }
-  return route.meters < NEARLY_THERE_METERS
+  // In a straight line: by road, a step past the door on a one-way street is a block away.
+  return order.addressSnapshot &&
+    straightMeters(route.driver, order.addressSnapshot) < NEARLY_THERE_METERS
     ? t('eta.near')
     : t('eta.away', { distance: formatDistance(route.meters) });
 }

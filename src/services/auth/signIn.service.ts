@@ -25,6 +25,10 @@ async function openAccountStorage() {
 
 /** At start-up. It needs no connection. */
 export async function resumeSignIn(): Promise<void> {
+  if (useAccount.getState().isSignedIn) {
+    // Android can draw the app anew in a process that never stopped.
+    return;
+  }
   const isSignedIn = await loadTokens();
   // With no tokens, wiping finishes a sign-out that was cut short.
   await (isSignedIn ? openAccountStorage() : accountStorage.wipe());

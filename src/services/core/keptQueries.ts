@@ -24,6 +24,17 @@ const asAnswered = (query: KeptQuery): KeptQuery => ({
   state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
 });
 
+const ENVELOPE_CHARACTERS = 600;
+const sizes = new WeakMap<object, number>();
+
+/** Remembered, so that a menu too large to keep is not measured again at every order event. */
+function sizeOf({ state }: KeptQuery): number {
+  const answer = Object(state.data);
+  const size = sizes.get(answer) ?? JSON.stringify(answer).length;
+  sizes.set(answer, size);
+  return size + ENVELOPE_CHARACTERS;
+}
+
 /** What is on screen comes first, then the newest. */
 function withinBudget(queries: KeptQuery[]): KeptQuery[] {
   const rank = ({ queryHash, state }: KeptQuery) =>
@@ -34,7 +45,7 @@ function withinBudget(queries: KeptQuery[]): KeptQuery[] {
   return queries
     .sort((one, other) => rank(other) - rank(one))
     .filter(query => {
-      const size = JSON.stringify(query).length;
+      const size = sizeOf(query);
       const fits = size <= room;
       room -= fits ? size : 0;
       return fits;

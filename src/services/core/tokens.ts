@@ -26,8 +26,14 @@ export async function loadTokens(): Promise<boolean> {
 
 const storeTokens = (tokens: Tokens) => phone().secrets.write('tokens', JSON.stringify(tokens));
 
+function emptyMemory() {
+  queryClient.clear();
+  return runSignOutTasks();
+}
+
 export async function beginSignIn(tokens: Tokens): Promise<void> {
-  await storeTokens(tokens);
+  // Work that was under way at the last sign-out may have left something in memory since.
+  await Promise.all([emptyMemory(), storeTokens(tokens)]);
   current = { tokens };
 }
 
@@ -42,9 +48,8 @@ export async function endSignIn(): Promise<void> {
     push.unregister(),
     camera.discardAll(),
     alarm.silence(),
-    runSignOutTasks(),
+    emptyMemory(),
   ]);
-  queryClient.clear();
 }
 
 /** Only the server's own word signs a person out: never a network error, a 429 or a 5xx. */
