@@ -11,7 +11,15 @@ export default defineConfig({
         extends: true,
         test: { name: 'unit', include: ['test/{contract,town,server,app,dev}/**/*.test.ts'] },
       },
-      { extends: true, test: { name: 'outside', include: ['test/outside/**/*.test.ts'] } },
+      {
+        extends: true,
+        test: {
+          name: 'outside',
+          include: ['test/outside/**/*.test.ts'],
+          // The phones' push listener uses the global WebSocket, which Node 20 keeps behind a flag.
+          execArgv: ['--experimental-websocket'],
+        },
+      },
     ],
   },
 });

@@ -11,6 +11,7 @@ export * from './api/route';
 export * from './api/stores';
 export * from './businessDays';
 export * from './cartChanges';
+export * from './cashAtDoor';
 export * from './fields';
 export * from './geo';
 export * from './hours';

@@ -7,8 +7,6 @@ import { order, paymentMethod, problemReasons } from '../order';
 import { encodedLine } from '../routeLine';
 import { listOf, route, type EventTable, type RefusalTable } from './route';
 
-export * from '../cashAtDoor';
-
 const idempotencyKey = z.string().regex(/^[ -~]{1,100}$/);
 
 const cartLine = z.object({
