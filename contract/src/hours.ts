@@ -63,8 +63,15 @@ interface Span {
   end: number;
 }
 
+// A list of stores is asked about again and again, with the same hours.
+const knownSpans = new WeakMap<WeekHours, Span[]>();
+
 /** Open spans from last week to the next, in order, with those that touch joined into one. */
 function spansAround(hours: WeekHours): Span[] {
+  const known = knownSpans.get(hours);
+  if (known) {
+    return known;
+  }
   const week: Span[] = [];
   weekdays.forEach((weekday, day) => {
     for (const { open, close } of hours[weekday] ?? []) {
@@ -85,6 +92,7 @@ function spansAround(hours: WeekHours): Span[] {
       }
     }
   }
+  knownSpans.set(hours, joined);
   return joined;
 }
 

@@ -10,6 +10,7 @@ import {
 } from '@huacal/contract';
 import type { Context } from '../core/context';
 import { found } from '../core/refusal';
+import { listedStores } from './listed';
 import { STORE_COLUMNS, storesNow, type StoreRow } from './read';
 
 const USUAL_PREP_MINUTES: Record<StoreCategory, number> = {
@@ -63,16 +64,10 @@ export async function listNearbyStores(
   { category, q = '', ...address }: ParsedRequestOf<'listStores'>['query'],
 ): Promise<NearbyStore[]> {
   const terms = searchTerms(q);
-  const [listed, matches] = await Promise.all([
-    ctx.db.rows<StoreRow>(
-      `select ${STORE_COLUMNS} from stores where approved and category = coalesce($1, category)`,
-      [category || null],
-    ),
-    findProducts(ctx, terms),
-  ]);
-  const wanted = q.trim()
-    ? listed.filter(({ id, name }) => matches.has(id) || holdsTerms(searchable(name), terms))
-    : listed;
+  const [listed, matches] = await Promise.all([listedStores(ctx.db), findProducts(ctx, terms)]);
+  const wanted = listed
+    .filter(store => !category || store.category === category)
+    .filter(({ id, name }) => !q.trim() || matches.has(id) || holdsTerms(searchable(name), terms));
   const distances = ctx.town.roadMeters(wanted, address, ctx.rules.deliveryRadiusMeters);
   const storeOf = storesNow(ctx);
 

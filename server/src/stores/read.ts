@@ -24,11 +24,29 @@ export function storesNow(ctx: Context): (row: StoreRow) => Store {
   const now = ctx.clock.now();
   const openingOf = openingsAt(now, ctx.town.timeZone);
   return row => {
-    const { ratingCount: count, ratingStars: stars, pausedUntil, ...settings } = row;
-    return Object.assign(settings, openingOf(row), {
+    const { ratingCount: count, ratingStars: stars, pausedUntil } = row;
+    const { openNow, closesAt, opensAt } = openingOf(row);
+    return {
+      id: row.id,
+      name: row.name,
+      category: row.category,
+      addressText: row.addressText,
+      logoUrl: row.logoUrl,
+      coverUrl: row.coverUrl,
+      lat: row.lat,
+      lng: row.lng,
+      hours: row.hours,
+      isOpen: row.isOpen,
+      approved: row.approved,
+      deliveryFeeCents: row.deliveryFeeCents,
+      minOrderCents: row.minOrderCents,
+      acceptsCard: row.acceptsCard,
+      openNow,
+      closesAt,
+      opensAt,
       pausedUntil: pausedUntil && pausedUntil > now ? pausedUntil.toISOString() : null,
       rating: count > 0 ? { average: Math.round((stars * 10) / count) / 10, count } : null,
-    });
+    };
   };
 }
 

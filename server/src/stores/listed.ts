@@ -1,0 +1,29 @@
+import type { Sql } from '../core/database';
+import { STORE_COLUMNS, type StoreRow } from './read';
+
+const lastRead = new WeakMap<Sql, { stamp: string; stores: readonly StoreRow[] }>();
+
+/**
+ * Every approved store. A row's `xmin` changes with each write to it, so the rows are fetched
+ * and parsed again exactly when one of them has changed, on whichever server.
+ */
+export async function listedStores(sql: Sql): Promise<readonly StoreRow[]> {
+  const known = lastRead.get(sql);
+  // One statement, so that the stamp and the rows come from the same moment.
+  const rows = await sql.rows<StoreRow & { stamp: string }>(
+    `with present as (
+       select md5(coalesce(string_agg(id || xmin::text, '' order by id), '')) as stamp
+       from stores where approved
+     )
+     select stamp, ${STORE_COLUMNS}
+     from present left join stores on approved and stamp is distinct from $1`,
+    [known?.stamp],
+  );
+  const stamp = rows[0]?.stamp ?? '';
+  if (known?.stamp === stamp) {
+    return known.stores;
+  }
+  const stores = rows.filter(row => row.id);
+  lastRead.set(sql, { stamp, stores });
+  return stores;
+}
