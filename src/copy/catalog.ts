@@ -172,6 +172,7 @@ export const catalog = bilingual(
       missing: 'Marca en el mapa dónde está tu tienda.',
       title: '¿Dónde está?',
       hint: 'Mueve el mapa hasta que el pin quede en tu puerta.',
+      outside: 'Ese punto queda fuera de {{town}}.',
       confirm: 'Aquí es',
     },
     hours: {
@@ -413,6 +414,7 @@ export const catalog = bilingual(
       missing: 'Mark on the map where your store is.',
       title: 'Where is it?',
       hint: 'Move the map until the pin is at your door.',
+      outside: 'That spot is outside {{town}}.',
       confirm: 'It is here',
     },
     hours: {

@@ -31,6 +31,7 @@ test("a new number becomes a store with a product and gets a customer's order", 
   await button(phone, 'Send application').click();
   await expect(phone.getByText('Mark on the map where your store is.')).toBeInViewport();
   await button(phone, 'Mark it on the map').click();
+  await button(phone, 'My location').click();
   await button(phone, 'It is here').click();
   await button(phone, 'Send application').click();
   await expect(phone.getByText('Application under review')).toBeVisible();

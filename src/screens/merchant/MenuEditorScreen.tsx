@@ -1,6 +1,7 @@
 import type { MenuSection } from '@huacal/contract';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import Check from 'lucide-react-native/icons/check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Plus from 'lucide-react-native/icons/plus';
@@ -38,7 +39,7 @@ export function MenuEditorScreen() {
   const addProduct = () => productSheet.open({ values: { sectionId: view.filter } });
 
   const actions = view.sorting ? (
-    <Button compact label={t('common:done')} onPress={() => editor.sort()} />
+    <Chip icon={Check} label={t('common:done')} onPress={() => editor.sort()} />
   ) : (
     <Row gap="xs">
       {!isEmpty && <Chip label={t('menu.sort')} onPress={() => editor.sort('products')} />}

@@ -1,4 +1,6 @@
+import { translator } from '../../copy';
 import { useStoreEdits } from '../../state/storeEdits';
+import { showToast } from '../../state/toasts';
 import { nextToSend, outdatedBy, type Lane, type QueuedEdit } from '../../utils/editQueue';
 import { ApiError, isRefusal, messageOf } from '../core/ApiError';
 import { onConnected } from '../core/connection';
@@ -44,7 +46,7 @@ function retryLater(): void {
   }
 }
 
-async function sendOne(id: string, lane: Lane, { key, edit }: QueuedEdit): Promise<void> {
+async function sendOne(id: string, lane: Lane, { key, edit, subject }: QueuedEdit): Promise<void> {
   const isThisOne: Which = queued => queued.key === key;
   try {
     await sendEdit(id, edit);
@@ -56,8 +58,9 @@ async function sendOne(id: string, lane: Lane, { key, edit }: QueuedEdit): Promi
       retryLater();
     } else if (lane === 'photos' && isRefusal(error, 'product_archived')) {
       drop(isThisOne);
-    } else {
+    } else if (waiting().some(isThisOne)) {
       mark(isThisOne, { refusal: messageOf(error) });
+      showToast(translator.t('catalog:queue.refused', { name: subject }), 'red');
     }
   }
 }

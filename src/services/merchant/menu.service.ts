@@ -4,16 +4,17 @@ import type { LocalFile } from '../../ports/files';
 import { api } from '../core/api';
 import { phone } from '../core/phone';
 import { queryClient } from '../core/queries';
+import { keepMenu, keptMenu } from './keptMenu';
 
 const QUIET_MS = 1_500;
 
 export const ownMenuQuery = (id: string) =>
   queryOptions({
     queryKey: ['ownMenu', id],
-    queryFn: ({ signal }) => api('getMenu', { params: { id }, signal }),
+    queryFn: ({ signal }) => api('getMenu', { params: { id }, signal }).then(keepMenu),
+    initialData: keptMenu,
     // An event or a reconnection says when to read it again.
     staleTime: Infinity,
-    meta: { keepOffline: true },
   });
 
 const refreshOwnMenu = () => queryClient.invalidateQueries({ queryKey: ['ownMenu'] });

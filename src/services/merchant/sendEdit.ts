@@ -2,6 +2,7 @@ import { applyEdit, type StoreEdit } from '../../utils/storeEdit';
 import { api } from '../core/api';
 import { phone } from '../core/phone';
 import { queryClient } from '../core/queries';
+import { keepMenu } from './keptMenu';
 import { ownMenuQuery, refreshOwnMenuSoon } from './menu.service';
 import { refreshOwnStore, updateStore } from './store.service';
 
@@ -57,7 +58,7 @@ export async function sendEdit(storeId: string, edit: StoreEdit): Promise<void> 
     await queryClient.cancelQueries({ queryKey });
     queryClient.setQueryData(
       queryKey,
-      menu => menu && { ...menu, sections: applyEdit(menu.sections, taken, storeId) },
+      menu => menu && keepMenu({ ...menu, sections: applyEdit(menu.sections, taken, storeId) }),
     );
     refreshOwnMenuSoon();
   }

@@ -1,4 +1,4 @@
-import { limits, type HourRange } from '@huacal/contract';
+import { ALL_DAY, limits, type HourRange } from '@huacal/contract';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +17,9 @@ interface DayHoursProps {
 export function DayHours({ day, ranges, onSwitch, onEdit, onRemove }: DayHoursProps) {
   const { t } = useTranslation('catalog');
   const isOn = ranges.length > 0;
+  const isFull =
+    ranges.length >= limits.rangesPerDay ||
+    ranges.some(({ open, close }) => open === ALL_DAY.open && close === ALL_DAY.close);
 
   const timeChip = (range: HourRange, index: number, end: keyof HourRange) => (
     <Chip
@@ -58,7 +61,7 @@ export function DayHours({ day, ranges, onSwitch, onEdit, onRemove }: DayHoursPr
               variant="tint"
               size={size.chip}
               label={t('hours.add', { day })}
-              disabled={ranges.length >= limits.rangesPerDay}
+              disabled={isFull}
               onPress={() => onEdit(ranges.length, 'open')}
             />
           ) : (

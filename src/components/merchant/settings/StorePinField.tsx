@@ -54,6 +54,7 @@ export function StorePinField({ control }: { control: StoreControl }) {
           <Button
             label={t('pin.confirm')}
             disabled={!moved || !isInBox(moved, town.box)}
+            reason={moved ? t('pin.outside', { town: town.name }) : undefined}
             onPress={keepPin}
           />
         }
