@@ -1,4 +1,6 @@
 import type { Voice } from '../../src/ports/voice';
+import { askFor } from './standIns/thisPhone';
+import { peerWithoutRelay } from './withoutRelay';
 
 /** What a phone would be doing with its speaker, for tests to read. */
 const heard = {
@@ -11,11 +13,15 @@ Object.assign(window, { heard });
 /** Real WebRTC with the computer's microphone. Ringing makes no sound. */
 export const voice: Voice = {
   async openMicrophone() {
+    if (askFor('microphone') !== 'granted') {
+      return null;
+    }
     const stream = await navigator.mediaDevices.getUserMedia({ audio: true }).catch(() => null);
     return stream && { stream, close: () => stream.getTracks().forEach(track => track.stop()) };
   },
   createPeer(settings) {
-    const peer = (heard.peer = new RTCPeerConnection(settings));
+    const hasRelay = settings.iceServers.some(({ urls }) => urls.length > 0);
+    const peer = (heard.peer = hasRelay ? new RTCPeerConnection(settings) : peerWithoutRelay());
     const earpiece = Object.assign(new Audio(), { autoplay: true });
     peer.addEventListener('track', ({ track }) => (earpiece.srcObject = new MediaStream([track])));
     return peer;

@@ -48,7 +48,7 @@ export function devEnvironment(options: DevOptions) {
       sms,
       push,
       cards: null,
-      relay: coturnRelay({ urls: ['turn:127.0.0.1:3478'], secret: 'for development only' }),
+      relay: coturnRelay({ urls: [], secret: 'for development only' }),
       ...options.gateways,
     },
     log: options.log ?? createLog('warn'),

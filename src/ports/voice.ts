@@ -10,8 +10,8 @@ interface Stream {
 }
 
 interface Description {
-  type: string;
-  sdp?: string;
+  type: 'offer' | 'answer';
+  sdp: string;
 }
 
 /** The part of `RTCPeerConnection` that phones and browsers share. */
@@ -23,8 +23,8 @@ export interface Peer {
     listener: (event: { candidate: { candidate: string } | null }) => void,
   ): void;
   addTrack(track: Track, stream: Stream): unknown;
-  createOffer(options: { iceRestart: boolean }): Promise<Description>;
-  createAnswer(): Promise<Description>;
+  createOffer(options: { iceRestart: boolean }): Promise<{ sdp?: string }>;
+  createAnswer(): Promise<{ sdp?: string }>;
   setLocalDescription(description: Description): Promise<void>;
   setRemoteDescription(description: Description): Promise<void>;
   addIceCandidate(candidate: { candidate: string; sdpMLineIndex: number }): Promise<void>;

@@ -79,6 +79,8 @@ function CallScreen({ call }: { call: ShownCall }) {
 
   return (
     <ScrollView
+      // Takes the first focus, so that a key meant for another field cannot decline the call.
+      tabIndex={-1}
       style={styles.screen}
       contentContainerStyle={[
         styles.content,

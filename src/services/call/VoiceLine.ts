@@ -94,11 +94,11 @@ export class VoiceLine {
   }
 
   private async describeOwnEnd(type: 'offer' | 'answer') {
-    const description = await (type === 'offer'
+    const { sdp = '' } = await (type === 'offer'
       ? this.peer.createOffer({ iceRestart: this.round++ > 0 })
       : this.peer.createAnswer());
-    await this.peer.setLocalDescription(description);
-    this.setup.send({ type, round: this.round, sdp: description.sdp ?? '' });
+    await this.peer.setLocalDescription({ type, sdp });
+    this.setup.send({ type, round: this.round, sdp });
   }
 
   // A candidate can overtake its description on the way, and is refused if added before it.
