@@ -10,17 +10,20 @@ import notifee, {
 import type { NotificationTray } from '../../src/ports/push';
 import { inOrder, show } from './show';
 
+// Android drops new notifications, the alarm too, from an app that has about 50 showing.
+const MOST_SHOWN = 20;
+
 const openers = new Set<(notice: Notice) => void>();
 let unopened: Notice | undefined;
-let lastTappedId: string | undefined;
+let lastTapped: string | undefined;
 
 function open(notification?: Notification) {
   const carried = notification?.data?.notice;
   // The tap that starts the app is reported twice: as an event, and as the initial notification.
-  if (typeof carried !== 'string' || notification?.id === lastTappedId) {
+  if (typeof carried !== 'string' || carried === lastTapped) {
     return;
   }
-  lastTappedId = notification?.id;
+  lastTapped = carried;
   const notice: Notice = JSON.parse(carried);
   unopened = openers.size === 0 ? notice : undefined;
   openers.forEach(opener => opener(notice));
@@ -43,6 +46,20 @@ const allows = ({ authorizationStatus }: NotificationSettings) =>
 const isAllowed = async () =>
   allows(await notifee.getNotificationSettings()) && !(await notifee.isChannelBlocked('notices'));
 
+/** An order's newest status replaces its last one, and so do its newest message and missed call. */
+function slotOf({ id, orderId, kind }: Notice) {
+  const isStatus = kind.startsWith('order_') || kind.startsWith('driver_');
+  return orderId ? `${orderId}/${isStatus ? 'status' : kind}` : id;
+}
+
+async function dropOldest() {
+  const surplus = (await notifee.getDisplayedNotifications())
+    .filter(({ notification }) => notification.data?.notice)
+    .sort((a, b) => Number(b.date) - Number(a.date))
+    .slice(MOST_SHOWN - 1);
+  await Promise.all(surplus.map(({ id }) => id && notifee.cancelNotification(id)));
+}
+
 export const tray: NotificationTray = {
   ask: async () => allows(await notifee.requestPermission()),
   isAllowed,
@@ -51,8 +68,9 @@ export const tray: NotificationTray = {
     if (!(await isAllowed())) {
       throw new Error('Notifications are turned off.');
     }
+    await inOrder(dropOldest);
     await show('notices', {
-      ...(notice && { id: notice.id, data: { notice: JSON.stringify(notice) } }),
+      ...(notice && { id: slotOf(notice), data: { notice: JSON.stringify(notice) } }),
       title,
       body,
       android: { showTimestamp: true, style: { type: AndroidStyle.BIGTEXT, text: body } },
