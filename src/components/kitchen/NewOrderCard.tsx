@@ -2,7 +2,7 @@ import { canMove, formatPesos, limits, type Order } from '@huacal/contract';
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useOrderStep } from '../../hooks/useOrderStep';
 import { useTownTime } from '../../hooks/useTownTime';
 import { ChatButton, OrderCard, OrderLines, PaymentTag } from '../order';
@@ -12,10 +12,13 @@ import { RejectOrder } from './RejectOrder';
 
 const USUAL_MINUTES = [10, 15, 20, 30];
 const FIRST_CHOICE = 20;
+/** On a narrower phone, Accept fits beside Reject only without its icon. */
+const ROOMY_WIDTH = 380;
 
 export function NewOrderCard({ order, isFirst }: { order: Order; isFirst: boolean }) {
   const { t } = useTranslation('kitchen');
   const townTime = useTownTime();
+  const isRoomy = useWindowDimensions().width >= ROOMY_WIDTH;
   const [minutes, setMinutes] = useState(FIRST_CHOICE);
   const accept = useOrderStep('acceptOrder', order.id, {
     done: t('accepted', { code: order.code }),
@@ -56,7 +59,7 @@ export function NewOrderCard({ order, isFirst }: { order: Order; isFirst: boolea
         {canMove(order, 'store', 'accept') && (
           <Button
             label={t('accept', { minutes })}
-            icon={Check}
+            icon={isRoomy ? Check : undefined}
             style={styles.main}
             onPress={() => accept.take({ prepMinutes: minutes })}
             {...accept.button}
