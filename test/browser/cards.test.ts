@@ -1,5 +1,7 @@
 import { holdsOf } from '../support/money';
 import { customerWithAddress, orderAt } from '../support/orders';
+import { openStore } from '../support/stores';
+import { LOCATED } from './support/delivery';
 import { expect, test } from './support/fixtures';
 import { openTracking } from './support/tracking';
 
@@ -26,7 +28,7 @@ test('acceptance 9: a delivered card order is captured, and earnings rise by fee
   const { customer, driver } = await orderAt(server, 'picked_up', { ...byCard, tipCents: 1000 });
   const customers = await openTracking(openPhone, customer);
   await expect(customers.getByText('Card: charged on delivery')).toBeVisible();
-  const drivers = await openPhone(driver, { asked: ['location', 'backgroundLocation'] });
+  const drivers = await openPhone(driver, LOCATED);
   await drivers.getByRole('tab', { name: 'Earnings' }).click();
   await expect(drivers.getByRole('group', { name: 'Earned today: $0.00' })).toBeVisible();
 
@@ -79,4 +81,46 @@ test('a card is added, seen and removed in Profile', async ({ server, openPhone 
   await phone.getByRole('dialog').getByRole('button', { name: 'Remove card' }).click();
   await expect(phone.getByRole('heading', { name: 'No card yet' })).toBeVisible();
   await expect.poll(server.cards.cards).toEqual([]);
+});
+
+async function openCheckout(server, openPhone, storeFields) {
+  const shop = await openStore(server, storeFields);
+  const customer = await customerWithAddress(server);
+  const phone = await openPhone(customer);
+  for (const name of [/Taquería Doña Lupe/, /^Add.*Tacos al pastor/, /^View cart/, /^Continue/]) {
+    await phone.getByRole('button', { name }).click();
+  }
+  return { ...shop, customer, phone };
+}
+
+test('a refusal stays on Checkout with its reason, and another card places the order', async ({
+  server,
+  openPhone,
+}) => {
+  const { owner, customer, phone } = await openCheckout(server, openPhone);
+  const place = phone.getByRole('button', { name: /Place order/ });
+  await phone.getByRole('radio', { name: 'Card' }).click();
+  await expect(place).toBeDisabled();
+  await typeCard(phone, 'Add card', '4000 0000 0000 9995');
+
+  await place.click();
+  await expect(phone.getByRole('alert')).toContainText('Your card has insufficient funds.');
+  await expect(phone.getByRole('heading', { name: 'Checkout' })).toBeVisible();
+  expect((await owner.call('listOrders', { query: { role: 'store' } })).items).toEqual([]);
+
+  await typeCard(phone, 'Change card', '4242 4242 4242 4242');
+  await expect(phone.getByRole('group', { name: 'Visa ending in 4242' })).toBeVisible();
+  await place.click();
+  await expect(phone.getByText('Card: charged on delivery')).toBeVisible();
+  expect(holdsOf(server, customer).map(hold => hold.status)).toEqual([
+    'failed',
+    'requires_capture',
+  ]);
+});
+
+test('a store that takes no cards offers none at Checkout', async ({ server, openPhone }) => {
+  const { phone } = await openCheckout(server, openPhone, { acceptsCard: false });
+
+  await expect(phone.getByText('This store takes cash only')).toBeVisible();
+  await expect(phone.getByRole('radio', { name: 'Card' })).toBeHidden();
 });

@@ -1,13 +1,14 @@
 import { earningsOf, handOver, openProblemsWith } from '../support/money';
 import { operator } from '../support/operator';
 import { act, orderAt } from '../support/orders';
+import { LOCATED } from './support/delivery';
 import { expect, test } from './support/fixtures';
 
 const figure = (within, name) => within.getByRole('group', { name, exact: true });
 const press = (phone, name) => phone.getByRole('button', { name }).click();
 
 async function openAt(openPhone, person, tab) {
-  const phone = await openPhone(person, { asked: ['location', 'backgroundLocation'] });
+  const phone = await openPhone(person, LOCATED);
   await phone.getByRole('tab', { name: tab }).click();
   return phone;
 }
@@ -27,7 +28,7 @@ test('a driver hands over part of the cash, once, and the store confirms it', as
   await expect(drivers.getByText('Enter between $0.01 and $1,500.00.')).toBeVisible();
 
   await amount.fill('$1,250.50');
-  const loseAnswer = route => route.fetch().then(() => route.abort('internetdisconnected'));
+  const loseAnswer = route => route.fetch().then(() => route.fulfill({ status: 502 }));
   await drivers.route('**/handovers/*', loseAnswer, { times: 1 });
   await press(drivers, 'I handed it over');
   await expect(drivers.getByRole('dialog').getByRole('alert')).toContainText(/connect|reach/i);

@@ -1,32 +1,31 @@
 import type { Context } from '../core/context';
 import type { Transaction } from '../core/database';
 import { markOrderChanged } from '../orders/announce';
-import type { ProblemKind } from '../problems/open';
 
-export async function closeOrderProblems(
+/** A problem's note on a hold or refund. It is found again by the reference at its start. */
+export const gatewayNote = (reference: string, answer: string): string =>
+  `${reference} at the gateway: ${answer}`;
+
+const ABOUT = {
+  handover: 'handover_id = $1',
+  shortfall: `order_id = $1 and kind = 'cash_short'`,
+  gatewayReference: 'reporter_id is null and starts_with(note, $1)',
+};
+
+/** Takes what has been put right off the operator's list, lest it be put right twice. */
+export async function closeProblems(
   ctx: Context,
   tx: Transaction,
-  orderId: string,
-  kind: ProblemKind,
+  about: keyof typeof ABOUT,
+  id: string,
   resolution: string,
 ): Promise<void> {
-  const closed = await tx.run(
-    `update problems set settled_at = $3, resolution = $4
-     where order_id = $1 and kind = $2 and settled_at is null`,
-    [orderId, kind, ctx.clock.now(), resolution],
+  const closed = await tx.row<{ orderId: string | null }>(
+    `update problems set settled_at = $2, resolution = $3
+     where settled_at is null and ${ABOUT[about]} returning order_id`,
+    [id, ctx.clock.now(), resolution],
   );
-  if (closed) {
-    await markOrderChanged(ctx, tx, orderId);
+  if (closed?.orderId) {
+    await markOrderChanged(ctx, tx, closed.orderId);
   }
 }
-
-export const closeHandoverProblems = (
-  ctx: Context,
-  tx: Transaction,
-  handoverId: string,
-  resolution: string,
-) =>
-  tx.run(
-    'update problems set settled_at = $2, resolution = $3 where handover_id = $1 and settled_at is null',
-    [handoverId, ctx.clock.now(), resolution],
-  );

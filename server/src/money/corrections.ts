@@ -3,7 +3,7 @@ import type { Context } from '../core/context';
 import type { Sql, Transaction } from '../core/database';
 import { found, Refusal } from '../core/refusal';
 import { queueNotice } from '../notices/outbox';
-import { closeOrderProblems } from './closeProblems';
+import { closeProblems } from './closeProblems';
 import { post, type Entry } from './ledger';
 import { lockOrderMoney } from './orderMoney';
 import type { Holder } from './standing';
@@ -96,7 +96,7 @@ export const allowShortfall = (
       throw new Refusal('more_than_owed', { limitCents });
     }
     const driver = await accountHolder(tx, order.driverId);
-    await closeOrderProblems(ctx, tx, orderId, 'cash_short', reason);
+    await closeProblems(ctx, tx, 'shortfall', orderId, reason);
     await notify(ctx, tx, driver, 'balance_adjusted', cents);
     await post(ctx, tx, {
       kind: 'shortfall_allowed',

@@ -6,7 +6,7 @@ import type { Caller, Duty } from '../core/subject';
 import { minutesAfter } from '../core/time';
 import { queueNotice } from '../notices/outbox';
 import { openProblem } from '../problems/open';
-import { closeHandoverProblems } from './closeProblems';
+import { closeProblems } from './closeProblems';
 import { announceMoney, post } from './ledger';
 import { handoverLines } from './postings';
 import { asHandover, HANDOVER_COLUMNS, type HandoverRow } from './standing';
@@ -126,7 +126,7 @@ export const answerHandover = (
     }
     const answered = await saveAnswer(ctx, tx, { ...handover, ...answer });
     if (answer.status === 'confirmed') {
-      await closeHandoverProblems(ctx, tx, id, 'The store confirmed it.');
+      await closeProblems(ctx, tx, 'handover', id, 'The store confirmed it.');
       await bookReceived(ctx, tx, handover, amountCents);
     } else {
       const notice = { userId: driverId, role: 'driver', amountCents } as const;
@@ -153,7 +153,13 @@ export const settleHandover = (ctx: Context, id: string, receivedCents: number) 
       throw new Refusal('more_than_owed', { limitCents });
     }
     const settled = await saveAnswer(ctx, tx, { ...handover, status: 'settled' });
-    await closeHandoverProblems(ctx, tx, id, `${formatPesos(receivedCents)} reached the store.`);
+    await closeProblems(
+      ctx,
+      tx,
+      'handover',
+      id,
+      `${formatPesos(receivedCents)} reached the store.`,
+    );
     if (receivedCents > 0) {
       await bookReceived(ctx, tx, handover, receivedCents);
     }

@@ -4,7 +4,7 @@ import { secondsAfter } from '../core/time';
 import type { CardGateway, GatewayPayment } from '../gateways/cards';
 import { queueNotice } from '../notices/outbox';
 import { openProblem, type NewProblem } from '../problems/open';
-import { closeOrderProblems } from './closeProblems';
+import { closeProblems, gatewayNote } from './closeProblems';
 import { post } from './ledger';
 import { lockOrderMoney, setPaymentStatus, type OrderMoney } from './orderMoney';
 import { uncollectedLines } from './postings';
@@ -47,7 +47,7 @@ const problemWith = (due: DuePayment, answer?: GatewayPayment): NewProblem => ({
   kind: due.state === 'capturing' ? 'capture_failed' : 'void_failed',
   orderId: due.orderId,
   amountCents: due.amountCents,
-  note: `${due.providerRef} at the gateway: ${answer?.state ?? 'no answer'}`,
+  note: gatewayNote(due.providerRef, answer?.state ?? 'no answer'),
 });
 
 async function bookUncollected(ctx: Context, tx: Transaction, order: OrderMoney): Promise<void> {
@@ -75,11 +75,16 @@ const conclude = (ctx: Context, due: DuePayment, ending: Ending, answer: Gateway
     if (order) {
       await setPaymentStatus(ctx, tx, order.id, ending);
     }
-    const problem = problemWith(due, answer);
     if (ending !== (due.state === 'capturing' ? 'captured' : 'voided')) {
-      await openProblem(ctx, tx, problem);
-    } else if (order && due.isLate) {
-      await closeOrderProblems(ctx, tx, order.id, problem.kind, `The hold was ${ending} at last.`);
+      await openProblem(ctx, tx, problemWith(due, answer));
+    } else if (due.isLate) {
+      await closeProblems(
+        ctx,
+        tx,
+        'gatewayReference',
+        due.providerRef,
+        `It was ${ending} at last.`,
+      );
     }
     if (order && due.state === 'capturing' && ending === 'failed') {
       await bookUncollected(ctx, tx, order);

@@ -5,6 +5,7 @@ import { daysAfter } from '../core/time';
 import type { CardGateway } from '../gateways/cards';
 import { queueNotice } from '../notices/outbox';
 import { openProblem } from '../problems/open';
+import { closeProblems, gatewayNote } from './closeProblems';
 import { post, type Party } from './ledger';
 import { lockOrderMoney, setPaymentStatus, type OrderMoney } from './orderMoney';
 import { refundLines } from './postings';
@@ -107,6 +108,7 @@ async function payRefund(ctx: Context, gateway: CardGateway, refund: DueRefund):
   await ctx.db.transaction(async tx => {
     const order = await lockOrderMoney(tx, refund.orderId);
     if (outcome === 'paid') {
+      await closeProblems(ctx, tx, 'gatewayReference', refund.reference, 'It was paid at last.');
       return bookPaid(ctx, tx, order, refund);
     }
     const needsOperator = await (outcome === 'refused'
@@ -120,7 +122,7 @@ async function payRefund(ctx: Context, gateway: CardGateway, refund: DueRefund):
         kind: 'refund_failed',
         orderId: order.id,
         amountCents: refund.amountCents,
-        note: `${refund.reference} at the gateway: ${outcome}`,
+        note: gatewayNote(refund.reference, outcome),
       });
     }
   });

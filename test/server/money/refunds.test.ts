@@ -87,6 +87,21 @@ test('a refund that the bank refuses costs nobody, goes before the operator and 
   expect(paidBack(scene)).toEqual([10_000]);
 });
 
+test('a refund that takes a day goes before the operator, until it is paid', async () => {
+  const scene = await captured();
+  const customerId = scene.customer.id;
+  server.cards.planFault({ operation: 'refund', fault: 'unavailable', customerId, times: 1000 });
+  await refund(scene, '50');
+  await server.advance(24 * 3600);
+  await twoSweeps();
+  expect(await openProblemsWith(server, scene.order)).toEqual(['refund_failed']);
+
+  server.cards.clearFaults();
+  await twoSweeps();
+  expect(paidBack(scene)).toEqual([5000]);
+  expect(await openProblemsWith(server, scene.order)).toEqual([]);
+});
+
 test('nobody bears more than their share, and the customer gets no more than was paid', async () => {
   const scene = await captured();
 
