@@ -43,6 +43,7 @@ test.each(
   Object.entries({
     'a clean file': CLEAN,
     'a byte order mark and Windows line ends': `\ufeff${CLEAN.replaceAll('\n', '\r\n')}\r\n`,
+    'a million empty rows at the end': CLEAN + '\n,,,,'.repeat(1_000_000),
     'accents typed apart from their letters': CLEAN.normalize('NFD'),
     'semicolons, decimal commas, a title and empty rows': `Abarrotes El Güero, lista de precios;;;;
 ;;;;
@@ -203,6 +204,11 @@ describe('what cannot be imported', async () => {
     [
       'too many rows',
       `name,price${'\nTamal,20'.repeat(limits.menuFile.rows + 1)}`,
+      'import_too_many_rows',
+    ],
+    [
+      'a product after a million empty rows',
+      `${CLEAN}${'\n'.repeat(1_000_000)},Tamal,,20`,
       'import_too_many_rows',
     ],
     ['too many bytes', CLEAN.padEnd(limits.menuFile.bytes + 1), 'too_large'],

@@ -113,6 +113,12 @@ describe('opening and closing', () => {
     expect(await read(tacos)).toMatchObject({ openNow: true, pausedUntil: null });
   });
 
+  test("Home's list shows a change at once", async () => {
+    await list();
+    await change({ deliveryFeeCents: 1234 });
+    expect((await list({ q: 'lupe' }))[0].deliveryFeeCents).toBe(1234);
+  });
+
   test('the switch closes with no promised opening, and turning it on ends a pause', async () => {
     await change({ paused: true });
     expect(await change({ isOpen: false })).toMatchObject({ openNow: false, opensAt: null });

@@ -3,7 +3,7 @@ import { Refusal } from '../../core/refusal';
 import { BadCell, isBlank, readAvailable, readPrice, readText } from './cells';
 import { causes, type Fault, type Place } from './faults';
 import { columnOf, columns, headerIndexOf, isHeader, type Cell, type Column } from './header';
-import type { Sheet } from './sheets';
+import { tooManyRows, type Sheet } from './sheets';
 
 /** A value that is undefined was not given, and stays as it is on the menu. */
 export interface ListedProduct {
@@ -130,7 +130,7 @@ export function readListing(sheets: Sheet[]): Listing {
     rows.slice(headerIndexOf(rows) + 1).filter(isFilled),
   );
   if (belowHeaders.length > limits.menuFile.rows) {
-    throw new Refusal('import_too_many_rows', { limit: limits.menuFile.rows.toLocaleString('en') });
+    throw tooManyRows();
   }
 
   const unread = filled.filter(sheet => !headed.includes(sheet)).map(({ name }) => name);

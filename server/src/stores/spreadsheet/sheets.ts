@@ -1,3 +1,4 @@
+import { limits } from '@huacal/contract';
 import Papa from 'papaparse';
 import { Refusal } from '../../core/refusal';
 import { headerIndexOf, ROWS_ABOVE_HEADER, type Cell } from './header';
@@ -13,6 +14,9 @@ export interface Sheet {
 const ZIP_START = '504b0304';
 const OLD_OR_LOCKED_WORKBOOK_START = 'd0cf11e0';
 const DELIMITERS = [',', ';', '\t', '|'];
+const EMPTY_ROW_MARKS = `${DELIMITERS.join('')} \n`;
+/** Empty ones included. */
+const MAX_LINES = 10 * limits.menuFile.rows;
 
 function decode(file: Buffer): string {
   try {
@@ -22,9 +26,22 @@ function decode(file: Buffer): string {
   }
 }
 
+/** Excel saves every row that was ever formatted, up to a million of them. */
+function withoutEmptyTail(text: string): string {
+  let end = text.length;
+  while (end > 0 && EMPTY_ROW_MARKS.includes(text.charAt(end - 1))) {
+    end--;
+  }
+  const lineEnd = text.indexOf('\n', end);
+  return lineEnd < 0 ? text : text.slice(0, lineEnd);
+}
+
+export const tooManyRows = () =>
+  new Refusal('import_too_many_rows', { limit: limits.menuFile.rows.toLocaleString('en') });
+
 function readCsv(file: Buffer): Sheet {
-  const text = decode(file).replace(/\r\n?/g, '\n');
-  const parse = (delimiter: string, preview = 0) =>
+  const text = withoutEmptyTail(decode(file).replace(/\r\n?/g, '\n'));
+  const parse = (delimiter: string, preview: number) =>
     Papa.parse<string[]>(text, { delimiter, newline: '\n', preview });
   // A title row or decimal commas mislead a guess by counting. The header does not.
   const delimiter = DELIMITERS.find(
@@ -33,7 +50,10 @@ function readCsv(file: Buffer): Sheet {
   if (!delimiter) {
     throw new Refusal(text.trim() ? 'import_no_header' : 'import_empty');
   }
-  const { data, errors } = parse(delimiter);
+  const { data, errors } = parse(delimiter, MAX_LINES);
+  if (data.length === MAX_LINES) {
+    throw tooManyRows();
+  }
   return { name: '', rows: data, brokenRow: errors[0]?.row };
 }
 

@@ -25,7 +25,7 @@ function cellsSpannedBy(sheetXml: string): number {
       lastFilledColumn = Math.max(lastFilledColumn, columnNumber(letters));
     }
   }
-  const unnumberedRows = sheetXml.match(/[<:]row(?=[\s/>])(?![^<>]*\sr\s*=)/g)?.length ?? 0;
+  const unnumberedRows = sheetXml.match(/[<:]row(?=[\s/>])(?![^<>]{0,300}\sr\s*=)/g)?.length ?? 0;
   return Math.max(lastRow, (lastFilledRow + unnumberedRows) * lastFilledColumn);
 }
 
