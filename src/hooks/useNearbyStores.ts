@@ -39,5 +39,5 @@ export function useNearbyStores(
       );
   }, [stores, category, asksServer, sought, now, timeZone]);
 
-  return { data, error, isFetching, refetch };
+  return { data, error, isFetching, refetch: () => origin.point && refetch() };
 }

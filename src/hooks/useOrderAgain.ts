@@ -1,7 +1,7 @@
 import type { Order } from '@huacal/contract';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { messageOf } from '../services/core/ApiError';
+import { showFailure } from '../services/core/showFailure';
 import { shelvesQuery, storefrontQuery } from '../services/customer/stores.service';
 import { showToast } from '../state/toasts';
 import { linesToRepeat } from '../utils/basket';
@@ -19,7 +19,7 @@ export function useOrderAgain({ storeId, items }: Order, onFilled: () => void) {
         client.fetchQuery(storefrontQuery(storeId)),
         client.fetchQuery(shelvesQuery(storeId)),
       ]),
-    onError: error => showToast(messageOf(error), 'red'),
+    onError: showFailure,
     onSuccess: ([store, { sections }]) => {
       const { lines, missing } = linesToRepeat(
         items,

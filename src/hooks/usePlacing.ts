@@ -52,6 +52,9 @@ export function usePlacing(onRefused: () => unknown): Placing {
     },
   });
 
+  // Left up, one card's refusal would read as the next card's.
+  useEffect(() => (error ? onServerEvent('card:changed', reset) : undefined), [error, reset]);
+
   if (isPending) {
     return { status: 'sending' };
   }

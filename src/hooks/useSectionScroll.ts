@@ -25,7 +25,7 @@ export function useSectionScroll(sections: SectionStart[], covered: number) {
     );
     const reached = Math.max(passed.length - 1, 0);
     const isAtEnd = contentOffset.y + layoutMeasurement.height >= contentSize.height - REACH;
-    setPinned(readingAt >= -1);
+    setPinned(contentOffset.y > 0 && readingAt >= -1);
     // The last sections may be too short to reach the top, yet a tapped one should stay chosen.
     setCurrent(chosen => (isAtEnd ? Math.max(chosen, reached) : reached));
   }

@@ -46,7 +46,7 @@ function DeliveryRow({ address, placing }: Checkout) {
   const navigation = useNavigation();
   return address ? (
     <Tappable
-      label={`${t('home.changeAddress')}: ${address.label}, ${address.text}`}
+      label={`${t('home.deliverTo', { label: address.label })}, ${address.text}, ${t('checkout.changeAddress')}`}
       feedback="dim"
       disabled={placing.status === 'sending'}
       onPress={() => navigation.navigate('AddressBook', { choosing: true })}

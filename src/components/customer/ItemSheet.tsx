@@ -1,10 +1,10 @@
-import { formatPesos, formatPesosShort, limits, priceLine, type Product } from '@huacal/contract';
+import { formatPesosShort, limits, priceLine, type Product } from '@huacal/contract';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ScrollView } from 'react-native';
 import { useBasketFiller } from '../../hooks/useBasketFiller';
 import { phone } from '../../services/core/phone';
-import { radius } from '../../theme';
+import { radius, size } from '../../theme';
 import { lineOf, type BasketStore } from '../../utils/basket';
 import { AppText, Banner, Button, Column, Field, Picture, Row, Sheet, Stepper } from '../shared';
 import { ClearBasketDialog } from './ClearBasketDialog';
@@ -35,7 +35,7 @@ export function ItemSheet({ store, product, visible, onClose }: ItemSheetProps) 
     if (unmet) {
       setInsists(true);
       phone().device.haptic('error');
-      scroll.current?.scrollTo({ y: groupTops.current[unmet.groupId] });
+      scroll.current?.scrollTo({ y: (groupTops.current[unmet.groupId] ?? 0) - size.header });
     } else if (visible) {
       // A second tap while the sheet slides away must not add the line again.
       fill({
@@ -71,8 +71,7 @@ export function ItemSheet({ store, product, visible, onClose }: ItemSheetProps) 
             />
             <Button
               variant="green"
-              label={t(product.available ? 'product.add' : 'product.soldOut')}
-              spokenLabel={`${t('product.addToBasket')}, ${formatPesos(unitPriceCents * qty)}`}
+              label={t(product.available ? 'product.addToBasket' : 'product.soldOut')}
               amount={formatPesosShort(unitPriceCents * qty)}
               disabled={!product.available}
               onPress={add}

@@ -28,7 +28,9 @@ export const ProductTile = memo(function ProductTileBody({
   return (
     <Card style={[styles.tile, !available && styles.flat]}>
       <Tappable
-        label={`${name}, ${available ? price : t('product.soldOut')}`}
+        label={[name, description, available ? price : t('product.soldOut')]
+          .filter(Boolean)
+          .join(', ')}
         disabled={!available}
         feedback="dim"
         onPress={() => onOpen(product)}

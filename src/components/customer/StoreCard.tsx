@@ -8,7 +8,7 @@ import { useOpeningWords } from '../../hooks/useOpeningWords';
 import { palette, radius, size, space } from '../../theme';
 import { formatDistance } from '../../utils/distance';
 import { AppText, Card, Column, ListRow, Picture, Row, Rule, Tappable } from '../shared';
-import { DeliveryFacts, OpenTag, RatingFact } from './StoreFacts';
+import { DeliveryFacts, OpenTag, RatingFact, spokenRating, useFeeWords } from './StoreFacts';
 
 /** A store on Home, with the products that a search found in it. */
 export const StoreCard = memo(function StoreCardBody({ store }: { store: NearbyStore }) {
@@ -17,18 +17,21 @@ export const StoreCard = memo(function StoreCardBody({ store }: { store: NearbyS
   const openingWords = useOpeningWords(store);
   const { id: storeId, name, category, openNow } = store;
   const kindAndDistance = `${t(`common:category.${category}`)} · ${formatDistance(store.distanceMeters)}`;
-  const spokenTerms = openNow
-    ? [
-        t('store.open'),
-        t('store.minutes', { minutes: store.etaMinutes }),
-        `${t('store.fee')} ${formatPesosShort(store.deliveryFeeCents)}`,
-      ]
-    : [t('store.closed'), openingWords];
+  const fee = useFeeWords(store.deliveryFeeCents);
+  const spoken = [
+    name,
+    t(openNow ? 'store.open' : 'store.closed'),
+    kindAndDistance,
+    spokenRating(store),
+    openNow
+      ? `${t('store.minutes', { minutes: store.etaMinutes })}, ${t('store.fee')} ${fee}`
+      : openingWords,
+  ];
 
   return (
     <Card style={[styles.card, !openNow && styles.closed]}>
       <Tappable
-        label={[name, kindAndDistance, ...spokenTerms].join(', ')}
+        label={spoken.filter(Boolean).join(', ')}
         feedback="dim"
         onPress={() => navigation.navigate('StoreMenu', { storeId })}
       >

@@ -29,6 +29,11 @@ export function Fact({
   );
 }
 
+export function useFeeWords(deliveryFeeCents: number): string {
+  const { t } = useTranslation('shopping');
+  return deliveryFeeCents === 0 ? t('store.free') : formatPesosShort(deliveryFeeCents);
+}
+
 export function DeliveryFacts({
   etaMinutes,
   deliveryFeeCents,
@@ -37,16 +42,13 @@ export function DeliveryFacts({
   deliveryFeeCents: number;
 }) {
   const { t } = useTranslation('shopping');
+  const fee = useFeeWords(deliveryFeeCents);
   return (
     <>
       {etaMinutes !== null && (
         <Fact icon={Clock} value={t('store.minutes', { minutes: etaMinutes })} />
       )}
-      <Fact
-        icon={Motorbike}
-        label={t('store.fee')}
-        value={deliveryFeeCents === 0 ? t('store.free') : formatPesosShort(deliveryFeeCents)}
-      />
+      <Fact icon={Motorbike} label={t('store.fee')} value={fee} />
     </>
   );
 }
@@ -60,23 +62,18 @@ export function OpenTag({ openNow }: { openNow: boolean }) {
   );
 }
 
+export const spokenRating = ({ rating }: Pick<Store, 'rating'>) =>
+  rating && `${rating.average.toFixed(1)} ★`;
+
 export function RatingFact({ rating }: Pick<Store, 'rating'>) {
-  const { t } = useTranslation('shopping');
-  if (!rating) {
-    return null;
-  }
-  const average = rating.average.toFixed(1);
   return (
-    <Row
-      gap="xs"
-      accessible
-      role="img"
-      aria-label={t('store.rating', { average, count: rating.count })}
-    >
-      <Star size={size.inlineIcon} color={palette.star} fill={palette.star} />
-      <AppText variant="caption" weight="bold">
-        {average}
-      </AppText>
-    </Row>
+    rating && (
+      <Row gap="xs">
+        <Star size={size.inlineIcon} color={palette.star} fill={palette.star} />
+        <AppText variant="caption" weight="bold">
+          {rating.average.toFixed(1)}
+        </AppText>
+      </Row>
+    )
   );
 }

@@ -10,7 +10,7 @@ import { palette, radius, size, space } from '../../theme';
 import { AppText, Banner, Column, Picture, Row, Tappable, Well } from '../shared';
 import { HoursSheet } from './HoursSheet';
 import { StatusBarShade } from './StatusBarShade';
-import { DeliveryFacts, Fact, OpenTag, RatingFact } from './StoreFacts';
+import { DeliveryFacts, Fact, OpenTag, RatingFact, spokenRating } from './StoreFacts';
 
 const COVER_HEIGHT = 140;
 
@@ -20,6 +20,13 @@ export function StoreHero({ store, isOutOfReach }: { store: StoreDetail; isOutOf
   const { top } = useSafeAreaInsets();
   const openingWords = useOpeningWords(store);
   const [showsHours, setShowsHours] = useState(false);
+  const spoken = [
+    store.name,
+    t(store.openNow ? 'store.open' : 'store.closed'),
+    openingWords,
+    spokenRating(store),
+    t('store.seeHours'),
+  ];
 
   return (
     <View>
@@ -31,10 +38,7 @@ export function StoreHero({ store, isOutOfReach }: { store: StoreDetail; isOutOf
       {store.coverUrl ? <StatusBarShade height={top + space.xl} /> : null}
       <Column gap="md" style={styles.panel}>
         <Tappable
-          label={t('store.seeHours', {
-            store: store.name,
-            now: `${t(store.openNow ? 'store.open' : 'store.closed')}, ${openingWords}`,
-          })}
+          label={spoken.filter(Boolean).join(', ')}
           feedback="dim"
           onPress={() => setShowsHours(true)}
           style={styles.identity}

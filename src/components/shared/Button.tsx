@@ -71,15 +71,7 @@ export function Button({
           variant === 'link' ? styles.link : isGreyed && styles.greyed,
         ]}
       >
-        <Row gap="lg" style={busy && styles.unseen}>
-          {amount !== undefined && (
-            <>
-              <AppText weight="bold" color={color}>
-                {amount}
-              </AppText>
-              <View style={[styles.split, isGreyed && styles.greyedSplit]} />
-            </>
-          )}
+        <Row gap="lg" style={[styles.content, busy && styles.unseen]}>
           <Row style={styles.action}>
             {Icon && <Icon size={iconSize} color={palette[color]} />}
             <AppText
@@ -93,6 +85,14 @@ export function Button({
             </AppText>
             {TrailingIcon && <TrailingIcon size={iconSize} color={palette[color]} />}
           </Row>
+          {amount !== undefined && (
+            <>
+              <View style={[styles.split, isGreyed && styles.greyedSplit]} />
+              <AppText weight="bold" color={color}>
+                {amount}
+              </AppText>
+            </>
+          )}
         </Row>
         {busy && (
           <ActivityIndicator aria-hidden color={palette[color]} style={StyleSheet.absoluteFill} />
@@ -142,6 +142,8 @@ const styles = StyleSheet.create({
     borderColor: palette.line,
     boxShadow: 'none',
   },
+  // The amount is drawn first, yet read after the action.
+  content: { flexDirection: 'row-reverse' },
   action: { flexGrow: 1, flexShrink: 1, justifyContent: 'center' },
   label: { flexShrink: 1 },
   split: { width: 1, height: space.xl, backgroundColor: palette.sheen },

@@ -43,7 +43,11 @@ interface ToggleRowProps extends ToggleProps {
 /** A white row that is one switch from edge to edge, on the band or on a page. */
 export function ToggleRow({ detail, icon, style, ...toggle }: ToggleRowProps) {
   return (
-    <Tappable {...asSwitch(toggle)} accessibilityHint={detail} style={[styles.row, style]}>
+    <Tappable
+      {...asSwitch(toggle)}
+      label={detail ? `${toggle.label}, ${detail}` : toggle.label}
+      style={[styles.row, style]}
+    >
       {icon && (
         <IconDisc icon={icon} square size={size.chip} tone={toggle.value ? 'green' : 'neutral'} />
       )}

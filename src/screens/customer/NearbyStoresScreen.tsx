@@ -43,7 +43,7 @@ export function NearbyStoresScreen({ navigation }: ScreenProps<'NearbyStores'>) 
   const list = useRef<FlashListRef<NearbyStore>>(null);
   const [bandHeight, setBandHeight] = useState(0);
   const { scrolled, isFolded, onScroll } = useHomeScroll(FOLD_SCROLL);
-  const refreshControl = usePullToRefresh(() => origin.point && stores.refetch(), bandHeight);
+  const refreshControl = usePullToRefresh(stores.refetch, bandHeight);
   const tabBarHeight = useBottomInset();
   const { bottom } = useSafeAreaInsets();
   const isTucked = useTabBar(bar => bar.isTucked);

@@ -1,0 +1,229 @@
+import { signIn } from '../support/client';
+import { customerWithAddress, saveCard } from '../support/orders';
+import { openStore } from '../support/stores';
+import { expect, test } from './support/fixtures';
+import { button, checkOut, goToCheckout, ordersOf } from './support/shopping';
+
+const placeOrder = phone => button(phone, 'Place order');
+const shown = (phone, text) => phone.getByText(text).filter({ visible: true });
+const isTracking = phone => expect(button(phone, 'Cancel order')).toBeVisible();
+
+/** The signal dies during the next placing, before or after the server has had the request. */
+const loseSignalWhilePlacing = (phone, { arrives }) =>
+  phone.route(
+    '**/api/orders',
+    async route => {
+      if (arrives) {
+        await route.fetch();
+      }
+      await phone.set({ airplane: true });
+      await route.fulfill({ status: 502 });
+    },
+    { times: 1 },
+  );
+
+test('acceptance 3: under the minimum, Place order is disabled and the shortfall is shown', async ({
+  server,
+  openPhone,
+}) => {
+  await openStore(server, { minOrderCents: 7400 });
+  const phone = await openPhone(await customerWithAddress(server));
+  await checkOut(phone);
+  await expect(placeOrder(phone)).toBeDisabled();
+  await expect(shown(phone, 'Add $24.00 to reach the minimum order of $74.00.')).toBeVisible();
+});
+
+test('acceptance 4: paying 150.00 with 100.00 is an error, and nothing is placed', async ({
+  server,
+  openPhone,
+}) => {
+  await openStore(server, { products: [{ name: 'Tlayuda', priceCents: 12_000 }] });
+  const customer = await customerWithAddress(server);
+  const phone = await openPhone(customer);
+  const payWith = phone.getByRole('textbox', { name: 'Pay with' });
+  await checkOut(phone, ['Tlayuda']);
+  await payWith.fill('100.00');
+  await placeOrder(phone).click();
+  await expect(phone.getByRole('alert')).toHaveText('It must cover the total: $150.00.');
+  await payWith.fill('1.250');
+  await placeOrder(phone).click();
+  await expect(phone.getByRole('alert')).toContainText('two decimals');
+  expect(await ordersOf(customer)).toEqual([]);
+
+  await payWith.fill(' $1,000 ');
+  await phone.getByRole('radio', { name: '$15', exact: true }).click();
+  await expect(shown(phone, 'We will bring $835.00 in change')).toBeVisible();
+  await expect.poll(phone.accessFaults).toEqual([]);
+  await placeOrder(phone).dblclick();
+  await isTracking(phone);
+  expect(await ordersOf(customer)).toMatchObject([
+    { totalCents: 16_500, tipCents: 1500, cashPayWithCents: 100_000 },
+  ]);
+});
+
+test('a changed price, a sold-out item and a new fee block the order until they are accepted', async ({
+  server,
+  openPhone,
+}) => {
+  const {
+    owner,
+    params,
+    products: [tacos, agua],
+  } = await openStore(server);
+  const customer = await customerWithAddress(server);
+  const phone = await openPhone(customer);
+  await Promise.all([
+    phone.waitForResponse('**/orders/quote'),
+    checkOut(phone, [tacos.name, agua.name]),
+  ]);
+  await owner.call('updateProduct', {
+    params: { ...params, pid: tacos.id },
+    body: { priceCents: 5500 },
+  });
+  await owner.call('updateProduct', {
+    params: { ...params, pid: agua.id },
+    body: { available: false },
+  });
+  await owner.call('updateStore', { params, body: { deliveryFeeCents: 3500 } });
+
+  await placeOrder(phone).click();
+  await expect(phone.getByRole('listitem')).toHaveText([
+    'Tacos al pastor changed from $50.00 to $55.00.',
+    'Agua de jamaica is no longer available.',
+    'The delivery fee changed from $30.00 to $35.00.',
+  ]);
+  await expect(placeOrder(phone)).toBeDisabled();
+  expect(await ordersOf(customer)).toEqual([]);
+
+  await button(phone, 'Accept the changes').click();
+  await button(phone, 'Place order, $90.00').click();
+  await isTracking(phone);
+  expect(await ordersOf(customer)).toMatchObject([
+    { totalCents: 9000, items: [{ productId: tacos.id }] },
+  ]);
+});
+
+test('a store that closes during Checkout takes no order', async ({ server, openPhone }) => {
+  const { owner, params } = await openStore(server);
+  const phone = await openPhone(await customerWithAddress(server));
+  await Promise.all([phone.waitForResponse('**/orders/quote'), checkOut(phone)]);
+  await owner.call('updateStore', { params, body: { isOpen: false } });
+  await placeOrder(phone).click();
+  await expect(shown(phone, 'The store is closed.')).toBeVisible();
+  await expect(placeOrder(phone)).toBeDisabled();
+});
+
+test('case 1: a card order whose answer is lost is found after a restart, and not placed twice', async ({
+  server,
+  openPhone,
+}) => {
+  await openStore(server);
+  const customer = await customerWithAddress(server);
+  await saveCard(customer, 'approves');
+  const phone = await openPhone(customer);
+  await checkOut(phone);
+  await phone.getByRole('radio', { name: 'Card' }).click();
+  await loseSignalWhilePlacing(phone, { arrives: true });
+  await placeOrder(phone).click();
+  await expect(shown(phone, 'We do not know if your order arrived')).toBeVisible();
+  await expect(placeOrder(phone)).toBeDisabled();
+
+  await phone.reload();
+  await goToCheckout(phone);
+  await expect(phone.getByRole('radio', { name: 'Card' })).toBeChecked();
+  await phone.set({ airplane: false });
+  await isTracking(phone);
+  expect(await ordersOf(customer)).toMatchObject([{ paymentStatus: 'authorized' }]);
+  await phone.reload();
+  await expect(phone.getByRole('searchbox')).toBeVisible();
+  await expect(button(phone, 'View cart')).toBeHidden();
+});
+
+test('case 1: an order that never arrived waits for the customer, and goes again under its key', async ({
+  server,
+  openPhone,
+}) => {
+  await openStore(server);
+  const customer = await customerWithAddress(server);
+  const phone = await openPhone(customer);
+  const keys = [];
+  phone.on(
+    'request',
+    request =>
+      request.url().endsWith('/api/orders') && keys.push(request.headers()['idempotency-key']),
+  );
+  await checkOut(phone);
+  await loseSignalWhilePlacing(phone, { arrives: false });
+  await placeOrder(phone).click();
+  await expect(shown(phone, 'You need a connection to continue.')).toBeVisible();
+
+  await phone.set({ airplane: false });
+  await phone.reload();
+  await goToCheckout(phone);
+  expect(await ordersOf(customer)).toEqual([]);
+  await placeOrder(phone).click();
+  await isTracking(phone);
+  expect(keys).toEqual([expect.any(String), keys[0]]);
+  expect(await ordersOf(customer)).toHaveLength(1);
+});
+
+test('case 1: sent again with another tip, a lost order is shown and no second one is placed', async ({
+  server,
+  openPhone,
+}) => {
+  await openStore(server);
+  const customer = await customerWithAddress(server);
+  const phone = await openPhone(customer);
+  await checkOut(phone);
+  await loseSignalWhilePlacing(phone, { arrives: true });
+  await placeOrder(phone).click();
+  await expect(shown(phone, 'We do not know if your order arrived')).toBeVisible();
+
+  // The phone's own look for the order comes too early to find it.
+  let isSentAgain = false;
+  phone.on('request', request => (isSentAgain ||= request.url().endsWith('/api/orders')));
+  await phone.route(/idempotencyKey/, route =>
+    isSentAgain ? route.continue() : route.fulfill({ json: { items: [] } }),
+  );
+  await phone.set({ airplane: false });
+  await phone.getByRole('radio', { name: '$20', exact: true }).click();
+  await placeOrder(phone).click();
+  await expect(shown(phone, 'Your earlier order did arrive')).toBeVisible();
+  await isTracking(phone);
+  expect(await ordersOf(customer)).toMatchObject([{ tipCents: 0 }]);
+});
+
+test('without an address, Checkout asks for one', async ({ server, openPhone }) => {
+  await openStore(server);
+  const phone = await openPhone(await signIn(server));
+  await checkOut(phone);
+  await expect(placeOrder(phone)).toBeDisabled();
+  await button(phone, 'Add address').click();
+  await expect(phone.getByTestId('map')).toBeVisible();
+});
+
+test("order again fills the cart at today's prices", async ({ server, openPhone }) => {
+  const {
+    owner,
+    params,
+    products: [tacos, agua],
+  } = await openStore(server);
+  const customer = await customerWithAddress(server);
+  const phone = await openPhone(customer);
+  await checkOut(phone, [tacos.name, agua.name]);
+  await placeOrder(phone).click();
+  await isTracking(phone);
+  await customer.call('cancelOrder', { params: { id: (await ordersOf(customer))[0].id } });
+  await owner.call('updateProduct', {
+    params: { ...params, pid: tacos.id },
+    body: { priceCents: 6000 },
+  });
+  await owner.call('archiveProduct', { params: { ...params, pid: agua.id } });
+
+  await phone.reload();
+  await phone.getByRole('tab', { name: 'Orders' }).click();
+  await button(phone, 'See receipt').click();
+  await button(phone, 'Order again').click();
+  await expect(shown(phone, 'No longer available: Agua de jamaica')).toBeVisible();
+  await expect(phone.getByRole('listitem')).toHaveText([/Tacos al pastor\$60\.00/]);
+});
