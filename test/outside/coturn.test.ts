@@ -1,5 +1,6 @@
 import { coturnRelay } from '@huacal/server/gateways/coturn';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { tileRoutes } from '../../dev/town/tiles';
 import { serveBuiltEntry } from '../../dev/web';
 import buildOnce from '../browser/support/buildOnce';
 import { callFromDelivery, callScreen, pressCallKey, soundOf } from '../browser/support/call';
@@ -23,6 +24,7 @@ afterAll(() => Promise.all([coturn?.stop(), browser?.close(), removeBuild?.()]))
 /** The driver calls from Active delivery, and the customer answers. */
 async function answeredCall(secret) {
   const server = await startTestServer({
+    routers: [tileRoutes()],
     gateways: { relay: coturnRelay({ urls: coturn.urls, secret }) },
   });
   onTestFinished(() => server.close());

@@ -1,7 +1,4 @@
-import House from 'lucide-react-native/icons/house';
 import Lock from 'lucide-react-native/icons/lock';
-import Motorbike from 'lucide-react-native/icons/motorbike';
-import Store from 'lucide-react-native/icons/store';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, Platform, ScrollView, StatusBar, StyleSheet, View } from 'react-native';
@@ -10,33 +7,13 @@ import { FullWindowOverlay } from 'react-native-screens';
 import { useCall, useCallControls } from '../../hooks/useCall';
 import { useNow } from '../../hooks/useNow';
 import type { CallPhase, ShownCall } from '../../state/call';
-import { palette, radius, size, space } from '../../theme';
+import { palette, size, space } from '../../theme';
+import { MapMark } from '../map';
 import { AppText, CodeTicket, Column, Row } from '../shared';
 import { CallActions } from './CallActions';
 
-const MARK = 112;
+const MARK = 104;
 const FAREWELL_MS = 2_000;
-
-const MARKS = {
-  customer: {
-    Icon: House,
-    stroke: palette.white,
-    backgroundColor: palette.brand,
-    borderRadius: radius.round,
-  },
-  store: {
-    Icon: Store,
-    stroke: palette.white,
-    backgroundColor: palette.ink,
-    borderRadius: radius.sheet,
-  },
-  driver: {
-    Icon: Motorbike,
-    stroke: palette.ink,
-    backgroundColor: palette.driver,
-    borderRadius: radius.round,
-  },
-};
 
 /** Covers the whole app while a call rings or runs. Mount it once, while someone is signed in. */
 export function CallOverlay() {
@@ -68,7 +45,6 @@ function CallScreen({ call }: { call: ShownCall }) {
   const { close } = useCallControls();
   const { top, bottom } = useSafeAreaInsets();
   const { parties, phase } = call;
-  const { Icon, stroke, ...shape } = MARKS[parties.other.role];
   const hasEndedWell = phase.status === 'over' && phase.ending === 'hung_up';
 
   useEffect(() => Keyboard.dismiss(), []);
@@ -95,8 +71,8 @@ function CallScreen({ call }: { call: ShownCall }) {
         </AppText>
       </Row>
       <Column gap="md" style={[styles.centred, styles.party]}>
-        <View style={[styles.centred, styles.mark, shape]}>
-          <Icon size={MARK / 2} color={stroke} />
+        <View style={styles.mark}>
+          <MapMark kind={parties.other.role} size={MARK} rimmed />
         </View>
         <AppText variant="tag" color="handle" caps>
           {t(`role.${parties.other.role}`)}
@@ -147,11 +123,5 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: space.xl, paddingHorizontal: space.xl },
   centred: { alignItems: 'center', justifyContent: 'center' },
   party: { flexGrow: 1 },
-  mark: {
-    width: MARK,
-    height: MARK,
-    marginBottom: space.md,
-    borderWidth: 4,
-    borderColor: palette.white,
-  },
+  mark: { marginBottom: space.md },
 });

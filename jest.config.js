@@ -1,0 +1,16 @@
+const asSystem = system => ({
+  preset: `jest-expo/${system}`,
+  displayName: system,
+  roots: ['<rootDir>/test/native'],
+  setupFilesAfterEnv: ['<rootDir>/test/native/support/setup.ts'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    'node_modules/(?!(@?react-native|@react-navigation|@?expo|@notifee|@shopify/flash-list|lucide-react-native|standard-navigation))',
+  ],
+});
+
+module.exports = {
+  projects: ['android', 'ios'].map(asSystem),
+  maxWorkers: 2,
+  testTimeout: 180_000,
+};
