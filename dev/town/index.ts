@@ -2,8 +2,9 @@ import type { Point } from '@huacal/contract';
 import {
   planeAround,
   routedTown,
+  surveyScenery,
   surveyStreets,
-  type MapEntities,
+  writeTown,
   type Town,
   type TownFacts,
 } from '@huacal/town';
@@ -33,7 +34,7 @@ export const demoPlaces = {
 const southWest = plane.pointAt(-6800, -6600);
 const northEast = plane.pointAt(8800, 3800);
 
-export const demoFacts: TownFacts = {
+const demoFacts: TownFacts = {
   name: 'San Jacinto del Río',
   timeZone: 'America/Mexico_City',
   box: { west: southWest.lng, south: southWest.lat, east: northEast.lng, north: northEast.lat },
@@ -49,15 +50,20 @@ function sketchStreets(): Sketch {
 }
 
 /** The streets, and all that only the map's tiles show. */
-export function demoEntities(): MapEntities {
+export function demoScenery() {
   const sketch = sketchStreets();
   drawLandscape(sketch);
   districts.forEach(district => drawDistrictBlocks(sketch, district));
-  return sketch.entities;
+  return surveyScenery(sketch.entities);
 }
+
+export const demoStreets = () => surveyStreets(sketchStreets().entities);
 
 let town: Town | undefined;
 
 /** An invented town, routed by the same code as a real one. */
-export const demoTown = (): Town =>
-  (town ??= routedTown(demoFacts, surveyStreets(sketchStreets().entities)));
+export const demoTown = (): Town => (town ??= routedTown(demoFacts, demoStreets()));
+
+/** A town folder without tiles, for whatever runs the production entry. */
+export const writeDemoTown = (dir: string): Promise<void> =>
+  writeTown(dir, { facts: demoFacts, streets: demoStreets(), scenery: demoScenery() });

@@ -1,9 +1,10 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { mkdir, readdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { readScenery } from '@huacal/town';
 import type { TilePainter } from '@huacal/town/tiles';
 import { Router } from 'express';
-import { demoEntities } from './index';
+import { demoScenery } from './index';
 
 const root = join(import.meta.dirname, '../..');
 
@@ -18,9 +19,8 @@ async function editionOf(scenery: unknown): Promise<string> {
 }
 
 async function openAtlas(townDir?: string) {
-  const { pathOf, readScenery, surveyScenery, tilePainter, ZOOMS } =
-    await import('@huacal/town/tiles');
-  const scenery = townDir ? await readScenery(townDir) : surveyScenery(demoEntities());
+  const { pathOf, tilePainter, ZOOMS } = await import('@huacal/town/tiles');
+  const scenery = townDir ? await readScenery(townDir) : demoScenery();
   const cacheDir = join(root, '.cache/tiles', await editionOf(scenery));
   const paint = tilePainter(scenery);
 

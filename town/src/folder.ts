@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { box, point } from '@huacal/contract';
 import { z } from 'zod';
@@ -9,7 +9,7 @@ import type { Town, TownFacts } from './town';
 import { TownError } from './townError';
 
 /** Goes up whenever a folder made by an earlier release can no longer be read. */
-export const TOWN_FORMAT = 1;
+const TOWN_FORMAT = 1;
 
 export const TOWN_FILES = {
   facts: 'town.json',
@@ -18,6 +18,10 @@ export const TOWN_FILES = {
   licence: 'LICENSE.txt',
   tiles: 'tiles',
 } as const;
+
+const LICENCE = `© OpenStreetMap contributors. This folder is made from OpenStreetMap data, and stays under
+the Open Database License 1.0: https://www.openstreetmap.org/copyright
+`;
 
 const stamp = z.object({ huacalTownFormat: z.number() });
 const townFacts = z.object({ name: z.string(), timeZone: z.string(), box, center: point });
@@ -48,8 +52,25 @@ export async function readFacts(dir: string): Promise<TownFacts> {
   return facts.data;
 }
 
+export const readStreets = (dir: string) => readTownFile<Streets>(dir, TOWN_FILES.streets);
+
 export async function openTown(dir: string): Promise<Town> {
-  return routedTown(await readFacts(dir), await readTownFile<Streets>(dir, TOWN_FILES.streets));
+  return routedTown(await readFacts(dir), await readStreets(dir));
 }
 
 export const readScenery = (dir: string) => readTownFile<Scenery>(dir, TOWN_FILES.scenery);
+
+interface TownData {
+  facts: TownFacts;
+  streets: Streets;
+  scenery: Scenery;
+}
+
+export async function writeTown(dir: string, { facts, streets, scenery }: TownData) {
+  const stamped = { huacalTownFormat: TOWN_FORMAT, ...facts };
+  await mkdir(dir, { recursive: true });
+  await writeFile(join(dir, TOWN_FILES.facts), `${JSON.stringify(stamped, null, 2)}\n`);
+  await writeFile(join(dir, TOWN_FILES.streets), JSON.stringify(streets));
+  await writeFile(join(dir, TOWN_FILES.scenery), JSON.stringify(scenery));
+  await writeFile(join(dir, TOWN_FILES.licence), LICENCE);
+}

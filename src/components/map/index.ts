@@ -1,3 +1,3 @@
-export { MapMark } from './MapMark';
+export { MapMark, vehicleIcons } from './MapMark';
 export { PinPicker } from './PinPicker';
 export { TownMap } from './TownMap';

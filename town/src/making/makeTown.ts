@@ -1,7 +1,7 @@
-import { readdir, writeFile } from 'node:fs/promises';
+import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { isInBox, type Box } from '@huacal/contract';
-import { isTownFolder, TOWN_FILES, TOWN_FORMAT } from '../folder';
+import { isTownFolder, TOWN_FILES, writeTown } from '../folder';
 import { unflatten } from '../geometry';
 import { surveyScenery } from '../scenery/survey';
 import { findCenter } from '../streets/places';
@@ -12,10 +12,6 @@ import { drawTiles } from './drawTiles';
 import { readExtract } from './extract';
 import type { Progress } from './progress';
 import { replaceFolder } from './replaceFolder';
-
-const LICENCE = `© OpenStreetMap contributors. This folder is made from OpenStreetMap data, and stays under
-the Open Database License 1.0: https://www.openstreetmap.org/copyright
-`;
 
 interface TownPlan {
   file: string;
@@ -75,11 +71,7 @@ export async function makeTown(plan: TownPlan, progress: Progress): Promise<Town
 
   const facts = { name, timeZone, box, center: findCenter(entities, box) };
   await replaceFolder(plan.out, async draft => {
-    const stamped = { huacalTownFormat: TOWN_FORMAT, ...facts };
-    await writeFile(join(draft, TOWN_FILES.facts), `${JSON.stringify(stamped, null, 2)}\n`);
-    await writeFile(join(draft, TOWN_FILES.streets), JSON.stringify(streets));
-    await writeFile(join(draft, TOWN_FILES.scenery), JSON.stringify(scenery));
-    await writeFile(join(draft, TOWN_FILES.licence), LICENCE);
+    await writeTown(draft, { facts, streets, scenery });
     if (plan.tiles) {
       await drawTiles(scenery, box, join(draft, TOWN_FILES.tiles), progress);
     }
