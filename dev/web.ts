@@ -32,9 +32,8 @@ const worklets: Plugin = {
   },
 };
 
-const configFor = (mode: 'development' | 'production'): InlineConfig => ({
+const config: InlineConfig = {
   root,
-  mode,
   configFile: false,
   appType: 'mpa',
   logLevel: 'error',
@@ -42,7 +41,9 @@ const configFor = (mode: 'development' | 'production'): InlineConfig => ({
   plugins: [worklets, react()],
   define: {
     global: 'globalThis',
-    __DEV__: mode === 'development',
+    // When true, Expo dials Metro's hot-reload socket. Nothing answers it here, and Chromium
+    // holds back the app's own socket for as long as that one waits.
+    __DEV__: false,
     'process.env.EXPO_OS': '"web"',
   },
   resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
@@ -54,7 +55,7 @@ const configFor = (mode: 'development' | 'production'): InlineConfig => ({
       moduleTypes: { ...lenient.moduleTypes, '.png': 'dataurl' },
     },
   },
-});
+};
 
 interface Addresses {
   /** 0 takes any free port. */
@@ -90,14 +91,14 @@ function handleOf(server: {
 
 /** Serves the dev page and the phone page from source, with hot reload. */
 export async function startBrowserEntry(addresses: Addresses): Promise<WebServer> {
-  const server = await createServer({ ...configFor('development'), server: onLoopback(addresses) });
+  const server = await createServer({ ...config, server: onLoopback(addresses) });
   return handleOf(await server.listen());
 }
 
 export async function buildBrowserEntry(outDir: string): Promise<void> {
   const input = ['index.html', 'phone.html', 'elsewhere.html'].map(page => join(root, page));
   await build({
-    ...configFor('production'),
+    ...config,
     build: {
       outDir,
       emptyOutDir: true,

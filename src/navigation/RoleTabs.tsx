@@ -9,6 +9,7 @@ import User from 'lucide-react-native/icons/user';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import { TabBar, tabIcon } from '../components/shared';
+import { useOpenOrders } from '../hooks/useOrders';
 import { AccountScreen } from '../screens/common/AccountScreen';
 import { NearbyStoresScreen } from '../screens/customer/NearbyStoresScreen';
 import { OrderHistoryScreen } from '../screens/customer/OrderHistoryScreen';
@@ -43,6 +44,7 @@ const drawTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 export function RoleTabs() {
   const { t } = useTranslation('account');
   const role = useRole(state => state.active);
+  const ordersUnderWay = useOpenOrders('customer').data?.length;
 
   return (
     <Tab.Navigator
@@ -56,7 +58,11 @@ export function RoleTabs() {
       {role === 'customer' && (
         <>
           <Tab.Screen name="NearbyStores" component={NearbyStoresScreen} />
-          <Tab.Screen name="OrderHistory" component={OrderHistoryScreen} />
+          <Tab.Screen
+            name="OrderHistory"
+            component={OrderHistoryScreen}
+            options={{ tabBarBadge: ordersUnderWay || undefined }}
+          />
         </>
       )}
       {role === 'store' && (

@@ -1,4 +1,5 @@
 import { demoPeople } from '../../dev/seed/people';
+import { startBrowserEntry } from '../../dev/web';
 import { signIn } from '../support/client';
 import { beside, customerWithAddress, onlineDriver, orderAt } from '../support/orders';
 import { openStore } from '../support/stores';
@@ -6,7 +7,6 @@ import { test as base, expect } from './support/fixtures';
 import { consoleErrorsOf } from './support/phone';
 
 const test = base.extend({
-  viewport: { width: 1600, height: 1000 },
   async desk({ page, webUrl }, provide) {
     const errors = consoleErrorsOf(page);
     await page.goto(webUrl);
@@ -30,38 +30,47 @@ async function popUp(desk, scope, name) {
   return popup;
 }
 
-test('three phones sign in apart, one drives the route and one goes offline', async ({
-  server,
-  desk,
-}) => {
-  await orderAt(server, 'picked_up', {
-    customer: await customerWithAddress(server, {
-      ...demoPeople.customer,
-      at: beside(server.ctx.town.center, 150),
-    }),
-    shop: await openStore(server, { owner: await signIn(server, demoPeople.owner) }),
-    driver: await onlineDriver(server, { ...demoPeople.driver, at: server.ctx.town.center }),
-  });
-  await press(desk, 'Sign in all three');
-  await expect(app(desk, 'Store').getByRole('tab', { name: 'Menú' })).toBeVisible();
-  await expect(app(desk, 'Driver').getByRole('tab', { name: 'Ganancias' })).toBeVisible();
-
-  const customer = app(desk, 'Customer');
-  await customer.getByRole('tab', { name: 'Pedidos' }).click();
-  await press(customer, 'Seguir');
-  await expect(customer.getByText(/A \d+ m de ti/)).toBeVisible();
-  await press(desk, 'Drive the route');
-  await expect(customer.getByText('Muy cerca de ti')).toBeVisible({ timeout: 90_000 });
-
-  await stand(desk, 'Customer').getByLabel('Airplane mode').click();
-  await expect(customer.getByRole('status').filter({ hasText: 'Sin conexión' })).toBeVisible();
-  await expect(app(desk, 'Store').getByText('Sin conexión')).toHaveCount(0);
-
-  await press(stand(desk, 'Store'), 'Erase');
-  await expect(
-    app(desk, 'Store').getByRole('textbox', { name: 'Número de celular' }),
-  ).toBeVisible();
+/** As `npm run dev` serves it, where the other tests take the build. */
+const testFromSource = test.extend({
+  async webUrl({ server }, provide) {
+    const web = await startBrowserEntry({ port: 0, apiUrl: server.url });
+    await provide(web.url);
+    await web.close();
+  },
 });
+
+testFromSource(
+  'three phones sign in apart, one drives the route and one goes offline',
+  async ({ server, desk }) => {
+    await orderAt(server, 'picked_up', {
+      customer: await customerWithAddress(server, {
+        ...demoPeople.customer,
+        at: beside(server.ctx.town.center, 150),
+      }),
+      shop: await openStore(server, { owner: await signIn(server, demoPeople.owner) }),
+      driver: await onlineDriver(server, { ...demoPeople.driver, at: server.ctx.town.center }),
+    });
+    await press(desk, 'Sign in all three');
+    await expect(app(desk, 'Store').getByRole('tab', { name: 'Menú' })).toBeVisible();
+    await expect(app(desk, 'Driver').getByRole('tab', { name: 'Ganancias' })).toBeVisible();
+
+    const customer = app(desk, 'Customer');
+    await customer.getByRole('tab', { name: 'Pedidos' }).click();
+    await press(customer, 'Seguir');
+    await expect(customer.getByText(/A \d+ m de ti/)).toBeVisible();
+    await press(desk, 'Drive the route');
+    await expect(customer.getByText('Muy cerca de ti')).toBeVisible({ timeout: 90_000 });
+
+    await stand(desk, 'Customer').getByLabel('Airplane mode').click();
+    await expect(customer.getByRole('status').filter({ hasText: 'Sin conexión' })).toBeVisible();
+    await expect(app(desk, 'Store').getByText('Sin conexión')).toHaveCount(0);
+
+    await press(stand(desk, 'Store'), 'Erase');
+    await expect(
+      app(desk, 'Store').getByRole('textbox', { name: 'Número de celular' }),
+    ).toBeVisible();
+  },
+);
 
 test('a fresh phone signs in with the code that the inbox shows', async ({ desk }) => {
   const phone = await popUp(desk, desk, 'Fresh phone');

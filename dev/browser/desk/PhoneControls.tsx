@@ -37,7 +37,7 @@ export function PhoneControls({ phone: { send, person }, report, town }: PhoneCo
                 aria-label={`Sign in as ${name}`}
                 onClick={() => send({ kind: 'signIn', phone })}
               >
-                → {name.split(' ')[0]}
+                As {name.split(' ')[0]}
               </button>
             ))}
         {role === 'driver' && (

@@ -117,8 +117,7 @@ mark {
   border-radius: 24px;
   background: #fff;
   box-shadow: 0 0 0 7px #1a1a1a;
-  translate: -50% -50%;
-  scale: var(--scale);
+  transform: translate(-50%, -50%) scale(var(--scale));
 }
 .stand p {
   position: absolute;

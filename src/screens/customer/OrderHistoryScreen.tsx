@@ -90,7 +90,10 @@ export function OrderHistoryScreen({ navigation }: ScreenProps<'OrderHistory'>) 
         onEndReached={loadMore}
         refreshControl={refreshControl}
         ListFooterComponent={<QueryView query={open.data ? past : open}>{endOfList}</QueryView>}
-        ListFooterComponentStyle={styles.row}
+        ListFooterComponentStyle={[
+          styles.row,
+          rows.length === 0 && !past.isFetching && styles.alone,
+        ]}
         contentContainerStyle={{ paddingTop: space.md, paddingBottom }}
       />
     </Screen>
@@ -99,4 +102,5 @@ export function OrderHistoryScreen({ navigation }: ScreenProps<'OrderHistory'>) 
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingBottom: space.md },
+  alone: { paddingTop: '30%' },
 });
