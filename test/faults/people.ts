@@ -17,7 +17,10 @@ export async function populate(rig) {
     name: `Platillo ${priceCents}`,
     priceCents,
   }));
-  const shops = await several(STORES, () => openStore(rig, { products }));
+  const shops = await several(STORES, () => openStore(rig, { products, approved: false }));
+  for (const { store } of shops) {
+    await operator(rig, 'approve-store', store.id);
+  }
   const customers = await several(CUSTOMERS, () => customerWithAddress(rig));
   await Promise.all(customers.map(customer => saveCard(customer)));
   const drivers = await several(DRIVERS, () => signIn(rig));
