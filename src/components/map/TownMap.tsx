@@ -1,6 +1,6 @@
 import type { Point, Vehicle } from '@huacal/contract';
 import Scan from 'lucide-react-native/icons/scan';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useGlide } from '../../hooks/useGlide';
@@ -57,7 +57,7 @@ function FollowingMap(props: TownMapProps & MapSize) {
       width,
       height,
       top: top + SIGNPOST.height / 2,
-      bottom: bottom + space.huge,
+      bottom: bottom + Math.min(space.huge, height / 8),
       sides: SIGNPOST.width / 2,
     }),
     [width, height, top, bottom],
@@ -70,6 +70,15 @@ function FollowingMap(props: TownMapProps & MapSize) {
       setViewpoint(current => follow(current, points, frame));
     }
   }, [isHeld, points, frame]);
+
+  const showAll = () => {
+    setViewpoint(fitViewpoint(points, frame));
+    setHeld(false);
+  };
+  const onReframed = useEffectEvent(() => isHeld || showAll());
+  useEffect(() => {
+    onReframed();
+  }, [frame]);
 
   return (
     <>
@@ -97,10 +106,7 @@ function FollowingMap(props: TownMapProps & MapSize) {
           icon={Scan}
           label={t('showAll')}
           style={[styles.showAll, { bottom: bottom + space.xxl }]}
-          onPress={() => {
-            setViewpoint(fitViewpoint(points, frame));
-            setHeld(false);
-          }}
+          onPress={showAll}
         />
       )}
     </>

@@ -9,6 +9,8 @@ import { Shapes, type Kerb } from './shapes';
 // Nearer than this, a pin is a door on the street. Farther, it lies down a lane that nobody mapped.
 const UNMAPPED_LANE_METERS = 150;
 const UNMAPPED_LANE_KMH = 12;
+// A driver this near has arrived. GPS noise must not send them round the block of a one-way.
+const ARRIVED_METERS = 40;
 const NEIGHBOURHOOD_METERS = 800;
 const NAMED_STREET_METERS = 500;
 
@@ -48,12 +50,14 @@ export function routedTown(facts: TownFacts, streets: Streets): Town {
 
   function quickestTrip(from: Point, to: Point): Trip {
     const [first, last] = [shapes.kerbOf(from), shapes.kerbOf(to)];
-    const found = bySeconds.path(first, last);
-    // Faulty turn restrictions can seal a street off; its driver still needs a line and an ETA.
-    const unmapped = found ? lastLegMeters(first) + lastLegMeters(last) : straightMeters(from, to);
-    const path = found ?? [];
+    const path = straightMeters(from, to) > ARRIVED_METERS && bySeconds.path(first, last);
+    // Faulty turn restrictions can also seal a street off; its driver still needs a line and an ETA.
+    if (!path) {
+      return straightTrip(from, to);
+    }
+    const unmapped = lastLegMeters(first) + lastLegMeters(last);
     const line = [
-      { lat: from.lat, lng: from.lng },
+      bare(from),
       shapes.pointOf(first),
       ...path.flatMap(({ link, start, end }) => shapes.bendsBetween(link, start, end)),
       shapes.pointOf(last),
@@ -64,7 +68,7 @@ export function routedTown(facts: TownFacts, streets: Streets): Town {
         unmapped * secondsPerMeter(UNMAPPED_LANE_KMH) +
           sum(path.map(stretch => bySeconds.costOf(stretch))),
       ),
-      line: [...line, { lat: to.lat, lng: to.lng }],
+      line: [...line, bare(to)],
     };
   }
 
@@ -78,6 +82,18 @@ export function routedTown(facts: TownFacts, streets: Streets): Town {
 
   return { ...facts, roadMeters, quickestTrip, areaName };
 }
+
+function straightTrip(from: Point, to: Point): Trip {
+  const meters = straightMeters(from, to);
+  return {
+    meters: Math.round(meters),
+    seconds: Math.round(meters * secondsPerMeter(UNMAPPED_LANE_KMH)),
+    line: [bare(from), bare(to)],
+  };
+}
+
+/** A caller's point may be a whole address, whose other fields have no place in a line. */
+const bare = ({ lat, lng }: Point): Point => ({ lat, lng });
 
 const isApart = (a: Point, b: Point) => a.lat !== b.lat || a.lng !== b.lng;
 
