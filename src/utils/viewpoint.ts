@@ -54,7 +54,7 @@ export function fitViewpoint(points: readonly Point[], frame: Frame): Viewpoint 
   return viewpointAt({ lat: lat - shift, lng: (west + east) / 2 }, zoom, frame);
 }
 
-export function showsAll({ center, zoom }: Viewpoint, points: readonly Point[], frame: Frame) {
+function showsAll({ center, zoom }: Viewpoint, points: readonly Point[], frame: Frame) {
   const { width, height, aboveCenter } = openingOf(frame);
   const step = degreesPerPoint(center.lat, zoom);
   return points.every(

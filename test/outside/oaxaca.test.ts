@@ -1,0 +1,41 @@
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { openTown } from '@huacal/town';
+import { expect, onTestFinished, test } from 'vitest';
+import { makeTown } from '../../town/src/making/makeTown';
+
+const { REFERENCE_DIR } = process.env;
+
+test.skipIf(!REFERENCE_DIR)(
+  '300 trips in Oaxaca agree with Valhalla (skipped without REFERENCE_DIR)',
+  async () => {
+    const out = await mkdtemp(join(tmpdir(), 'huacal-oaxaca-'));
+    onTestFinished(() => rm(out, { recursive: true }));
+    const file = join(REFERENCE_DIR, 'oaxaca.osm.pbf');
+    await makeTown(
+      { file, out, name: 'Oaxaca', timeZone: 'America/Mexico_City', tiles: false },
+      () => () => {},
+    );
+    const town = await openTown(out);
+
+    const [, ...rows] = (await readFile(join(REFERENCE_DIR, 'oaxaca-routes.csv'), 'utf8'))
+      .trim()
+      .split('\n');
+    const trips = rows.map(row => {
+      const [fromLat, fromLng, lat, lng, expected] = row.split(',').map(Number);
+      const [found] = town.roadMeters([{ lat: fromLat, lng: fromLng }], { lat, lng }, Infinity);
+      return { found, expected };
+    });
+    const errors = trips
+      .map(({ found, expected }) => Math.abs(found / expected - 1))
+      .sort((a, b) => a - b);
+    const isServed = meters => meters <= 8000;
+    const wrongVerdicts = trips.filter(trip => isServed(trip.found) !== isServed(trip.expected));
+
+    expect(trips.filter(({ found }) => found !== null)).toHaveLength(300);
+    expect(errors[150]).toBeLessThanOrEqual(0.005);
+    expect(errors[285]).toBeLessThanOrEqual(0.03);
+    expect(wrongVerdicts.length).toBeLessThanOrEqual(3);
+  },
+);
