@@ -10,7 +10,7 @@ export type Vehicle = (typeof vehicles)[number];
 export const paymentMethod = z.enum(['cash', 'card']);
 export type PaymentMethod = z.infer<typeof paymentMethod>;
 
-export const paymentStatus = z.enum([
+const paymentStatus = z.enum([
   'pending',
   'authorized',
   'captured',
@@ -40,7 +40,7 @@ export const problemReasons = {
 } as const satisfies Record<Role, readonly string[]>;
 export type ProblemReason = (typeof problemReasons)[Role][number];
 
-export const orderItem = z.object({
+const orderItem = z.object({
   id,
   orderId: id,
   productId: id,
@@ -53,7 +53,7 @@ export const orderItem = z.object({
 });
 export type OrderItem = z.infer<typeof orderItem>;
 
-export const orderStore = z.object({
+const orderStore = z.object({
   id,
   name: z.string(),
   category: z.enum(['restaurant', 'grocery', 'pharmacy', 'other']),

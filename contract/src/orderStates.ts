@@ -1,6 +1,6 @@
 import type { Role } from './fields';
 
-export const openStatuses = ['placed', 'accepted', 'preparing', 'ready', 'picked_up'] as const;
+const openStatuses = ['placed', 'accepted', 'preparing', 'ready', 'picked_up'] as const;
 export const orderStatuses = [...openStatuses, 'delivered', 'rejected', 'cancelled'] as const;
 export type OrderStatus = (typeof orderStatuses)[number];
 
@@ -17,7 +17,7 @@ interface Move {
 }
 
 /** While a driver may take the order, or give it back. */
-export const beforePickup = ['accepted', 'preparing', 'ready'] as const;
+const beforePickup = ['accepted', 'preparing', 'ready'] as const;
 
 /** Everything that can happen to an order. The server enforces it, and buttons derive from it. */
 export const orderMoves = {

@@ -12,6 +12,7 @@ export const driver = bilingual(
       title: 'Tu ubicación mientras repartes',
       message:
         'Huacal usa tu ubicación, aun con la app cerrada o la pantalla apagada, para ofrecerte pedidos cercanos y mostrarle al cliente por dónde vas. Solo mientras estés en línea o en una entrega. Elige “Permitir todo el tiempo”.',
+      allow: 'Permitir ubicación',
       refusedTitle: 'Falta el permiso de ubicación',
       refused: 'Para repartir, permite la ubicación “todo el tiempo” en los ajustes del teléfono.',
       notFound: 'No encontramos tu ubicación. Enciende el GPS e intenta de nuevo.',
@@ -111,6 +112,7 @@ export const driver = bilingual(
       title: 'Your location while you deliver',
       message:
         'Huacal uses your location, even with the app closed or the screen off, to offer you nearby orders and show the customer where you are. Only while you are online or on a delivery. Choose “Allow all the time”.',
+      allow: 'Allow location',
       refusedTitle: 'Location permission is missing',
       refused: 'To deliver, allow location “all the time” in the phone’s settings.',
       notFound: 'We could not find your location. Turn on GPS and try again.',

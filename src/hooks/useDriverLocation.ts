@@ -1,4 +1,5 @@
 import type { Point } from '@huacal/contract';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { phone } from '../services/core/phone';
 import { useForegroundCount } from './useForegroundCount';
@@ -6,13 +7,20 @@ import { useForegroundCount } from './useForegroundCount';
 /** A permission can be taken away in Settings at any time, so it is read at every return. */
 export function useLocationPermission() {
   const [isMissing, setMissing] = useState(false);
+  const [hasAsked, setAsked] = useState(false);
+  const isFocused = useIsFocused();
   const returns = useForegroundCount();
   useEffect(() => {
     void phone()
       .location.isAllowed('background')
       .then(isAllowed => setMissing(!isAllowed));
-  }, [returns]);
-  return { isMissing, openSettings: () => phone().device.openSettings() };
+  }, [returns, isFocused]);
+
+  async function ask() {
+    setMissing((await phone().location.ask('background')) !== 'granted');
+    setAsked(true);
+  }
+  return { isMissing, hasAsked, ask, openSettings: () => phone().device.openSettings() };
 }
 
 /** The phone's own fix, for when the server cannot send it back. */

@@ -42,6 +42,18 @@ test('a driver who refuses background location stays offline and is led to Setti
   expect((await driver.call('getDriver')).online).toBe(false);
 });
 
+test('a driver who is online and signs in on a new phone is asked for location there', async ({
+  server,
+  openPhone,
+}) => {
+  const driver = await onlineDriver(server);
+  const phone = await openPhone(driver);
+  await button(phone, 'Allow location').click();
+
+  await expect(phone.getByText('Location permission is missing')).toBeHidden();
+  await expect.poll(() => driver.call('getDriver')).toMatchObject(server.ctx.town.center);
+});
+
 test('acceptance 7: of two drivers who tap Accept, one delivers and the other is told', async ({
   server,
   openPhone,

@@ -77,7 +77,7 @@ export const placeOrder = (customer, shop, { key = randomUUID(), ...cart } = {})
 export const act = (person, route, order, body) =>
   person.call(route, { params: { id: order.id }, body });
 
-export const addProduct = (shop, product) =>
+const addProduct = (shop, product) =>
   shop.owner.call('addProduct', {
     params: { id: shop.store.id },
     body: { sectionId: shop.products[0].sectionId, name: `Platillo ${randomUUID()}`, ...product },

@@ -37,7 +37,7 @@ export const listOpenProblems = (sql: Sql) =>
 export const problemsOf = (sql: Sql, orderId: string) =>
   sql.rows<Problem>(`${PROBLEMS} where p.order_id = $1 order by p.opened_at, p.id`, [orderId]);
 
-export const readProblem = async (sql: Sql, problemId: number): Promise<Problem> =>
+const readProblem = async (sql: Sql, problemId: number): Promise<Problem> =>
   found(await sql.row(`${PROBLEMS} where p.id = $1`, [problemId]));
 
 /** Whoever reported it is told. A problem that is settled already keeps its first resolution. */

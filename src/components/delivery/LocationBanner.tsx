@@ -3,16 +3,24 @@ import { useTranslation } from 'react-i18next';
 import { useLocationPermission } from '../../hooks/useDriverLocation';
 import { Banner } from '../shared';
 
-/** Draws only while the app may not follow the driver in the background. */
-export function LocationBanner() {
+/**
+ * Draws only while the app may not follow the driver in the background. A driver who is online
+ * from another phone is asked first, since iOS lists no Location setting until the app has asked.
+ */
+export function LocationBanner({ wasRefused }: { wasRefused?: boolean }) {
   const { t } = useTranslation(['driver', 'common']);
-  const { isMissing, openSettings } = useLocationPermission();
+  const { isMissing, hasAsked, ask, openSettings } = useLocationPermission();
+  const needsSettings = wasRefused || hasAsked;
   return isMissing ? (
     <Banner
       icon={MapPinOff}
       title={t('location.refusedTitle')}
-      message={t('location.refused')}
-      action={{ label: t('common:openSettings'), onPress: openSettings }}
+      message={t(needsSettings ? 'location.refused' : 'location.message')}
+      action={
+        needsSettings
+          ? { label: t('common:openSettings'), onPress: openSettings }
+          : { label: t('location.allow'), onPress: ask }
+      }
     />
   ) : null;
 }

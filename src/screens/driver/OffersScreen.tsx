@@ -67,7 +67,9 @@ export function OffersScreen() {
       onRefresh={() => Promise.all([shift.query.refetch(), refreshOffers()])}
     >
       {failure ? <Banner tone="red" message={failure} /> : null}
-      {(driver?.online || shift.obstacle === 'refused') && <LocationBanner />}
+      {(driver?.online || shift.obstacle === 'refused') && (
+        <LocationBanner wasRefused={shift.obstacle === 'refused'} />
+      )}
       <NotificationsOffBanner />
       <DayFigures />
       {order ? (
