@@ -7,6 +7,7 @@ const LOCATED = { asked: ['location', 'backgroundLocation'] };
 const bubbles = phone => phone.getByRole('list', { name: 'Messages' }).getByRole('listitem');
 const field = phone => phone.getByRole('textbox', { name: 'Message' });
 const chatButton = phone => phone.getByRole('button', { name: /^Chat/ });
+const storageOf = phone => expect.poll(async () => JSON.stringify(await phone.stored()));
 const sentBy = async (person, order) =>
   (await act(person, 'listMessages', order)).items.map(message => message.body);
 
@@ -66,7 +67,7 @@ test('messages written offline survive a restart, and arrive once and in order',
   await expect(chatButton(phone)).toBeVisible();
   await act(customer, 'sendMessage', order, { body: 'Ring twice' });
   await chatButton(phone).click();
-  await expect.poll(async () => JSON.stringify(await phone.stored())).toContain('Ring twice');
+  await storageOf(phone).toContain('Ring twice');
 
   await phone.set({ airplane: true });
   for (const text of ['One', 'Two', 'Three']) {
@@ -111,15 +112,32 @@ test('a released driver loses the thread, on screen and in storage', async ({
   const { customer, driver, order } = await orderAt(server, 'claimed');
   await act(customer, 'sendMessage', order, { body: 'The key is under the pot' });
   const phone = await openPhone(driver, LOCATED);
-  const stored = () => expect.poll(async () => JSON.stringify(await phone.stored()));
   await openDelivery(phone);
   await chatButton(phone).click();
-  await stored().toContain('under the pot');
+  await storageOf(phone).toContain('under the pot');
 
   await act(driver, 'releaseOrder', order);
   await expect(phone.getByText('You have left this chat')).toBeVisible();
   await expect(phone.getByText('under the pot')).toBeHidden();
-  await stored().not.toMatch(/under the pot|Hidalgo 214/);
+  await storageOf(phone).not.toMatch(/under the pot|Hidalgo 214/);
+});
+
+test("a driver's phone keeps no thread of an order that ended while it had no signal", async ({
+  server,
+  openPhone,
+}) => {
+  const { customer, driver, order } = await orderAt(server, 'claimed');
+  const phone = await openPhone(driver, LOCATED);
+  await openDelivery(phone);
+  await act(customer, 'sendMessage', order, { body: 'The gate code is 4821' });
+  await chatButton(phone).click();
+  await storageOf(phone).toContain('gate code');
+  await phone.getByRole('button', { name: 'Back' }).click();
+
+  await phone.set({ airplane: true });
+  await act(driver, 'releaseOrder', order);
+  await phone.set({ airplane: false });
+  await storageOf(phone).not.toMatch(/gate code|Hidalgo 214/);
 });
 
 test('the thread follows a run of messages, but not while the person reads further up', async ({

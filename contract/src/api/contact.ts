@@ -56,8 +56,6 @@ export type Notice = z.infer<typeof notice>;
 /** The most notices that one request lists or acknowledges. */
 export const NOTICE_BATCH = 100;
 
-export const messageBody = freeText(limits.message);
-
 const message = z
   .object({
     id,
@@ -108,7 +106,7 @@ export const contactRoutes = {
     method: 'post',
     path: '/orders/:id/messages',
     summary: "Write in an open order's chat; with an id it is safe to repeat",
-    body: z.object({ id: id.optional(), body: messageBody }),
+    body: z.object({ id: id.optional(), body: freeText(limits.message) }),
     reply: message,
     status: 201,
   }),

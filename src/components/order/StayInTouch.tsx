@@ -3,7 +3,9 @@ import { useBackgroundWork } from '../../hooks/useBackgroundWork';
 import { useKitchenAlarm } from '../../hooks/useKitchenAlarm';
 import { useMe } from '../../hooks/useMe';
 import { useOccupation } from '../../hooks/useOccupation';
+import { useOpenOrders } from '../../hooks/useOrders';
 import { openNotice } from '../../navigation/openNotice';
+import { forgetEndedThreads } from '../../services/chat/chat.service';
 import { followChat } from '../../services/chat/followChat';
 import { phone } from '../../services/core/phone';
 import { resendDelivery } from '../../services/driver/finishDelivery';
@@ -17,9 +19,11 @@ export function StayInTouch() {
   const me = useMe();
   const hasStore = me.store !== null;
   const occupation = useOccupation();
+  const { data: openOrders } = useOpenOrders();
 
   useEffect(() => followOrders({ hasStore }), [hasStore]);
   useEffect(() => followChat(me.id), [me.id]);
+  useEffect(() => openOrders && forgetEndedThreads(openOrders), [openOrders]);
   useEffect(followNotices, []);
   useEffect(keepPushRegistered, []);
   useEffect(resendDelivery, []);

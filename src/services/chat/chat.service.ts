@@ -1,6 +1,6 @@
-import type { Message } from '@huacal/contract';
+import type { Message, Order } from '@huacal/contract';
 import { queryOptions } from '@tanstack/react-query';
-import { dropUnsentMessage } from '../../state/chat';
+import { dropUnsentMessage, useDrafts } from '../../state/chat';
 import { api } from '../core/api';
 import { isRefusal } from '../core/ApiError';
 import { queryClient } from '../core/queries';
@@ -44,6 +44,18 @@ export function rememberMessage(message: Message): void {
 
 export function leaveThread(orderId: string): void {
   queryClient.setQueryData(threadKey(orderId), null);
+}
+
+/** A thread tells of someone's door, so the phone keeps it only while its order is open. */
+export function forgetEndedThreads(openOrders: Order[]): void {
+  const isOpen = (orderId: unknown) => openOrders.some(order => order.id === orderId);
+  queryClient.removeQueries({
+    queryKey: ['chat'],
+    type: 'inactive',
+    predicate: ({ queryKey }) => !isOpen(queryKey[1]),
+  });
+  const drafts = Object.entries(useDrafts.getState()).filter(([orderId]) => isOpen(orderId));
+  useDrafts.setState(Object.fromEntries(drafts), true);
 }
 
 export const unreadQuery = queryOptions({
