@@ -51,6 +51,7 @@ export function listenToNtfy({ url, topic, lastId, onMessage }: Subscription): (
     clearTimeout(timer);
     if (link) {
       link.onmessage = null;
+      link.onerror = null;
       link.onclose = null;
       link.close();
       link = undefined;
@@ -62,13 +63,15 @@ export function listenToNtfy({ url, topic, lastId, onMessage }: Subscription): (
     timer = setTimeout(reconnect, LINK_LIFE_MS);
     link = new WebSocket(`${address}?since=${since}`);
     link.onmessage = ({ data }) => hear(ntfyEvent.parse(JSON.parse(String(data))));
-    // Every error is followed by a close.
-    link.onerror = () => {};
-    link.onclose = () => {
-      stop();
-      const wait = Math.min(RETRY_MS.first * 2 ** failures++, RETRY_MS.longest);
-      timer = setTimeout(reconnect, wait * (0.5 + Math.random() / 2));
-    };
+    // A connection that is refused may report an error and never a close.
+    link.onerror = retryLater;
+    link.onclose = retryLater;
+  }
+
+  function retryLater() {
+    stop();
+    const wait = Math.min(RETRY_MS.first * 2 ** failures++, RETRY_MS.longest);
+    timer = setTimeout(reconnect, wait * (0.5 + Math.random() / 2));
   }
 
   reconnect();

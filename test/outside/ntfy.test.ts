@@ -76,6 +76,8 @@ test('when ntfy dies, the server retries and the channel finds its way back', as
   await ntfy.crash();
   await act(owner, 'readyOrder', order);
   await server.runDuties();
+  // Long enough for the channel's first attempt to be refused.
+  await sleep(1_500);
   await ntfy.restart();
   await server.advance(60);
   await app.kinds().toEqual(['order_accepted', 'order_ready']);
