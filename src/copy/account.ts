@@ -33,7 +33,7 @@ export const account = bilingual(
       store: { invite: 'Registrar mi tienda', pitch: 'Vende a todo el pueblo', mine: 'Mi tienda' },
       driver: {
         invite: 'Quiero repartir',
-        pitch: 'El envío y la propina son tuyos',
+        pitch: 'Envío y propina son tuyos',
         mine: 'Repartidor',
       },
     },

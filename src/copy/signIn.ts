@@ -7,7 +7,7 @@ export const signIn = bilingual(
       lead: 'Entra con tu celular. Te enviamos un código por SMS.',
       label: 'Número de celular',
       placeholder: '10 dígitos',
-      abroad: '¿Número de EE. UU. o Canadá? Empieza con +1.',
+      abroad: '¿Es de EE. UU. o Canadá? Empieza con +1.',
     },
     code: {
       headline: 'Escribe tu código',

@@ -1,12 +1,30 @@
+import type { LiveRoute, Order } from '@huacal/contract';
+
 const MINUTE_MS = 60_000;
 
 /** Six missed reports in a row. */
 const STALE_AFTER_MS = 30_000;
 
-/** Whole minutes to go, never under one. Null once the order is over a minute late. */
-export function minutesUntil(etaAt: string, now: number): number | null {
-  const leftMs = Date.parse(etaAt) - now;
-  return leftMs < -MINUTE_MS ? null : Math.max(1, Math.round(leftMs / MINUTE_MS));
+export type Outlook =
+  | { kind: 'expected'; etaAt: string; minutes: number }
+  | { kind: 'overdue'; etaAt: string }
+  | { kind: 'kitchenLate' };
+
+/**
+ * What to tell a waiting customer. The live estimate assumes that the food is ready when promised
+ * and that a driver is at hand, so without them it would say "3 min" for as long as they wait.
+ */
+export function outlookOf(order: Order, route: LiveRoute | undefined, now: number): Outlook | null {
+  const hasPassed = (moment: string) => now - Date.parse(moment) > MINUTE_MS;
+  if (order.status === 'preparing' && order.promisedAt && hasPassed(order.promisedAt)) {
+    return { kind: 'kitchenLate' };
+  }
+  const etaAt = (order.driver && route?.etaAt) ?? order.etaAt;
+  if (!etaAt) {
+    return null;
+  }
+  const minutes = Math.max(1, Math.round((Date.parse(etaAt) - now) / MINUTE_MS));
+  return hasPassed(etaAt) ? { kind: 'overdue', etaAt } : { kind: 'expected', etaAt, minutes };
 }
 
 /** How old the driver's marker is. Null while it is fresh enough to be called live. */

@@ -4,6 +4,7 @@ import { signIn } from '../support/client';
 import { beside, customerWithAddress, onlineDriver, orderAt } from '../support/orders';
 import { openStore } from '../support/stores';
 import { test as base, expect } from './support/fixtures';
+import { button } from './support/locators';
 import { consoleErrorsOf } from './support/phone';
 
 const test = base.extend({
@@ -23,7 +24,7 @@ const test = base.extend({
 
 const app = (desk, title) => desk.frameLocator(`iframe[title=${title}]`);
 const stand = (desk, title) => desk.getByRole('region', { name: `${title} phone` });
-const press = (scope, name) => scope.getByRole('button', { name, exact: true }).click();
+const press = (scope, name) => button(scope, name).click();
 
 async function popUp(desk, scope, name) {
   const [popup] = await Promise.all([desk.waitForEvent('popup'), press(scope, name)]);

@@ -3,8 +3,8 @@ import { signIn } from '../support/client';
 import { customerWithAddress, onlineDriver, orderAt } from '../support/orders';
 import { openStore } from '../support/stores';
 import { expect, test } from './support/fixtures';
+import { button } from './support/locators';
 
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 const tab = (phone, name) => phone.getByRole('tab', { name });
 const dialog = phone => phone.getByRole('dialog');
 

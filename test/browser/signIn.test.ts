@@ -1,10 +1,10 @@
 import { eventually, signIn } from '../support/client';
 import { openStore } from '../support/stores';
 import { expect, sizes, test } from './support/fixtures';
+import { button } from './support/locators';
 
 const NUMBER = '+529511234567';
 
-const button = (phone, name) => phone.getByRole('button', { name, exact: true });
 const codeField = phone => phone.getByRole('textbox', { name: '6-digit code' });
 const newestCode = server => eventually(() => server.sms.read(NUMBER)[0]?.text.slice(0, 6));
 

@@ -1,9 +1,9 @@
 import { act, beside, customerWithAddress, orderAt, placeOrder } from '../support/orders';
 import { openStore } from '../support/stores';
 import { expect, test } from './support/fixtures';
+import { button } from './support/locators';
 import { openTracking, step } from './support/tracking';
 
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 const arrival = phone => phone.getByRole('group', { name: 'Arrival time' });
 const standing = (phone, words) => phone.getByRole('status').filter({ hasText: words });
 
@@ -57,6 +57,9 @@ test('accepting takes Cancel away, fills the timeline and gives an ETA that foll
 
   await act(owner, 'extendOrder', order, {});
   await expect(arrival(phone).getByText(/^3\d min$/)).toBeVisible();
+
+  await server.advance(40 * 60);
+  await expect(arrival(phone)).toContainText('Running late');
 });
 
 test('the distance follows the driver, and a silent driver’s marker shows its age', async ({

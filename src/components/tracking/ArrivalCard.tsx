@@ -5,7 +5,7 @@ import { useLiveRoute } from '../../hooks/useLiveRoute';
 import { useNow } from '../../hooks/useNow';
 import { useTownTime } from '../../hooks/useTownTime';
 import { space } from '../../theme';
-import { atTime, minutesUntil, stalenessOf } from '../../utils/arrival';
+import { atTime, outlookOf, stalenessOf, type Outlook } from '../../utils/arrival';
 import { formatDistance } from '../../utils/distance';
 import { AppText, Card, Column, Row, Tag } from '../shared';
 
@@ -15,12 +15,12 @@ export function ArrivalCard({ order }: { order: Order }) {
   const { t } = useTranslation('tracking');
   const route = useLiveRoute(order.id);
   const now = useNow(5_000);
-  const etaAt = route?.etaAt ?? order.etaAt;
+  const outlook = outlookOf(order, route, now);
 
   return (
     <Card role="group" aria-label={t('eta.label')} style={styles.card}>
       <Row gap="md">
-        {etaAt && <Countdown etaAt={etaAt} now={now} />}
+        {outlook && <Countdown outlook={outlook} />}
         <Column grow gap="sm" style={styles.driver}>
           {order.driver && route?.seenAt && <Freshness seenAt={route.seenAt} now={now} />}
           <AppText variant="caption" color="muted" align="right">
@@ -32,18 +32,25 @@ export function ArrivalCard({ order }: { order: Order }) {
   );
 }
 
-function Countdown({ etaAt, now }: { etaAt: string; now: number }) {
+function Countdown({ outlook }: { outlook: Outlook }) {
   const { t } = useTranslation('tracking');
-  const time = useTownTime()(etaAt);
-  const minutes = minutesUntil(etaAt, now);
+  const townTime = useTownTime();
   return (
     <Column style={styles.countdown}>
       <AppText variant="caption" color="muted">
-        {minutes ? t('eta.at', atTime(time)) : t('eta.wasDue', { time })}
+        {outlook.kind === 'kitchenLate'
+          ? t('eta.kitchenLate')
+          : t(`eta.${outlook.kind}`, atTime(townTime(outlook.etaAt)))}
       </AppText>
-      <AppText variant={minutes ? 'display' : 'heading'} color={minutes ? 'brand' : 'amber'}>
-        {minutes ? t('eta.minutes', { minutes }) : t('eta.late')}
-      </AppText>
+      {outlook.kind === 'expected' ? (
+        <AppText variant="display" color="brand">
+          {t('eta.minutes', { minutes: outlook.minutes })}
+        </AppText>
+      ) : (
+        <AppText variant="heading" color="amber">
+          {t('eta.late')}
+        </AppText>
+      )}
     </Column>
   );
 }

@@ -28,7 +28,11 @@ export function TrackingMap({ order }: { order: Order }) {
   return (
     <View style={{ height }}>
       <TownMap
-        store={{ ...order.store, label: order.store.name }}
+        // The label would sit under the driver who is leaving.
+        store={{
+          ...order.store,
+          label: order.status === 'picked_up' ? undefined : order.store.name,
+        }}
         customer={order.addressSnapshot ?? undefined}
         driver={order.driver && route?.driver && { ...route.driver, vehicle: order.driver.vehicle }}
         route={line}

@@ -41,9 +41,11 @@ export function OrderHistoryScreen({ navigation }: ScreenProps<'OrderHistory'>) 
   const refreshControl = usePullToRefresh(() => Promise.all([open.refetch(), past.refetch()]));
   const paddingBottom = useBottomInset() + space.sm;
 
+  // Under open orders, a heading says what the skeleton or the error below it is about.
+  const awaitedPast = open.data?.length ? [t('history.past')] : [];
   const rows = [
     ...section(t('history.open'), open.data ?? []),
-    ...section(t('history.past'), past.data ?? []),
+    ...(past.data ? section(t('history.past'), past.data) : awaitedPast),
   ];
 
   function loadMore() {

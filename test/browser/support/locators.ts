@@ -1,0 +1,1 @@
+export const button = (within, name) => within.getByRole('button', { name, exact: true });
