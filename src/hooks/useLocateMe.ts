@@ -31,6 +31,7 @@ export function useLocateMe(onFound: (point: Point, wasAsked: boolean) => void) 
     locate: search.mutate,
     isLocating: search.isPending && search.variables,
     fault: search.variables ? search.data : null,
+    forgetFault: search.reset,
     openSettings: () => phone().device.openSettings(),
   };
 }

@@ -46,14 +46,16 @@ function PinnedMap(props: PinPickerProps & { size: MapSize }) {
   );
   const wasDragged = useRef(false);
 
-  const { locate, isLocating, fault, openSettings } = useLocateMe((point, wasAsked) => {
-    // A slow fix that nobody asked for must not undo the person's own choice.
-    if (wasAsked || !wasDragged.current) {
-      wasDragged.current = false;
-      setViewpoint(viewpointAt(point, DOOR_ZOOM, size));
-      onChange(point);
-    }
-  });
+  const { locate, isLocating, fault, forgetFault, openSettings } = useLocateMe(
+    (point, wasAsked) => {
+      // A slow fix that nobody asked for must not undo the person's own choice.
+      if (wasAsked || !wasDragged.current) {
+        wasDragged.current = false;
+        setViewpoint(viewpointAt(point, DOOR_ZOOM, size));
+        onChange(point);
+      }
+    },
+  );
   const [startedEmpty] = useState(value === null);
   useEffect(() => {
     if (startedEmpty) {
@@ -68,6 +70,7 @@ function PinnedMap(props: PinPickerProps & { size: MapSize }) {
         townBox={box}
         onGrab={() => {
           wasDragged.current = true;
+          forgetFault();
         }}
         onRest={point => {
           if (wasDragged.current && (!value || straightMeters(value, point) > ROUNDING_METERS)) {

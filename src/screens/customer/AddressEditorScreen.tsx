@@ -5,6 +5,7 @@ import { PinPicker } from '../../components/map';
 import { Banner, Button, DiscardGuard, GlassHeader, Screen } from '../../components/shared';
 import { useAddresses } from '../../hooks/useAddresses';
 import { useAddressForm } from '../../hooks/useAddressForm';
+import { useIsKeyboardUp } from '../../hooks/useIsKeyboardUp';
 import type { ScreenProps } from '../../navigation/routes';
 import { chooseAddress } from '../../state/addressChoice';
 import { useIsOnline } from '../../state/link';
@@ -14,6 +15,7 @@ import { depth, palette, radius, space } from '../../theme';
 export function AddressEditorScreen({ navigation, route }: ScreenProps<'AddressEditor'>) {
   const { t } = useTranslation(['map', 'common']);
   const isOnline = useIsOnline();
+  const isKeyboardUp = useIsKeyboardUp();
   const { addressId, choosing } = route.params ?? {};
   const addresses = useAddresses().data ?? [];
   const address = addresses.find(({ id }) => id === addressId);
@@ -57,7 +59,14 @@ export function AddressEditorScreen({ navigation, route }: ScreenProps<'AddressE
         </>
       }
     >
-      <PinPicker value={form.pin} onChange={form.setPin} bottom={radius.sheet} style={styles.map} />
+      <View style={[styles.mapWindow, isKeyboardUp && styles.yielding]}>
+        <PinPicker
+          value={form.pin}
+          onChange={form.setPin}
+          bottom={radius.sheet}
+          style={styles.map}
+        />
+      </View>
       <View style={styles.sheet}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
           <AddressFields form={form} />
@@ -69,7 +78,10 @@ export function AddressEditorScreen({ navigation, route }: ScreenProps<'AddressE
 }
 
 const styles = StyleSheet.create({
-  map: { minHeight: '50%' },
+  mapWindow: { flex: 1, minHeight: '50%', overflow: 'hidden' },
+  // The fields get the room that the keyboard leaves; the map is covered rather than squashed.
+  yielding: { minHeight: radius.sheet },
+  map: { minHeight: 160 },
   sheet: {
     ...depth.sheet,
     flexShrink: 1,

@@ -11,7 +11,8 @@ import { AREA_STYLES, colorsAt, EDGE_WIDTH, GROUND, HALO, LINE_STYLES, widthAt }
 // A road just outside a tile still paints its width into it.
 const BLEED_POINTS = 8;
 const HALO_WIDTH = 2.5;
-const PALETTE = { palette: true, colours: 64, dither: 0, effort: 1 };
+// Sixteen colours nearly halve what the app must carry, for a slight shift of tint between tiles.
+const PALETTE = { palette: true, colours: 16, dither: 0, effort: 3 };
 
 /** An area or a line, in the points of zoom 0. */
 interface Figure<Kind> {
