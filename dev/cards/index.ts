@@ -7,7 +7,7 @@ import { createFaultPlan, plannedFault } from './faults';
 import { caughtUp, loadRecords, saveRecords } from './records';
 import { switchApi } from './switchApi';
 
-export { submitCardPage, testCards, type TestCardName } from './testCards';
+export { submitCardPage, testCards } from './testCards';
 
 const API_KEY = 'dev_card_gateway_key';
 
@@ -78,4 +78,3 @@ export async function startCardStandIn({ port = 0, file }: { port?: number; file
     },
   };
 }
-export type CardStandIn = Awaited<ReturnType<typeof startCardStandIn>>;

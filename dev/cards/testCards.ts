@@ -57,7 +57,7 @@ export const testCards = {
   },
 } satisfies Record<string, TestCard>;
 
-export type TestCardName = keyof typeof testCards;
+type TestCardName = keyof typeof testCards;
 
 export const testCardNumbered = (typed: string): TestCard | undefined =>
   Object.values(testCards).find(card => card.number === typed.replace(/\D/g, ''));

@@ -110,6 +110,7 @@ test('a refusal stays on Checkout with its reason, and another card places the o
 
   await typeCard(phone, 'Change card', '4242 4242 4242 4242');
   await expect(phone.getByRole('group', { name: 'Visa ending in 4242' })).toBeVisible();
+  await expect(phone.getByRole('alert')).toBeHidden();
   await place.click();
   await expect(phone.getByText('Card: charged on delivery')).toBeVisible();
   expect(holdsOf(server, customer).map(hold => hold.status)).toEqual([

@@ -22,7 +22,7 @@ export interface GatewayCard {
   lastFour: string;
 }
 
-export type CardSaving =
+type CardSaving =
   | { state: 'waiting' }
   | { state: 'declined'; reason: DeclineReason }
   | { state: 'saved'; card: GatewayCard };

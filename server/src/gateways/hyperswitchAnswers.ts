@@ -4,7 +4,7 @@ import type { DeclineReason, GatewayPayment } from './cards';
 export const errorAnswer = z.object({ error: z.object({ code: z.string() }) });
 
 // Parsing drops every other field, so the cardholder's name and address are never stored.
-export const paymentAnswer = z.object({
+const paymentAnswer = z.object({
   status: z.string(),
   connector: z.string().nullish(),
   connector_transaction_id: z.string().nullish(),

@@ -27,7 +27,7 @@ const typeCard = (url, number) =>
 test('a card typed on the gateway’s page is saved, and the return page leads to the app', async () => {
   const customer = await signIn(server, { language: 'es' });
   const live = await customer.connect();
-  onTestFinished(() => void live.socket.close());
+  onTestFinished(() => live.socket.close());
   const { url } = await customer.call('openCardPage');
   expect(await customer.call('getCard')).toEqual({ card: null, saving: 'waiting' });
 

@@ -29,7 +29,7 @@ const adjustment = (pesos, to = 'store', ...more) => [
 test('an amount is read as people type it, audited, and reaches the open app', async () => {
   const shop = await openStore(server, { name: 'Panadería La Espiga' });
   const live = await shop.owner.connect();
-  onTestFinished(() => void live.socket.close());
+  onTestFinished(() => live.socket.close());
 
   await operator(
     server,

@@ -59,7 +59,7 @@ test.each(['hang', 'lose_answer', 'unavailable', 'answer_late'])(
 test('a whole refund whose answer is lost is paid once, and the open app hears of it', async () => {
   const scene = await captured();
   const live = await scene.customer.connect();
-  onTestFinished(() => void live.socket.close());
+  onTestFinished(() => live.socket.close());
   server.cards.planFault({
     operation: 'refund',
     fault: 'lose_answer',
