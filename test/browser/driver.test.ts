@@ -1,7 +1,8 @@
 import { historyOf } from '@huacal/server/orders/admin';
 import { act, beside, onlineDriver, orderAt } from '../support/orders';
-import { button, LOCATED, openDelivery } from './support/delivery';
+import { LOCATED, openDelivery } from './support/delivery';
 import { expect, test } from './support/fixtures';
+import { button } from './support/locators';
 
 const heading = (phone, name) => phone.getByRole('heading', { name });
 

@@ -1,7 +1,7 @@
 import { act, customerWithAddress, onlineDriver, orderAt, placeOrder } from '../support/orders';
 import { openStore } from '../support/stores';
-import { button } from './support/delivery';
 import { expect, test } from './support/fixtures';
+import { button } from './support/locators';
 
 const cardOf = (phone, order) => phone.getByRole('group', { name: `Order ${order.code}` });
 

@@ -1,7 +1,8 @@
 import { customerWithAddress, onlineDriver, orderAt } from '../support/orders';
 import { openStore } from '../support/stores';
-import { button, LOCATED, openDelivery } from './support/delivery';
+import { LOCATED, openDelivery } from './support/delivery';
 import { expect, test } from './support/fixtures';
+import { button } from './support/locators';
 import { openTracking, step } from './support/tracking';
 
 test('acceptance 6: accepting with 20 min shows Accepted, Preparing and an ETA to the customer', async ({

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LocationBanner } from '../../components/delivery/LocationBanner';
 import { OfferList } from '../../components/delivery/OfferList';
-import { MapMark } from '../../components/map';
+import { vehicleIcons } from '../../components/map';
 import { NotificationsOffBanner } from '../../components/order';
 import {
   AppText,
@@ -115,9 +115,10 @@ export function OffersScreen() {
 
 function VehicleCapsule({ vehicle }: { vehicle: Vehicle }) {
   const { t } = useTranslation('driver');
+  const Icon = vehicleIcons[vehicle];
   return (
     <Row gap="xs" style={styles.vehicle}>
-      <MapMark kind="driver" vehicle={vehicle} size={size.icon} />
+      <Icon size={size.smallIcon} color={palette.white} />
       <AppText variant="caption" weight="medium" color="white">
         {t(`vehicle.${vehicle}`)}
       </AppText>

@@ -1,7 +1,7 @@
+import { button } from './locators';
+
 /** For `openPhone`: a driver who has granted location before. */
 export const LOCATED = { asked: ['location', 'backgroundLocation'] };
-
-export const button = (within, name) => within.getByRole('button', { name, exact: true });
 
 /** A driver's phone, on Active delivery. */
 export async function openDelivery(openPhone, driver) {
