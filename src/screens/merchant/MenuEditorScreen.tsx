@@ -56,7 +56,9 @@ export function MenuEditorScreen() {
       header={
         <GlassHeader
           title={t('menu.title')}
-          subtitle={isEmpty ? undefined : t('menu.products', { count: editor.productCount })}
+          subtitle={
+            isEmpty || !isTab ? undefined : t('menu.products', { count: editor.productCount })
+          }
           back={!isTab}
           trailing={editor.query.data && actions}
         />

@@ -24,7 +24,7 @@ interface HoursEditorProps {
 }
 
 export function HoursEditor({ hours, onChange }: HoursEditorProps) {
-  const { t } = useTranslation('catalog');
+  const { t } = useTranslation(['catalog', 'shopping']);
   const sheet = useSheet<{ day: Weekday; index: number; end: keyof HourRange }>();
   const editing = sheet.subject;
   const rangesOf = (day: Weekday) => hours[day] ?? [];
@@ -55,7 +55,7 @@ export function HoursEditor({ hours, onChange }: HoursEditorProps) {
         <Fragment key={day}>
           {day !== 'mon' && <Rule />}
           <DayHours
-            day={t(`hours.day.${day}`)}
+            day={t(`shopping:weekday.${day}`)}
             ranges={rangesOf(day)}
             onSwitch={isOn => setDay(day, isOn ? (model ? rangesOf(model) : [DAYTIME]) : [])}
             onEdit={(index, end) => sheet.open({ day, index, end })}
@@ -76,7 +76,7 @@ export function HoursEditor({ hours, onChange }: HoursEditorProps) {
         <RangeSheet
           key={sheet.key}
           visible={sheet.visible}
-          title={t(`hours.day.${editing.day}`)}
+          title={t(`shopping:weekday.${editing.day}`)}
           range={rangesOf(editing.day)[editing.index] ?? EVENING}
           end={editing.end}
           onClose={sheet.close}
