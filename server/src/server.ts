@@ -10,6 +10,7 @@ import { listenToOperator } from './core/operatorEvents';
 import { trustProxies } from './core/proxy';
 import type { Duty } from './core/subject';
 import { createHttpApp } from './http';
+import { publishSettings } from './operator/serverSettings';
 import { shareSockets } from './redis';
 import { carryOut, createSocketServer, serveSockets, type SocketServer } from './sockets';
 import { subjects } from './subjects';
@@ -44,6 +45,7 @@ export async function createServer(environment: Environment, hosting: Hosting) {
     live: liveThrough(command => carryOut(io, command)),
     wake: name => duties.wake(name),
   };
+  await publishSettings(ctx);
   const resync = () => io.local.emit('resync', {});
 
   const leaveRedis = hosting.redisUrl

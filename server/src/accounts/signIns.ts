@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Language, Tokens } from '@huacal/contract';
-import type { Context } from '../core/context';
+import type { Context, DeskContext } from '../core/context';
 import type { Sql, Transaction } from '../core/database';
 import { Refusal } from '../core/refusal';
 import { daysAfter } from '../core/time';
@@ -74,7 +74,11 @@ export async function endSignIn(ctx: Context, refreshToken: string): Promise<voi
   }
 }
 
-export async function endAllSignIns(ctx: Context, tx: Transaction, userId: string): Promise<void> {
+export async function endAllSignIns(
+  ctx: DeskContext,
+  tx: Transaction,
+  userId: string,
+): Promise<void> {
   await tx.run('delete from sign_ins where user_id = $1', [userId]);
   await tx.run('update drivers set online = false where user_id = $1', [userId]);
   tx.afterCommit(() => ctx.live.closeSockets({ userId }));

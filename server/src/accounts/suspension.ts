@@ -1,11 +1,11 @@
-import type { Context } from '../core/context';
+import type { DeskContext } from '../core/context';
 import { decideOnDriver } from '../drivers/profile';
 import { endAllSignIns } from './signIns';
 import { readUser } from './users';
 import { decideOnStore } from '../stores/application';
 
 /** Shuts a person out of every role. Their store or driving needs approving again afterwards. */
-export const suspendAccount = (ctx: Context, userId: string, reason: string): Promise<void> =>
+export const suspendAccount = (ctx: DeskContext, userId: string, reason: string): Promise<void> =>
   ctx.db.transaction(async tx => {
     const { store, driver } = await readUser(tx, userId);
     await tx.run('update users set suspended_at = $2 where id = $1', [userId, ctx.clock.now()]);
@@ -18,6 +18,6 @@ export const suspendAccount = (ctx: Context, userId: string, reason: string): Pr
     await endAllSignIns(ctx, tx, userId);
   });
 
-export async function restoreAccount(ctx: Context, userId: string): Promise<void> {
+export async function restoreAccount(ctx: DeskContext, userId: string): Promise<void> {
   await ctx.db.run('update users set suspended_at = null where id = $1', [userId]);
 }

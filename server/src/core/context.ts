@@ -36,11 +36,14 @@ export interface Environment {
   log: Logger;
 }
 
-/** What every rule works with. */
-export interface Context extends Omit<Environment, 'databaseUrl' | 'secret'> {
+/** What a rule works with if the operator's commands run it too: no gateway, key or road. */
+export interface DeskContext extends Pick<Environment, 'rules' | 'clock' | 'log'> {
+  town: Pick<Town, 'timeZone'>;
   db: Database;
-  keys: Keys;
   live: Live;
   /** Runs a duty now instead of at its next turn. */
   wake(dutyName: string): void;
 }
+
+/** What a rule works with on a server. */
+export type Context = DeskContext & Omit<Environment, 'databaseUrl' | 'secret'> & { keys: Keys };

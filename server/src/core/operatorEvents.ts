@@ -1,12 +1,12 @@
 import pg from 'pg';
-import type { Context } from './context';
+import type { Context, DeskContext } from './context';
 import type { LiveCommand } from './live';
 
 const CHANNEL = 'operator_events';
 const RETRY_MS = 1000;
 
 /** The operator's commands have no sockets, so they reach the servers through PostgreSQL. */
-export async function relayToServers(ctx: Context, command: LiveCommand): Promise<void> {
+export async function relayToServers(ctx: DeskContext, command: LiveCommand): Promise<void> {
   // The event travels by its id, because a notification holds less than a large order.
   await ctx.db.run(
     `with pruned as (delete from relayed_events where created_at < $2::timestamptz - interval '1 minute'),

@@ -1,7 +1,8 @@
 import { straightMeters, type Driver, type Order } from '@huacal/contract';
-import type { Context } from '../core/context';
+import type { Context, DeskContext } from '../core/context';
 import { Refusal } from '../core/refusal';
 import { cashHeldBy } from '../money/balances';
+import { etaWithoutRider } from '../orders/eta';
 import { applyMove, requireMove, type Turn } from '../orders/moves';
 import { seenBy } from '../orders/read';
 import { changeOrderFor, isRepeat, notify, type Act } from '../orders/turns';
@@ -10,7 +11,7 @@ import { freshPositionOf, readDriver } from './record';
 import { etaAfter } from './rider';
 
 /** A driver may take only what their list of offers would show them. */
-async function requireOffered({ ctx, tx, order }: Turn, driver: Driver) {
+async function requireOffered({ ctx, tx, order }: Turn<DeskContext>, driver: Driver) {
   const { driverRadiusMeters, cashLimitCents } = ctx.rules;
   const position = freshPositionOf(ctx, driver);
   if (!driver.online || !position) {
@@ -26,7 +27,12 @@ async function requireOffered({ ctx, tx, order }: Turn, driver: Driver) {
 }
 
 /** The driver's account must be held, so that two orders cannot both find them free. */
-export async function assign(turn: Turn, move: 'claim' | 'reassign', driver: Driver) {
+export async function assign(
+  turn: Turn<DeskContext>,
+  move: 'claim' | 'reassign',
+  driver: Driver,
+  estimateArrival = async () => etaWithoutRider(turn.ctx.clock.now(), turn.order),
+) {
   const { ctx, order } = turn;
   const actor = move === 'claim' ? 'driver' : 'admin';
   if (!driver.approved) {
@@ -47,7 +53,7 @@ export async function assign(turn: Turn, move: 'claim' | 'reassign', driver: Dri
     driver_id: driver.userId,
     claimed_at: ctx.clock.now(),
     door_deadline_at: null,
-    eta_at: await etaAfter(turn, { driverId: driver.userId }),
+    eta_at: await estimateArrival(),
   });
   if (actor === 'driver') {
     await notify(turn, 'driver_assigned', ['customer', 'store']);
@@ -60,18 +66,20 @@ export async function assign(turn: Turn, move: 'claim' | 'reassign', driver: Dri
 export async function claimOrder(ctx: Context, act: Act): Promise<Order> {
   const order = await changeOrderFor(ctx, act, async turn => {
     if (!isRepeat(turn, turn.order.driverId === act.userId)) {
-      await assign(turn, 'claim', await readDriver(turn.tx, act.userId));
+      await assign(turn, 'claim', await readDriver(turn.tx, act.userId), () =>
+        etaAfter(turn, { driverId: act.userId }),
+      );
     }
   });
   return seenBy(order, act.userId);
 }
 
-export async function release(turn: Turn, actor: 'driver' | 'admin', note?: string) {
+export async function release(turn: Turn<DeskContext>, actor: 'driver' | 'admin', note?: string) {
   requireMove(turn.order, actor, 'release');
   await applyMove(turn, actor, 'release', {
     driver_id: null,
     claimed_at: null,
-    eta_at: await etaAfter(turn, { driverId: null }),
+    eta_at: etaWithoutRider(turn.ctx.clock.now(), turn.order),
     note,
   });
   await notify(turn, 'driver_released', actor === 'driver' ? ['customer', 'store'] : undefined);

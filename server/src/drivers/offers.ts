@@ -6,7 +6,7 @@ import {
   type PaymentMethod,
   type Point,
 } from '@huacal/contract';
-import type { Context } from '../core/context';
+import type { Context, DeskContext } from '../core/context';
 import type { Transaction } from '../core/database';
 import { cashHeldBy } from '../money/balances';
 import { queueNotice } from '../notices/outbox';
@@ -22,11 +22,16 @@ interface Payable {
 }
 
 /** The driver keeps fee and tip, so the subtotal is what a cash order adds to what they hold. */
-export const passesCashLimit = (ctx: Context, order: Payable, heldCents = 0): boolean =>
+export const passesCashLimit = (ctx: DeskContext, order: Payable, heldCents = 0): boolean =>
   order.paymentMethod === 'cash' && heldCents + order.subtotalCents > ctx.rules.cashLimitCents;
 
 /** Those within a driver's reach of a point, nearest first. */
-function inReach<Item>(ctx: Context, from: Point, items: Item[], placeOf: (item: Item) => Point) {
+function inReach<Item>(
+  ctx: DeskContext,
+  from: Point,
+  items: Item[],
+  placeOf: (item: Item) => Point,
+) {
   return items
     .map(item => ({ item, meters: straightMeters(from, placeOf(item)) }))
     .filter(({ meters }) => meters <= ctx.rules.driverRadiusMeters)
@@ -78,7 +83,7 @@ interface Offered extends Payable {
 }
 
 export async function announceOffer(
-  ctx: Context,
+  ctx: DeskContext,
   tx: Transaction,
   order: Offered,
   { isNew }: { isNew: boolean },

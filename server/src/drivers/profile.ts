@@ -1,6 +1,6 @@
 import type { Approval, Driver, ParsedRequestOf, Vehicle } from '@huacal/contract';
 import { holdAccount } from '../accounts/holdAccount';
-import type { Context } from '../core/context';
+import type { Context, DeskContext } from '../core/context';
 import type { Transaction } from '../core/database';
 import { found, Refusal } from '../core/refusal';
 import { queueNotice } from '../notices/outbox';
@@ -57,7 +57,7 @@ export async function updateDriver(
 
 /** A driver who loses approval goes offline and gives up an order that is still at the store. */
 export async function decideOnDriver(
-  ctx: Context,
+  ctx: DeskContext,
   tx: Transaction,
   userId: string,
   approval: Exclude<Approval, 'pending'>,

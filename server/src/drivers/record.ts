@@ -1,5 +1,5 @@
 import type { Driver, Point } from '@huacal/contract';
-import type { Context } from '../core/context';
+import type { DeskContext } from '../core/context';
 import type { Sql, Transaction } from '../core/database';
 import { found, Refusal } from '../core/refusal';
 import { minutesAfter } from '../core/time';
@@ -31,10 +31,10 @@ export async function lockDriver(tx: Transaction, userId: string): Promise<Drive
 }
 
 /** A position from this moment or before no longer says where a driver is. */
-export const staleAt = ({ clock, rules }: Context): Date =>
+export const staleAt = ({ clock, rules }: DeskContext): Date =>
   minutesAfter(clock.now(), -rules.stalePositionMinutes);
 
-export function freshPositionOf(ctx: Context, { lat, lng, lastSeenAt }: Driver): Point | null {
+export function freshPositionOf(ctx: DeskContext, { lat, lng, lastSeenAt }: Driver): Point | null {
   const isFresh = lastSeenAt !== null && new Date(lastSeenAt) > staleAt(ctx);
   return isFresh && lat !== null && lng !== null ? { lat, lng } : null;
 }

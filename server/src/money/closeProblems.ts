@@ -1,4 +1,4 @@
-import type { Context } from '../core/context';
+import type { DeskContext } from '../core/context';
 import type { Transaction } from '../core/database';
 import { markOrderChanged } from '../orders/announce';
 
@@ -14,7 +14,7 @@ const ABOUT = {
 
 /** Takes what has been put right off the operator's list, lest it be put right twice. */
 export async function closeProblems(
-  ctx: Context,
+  ctx: DeskContext,
   tx: Transaction,
   about: keyof typeof ABOUT,
   id: string,

@@ -1,5 +1,5 @@
 import type { NoticeKind } from '@huacal/contract';
-import type { Context } from '../core/context';
+import type { DeskContext } from '../core/context';
 import type { Sql, Transaction } from '../core/database';
 import { found, Refusal } from '../core/refusal';
 import { queueNotice } from '../notices/outbox';
@@ -36,7 +36,7 @@ const idsOf = (...holders: (AccountHolder | null)[]): Pick<Entry, 'driverId' | '
 });
 
 async function notify(
-  ctx: Context,
+  ctx: DeskContext,
   tx: Transaction,
   holder: AccountHolder | null,
   kind: NoticeKind,
@@ -49,7 +49,7 @@ async function notify(
 
 /** Moves an amount from the bearer's balance to the recipient's. Null is the platform. */
 export const adjustBalance = (
-  ctx: Context,
+  ctx: DeskContext,
   adjustment: {
     recipient: AccountHolder | null;
     bearer: AccountHolder | null;
@@ -76,7 +76,7 @@ export const adjustBalance = (
 
 /** The platform makes up cash that a driver came short of: all that is left, unless told less. */
 export const allowShortfall = (
-  ctx: Context,
+  ctx: DeskContext,
   { orderId, amountCents, reason }: { orderId: string; amountCents?: number; reason: string },
 ) =>
   ctx.db.transaction(async tx => {
@@ -113,7 +113,7 @@ export const allowShortfall = (
 
 /** Money that changed hands outside Huacal. It cannot take a balance past zero. */
 export const recordTransfer = (
-  ctx: Context,
+  ctx: DeskContext,
   kind: 'payout' | 'payment_received',
   { holderId, amountCents, note }: { holderId: string; amountCents: number; note?: string },
 ) =>

@@ -2,7 +2,7 @@ import type { Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { BUSINESS_DAY_STARTS_AT_HOUR, type DaySpan } from '@huacal/contract';
 import Papa from 'papaparse';
-import type { Context } from '../core/context';
+import type { DeskContext } from '../core/context';
 
 const pesos = (cents: string) => `(${cents} / 100.0)::numeric(14, 2)::text`;
 const townTime = (moment: string) => `to_char(${moment} at time zone $3, 'YYYY-MM-DD HH24:MI:SS')`;
@@ -87,7 +87,7 @@ const BYTE_ORDER_MARK = '\ufeff';
 const asCsv = (rows: unknown[][]) => `${Papa.unparse(rows)}\r\n`;
 
 /** Writes one consistent snapshot, a batch at a time, so that memory stays flat. */
-export function exportSheet(ctx: Context, sheet: Sheet, span: Partial<DaySpan>, out: Writable) {
+export function exportSheet(ctx: DeskContext, sheet: Sheet, span: Partial<DaySpan>, out: Writable) {
   const { header, query } = SHEETS[sheet];
   return ctx.db.transaction(async tx => {
     await tx.run(`declare ${sheet}_sheet no scroll cursor for ${query}`, [

@@ -1,5 +1,5 @@
 import { formatPesos, type Handover } from '@huacal/contract';
-import type { Context } from '../core/context';
+import type { Context, DeskContext } from '../core/context';
 import type { Sql, Transaction } from '../core/database';
 import { found, Refusal } from '../core/refusal';
 import type { Caller, Duty } from '../core/subject';
@@ -81,7 +81,11 @@ export const recordHandover = (
     return asHandover(row);
   });
 
-async function saveAnswer(ctx: Context, tx: Transaction, answered: Handover): Promise<Handover> {
+async function saveAnswer(
+  ctx: DeskContext,
+  tx: Transaction,
+  answered: Handover,
+): Promise<Handover> {
   const { id, status, note, driverId, storeId } = answered;
   await tx.run('update handovers set status = $2, note = $3, due_at = null where id = $1', [
     id,
@@ -93,7 +97,7 @@ async function saveAnswer(ctx: Context, tx: Transaction, answered: Handover): Pr
 }
 
 async function bookReceived(
-  ctx: Context,
+  ctx: DeskContext,
   tx: Transaction,
   { id, driverId, storeId }: Handover,
   amountCents: number,
@@ -143,7 +147,7 @@ export const answerHandover = (
   });
 
 /** The operator's word on how much really reached the store. The driver still holds the rest. */
-export const settleHandover = (ctx: Context, id: string, receivedCents: number) =>
+export const settleHandover = (ctx: DeskContext, id: string, receivedCents: number) =>
   ctx.db.transaction(async (tx): Promise<Handover> => {
     const { handover, heldCents } = await lockHandover(tx, id);
     const { status, amountCents } = handover;

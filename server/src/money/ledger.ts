@@ -1,5 +1,5 @@
 import { businessDayOf, type Movement, type PaymentMethod } from '@huacal/contract';
-import type { Context } from '../core/context';
+import type { DeskContext } from '../core/context';
 import type { Transaction } from '../core/database';
 
 export const parties = ['driver', 'store', 'platform'] as const;
@@ -34,7 +34,7 @@ export interface Entry {
 }
 
 /** Writes one entry and tells its driver and store. One to a transaction, or two could deadlock. */
-export async function post(ctx: Context, tx: Transaction, entry: Entry): Promise<void> {
+export async function post(ctx: DeskContext, tx: Transaction, entry: Entry): Promise<void> {
   const { kind, order, driverId, storeId, sourceId, note, lines } = entry;
   const now = ctx.clock.now();
   const store = await tx.row<{ ownerId: string }>(
@@ -65,7 +65,7 @@ export async function post(ctx: Context, tx: Transaction, entry: Entry): Promise
 }
 
 export function announceMoney(
-  ctx: Context,
+  ctx: DeskContext,
   tx: Transaction,
   userIds: (string | null | undefined)[],
 ): void {

@@ -1,5 +1,5 @@
 import type { Order, PaymentStatus } from '@huacal/contract';
-import type { Context } from '../core/context';
+import type { DeskContext } from '../core/context';
 import type { Transaction } from '../core/database';
 import { found } from '../core/refusal';
 import { announceOrder } from '../orders/announce';
@@ -40,7 +40,7 @@ export const lockOrderMoney = async (tx: Transaction, orderId: string): Promise<
   );
 
 export async function setPaymentStatus(
-  ctx: Context,
+  ctx: DeskContext,
   tx: Transaction,
   orderId: string,
   status: PaymentStatus,

@@ -1,4 +1,4 @@
-import type { Context } from '../core/context';
+import type { Context, DeskContext } from '../core/context';
 import type { Transaction } from '../core/database';
 import { Refusal } from '../core/refusal';
 import { daysAfter } from '../core/time';
@@ -37,7 +37,7 @@ const close = (tx: Transaction, refund: Refund, state: 'paid' | 'refused') =>
     state,
   ]);
 
-async function bookPaid(ctx: Context, tx: Transaction, order: OrderMoney, refund: Refund) {
+async function bookPaid(ctx: DeskContext, tx: Transaction, order: OrderMoney, refund: Refund) {
   const { amountCents, bearer } = refund;
   const before = await refundedSoFar(tx, refund, ['paid']);
   if (!(await close(tx, refund, 'paid'))) {
@@ -66,7 +66,7 @@ async function bookPaid(ctx: Context, tx: Transaction, order: OrderMoney, refund
 }
 
 /** A card refund is booked once the gateway has paid it. A cash one is paid by hand, so at once. */
-export const refundOrder = (ctx: Context, request: RefundRequest) =>
+export const refundOrder = (ctx: DeskContext, request: RefundRequest) =>
   ctx.db.transaction(async (tx): Promise<'paid' | 'pending'> => {
     const { orderId, amountCents, bearer, reason } = request;
     const order = await lockOrderMoney(tx, orderId);

@@ -1,4 +1,4 @@
-import type { Context } from '../core/context';
+import type { DeskContext } from '../core/context';
 import type { Transaction } from '../core/database';
 import { minutesAfter } from '../core/time';
 import { post } from './ledger';
@@ -7,7 +7,11 @@ import { deliveryLines } from './postings';
 import { LATE_MINUTES, PAYMENTS_DUTY } from './timing';
 
 /** Runs once, in the transaction that closes an order, which also announces the change. */
-export async function settleOrder(ctx: Context, tx: Transaction, orderId: string): Promise<void> {
+export async function settleOrder(
+  ctx: DeskContext,
+  tx: Transaction,
+  orderId: string,
+): Promise<void> {
   const order = await lockOrderMoney(tx, orderId);
   const isDelivered = order.status === 'delivered';
 

@@ -1,5 +1,5 @@
 import type { NoticeKind, Role } from '@huacal/contract';
-import type { Context } from '../core/context';
+import type { DeskContext } from '../core/context';
 import type { Transaction } from '../core/database';
 import { daysAfter, minutesAfter, secondsAfter } from '../core/time';
 import { policyOf } from './policy';
@@ -18,7 +18,7 @@ export interface NewNotice {
 
 /** Tells people of a change if, and only if, `tx` commits. Their notification settings apply. */
 export async function queueNotice(
-  ctx: Context,
+  ctx: DeskContext,
   tx: Transaction,
   ...notices: NewNotice[]
 ): Promise<void> {
@@ -74,5 +74,5 @@ export async function queueNotice(
 }
 
 /** Sent whole, whatever its length, and retried for a day. No budget holds it back. */
-export const textOperator = (ctx: Context, tx: Transaction, text: string): Promise<void> =>
+export const textOperator = (ctx: DeskContext, tx: Transaction, text: string): Promise<void> =>
   queueText(ctx, tx, { userId: null, body: text, expiresAt: daysAfter(ctx.clock.now(), 1) });

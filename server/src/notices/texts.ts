@@ -1,4 +1,4 @@
-import type { Context } from '../core/context';
+import type { Context, DeskContext } from '../core/context';
 import type { Transaction } from '../core/database';
 import type { Duty } from '../core/subject';
 import { BATCH, inBatches, leaseEnd, nextTry } from './retries';
@@ -16,7 +16,7 @@ interface DueText extends NewText {
   attempts: number;
 }
 
-export async function queueText(ctx: Context, tx: Transaction, text: NewText): Promise<void> {
+export async function queueText(ctx: DeskContext, tx: Transaction, text: NewText): Promise<void> {
   await tx.run(
     'insert into texts (user_id, body, expires_at, created_at, due_at) values ($1, $2, $3, $4, $4)',
     [text.userId, text.body, text.expiresAt, ctx.clock.now()],

@@ -1,17 +1,20 @@
 import { userInfo } from 'node:os';
 import type { Writable } from 'node:stream';
 import type { Command } from 'commander';
-import type { Context, Environment } from '../core/context';
+import type { DeskContext, Environment } from '../core/context';
 import { openDatabase } from '../core/database';
-import { keysFrom } from '../core/keys';
 import { liveThrough, type LiveCommand } from '../core/live';
+import { createLog } from '../core/log';
 import { relayToServers } from '../core/operatorEvents';
+import { readServerSettings } from './serverSettings';
 import { asTable, type Outcome } from './table';
 
-type Work<Args extends unknown[], Result> = (ctx: Context, ...args: Args) => Promise<Result>;
+export type LoadEnvironment = () => Promise<Pick<Environment, 'databaseUrl' | 'clock'>>;
+
+type Work<Args extends unknown[], Result> = (ctx: DeskContext, ...args: Args) => Promise<Result>;
 
 /** Runs `work` and its audit row as one transaction, into which the rules' own are folded. */
-function audited<Result>(ctx: Context, command: Command, work: () => Promise<Result>) {
+function audited<Result>(ctx: DeskContext, command: Command, work: () => Promise<Result>) {
   const { db } = ctx;
   return db.transaction(async tx => {
     await tx.run(
@@ -29,14 +32,16 @@ function audited<Result>(ctx: Context, command: Command, work: () => Promise<Res
 }
 
 /** Makes commander actions. Each gets the context, then commander's arguments and options. */
-export function createDesk(loadEnvironment: () => Promise<Environment>, out: Writable) {
-  async function withContext(work: (ctx: Context) => Promise<void>) {
-    const { databaseUrl, secret, ...shared } = await loadEnvironment();
+export function createDesk(loadEnvironment: LoadEnvironment, out: Writable) {
+  async function withContext(work: (ctx: DeskContext) => Promise<void>) {
+    const { databaseUrl, clock } = await loadEnvironment();
+    const log = createLog('warn', process.stderr);
     const forOpenApps: LiveCommand[] = [];
-    const ctx: Context = {
-      ...shared,
-      db: openDatabase(databaseUrl, shared.log),
-      keys: keysFrom(secret),
+    const ctx: DeskContext = {
+      ...(await readServerSettings(databaseUrl)),
+      clock,
+      log,
+      db: openDatabase(databaseUrl, log),
       live: liveThrough(command => forOpenApps.push(command)),
       // The servers' own sweeps find new work within a second.
       wake: () => undefined,
@@ -51,7 +56,7 @@ export function createDesk(loadEnvironment: () => Promise<Environment>, out: Wri
     }
   }
 
-  function print(ctx: Context, command: Command, outcome: Outcome) {
+  function print(ctx: DeskContext, command: Command, outcome: Outcome) {
     const text = command.optsWithGlobals().json
       ? JSON.stringify(outcome, null, 2)
       : asTable(outcome, ctx.town.timeZone);

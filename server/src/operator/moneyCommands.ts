@@ -1,6 +1,6 @@
 import type { DaySpan } from '@huacal/contract';
 import { Argument, type Command } from 'commander';
-import type { Context } from '../core/context';
+import type { DeskContext } from '../core/context';
 import { listBalances } from '../money/balances';
 import { accountHolder, adjustBalance, allowShortfall, recordTransfer } from '../money/corrections';
 import { exportSheet, sheets, type Sheet } from '../money/exports';
@@ -13,7 +13,7 @@ import { idArgument, orderCodeArgument, reasonArgument } from './arguments';
 import type { Desk } from './desk';
 import { dayArgument, partyOption, pesosArgument, pesosOrZeroArgument } from './moneyArguments';
 
-async function balanceOf(ctx: Context, holderId: string) {
+async function balanceOf(ctx: DeskContext, holderId: string) {
   const { party, id, name, balanceCents } = await accountHolder(ctx.db, holderId);
   return { party, id, name, balanceCents };
 }
@@ -24,7 +24,7 @@ interface Blame {
 }
 
 async function adjust(
-  ctx: Context,
+  ctx: DeskContext,
   amountCents: number,
   options: Blame & { to: Party; order?: string; store?: string; driver?: string },
   command: Command,

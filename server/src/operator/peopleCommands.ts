@@ -1,7 +1,7 @@
 import type { Command } from 'commander';
 import { restoreAccount, suspendAccount } from '../accounts/suspension';
 import { readUser } from '../accounts/users';
-import type { Context } from '../core/context';
+import type { DeskContext } from '../core/context';
 import { found } from '../core/refusal';
 import { decideOnDriver } from '../drivers/profile';
 import { decideOnStore, type StoreVerdict } from '../stores/application';
@@ -11,9 +11,9 @@ import { findPeople, listApplications, listAudit, listDeletions, personWithId } 
 
 /** Each returns the id of the person concerned. */
 const DECIDE_ON = {
-  store: async (ctx: Context, storeId: string, verdict: StoreVerdict) =>
+  store: async (ctx: DeskContext, storeId: string, verdict: StoreVerdict) =>
     (await decideOnStore(ctx, storeId, verdict)).ownerId,
-  async driver(ctx: Context, userId: string, { approval, reason }: StoreVerdict) {
+  async driver(ctx: DeskContext, userId: string, { approval, reason }: StoreVerdict) {
     found((await readUser(ctx.db, userId)).driver);
     await ctx.db.transaction(tx => decideOnDriver(ctx, tx, userId, approval, reason));
     return userId;

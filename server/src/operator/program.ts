@@ -1,9 +1,8 @@
 import type { Writable } from 'node:stream';
 import { refusalMessage } from '@huacal/contract';
 import { Command, CommanderError } from 'commander';
-import type { Environment } from '../core/context';
 import { Refusal } from '../core/refusal';
-import { createDesk } from './desk';
+import { createDesk, type LoadEnvironment } from './desk';
 import { addMoneyCommands } from './moneyCommands';
 import { addOrderCommands } from './orderCommands';
 import { addPeopleCommands } from './peopleCommands';
@@ -11,7 +10,7 @@ import { addPeopleCommands } from './peopleCommands';
 /** Runs one command and returns its exit code. Help needs no settings, so they load on use. */
 export async function runOperator(
   args: string[],
-  loadEnvironment: () => Promise<Environment>,
+  loadEnvironment: LoadEnvironment,
   { stdout, stderr }: { stdout: Writable; stderr: Writable },
 ): Promise<number> {
   const program = new Command('npm run operator --')

@@ -1,5 +1,5 @@
 import type { OrderActor, OrderMove, OrderStatus } from '@huacal/contract';
-import type { Context } from '../core/context';
+import type { DeskContext } from '../core/context';
 import type { Sql, Transaction } from '../core/database';
 import { found } from '../core/refusal';
 import { assign, release } from '../drivers/claims';
@@ -12,7 +12,12 @@ export async function orderIdOf(sql: Sql, code: string): Promise<string> {
 }
 
 /** In any open state. A delivered order is put right by a refund. */
-export const cancelAsOperator = (ctx: Context, tx: Transaction, orderId: string, reason: string) =>
+export const cancelAsOperator = (
+  ctx: DeskContext,
+  tx: Transaction,
+  orderId: string,
+  reason: string,
+) =>
   changeOrder(ctx, tx, orderId, async turn => {
     if (turn.order.status !== 'cancelled') {
       await applyMove(turn, 'admin', 'abort', { cancel_cause: 'operator', cancel_reason: reason });
@@ -22,7 +27,7 @@ export const cancelAsOperator = (ctx: Context, tx: Transaction, orderId: string,
 
 /** To any approved, free driver, however far or loaded with cash. With none, back on offer. */
 export async function reassignOrder(
-  ctx: Context,
+  ctx: DeskContext,
   tx: Transaction,
   orderId: string,
   driverId: string | null,

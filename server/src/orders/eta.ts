@@ -35,6 +35,15 @@ const secondsOn = (rider: Rider | null, { meters, seconds }: Omit<Trip, 'line'>)
 export const rideOf = (town: Town, order: Journey): Trip =>
   town.quickestTrip(order.store, found(order.addressSnapshot));
 
+function cookingSeconds(now: Date, { status, promisedAt }: Journey): number {
+  const isCooking = status === 'accepted' || status === 'preparing';
+  return isCooking && promisedAt ? Math.max(0, promisedAt.getTime() - now.getTime()) / 1000 : 0;
+}
+
+/** For an accepted order, until a driver's next position says better. */
+export const etaWithoutRider = (now: Date, order: Journey): Date =>
+  secondsAfter(now, cookingSeconds(now, order) + (order.rideSeconds ?? 0));
+
 /** The later of food ready and driver at the store, plus the ride. */
 export function outlookOf(
   { town, clock }: Pick<Context, 'town' | 'clock'>,
@@ -42,9 +51,6 @@ export function outlookOf(
   rider: Rider | null,
 ): Outlook {
   const now = clock.now();
-  const isCooking = order.status === 'accepted' || order.status === 'preparing';
-  const cookingSeconds =
-    isCooking && order.promisedAt ? (order.promisedAt.getTime() - now.getTime()) / 1000 : 0;
   const nextStop = rider?.position && order.status !== 'picked_up' ? 'store' : 'customer';
   const trip = town.quickestTrip(
     rider?.position ?? order.store,
@@ -59,6 +65,9 @@ export function outlookOf(
           secondsOn(rider, { meters: order.distanceMeters, seconds: order.rideSeconds ?? 0 }),
         ]
       : [0, leg.seconds];
-  const etaAt = secondsAfter(now, Math.max(cookingSeconds, toStoreSeconds) + rideSeconds);
+  const etaAt = secondsAfter(
+    now,
+    Math.max(cookingSeconds(now, order), toStoreSeconds) + rideSeconds,
+  );
   return { nextStop, leg, etaAt };
 }

@@ -10,7 +10,7 @@ import {
   type PaymentMethod,
   type Point,
 } from '@huacal/contract';
-import type { Context } from '../core/context';
+import type { Context, DeskContext } from '../core/context';
 import type { Transaction } from '../core/database';
 import { found, Refusal } from '../core/refusal';
 import { announceOffer } from '../drivers/offers';
@@ -52,8 +52,8 @@ export const lockOrder = async (tx: Transaction, orderId: string): Promise<Locke
   found(await tx.row(`${LOCKABLE_ORDERS} where o.id = $1 for no key update of o`, [orderId]));
 
 /** One order, locked in one transaction. */
-export interface Turn {
-  ctx: Context;
+export interface Turn<Ctx extends DeskContext = Context> {
+  ctx: Ctx;
   tx: Transaction;
   order: LockedOrder;
 }
@@ -107,7 +107,7 @@ const isOnOffer = (order: LockedOrder) => canMove(order, 'driver', 'claim');
  * order that closes, and tells drivers when their offers change. The caller announces the order.
  */
 export async function applyMove(
-  { ctx, tx, order }: Turn,
+  { ctx, tx, order }: Turn<DeskContext>,
   actor: OrderActor,
   move: OrderMove,
   { note, ...columns }: Columns & { note?: string } = {},

@@ -1,6 +1,6 @@
 import { roles, type NoticeKind, type Order, type Role } from '@huacal/contract';
 import { holdAccount } from '../accounts/holdAccount';
-import type { Context } from '../core/context';
+import type { Context, DeskContext } from '../core/context';
 import type { Transaction } from '../core/database';
 import { Refusal } from '../core/refusal';
 import { queueNotice } from '../notices/outbox';
@@ -19,18 +19,25 @@ export const actOf = (call: { caller: { userId: string }; params: { id: string }
   orderId: call.params.id,
 });
 
-type Work = (turn: Turn) => Promise<unknown>;
+type Work<Ctx extends DeskContext = Context> = (turn: Turn<Ctx>) => Promise<unknown>;
 
 /** A repeat announces the order again, in case a server died between its commit and its event. */
-export async function takeTurn(turn: Turn, work: Work): Promise<WholeOrder> {
+export async function takeTurn<Ctx extends DeskContext>(
+  turn: Turn<Ctx>,
+  work: Work<Ctx>,
+): Promise<WholeOrder> {
   await work(turn);
   const order = await readOrder(turn.tx, turn.order.id);
   turn.tx.afterCommit(() => sendOrder(turn.ctx, order));
   return order;
 }
 
-export const changeOrder = async (ctx: Context, tx: Transaction, orderId: string, work: Work) =>
-  takeTurn({ ctx, tx, order: await lockOrder(tx, orderId) }, work);
+export const changeOrder = async <Ctx extends DeskContext>(
+  ctx: Ctx,
+  tx: Transaction,
+  orderId: string,
+  work: Work<Ctx>,
+) => takeTurn({ ctx, tx, order: await lockOrder(tx, orderId) }, work);
 
 export const changeOrderFor = (ctx: Context, { userId, orderId }: Act, work: Work) =>
   ctx.db.transaction(async tx => {
@@ -63,7 +70,7 @@ export const isRepeat = ({ order }: Turn, wasDone: unknown): boolean =>
   Boolean(wasDone) && order.status !== 'cancelled';
 
 export function notify(
-  { ctx, tx, order }: Turn,
+  { ctx, tx, order }: Turn<DeskContext>,
   kind: NoticeKind,
   to: readonly Role[] = roles,
   minutes?: number,

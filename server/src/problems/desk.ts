@@ -1,5 +1,5 @@
 import type { ProblemReason, Role } from '@huacal/contract';
-import type { Context } from '../core/context';
+import type { DeskContext } from '../core/context';
 import type { Sql, Transaction } from '../core/database';
 import { found } from '../core/refusal';
 import { markOrderChanged } from '../orders/announce';
@@ -42,7 +42,7 @@ const readProblem = async (sql: Sql, problemId: number): Promise<Problem> =>
 
 /** Whoever reported it is told. A problem that is settled already keeps its first resolution. */
 export async function settleProblem(
-  ctx: Context,
+  ctx: DeskContext,
   tx: Transaction,
   problemId: number,
   resolution: string,

@@ -1,5 +1,5 @@
 import { formatPesos, type ProblemReason } from '@huacal/contract';
-import type { Context } from '../core/context';
+import type { DeskContext } from '../core/context';
 import type { Transaction } from '../core/database';
 import { textOperator } from '../notices/outbox';
 import { markOrderChanged } from '../orders/announce';
@@ -33,7 +33,7 @@ export interface NewProblem {
 
 /** Puts a problem before the operator, by text too. False when the very same one is already open. */
 export async function openProblem(
-  ctx: Context,
+  ctx: DeskContext,
   tx: Transaction,
   { kind, orderId, handoverId, reporterId, reason, note, amountCents }: NewProblem,
 ): Promise<boolean> {

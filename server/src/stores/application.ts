@@ -1,12 +1,12 @@
 import type { ParsedRequestOf } from '@huacal/contract';
 import { holdAccount } from '../accounts/holdAccount';
-import type { Context } from '../core/context';
+import type { Context, DeskContext } from '../core/context';
 import type { Transaction } from '../core/database';
 import { found, Refusal } from '../core/refusal';
 import { queueNotice } from '../notices/outbox';
 import { checkPin } from './settings';
 
-function announceApplication(ctx: Context, tx: Transaction, ownerId: string): void {
+function announceApplication(ctx: DeskContext, tx: Transaction, ownerId: string): void {
   tx.afterCommit(() => {
     ctx.live.send([ownerId], 'account:changed', {});
     ctx.live.send([ownerId], 'store:changed', {});
@@ -65,7 +65,7 @@ export type StoreVerdict =
 
 /** The operator's decision. Giving the same one again tells nobody twice. */
 export function decideOnStore(
-  ctx: Context,
+  ctx: DeskContext,
   storeId: string,
   { approval, reason }: StoreVerdict,
 ): Promise<{ name: string; ownerId: string }> {

@@ -27,7 +27,10 @@ test('an order is placed over TLS, the log holds nothing personal, and the serve
   const server = { ...(await production.start()), ctx: { town: demoTown() } };
   const shop = await openStore(server, { approved: false });
   const kitchen = await shop.owner.connect();
-  const approval = runEntry('operator/main', production.settings, ['approve-store', shop.store.id]);
+  const approval = runEntry('operator/main', { DATABASE_URL: production.settings.DATABASE_URL }, [
+    'approve-store',
+    shop.store.id,
+  ]);
   expect(await approval.exitCode, approval.output()).toBe(0);
   await kitchen.waitFor('account:changed');
 
