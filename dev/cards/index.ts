@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import express from 'express';
@@ -6,6 +7,7 @@ import { cardPage } from './cardPage';
 import { createFaultPlan, plannedFault } from './faults';
 import { caughtUp, loadRecords, saveRecords } from './records';
 import { switchApi } from './switchApi';
+import { testCards } from './testCards';
 
 export { submitCardPage, testCards } from './testCards';
 
@@ -33,6 +35,14 @@ export async function startCardStandIn({ port = 0, file }: { port?: number; file
     if (payment.status === 'requires_capture') {
       payment.status = 'expired';
     }
+  }
+
+  /** Without the card page, for filling a town. Returns the card's token. */
+  function saveCard(customerId: string): string {
+    const token = `pm_${randomUUID()}`;
+    records.customers[customerId] = { createdAt: new Date().toISOString() };
+    records.cards[token] = { customerId, number: testCards.approves.number };
+    return token;
   }
 
   const app = express().set('etag', false).use(express.json());
@@ -72,6 +82,7 @@ export async function startCardStandIn({ port = 0, file }: { port?: number; file
     planFault: plan.add,
     clearFaults: plan.clear,
     expireHold,
+    saveCard,
     async close(): Promise<void> {
       server.close().closeAllConnections();
       await once(server, 'close');
