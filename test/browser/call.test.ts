@@ -1,3 +1,4 @@
+import { shelfOf } from '../../dev/browser/handset';
 import { act, customerWithAddress, orderAt } from '../support/orders';
 import { callFromDelivery, callScreen, pressCallKey, soundOf } from './support/call';
 import { expect, sizes, test } from './support/fixtures';
@@ -96,4 +97,29 @@ test('a refused microphone rings nobody and leads to Settings', async ({ server,
   expect(await callsOn(owner)).toEqual([]);
   await callScreen(beto).getByRole('button', { name: 'Settings' }).click();
   await expect.poll(async () => (await beto.read()).settingsOpened).toBeTruthy();
+});
+
+test('two phones in one browser talk with no relay, until one hangs up', async ({
+  server,
+  webUrl,
+  openPhone,
+}) => {
+  const { driver, customer } = await orderAt(server, 'picked_up');
+  const beto = await openPhone(driver, onTheRoad);
+  const tokens = [
+    `${shelfOf('second', 'secrets')}/tokens`,
+    JSON.stringify(customer.connection.tokens),
+  ];
+  await beto.evaluate(entry => globalThis.localStorage.setItem(...entry), tokens);
+  const mariana = await beto.context().newPage();
+  await mariana.goto(`${webUrl}/phone.html?phone=second`);
+
+  await callFromDelivery(beto, 'customer');
+  await pressCallKey(mariana, /Answer|Contestar/);
+  await expect(callScreen(beto).getByRole('timer')).toBeVisible();
+  await expect(callScreen(mariana).getByRole('timer')).toBeVisible();
+
+  await pressCallKey(beto, 'Hang up');
+  await expect(callScreen(mariana)).toBeHidden();
+  expect(await Promise.all([beto, mariana].map(soundOf))).toEqual(['off', 'off']);
 });

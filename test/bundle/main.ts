@@ -33,6 +33,7 @@ function compile(system) {
     'entry-file': 'index.js',
     'bundle-output': bundle,
     'sourcemap-output': map,
+    'assets-dest': folder,
     minify: 'false',
   };
   run(

@@ -86,6 +86,19 @@ test('two browsers hear each other through coturn, knowing no address but its ow
   }
 });
 
+test('a call mends itself after its sound is cut off', async () => {
+  const { phones } = await answeredCall(coturn.secret);
+  await callScreen(phones[0]).getByRole('timer').waitFor();
+
+  coturn.freeze();
+  await callScreen(phones[0]).getByText('Reconnecting').waitFor().finally(coturn.thaw);
+
+  for (const phone of phones) {
+    await callScreen(phone).getByRole('timer').waitFor();
+    await hears(phone);
+  }
+});
+
 test('with a secret that coturn does not share, both are told that there was no connection', async () => {
   const { phones } = await answeredCall('another secret');
   for (const phone of phones) {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { eventually } from './client';
@@ -22,9 +22,12 @@ export async function startCoturn() {
     ...settings.map(setting => `--${setting}`),
   ]);
   await eventually(() => program.output().includes('Total General servers'), 'coturn to start');
+  const pid = Number(await eventually(() => readFile(join(folder, 'pid'), 'utf8').catch(() => '')));
   return {
     urls: [`turn:127.0.0.1:${port}?transport=udp`],
     secret,
+    freeze: () => process.kill(pid, 'SIGSTOP'),
+    thaw: () => process.kill(pid, 'SIGCONT'),
     async stop() {
       await program.stop();
       await rm(folder, { recursive: true });
