@@ -4,7 +4,6 @@ import { ScrollView, StyleSheet } from 'react-native';
 import type { Checkout } from '../../hooks/useCheckout';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useOpeningWords } from '../../hooks/useOpeningWords';
-import { space } from '../../theme';
 import { AppText, Banner, Column } from '../shared';
 
 /** The one thing that most needs saying above Place order. */

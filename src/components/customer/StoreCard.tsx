@@ -48,7 +48,7 @@ export const StoreCard = memo(function StoreCardBody({ store }: { store: NearbyS
           />
           <Column grow gap="xxs">
             <Row top>
-              <AppText weight="bold" color={openNow ? 'ink' : 'muted'} grow numberOfLines={2}>
+              <AppText weight="bold" color={openNow ? 'ink' : 'muted'} grow numberOfLines={3}>
                 {name}
               </AppText>
               <OpenTag openNow={openNow} />

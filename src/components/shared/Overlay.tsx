@@ -4,6 +4,7 @@ import {
   useContext,
   useEffect,
   useId,
+  useRef,
   useState,
   type ReactNode,
 } from 'react';
@@ -39,7 +40,17 @@ function useTurn(isWanted: boolean) {
   }, [isWanted, holder, stage, id]);
   useEffect(() => leave, [leave]);
 
-  return { hasTurn: holder === id, leave };
+  // One that is no longer wanted when its turn comes never opens, so it never reports hiding.
+  const hasTurn = holder === id;
+  const hasOpened = useRef(false);
+  useEffect(() => {
+    hasOpened.current = hasTurn && (isWanted || hasOpened.current);
+    if (hasTurn && !hasOpened.current) {
+      leave();
+    }
+  }, [hasTurn, isWanted, leave]);
+
+  return { hasTurn, leave };
 }
 
 interface OverlayProps {

@@ -2,7 +2,7 @@ import type { Point } from '@huacal/contract';
 import { queryOptions } from '@tanstack/react-query';
 import { phone } from '../core/phone';
 
-export type NoWhereabouts = 'denied' | 'blocked' | 'lost';
+type NoWhereabouts = 'denied' | 'blocked' | 'lost';
 
 async function findPhone(): Promise<{ point?: Point; trouble?: NoWhereabouts }> {
   const { location } = phone();
