@@ -15,7 +15,7 @@ export function socketTo(apiUrl: string): OpenSocket {
       reconnection: false,
       forceNew: true,
     });
-    const close = () => void socket.off().offAny().disconnect();
+    const close = () => socket.off().offAny().disconnect();
     const end: typeof onClose = cause => {
       close();
       onClose(cause);
@@ -26,6 +26,6 @@ export function socketTo(apiUrl: string): OpenSocket {
     socket.on('disconnect', () => end('lost'));
     socket.onAny(onEvent);
 
-    return { send: (name, payload) => void socket.emit<string>(name, payload), close };
+    return { send: (name, payload) => socket.emit<string>(name, payload), close };
   };
 }

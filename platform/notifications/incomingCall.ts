@@ -15,4 +15,6 @@ export function announceCall({ title, body }: AlertText): void {
   }
 }
 
-export const withdrawCall = (): void => void hide('call').catch(() => undefined);
+export function withdrawCall(): void {
+  hide('call').catch(() => undefined);
+}

@@ -37,8 +37,8 @@ const CHANNELS = {
 let lastStep: Promise<unknown> = Promise.resolve();
 
 /** Notifee works on several threads, so a cancel could overtake the display that it follows. */
-export function inOrder(step: () => Promise<unknown>): Promise<void> {
-  const done = lastStep.then(async () => void (await step()));
+export function inOrder(step: () => Promise<void>): Promise<void> {
+  const done = lastStep.then(step);
   lastStep = done.catch(() => undefined);
   return done;
 }

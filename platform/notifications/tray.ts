@@ -84,7 +84,7 @@ export const tray: NotificationTray = {
       opener(unopened);
       unopened = undefined;
     }
-    return () => void openers.delete(opener);
+    return () => openers.delete(opener);
   },
 
   clear() {

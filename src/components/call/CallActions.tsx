@@ -65,7 +65,7 @@ export function CallActions({
           <CallKey
             icon={Settings}
             label={t('common:openSettings')}
-            onPress={() => void phone().device.openSettings()}
+            onPress={() => phone().device.openSettings()}
           />
         )}
         {canReachThem && (

@@ -14,8 +14,9 @@ import { VoiceLine } from './VoiceLine';
 const LONGEST_RING_MS = 60_000;
 
 /** A hang-up that does not arrive is sent again when the connection returns. */
-export const tellServerOfEnd = (id: string, dropped: boolean): void =>
-  void api('endCall', { params: { id }, body: { dropped } }).catch(() => undefined);
+export function tellServerOfEnd(id: string, dropped: boolean): void {
+  api('endCall', { params: { id }, body: { dropped } }).catch(() => undefined);
+}
 
 /** One call on this phone, from its first ring to its end. */
 export class Conversation {

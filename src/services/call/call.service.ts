@@ -17,7 +17,7 @@ export function startCall(parties: CallParties): void {
   }
 }
 
-export const answerCall = (): void => void ongoing()?.answer();
+export const answerCall = () => ongoing()?.answer();
 export const setCallMuted = (isMuted: boolean): void => ongoing()?.setMuted(isMuted);
 export const setCallSpeaker = (isOn: boolean): void => ongoing()?.setSpeaker(isOn);
 
