@@ -69,14 +69,14 @@ test('a street mapped in short pieces gets its name once, shortened and upright'
 test('of two labels in one place, the more important stays', () => {
   const sketch = sketchTown();
   sketch.node('10,0', { place: 'neighbourhood', name: 'Centro' });
-  sketch.node('0,0', { place: 'town', name: 'San Mateo' });
+  sketch.node('0,0', { place: 'village', name: 'San Mateo' });
   expect(placeLabels(surveyScenery(sketch.entities), 14)).toMatchObject([{ rows: ['San Mateo'] }]);
 });
 
 test('a label on the edge of a tile is drawn on both sides of it', async () => {
   const sketch = sketchTown();
   const edge = { lat: 19, lng: -89.9999 };
-  sketch.entities.nodes.set(1, { ...edge, tags: { place: 'town', name: 'San Mateo' } });
+  sketch.entities.nodes.set(1, { ...edge, tags: { place: 'village', name: 'San Mateo' } });
   const hasInk = async over =>
     (await pixelsAround(sketch, edge, 14, over)).all.some(level => level < 100);
   expect(await Promise.all([-1, 0, 1].map(hasInk))).toEqual([true, true, false]);

@@ -2,11 +2,11 @@ import type { Point } from '@huacal/contract';
 
 export type Tags = Readonly<Partial<Record<string, string>>>;
 
-export interface MapNode extends Point {
+interface MapNode extends Point {
   tags?: Tags;
 }
 
-export interface MapWay {
+interface MapWay {
   refs: number[];
   tags: Tags;
 }

@@ -15,7 +15,8 @@ export const restaurants: DemoStore[] = [
     name: 'Taquería Doña Lupe',
     category: 'restaurant',
     owner: demoPeople.owner,
-    near: [-230, -160],
+    // Nearest to the demo customer, so that the first store on Home is the one that answers.
+    near: [-230, 240],
     hours: ALWAYS,
     deliveryFeeCents: pesos(25),
     minOrderCents: pesos(80),
@@ -83,7 +84,7 @@ export const restaurants: DemoStore[] = [
     name: 'Pizzería El Horno',
     category: 'restaurant',
     owner: { name: 'Marco Salinas', phone: '+529515550113' },
-    near: [-760, 420],
+    near: [-880, -140],
     hours: daily(['13:00-23:30']),
     deliveryFeeCents: pesos(30),
     minOrderCents: pesos(120),

@@ -12,7 +12,7 @@ export interface Line {
   line: FlatLine;
 }
 
-export interface Sign extends Point {
+interface Sign extends Point {
   kind: SignKind;
   name: string;
 }

@@ -2,13 +2,13 @@ import { createRequire } from 'node:module';
 import { createCanvas, GlobalFonts } from '@napi-rs/canvas';
 import type { Lettering } from './style';
 
-const { resolve } = createRequire(import.meta.url);
+const require = createRequire(import.meta.url);
 GlobalFonts.registerFromPath(
-  resolve('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf'),
+  require.resolve('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf'),
   'MapRegular',
 );
 GlobalFonts.registerFromPath(
-  resolve('@expo-google-fonts/noto-sans/600SemiBold/NotoSans_600SemiBold.ttf'),
+  require.resolve('@expo-google-fonts/noto-sans/600SemiBold/NotoSans_600SemiBold.ttf'),
   'MapHeavy',
 );
 

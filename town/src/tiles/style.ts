@@ -74,7 +74,7 @@ export const STREET_LETTERING: Lettering = { size: 10, weight: 'regular', color:
 export const RIVER_LETTERING: Lettering = { ...STREET_LETTERING, color: '#2F6A8C' };
 
 export const SIGN_STYLES: Record<SignKind, Lettering & { zooms: [first: number, last: number] }> = {
-  town: { size: 14, weight: 'bold', color: '#3A3A3A', zooms: [11, 14] },
+  town: { size: 14, weight: 'bold', color: '#3A3A3A', zooms: [11, 13] },
   village: { size: 11, weight: 'bold', color: '#4A4A4A', zooms: [12, 16] },
   neighbourhood: { size: 10, weight: 'bold', color: '#766E62', zooms: [14, 15] },
   park: { size: 10, weight: 'regular', color: '#3F6236', zooms: [16, 16] },
