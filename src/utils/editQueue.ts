@@ -16,7 +16,7 @@ export interface QueuedEdit {
 /** Photos travel apart, so that a slow upload never holds up a sold-out switch. */
 export type Lane = 'text' | 'photos';
 
-export const laneOf = ({ edit }: QueuedEdit): Lane =>
+const laneOf = ({ edit }: QueuedEdit): Lane =>
   'file' in edit || edit.kind === 'removePhoto' ? 'photos' : 'text';
 
 function idsNeededBy({ edit }: QueuedEdit): string[] {

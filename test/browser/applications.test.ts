@@ -2,7 +2,8 @@ import { newPhone, signIn } from '../support/client';
 import { operator } from '../support/operator';
 import { customerWithAddress } from '../support/orders';
 import { expect, test } from './support/fixtures';
-import { button, enterProductWithPhoto, field } from './support/menuEditor';
+import { button } from './support/locators';
+import { enterProductWithPhoto, field } from './support/menuEditor';
 
 async function openFromProfile(phone, name) {
   await phone.getByRole('tab', { name: 'Profile' }).click();

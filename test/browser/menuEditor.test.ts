@@ -1,7 +1,7 @@
 import { menuRows, openStore } from '../support/stores';
 import { expect, test } from './support/fixtures';
+import { button } from './support/locators';
 import {
-  button,
   enterProductWithPhoto,
   field,
   openMenuTab,

@@ -1,6 +1,7 @@
 import { menuRows, openStore } from '../support/stores';
 import { expect, test } from './support/fixtures';
-import { button, chooseMenuFile, openMenuTab, productRow, openTool } from './support/menuEditor';
+import { button } from './support/locators';
+import { chooseMenuFile, openMenuTab, productRow, openTool } from './support/menuEditor';
 
 const PRICES = `Lista de precios;;
 Sección;Nombre;Precio

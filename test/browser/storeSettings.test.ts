@@ -1,7 +1,8 @@
 import { act, orderAt } from '../support/orders';
 import { everyDay, openStore } from '../support/stores';
 import { expect, test } from './support/fixtures';
-import { button, field, openMenuTab, openTool } from './support/menuEditor';
+import { button } from './support/locators';
+import { field, openMenuTab, openTool } from './support/menuEditor';
 
 async function openFromMenu(openPhone, owner, tool) {
   const phone = await openPhone(owner);

@@ -5,7 +5,6 @@ import { route, type EventTable, type RefusalTable } from './route';
 import { photoUpload } from './stores';
 
 const productOption = z.object({ id, name: lineOfText(limits.optionName), priceCents: cents });
-export type ProductOption = z.infer<typeof productOption>;
 
 const optionGroup = z.object({
   id,
