@@ -105,7 +105,8 @@ create unique index booked_once_per_order on ledger_entries (order_id, kind)
   where kind in ('delivery', 'capture_failed');
 create unique index booked_once_per_source on ledger_entries (source_id)
   where source_id is not null;
-create index on ledger_entries (order_id) where kind = 'shortfall_allowed';
+create index on ledger_entries (order_id)
+  where kind not in ('delivery', 'capture_failed', 'handover');
 create index on ledger_entries (driver_id, day) where kind = 'delivery';
 create index on ledger_entries (driver_id, day)
   where kind not in ('delivery', 'capture_failed', 'handover');

@@ -266,6 +266,16 @@ export const moneyRefusals = {
     es: 'Es más de lo que se debe: {limitCents}.',
     en: 'That is more than is owed: {limitCents}.',
   },
+  more_than_they_owe: {
+    status: 409,
+    es: 'Es más de lo que le debe a la plataforma: {limitCents}.',
+    en: 'That is more than they owe the platform: {limitCents}.',
+  },
+  nothing_uncollected: {
+    status: 409,
+    es: 'No hay nada por cobrar: el pedido está en «{status}» y su pago en «{paymentStatus}».',
+    en: 'Nothing is left to collect: the order is "{status}" and its payment "{paymentStatus}".',
+  },
 } satisfies RefusalTable;
 
 export const moneyServerEvents = {

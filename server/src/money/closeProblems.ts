@@ -9,6 +9,7 @@ export const gatewayNote = (reference: string, answer: string): string =>
 const ABOUT = {
   handover: 'handover_id = $1',
   shortfall: `order_id = $1 and kind = 'cash_short'`,
+  capture: `order_id = $1 and kind = 'capture_failed'`,
   gatewayReference: 'reporter_id is null and starts_with(note, $1)',
 };
 

@@ -5,7 +5,7 @@ import { found, Refusal } from '../core/refusal';
 import { queueNotice } from '../notices/outbox';
 import { closeProblems } from './closeProblems';
 import { post, type Entry } from './ledger';
-import { lockOrderMoney } from './orderMoney';
+import { lockOrderMoney, setPaymentStatus } from './orderMoney';
 import type { Holder } from './standing';
 
 /** A store or a driver. */
@@ -123,10 +123,11 @@ export const recordTransfer = (
     const towardHolder = kind === 'payout' ? 1 : -1;
     const limitCents = Math.max(0, holder.balanceCents * towardHolder);
     if (amountCents > limitCents) {
-      throw new Refusal('more_than_owed', { limitCents });
+      throw new Refusal(kind === 'payout' ? 'more_than_owed' : 'more_than_they_owe', {
+        limitCents,
+      });
     }
-    const notice = kind === 'payout' ? 'payout_recorded' : 'balance_adjusted';
-    await notify(ctx, tx, holder, notice, amountCents);
+    await notify(ctx, tx, holder, 'payout_recorded', amountCents);
     await post(ctx, tx, {
       kind,
       ...idsOf(holder),
@@ -136,4 +137,26 @@ export const recordTransfer = (
         ['platform', 'transfers', amountCents * towardHolder],
       ],
     });
+  });
+
+/** The customer paid, by hand, the whole of a capture that had failed. Returns that amount. */
+export const recordCollection = (ctx: DeskContext, orderId: string, note?: string) =>
+  ctx.db.transaction(async tx => {
+    const order = await lockOrderMoney(tx, orderId);
+    const { status, paymentStatus, totalCents } = order;
+    if (status !== 'delivered' || paymentStatus !== 'failed') {
+      throw new Refusal('nothing_uncollected', { status, paymentStatus });
+    }
+    await setPaymentStatus(ctx, tx, orderId, 'cash_collected');
+    await closeProblems(ctx, tx, 'capture', orderId, 'The customer paid it.');
+    await post(ctx, tx, {
+      kind: 'payment_received',
+      order,
+      note,
+      lines: [
+        ['platform', 'uncollected', totalCents],
+        ['platform', 'transfers', -totalCents],
+      ],
+    });
+    return totalCents;
   });

@@ -166,13 +166,22 @@ export const settleHandover = (ctx: DeskContext, id: string, receivedCents: numb
     );
     if (receivedCents > 0) {
       await bookReceived(ctx, tx, handover, receivedCents);
+    } else {
+      await queueNotice(ctx, tx, {
+        userId: handover.driverId,
+        role: 'driver',
+        kind: 'problem_resolved',
+      });
     }
+    const userId = await ownerOf(tx, handover.storeId);
+    await queueNotice(ctx, tx, { userId, role: 'store', kind: 'problem_resolved' });
     return settled;
   });
 
 export const listOpenHandovers = (sql: Sql) =>
-  sql.rows<HandoverRow>(
-    `select ${HANDOVER_COLUMNS} from handovers h
+  sql.rows<Omit<HandoverRow, keyof Pair>>(
+    `select id, driver_name, store_name, amount_cents, status, note, created_at
+     from (select ${HANDOVER_COLUMNS} from handovers h) named
      where status in ('pending', 'disputed') order by created_at`,
   );
 

@@ -45,8 +45,8 @@ export function refundLines(
 ): Line[] {
   const lines: Line[] = [
     [bearer, 'refunds', -cents],
-    // The operator pays a cash order's refund by hand.
-    ['platform', order.paymentMethod === 'card' ? 'gateway' : 'transfers', cents],
+    // The operator hands back what was not taken by card.
+    ['platform', order.paymentStatus === 'captured' ? 'gateway' : 'transfers', cents],
   ];
   if (bearer !== 'store') {
     return lines;

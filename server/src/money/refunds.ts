@@ -73,9 +73,11 @@ export const refundOrder = (ctx: DeskContext, request: RefundRequest) =>
     if (!['captured', 'cash_collected', 'refunded'].includes(order.paymentStatus)) {
       throw new Refusal('nothing_collected', { paymentStatus: order.paymentStatus });
     }
+    // A bank may capture a hold that was to be voided, and then only the platform has the money.
+    const isEarned = order.status === 'delivered';
     const share = {
-      store: order.subtotalCents,
-      driver: order.driverPayoutCents,
+      store: isEarned ? order.subtotalCents : 0,
+      driver: isEarned ? order.driverPayoutCents : 0,
       platform: order.paidCents,
     }[bearer];
     const { inAll, borne } = await refundedSoFar(tx, request, ['paid', 'pending']);
@@ -92,7 +94,7 @@ export const refundOrder = (ctx: DeskContext, request: RefundRequest) =>
       // Banks often take hours over a refund.
       [newReference('ref'), orderId, amountCents, bearer, reason, now, daysAfter(now, 1)],
     );
-    if (order.paymentMethod === 'cash') {
+    if (order.paymentStatus === 'cash_collected') {
       await bookPaid(ctx, tx, order, { ...request, id });
       return 'paid';
     }

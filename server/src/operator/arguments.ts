@@ -20,3 +20,21 @@ export function reasonArgument(typed: string): string {
   }
   return parsed.data;
 }
+
+export function numberArgument(typed: string): number {
+  const [, digits] = /^\s*#?(\d{1,15})\s*$/.exec(typed) ?? [];
+  if (!digits) {
+    throw new InvalidArgumentError('That is not a whole number.');
+  }
+  return Number(digits);
+}
+
+export const choiceArgument =
+  <Choice extends string>(choices: readonly Choice[]) =>
+  (typed: string): Choice => {
+    const choice = choices.find(each => each === typed.trim().toLowerCase());
+    if (!choice) {
+      throw new InvalidArgumentError(`It is one of ${choices.join(', ')}.`);
+    }
+    return choice;
+  };

@@ -1,4 +1,3 @@
-import { userInfo } from 'node:os';
 import type { Writable } from 'node:stream';
 import type { Command } from 'commander';
 import type { DeskContext, Environment } from '../core/context';
@@ -6,30 +5,13 @@ import { openDatabase } from '../core/database';
 import { liveThrough, type LiveCommand } from '../core/live';
 import { createLog } from '../core/log';
 import { relayToServers } from '../core/operatorEvents';
+import { audited } from './audit';
 import { readServerSettings } from './serverSettings';
 import { asTable, type Outcome } from './table';
 
 export type LoadEnvironment = () => Promise<Pick<Environment, 'databaseUrl' | 'clock'>>;
 
 type Work<Args extends unknown[], Result> = (ctx: DeskContext, ...args: Args) => Promise<Result>;
-
-/** Runs `work` and its audit row as one transaction, into which the rules' own are folded. */
-function audited<Result>(ctx: DeskContext, command: Command, work: () => Promise<Result>) {
-  const { db } = ctx;
-  return db.transaction(async tx => {
-    await tx.run(
-      'insert into operator_actions (at, operator, command, arguments) values ($1, $2, $3, $4)',
-      [
-        ctx.clock.now(),
-        process.env.SUDO_USER ?? userInfo().username,
-        command.name(),
-        JSON.stringify({ values: command.args, ...command.opts() }),
-      ],
-    );
-    ctx.db = { ...tx, pool: db.pool, transaction: inner => inner(tx) };
-    return work().finally(() => (ctx.db = db));
-  });
-}
 
 /** Makes commander actions. Each gets the context, then commander's arguments and options. */
 export function createDesk(loadEnvironment: LoadEnvironment, out: Writable) {

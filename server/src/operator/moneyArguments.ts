@@ -2,10 +2,17 @@ import { formatPesos, parsePesos } from '@huacal/contract';
 import { InvalidArgumentError, Option } from 'commander';
 import { z } from 'zod';
 import { parties } from '../money/ledger';
+import { choiceArgument } from './arguments';
 
 const LARGEST_CENTS = 1_000_000_000;
 
+export const PESOS_HELP = 'how much, with no $: a shell reads $150 as 50';
+
 export function pesosArgument(typed: string): number {
+  // What a shell leaves of $5.50, $1,250 and $205.
+  if (/^\s*([.,]|0\d)/.test(typed)) {
+    throw new InvalidArgumentError('Its start seems to be missing. Write it with no $.');
+  }
   const reading = parsePesos(typed);
   if ('fault' in reading && reading.fault === 'ambiguous') {
     throw new InvalidArgumentError('That could be read two ways. Write it as 1250 or 1,250.00.');
@@ -16,9 +23,9 @@ export function pesosArgument(typed: string): number {
   return reading.cents;
 }
 
+/** `00` is not zero here: it is what a shell leaves of $200. */
 export function pesosOrZeroArgument(typed: string): number {
-  const reading = parsePesos(typed);
-  return 'cents' in reading && reading.cents === 0 ? 0 : pesosArgument(typed);
+  return /^\s*\$?0([.,]00?)?\s*$/.test(typed) ? 0 : pesosArgument(typed);
 }
 
 export function dayArgument(typed: string): string {
@@ -32,11 +39,5 @@ export function dayArgument(typed: string): string {
 export const partyOption = (flags: string, description: string) =>
   new Option(flags, description)
     .choices(parties)
-    .argParser(typed => {
-      const party = parties.find(each => each === typed.trim().toLowerCase());
-      if (!party) {
-        throw new InvalidArgumentError(`It is one of ${parties.join(', ')}.`);
-      }
-      return party;
-    })
+    .argParser(choiceArgument(parties))
     .makeOptionMandatory();

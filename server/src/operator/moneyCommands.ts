@@ -1,17 +1,24 @@
-import type { DaySpan } from '@huacal/contract';
-import { Argument, type Command } from 'commander';
+import type { Command } from 'commander';
 import type { DeskContext } from '../core/context';
 import { listBalances } from '../money/balances';
-import { accountHolder, adjustBalance, allowShortfall, recordTransfer } from '../money/corrections';
-import { exportSheet, sheets, type Sheet } from '../money/exports';
+import {
+  accountHolder,
+  adjustBalance,
+  allowShortfall,
+  recordCollection,
+  recordTransfer,
+} from '../money/corrections';
 import { listOpenHandovers, settleHandover } from '../money/handovers';
 import type { Party } from '../money/ledger';
 import { refundOrder } from '../money/refunds';
-import { orderIdOf } from '../orders/admin';
 import { readOrder } from '../orders/read';
 import { idArgument, orderCodeArgument, reasonArgument } from './arguments';
 import type { Desk } from './desk';
-import { dayArgument, partyOption, pesosArgument, pesosOrZeroArgument } from './moneyArguments';
+import { DeskError } from './errors';
+import { orderIdOf, requireId } from './lookups';
+import { partyOption, PESOS_HELP, pesosArgument, pesosOrZeroArgument } from './moneyArguments';
+
+const AGAIN = ['--again', 'do it though the same was done in the last 24 hours'] as const;
 
 async function balanceOf(ctx: DeskContext, holderId: string) {
   const { party, id, name, balanceCents } = await accountHolder(ctx.db, holderId);
@@ -27,10 +34,9 @@ async function adjust(
   ctx: DeskContext,
   amountCents: number,
   options: Blame & { to: Party; order?: string; store?: string; driver?: string },
-  command: Command,
 ) {
   if (options.to === options.bearer) {
-    command.error('error: --to and --bearer must differ.');
+    throw new DeskError('--to and --bearer must differ.');
   }
   const order = options.order
     ? await readOrder(ctx.db, await orderIdOf(ctx.db, options.order))
@@ -40,10 +46,11 @@ async function adjust(
       return null;
     }
     const id = options[party] ?? order?.[`${party}Id`];
-    const holder = id ? await accountHolder(ctx.db, id) : undefined;
-    return holder?.party === party
-      ? holder
-      : command.error(`error: name the ${party} with --${party}, or an --order that has one.`);
+    if (!id) {
+      throw new DeskError(`Name the ${party} with --${party}, or an --order that has one.`);
+    }
+    await requireId(ctx.db, id, party);
+    return accountHolder(ctx.db, id);
   }
   const recipient = await holderFor(options.to);
   const bearer = await holderFor(options.bearer);
@@ -52,7 +59,7 @@ async function adjust(
   for (const holder of [recipient, bearer].filter(each => each !== null)) {
     balances.push(await balanceOf(ctx, holder.id));
   }
-  return balances;
+  return { amountCents, to: options.to, bearer: options.bearer, balances };
 }
 
 function addCorrections(program: Command, desk: Desk): void {
@@ -62,27 +69,33 @@ function addCorrections(program: Command, desk: Desk): void {
     .command('refund')
     .description('refund a customer: to their card, or as cash that you hand back yourself')
     .argument('<order-code>', 'a delivered order', orderCodeArgument)
-    .argument('<pesos>', 'how much', pesosArgument)
+    .argument('<pesos>', PESOS_HELP, pesosArgument)
     .addOption(partyOption('--bearer <party>', 'who bears it'))
     .requiredOption(...REASON)
+    .option(...AGAIN)
     .action(
       desk.change(async (ctx, code: string, amountCents: number, { bearer, reason }: Blame) => {
         const orderId = await orderIdOf(ctx.db, code);
         const state = await refundOrder(ctx, { orderId, amountCents, bearer, reason });
-        return { code, amountCents, bearer, state };
+        const next =
+          state === 'paid'
+            ? 'Hand it back to the customer yourself.'
+            : 'The server sends it to their card.';
+        return { code, amountCents, bearer, state, next };
       }),
     );
 
   program
     .command('adjust')
     .description('move money between balances, as when paying for a cancelled order’s food or trip')
-    .argument('<pesos>', 'how much', pesosArgument)
+    .argument('<pesos>', PESOS_HELP, pesosArgument)
     .addOption(partyOption('--to <party>', 'who gains it'))
     .addOption(partyOption('--bearer <party>', 'who bears it'))
     .option('--order <code>', 'the order, which names its store and driver', orderCodeArgument)
     .option('--store <id>', 'the store', idArgument)
     .option('--driver <id>', 'the driver', idArgument)
     .requiredOption(...REASON)
+    .option(...AGAIN)
     .action(desk.change(adjust));
 
   program
@@ -91,6 +104,7 @@ function addCorrections(program: Command, desk: Desk): void {
     .argument('<order-code>', 'a cash order', orderCodeArgument)
     .argument('[pesos]', 'how much; all of it unless given', pesosArgument)
     .requiredOption(...REASON)
+    .option(...AGAIN)
     .action(
       desk.change(
         async (ctx, code: string, amountCents: number | undefined, options: { reason: string }) => {
@@ -123,17 +137,31 @@ function addSettling(program: Command, desk: Desk): void {
       .command(name)
       .description(description)
       .argument('<id>', 'the store or driver, as in `balances`', idArgument)
-      .argument('<pesos>', 'how much', pesosArgument)
+      .argument('<pesos>', PESOS_HELP, pesosArgument)
       .option('--note <text>', 'such as the transfer’s number; they read it', reasonArgument)
+      .option(...AGAIN)
       .action(
         desk.change(
           async (ctx, holderId: string, amountCents: number, { note }: { note?: string }) => {
+            await requireId(ctx.db, holderId, 'store', 'driver');
             await recordTransfer(ctx, kind, { holderId, amountCents, note });
-            return balanceOf(ctx, holderId);
+            return { amountCents, ...(await balanceOf(ctx, holderId)) };
           },
         ),
       );
   }
+
+  program
+    .command('record-collection')
+    .description('record that a customer whose card failed has paid you')
+    .argument('<order-code>', 'a delivered order whose payment failed', orderCodeArgument)
+    .option('--note <text>', 'such as the transfer’s number', reasonArgument)
+    .action(
+      desk.change(async (ctx, code: string, { note }: { note?: string }) => ({
+        code,
+        amountCents: await recordCollection(ctx, await orderIdOf(ctx.db, code), note),
+      })),
+    );
 
   program
     .command('handovers')
@@ -144,31 +172,20 @@ function addSettling(program: Command, desk: Desk): void {
     .command('settle-handover')
     .description('rule on a handover; the driver still owes whatever did not arrive')
     .argument('<id>', 'as in `handovers`', idArgument)
-    .requiredOption('--received <pesos>', 'how much reached the store', pesosOrZeroArgument)
+    .requiredOption(
+      '--received <pesos>',
+      'how much reached the store, with no $',
+      pesosOrZeroArgument,
+    )
     .action(
-      desk.change(async (ctx, id: string, { received }: { received: number }) => ({
-        ...(await settleHandover(ctx, id, received)),
-        receivedCents: received,
-      })),
-    );
-
-  program
-    .command('export')
-    .description('write CSV to standard output, in pesos and town time')
-    .addArgument(new Argument('<sheet>', 'what to export').choices(sheets))
-    .option('--from <day>', 'the first business day', dayArgument)
-    .option('--to <day>', 'the last; with none, open orders are listed too', dayArgument)
-    .action(
-      desk.stream((ctx, sheet: Sheet, span: Partial<DaySpan>, command: Command) => {
-        if (span.from && span.to && span.from > span.to) {
-          command.error('error: --from is after --to.');
-        }
-        return exportSheet(ctx, sheet, span, desk.out);
+      desk.change(async (ctx, id: string, { received }: { received: number }) => {
+        await requireId(ctx.db, id, 'handover');
+        return { ...(await settleHandover(ctx, id, received)), receivedCents: received };
       }),
     );
 }
 
 export function addMoneyCommands(program: Command, desk: Desk): void {
-  addCorrections(program, desk);
   addSettling(program, desk);
+  addCorrections(program, desk);
 }

@@ -1,10 +1,18 @@
-import { InvalidArgumentError, type Command } from 'commander';
+import type { Command } from 'commander';
 import type { Sql } from '../core/database';
-import { cancelAsOperator, historyOf, orderIdOf, reassignOrder } from '../orders/admin';
+import { cancelAsOperator, historyOf, reassignOrder } from '../orders/admin';
 import { readOrder } from '../orders/read';
-import { listOpenProblems, problemsOf, settleProblem, type Problem } from '../problems/desk';
-import { idArgument, orderCodeArgument, reasonArgument } from './arguments';
+import {
+  findProblem,
+  listOpenProblems,
+  problemsOf,
+  settleProblem,
+  type Problem,
+} from '../problems/desk';
+import { idArgument, numberArgument, orderCodeArgument, reasonArgument } from './arguments';
 import type { Desk } from './desk';
+import { DeskError } from './errors';
+import { orderIdOf, requireUndeleted } from './lookups';
 
 const SUMMARIES = `
   select o.code, o.status, s.name as store, d.name as driver, o.payment_method as method,
@@ -41,6 +49,7 @@ async function storyOf(sql: Sql, orderId: string) {
   const order = await readOrder(sql, orderId);
   return {
     ...(await summaryOf(sql, orderId)),
+    subtotalCents: order.subtotalCents,
     deliveryFeeCents: order.deliveryFeeCents,
     tipCents: order.tipCents,
     commissionCents: order.commissionCents,
@@ -49,7 +58,8 @@ async function storyOf(sql: Sql, orderId: string) {
     reason: order.rejectReason ?? order.cancelReason ?? order.cancelCause,
     people: await sql.rows<object>(
       `select role, id as user_id, name, phone
-       from unnest('{customer,store,driver}'::text[], $1::uuid[]) as party (role, id) join users using (id)`,
+       from unnest('{customer,store,driver}'::text[], $1::uuid[]) as party (role, id) join users using (id)
+       order by role`,
       [[order.customerId, order.ownerId, order.driverId]],
     ),
     items: order.items.map(({ qty, nameSnapshot, unitPriceCents, note }) => ({
@@ -59,23 +69,41 @@ async function storyOf(sql: Sql, orderId: string) {
       note,
     })),
     history: await historyOf(sql, orderId),
-    gateway: await sql.rows<object>(
+    payments: await sql.rows<object>(
       `select 'hold' as kind, provider_ref, amount_cents, state, created_at from payment_records where order_id = $1
        union all
        select 'refund', provider_ref, amount_cents, state, created_at from refunds where order_id = $1
        order by created_at`,
       [orderId],
     ),
+    // Two halves, because deliveries and the operator's entries have an index each.
+    ledger: await sql.rows<object>(
+      `select at, kind, party, account, cents as amount_cents, note from (
+         select * from ledger_entries where order_id = $1 and kind in ('delivery', 'capture_failed')
+         union all
+         select * from ledger_entries
+         where order_id = $1 and kind not in ('delivery', 'capture_failed', 'handover')
+       ) entry join ledger_lines on entry_id = id order by id, party, account`,
+      [orderId],
+    ),
     problems: (await problemsOf(sql, orderId)).map(problemRow),
   };
 }
 
-function problemNumber(typed: string): number {
-  const [, digits] = /^\s*#?(\d{1,15})\s*$/.exec(typed) ?? [];
-  if (!digits) {
-    throw new InvalidArgumentError("That is not a problem's number.");
+async function requireSettleable(sql: Sql, number: number): Promise<void> {
+  const problem = await findProblem(sql, number);
+  if (!problem) {
+    throw new DeskError(`No problem has the number ${number}.`);
   }
-  return Number(digits);
+  if (problem.settledAt) {
+    throw new DeskError(`Problem ${number} is settled already: ${problem.resolution}`);
+  }
+  // Closing the problem alone would leave the cash in doubt, with nothing to recall it.
+  if (problem.handoverId) {
+    throw new DeskError(
+      `Say how much reached the store: settle-handover ${problem.handoverId} --received PESOS`,
+    );
+  }
 }
 
 export function addOrderCommands(program: Command, desk: Desk): void {
@@ -113,6 +141,9 @@ export function addOrderCommands(program: Command, desk: Desk): void {
     .action(
       desk.change(async (ctx, code: string, driverId: string | undefined) => {
         const orderId = await orderIdOf(ctx.db, code);
+        if (driverId) {
+          await requireUndeleted(ctx.db, driverId, 'driver');
+        }
         await ctx.db.transaction(tx => reassignOrder(ctx, tx, orderId, driverId ?? null));
         return summaryOf(ctx.db, orderId);
       }),
@@ -126,11 +157,12 @@ export function addOrderCommands(program: Command, desk: Desk): void {
   program
     .command('settle-problem')
     .description('close a problem, and tell whoever reported it')
-    .argument('<number>', 'as in `problems`', problemNumber)
+    .argument('<number>', 'as in `problems`', numberArgument)
     .requiredOption('--note <text>', 'what was done', reasonArgument)
     .action(
-      desk.change(async (ctx, problemId: number, { note }: { note: string }) =>
-        problemRow(await ctx.db.transaction(tx => settleProblem(ctx, tx, problemId, note))),
-      ),
+      desk.change(async (ctx, problemId: number, { note }: { note: string }) => {
+        await requireSettleable(ctx.db, problemId);
+        return problemRow(await ctx.db.transaction(tx => settleProblem(ctx, tx, problemId, note)));
+      }),
     );
 }

@@ -4,14 +4,17 @@ import type { Sql } from '../core/database';
 
 const PEOPLE = `
   select u.id as user_id, u.name, u.phone, s.id as store_id, s.name as store, d.vehicle,
-    coalesce(s.approval, d.approval) as approval, u.suspended_at as account_suspended_at
+    coalesce(s.approval, d.approval) as approval, u.suspended_at as account_suspended_at,
+    (select string_agg(code, ' ' order by created_at) from orders
+     where closed_at is null and (u.id in (customer_id, driver_id) or store_id = s.id))
+      as orders_under_way
   from users u
   left join stores s on s.owner_id = u.id
   left join drivers d on d.user_id = u.id
   where u.deletion_requested_at is null`;
 
 export const personWithId = (sql: Sql, userId: string) =>
-  sql.one<object>(`${PEOPLE} and u.id = $1`, [userId]);
+  sql.one<{ accountSuspendedAt: Date | null }>(`${PEOPLE} and u.id = $1`, [userId]);
 
 export const findPeople = (sql: Sql, typed: string) =>
   sql.rows<object>(
@@ -40,9 +43,4 @@ export const listDeletions = ({ db, rules }: DeskContext) =>
        case when kept_phone is not null then requested_at + $1 * interval '24 hours' end as kept_until
      from deletions order by kept_phone is null, requested_at desc`,
     [rules.deletionDays],
-  );
-
-export const listAudit = (sql: Sql) =>
-  sql.rows<object>(
-    'select at, operator, command, arguments from operator_actions order by id desc limit 100',
   );

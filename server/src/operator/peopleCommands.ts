@@ -1,20 +1,19 @@
 import type { Command } from 'commander';
 import { restoreAccount, suspendAccount } from '../accounts/suspension';
-import { readUser } from '../accounts/users';
 import type { DeskContext } from '../core/context';
-import { found } from '../core/refusal';
 import { decideOnDriver } from '../drivers/profile';
 import { decideOnStore, type StoreVerdict } from '../stores/application';
 import { idArgument, reasonArgument } from './arguments';
 import type { Desk } from './desk';
-import { findPeople, listApplications, listAudit, listDeletions, personWithId } from './people';
+import { DeskError } from './errors';
+import { requireUndeleted } from './lookups';
+import { findPeople, listApplications, listDeletions, personWithId } from './people';
 
 /** Each returns the id of the person concerned. */
 const DECIDE_ON = {
   store: async (ctx: DeskContext, storeId: string, verdict: StoreVerdict) =>
     (await decideOnStore(ctx, storeId, verdict)).ownerId,
   async driver(ctx: DeskContext, userId: string, { approval, reason }: StoreVerdict) {
-    found((await readUser(ctx.db, userId)).driver);
     await ctx.db.transaction(tx => decideOnDriver(ctx, tx, userId, approval, reason));
     return userId;
   },
@@ -41,6 +40,7 @@ function addVerdicts(program: Command, desk: Desk, role: keyof typeof DECIDE_ON)
     }
     command.action(
       desk.change(async (ctx, id: string, { reason }: { reason: string }) => {
+        await requireUndeleted(ctx.db, id, role);
         const userId = await DECIDE_ON[role](
           ctx,
           id,
@@ -49,7 +49,12 @@ function addVerdicts(program: Command, desk: Desk, role: keyof typeof DECIDE_ON)
         if (approval === 'suspended') {
           ctx.live.closeSockets({ userId });
         }
-        return personWithId(ctx.db, userId);
+        const person = await personWithId(ctx.db, userId);
+        // A store would take orders that its owner could not sign in to answer.
+        if (approval === 'approved' && person.accountSuspendedAt) {
+          throw new DeskError(`Their account is suspended. First run: restore ${userId}`);
+        }
+        return person;
       }),
     );
   }
@@ -77,6 +82,7 @@ export function addPeopleCommands(program: Command, desk: Desk): void {
     .requiredOption('--reason <text>', 'why', reasonArgument)
     .action(
       desk.change(async (ctx, userId: string, { reason }: { reason: string }) => {
+        await requireUndeleted(ctx.db, userId, 'person');
         await suspendAccount(ctx, userId, reason);
         return personWithId(ctx.db, userId);
       }),
@@ -88,7 +94,8 @@ export function addPeopleCommands(program: Command, desk: Desk): void {
     .argument('<user-id>', 'as in `find`', idArgument)
     .action(
       desk.change(async (ctx, userId: string) => {
-        await restoreAccount(ctx, (await readUser(ctx.db, userId)).id);
+        await requireUndeleted(ctx.db, userId, 'person');
+        await restoreAccount(ctx, userId);
         return personWithId(ctx.db, userId);
       }),
     );
@@ -97,9 +104,4 @@ export function addPeopleCommands(program: Command, desk: Desk): void {
     .command('deletions')
     .description('list deleted accounts, with name and number while money is still owed')
     .action(desk.report(listDeletions));
-
-  program
-    .command('audit')
-    .description('list the last 100 changes made with these commands')
-    .action(desk.report(ctx => listAudit(ctx.db)));
 }

@@ -4,7 +4,8 @@ import Table from 'cli-table3';
 /** A list of rows, or one record whose lists of rows print as tables of their own. */
 export type Outcome = object | object[];
 
-const PLAIN = { head: [], border: [], compact: true };
+// Breaks only at a space: the table's own wrapping would cut off a long word, such as a link.
+const LONG_LINE = /(?=.{49})(.{1,48}) /g;
 
 const heading = (key: string) =>
   key.replace(/Cents$/, '').replace(/[A-Z]/g, letter => ` ${letter.toLowerCase()}`);
@@ -12,6 +13,13 @@ const heading = (key: string) =>
 const isRows = (value: unknown): value is object[] =>
   Array.isArray(value) && value.every(row => typeof row === 'object');
 
+function tableOf(rows: string[][], options: Table.TableConstructorOptions = {}): string {
+  const table = new Table({ ...options, style: { head: [], border: [], compact: true } });
+  table.push(...rows.map(row => row.map(text => text.replace(LONG_LINE, '$1\n'))));
+  return table.toString();
+}
+
+/** Fields and columns that hold nothing are left out. */
 export function asTable(outcome: Outcome, timeZone: string): string {
   function cell([key, value]: [string, unknown]): string {
     if (
@@ -23,21 +31,31 @@ export function asTable(outcome: Outcome, timeZone: string): string {
     if (typeof value === 'number' && key.endsWith('Cents')) {
       return formatPesos(value);
     }
-    return typeof value === 'object' && value ? JSON.stringify(value) : String(value ?? '');
+    return String(value ?? '');
   }
 
   if (isRows(outcome)) {
-    const table = new Table({ head: Object.keys(outcome[0] ?? {}).map(heading), style: PLAIN });
-    table.push(...outcome.map(row => Object.entries(row).map(cell)));
-    return outcome.length > 0 ? table.toString() : 'None.';
+    const rows = outcome.map(
+      row => new Map(Object.entries(row).map(field => [field[0], cell(field)])),
+    );
+    const keys = Object.keys(outcome[0] ?? {}).filter(key => rows.some(row => row.get(key)));
+    const table = tableOf(
+      rows.map(row => keys.map(key => row.get(key) ?? '')),
+      {
+        head: keys.map(heading),
+        colAligns: keys.map(key => (key.endsWith('Cents') ? 'right' : 'left')),
+      },
+    );
+    return outcome.length > 0 ? table : 'None.';
   }
   const fields = Object.entries(outcome);
-  const table = new Table({ style: PLAIN });
-  table.push(
-    ...fields.filter(([, value]) => !isRows(value)).map(field => [heading(field[0]), cell(field)]),
+  const table = tableOf(
+    fields
+      .filter(field => !isRows(field[1]) && cell(field))
+      .map(field => [heading(field[0]), cell(field)]),
   );
   const lists = fields
     .filter(([, value]) => isRows(value))
     .map(([key, rows]) => `${heading(key)}:\n${asTable(rows, timeZone)}`);
-  return [table.toString(), ...lists].filter(Boolean).join('\n\n');
+  return [table, ...lists].filter(Boolean).join('\n\n');
 }

@@ -1,15 +1,10 @@
 import type { OrderActor, OrderMove, OrderStatus } from '@huacal/contract';
 import type { DeskContext } from '../core/context';
 import type { Sql, Transaction } from '../core/database';
-import { found } from '../core/refusal';
 import { assign, release } from '../drivers/claims';
 import { lockDriver } from '../drivers/record';
-import { applyMove } from './moves';
+import { applyMove, requireMove } from './moves';
 import { changeOrder, notify } from './turns';
-
-export async function orderIdOf(sql: Sql, code: string): Promise<string> {
-  return found(await sql.row<{ id: string }>('select id from orders where code = $1', [code])).id;
-}
 
 /** In any open state. A delivered order is put right by a refund. */
 export const cancelAsOperator = (
@@ -34,6 +29,7 @@ export async function reassignOrder(
 ) {
   const driver = driverId ? await lockDriver(tx, driverId) : null;
   return changeOrder(ctx, tx, orderId, async turn => {
+    requireMove(turn.order, 'admin', 'reassign');
     if (turn.order.driverId !== driverId) {
       await (driver ? assign(turn, 'reassign', driver) : release(turn, 'admin'));
     }

@@ -37,8 +37,8 @@ export const listOpenProblems = (sql: Sql) =>
 export const problemsOf = (sql: Sql, orderId: string) =>
   sql.rows<Problem>(`${PROBLEMS} where p.order_id = $1 order by p.opened_at, p.id`, [orderId]);
 
-const readProblem = async (sql: Sql, problemId: number): Promise<Problem> =>
-  found(await sql.row(`${PROBLEMS} where p.id = $1`, [problemId]));
+export const findProblem = (sql: Sql, problemId: number) =>
+  sql.row<Problem>(`${PROBLEMS} where p.id = $1`, [problemId]);
 
 /** Whoever reported it is told. A problem that is settled already keeps its first resolution. */
 export async function settleProblem(
@@ -47,7 +47,7 @@ export async function settleProblem(
   problemId: number,
   resolution: string,
 ): Promise<Problem> {
-  const { orderId, reporterRole } = await readProblem(tx, problemId);
+  const { orderId, reporterRole } = found(await findProblem(tx, problemId));
   const order = orderId ? await lockOrder(tx, orderId) : null;
   const wasOpen = await tx.run(
     'update problems set settled_at = $2, resolution = $3 where id = $1 and settled_at is null',
@@ -57,5 +57,5 @@ export async function settleProblem(
     await markOrderChanged(ctx, tx, order.id);
     await notify({ ctx, tx, order }, 'problem_resolved', reporterRole ? [reporterRole] : []);
   }
-  return readProblem(tx, problemId);
+  return found(await findProblem(tx, problemId));
 }

@@ -10,6 +10,7 @@ const KINDS = {
   preparing_too_long: 'cancelado, la tienda nunca lo marcó listo',
   no_driver: 'cancelado, ningún repartidor lo tomó',
   nobody_at_door: 'cancelado, nadie abrió la puerta',
+  not_picked_up: 'está listo y su repartidor no lo recoge',
   late_on_road: 'sigue en camino mucho después de su hora',
   cash_short: 'faltó efectivo',
   capture_failed: 'no se pudo cobrar la tarjeta',

@@ -1,7 +1,10 @@
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
-import { exported, payoutsOf } from '../../support/money';
+import { exported, handOver, payoutsOf } from '../../support/money';
 import { operator, runCommand } from '../../support/operator';
-import { onlineDriver, orderAt } from '../../support/orders';
+import { act, onlineDriver, orderAt } from '../../support/orders';
 import { startTestServer } from '../../support/server';
 import { openStore } from '../../support/stores';
 
@@ -47,11 +50,24 @@ test('an amount is read as people type it, audited, and reaches the open app', a
 test.each([
   ['two ways', () => adjustment('1.250')],
   ['takes pesos', () => adjustment('0')],
+  ['with no $', () => adjustment(',250.50')],
+  ['with no $', () => adjustment('05')],
+  ['with no $', () => ['settle-handover', scene.order.id, '--received', '00']],
+  ['No order has the code ZZZZZZ', () => ['order', '#zzzzzz']],
+  ['No problem has the number 99', () => ['settle-problem', '99', '--note', 'Listo']],
+  ['No handover has the id', () => ['settle-handover', scene.order.id, '--received', '0']],
+  ['No store or driver has the id', () => ['record-payout', scene.customer.id, '5']],
+  ['It belongs to a driver, Beto Ramírez', () => ['approve-store', scene.driver.id]],
+  ['It belongs to a store, Taquería Doña Lupe', () => ['restore', scene.shop.store.id]],
+  ['was delivered', () => ['cancel', scene.order.code, '--reason', 'Tarde']],
+  ['was delivered', () => ['reassign', scene.order.code, scene.driver.id]],
+  ['more than they owe the platform: $10.00', () => ['record-payment', scene.shop.store.id, '11']],
+  ['Nothing is left to collect', () => ['record-collection', scene.order.code]],
   ['takes pesos', () => adjustment('99999999999')],
   ['one of driver, store, platform', () => adjustment('5', 'customer')],
   ['must differ', () => adjustment('5', 'platform')],
-  ['name the store', () => adjustment('5')],
-  ['name the store', () => adjustment('5', 'store', '--store', scene.driver.id)],
+  ['Name the store', () => adjustment('5')],
+  ['No store has the id', () => adjustment('5', 'store', '--store', scene.driver.id)],
   ['--bearer', () => ['refund', scene.order.code, '5', '--reason', 'Frío']],
   ['2027-01-31', () => ['export', 'orders', '--from', '2031-02-30']],
   ['after --to', () => ['export', 'ledger', '--from', '2031-03-02', '--to', '2031-03-01']],
@@ -111,4 +127,75 @@ test('people’s text never becomes a formula, and a negative amount stays a num
   });
   const row = (await exported(server, 'orders')).find(each => each.code === order.code);
   expect(row.store).toBe(`'=SUM(1,2) "Tacos"`);
+});
+
+test('an export goes to a new file, and never over an old one', async () => {
+  const folder = await mkdtemp(join(tmpdir(), 'huacal-export-'));
+  onTestFinished(() => rm(folder, { recursive: true }));
+  const file = join(folder, 'pedidos.csv');
+
+  await runCommand(server, 'export', 'Orders', file);
+  expect((await runCommand(server, 'export', 'ledger', file)).errors).toContain('already exists');
+
+  const { out } = await runCommand(server, 'export', 'orders');
+  expect(await readFile(file, 'utf8')).toBe(`\ufeff${out}`);
+});
+
+test.each([
+  [
+    'refund',
+    -450,
+    ({ order }, pesos) => [
+      'refund',
+      order.code,
+      pesos,
+      '--bearer',
+      'store',
+      '--reason',
+      `Son ${pesos}`,
+    ],
+  ],
+  ['adjust', 500, ({ shop }, pesos) => adjustment(pesos, 'store', '--store', shop.store.id)],
+  ['record-payout', -500, ({ shop }, pesos) => ['record-payout', shop.store.id, pesos]],
+])('%s, run twice, moves money once unless told --again', async (name, cents, args) => {
+  const sale = await orderAt(server, 'delivered', { paymentMethod: 'card' });
+  const moved = async () => {
+    await server.runDuties();
+    return (await payoutsOf(sale.shop)).balanceCents - 9000;
+  };
+  expect(await moved()).toBe(0);
+
+  const runs = await Promise.all(
+    ['5', '$5.00'].map(pesos => runCommand(server, ...args(sale, pesos))),
+  );
+  expect(runs.map(run => run.errors).sort()).toEqual([
+    '',
+    expect.stringContaining(`The same ${name} was run`),
+  ]);
+  expect(await moved()).toBe(cents);
+
+  await operator(server, ...args(sale, '5'), '--again');
+  expect(await moved()).toBe(2 * cents);
+
+  await server.advance(24 * 3600);
+  await operator(server, ...args(sale, '5'));
+  expect(await moved()).toBe(3 * cents);
+});
+
+test('a dispute over cash is closed only by ruling on the cash, and both sides are told', async () => {
+  const { driver, owner, shop } = await orderAt(server, 'delivered');
+  const handover = await handOver(driver, shop, 10_000);
+  await act(owner, 'disputeHandover', handover, {});
+  const apps = await Promise.all([driver.connect(), owner.connect()]);
+  onTestFinished(() => apps.forEach(app => app.socket.close()));
+  const { id } = (await operator(server, 'problems')).find(each => each.about === handover.id);
+  const settle = () => operator(server, 'settle-problem', `#${id}`, '--note', 'Listo');
+
+  await expect(settle()).rejects.toThrow(`settle-handover ${handover.id}`);
+  await operator(server, 'settle-handover', handover.id, '--received', '0');
+
+  await Promise.all(
+    apps.map(app => app.waitFor('notice', ({ kind }) => kind === 'problem_resolved')),
+  );
+  await expect(settle()).rejects.toThrow('settled already: $0.00 reached the store.');
 });

@@ -64,7 +64,7 @@ describe('who is owed what for an order of 200, with a fee of 30 and a tip of 10
     expect(await (await tableOrder('delivered', 'card')).books()).toEqual(CARD);
   });
 
-  test('card, with a capture that is retried and fails for good', async () => {
+  test('card, with a capture that is retried and fails for good, until the customer pays by hand', async () => {
     const { customer, driver, order, books } = await tableOrder('picked_up', 'card');
     server.cards.planFault({ operation: 'capture', fault: 'decline', customerId: customer.id });
     await act(driver, 'deliverOrder', order, {});
@@ -74,11 +74,29 @@ describe('who is owed what for an order of 200, with a fee of 30 and a tip of 10
     await server.advance(30);
     expect(await books()).toEqual({ ...CARD, takenByCard: undefined, uncollected: 240 });
     expect(await openProblemsWith(server, order)).toEqual(['capture_failed']);
+
+    await operator(server, 'record-collection', order.code);
+    await expect(operator(server, 'record-collection', order.code)).rejects.toThrow(
+      'Nothing is left',
+    );
+    expect(await books()).toEqual({ ...CARD, takenByCard: undefined, netPaidOut: -240 });
+    expect(await openProblemsWith(server, order)).toEqual([]);
+
+    await operator(server, 'refund', order.code, '40', '--bearer', 'platform', ...why);
+    expect(await books()).toEqual({
+      ...CARD,
+      takenByCard: undefined,
+      netPaidOut: -200,
+      costsBorne: 40,
+    });
   });
 
   test('cash, 50 short', async () => {
     const { driver, order, books } = await tableOrder('picked_up', 'cash');
-    await act(driver, 'deliverOrder', order, { cashCollectedCents: 19_000, shortfallReason: 'No completó' });
+    await act(driver, 'deliverOrder', order, {
+      cashCollectedCents: 19_000,
+      shortfallReason: 'No completó',
+    });
     expect(await books()).toEqual(CASH);
 
     await operator(server, 'allow-shortfall', order.code, '20', ...why);
@@ -86,7 +104,7 @@ describe('who is owed what for an order of 200, with a fee of 30 and a tip of 10
       '$30.00',
     );
     await operator(server, 'allow-shortfall', order.code, ...why);
-    await expect(operator(server, 'allow-shortfall', order.code, ...why)).rejects.toThrow(
+    await expect(operator(server, 'allow-shortfall', order.code, '1', ...why)).rejects.toThrow(
       'no shortfall',
     );
 

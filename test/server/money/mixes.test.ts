@@ -90,7 +90,16 @@ const STEPS = {
     if (cents === 0) {
       return;
     }
-    await operator(server, 'refund', sale.code, formatPesos(cents), '--bearer', bearer, ...why);
+    await operator(
+      server,
+      'refund',
+      sale.code,
+      formatPesos(cents),
+      '--bearer',
+      bearer,
+      ...why,
+      '--again',
+    );
     if (bearer === 'store') {
       const returned = tenth(sale.left.store) - tenth(sale.left.store - cents);
       sale.store.owed -= cents - returned;
@@ -159,6 +168,7 @@ const STEPS = {
         holder.owed > 0 ? 'record-payout' : 'record-payment',
         holder.id,
         formatPesos(cents),
+        '--again',
       );
       holder.owed -= Math.sign(holder.owed) * cents;
     }

@@ -18,7 +18,17 @@ beforeAll(async () => {
 afterAll(() => server?.close());
 
 const refund = ({ order }, pesos, bearer = 'platform') =>
-  operator(server, 'refund', order.code, pesos, '--bearer', bearer, '--reason', 'Llegó frío');
+  operator(
+    server,
+    'refund',
+    order.code,
+    pesos,
+    '--bearer',
+    bearer,
+    '--reason',
+    'Llegó frío',
+    '--again',
+  );
 
 async function captured(cart) {
   const scene = await orderAt(server, 'delivered', { paymentMethod: 'card', ...cart });

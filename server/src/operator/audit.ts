@@ -1,0 +1,83 @@
+import { userInfo } from 'node:os';
+import { formatPesos, formatTownTime } from '@huacal/contract';
+import type { Command } from 'commander';
+import type { DeskContext } from '../core/context';
+import type { Sql, Transaction } from '../core/database';
+import { daysAfter } from '../core/time';
+import { DeskError } from './errors';
+
+interface Action {
+  at: Date;
+  operator: string;
+  command: string;
+  arguments: { values: unknown[] } & Record<string, unknown>;
+}
+
+/** The arguments as they were understood, so that `50` and `$50.00` are the same command. */
+function argumentsOf(command: Command): Action['arguments'] {
+  const shown = (name: string, value: unknown) =>
+    name.includes('pesos') && typeof value === 'number' ? formatPesos(value) : value;
+  const values = command.registeredArguments.map((argument, place) =>
+    shown(argument.name(), command.processedArgs[place]),
+  );
+  const options = command.options.map(option => [
+    option.attributeName(),
+    shown(option.flags, command.getOptionValue(option.attributeName())),
+  ]);
+  return { values: values.filter(value => value !== undefined), ...Object.fromEntries(options) };
+}
+
+async function refuseRepeat(ctx: DeskContext, tx: Transaction, action: Action): Promise<void> {
+  // Of two operators who act on the same text, the second waits here and then finds the first.
+  await tx.run(`select pg_advisory_xact_lock(hashtext('operator_actions'))`);
+  const earlier = await tx.row<Action>(
+    `select at, operator from operator_actions
+     where command = $1 and at > $2 and arguments - $4::text[] = $3::jsonb - $4::text[]
+     order by id desc limit 1`,
+    [action.command, daysAfter(action.at, -1), action.arguments, ['reason', 'note', 'again']],
+  );
+  if (earlier) {
+    const when = formatTownTime(earlier.at, ctx.town.timeZone, 'en', 'full');
+    throw new DeskError(
+      `The same ${action.command} was run by ${earlier.operator} on ${when}, so nothing was changed. Add --again if you mean a second one.`,
+    );
+  }
+}
+
+/**
+ * Runs `work` and its audit row as one transaction, into which the rules' own are folded. A command
+ * that takes `--again` is refused without it if it was run in the last day.
+ */
+export function audited<Result>(ctx: DeskContext, command: Command, work: () => Promise<Result>) {
+  const { db } = ctx;
+  const action: Action = {
+    at: ctx.clock.now(),
+    operator: process.env.SUDO_USER ?? userInfo().username,
+    command: command.name(),
+    arguments: argumentsOf(command),
+  };
+  return db.transaction(async tx => {
+    if ('again' in action.arguments && !action.arguments.again) {
+      await refuseRepeat(ctx, tx, action);
+    }
+    await tx.run(
+      'insert into operator_actions (at, operator, command, arguments) values ($1, $2, $3, $4)',
+      [action.at, action.operator, action.command, action.arguments],
+    );
+    ctx.db = { ...tx, pool: db.pool, transaction: inner => inner(tx) };
+    return work().finally(() => (ctx.db = db));
+  });
+}
+
+export async function listAudit(sql: Sql, count: number) {
+  const actions = await sql.rows<Action>(
+    'select at, operator, command, arguments from operator_actions order by id desc limit $1',
+    [count],
+  );
+  return actions.map(({ arguments: { values, reason, note, ...options }, ...action }) => {
+    const flags = Object.entries(options).map(([name, value]) =>
+      value === true ? `--${name}` : `--${name} ${value}`,
+    );
+    return { ...action, arguments: [...values, ...flags].join(' '), note: reason ?? note ?? null };
+  });
+}

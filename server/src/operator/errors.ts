@@ -1,0 +1,25 @@
+import { refusalMessage, type RefusalCode } from '@huacal/contract';
+import type { Refusal } from '../core/refusal';
+
+/** A command that cannot be carried out. Its message is complete, and needs no stack trace. */
+export class DeskError extends Error {}
+
+/** Where the app's words, which speak to a customer or a driver, would puzzle the operator. */
+const REWORDED: Partial<Record<RefusalCode, (details?: Record<string, unknown>) => string>> = {
+  driver_busy: () => 'That driver is carrying another order.',
+  order_moved_on(details) {
+    switch (details?.status) {
+      case 'placed':
+        return 'The store has not accepted that order yet.';
+      case 'picked_up':
+        return 'That order has been picked up, so name the driver who takes it over.';
+      case 'delivered':
+        return 'That order was delivered. Put it right with `refund` or `adjust`.';
+      default:
+        return `That order is ${details?.status}.`;
+    }
+  },
+};
+
+export const wordRefusal = ({ code, details }: Refusal): string =>
+  REWORDED[code]?.(details) ?? refusalMessage(code, 'en', details);

@@ -1,0 +1,47 @@
+import { open } from 'node:fs/promises';
+import { resolve } from 'node:path';
+import { finished } from 'node:stream/promises';
+import type { DaySpan } from '@huacal/contract';
+import { Argument, type Command } from 'commander';
+import { exportSheet, sheets, type Sheet } from '../money/exports';
+import { choiceArgument, numberArgument } from './arguments';
+import { listAudit } from './audit';
+import type { Desk } from './desk';
+import { DeskError } from './errors';
+import { dayArgument } from './moneyArguments';
+
+export function addRecordCommands(program: Command, desk: Desk): void {
+  program
+    .command('export')
+    .description('write the orders or the ledger as CSV, in pesos and town time')
+    .addArgument(
+      new Argument('<sheet>', 'what to export').choices(sheets).argParser(choiceArgument(sheets)),
+    )
+    .argument('[file]', 'a new file; with none, standard output, for which use `npm run -s`')
+    .option('--from <day>', 'the first business day, such as 2027-01-31', dayArgument)
+    .option('--to <day>', 'the last; with none, open orders are listed too', dayArgument)
+    .action(
+      desk.stream(async (ctx, sheet: Sheet, file: string | undefined, span: Partial<DaySpan>) => {
+        if (span.from && span.to && span.from > span.to) {
+          throw new DeskError('--from is after --to.');
+        }
+        if (!file) {
+          return exportSheet(ctx, sheet, span, desk.out);
+        }
+        // npm runs a script at the project's root; people mean the folder that they were in.
+        const path = resolve(process.env.INIT_CWD ?? '', file);
+        const handle = await open(path, 'wx').catch((error: Error) => {
+          throw new DeskError(error.message);
+        });
+        const out = handle.createWriteStream();
+        await exportSheet(ctx, sheet, span, out).finally(() => finished(out.end()));
+        desk.out.write(`Wrote ${path}\n`);
+      }),
+    );
+
+  program
+    .command('audit')
+    .description('list the latest changes made with these commands')
+    .option('--last <number>', 'how many', numberArgument, 30)
+    .action(desk.report((ctx, { last }: { last: number }) => listAudit(ctx.db, last)));
+}
