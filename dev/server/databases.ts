@@ -18,22 +18,23 @@ async function onItsServer(
   await work(client, nameIn(databaseUrl)).finally(() => client.end());
 }
 
-export const createDatabaseIfMissing = (databaseUrl: string) =>
+export const createDatabaseIfMissing = (databaseUrl: string, copyOf?: string) =>
   onItsServer(databaseUrl, async (client, name) => {
     const { rowCount } = await client.query('select from pg_database where datname = $1', [name]);
     if (!rowCount) {
-      await client.query(`create database ${pg.escapeIdentifier(name)}`);
+      const template = pg.escapeIdentifier(copyOf ? nameIn(copyOf) : 'template1');
+      await client.query(`create database ${pg.escapeIdentifier(name)} template ${template}`);
     }
   });
 
-/** A new database on the same PostgreSQL server as the dev one. */
-export async function throwawayDatabase({ isMigrated = true } = {}) {
+/** A new database on the same PostgreSQL server as the dev one. `copyOf` is another's address. */
+export async function throwawayDatabase({ isMigrated = true, copyOf = '' } = {}) {
   const url = siblingOf(devDatabaseUrl, `huacal_test_${randomBytes(6).toString('hex')}`);
   const drop = () =>
     onItsServer(url, (client, name) =>
       client.query(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`),
     );
-  await createDatabaseIfMissing(url);
+  await createDatabaseIfMissing(url, copyOf);
   if (isMigrated) {
     await migrate(url).catch(async error => {
       await drop();
