@@ -65,6 +65,7 @@ describe('after a first start that failed halfway', () => {
   test('seeds a dozen stores and a week of trade, with nothing left open', async () => {
     const { server, signIn, customer, stores } = await start();
     expect(stores).toHaveLength(12);
+    expect(stores[0].name).toBe('Taquería Doña Lupe');
     expect(new Set(stores.map(store => store.category))).toEqual(new Set(storeCategories));
     expect(stores.filter(store => store.openNow && store.closesAt === null)).toHaveLength(3);
     const past = await customer('listOrders', { query: { role: 'customer', state: 'past' } });
