@@ -77,8 +77,6 @@ export function apiClient(connection: Connection) {
   };
 }
 
-export type ApiClient = ReturnType<typeof apiClient>;
-
 /** Signs in as a phone would, reading the code from the dev server's inbox. */
 export async function signInByInbox(
   url: string,

@@ -1,7 +1,7 @@
 import type { Point } from '@huacal/contract';
 import type { PermissionAnswer } from './permission';
 
-export type LocationUse = 'foreground' | 'background';
+type LocationUse = 'foreground' | 'background';
 
 export interface Locator {
   isAllowed(use: LocationUse): Promise<boolean>;

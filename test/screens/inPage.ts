@@ -116,7 +116,8 @@ export function layoutFaults(copyKeys) {
     }
   }
 
-  const RAW = /\{\{|\bundefined\b|\bnull\b|\bNaN\b|\[object |\b[a-z]+_[a-z_]+\b|[\da-f]{8}-[\da-f]{4}-/;
+  const RAW =
+    /\{\{|\bundefined\b|\bnull\b|\bNaN\b|\[object |\b[a-z]+_[a-z_]+\b|[\da-f]{8}-[\da-f]{4}-/;
   for (const words of said.filter(Boolean)) {
     if (RAW.test(words) || words.split(/[\s,:]+/).some(word => copyKeys.includes(word))) {
       faults.push(`raw text: "${words}"`);

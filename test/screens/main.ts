@@ -68,7 +68,8 @@ try {
         viewNames: values.size,
         outDir,
         pixelRatio: Number(values.density),
-        isWanted: scene => wanted.some(([name, start = '']) => name === tour && scene.startsWith(start)),
+        isWanted: scene =>
+          wanted.some(([name, start = '']) => name === tour && scene.startsWith(start)),
       }),
     );
     const faults = (await Promise.all(walks)).flat();

@@ -24,9 +24,6 @@ export interface Database extends Sql {
 
 export class DatabaseUnavailable extends Error {}
 
-export const violates = (error: unknown, constraint: string): boolean =>
-  error instanceof pg.DatabaseError && error.constraint === constraint;
-
 const DEADLOCK = '40P01';
 const DEADLOCK_TRIES = 3;
 // Lost connection, no resources, shutting down.

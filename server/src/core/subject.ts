@@ -23,7 +23,7 @@ export interface Caller {
 
 type Definition<Name extends RouteName> = (typeof routes)[Name];
 
-export type Call<Name extends RouteName> = ParsedRequestOf<Name> & {
+type Call<Name extends RouteName> = ParsedRequestOf<Name> & {
   language: Language;
   networkAddress: string;
 } & (Definition<Name> extends { isPublic: true } ? object : { caller: Caller }) &

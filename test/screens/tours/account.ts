@@ -104,7 +104,8 @@ export async function applications({ open, server, language, t }) {
   await phone.shootAt(t('catalog:apply.driver.question'), 'driver-form');
   await phone.tap(t('catalog:apply.send'));
   await phone.shootAt(t('catalog:apply.pending'), 'driver-pending');
-  const decide = (...verdict) => ctx.db.transaction(tx => decideOnDriver(ctx, tx, rider.id, ...verdict));
+  const decide = (...verdict) =>
+    ctx.db.transaction(tx => decideOnDriver(ctx, tx, rider.id, ...verdict));
   await decide('refused', 'Falta que traigas tu licencia');
   await phone.shootAt(t('catalog:apply.correct'), 'driver-refused');
   await phone.tap(t('catalog:apply.send'));

@@ -4,7 +4,8 @@ import { act } from '../../support/orders';
 
 const STORE = 'Antojitos y Tlayudas de la Abuela Concepción del Barrio Alto';
 const DISH = 'Tlayuda especial de la casa con tasajo, cecina enchilada, chorizo y doble quesillo';
-const NOTE = 'Sin cebolla ni cilantro, la salsa aparte y bien doradita. Es para una fiesta de niños.';
+const NOTE =
+  'Sin cebolla ni cilantro, la salsa aparte y bien doradita. Es para una fiesta de niños.';
 
 /** Names near their limits and sums in the thousands, on the screens that show them. */
 export async function longNames({ open, customer, owner, driver, shop, order, say, t }) {
@@ -16,7 +17,8 @@ export async function longNames({ open, customer, owner, driver, shop, order, sa
       ...customer.address,
       label: 'Casa de mi abuelita Concepción',
       text: 'Prolongación de Miguel Hidalgo y Costilla 1214, interior 12, Fraccionamiento Los Laureles',
-      reference: 'Portón verde de dos hojas, pasando la tortillería y antes de la cancha. Hay un perro.',
+      reference:
+        'Portón verde de dos hojas, pasando la tortillería y antes de la cancha. Hay un perro.',
     },
   });
   await shop.update({ name: STORE, deliveryFeeCents: 12_550, minOrderCents: 100_000 });
