@@ -7,11 +7,14 @@ import { hide, show } from './show';
 const literally = (text: string) =>
   Platform.OS === 'android' ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;') : text;
 
-/** Says who is calling when the app is not on screen. The phone rings with or without it. */
+/** Posts the caller's name when the app is in the background. */
 export function announceCall({ title, body }: AlertText): void {
   if (AppState.currentState !== 'active') {
     const android = { category: AndroidCategory.CALL, lightUpScreen: true };
-    show('calls', { id: 'call', title: literally(title), body, android }).catch(() => undefined);
+    // InCallManager cannot start a ringtone while an iOS app is in the background.
+    const ios = { sound: 'default' };
+    const notification = { id: 'call', title: literally(title), body, android, ios };
+    show('calls', notification).catch(() => undefined);
   }
 }
 

@@ -8,6 +8,7 @@ import notifee, {
   type NotificationSettings,
 } from '@notifee/react-native';
 import type { NotificationTray } from '../../src/ports/push';
+import { scheduleAlarmRestart } from './alarm';
 import { inOrder, show } from './show';
 
 // Android drops new notifications, the alarm too, from an app that has about 50 showing.
@@ -76,6 +77,7 @@ export const tray: NotificationTray = {
       android: { showTimestamp: true, style: { type: AndroidStyle.BIGTEXT, text: body } },
       ios: { sound: 'default' },
     });
+    scheduleAlarmRestart();
   },
 
   onOpen(opener) {

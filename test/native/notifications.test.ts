@@ -124,3 +124,34 @@ test('the service is never given a type that Android would crash on, and iOS has
   );
   expect(native.stopForegroundService).toHaveBeenCalledTimes(isAndroid ? 1 : 0);
 });
+
+if (isAndroid) {
+  test('an alarm posted within 1 s of a notice, which Android mutes, is posted again', async () => {
+    await tray.display(text.title, text.body, notice('order_placed'));
+    await alarm.ring(text);
+    await jest.advanceTimersByTimeAsync(2_000);
+    expect(shown().map(({ id }) => id)).toEqual(['order-1/status', 'alarm', 'alarm']);
+  });
+
+  test('the alarm resumes after a chime interrupts it', async () => {
+    await alarm.ring(text);
+    await alarm.chime(text);
+    await jest.advanceTimersByTimeAsync(4_000);
+    expect(shown().map(({ id }) => id)).toEqual(['alarm', 'chime', 'alarm']);
+  });
+} else {
+  test('an incoming call has a notification sound while the app is in the background', async () => {
+    appState.currentState = 'background';
+    require('../../platform/notifications/incomingCall').announceCall(text);
+    await jest.advanceTimersByTimeAsync(0);
+    expect(shown()).toMatchObject([{ id: 'call', ios: { sound: 'default' } }]);
+  });
+}
+
+test('a notice does not restart a silenced alarm', async () => {
+  await alarm.ring(text);
+  await tray.display(text.title, text.body, notice('chat_message'));
+  await alarm.silence();
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(shown().map(({ id }) => id)).toEqual(['alarm', 'order-1/chat_message']);
+});
