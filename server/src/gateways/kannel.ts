@@ -1,4 +1,4 @@
-import { randomInt } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import type { SmsGateway } from './sms';
 
 export interface KannelSettings {
@@ -37,16 +37,20 @@ const joiningHeader = (reference: number, count: number, position: number): stri
     .map(byte => `%${byte.toString(16).padStart(2, '0')}`)
     .join('');
 
+/** Derived from `text`, so that a retry completes the parts that a failed attempt already delivered. */
+const getConcatenationReference = (text: string): number =>
+  createHash('sha256').update(text).digest().readUInt8();
+
 export function createKannel({ url, username, password }: KannelSettings): SmsGateway {
   const endpoint = `${url.replace(/\/+$/, '')}/cgi-bin/sendsms`;
   return {
     async send({ to, text, validMinutes }) {
       // Kannel reads a space as the start of a second recipient.
       if (!E164.test(to)) {
-        throw new Error('An SMS needs one number in E.164 form.');
+        throw new Error('`to` must be a single E.164 number.');
       }
       const parts = partsOf(text);
-      const reference = randomInt(256);
+      const reference = getConcatenationReference(text);
       for (const [index, part] of parts.entries()) {
         const response = await fetch(endpoint, {
           method: 'POST',
@@ -65,9 +69,9 @@ export function createKannel({ url, username, password }: KannelSettings): SmsGa
           body: part,
           signal: AbortSignal.timeout(TIMEOUT_MS),
         });
-        const answer = await response.text();
+        const responseBody = await response.text();
         if (response.status !== 202) {
-          throw new Error(`Kannel answered ${response.status}: ${answer}`);
+          throw new Error(`Kannel returned HTTP ${response.status}: ${responseBody}`);
         }
       }
     },
