@@ -1,65 +1,77 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-const cut =
-  link =>
-  async ({ server, lastsMs }) => {
-    server.links[link].cut();
-    await sleep(lastsMs);
-    server.links[link].mend();
-  };
+const GATEWAY_FAULT_CALL_COUNT = 4;
+const GATEWAY_CALL_TIMEOUT_MS = 5000;
 
-const atGateway =
-  fault =>
-  async ({ rig }) =>
-    rig.cards.planFault({ ...fault, times: 4 });
+async function disconnectProxy(proxy, durationMs) {
+  proxy.cut();
+  await sleep(durationMs);
+  proxy.mend();
+}
 
-/** The gateway then does the work, and whichever server asked for it never hears. */
-const killDuring =
-  operation =>
-  async ({ rig }) => {
-    let killing;
-    rig.cards.clearFaults();
-    rig.cards.planFault({
+function planGatewayFault(cluster, fault) {
+  cluster.cards.planFault({ ...fault, times: GATEWAY_FAULT_CALL_COUNT });
+}
+
+async function restartServer(server) {
+  await server.kill();
+  await server.start();
+}
+
+/** Kills both servers when the gateway receives `operation`, which then succeeds uncommitted. */
+async function killServersDuring(cluster, operation) {
+  let killPromise;
+  cluster.cards.clearFaults();
+  const requestReceived = new Promise(resolve => {
+    cluster.cards.planFault({
       operation,
-      before: () => (killing = Promise.all(rig.servers.map(server => server.kill()))),
+      before() {
+        killPromise = Promise.all(cluster.servers.map(server => server.kill()));
+        resolve();
+        return killPromise;
+      },
     });
-    for (let waitedMs = 0; !killing && waitedMs < 3000; waitedMs += 50) {
-      await sleep(50);
-    }
-    rig.cards.clearFaults();
-    if (killing) {
-      await killing;
-      await Promise.all(rig.servers.map(server => server.start()));
-    }
-  };
+  });
+  await Promise.race([requestReceived, sleep(GATEWAY_CALL_TIMEOUT_MS)]);
+  cluster.cards.clearFaults();
+  if (!killPromise) {
+    return 'skipped';
+  }
+  await killPromise;
+  await Promise.all(cluster.servers.map(server => server.start()));
+}
 
-export const faults = {
-  'drop answers': async ({ phones }) => phones.forEach(phone => phone.dropNextAnswer()),
-  'cut sockets': cut('phones'),
-  'cut the database': cut('database'),
-  'cut Redis': cut('redis'),
-  'stall the gateway': atGateway({ delayMs: 4000 }),
-  'hang the gateway': atGateway({ fault: 'hang' }),
-  "lose the gateway's answers": atGateway({ fault: 'lose_answer' }),
-  async 'kill a server'({ server }) {
-    await server.kill();
-    await server.start();
-  },
-  'kill during a hold': killDuring('hold'),
-  'kill during a capture': killDuring('capture'),
+const faultInjectors = {
+  'drop responses': ({ clients }) => clients.forEach(client => client.dropNextResponse()),
+  'disconnect clients': ({ server, durationMs }) =>
+    disconnectProxy(server.proxies.clients, durationMs),
+  'disconnect PostgreSQL': ({ server, durationMs }) =>
+    disconnectProxy(server.proxies.database, durationMs),
+  'disconnect Redis': ({ server, durationMs }) => disconnectProxy(server.proxies.redis, durationMs),
+  'delay gateway': ({ cluster }) => planGatewayFault(cluster, { delayMs: 4000 }),
+  'hang gateway': ({ cluster }) => planGatewayFault(cluster, { fault: 'hang' }),
+  'drop gateway responses': ({ cluster }) => planGatewayFault(cluster, { fault: 'lose_answer' }),
+  'kill server': ({ server }) => restartServer(server),
+  'kill during authorization': ({ cluster }) => killServersDuring(cluster, 'hold'),
+  'kill during capture': ({ cluster }) => killServersDuring(cluster, 'capture'),
 };
 
-/** Inflicts the script's faults until `isOver`, and counts them by name. */
-export async function inflict(script, world, isOver) {
-  const counts = {};
-  for (const { name, server, afterMs, lastsMs } of script) {
-    await sleep(afterMs);
-    if (isOver()) {
+export const faultNames = Object.keys(faultInjectors);
+
+/** Injects `faults` in order until `signal` aborts. Returns the injection count by fault name. */
+export async function injectFaults(faults, { cluster, clients }, signal) {
+  const countsByName = Object.fromEntries(faultNames.map(name => [name, 0]));
+  for (const { name, serverIndex, delayMs, durationMs } of faults) {
+    await sleep(delayMs);
+    if (signal.aborted) {
       break;
     }
-    await faults[name]({ ...world, server: world.rig.servers[server], lastsMs });
-    counts[name] = (counts[name] ?? 0) + 1;
+    const server = cluster.servers[serverIndex];
+    const result = await faultInjectors[name]({ cluster, clients, server, durationMs });
+    if (result !== 'skipped') {
+      countsByName[name] += 1;
+    }
   }
-  world.rig.cards.clearFaults();
-  return counts;
+  cluster.cards.clearFaults();
+  return countsByName;
 }

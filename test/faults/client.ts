@@ -1,0 +1,102 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { isOpenOrder, routes } from '@huacal/contract';
+import { apiClient, Refused } from '../../dev/server/apiClient';
+import { socketTo } from '../../platform/socket';
+import { OrderVersions } from '../../src/services/orders/OrderVersions';
+
+// The app polls every 60 s. The interval is scaled down with the store deadline.
+const POLL_INTERVAL_MS = 8000;
+const RETRY_DELAY_MS = 300;
+const MAX_ATTEMPTS = 400;
+
+/** A simulated phone. It uses the app's socket adapter and order cache, and alternates `servers`. */
+export function createClient(user, servers, reportError) {
+  const versions = new OrderVersions();
+  const knownOrderIds = new Set();
+  const positionOrderIds = new Set();
+  let requestCount = 0;
+  let shouldDropResponse = false;
+  let socket;
+
+  function getNextServerUrl() {
+    requestCount += 1;
+    return servers[requestCount % servers.length].url;
+  }
+
+  /** Retries on network errors and 5xx. Returns undefined for a 4xx response. */
+  async function callRoute(routeName, request) {
+    for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) {
+      user.connection.url = getNextServerUrl();
+      try {
+        const response = await apiClient(user.connection)(routeName, request);
+        if (!shouldDropResponse || routes[routeName].method === 'get') {
+          return response;
+        }
+        shouldDropResponse = false;
+      } catch (error) {
+        if (error.status === 500) {
+          reportError(`${routeName} returned 500`);
+        } else if (error instanceof Refused && error.status < 500) {
+          return undefined;
+        }
+      }
+      await sleep(RETRY_DELAY_MS);
+    }
+    throw new Error(`${routeName} got no response in ${MAX_ATTEMPTS} attempts`);
+  }
+
+  function cacheOrder(order) {
+    knownOrderIds.add(order.id);
+    versions.learn(order);
+  }
+
+  async function callOrderRoute(routeName, request) {
+    const order = await callRoute(routeName, request);
+    if (order?.version) {
+      cacheOrder(order);
+    }
+    return order;
+  }
+
+  async function refetchOpenOrders() {
+    const requestedAt = versions.moment;
+    const { items } = await callRoute('listOrders', { query: { state: 'open' } });
+    versions.settleOpen(items, requestedAt).forEach(order => knownOrderIds.add(order.id));
+  }
+
+  const eventHandlers = {
+    resync: refetchOpenOrders,
+    'order:changed': cacheOrder,
+    'order:gone': ({ orderId, version }) => versions.lose(orderId, version),
+    'order:position': ({ orderId }) => positionOrderIds.add(orderId),
+  };
+
+  function connectSocket() {
+    socket = socketTo(getNextServerUrl())(user.connection.tokens.accessToken, {
+      onOpen: refetchOpenOrders,
+      onClose: () => setTimeout(connectSocket, RETRY_DELAY_MS),
+      onEvent: (eventName, payload) => eventHandlers[eventName]?.(payload),
+    });
+  }
+
+  connectSocket();
+  setInterval(refetchOpenOrders, POLL_INTERVAL_MS);
+
+  return {
+    user,
+    /** Ids of the orders for which this client received a driver position. */
+    positionOrderIds,
+    callRoute,
+    placeOrder: (idempotencyKey, cart) =>
+      callOrderRoute('placeOrder', { headers: { 'idempotency-key': idempotencyKey }, body: cart }),
+    updateOrder: (routeName, { id }, body) => callOrderRoute(routeName, { params: { id }, body }),
+    sendEvent: (eventName, payload) => socket.send(eventName, payload),
+    dropNextResponse() {
+      shouldDropResponse = true;
+    },
+    getOpenOrders: () =>
+      [...knownOrderIds]
+        .map(orderId => versions.newest(orderId))
+        .filter(order => order && isOpenOrder(order)),
+  };
+}

@@ -1,0 +1,90 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { openDatabase } from '@huacal/server/core/database';
+import { createLog } from '@huacal/server/core/log';
+import { startCardStandIn } from '../../dev/cards';
+import { throwawayDatabase } from '../../dev/server/databases';
+import { demoTown } from '../../dev/town';
+import { cuttableProxy } from '../support/cuttableProxy';
+import { freePorts } from '../support/programs';
+import { startRedis } from '../support/redis';
+
+// A 15 s store deadline expires during the run. The other two limits must never trigger.
+const rules = {
+  storeAnswerMinutes: 0.25,
+  timeoutsToClose: 1000,
+  requestsPerPersonPerMinute: 10_000,
+};
+
+async function startServerProcess(port, sharedOptions, onCrash) {
+  const proxies = {
+    clients: await cuttableProxy(`http://127.0.0.1:${port}`),
+    database: await cuttableProxy(sharedOptions.databaseUrl, 5432),
+    redis: await cuttableProxy(sharedOptions.redisUrl),
+  };
+  const options = {
+    ...sharedOptions,
+    port,
+    databaseUrl: proxies.database.url,
+    redisUrl: proxies.redis.url,
+  };
+  let child;
+  const server = {
+    url: new URL(proxies.clients.url).origin,
+    proxies,
+    async start() {
+      child = fork(new URL('serverProcess.ts', import.meta.url), [JSON.stringify(options)]);
+      child.on('exit', (exitCode, signal) => {
+        if (signal !== 'SIGKILL') {
+          onCrash(exitCode);
+        }
+      });
+      await once(child, 'message');
+    },
+    async kill() {
+      if (child.kill('SIGKILL')) {
+        await once(child, 'exit');
+      }
+    },
+  };
+  await server.start();
+  return server;
+}
+
+/** Starts two server processes on one database. Every connection passes through a loopback proxy. */
+export async function startCluster(onCrash) {
+  const [database, redis, cards, photoDir] = await Promise.all([
+    throwawayDatabase(),
+    startRedis(),
+    startCardStandIn(),
+    mkdtemp(join(tmpdir(), 'huacal-photos-')),
+  ]);
+  const sharedOptions = {
+    databaseUrl: database.url,
+    redisUrl: redis.url,
+    photoDir,
+    cards: { url: cards.url, apiKey: cards.apiKey, timeoutMs: 3000 },
+    rules,
+  };
+  const ports = await freePorts(2);
+  const servers = await Promise.all(
+    ports.map(port => startServerProcess(port, sharedOptions, onCrash)),
+  );
+  return {
+    servers,
+    cards,
+    db: openDatabase(database.url, createLog('silent')),
+    // The functions in test/support read `url`, `ctx.town` and `options` from their `server`.
+    url: servers[0].url,
+    ctx: { town: demoTown() },
+    options: { databaseUrl: database.url, photoDir },
+    async close() {
+      await Promise.all(servers.map(server => server.kill()));
+      await Promise.all([redis.stop(), cards.close(), database.drop()]);
+      await rm(photoDir, { recursive: true });
+    },
+  };
+}
