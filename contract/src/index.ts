@@ -12,6 +12,7 @@ export * from './api/stores';
 export * from './businessDays';
 export * from './cartChanges';
 export * from './cashAtDoor';
+export * from './checkoutRules';
 export * from './fields';
 export * from './geo';
 export * from './hours';

@@ -1,4 +1,11 @@
-import { billOf, formatPesos, limits, type CartChange, type PaymentMethod } from '@huacal/contract';
+import {
+  billOf,
+  findPaymentChanges,
+  findShortfall,
+  formatPesos,
+  limits,
+  type PaymentMethod,
+} from '@huacal/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +13,7 @@ import { phone } from '../services/core/phone';
 import { isAttemptAt, quoteQuery } from '../services/customer/checkout.service';
 import { setBasket } from '../state/basket';
 import { useAttempt } from '../state/placing';
-import { canBeTaken, itemsOf, shortfallOf, withChangesTaken, type Basket } from '../utils/basket';
+import { canBeTaken, itemsOf, withChangesTaken, type Basket } from '../utils/basket';
 import { useChosenAddress } from './useAddresses';
 import { usePlacing } from './usePlacing';
 import { useTown } from './useTown';
@@ -49,15 +56,15 @@ export function useCheckout(basket: Basket) {
   const acceptsCard = quote?.acceptsCard ?? (town.takesCards && store.acceptsCard);
 
   const changes = quote?.changes.filter(canBeTaken) ?? [];
-  const shortfall = shortfallOf(basket);
-  const obstacles: CartChange[] =
-    quote?.changes.filter(change => !canBeTaken(change)) ?? (shortfall ? [shortfall] : []);
-  if (method === 'cash' && bill.totalCents > town.cashLimitCents) {
-    obstacles.push({ kind: 'cash_limit', limitCents: town.cashLimitCents });
-  }
-  if (method === 'card' && !acceptsCard) {
-    obstacles.push({ kind: 'no_cards' });
-  }
+  const cartObstacles = quote
+    ? quote.changes.filter(change => !canBeTaken(change))
+    : findShortfall(bill.subtotalCents, store.minOrderCents);
+  const paymentObstacles = findPaymentChanges({
+    paymentMethod: method,
+    totalCents: bill.totalCents,
+    acceptsCard,
+    cashLimitCents: town.cashLimitCents,
+  });
 
   function faultIn(cents: number | null, min: number, max: number): string | undefined {
     if (cents === null) {
@@ -85,7 +92,7 @@ export function useCheckout(basket: Basket) {
     bill,
     acceptsCard,
     changes,
-    obstacles,
+    obstacles: [...cartObstacles, ...paymentObstacles],
     placing,
     // A field that is being retyped is not yet at fault.
     payWithError: hasTried || payWith !== null ? payWithFault : undefined,

@@ -1,5 +1,6 @@
 import {
   billOf,
+  findShortfall,
   limits,
   priceLine,
   type CartChange,
@@ -86,8 +87,7 @@ export const itemsOf = (lines: BasketLine[]) =>
   }));
 
 export function shortfallOf({ store: { minOrderCents }, lines }: Basket): CartChange | undefined {
-  const shortCents = minOrderCents - billOf(lines, 0, 0).subtotalCents;
-  return shortCents > 0 ? { kind: 'minimum', minOrderCents, shortCents } : undefined;
+  return findShortfall(billOf(lines, 0, 0).subtotalCents, minOrderCents)[0];
 }
 
 const TAKEABLE: CartChange['kind'][] = ['unavailable', 'options', 'price', 'fee', 'total'];

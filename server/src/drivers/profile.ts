@@ -4,9 +4,8 @@ import type { Context, DeskContext } from '../core/context';
 import type { Transaction } from '../core/database';
 import { found, Refusal } from '../core/refusal';
 import { queueNotice } from '../notices/outbox';
-import { LOCKABLE_ORDERS, type LockedOrder } from '../orders/moves';
-import { takeTurn } from '../orders/turns';
-import { release } from './claims';
+import { release } from '../orders/claims';
+import { changeOrderWhere } from '../orders/turns';
 import { reportPosition } from './positions';
 import { lockDriver, readDriver } from './record';
 
@@ -72,15 +71,11 @@ export async function decideOnDriver(
       [userId, approval, reason],
     ),
   );
-  const order =
-    !approved &&
-    (await tx.row<LockedOrder>(
-      `${LOCKABLE_ORDERS} where o.driver_id = $1 and o.closed_at is null
-         and o.status <> 'picked_up' for no key update of o`,
-      [userId],
-    ));
-  if (order) {
-    await takeTurn({ ctx, tx, order }, turn => release(turn, 'admin', `driver_${approval}`));
+  if (!approved) {
+    const condition = `o.driver_id = $1 and o.closed_at is null and o.status <> 'picked_up'`;
+    await changeOrderWhere(ctx, tx, { condition, values: [userId] }, turn =>
+      release(turn, 'admin', `driver_${approval}`),
+    );
   }
   await queueNotice(ctx, tx, { userId, role: 'driver', kind: `driver_${approval}` });
   tx.afterCommit(() => ctx.live.send([userId], 'account:changed', {}));

@@ -2,8 +2,8 @@ import type { Driver, Point } from '@huacal/contract';
 import type { DeskContext } from '../core/context';
 import type { Sql, Transaction } from '../core/database';
 import { found, Refusal } from '../core/refusal';
+import { serializeDates } from '../core/serializeDates';
 import { minutesAfter } from '../core/time';
-import { withTextTimes } from '../orders/read';
 
 const DRIVERS = `
   select user_id, approved, online, vehicle, lat, lng, last_seen_at,
@@ -15,7 +15,7 @@ export async function readDriver(sql: Sql, userId: string): Promise<Driver> {
   if (!driver) {
     throw new Refusal('driver_not_approved');
   }
-  return withTextTimes(driver);
+  return serializeDates(driver);
 }
 
 /** For the operator: the driver's own calls, which hold their account too, wait their turn. */

@@ -1,8 +1,8 @@
 import type { OrderActor, OrderMove, OrderStatus } from '@huacal/contract';
 import type { DeskContext } from '../core/context';
 import type { Sql, Transaction } from '../core/database';
-import { assign, release } from '../drivers/claims';
 import { lockDriver } from '../drivers/record';
+import { assignDriver, release } from './claims';
 import { applyMove, requireMove } from './moves';
 import { changeOrder, notify } from './turns';
 
@@ -31,7 +31,7 @@ export async function reassignOrder(
   return changeOrder(ctx, tx, orderId, async turn => {
     requireMove(turn.order, 'admin', 'reassign');
     if (turn.order.driverId !== driverId) {
-      await (driver ? assign(turn, 'reassign', driver) : release(turn, 'admin'));
+      await (driver ? assignDriver(turn, driver) : release(turn, 'admin'));
     }
   });
 }

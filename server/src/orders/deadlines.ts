@@ -4,11 +4,11 @@ import { DatabaseUnavailable } from '../core/database';
 import type { Rules } from '../core/rules';
 import type { Duty } from '../core/subject';
 import { minutesAfter } from '../core/time';
-import { release } from '../drivers/claims';
 import { queueNotice } from '../notices/outbox';
 import { openProblem, type ProblemKind } from '../problems/open';
-import { applyMove, LOCKABLE_ORDERS, type LockedOrder, type Turn } from './moves';
-import { notify, takeTurn } from './turns';
+import { release } from './claims';
+import { applyMove, type Turn } from './moves';
+import { changeOrderWhere, notify } from './turns';
 
 async function timeOut(turn: Turn) {
   const { ctx, tx, order } = turn;
@@ -79,27 +79,19 @@ const deadlines: Deadline[] = [
   },
 ];
 
-async function enforce(ctx: Context, { name, isDue, minutes, act }: Deadline) {
+async function enforceDeadline(ctx: Context, { name, isDue, minutes, act }: Deadline) {
   const cutoff = minutesAfter(ctx.clock.now(), -(minutes?.(ctx.rules) ?? 0));
   const due = await ctx.db.rows<{ id: string }>(`select id from orders o where ${isDue}`, [cutoff]);
   for (const { id } of due) {
+    // `isDue` is evaluated again under the row lock: a request or another server may have won.
+    const filter = { condition: `o.id = $2 and ${isDue}`, values: [cutoff, id], skipLocked: true };
     try {
-      await ctx.db.transaction(async tx => {
-        // Asked again under the lock, since a person or another server may have come first.
-        const order = await tx.row<LockedOrder>(
-          `${LOCKABLE_ORDERS} where o.id = $2 and ${isDue}
-           limit 1 for no key update of o skip locked`,
-          [cutoff, id],
-        );
-        if (order) {
-          await takeTurn({ ctx, tx, order }, act);
-        }
-      });
+      await ctx.db.transaction(tx => changeOrderWhere(ctx, tx, filter, act));
     } catch (err) {
       if (err instanceof DatabaseUnavailable) {
         throw err;
       }
-      // One faulty order must not hold up the deadlines of those behind it.
+      // An error in one order must not block the remaining due orders.
       ctx.log.error({ err, duty: name, orderId: id }, 'a deadline could not be enforced');
     }
   }
@@ -109,5 +101,5 @@ export const deadlineDuties: Duty[] = deadlines.map(deadline => ({
   name: deadline.name,
   // People watch the exact deadlines count down; nobody misses 15 seconds of an hour.
   everySeconds: deadline.minutes ? 15 : 1,
-  run: ctx => enforce(ctx, deadline),
+  run: ctx => enforceDeadline(ctx, deadline),
 }));

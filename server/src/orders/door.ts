@@ -4,8 +4,8 @@ import type { Transaction } from '../core/database';
 import { found, Refusal } from '../core/refusal';
 import { minutesAfter } from '../core/time';
 import { freshPositionOf, readDriver } from '../drivers/record';
-import { applyMove, LOCKABLE_ORDERS, requireMove, type LockedOrder, type Turn } from './moves';
-import { actAs, notify, takeTurn, type Act } from './turns';
+import { applyMove, requireMove, type Turn } from './moves';
+import { actAs, changeOrderWhere, notify, type Act } from './turns';
 
 export const reportNobodyAtDoor = (ctx: Context, act: Act) =>
   actAs(ctx, 'driver', act, async turn => {
@@ -25,7 +25,7 @@ export const reportNobodyAtDoor = (ctx: Context, act: Act) =>
     await notify(turn, 'nobody_at_door', ['customer'], doorWaitMinutes);
   });
 
-async function answer(turn: Turn) {
+async function clearDoorDeadline(turn: Turn) {
   if (turn.order.doorDeadlineAt) {
     await applyMove(turn, 'customer', 'answerDoor', { door_deadline_at: null });
     await notify(turn, 'customer_answered', ['driver']);
@@ -35,7 +35,7 @@ async function answer(turn: Turn) {
 export const answerDoor = (ctx: Context, act: Act) =>
   actAs(ctx, 'customer', act, turn => {
     requireMove(turn.order, 'customer', 'answerDoor');
-    return answer(turn);
+    return clearDoorDeadline(turn);
   });
 
 /** Any sign of the customer, such as a message or a call, counts as their answer. */
@@ -45,12 +45,6 @@ export async function stopDoorTimer(
   orderId: string,
   userId: string,
 ): Promise<void> {
-  const order = await tx.row<LockedOrder>(
-    `${LOCKABLE_ORDERS} where o.id = $1 and o.customer_id = $2 and o.door_deadline_at is not null
-     for no key update of o`,
-    [orderId, userId],
-  );
-  if (order) {
-    await takeTurn({ ctx, tx, order }, answer);
-  }
+  const condition = 'o.id = $1 and o.customer_id = $2 and o.door_deadline_at is not null';
+  await changeOrderWhere(ctx, tx, { condition, values: [orderId, userId] }, clearDoorDeadline);
 }

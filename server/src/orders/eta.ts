@@ -3,6 +3,7 @@ import type { Town, Trip } from '@huacal/town';
 import type { Context } from '../core/context';
 import { found } from '../core/refusal';
 import { secondsAfter } from '../core/time';
+import type { Turn } from './moves';
 
 const BIKE_METERS_PER_SECOND = 15 / 3.6;
 
@@ -19,6 +20,12 @@ export interface Rider {
   vehicle: Vehicle;
   position: Point | null;
 }
+
+/** An SQL expression over `drivers d` that yields a `Rider`. */
+export const RIDER_JSON = `json_build_object(
+  'vehicle', d.vehicle,
+  'position', case when d.lat is not null then json_build_object('lat', d.lat, 'lng', d.lng) end
+)`;
 
 export interface Outlook {
   nextStop: 'store' | 'customer';
@@ -70,4 +77,17 @@ export function outlookOf(
     Math.max(cookingSeconds(now, order), toStoreSeconds) + rideSeconds,
   );
   return { nextStop, leg, etaAt };
+}
+
+/** The ETA of the locked order with `change` applied, from its driver's last position. */
+export async function estimateArrival(
+  { ctx, tx, order }: Turn,
+  change: Partial<Journey & { driverId: string | null }>,
+): Promise<Date> {
+  const changed = { ...order, ...change };
+  const driver = await tx.row<{ rider: Rider }>(
+    `select ${RIDER_JSON} as rider from drivers d where user_id = $1`,
+    [changed.driverId],
+  );
+  return outlookOf(ctx, changed, driver?.rider ?? null).etaAt;
 }

@@ -2,8 +2,7 @@ import { limits } from '@huacal/contract';
 import type { Context } from '../core/context';
 import { Refusal } from '../core/refusal';
 import { minutesAfter } from '../core/time';
-import { etaAfter } from '../drivers/rider';
-import { outlookOf } from './eta';
+import { estimateArrival, outlookOf } from './eta';
 import { applyMove, requireMove, type Turn } from './moves';
 import { actAs, isRepeat, notify, type Act } from './turns';
 
@@ -66,7 +65,7 @@ export const extendOrder = (ctx: Context, act: Act, fromPrepMinutes?: number) =>
     await applyMove(turn, 'store', 'extend', {
       prep_minutes: prepMinutes + extraPrepMinutes,
       promised_at: promisedAt,
-      eta_at: await etaAfter(turn, { promisedAt }),
+      eta_at: await estimateArrival(turn, { promisedAt }),
     });
     await notify(turn, 'order_delayed', ['customer', 'driver'], extraPrepMinutes);
   });
@@ -76,7 +75,7 @@ export const readyOrder = (ctx: Context, act: Act) =>
     if (!isRepeat(turn, turn.order.readyAt)) {
       requireMove(turn.order, 'store', 'ready');
       await applyMove(turn, 'store', 'ready', {
-        eta_at: await etaAfter(turn, { status: 'ready' }),
+        eta_at: await estimateArrival(turn, { status: 'ready' }),
       });
       await notify(turn, 'order_ready', ['customer', 'driver']);
     }

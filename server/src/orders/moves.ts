@@ -13,8 +13,8 @@ import {
 import type { Context, DeskContext } from '../core/context';
 import type { Transaction } from '../core/database';
 import { found, Refusal } from '../core/refusal';
-import { announceOffer } from '../drivers/offers';
 import { settleOrder } from '../money/settle';
+import { announceOffer } from './offers';
 import type { Parties } from './read';
 
 /** What the rules need of an order, which nobody else can change until the transaction ends. */
@@ -40,16 +40,29 @@ export interface LockedOrder extends Parties {
   pickedUpAt: Date | null;
 }
 
-export const LOCKABLE_ORDERS = `
-  select o.id, o.code, o.status, o.customer_id, o.store_id, o.driver_id, s.owner_id,
-    json_build_object('lat', s.lat, 'lng', s.lng) as store, o.address_snapshot,
-    o.distance_meters, o.ride_seconds, o.payment_method, o.subtotal_cents, o.total_cents,
-    o.driver_payout_cents, o.prep_minutes, o.answer_by, o.promised_at, o.door_deadline_at,
-    o.accepted_at, o.ready_at, o.picked_up_at
-  from orders o join stores s on s.id = o.store_id`;
+export interface OrderFilter {
+  /** An SQL condition over `orders o` that matches at most one row. */
+  condition: string;
+  values: unknown[];
+  /** Treats a row that another transaction has locked as no match. */
+  skipLocked?: boolean;
+}
+
+export const lockOrderWhere = (tx: Transaction, { condition, values, skipLocked }: OrderFilter) =>
+  tx.row<LockedOrder>(
+    `select o.id, o.code, o.status, o.customer_id, o.store_id, o.driver_id, s.owner_id,
+       json_build_object('lat', s.lat, 'lng', s.lng) as store, o.address_snapshot,
+       o.distance_meters, o.ride_seconds, o.payment_method, o.subtotal_cents, o.total_cents,
+       o.driver_payout_cents, o.prep_minutes, o.answer_by, o.promised_at, o.door_deadline_at,
+       o.accepted_at, o.ready_at, o.picked_up_at
+     from orders o join stores s on s.id = o.store_id
+     where ${condition}
+     limit 1 for no key update of o ${skipLocked ? 'skip locked' : ''}`,
+    values,
+  );
 
 export const lockOrder = async (tx: Transaction, orderId: string): Promise<LockedOrder> =>
-  found(await tx.row(`${LOCKABLE_ORDERS} where o.id = $1 for no key update of o`, [orderId]));
+  found(await lockOrderWhere(tx, { condition: 'o.id = $1', values: [orderId] }));
 
 /** One order, locked in one transaction. */
 export interface Turn<Ctx extends DeskContext = Context> {

@@ -1,14 +1,7 @@
-import {
-  isOpenOrder,
-  limits,
-  roles,
-  type Order,
-  type ParsedRequestOf,
-  type Role,
-} from '@huacal/contract';
+import { isOpenOrder, roles, type Order, type Role } from '@huacal/contract';
 import type { Sql } from '../core/database';
 import { found, Refusal } from '../core/refusal';
-import type { Caller } from '../core/subject';
+import { serializeDates } from '../core/serializeDates';
 
 export interface Parties {
   customerId: string;
@@ -35,17 +28,6 @@ export function seenBy(whole: WholeOrder, userId: string): Order {
   return { ...order, roles: held, addressSnapshot: seesAddress ? addressSnapshot : null };
 }
 
-/** The contract's times are text. */
-export function withTextTimes<Row extends object>(row: Row): Row {
-  const fields = row as Record<string, unknown>;
-  for (const [key, value] of Object.entries(fields)) {
-    if (value instanceof Date) {
-      fields[key] = value.toISOString();
-    }
-  }
-  return row;
-}
-
 /** What an offer shows too. It needs orders as `o` and stores as `s`. */
 export const OFFER_COLUMNS = `
   o.id, o.code, o.status, o.area, o.distance_meters, o.promised_at, o.payment_method,
@@ -56,7 +38,7 @@ export const OFFER_COLUMNS = `
     'addressText', s.address_text, 'lat', s.lat, 'lng', s.lng
   ) as store`;
 
-const WHOLE_ORDERS = `
+export const WHOLE_ORDERS = `
   select ${OFFER_COLUMNS},
     o.version, o.customer_id, o.store_id, o.driver_id, s.owner_id, o.address_snapshot,
     o.payment_status, o.subtotal_cents, o.commission_basis_points, o.commission_cents,
@@ -79,52 +61,4 @@ const WHOLE_ORDERS = `
   from orders o join stores s on s.id = o.store_id`;
 
 export const readOrder = async (sql: Sql, orderId: string): Promise<WholeOrder> =>
-  withTextTimes(found(await sql.row<WholeOrder>(`${WHOLE_ORDERS} where o.id = $1`, [orderId])));
-
-const OPEN_PAGE_SIZE = 500;
-const STATES = { open: 'closed_at is null', past: 'closed_at is not null', any: 'true' };
-
-// One ordered index scan for each role: an OR across the three would sort a store's whole past.
-function pageStatement(state: keyof typeof STATES): string {
-  const newest = (party: string) => `(
-    select id, created_at from orders
-    where ${party} and ${STATES[state]} and (created_at, id) < (
-      coalesce((select created_at from orders where id = $4), 'infinity'),
-      coalesce($4, 'ffffffff-ffff-ffff-ffff-ffffffffffff')
-    )
-    order by created_at desc, id desc limit $5
-  )`;
-  return `${WHOLE_ORDERS}
-    where o.id = any (array(
-      select id from (
-        ${['customer_id = $1', 'store_id = $2', 'driver_id = $3'].map(newest).join(' union ')}
-      ) own order by created_at desc, id desc limit $5
-    ))
-    order by o.created_at desc, o.id desc`;
-}
-
-export async function listOrders(
-  sql: Sql,
-  { userId, storeId }: Caller,
-  { role, state, cursor, idempotencyKey }: ParsedRequestOf<'listOrders'>['query'],
-) {
-  const view = (row: WholeOrder) => seenBy(withTextTimes(row), userId);
-  if (idempotencyKey) {
-    const placed = await sql.rows<WholeOrder>(
-      `${WHOLE_ORDERS} where o.customer_id = $1 and o.idempotency_key = $2`,
-      [userId, idempotencyKey],
-    );
-    return { items: placed.map(view) };
-  }
-  const size = state === 'open' ? OPEN_PAGE_SIZE : limits.pageSize;
-  const as = (wanted: Role, id: string | null) => ((role ?? wanted) === wanted ? id : null);
-  const rows = await sql.rows<WholeOrder>(pageStatement(state ?? 'any'), [
-    as('customer', userId),
-    as('store', storeId),
-    as('driver', userId),
-    cursor,
-    size + 1,
-  ]);
-  const items = rows.slice(0, size).map(view);
-  return { items, nextCursor: rows.length > size ? items.at(-1)?.id : undefined };
-}
+  serializeDates(found(await sql.row<WholeOrder>(`${WHOLE_ORDERS} where o.id = $1`, [orderId])));

@@ -5,7 +5,7 @@ import type { Transaction } from '../core/database';
 import { Refusal } from '../core/refusal';
 import { queueNotice } from '../notices/outbox';
 import { sendOrder } from './announce';
-import { lockOrder, type Turn } from './moves';
+import { lockOrder, lockOrderWhere, type OrderFilter, type Turn } from './moves';
 import { personIn, readOrder, rolesOf, seenBy, type WholeOrder } from './read';
 
 /** Who is acting, and on which order. */
@@ -21,8 +21,11 @@ export const actOf = (call: { caller: { userId: string }; params: { id: string }
 
 type Work<Ctx extends DeskContext = Context> = (turn: Turn<Ctx>) => Promise<unknown>;
 
-/** A repeat announces the order again, in case a server died between its commit and its event. */
-export async function takeTurn<Ctx extends DeskContext>(
+/**
+ * Runs `work` and sends the resulting order to its parties after the commit. It sends even when
+ * `work` changes nothing: a retry may follow a crash between the first commit and its event.
+ */
+async function runAndAnnounce<Ctx extends DeskContext>(
   turn: Turn<Ctx>,
   work: Work<Ctx>,
 ): Promise<WholeOrder> {
@@ -37,7 +40,20 @@ export const changeOrder = async <Ctx extends DeskContext>(
   tx: Transaction,
   orderId: string,
   work: Work<Ctx>,
-) => takeTurn({ ctx, tx, order: await lockOrder(tx, orderId) }, work);
+) => runAndAnnounce({ ctx, tx, order: await lockOrder(tx, orderId) }, work);
+
+/** Does nothing when no order matches `filter`. */
+export async function changeOrderWhere<Ctx extends DeskContext>(
+  ctx: Ctx,
+  tx: Transaction,
+  filter: OrderFilter,
+  work: Work<Ctx>,
+): Promise<void> {
+  const order = await lockOrderWhere(tx, filter);
+  if (order) {
+    await runAndAnnounce({ ctx, tx, order }, work);
+  }
+}
 
 export const changeOrderFor = (ctx: Context, { userId, orderId }: Act, work: Work) =>
   ctx.db.transaction(async tx => {

@@ -1,16 +1,16 @@
 import { cashFaultOf, type ParsedRequestOf } from '@huacal/contract';
 import type { Context } from '../core/context';
 import { Refusal } from '../core/refusal';
-import { applyMove, requireMove } from '../orders/moves';
-import { actAs, isRepeat, notify, type Act } from '../orders/turns';
 import { openProblem } from '../problems/open';
-import { etaAfter } from './rider';
+import { estimateArrival } from './eta';
+import { applyMove, requireMove } from './moves';
+import { actAs, isRepeat, notify, type Act } from './turns';
 
 export const pickUpOrder = (ctx: Context, act: Act) =>
   actAs(ctx, 'driver', act, async turn => {
     if (!isRepeat(turn, turn.order.pickedUpAt)) {
       requireMove(turn.order, 'driver', 'pickup');
-      const etaAt = await etaAfter(turn, { status: 'picked_up' });
+      const etaAt = await estimateArrival(turn, { status: 'picked_up' });
       await applyMove(turn, 'driver', 'pickup', { eta_at: etaAt, eta_at_pickup: etaAt });
       await notify(turn, 'order_picked_up', ['customer', 'store']);
     }

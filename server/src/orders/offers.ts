@@ -1,6 +1,7 @@
 import {
   limits,
   straightMeters,
+  type Driver,
   type Offer,
   type OfferList,
   type PaymentMethod,
@@ -8,10 +9,12 @@ import {
 } from '@huacal/contract';
 import type { Context, DeskContext } from '../core/context';
 import type { Transaction } from '../core/database';
+import { Refusal } from '../core/refusal';
+import { serializeDates } from '../core/serializeDates';
+import { freshPositionOf, readDriver, staleAt } from '../drivers/record';
 import { cashHeldBy } from '../money/balances';
 import { queueNotice } from '../notices/outbox';
-import { OFFER_COLUMNS, withTextTimes } from '../orders/read';
-import { freshPositionOf, readDriver, staleAt } from './record';
+import { OFFER_COLUMNS } from './read';
 
 // Every driver in reach sees a new order; only the nearest have their phones buzz for it.
 const DRIVERS_NOTIFIED = 20;
@@ -22,18 +25,18 @@ interface Payable {
 }
 
 /** The driver keeps fee and tip, so the subtotal is what a cash order adds to what they hold. */
-export const passesCashLimit = (ctx: DeskContext, order: Payable, heldCents = 0): boolean =>
+const exceedsCashLimit = (ctx: DeskContext, order: Payable, heldCents = 0): boolean =>
   order.paymentMethod === 'cash' && heldCents + order.subtotalCents > ctx.rules.cashLimitCents;
 
-/** Those within a driver's reach of a point, nearest first. */
-function inReach<Item>(
+/** The `items` within `driverRadiusMeters` of `from`, nearest first. */
+function filterByRadius<Item>(
   ctx: DeskContext,
   from: Point,
   items: Item[],
-  placeOf: (item: Item) => Point,
+  getPoint: (item: Item) => Point,
 ) {
   return items
-    .map(item => ({ item, meters: straightMeters(from, placeOf(item)) }))
+    .map(item => ({ item, meters: straightMeters(from, getPoint(item)) }))
     .filter(({ meters }) => meters <= ctx.rules.driverRadiusMeters)
     .sort((one, other) => one.meters - other.meters);
 }
@@ -59,14 +62,14 @@ export async function listOffers(ctx: Context, userId: string): Promise<OfferLis
      order by o.promised_at`,
     [userId],
   );
-  const near = inReach(ctx, position, waiting, order => order.store);
+  const near = filterByRadius(ctx, position, waiting, order => order.store);
   const cashHeldCents = (await cashHeldBy(ctx.db, [userId])).get(userId) ?? 0;
-  const allowed = near.filter(({ item }) => !passesCashLimit(ctx, item, cashHeldCents));
+  const allowed = near.filter(({ item }) => !exceedsCashLimit(ctx, item, cashHeldCents));
   const count = near.length - allowed.length;
   return {
     items: allowed
       .slice(0, limits.pageSize)
-      .map(({ item, meters }) => ({ ...withTextTimes(item), metersToStore: Math.round(meters) })),
+      .map(({ item, meters }) => ({ ...serializeDates(item), metersToStore: Math.round(meters) })),
     paused: null,
     heldBack: count > 0 ? { count, cashHeldCents, limitCents: ctx.rules.cashLimitCents } : null,
   };
@@ -82,6 +85,26 @@ interface Offered extends Payable {
   driverPayoutCents: number;
 }
 
+/** Throws unless `listOffers` would offer `order` to `driver`. */
+export async function requireOffered(
+  ctx: DeskContext,
+  tx: Transaction,
+  order: Offered,
+  driver: Driver,
+): Promise<void> {
+  const position = freshPositionOf(ctx, driver);
+  if (!driver.online || !position) {
+    throw new Refusal('driver_offline');
+  }
+  if (filterByRadius(ctx, position, [order], ({ store }) => store).length === 0) {
+    throw new Refusal('store_out_of_reach', { km: ctx.rules.driverRadiusMeters / 1000 });
+  }
+  const heldCents = (await cashHeldBy(tx, [driver.userId])).get(driver.userId);
+  if (exceedsCashLimit(ctx, order, heldCents)) {
+    throw new Refusal('cash_limit_reached', { limitCents: ctx.rules.cashLimitCents });
+  }
+}
+
 export async function announceOffer(
   ctx: DeskContext,
   tx: Transaction,
@@ -94,14 +117,16 @@ export async function announceOffer(
        and not exists (select from orders where driver_id = user_id and closed_at is null)`,
     [staleAt(ctx), order.customerId],
   );
-  const near = inReach(ctx, order.store, free, driver => driver).map(({ item }) => item.userId);
+  const near = filterByRadius(ctx, order.store, free, driver => driver).map(
+    ({ item }) => item.userId,
+  );
   tx.afterCommit(() => ctx.live.send(near, 'offers:changed', {}));
 
   const nearest = near.filter(userId => userId !== order.driverId).slice(0, DRIVERS_NOTIFIED);
   if (isNew && nearest.length > 0) {
     const held = await cashHeldBy(tx, nearest);
     const notices = nearest
-      .filter(userId => !passesCashLimit(ctx, order, held.get(userId)))
+      .filter(userId => !exceedsCashLimit(ctx, order, held.get(userId)))
       .map(userId => ({
         userId,
         role: 'driver' as const,

@@ -1,0 +1,53 @@
+import { limits, type ParsedRequestOf, type Role } from '@huacal/contract';
+import type { Sql } from '../core/database';
+import { serializeDates } from '../core/serializeDates';
+import type { Caller } from '../core/subject';
+import { seenBy, WHOLE_ORDERS, type WholeOrder } from './read';
+
+const OPEN_PAGE_SIZE = 500;
+const STATE_CONDITIONS = { open: 'closed_at is null', past: 'closed_at is not null', any: 'true' };
+const ROLE_CONDITIONS = ['customer_id = $1', 'store_id = $2', 'driver_id = $3'];
+
+// One ordered index scan per role: an OR across the three would sort all of a store's orders.
+function buildPageQuery(state: keyof typeof STATE_CONDITIONS): string {
+  const selectNewest = (roleCondition: string) => `(
+    select id, created_at from orders
+    where ${roleCondition} and ${STATE_CONDITIONS[state]} and (created_at, id) < (
+      coalesce((select created_at from orders where id = $4), 'infinity'),
+      coalesce($4, 'ffffffff-ffff-ffff-ffff-ffffffffffff')
+    )
+    order by created_at desc, id desc limit $5
+  )`;
+  return `${WHOLE_ORDERS}
+    where o.id = any (array(
+      select id from (${ROLE_CONDITIONS.map(selectNewest).join(' union ')}) own
+      order by created_at desc, id desc limit $5
+    ))
+    order by o.created_at desc, o.id desc`;
+}
+
+export async function listOrders(
+  sql: Sql,
+  { userId, storeId }: Caller,
+  query: ParsedRequestOf<'listOrders'>['query'],
+) {
+  const toResponse = (row: WholeOrder) => seenBy(serializeDates(row), userId);
+  if (query.idempotencyKey) {
+    const placed = await sql.rows<WholeOrder>(
+      `${WHOLE_ORDERS} where o.customer_id = $1 and o.idempotency_key = $2`,
+      [userId, query.idempotencyKey],
+    );
+    return { items: placed.map(toResponse) };
+  }
+  const pageSize = query.state === 'open' ? OPEN_PAGE_SIZE : limits.pageSize;
+  const includesRole = (role: Role) => query.role === undefined || query.role === role;
+  const rows = await sql.rows<WholeOrder>(buildPageQuery(query.state ?? 'any'), [
+    includesRole('customer') ? userId : null,
+    includesRole('store') ? storeId : null,
+    includesRole('driver') ? userId : null,
+    query.cursor,
+    pageSize + 1,
+  ]);
+  const items = rows.slice(0, pageSize).map(toResponse);
+  return { items, nextCursor: rows.length > pageSize ? items.at(-1)?.id : undefined };
+}
