@@ -1,9 +1,9 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
+import { createServer } from 'node:http';
 import express from 'express';
 import { collectDefaultMetrics } from 'prom-client';
 import type { Context } from './core/context';
 import type { Metrics } from './core/metrics';
+import { bindPort } from './bindPort';
 
 /** On a port of its own, on loopback, so that no proxy rule can make it public. */
 export async function serveMetrics(
@@ -34,11 +34,8 @@ export async function serveMetrics(
   );
   collectDefaultMetrics({ register: registry });
 
-  const listener = express()
-    .get('/metrics', async (_req, res) => {
-      res.type(registry.contentType).send(await registry.metrics());
-    })
-    .listen(port, '127.0.0.1');
-  await once(listener, 'listening');
-  return (listener.address() as AddressInfo).port;
+  const app = express().get('/metrics', async (_req, res) => {
+    res.type(registry.contentType).send(await registry.metrics());
+  });
+  return bindPort(createServer(app), { settingName: 'METRICS_PORT', port, host: '127.0.0.1' });
 }

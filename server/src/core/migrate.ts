@@ -16,9 +16,20 @@ export async function connectOrExplain(databaseUrl: string): Promise<pg.Client> 
   return client;
 }
 
+// A cluster made with no locale defaults to SQL_ASCII. Migrations pass there, but menus cannot be saved.
+async function requireUtf8(client: pg.Client): Promise<void> {
+  const { rowCount } = await client.query(`select where getdatabaseencoding() = 'UTF8'`);
+  if (!rowCount) {
+    throw new StartupError(
+      `The database "${client.database}" is not in UTF8: make it with createdb --encoding UTF8 --template template0.`,
+    );
+  }
+}
+
 export async function migrate(databaseUrl: string): Promise<void> {
   const dbClient = await connectOrExplain(databaseUrl);
   try {
+    await requireUtf8(dbClient);
     await runner({
       dbClient,
       dir: fileURLToPath(new URL('../../migrations', import.meta.url)),

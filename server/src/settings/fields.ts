@@ -1,8 +1,18 @@
-import { existsSync } from 'node:fs';
+import { accessSync, constants, statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import pg from 'pg';
 import proxyAddress from 'proxy-addr';
 import { z } from 'zod';
+import { readCertificate } from './certificate';
+
+function isSuccessful(operation: () => unknown): boolean {
+  try {
+    operation();
+    return true;
+  } catch {
+    return false;
+  }
+}
 
 export const text = z.string({ error: 'is missing' });
 
@@ -21,10 +31,24 @@ export const secret = (length: number) =>
     `is weak: it needs ${length} or more random characters (try \`openssl rand -hex 32\`)`,
   );
 
-// npm runs a workspace's script inside that workspace; people mean the folder that they were in.
-export const existingPath = text
+// npm runs a workspace's script inside that workspace, so a relative path resolves from INIT_CWD.
+export const readablePath = text
   .transform(path => resolve(process.env.INIT_CWD ?? '', path))
-  .refine(existsSync, 'names a path that does not exist');
+  .refine(path => isSuccessful(() => accessSync(path, constants.R_OK)), {
+    error: 'names a path that does not exist, or that this user may not read',
+    abort: true,
+  });
+
+export const writableDirectory = readablePath.refine(
+  path => statSync(path).isDirectory() && isSuccessful(() => accessSync(path, constants.W_OK)),
+  'must name a folder that this user may write to',
+);
+
+/** False when either path is unreadable, which `readablePath` reports by itself. */
+export function isCertificateInvalid(certificateFile?: string, keyFile?: string): boolean {
+  const paths = z.tuple([readablePath, readablePath]).safeParse([certificateFile, keyFile]);
+  return paths.success && !isSuccessful(() => readCertificate(...paths.data));
+}
 
 const isThisMachine = (host: string) => /^(localhost|127(\.\d+){3}|\[?::1\]?|\/.*)$/.test(host);
 
@@ -52,10 +76,7 @@ export const postgresUrl = url('postgres', 'postgresql').refine(
   'must have ?sslmode=verify-full, since it is on another machine',
 );
 
-export const networkAddresses = commaList.refine(addresses => {
-  try {
-    return Boolean(proxyAddress.compile(addresses));
-  } catch {
-    return false;
-  }
-}, 'must list IP addresses or ranges, such as 127.0.0.1');
+export const networkAddresses = commaList.refine(
+  addresses => isSuccessful(() => proxyAddress.compile(addresses)),
+  'must list IP addresses or ranges, such as 127.0.0.1',
+);

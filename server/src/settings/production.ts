@@ -9,7 +9,7 @@ import { createKannel } from '../gateways/kannel';
 import { createNtfy } from '../gateways/ntfy';
 import { readSettings } from './settings';
 
-/** The real clock, town and gateways, for the server and for the operator's commands. */
+/** Reads the settings in `env`, and builds the real clock, town and gateways from them. */
 export async function loadProduction(env: NodeJS.ProcessEnv, logTo?: DestinationStream) {
   const settings = readSettings(env);
   const { HYPERSWITCH_URL: cardsUrl, HYPERSWITCH_API_KEY: apiKey } = settings;

@@ -4,14 +4,16 @@ import { defaultRules, type Rules } from '../core/rules';
 import { StartupError } from '../core/startupError';
 import {
   commaList,
-  existingPath,
   httpsUrl,
+  isCertificateInvalid,
   networkAddresses,
   postgresUrl,
+  readablePath,
   secret,
   serviceUrl,
   text,
   wholeNumber,
+  writableDirectory,
 } from './fields';
 
 const port = wholeNumber(0, 65_535);
@@ -21,8 +23,8 @@ const settings = z.object({
   DATABASE_URL: postgresUrl,
   SECRET: secret(32),
   PUBLIC_URL: httpsUrl,
-  TOWN_DIR: existingPath,
-  PHOTO_DIR: existingPath,
+  TOWN_DIR: readablePath,
+  PHOTO_DIR: writableDirectory,
   OPERATOR_NAME: text,
   OPERATOR_CONTACT: text,
   OPERATOR_PHONE: text
@@ -31,8 +33,8 @@ const settings = z.object({
   HOST: text.optional(),
   PORT: port.default(4000),
   METRICS_PORT: port.optional(),
-  TLS_CERT_FILE: existingPath.optional(),
-  TLS_KEY_FILE: existingPath.optional(),
+  TLS_CERT_FILE: readablePath.optional(),
+  TLS_KEY_FILE: readablePath.optional(),
   TRUSTED_PROXY: networkAddresses.optional(),
   KANNEL_URL: gatewayUrl,
   KANNEL_USERNAME: text,
@@ -61,6 +63,10 @@ function ruleSchema(rule: string) {
         .pipe(commaList);
     case 'commissionBasisPoints':
       return wholeNumber(0, 10_000);
+    case 'deletionDays':
+      return wholeNumber(1, 30);
+    case 'idleSignInDays':
+      return wholeNumber(1, 3_650);
     default:
       return wholeNumber(1, 10_000_000);
   }
@@ -72,18 +78,26 @@ const ruleSettings = z.object(
   ),
 );
 
-function faultsBetween(given: Record<string, unknown>): string[] {
-  const needs = (one: string, other: string) =>
-    given[one] && !given[other] ? [`${other} is missing, and ${one} needs it`] : [];
-  const together = (one: string, other: string) => [...needs(one, other), ...needs(other, one)];
-  const isEncrypted = given.TLS_CERT_FILE || given.TLS_KEY_FILE || given.TRUSTED_PROXY;
-  return [
-    ...(isEncrypted
-      ? []
-      : ['TLS_CERT_FILE and TLS_KEY_FILE, or TRUSTED_PROXY, are missing: all traffic uses TLS']),
-    ...together('TLS_CERT_FILE', 'TLS_KEY_FILE'),
-    ...together('HYPERSWITCH_URL', 'HYPERSWITCH_API_KEY'),
-  ];
+function listCrossFieldErrors(env: NodeJS.ProcessEnv): string[] {
+  const errors = (
+    [
+      ['TLS_CERT_FILE', 'TLS_KEY_FILE'],
+      ['TLS_KEY_FILE', 'TLS_CERT_FILE'],
+      ['HYPERSWITCH_URL', 'HYPERSWITCH_API_KEY'],
+      ['HYPERSWITCH_API_KEY', 'HYPERSWITCH_URL'],
+    ] as const
+  )
+    .filter(([name, dependency]) => env[name] && !env[dependency])
+    .map(([name, dependency]) => `${dependency} is missing, and ${name} needs it`);
+  if (!env.TLS_CERT_FILE && !env.TLS_KEY_FILE && !env.TRUSTED_PROXY) {
+    errors.push(
+      'TLS_CERT_FILE and TLS_KEY_FILE, or TRUSTED_PROXY, are missing: all traffic uses TLS',
+    );
+  }
+  if (isCertificateInvalid(env.TLS_CERT_FILE, env.TLS_KEY_FILE)) {
+    errors.push('TLS_CERT_FILE and TLS_KEY_FILE must hold a certificate and its own key, in PEM');
+  }
+  return errors;
 }
 
 export type Settings = z.output<typeof settings> & { rules: Rules };
@@ -95,13 +109,13 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
   );
   const main = settings.safeParse(given);
   const changed = ruleSettings.safeParse(given);
-  const faults = [main, changed]
+  const errors = [main, changed]
     .flatMap(result => result.error?.issues ?? [])
     .map(issue => `${String(issue.path[0])} ${issue.message}`)
-    .concat(faultsBetween(given));
-  if (!main.success || !changed.success || faults.length > 0) {
+    .concat(listCrossFieldErrors(given));
+  if (!main.success || !changed.success || errors.length > 0) {
     throw new StartupError(
-      ["Huacal can't start until these settings are fixed:", ...faults].join('\n- '),
+      ["Huacal can't start until these settings are fixed:", ...errors].join('\n- '),
     );
   }
   const rules = Object.entries(defaultRules).map(([rule, value]) => [

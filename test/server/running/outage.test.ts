@@ -1,6 +1,8 @@
+import { randomBytes } from 'node:crypto';
 import { createLog } from '@huacal/server/core/log';
-import { migrate } from '@huacal/server/core/migrate';
+import { connectOrExplain, migrate } from '@huacal/server/core/migrate';
 import { expect, onTestFinished, test } from 'vitest';
+import { devDatabaseUrl } from '../../../dev/server/databases';
 import { refusalOf } from '../../support/client';
 import { cuttableProxy } from '../../support/cuttableProxy';
 import { operator } from '../../support/operator';
@@ -40,4 +42,16 @@ test('a database that cannot be reached gets one sentence, without its password'
   await expect(migrate(`postgres://huacal:hunter2@127.0.0.1:${port}/huacal`)).rejects.toThrow(
     `Can't reach PostgreSQL at 127.0.0.1:${port}: start it, or set DATABASE_URL to its address.`,
   );
+});
+
+test('a database that is not in UTF8 is refused', async () => {
+  const name = `huacal_test_${randomBytes(6).toString('hex')}`;
+  const getUrl = pathname => Object.assign(new URL(devDatabaseUrl), { pathname }).href;
+  const admin = await connectOrExplain(getUrl('/postgres'));
+  onTestFinished(() =>
+    admin.query(`drop database ${name} with (force)`).finally(() => admin.end()),
+  );
+  await admin.query(`create database ${name} template template0 encoding 'SQL_ASCII' locale 'C'`);
+
+  await expect(migrate(getUrl(`/${name}`))).rejects.toThrow('is not in UTF8');
 });

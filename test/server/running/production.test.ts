@@ -87,3 +87,17 @@ test('with neither a certificate nor a proxy, the server does not start', async 
   expect(await entry.exitCode).toBe(1);
   expect(entry.output()).toContain('all traffic uses TLS');
 });
+
+test('a server behind a proxy survives SIGHUP', async () => {
+  const server = await production.start({ ...NO_CERTIFICATE, TRUSTED_PROXY: '127.0.0.1' });
+  server.child.kill('SIGHUP');
+  server.child.kill('SIGTERM');
+  expect(await server.exitCode).toBe(0);
+});
+
+test('a port that is in use is reported by its setting, with no stack trace', async () => {
+  const { port } = new URL(production.settings.KANNEL_URL);
+  const entry = runEntry('main', { ...production.settings, PORT: port });
+  expect(await entry.exitCode).toBe(1);
+  expect(entry.output().trim()).toMatch(/^Can't listen on PORT: .*address already in use.*$/);
+});

@@ -67,9 +67,16 @@ test.each([
   { REDIS_URL: 'redis://cache.example' },
   { TRUSTED_PROXY: 'anyone' },
   { PHOTO_DIR: 'no/such/folder' },
+  { PHOTO_DIR: 'package.json' },
+  { DELETION_DAYS: '31' },
   { COMMISSION_BASIS_POINTS: '10%' },
 ])('%j is refused', change => {
   expect(faultyIn({ ...complete, ...change })).toEqual(Object.keys(change));
+});
+
+test('files that are not a certificate and its key are refused', () => {
+  const files = { TLS_CERT_FILE: 'package.json', TLS_KEY_FILE: 'package.json' };
+  expect(() => readSettings({ ...complete, ...files })).toThrow('a certificate and its own key');
 });
 
 test('services on other machines are accepted over TLS', () => {
