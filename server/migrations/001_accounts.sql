@@ -62,9 +62,11 @@ create table deletions (
   user_id uuid primary key references users,
   requested_at timestamptz not null,
   kept_name text,
-  kept_phone text
+  kept_phone text,
+  -- Set by the last scrub, DELETION_DAYS after the request.
+  is_complete boolean not null default false
 );
-create index on deletions (requested_at) where kept_phone is not null;
+create index on deletions (requested_at) where not is_complete;
 
 create table operator_actions (
   id bigint generated always as identity primary key,

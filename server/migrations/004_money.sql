@@ -66,7 +66,8 @@ create table refunds (
   order_id uuid not null references orders,
   amount_cents int not null check (amount_cents > 0),
   bearer party not null,
-  reason text not null,
+  -- Null once a party to the order has deleted their data.
+  reason text,
   state text not null default 'pending' check (state in ('pending', 'paid', 'refused')),
   created_at timestamptz not null,
   due_at timestamptz check ((due_at is not null) = (state = 'pending')),
@@ -224,7 +225,10 @@ begin
     using errcode = 'restrict_violation';
 end $$;
 
-create trigger append_only before update or delete or truncate on ledger_entries
+-- Every column but `note`, from which a deletion must erase personal data.
+create trigger append_only
+  before update of id, kind, at, day, order_id, method, driver_id, store_id, source_id
+  or delete or truncate on ledger_entries
   for each statement execute function refuse_rewriting();
 create trigger append_only before update or delete or truncate on ledger_lines
   for each statement execute function refuse_rewriting();

@@ -6,7 +6,7 @@ import { startDuties } from './core/duties';
 import { keysFrom } from './core/keys';
 import { liveThrough, signInRoom } from './core/live';
 import { createMetrics } from './core/metrics';
-import { listenToOperator } from './core/operatorEvents';
+import { listenToOperator, pruneRelayedEvents } from './core/operatorEvents';
 import { trustProxies } from './core/proxy';
 import type { Duty } from './core/subject';
 import { createHttpApp } from './http';
@@ -58,6 +58,7 @@ export async function createServer(environment: Environment, hosting: Hosting) {
   const duties = startDuties(ctx, [
     ...subjects.flatMap(subject => subject.duties ?? []),
     closeEndedSockets(io),
+    pruneRelayedEvents,
   ]);
 
   const metrics = createMetrics();

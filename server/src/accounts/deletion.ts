@@ -10,6 +10,7 @@ import { forgetNotices } from '../notices/forget';
 import { unlistStoreOf } from '../stores/archive';
 import { holdAccount } from './holdAccount';
 import { endAllSignIns } from './signIns';
+import { eraseOperatorText, findRelatedRecords, redactMentions } from './thirdPartyText';
 import { readUser } from './users';
 
 export async function previewDeletion(sql: Sql, userId: string) {
@@ -23,7 +24,8 @@ export async function previewDeletion(sql: Sql, userId: string) {
   return { hasActiveOrder: activeOrders > 0, hasOpenBalance: await hasOpenBalance(sql, userId) };
 }
 
-// What others wrote on a customer's order can name them and their door, so that goes too.
+// Erases the text that `userId` wrote, and all text on their orders as a customer, which can
+// describe their address. A problem with no reporter holds only a gateway reference, which stays.
 const scrubOrders = (tx: Transaction, userId: string) =>
   tx.run(
     `with own as (
@@ -36,20 +38,26 @@ const scrubOrders = (tx: Transaction, userId: string) =>
        update order_history set note = null where order_id = any (array(table own)) and note is not null
      ), comments as (
        update ratings set comment = null where order_id = any (array(table own))
+     ), rejections as (
+       update orders set reject_reason = null, version = version + 1
+       where store_id = (select id from stores where owner_id = $1)
+         and customer_id <> $1 and reject_reason is not null
      ), disputes as (
        update handovers set note = null
        where store_id = (select id from stores where owner_id = $1) and note is not null
      )
-     update problems set note = null, resolution = null
-     where reporter_id = $1 or order_id = any (array(table own))`,
+     update problems set note = null
+     where reporter_id = $1 or (reporter_id is not null and order_id = any (array(table own)))`,
     [userId],
   );
 
 const scrubAccount = (tx: Transaction, userId: string, now: Date) =>
   tx.run(
-    `with places as (
+    `with deleted_addresses as (
        delete from addresses where user_id = $1
-     ), driving as (
+     ), deleted_events as (
+       delete from relayed_events where strpos(event::text, $1::text) > 0
+     ), scrubbed_driver as (
        update drivers set approval = 'suspended', approval_reason = null, online = false,
          lat = null, lng = null, last_seen_at = null
        where user_id = $1
@@ -71,20 +79,20 @@ export const deleteAccount = (
     await tx.run('select from stores where owner_id = $1 for no key update', [userId]);
     await tx.run('select from drivers where user_id = $1 for no key update', [userId]);
 
-    const standing = await previewDeletion(tx, userId);
-    if (standing.hasActiveOrder) {
+    const preview = await previewDeletion(tx, userId);
+    if (preview.hasActiveOrder) {
       throw new Refusal('active_order');
     }
-    if (standing.hasOpenBalance && !acceptOpenBalance) {
+    if (preview.hasOpenBalance && !acceptOpenBalance) {
       throw new Refusal('open_balance', { days: ctx.rules.deletionDays });
     }
 
     const now = ctx.clock.now();
     const user = await readUser(tx, userId);
-    const kept = standing.hasOpenBalance ? user : undefined;
+    const retained = preview.hasOpenBalance ? user : undefined;
     await tx.run(
       'insert into deletions (user_id, requested_at, kept_name, kept_phone) values ($1, $2, $3, $4)',
-      [userId, now, kept?.name, kept?.phone],
+      [userId, now, retained?.name, retained?.phone],
     );
     await endAllSignIns(ctx, tx, userId);
     await unlistStoreOf(ctx, tx, userId);
@@ -93,20 +101,46 @@ export const deleteAccount = (
     await forgetNotices(tx, userId);
     await forgetCards(ctx, tx, userId);
     await scrubAccount(tx, userId, now);
+    const related = await findRelatedRecords(tx, userId);
+    await redactMentions(tx, related, user);
+    // The operator needs their own notes to settle an open balance.
+    if (!preview.hasOpenBalance) {
+      await eraseOperatorText(tx, related);
+    }
     return { ...user, deletionRequestedAt: now.toISOString() };
   });
 
-/** Drops a kept name and number once the money is settled, or the time is up. */
+interface PendingDeletion {
+  userId: string;
+  keptName: string | null;
+  keptPhone: string | null;
+  isExpired: boolean;
+}
+
+/**
+ * Erases a retained name and number when the balance is settled or `deletionDays` have passed.
+ * Every deletion gets a last pass at `deletionDays`, for notes that the operator wrote after it.
+ */
 export async function finishDeletions({ db, clock, rules }: Context): Promise<void> {
-  const waiting = await db.rows<{ userId: string; isTimeUp: boolean }>(
-    'select user_id, requested_at <= $1 as is_time_up from deletions where kept_phone is not null',
+  const pendingDeletions = await db.rows<PendingDeletion>(
+    `select user_id, kept_name, kept_phone, requested_at <= $1 as is_expired from deletions
+     where not is_complete and (kept_phone is not null or requested_at <= $1)`,
     [daysAfter(clock.now(), -rules.deletionDays)],
   );
-  for (const { userId, isTimeUp } of waiting) {
-    if (isTimeUp || !(await hasOpenBalance(db, userId))) {
-      await db.run('update deletions set kept_name = null, kept_phone = null where user_id = $1', [
-        userId,
-      ]);
+  for (const { userId, keptName, keptPhone, isExpired } of pendingDeletions) {
+    if (!isExpired && (await hasOpenBalance(db, userId))) {
+      continue;
     }
+    await db.transaction(async tx => {
+      await tx.run(
+        'update deletions set kept_name = null, kept_phone = null, is_complete = $2 where user_id = $1',
+        [userId, isExpired],
+      );
+      const related = await findRelatedRecords(tx, userId);
+      await eraseOperatorText(tx, related);
+      if (keptPhone) {
+        await redactMentions(tx, related, { name: keptName, phone: keptPhone });
+      }
+    });
   }
 }

@@ -93,7 +93,11 @@ async function nextStep(
     if (!userId || Number(expiresAt) < ctx.clock.now().getTime()) {
       throw new Refusal('code_expired');
     }
-    await deleteAccount(ctx, userId, { acceptOpenBalance: true });
+    // A reload or a second tap submits `ticket` again.
+    const isDeleted = await ctx.db.run('select from deletions where user_id = $1', [userId]);
+    if (!isDeleted) {
+      await deleteAccount(ctx, userId, { acceptOpenBalance: true });
+    }
     return html`<p role="status">${words.done}</p>`;
   }
   if (code === undefined) {

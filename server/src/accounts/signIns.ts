@@ -60,17 +60,31 @@ export async function refreshSignIn(ctx: Context, refreshToken: string): Promise
   return tokensOf(ctx, token.signInId, token.generation + 1);
 }
 
+/**
+ * Takes offline the drivers among `userIds` who have no sign-in left. Their last position is often
+ * their home, so it is erased unless they still carry an order.
+ */
+const setDriversOffline = (sql: Sql, userIds: string[]) =>
+  sql.run(
+    `update drivers d set online = false, (lat, lng) = (
+       select d.lat, d.lng from orders where driver_id = d.user_id and closed_at is null
+     )
+     where user_id = any ($1) and not exists (select from sign_ins where user_id = d.user_id)`,
+    [userIds],
+  );
+
 export async function endSignIn(ctx: Context, refreshToken: string): Promise<void> {
   const token = readRefreshToken(ctx, refreshToken);
-  if (token) {
-    await ctx.db.run(
-      `with ended as (delete from sign_ins where id = $1 returning user_id)
-       update drivers d set online = false from ended
-       where d.user_id = ended.user_id
-         and not exists (select from sign_ins where user_id = d.user_id and id <> $1)`,
-      [token.signInId],
-    );
-    ctx.live.closeSockets({ signInId: token.signInId });
+  if (!token) {
+    return;
+  }
+  const ended = await ctx.db.row<{ userId: string }>(
+    'delete from sign_ins where id = $1 returning user_id',
+    [token.signInId],
+  );
+  ctx.live.closeSockets({ signInId: token.signInId });
+  if (ended) {
+    await setDriversOffline(ctx.db, [ended.userId]);
   }
 }
 
@@ -80,14 +94,18 @@ export async function endAllSignIns(
   userId: string,
 ): Promise<void> {
   await tx.run('delete from sign_ins where user_id = $1', [userId]);
-  await tx.run('update drivers set online = false where user_id = $1', [userId]);
+  await setDriversOffline(tx, [userId]);
   tx.afterCommit(() => ctx.live.closeSockets({ userId }));
 }
 
-export const endIdleSignIns = (ctx: Context) =>
-  ctx.db.run('delete from sign_ins where refreshed_at < $1', [
-    daysAfter(ctx.clock.now(), -ctx.rules.idleSignInDays),
-  ]);
+export async function endIdleSignIns(ctx: Context): Promise<void> {
+  const ended = await ctx.db.rows<{ userId: string }>(
+    'delete from sign_ins where refreshed_at < $1 returning user_id',
+    [daysAfter(ctx.clock.now(), -ctx.rules.idleSignInDays)],
+  );
+  const userIds = ended.map(signIn => signIn.userId);
+  await setDriversOffline(ctx.db, userIds);
+}
 
 export async function endedAmong(sql: Sql, signInIds: string[]): Promise<string[]> {
   const ended = await sql.rows<{ id: string }>(

@@ -1,6 +1,8 @@
 import pg from 'pg';
 import type { Context, DeskContext } from './context';
 import type { LiveCommand } from './live';
+import type { Duty } from './subject';
+import { minutesAfter } from './time';
 
 const CHANNEL = 'operator_events';
 const RETRY_MS = 1000;
@@ -9,12 +11,19 @@ const RETRY_MS = 1000;
 export async function relayToServers(ctx: DeskContext, command: LiveCommand): Promise<void> {
   // The event travels by its id, because a notification holds less than a large order.
   await ctx.db.run(
-    `with pruned as (delete from relayed_events where created_at < $2::timestamptz - interval '1 minute'),
-          added as (insert into relayed_events (event, created_at) values ($1, $2) returning id)
+    `with added as (insert into relayed_events (event, created_at) values ($1, $2) returning id)
      select pg_notify('${CHANNEL}', id::text) from added`,
     [JSON.stringify(command), ctx.clock.now()],
   );
 }
+
+/** A relayed event can hold a whole order, with its name and address. */
+export const pruneRelayedEvents: Duty = {
+  name: 'pruneRelayedEvents',
+  everySeconds: 60,
+  run: ({ db, clock }) =>
+    db.run('delete from relayed_events where created_at < $1', [minutesAfter(clock.now(), -1)]),
+};
 
 export async function listenToOperator(
   ctx: Context,

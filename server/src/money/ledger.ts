@@ -29,7 +29,7 @@ export interface Entry {
   storeId?: string | null;
   /** The refund or handover that it books. */
   sourceId?: string;
-  note?: string;
+  note?: string | null;
   lines: Line[];
 }
 

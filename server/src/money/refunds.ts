@@ -17,7 +17,7 @@ interface RefundRequest {
   orderId: string;
   amountCents: number;
   bearer: Party;
-  reason: string;
+  reason: string | null;
 }
 type Refund = RefundRequest & { id: string };
 type DueRefund = Refund & { reference: string; paymentReference: string };

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { limits } from '@huacal/contract';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { refusalOf, signIn } from '../../support/client';
+import { onlineDriver } from '../../support/orders';
 import { startTestServer } from '../../support/server';
 
 let server;
@@ -60,4 +61,12 @@ test('addresses stop at the limit', async () => {
     ),
   );
   expect(results.flatMap(result => result.reason?.code ?? [])).toEqual(['too_many_addresses']);
+});
+
+test("signing out erases a driver's last position", async () => {
+  const driver = await onlineDriver(server);
+  await driver.call('signOut', { body: driver.connection.tokens });
+  expect(
+    await server.ctx.db.one('select online, lat, lng from drivers where user_id = $1', [driver.id]),
+  ).toEqual({ online: false, lat: null, lng: null });
 });

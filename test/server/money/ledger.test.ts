@@ -196,7 +196,7 @@ describe('PostgreSQL itself', () => {
     'update ledger_lines set cents = 0',
     'delete from ledger_lines',
     'truncate ledger_lines',
-    `update ledger_entries set note = 'x'`,
+    'update ledger_entries set store_id = null',
     'delete from ledger_entries',
   ])('refuses to %s', async statement => {
     await expect(server.ctx.db.run(statement)).rejects.toThrow('append-only');
