@@ -1,5 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { I18nextProvider } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary, ToastHost } from './src/components/shared';
@@ -8,12 +9,13 @@ import { AppNavigation } from './src/navigation/AppNavigation';
 import type { Ports } from './src/ports';
 import { plugInPhone } from './src/services/core/phone';
 import { queryClient } from './src/services/core/queries';
+import { palette } from './src/theme';
 
 export function App({ ports }: { ports: Ports }) {
   plugInPhone(ports);
 
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <I18nextProvider i18n={translator}>
           <QueryClientProvider client={queryClient}>
@@ -27,3 +29,8 @@ export function App({ ports }: { ports: Ports }) {
     </GestureHandlerRootView>
   );
 }
+
+const styles = StyleSheet.create({
+  // Opaque, because the native splash stays behind the app and would show between two stacks.
+  root: { flex: 1, backgroundColor: palette.page },
+});

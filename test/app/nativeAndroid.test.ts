@@ -71,6 +71,10 @@ test('a release is signed from the environment, and needs a town', () => {
   expect(gradle).toMatch(/"preReleaseBuild".*dependsOn\(checkReleaseSettings\)/);
 });
 
+test('a release build never reuses a cached JavaScript bundle', () => {
+  expect(gradle).toMatch(/"createBundleReleaseJsAndAssets".*outputs\.upToDateWhen \{ false \}/);
+});
+
 test('fonts and tiles are gathered where the app looks for them', () => {
   expect(gradle).toMatch(/"src\/assets\/fonts".*into\("fonts"\)/);
   expect(gradle).toMatch(/townDir, "tiles".*into\("tiles"\)/);

@@ -107,6 +107,23 @@ test('only a debug build starts from the dev entry, and both meet the iOS that E
   expect(read('ios/Podfile')).toContain(`platform :ios, '${needed}'`);
 });
 
+test("the scene manifest, which the iOS 27 SDK requires, names Expo's scene delegate", () => {
+  const [, className] = /@objc\((\w+)\)\s+open class ExpoAppSceneDelegate/.exec(
+    read('node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift'),
+  );
+  expect(info.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+    UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: className }],
+  });
+});
+
+test('AppDelegate provides the registered module name and leaves the start to the scene delegate', () => {
+  const appDelegate = read('ios/Huacal/AppDelegate.swift');
+  const { name } = JSON.parse(read('app.json'));
+  expect(appDelegate).toContain('AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider');
+  expect(appDelegate).toContain(`reactNativeFactoryModuleName = "${name}"`);
+  expect(appDelegate).not.toContain('startReactNative');
+});
+
 test('the icon is what the App Store asks for', async () => {
   const icon = await sharp('ios/Huacal/Images.xcassets/AppIcon.appiconset/icon.png').metadata();
   expect(icon).toMatchObject({ width: 1024, height: 1024, hasAlpha: false });
