@@ -126,6 +126,9 @@ export function createRefund(
 ): RefundRecord {
   const payment = findPayment(records, paymentId);
   mustBe(payment, 'succeeded', 'partially_captured');
+  if (fault === 'refund_too_old') {
+    throw new SwitchRefusal(422, 'IR_05', 'created_at contains invalid data');
+  }
   const refunded = Object.values(records.refunds)
     .filter(refund => refund.paymentId === paymentId && refund.status !== 'failed')
     .reduce((sum, refund) => sum + refund.amount, 0);

@@ -14,6 +14,12 @@ const fault = z.enum([
   'lose_answer',
   /** The work is done and no answer ever comes. */
   'hang',
+  /** The payment is older than the switch's refund limit: 422. */
+  'refund_too_old',
+  /** Another request holds the payment's lock: 422. */
+  'locked',
+  /** The switch has no account with the payment's processor: 404. */
+  'processor_missing',
   /** Nothing is done: 500. */
   'unavailable',
 ]);

@@ -16,6 +16,16 @@ const subject = z.looseObject({
   recurring_details: z.object({ data: z.string() }).optional(),
 });
 
+const FAULT_ERRORS: Partial<Record<Fault, bank.SwitchRefusal>> = {
+  locked: new bank.SwitchRefusal(422, 'HE_00', 'Resource is busy'),
+  processor_missing: new bank.SwitchRefusal(
+    404,
+    'HE_02',
+    'Merchant connector account does not exist',
+  ),
+  unavailable: new bank.SwitchRefusal(500, 'HE_00', 'Something went wrong'),
+};
+
 function outcomeOf(work: () => unknown): { status: number; body: unknown } {
   try {
     return { status: 200, body: work() };
@@ -55,8 +65,9 @@ export function switchApi(records: Records, plan: FaultPlan, apiKey: string): Ro
         if (request.get('api-key') !== apiKey) {
           throw new bank.SwitchRefusal(401, 'IR_01', 'API key not provided or invalid');
         }
-        if (fault === 'unavailable') {
-          throw new bank.SwitchRefusal(500, 'HE_00', 'Something went wrong');
+        const error = fault && FAULT_ERRORS[fault];
+        if (error) {
+          throw error;
         }
         return work(request, fault);
       });
@@ -111,9 +122,9 @@ export function switchApi(records: Records, plan: FaultPlan, apiKey: string): Ro
   const createRefund: Work = ({ body }, fault) =>
     refundAnswer(bank.createRefund(records, bank.refundRequest.parse(body), fault));
 
-  const readRefund: Work = ({ params }) => {
+  const readRefund: Work = ({ params, query }) => {
     const refund = bank.known(records.refunds[params.id], 'Refund');
-    if (refund.status === 'pending') {
+    if (refund.status === 'pending' && query.force_sync === 'true') {
       refund.status = 'succeeded';
     }
     return refundAnswer(refund);

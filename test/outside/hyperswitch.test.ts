@@ -29,6 +29,8 @@ function openDescription() {
     properties.payment_method = { anyOf: [properties.payment_method, { type: 'null' }] };
     properties.amount_capturable.minimum = 0;
   }
+  // The file omits `force_sync`, which `refunds_retrieve` in the switch's routes/refunds.rs reads.
+  paths['/refunds/{refund_id}'].get.parameters.push({ name: 'force_sync' });
   const ajv = new Ajv({ strict: false, validateFormats: false }).addSchema({ components }, 'api');
 
   function fieldsOf(schema) {

@@ -16,9 +16,10 @@ export interface HyperswitchSettings {
   timeoutMs?: number;
 }
 
-/** For calls that a sweep repeats anyway. */
+/** Covers a whole capture, void or refund, including its follow-up read. A sweep retries them. */
 const SHORT_TIMEOUT_MS = 8_000;
 
+const RESOURCE_BUSY = 'HE_00';
 const DUPLICATE = 'HE_01';
 const NOT_FOUND = 'HE_02';
 const CUSTOMER_DELETED = 'IR_11';
@@ -29,6 +30,7 @@ class SwitchError extends Error {
   constructor(
     readonly status: number,
     readonly code: string | undefined,
+    readonly detail = '',
   ) {
     super(`Hyperswitch answered ${status} ${code ?? 'with no code'}`);
   }
@@ -36,6 +38,18 @@ class SwitchError extends Error {
 
 const hasCode = (error: unknown, ...codes: string[]): boolean =>
   error instanceof SwitchError && codes.includes(error.code ?? '');
+
+/** True when the switch rejected the request itself, so that a retry would get the same error. */
+const isRejection = (error: unknown): boolean =>
+  error instanceof SwitchError &&
+  [400, 404, 422].includes(error.status) &&
+  error.code !== RESOURCE_BUSY;
+
+/** `HE_02` also reports a missing processor account or profile; only the message says which. */
+const isMissing = (error: unknown, resource: 'Payment' | 'Refund'): boolean =>
+  error instanceof SwitchError &&
+  error.code === NOT_FOUND &&
+  error.detail.startsWith(`${resource} does not exist`);
 
 /** A `catch` handler for the codes that a call expects; any other failure is thrown on. */
 const on =
@@ -50,6 +64,7 @@ const on =
 export function createHyperswitch(settings: HyperswitchSettings): CardGateway {
   const { apiKey, timeoutMs = 35_000 } = settings;
   const base = settings.url.replace(/\/+$/, '');
+  const createShortTimeout = () => AbortSignal.timeout(Math.min(timeoutMs, SHORT_TIMEOUT_MS));
 
   async function call(
     method: 'GET' | 'POST' | 'DELETE',
@@ -61,27 +76,30 @@ export function createHyperswitch(settings: HyperswitchSettings): CardGateway {
       method,
       headers: { 'api-key': apiKey, 'Content-Type': 'application/json', ...options.headers },
       body: body && JSON.stringify(body),
-      signal: options.signal ?? AbortSignal.timeout(Math.min(timeoutMs, SHORT_TIMEOUT_MS)),
+      signal: options.signal ?? createShortTimeout(),
     });
     if (response.ok) {
       return response.json();
     }
-    const refusal = errorAnswer.safeParse(await response.json().catch(() => undefined));
-    throw new SwitchError(response.status, refusal.data?.error.code);
+    const { data } = errorAnswer.safeParse(await response.json().catch(() => undefined));
+    throw new SwitchError(response.status, data?.error.code, data?.error.message);
   }
 
-  const find = (reference: string): Promise<GatewayPayment> =>
-    call('GET', `/payments/${reference}?force_sync=true`).then(
+  const findPayment = (reference: string, signal?: AbortSignal): Promise<GatewayPayment> =>
+    call('GET', `/payments/${reference}?force_sync=true`, undefined, { signal }).then(
       paymentOf,
-      on([NOT_FOUND], () => ({ state: 'absent', raw: null }) as const),
+      error =>
+        isMissing(error, 'Payment') ? { state: 'absent', raw: null } : Promise.reject(error),
     );
 
-  /** The switch refuses a repeat and does not replay its first answer, so the payment is read. */
-  const change = (reference: string, action: 'capture' | 'cancel', body: object) =>
-    call('POST', `/payments/${reference}/${action}`, body).then(
+  /** The switch rejects a repeated `action` without replaying its response, so the payment is read. */
+  function updatePayment(reference: string, action: 'capture' | 'cancel', body: object) {
+    const signal = createShortTimeout();
+    return call('POST', `/payments/${reference}/${action}`, body, { signal }).then(
       paymentOf,
-      on([WRONG_STATE, NOT_FOUND], () => find(reference)),
+      on([WRONG_STATE, NOT_FOUND], () => findPayment(reference, signal)),
     );
+  }
 
   return {
     async openCardPage({ reference, customerId, returnUrl, language, validSeconds }) {
@@ -159,33 +177,36 @@ export function createHyperswitch(settings: HyperswitchSettings): CardGateway {
       try {
         return await send();
       } catch (error) {
-        const found = await find(reference);
+        const found = await findPayment(reference);
         if (found.state !== 'absent' || signal.aborted) {
           return found;
         }
         if (hasCode(error, NOT_FOUND)) {
           return { state: 'declined', reason: 'save_again', raw: null };
         }
-        return send().catch(on([DUPLICATE], () => find(reference)));
+        return send().catch(on([DUPLICATE], () => findPayment(reference)));
       }
     },
 
-    capture: (reference, cents) => change(reference, 'capture', { amount_to_capture: cents }),
+    capture: (reference, cents) =>
+      updatePayment(reference, 'capture', { amount_to_capture: cents }),
     // No reason is sent: it is passed on, and some processors take only fixed words.
-    release: reference => change(reference, 'cancel', {}),
+    release: reference => updatePayment(reference, 'cancel', {}),
 
     async refund({ reference, paymentReference, amountCents }) {
       const refund = { payment_id: paymentReference, refund_id: reference, amount: amountCents };
-      // The switch checks amount, age and count before the id, so a repeat of a paid refund can
-      // be refused for any of them. Only reading the refund tells the two apart.
-      const answer = await call('POST', '/refunds', refund)
-        .catch(error =>
-          error instanceof SwitchError && error.status === 400
-            ? call('GET', `/refunds/${reference}`)
-            : Promise.reject(error),
-        )
-        .catch(on([NOT_FOUND], () => ({ status: 'failed' })));
-      const { status } = refundAnswer.parse(answer);
+      const signal = createShortTimeout();
+      // Without `force_sync`, the switch does not ask the processor about a pending refund.
+      const findRefund = () =>
+        call('GET', `/refunds/${reference}?force_sync=true`, undefined, { signal }).catch(error =>
+          isMissing(error, 'Refund') ? { status: 'failed' } : Promise.reject(error),
+        );
+      // The switch validates age (422), amount and count (400) before `refund_id`, so a retry of a
+      // paid refund can be rejected for any of them. Only reading the refund tells the two apart.
+      const response = await call('POST', '/refunds', refund, { signal }).catch(error =>
+        isRejection(error) ? findRefund() : Promise.reject(error),
+      );
+      const { status } = refundAnswer.parse(response);
       if (status === 'succeeded') {
         return 'paid';
       }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { DeclineReason, GatewayPayment } from './cards';
 
-export const errorAnswer = z.object({ error: z.object({ code: z.string() }) });
+export const errorAnswer = z.object({ error: z.object({ code: z.string(), message: z.string() }) });
 
 // Parsing drops every other field, so the cardholder's name and address are never stored.
 const paymentAnswer = z.object({

@@ -49,7 +49,7 @@ async function twoSweeps() {
   await server.advance(30);
 }
 
-test.each(['hang', 'lose_answer', 'unavailable', 'answer_late'])(
+test.each(['hang', 'lose_answer', 'unavailable', 'locked', 'answer_late'])(
   'case 2: a refund of 50 that meets "%s" and is retried pays 50 in all',
   async fault => {
     const scene = await captured();
@@ -96,6 +96,32 @@ test('a refund that the bank refuses costs nobody, goes before the operator and 
   await twoSweeps();
   expect(paidBack(scene)).toEqual([10_000]);
 });
+
+test('a refund that the gateway rejects as too old opens a problem at once', async () => {
+  const sale = await captured();
+  const customerId = sale.customer.id;
+  server.cards.planFault({ operation: 'refund', fault: 'refund_too_old', customerId });
+
+  await refund(sale, '50');
+  await server.runDuties();
+
+  expect(await openProblemsWith(server, sale.order)).toEqual(['refund_failed']);
+});
+
+test.each(['refund_too_old', 'processor_missing'])(
+  'a paid refund is booked although its retry is rejected with "%s"',
+  async fault => {
+    const sale = await captured();
+    const customerId = sale.customer.id;
+    server.cards.planFault({ operation: 'refund', fault: 'lose_answer', customerId });
+    server.cards.planFault({ operation: 'refund', fault, customerId });
+
+    await refund(sale, '50', 'store');
+    await twoSweeps();
+
+    expect((await payoutsOf(sale.shop)).total.refundsCents).toBe(5000);
+  },
+);
 
 test('a refund that takes a day goes before the operator, until it is paid', async () => {
   const scene = await captured();
