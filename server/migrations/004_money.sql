@@ -76,6 +76,9 @@ create table refunds (
 create index on refunds (order_id);
 create index on refunds (due_at) where due_at is not null;
 
+-- The sum of the order's paid refunds, so that reading an order needs no join.
+alter table orders add column refunded_cents int not null default 0;
+
 -- The ledger.
 
 create type ledger_kind as enum (

@@ -1,6 +1,6 @@
 import type { Context } from '../core/context';
 import type { Transaction } from '../core/database';
-import { gatewayDuty } from './sweep';
+import { createGatewaySweep } from './sweep';
 import { CARD_REMOVALS_DUTY } from './timing';
 
 interface Removal {
@@ -36,7 +36,7 @@ export async function forgetCards(ctx: Context, tx: Transaction, userId: string)
   }
 }
 
-export const cardRemovalsDuty = gatewayDuty<Removal>(
+export const cardRemovalsDuty = createGatewaySweep<Removal>(
   CARD_REMOVALS_DUTY,
   `with due as materialized (
      select kind, token from card_removals where due_at <= $1

@@ -8,7 +8,7 @@ import { closeProblems, gatewayNote } from './closeProblems';
 import { post } from './ledger';
 import { lockOrderMoney, setPaymentStatus, type OrderMoney } from './orderMoney';
 import { uncollectedLines } from './postings';
-import { gatewayDuty } from './sweep';
+import { createGatewaySweep } from './sweep';
 import { LEASE_SECONDS, PAYMENTS_DUTY } from './timing';
 
 interface DuePayment {
@@ -128,7 +128,7 @@ async function settleHold(ctx: Context, gateway: CardGateway, due: DuePayment): 
 }
 
 /** Captures and voids. An attempt that is due while still authorizing has lost its checkout. */
-export const paymentsDuty = gatewayDuty<DuePayment>(
+export const paymentsDuty = createGatewaySweep<DuePayment>(
   PAYMENTS_DUTY,
   `update payment_records
    set state = case state when 'authorizing' then 'voiding' else state end,

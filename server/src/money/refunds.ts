@@ -10,7 +10,7 @@ import { post, type Party } from './ledger';
 import { lockOrderMoney, setPaymentStatus, type OrderMoney } from './orderMoney';
 import { refundLines } from './postings';
 import { newReference } from './reference';
-import { gatewayDuty } from './sweep';
+import { createGatewaySweep } from './sweep';
 import { REFUNDS_DUTY } from './timing';
 
 interface RefundRequest {
@@ -43,9 +43,10 @@ async function bookPaid(ctx: DeskContext, tx: Transaction, order: OrderMoney, re
   if (!(await close(tx, refund, 'paid'))) {
     return;
   }
-  if (before.inAll + amountCents === order.paidCents) {
-    await setPaymentStatus(ctx, tx, order.id, 'refunded');
-  }
+  const refundedCents = before.inAll + amountCents;
+  await tx.run('update orders set refunded_cents = $2 where id = $1', [order.id, refundedCents]);
+  const paymentStatus = refundedCents === order.paidCents ? 'refunded' : order.paymentStatus;
+  await setPaymentStatus(ctx, tx, order.id, paymentStatus);
   const userId = order.customerId;
   await queueNotice(ctx, tx, {
     userId,
@@ -130,7 +131,7 @@ async function payRefund(ctx: Context, gateway: CardGateway, refund: DueRefund):
   });
 }
 
-export const refundsDuty = gatewayDuty<DueRefund>(
+export const refundsDuty = createGatewaySweep<DueRefund>(
   REFUNDS_DUTY,
   `update refunds r set due_at = $2
    where id = any (array(

@@ -10,5 +10,3 @@ export const LEASE_SECONDS = 20;
 
 /** Card work that has not settled by then is put before the operator, and still retried. */
 export const LATE_MINUTES = 10;
-
-export const BATCH_SIZE = 20;

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { callerOf } from '@huacal/server/accounts/caller';
 import { holdOnCard } from '@huacal/server/money/checkout';
-import { afterAll, afterEach, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, afterEach, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { eventually, refusalOf } from '../../support/client';
 import { earningsOf, holdsOf, openProblemsWith, paymentBecomes } from '../../support/money';
 import {
@@ -239,6 +239,37 @@ test.each(['lose_answer', 'hang', 'unavailable'])(
     expect(holdsOf(server, customer)).toMatchObject([{ capturedAmount: order.totalCents }]);
   },
 );
+
+test('a hung capture does not delay the capture of a later delivery', async () => {
+  const slowSale = await orderAt(server, 'picked_up', byCard);
+  const laterSale = await orderAt(server, 'picked_up', byCard);
+  // The adapter's timeout would end a call that hangs in the stand-in, so this one hangs before it.
+  let endHungCall;
+  const capture = vi.spyOn(server.ctx.gateways.cards, 'capture');
+  capture.mockImplementationOnce(() => new Promise(resolve => (endHungCall = resolve)));
+  onTestFinished(() => {
+    capture.mockRestore();
+    endHungCall({ state: 'undecided', raw: null });
+  });
+  await act(slowSale.driver, 'deliverOrder', slowSale.order, {});
+  await eventually(() => endHungCall);
+
+  await act(laterSale.driver, 'deliverOrder', laterSale.order, {});
+
+  await paymentBecomes(laterSale, 'captured');
+  expect(atGateway(slowSale.customer)).toEqual(['requires_capture']);
+});
+
+test('a hold is not recorded as voided while the gateway lacks its processor account', async () => {
+  const { customer, order } = await orderAt(server, 'placed', byCard);
+  server.cards.planFault({ customerId: customer.id, fault: 'processor_missing', times: 1000 });
+  await act(customer, 'cancelOrder', order);
+
+  await pass(1, 660);
+
+  expect((await act(customer, 'getOrder', order)).paymentStatus).toBe('authorized');
+  expect(await openProblemsWith(server, order)).toEqual(['void_failed']);
+});
 
 test('case 4: an expired hold leaves the order delivered, its payment failed and the operator told', async () => {
   const scene = await orderAt(server, 'picked_up', byCard);
