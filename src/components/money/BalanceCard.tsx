@@ -27,20 +27,27 @@ export function BalanceCard({ holder, cents, movements = [] }: BalanceCardProps)
       </AppText>
       {movements.length > 0 && <Rule dashed />}
       {movements.map(movement => (
-        <MovementRow key={movement.id} {...movement} />
+        <MovementRow key={movement.id} holder={holder} movement={movement} />
       ))}
     </Card>
   );
 }
 
-function MovementRow({ kind, amountCents, orderCode, note, at }: Movement) {
+interface MovementRowProps extends Pick<BalanceCardProps, 'holder'> {
+  movement: Movement;
+}
+
+function MovementRow({ holder, movement }: MovementRowProps) {
+  const { kind, amountCents, orderCode, note, at } = movement;
   const { t } = useTranslation('money');
   const townTime = useTownTime();
   return (
     <Column accessible>
       <Row top>
         <AppText weight="medium" grow>
-          {t(`balance.kind.${kind}`)}
+          {t(
+            holder === 'store' && kind === 'refund' ? 'balance.netRefund' : `balance.kind.${kind}`,
+          )}
         </AppText>
         <AppText weight="bold" color={amountCents > 0 ? 'green' : 'ink'}>
           {amountCents > 0 ? '+' : ''}

@@ -11,6 +11,7 @@ import { EarningRow } from '../../components/money/EarningRow';
 import { EarningsSummary } from '../../components/money/EarningsSummary';
 import { HandoverSheet } from '../../components/money/HandoverSheet';
 import { PeriodStepper } from '../../components/money/PeriodStepper';
+import { SummarySkeleton } from '../../components/money/SummarySkeleton';
 import {
   Column,
   EmptyState,
@@ -20,7 +21,6 @@ import {
   RuledHeading,
   Screen,
   Segments,
-  SkeletonList,
   useBottomInset,
   usePullToRefresh,
 } from '../../components/shared';
@@ -51,7 +51,7 @@ export function EarningsScreen() {
   const items = week?.items.filter(item => view === 'week' || item.day === week.today) ?? [];
 
   const overview = (
-    <QueryView query={present}>
+    <QueryView query={present} skeleton={<SummarySkeleton />}>
       {standing => (
         <Column gap="md">
           <Segments
@@ -74,7 +74,7 @@ export function EarningsScreen() {
               onChange={setWeeksAgo}
             />
           )}
-          <QueryView query={shown} skeleton={<SkeletonList rows={3} />}>
+          <QueryView query={shown} skeleton={<SummarySkeleton />}>
             {loaded => (
               <EarningsSummary
                 label={t(view === 'today' ? 'earnings.earnedToday' : 'earnings.earned')}

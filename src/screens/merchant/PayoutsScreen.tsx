@@ -6,6 +6,7 @@ import { BalanceCard } from '../../components/money/BalanceCard';
 import { CashWithDrivers } from '../../components/money/CashWithDrivers';
 import { HandoverToAnswer } from '../../components/money/HandoverToAnswer';
 import { PeriodStepper } from '../../components/money/PeriodStepper';
+import { SummarySkeleton } from '../../components/money/SummarySkeleton';
 import { DayTakings, TakingsSummary } from '../../components/money/Takings';
 import {
   AppText,
@@ -15,7 +16,6 @@ import {
   RuledHeading,
   Screen,
   Segments,
-  SkeletonList,
 } from '../../components/shared';
 import { usePayouts } from '../../hooks/usePayouts';
 import type { ScreenProps } from '../../navigation/routes';
@@ -41,7 +41,7 @@ export function PayoutsScreen({ navigation }: ScreenProps<'Payouts'>) {
       header={<GlassHeader title={t('payouts.title')} back={false} />}
       onRefresh={() => Promise.all([present.refetch(), shown.refetch()])}
     >
-      <QueryView query={present}>
+      <QueryView query={present} skeleton={<SummarySkeleton />}>
         {standing => (
           <>
             {standing.handovers.map(handover => (
@@ -59,7 +59,7 @@ export function PayoutsScreen({ navigation }: ScreenProps<'Payouts'>) {
               ago={ago}
               onChange={chosen => show({ period, ago: chosen })}
             />
-            <QueryView query={shown} skeleton={<SkeletonList rows={3} />}>
+            <QueryView query={shown} skeleton={<SummarySkeleton />}>
               {payouts => <TakingsSummary payouts={payouts} />}
             </QueryView>
             {standing.holdings.length > 0 && <CashWithDrivers standing={standing} />}
