@@ -4,10 +4,13 @@ import { runOperator } from '@huacal/server/operator/program';
 import { devEnvironment } from '../../dev/server';
 
 /** Runs an operator's command on a test server's database, over connections of its own. */
-export async function runCommand(server, ...args) {
+export const runCommand = (server, ...args) => runCommandWithStdin(server, undefined, args);
+
+export async function runCommandWithStdin(server, stdin, args) {
   const [stdout, stderr] = [new PassThrough(), new PassThrough()];
   const printed = Promise.all([text(stdout), text(stderr)]);
   const exitCode = await runOperator(args, async () => devEnvironment(server.options).environment, {
+    stdin,
     stdout,
     stderr,
   });

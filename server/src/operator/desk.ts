@@ -1,4 +1,3 @@
-import type { Writable } from 'node:stream';
 import type { Command } from 'commander';
 import type { DeskContext, Environment } from '../core/context';
 import { openDatabase } from '../core/database';
@@ -6,6 +5,7 @@ import { liveThrough, type LiveCommand } from '../core/live';
 import { createLog } from '../core/log';
 import { relayToServers } from '../core/operatorEvents';
 import { audited } from './audit';
+import { confirmAmount, type Streams } from './confirmation';
 import { readServerSettings } from './serverSettings';
 import { asTable, type Outcome } from './table';
 
@@ -14,7 +14,9 @@ export type LoadEnvironment = () => Promise<Pick<Environment, 'databaseUrl' | 'c
 type Work<Args extends unknown[], Result> = (ctx: DeskContext, ...args: Args) => Promise<Result>;
 
 /** Makes commander actions. Each gets the context, then commander's arguments and options. */
-export function createDesk(loadEnvironment: LoadEnvironment, out: Writable) {
+export function createDesk(loadEnvironment: LoadEnvironment, streams: Streams) {
+  const out = streams.stdout;
+
   async function withContext(work: (ctx: DeskContext) => Promise<void>) {
     const { databaseUrl, clock } = await loadEnvironment();
     const log = createLog('warn', process.stderr);
@@ -54,7 +56,8 @@ export function createDesk(loadEnvironment: LoadEnvironment, out: Writable) {
       },
     /** Changes something, is audited, and prints what it returns. */
     change: <Args extends unknown[]>(work: Work<Args, Outcome>) =>
-      function (this: Command, ...args: Args) {
+      async function (this: Command, ...args: Args) {
+        await confirmAmount(this, streams);
         return withContext(async ctx =>
           print(ctx, this, await audited(ctx, this, () => work(ctx, ...args))),
         );

@@ -30,7 +30,7 @@ interface Blame {
   reason: string;
 }
 
-async function adjust(
+async function runAdjustment(
   ctx: DeskContext,
   amountCents: number,
   options: Blame & { to: Party; order?: string; store?: string; driver?: string },
@@ -38,10 +38,19 @@ async function adjust(
   if (options.to === options.bearer) {
     throw new DeskError('--to and --bearer must differ.');
   }
+  for (const party of ['store', 'driver'] as const) {
+    if (options[party] && party !== options.to && party !== options.bearer) {
+      throw new DeskError(`--${party} is given, but neither --to nor --bearer is ${party}.`);
+    }
+  }
   const order = options.order
     ? await readOrder(ctx.db, await orderIdOf(ctx.db, options.order))
     : undefined;
-  async function holderFor(party: Party) {
+  // --driver may differ from the order's, to pay a driver who was taken off it.
+  if (order && options.store && options.store !== order.storeId) {
+    throw new DeskError(`Order ${order.code} belongs to another store, ${order.store.name}.`);
+  }
+  async function findHolder(party: Party) {
     if (party === 'platform') {
       return null;
     }
@@ -52,8 +61,8 @@ async function adjust(
     await requireId(ctx.db, id, party);
     return accountHolder(ctx.db, id);
   }
-  const recipient = await holderFor(options.to);
-  const bearer = await holderFor(options.bearer);
+  const recipient = await findHolder(options.to);
+  const bearer = await findHolder(options.bearer);
   await adjustBalance(ctx, { recipient, bearer, amountCents, order, reason: options.reason });
   const balances = [];
   for (const holder of [recipient, bearer].filter(each => each !== null)) {
@@ -96,7 +105,7 @@ function addCorrections(program: Command, desk: Desk): void {
     .option('--driver <id>', 'the driver', idArgument)
     .requiredOption(...REASON)
     .option(...AGAIN)
-    .action(desk.change(adjust));
+    .action(desk.change(runAdjustment));
 
   program
     .command('allow-shortfall')

@@ -25,6 +25,19 @@ const VERDICTS = [
   ['suspend', 'suspended', 'stop a ROLE from taking orders'],
 ] as const;
 
+/** Refusing would shut down an approved store or driver, and let a suspended one apply again. */
+async function requireApplication(ctx: DeskContext, role: keyof typeof DECIDE_ON, id: string) {
+  const { approval } = await ctx.db.one<{ approval: string }>(
+    'select approval from stores where id = $1 union all select approval from drivers where user_id = $1',
+    [id],
+  );
+  if (approval === 'approved' || approval === 'suspended') {
+    throw new DeskError(
+      `That ${role} is ${approval}, so it has no application to refuse. See \`suspend-${role}\`.`,
+    );
+  }
+}
+
 function addVerdicts(program: Command, desk: Desk, role: keyof typeof DECIDE_ON): void {
   for (const [verb, approval, description] of VERDICTS) {
     const command = program
@@ -41,6 +54,9 @@ function addVerdicts(program: Command, desk: Desk, role: keyof typeof DECIDE_ON)
     command.action(
       desk.change(async (ctx, id: string, { reason }: { reason: string }) => {
         await requireUndeleted(ctx.db, id, role);
+        if (approval === 'refused') {
+          await requireApplication(ctx, role, id);
+        }
         const userId = await DECIDE_ON[role](
           ctx,
           id,
@@ -69,8 +85,8 @@ export function addPeopleCommands(program: Command, desk: Desk): void {
   program
     .command('find')
     .description('find people and stores')
-    .argument('<text>', 'a phone number, an id or part of a name')
-    .action(desk.report((ctx, text: string) => findPeople(ctx.db, text)));
+    .argument('<text...>', 'a phone number, an id or part of a name')
+    .action(desk.report((ctx, words: string[]) => findPeople(ctx.db, words.join(' '))));
 
   addVerdicts(program, desk, 'store');
   addVerdicts(program, desk, 'driver');

@@ -1,6 +1,6 @@
-import type { Writable } from 'node:stream';
 import { Command, CommanderError } from 'commander';
 import { Refusal } from '../core/refusal';
+import type { Streams } from './confirmation';
 import { createDesk, type LoadEnvironment } from './desk';
 import { DeskError, wordRefusal } from './errors';
 import { addMoneyCommands } from './moneyCommands';
@@ -8,20 +8,28 @@ import { addOrderCommands } from './orderCommands';
 import { addPeopleCommands } from './peopleCommands';
 import { addRecordCommands } from './recordCommands';
 
+// The errors that result when a shell takes `#K7M4QD` for the start of a comment.
+const MISSING_INPUT_CODES = [
+  'commander.missingArgument',
+  'commander.missingMandatoryOptionValue',
+  'commander.optionMissingArgument',
+];
+
 /** Runs one command and returns its exit code. Help needs no settings, so they load on use. */
 export async function runOperator(
   args: string[],
   loadEnvironment: LoadEnvironment,
-  { stdout, stderr }: { stdout: Writable; stderr: Writable },
+  streams: Streams,
 ): Promise<number> {
+  const { stdout, stderr } = streams;
   const program = new Command('npm run operator --')
     .description("The operator's desk. Every change is written to the audit table.")
-    .option('--json', 'print JSON, with amounts in centavos')
+    .option('--json', 'print JSON, with amounts in centavos; use `npm run -s`')
     .configureOutput({ writeOut: text => stdout.write(text), writeErr: text => stderr.write(text) })
     .configureHelp({ showGlobalOptions: true, subcommandTerm: command => command.name() })
     .showHelpAfterError('See: npm run operator -- help COMMAND')
     .exitOverride();
-  const desk = createDesk(loadEnvironment, stdout);
+  const desk = createDesk(loadEnvironment, streams);
   addPeopleCommands(program.commandsGroup('People:'), desk);
   addOrderCommands(program.commandsGroup('Orders:'), desk);
   addMoneyCommands(program.commandsGroup('Money:'), desk);
@@ -33,6 +41,9 @@ export async function runOperator(
     return 0;
   } catch (error) {
     if (error instanceof CommanderError) {
+      if (MISSING_INPUT_CODES.includes(error.code)) {
+        stderr.write('If you typed a #, leave it out: a shell drops it and all that follows.\n');
+      }
       return error.exitCode;
     }
     if (error instanceof Refusal || error instanceof DeskError) {

@@ -1,14 +1,34 @@
 import { open } from 'node:fs/promises';
 import { resolve } from 'node:path';
+import type { Writable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import type { DaySpan } from '@huacal/contract';
 import { Argument, type Command } from 'commander';
+import type { DeskContext } from '../core/context';
 import { exportSheet, sheets, type Sheet } from '../money/exports';
 import { choiceArgument, numberArgument } from './arguments';
 import { listAudit } from './audit';
 import type { Desk } from './desk';
 import { DeskError } from './errors';
 import { dayArgument } from './moneyArguments';
+
+/** Stops without an error when the reader closes `stdout` early, as `export ledger | head` does. */
+async function exportToStdout(
+  ctx: DeskContext,
+  sheet: Sheet,
+  span: Partial<DaySpan>,
+  stdout: Writable,
+) {
+  let isPipeClosed = false;
+  stdout.on('error', (error: NodeJS.ErrnoException) => {
+    isPipeClosed = error.code === 'EPIPE';
+  });
+  await exportSheet(ctx, sheet, span, stdout).catch(error => {
+    if (!isPipeClosed) {
+      throw error;
+    }
+  });
+}
 
 export function addRecordCommands(program: Command, desk: Desk): void {
   program
@@ -26,7 +46,7 @@ export function addRecordCommands(program: Command, desk: Desk): void {
           throw new DeskError('--from is after --to.');
         }
         if (!file) {
-          return exportSheet(ctx, sheet, span, desk.out);
+          return exportToStdout(ctx, sheet, span, desk.out);
         }
         // npm runs a script at the project's root; people mean the folder that they were in.
         const path = resolve(process.env.INIT_CWD ?? '', file);

@@ -45,6 +45,12 @@ test('a driver is found by number or name, and approved', async () => {
   expect((await driver.call('getDriver')).approved).toBe(true);
 });
 
+test('find accepts several words without quotes', async () => {
+  const { id } = await signIn(server, { name: 'Juana Inés Vega' });
+
+  expect(await operator(server, 'find', 'juana', 'ines')).toMatchObject([{ userId: id }]);
+});
+
 test.each(['placed', 'preparing', 'ready', 'picked_up'])(
   'an order is cancelled while %s',
   async stage => {

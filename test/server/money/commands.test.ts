@@ -1,9 +1,10 @@
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { Readable } from 'node:stream';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { exported, handOver, payoutsOf } from '../../support/money';
-import { operator, runCommand } from '../../support/operator';
+import { operator, runCommand, runCommandWithStdin } from '../../support/operator';
 import { act, onlineDriver, orderAt } from '../../support/orders';
 import { startTestServer } from '../../support/server';
 import { openStore } from '../../support/stores';
@@ -68,6 +69,18 @@ test.each([
   ['must differ', () => adjustment('5', 'platform')],
   ['Name the store', () => adjustment('5')],
   ['No store has the id', () => adjustment('5', 'store', '--store', scene.driver.id)],
+  [
+    'neither --to nor --bearer is driver',
+    () => adjustment('5', 'store', '--driver', scene.driver.id),
+  ],
+  [
+    'belongs to another store',
+    () => adjustment('5', 'store', '--order', scene.order.code, '--store', scene.order.id),
+  ],
+  ['If you typed a #', () => ['order']],
+  ['If you typed a #', () => ['refund']],
+  ['no application to refuse', () => ['refuse-store', scene.shop.store.id, '--reason', 'No']],
+  ['no application to refuse', () => ['refuse-driver', scene.driver.id, '--reason', 'No']],
   ['--bearer', () => ['refund', scene.order.code, '5', '--reason', 'Frío']],
   ['2027-01-31', () => ['export', 'orders', '--from', '2031-02-30']],
   ['after --to', () => ['export', 'ledger', '--from', '2031-03-02', '--to', '2031-03-01']],
@@ -80,6 +93,29 @@ test.each([
   expect(exitCode).toBe(1);
   expect(await exported(server, 'ledger')).toEqual(before);
 });
+
+test.each([
+  ['y\n', 5000],
+  [' Sí \n', 5000],
+  ['n\n', 0],
+  ['\n', 0],
+  ['', 0],
+])(
+  'at a terminal, the reply %j to the amount prompt moves %i centavos',
+  async (reply, expectedCents) => {
+    const shop = await openStore(server);
+    const stdin = Object.assign(Readable.from([reply]), { isTTY: true });
+
+    const { errors } = await runCommandWithStdin(
+      server,
+      stdin,
+      adjustment('50', 'store', '--store', shop.store.id),
+    );
+
+    expect(errors).toContain('adjust: is $50.00 the right amount?');
+    expect((await payoutsOf(shop)).balanceCents).toBe(expectedCents);
+  },
+);
 
 test('an export goes by business day, in pesos and town time', async () => {
   server.clock.set('2031-03-05T04:00:00-06:00');

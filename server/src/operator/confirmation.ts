@@ -1,0 +1,40 @@
+import { createInterface } from 'node:readline';
+import type { Readable, Writable } from 'node:stream';
+import { formatPesos } from '@huacal/contract';
+import type { Command } from 'commander';
+import { DeskError } from './errors';
+
+export interface Streams {
+  stdin?: Readable & { isTTY?: boolean };
+  stdout: Writable;
+  stderr: Writable;
+}
+
+/** Returns the value of the argument or option that `command` declares as `pesos`, if given. */
+function findAmountCents(command: Command): number | undefined {
+  const option = command.options.find(({ flags }) => flags.includes('<pesos>'));
+  const index = command.registeredArguments.findIndex(argument => argument.name() === 'pesos');
+  return option ? command.getOptionValue(option.attributeName()) : command.processedArgs[index];
+}
+
+async function readLine(input: Readable): Promise<string> {
+  const lines = createInterface({ input });
+  const { value = '' } = await lines[Symbol.asyncIterator]().next();
+  lines.close();
+  return value;
+}
+
+/**
+ * When `stdin` is a terminal, shows the parsed amount and throws unless the operator confirms it.
+ * A shell expands `$150` to `50`, which no parser can detect, and a ledger entry is permanent.
+ */
+export async function confirmAmount(command: Command, { stdin, stderr }: Streams): Promise<void> {
+  const amountCents = findAmountCents(command);
+  if (amountCents === undefined || !stdin?.isTTY) {
+    return;
+  }
+  stderr.write(`${command.name()}: is ${formatPesos(amountCents)} the right amount? (y/n) `);
+  if (!/^\s*(y|yes|s|s[ií])\s*$/i.test(await readLine(stdin))) {
+    throw new DeskError('Nothing was changed. Write the amount with no $.');
+  }
+}
