@@ -5,8 +5,11 @@ import { createHyperswitch } from '@huacal/server/gateways/hyperswitch';
 import { paymentOf } from '@huacal/server/gateways/hyperswitchAnswers';
 import { newReference } from '@huacal/server/money/reference';
 import Ajv from 'ajv';
+import { request as mockedRequest } from 'undici';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { startCardStandIn, submitCardPage } from '../../dev/cards';
+
+vi.mock('undici', () => ({ request: vi.fn() }));
 
 const { REFERENCE_DIR } = process.env;
 
@@ -136,28 +139,24 @@ describe.skipIf(!REFERENCE_DIR)(
     beforeAll(async () => {
       description = openDescription();
       standIn = await startCardStandIn();
-      const realFetch = fetch;
-      vi.stubGlobal('fetch', async (url, request) => {
-        const response = await realFetch(url, request);
-        if (request.headers?.['api-key']) {
-          const { pathname, searchParams } = new URL(url);
-          exchanges.push({
-            operation: description.operations.find(({ pattern }) =>
-              pattern.test(`${request.method} ${pathname}`),
-            ),
-            query: [...searchParams.keys()],
-            sent: request.body && JSON.parse(request.body),
-            answer: response.ok && (await response.clone().json()),
-          });
-        }
-        return response;
+      const { request: sendRequest } = await vi.importActual('undici');
+      mockedRequest.mockImplementation(async (url, options) => {
+        const { statusCode, body } = await sendRequest(url, options);
+        const responseBody = await body.json();
+        const { pathname, searchParams } = new URL(url);
+        exchanges.push({
+          operation: description.operations.find(({ pattern }) =>
+            pattern.test(`${options.method} ${pathname}`),
+          ),
+          query: [...searchParams.keys()],
+          sent: options.body && JSON.parse(options.body),
+          answer: statusCode < 300 && responseBody,
+        });
+        return { statusCode, body: Response.json(responseBody) };
       });
       await exercise(createHyperswitch(standIn), standIn);
     });
-    afterAll(() => {
-      vi.unstubAllGlobals();
-      return standIn?.close();
-    });
+    afterAll(() => standIn?.close());
 
     test('describes every call of the adapter, and the adapter uses each of its operations', () => {
       expect(new Set(exchanges.map(({ operation }) => operation?.name))).toEqual(

@@ -1,3 +1,4 @@
+import { request } from 'undici';
 import type { CardGateway, GatewayPayment } from './cards';
 import {
   cardListAnswer,
@@ -72,17 +73,17 @@ export function createHyperswitch(settings: HyperswitchSettings): CardGateway {
     body?: object,
     options: { signal?: AbortSignal; headers?: Record<string, string> } = {},
   ): Promise<unknown> {
-    const response = await fetch(base + path, {
+    const response = await request(base + path, {
       method,
       headers: { 'api-key': apiKey, 'Content-Type': 'application/json', ...options.headers },
       body: body && JSON.stringify(body),
       signal: options.signal ?? createShortTimeout(),
     });
-    if (response.ok) {
-      return response.json();
+    if (response.statusCode < 300) {
+      return response.body.json();
     }
-    const { data } = errorAnswer.safeParse(await response.json().catch(() => undefined));
-    throw new SwitchError(response.status, data?.error.code, data?.error.message);
+    const { data } = errorAnswer.safeParse(await response.body.json().catch(() => undefined));
+    throw new SwitchError(response.statusCode, data?.error.code, data?.error.message);
   }
 
   const findPayment = (reference: string, signal?: AbortSignal): Promise<GatewayPayment> =>

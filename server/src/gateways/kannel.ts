@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { request } from 'undici';
 import type { SmsGateway } from './sms';
 
 export interface KannelSettings {
@@ -52,7 +53,7 @@ export function createKannel({ url, username, password }: KannelSettings): SmsGa
       const parts = partsOf(text);
       const reference = getConcatenationReference(text);
       for (const [index, part] of parts.entries()) {
-        const response = await fetch(endpoint, {
+        const response = await request(endpoint, {
           method: 'POST',
           headers: {
             'Content-Type': 'text/plain; charset=UTF-8',
@@ -69,9 +70,9 @@ export function createKannel({ url, username, password }: KannelSettings): SmsGa
           body: part,
           signal: AbortSignal.timeout(TIMEOUT_MS),
         });
-        const responseBody = await response.text();
-        if (response.status !== 202) {
-          throw new Error(`Kannel returned HTTP ${response.status}: ${responseBody}`);
+        const responseBody = await response.body.text();
+        if (response.statusCode !== 202) {
+          throw new Error(`Kannel returned HTTP ${response.statusCode}: ${responseBody}`);
         }
       }
     },

@@ -1,3 +1,4 @@
+import { request } from 'undici';
 import type { PushGateway } from './push';
 
 export interface NtfySettings {
@@ -14,7 +15,7 @@ export function createNtfy({ url, token }: NtfySettings): PushGateway {
   return {
     async send(message) {
       // JSON and not headers, which garble accents.
-      const response = await fetch(url, {
+      const response = await request(url, {
         method: 'POST',
         headers: { Authorization: `Bearer ${token}`, 'Content-Type': 'application/json' },
         body: JSON.stringify({
@@ -27,9 +28,9 @@ export function createNtfy({ url, token }: NtfySettings): PushGateway {
         }),
         signal: AbortSignal.timeout(TIMEOUT_MS),
       });
-      const answer = await response.text();
-      if (!response.ok) {
-        throw new Error(`ntfy answered ${response.status}: ${answer}`);
+      const answer = await response.body.text();
+      if (response.statusCode >= 300) {
+        throw new Error(`ntfy answered ${response.statusCode}: ${answer}`);
       }
     },
   };
