@@ -63,6 +63,13 @@ create table products (
 create index on products (store_id, section_id) where not archived;
 create index on products using gin (search_text gin_trgm_ops) where not archived;
 
+-- Photo files that a crash could orphan. At due_at they are deleted unless a row references the URL.
+create table photo_cleanups (
+  id bigint primary key generated always as identity,
+  url text not null,
+  due_at timestamptz not null
+);
+
 -- Servers keep each menu by its version, so no write may leave the version behind.
 create function bump_menu_version() returns trigger language plpgsql as $$
 begin

@@ -1,7 +1,7 @@
 import type { Context } from '../core/context';
 import type { Transaction } from '../core/database';
 import { editMenu } from './menu';
-import { removePhotoFiles } from './photoFiles';
+import { removePhotosAfterCommit } from './photoFiles';
 import { setStorePictures } from './photos';
 
 /** The rows stay, because orders refer to them. The photos go. */
@@ -18,7 +18,8 @@ async function archiveProducts(
      returning was.photo_url`,
     [storeId, only.sectionId, only.productId],
   );
-  archived.forEach(({ photoUrl }) => tx.afterCommit(() => removePhotoFiles(ctx, photoUrl)));
+  const photoUrls = archived.map(({ photoUrl }) => photoUrl);
+  await removePhotosAfterCommit(ctx, tx, photoUrls);
 }
 
 export const archiveProduct = (ctx: Context, storeId: string, productId: string): Promise<void> =>

@@ -3,7 +3,7 @@ import { applyAsStore } from './application';
 import { archiveProduct, archiveSection } from './archive';
 import { serveMenu } from './menu';
 import { listNearbyStores, readStore } from './nearby';
-import { servePhotos } from './photoFiles';
+import { removeOrphanedPhotos, servePhotos } from './photoFiles';
 import { setProductPhoto, uploadProductPhoto, uploadStorePicture } from './photos';
 import { addProduct, updateProduct } from './products';
 import { listRatings } from './ratings';
@@ -46,5 +46,6 @@ export const stores = {
       importMenu(ctx, ownStoreId(call), call.file, { language: call.language, ...call.query }),
     exportMenu: (ctx, call) => exportMenu(ctx, ownStoreId(call), call.language),
   },
+  duties: [{ name: 'removeOrphanedPhotos', everySeconds: 600, run: removeOrphanedPhotos }],
   pages: servePhotos,
 } satisfies Subject;

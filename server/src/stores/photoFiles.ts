@@ -5,18 +5,22 @@ import { limits, thumbnailOf } from '@huacal/contract';
 import express, { Router } from 'express';
 import sharp, { type Sharp } from 'sharp';
 import type { Context } from '../core/context';
+import type { Sql, Transaction } from '../core/database';
 import { Refusal } from '../core/refusal';
+import { minutesAfter } from '../core/time';
 
 const PHOTOS_PATH = '/photos';
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 const QUALITY = limits.photo.quality * 100;
 const QUALITY_STEP = 15;
+/** Exceeds the longest possible delay between writing an upload's files and committing its URL. */
+const CLEANUP_DELAY_MINUTES = 60;
 
 /** The long edge of the small copy: about twice the widest that a list draws it. */
 const THUMBNAIL_EDGE = { product: 440, logo: 200, cover: 800 };
 export type PhotoKind = keyof typeof THUMBNAIL_EDGE;
 
-const fileOf = (ctx: Context, url: string) => join(ctx.photoDir, basename(url));
+const getFilePath = (ctx: Context, url: string) => join(ctx.photoDir, basename(url));
 
 function refuseAsNotJpeg(): never {
   throw new Refusal('photo_not_jpeg');
@@ -30,7 +34,16 @@ async function encodeWithinLimit(image: Sharp, quality = QUALITY): Promise<Buffe
     : jpeg;
 }
 
-/** Only pixels are kept: a phone's photo says where it was taken. Returns the photo's URL. */
+const scheduleCleanup = (ctx: Context, sql: Sql, urls: string[]) =>
+  sql.run('insert into photo_cleanups (url, due_at) select unnest($1::text[]), $2', [
+    urls,
+    minutesAfter(ctx.clock.now(), CLEANUP_DELAY_MINUTES),
+  ]);
+
+/**
+ * Re-encodes `upload` without metadata, which can include GPS coordinates, and returns its URL.
+ * The files are deleted after `CLEANUP_DELAY_MINUTES` unless the caller commits that URL.
+ */
 export async function savePhotoFiles(ctx: Context, kind: PhotoKind, upload: Buffer) {
   // Checked first, so that no decoder but the JPEG one ever reads an upload.
   if (!upload.subarray(0, JPEG_START.length).equals(JPEG_START)) {
@@ -53,18 +66,50 @@ export async function savePhotoFiles(ctx: Context, kind: PhotoKind, upload: Buff
   ]).catch(refuseAsNotJpeg);
 
   const url = `${PHOTOS_PATH}/${randomUUID()}.jpg`;
+  await scheduleCleanup(ctx, ctx.db, [url]);
   await mkdir(ctx.photoDir, { recursive: true });
   await Promise.all([
-    writeFile(fileOf(ctx, url), whole, { flush: true }),
-    writeFile(fileOf(ctx, thumbnailOf(url)), small, { flush: true }),
+    writeFile(getFilePath(ctx, url), whole, { flush: true }),
+    writeFile(getFilePath(ctx, thumbnailOf(url)), small, { flush: true }),
   ]);
   return url;
 }
 
-export async function removePhotoFiles(ctx: Context, url: string | null): Promise<void> {
-  const urls = url ? [url, thumbnailOf(url)] : [];
-  await Promise.all(urls.map(each => rm(fileOf(ctx, each), { force: true })));
+export async function removePhotoFiles(ctx: Context, urls: string[]): Promise<void> {
+  const paths = [...urls, ...urls.map(thumbnailOf)].map(url => getFilePath(ctx, url));
+  await Promise.all(paths.map(path => rm(path, { force: true })));
 }
+
+/** Removes the files of `urls` once `tx` commits. The scheduled cleanup covers a crash in between. */
+export async function removePhotosAfterCommit(
+  ctx: Context,
+  tx: Transaction,
+  urls: (string | null)[],
+): Promise<void> {
+  const nonNullUrls = urls.filter(url => url !== null);
+  await scheduleCleanup(ctx, tx, nonNullUrls);
+  tx.afterCommit(() => removePhotoFiles(ctx, nonNullUrls));
+}
+
+/**
+ * Runs the cleanups that are due. It never scans `photoDir`, so a server that starts on an empty or
+ * wrong database deletes nothing.
+ */
+export const removeOrphanedPhotos = (ctx: Context): Promise<void> =>
+  ctx.db.transaction(async tx => {
+    const orphans = await tx.rows<{ url: string }>(
+      `with due as (delete from photo_cleanups where due_at <= $1 returning url)
+       select url from due
+       where not exists (select from products where photo_url = url)
+         and not exists (select from stores where url in (logo_url, cover_url))`,
+      [ctx.clock.now()],
+    );
+    // Before the commit, so that a failure leaves the rows for the next run.
+    await removePhotoFiles(
+      ctx,
+      orphans.map(({ url }) => url),
+    );
+  });
 
 /** A new photo gets a new name, so phones may keep each for good. */
 export const servePhotos = (ctx: Context): Router =>

@@ -2,7 +2,7 @@ import type { Context } from '../core/context';
 import type { Transaction } from '../core/database';
 import { Refusal } from '../core/refusal';
 import { editMenu } from './menu';
-import { removePhotoFiles, savePhotoFiles } from './photoFiles';
+import { removePhotoFiles, removePhotosAfterCommit, savePhotoFiles } from './photoFiles';
 import { productOnMenu } from './products';
 
 export const setProductPhoto = (
@@ -14,7 +14,7 @@ export const setProductPhoto = (
   editMenu(ctx, storeId, async tx => {
     const before = await productOnMenu(tx, storeId, productId);
     await tx.run('update products set photo_url = $2 where id = $1', [productId, photoUrl]);
-    tx.afterCommit(() => removePhotoFiles(ctx, before.photoUrl));
+    await removePhotosAfterCommit(ctx, tx, [before.photoUrl]);
   });
 
 export async function uploadProductPhoto(
@@ -29,7 +29,7 @@ export async function uploadProductPhoto(
   } catch (error) {
     // After any other failure the commit may have gone through, and would need the files.
     if (error instanceof Refusal) {
-      await removePhotoFiles(ctx, photoUrl);
+      await removePhotoFiles(ctx, [photoUrl]);
     }
     throw error;
   }
@@ -59,9 +59,8 @@ export async function setStorePictures(
     logo,
     cover,
   ]);
-  for (const url of [before.logo, before.cover].filter(each => each !== logo && each !== cover)) {
-    tx.afterCommit(() => removePhotoFiles(ctx, url));
-  }
+  const replacedUrls = [before.logo, before.cover].filter(url => url !== logo && url !== cover);
+  await removePhotosAfterCommit(ctx, tx, replacedUrls);
   tx.afterCommit(() => ctx.live.send([before.ownerId], 'store:changed', {}));
 }
 

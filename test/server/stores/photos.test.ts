@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { limits, thumbnailOf } from '@huacal/contract';
+import { savePhotoFiles } from '@huacal/server/stores/photoFiles';
+import { setStorePictures } from '@huacal/server/stores/photos';
 import sharp from 'sharp';
-import { beforeAll, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { refusalOf } from '../../support/client';
 import { startTestServer } from '../../support/server';
 import { openStore, plainPicture } from '../../support/stores';
@@ -98,4 +100,42 @@ test('a photo for a product that is not on the menu leaves no file', async () =>
   const files = await readdir(server.ctx.photoDir);
   expect((await refusalOf(upload({ ...shop, products: [{ id: randomUUID() }] }))).status).toBe(404);
   expect(await readdir(server.ctx.photoDir)).toEqual(files);
+});
+
+describe('the cleanup of orphaned files', () => {
+  const CLEANUP_DELAY_SECONDS = 3600;
+
+  test('deletes a photo whose URL was never committed', async () => {
+    const url = await savePhotoFiles(server.ctx, 'product', jpeg);
+    await server.advance(CLEANUP_DELAY_SECONDS);
+    expect(await statuses(url)).toEqual([404, 404]);
+  });
+
+  test('keeps a photo whose upload may still commit', async () => {
+    const url = await savePhotoFiles(server.ctx, 'product', jpeg);
+    await server.advance(CLEANUP_DELAY_SECONDS / 2);
+    expect(await statuses(url)).toEqual([200, 200]);
+  });
+
+  test.each(['uploadProductPhoto', 'uploadStoreLogo', 'uploadStoreCover'])(
+    'keeps the photo that %s committed',
+    async route => {
+      const url = await upload(await openStore(server), jpeg, route);
+      await server.advance(CLEANUP_DELAY_SECONDS);
+      expect(await statuses(url)).toEqual([200, 200]);
+    },
+  );
+
+  test('deletes a removed photo whose after-commit deletion never ran', async () => {
+    const shop = await openStore(server);
+    const url = await upload(shop, jpeg, 'uploadStoreLogo');
+    await server.advance(CLEANUP_DELAY_SECONDS);
+    await server.ctx.db.transaction(tx =>
+      setStorePictures(server.ctx, { ...tx, afterCommit() {} }, shop.store.id, { logo: null }),
+    );
+    expect(await statuses(url)).toEqual([200, 200]);
+
+    await server.advance(CLEANUP_DELAY_SECONDS);
+    expect(await statuses(url)).toEqual([404, 404]);
+  });
 });
