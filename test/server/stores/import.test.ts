@@ -58,6 +58,7 @@ $;;;;
 Código,Departamento,Producto,Descripción,Costo,Precio de venta,Disponible
 2,Fiesta,Piñata,,800,"$1,250.50",agotado
 Total,,,,809,"$1,283.00",`,
+    'an abbreviated price heading': CLEAN.replace('price', 'P. Venta'),
     'tabs, and sections on rows of their own':
       'section\tname\tdescription\tprice\tavailable\nBebidas\n\tCafé de olla\tCon canela, piloncillo\t32.5000\nFiesta\n\tPiñata\t\t1 250,50\t0',
     'a workbook with a title': await workbook({
@@ -75,6 +76,31 @@ Total,,,,809,"$1,283.00",`,
   const menu = await shop.owner.call('getMenu', shop);
   expect(await send(shop, content)).toMatchObject({ added: 0, changed: 0, unchanged: 2 });
   expect(await shop.owner.call('getMenu', shop)).toEqual(menu);
+});
+
+describe('a blank section cell', () => {
+  const getSectionNames = async shop => (await menuRows(shop)).map(([section]) => section);
+
+  test('under a merged cell adds the product to the section above', async () => {
+    const shop = await storeWith('section,name,price\nLácteos,Leche,28\n,Queso,90\nPan,Bolillo,3');
+    expect(await getSectionNames(shop)).toEqual(['Lácteos', 'Lácteos', 'Pan']);
+  });
+
+  test('among rows that repeat their section adds the product to General', async () => {
+    const shop = await storeWith('section,name,price\nPan,Bolillo,3\nPan,Concha,9\n,Pilas,40');
+    expect(await getSectionNames(shop)).toEqual(['Pan', 'Pan', 'General']);
+  });
+
+  test('matches an existing product in any section', async () => {
+    const shop = await storeWith(CLEAN);
+    const report = await send(shop, 'section,name,price\nBebidas,Café de olla,35\n,Piñata,900');
+    expect(report).toMatchObject({ added: 0, changed: 2 });
+  });
+});
+
+test('a comma before three digits separates thousands when no row has a decimal comma', async () => {
+  const shop = await storeWith('name;price\nPastel;$1,250\nFlan;30.50');
+  expect((await menuRows(shop)).map(row => row[3])).toEqual([125000, 3050]);
 });
 
 describe('on a menu that has products', () => {
@@ -149,6 +175,7 @@ describe('what cannot be imported', async () => {
     ['tamal,25,', /also on row 3/],
     ['"Pastel,20,\nFlan,30,', /unpaired quotation mark/],
     ['JamÃ³n,20,', /damaged accents/],
+    ['#¡REF!,20,', /Name cell holds the formula error #¡REF!/],
     ['Pas\0tel,20,', /cannot be saved/],
     [`${'a'.repeat(121)},20,`, /Name: at most 120/],
   ])('the row %j is named with its cause, and nothing is saved', async (row, cause) => {
@@ -159,6 +186,19 @@ describe('what cannot be imported', async () => {
       `Nothing was imported. ${faults[0].message}`,
     );
     expect(await menuRows(shop)).toEqual(CLEAN_MENU);
+  });
+
+  test.each(['$1,250.50', '12,50'])(
+    'the unquoted price %s is not split into a price and a description',
+    async price => {
+      const error = await refusalOf(send(shop, `name,price,description\nPastel,${price}`));
+      expect(error.message).toContain(`Row 2: the comma in "${price}" splits the price`);
+    },
+  );
+
+  test('the price 12,500 is ambiguous when another row has a decimal comma', async () => {
+    const error = await refusalOf(send(shop, 'name;price\nAgua;12,500\nFlan;30,50'));
+    expect(error.message).toContain('Row 2: it is unclear whether the price "12,500"');
   });
 
   test('a cell that Excel turned into a date is named, with its sheet, in Spanish', async () => {

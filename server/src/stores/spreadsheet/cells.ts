@@ -23,6 +23,9 @@ export const FORMULA_START = /^'*[=+\-@]/;
 /** What is left of an accent once a file was opened in the wrong encoding and saved again. */
 const GARBLED = /\ufffd|[ÃÂ][\u0080-\u00bf‘“‰š]/;
 
+/** Excel's error values, in its English and Spanish editions. */
+const FORMULA_ERROR = /^#(N\/[AD]|[¡¿]?(REF|VALUE|VALOR|NAME|NOMBRE|DIV\/0|NUM|NULL|NULO)[!?])$/;
+
 const YES = /^(si|s|yes|y|true|verdadero|1|x|✓|✔|disponible|available|activo|hay|in stock)$/;
 const NO =
   /^(no|n|false|falso|0|agotad[oa]|no disponible|no hay|inactivo|sold out|unavailable|out of stock)$/;
@@ -32,15 +35,19 @@ export const plainForm = (text: string): string => foldText(text).replace(/ ?[.:
 
 export const isBlank = (cell: Cell | undefined): boolean => String(cell ?? '').trim() === '';
 
-function typedIn(column: Column, cell: Cell): string {
+function getCellText(column: Column, cell: Cell): string {
   if (cell instanceof Date) {
     throw new BadCell(causes.becameDate(columnTitles[column]));
   }
-  return String(cell ?? '').trim();
+  const text = String(cell ?? '').trim();
+  if (FORMULA_ERROR.test(text)) {
+    throw new BadCell(causes.formulaError(columnTitles[column], text));
+  }
+  return text;
 }
 
 export function readText<Text>(column: Column, cell: Cell, schema: z.ZodType<Text>): Text {
-  const typed = typedIn(column, cell);
+  const typed = getCellText(column, cell);
   if (GARBLED.test(typed)) {
     throw new BadCell(causes.garbled(typed));
   }
@@ -60,8 +67,17 @@ export function readText<Text>(column: Column, cell: Cell, schema: z.ZodType<Tex
 const UNROUNDED = /^\d+[.,]\d{4,}$/;
 const roundedCents = (pesos: number) => Math.round(Number((pesos * 100).toPrecision(12)));
 
-export function readPrice(cell: Cell): number {
-  const typed = typedIn('price', cell);
+const DECIMAL_COMMA = /\d,\d{1,2}\D*$/;
+const SINGLE_THOUSANDS_COMMA = /^\D*\d{1,3},\d{3}\D*$/;
+
+export const hasDecimalComma = (cell: Cell): boolean => DECIMAL_COMMA.test(String(cell));
+
+/** `12,500` is 12500, unless `usesDecimalComma` says that other rows write prices like `12,50`. */
+export function readPrice(cell: Cell, usesDecimalComma: boolean): number {
+  const typed = getCellText('price', cell);
+  if (usesDecimalComma && SINGLE_THOUSANDS_COMMA.test(typed)) {
+    throw new BadCell(causes.ambiguousPrice(typed));
+  }
   const isNumber = (typeof cell === 'number' && cell >= 0) || UNROUNDED.test(typed);
   const price = isNumber
     ? { cents: roundedCents(Number(typed.replace(',', '.'))) }
@@ -77,7 +93,7 @@ export function readPrice(cell: Cell): number {
 }
 
 export function readAvailable(cell: Cell): boolean | undefined {
-  const typed = typedIn('available', cell);
+  const typed = getCellText('available', cell);
   const word = plainForm(typed);
   if (word && !YES.test(word) && !NO.test(word)) {
     throw new BadCell(causes.notYesOrNo(typed));

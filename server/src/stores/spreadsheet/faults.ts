@@ -1,13 +1,13 @@
 import type { Bilingual, ImportFault, Language } from '@huacal/contract';
 
-export interface Place {
+export interface RowLocation {
   /** As the spreadsheet numbers it. */
   row: number;
   /** Given when several sheets were read. */
   sheet?: string;
 }
 
-export interface Fault extends Place {
+export interface Fault extends RowLocation {
   cause: Bilingual;
 }
 
@@ -17,7 +17,7 @@ const quoted = (text: string) => {
   return `"${letters.slice(0, QUOTED_LENGTH).join('')}${letters.length > QUOTED_LENGTH ? '…' : ''}"`;
 };
 
-const numberOf = ({ row, sheet }: Place) => (sheet ? `${row} (${sheet})` : row);
+const numberOf = ({ row, sheet }: RowLocation) => (sheet ? `${row} (${sheet})` : row);
 
 export const causes = {
   brokenQuotes: {
@@ -36,6 +36,14 @@ export const causes = {
   ambiguousPrice: (typed: string) => ({
     es: `no queda claro si el precio ${quoted(typed)} lleva miles o centavos. Escríbelo como 1250 o 1250.50.`,
     en: `it is unclear whether the price ${quoted(typed)} has thousands or cents. Write it like 1250 or 1250.50.`,
+  }),
+  splitPrice: (typed: string) => ({
+    es: `la coma de ${quoted(typed)} parte el precio en dos celdas. Escríbelo sin coma, o agrega una palabra a la descripción.`,
+    en: `the comma in ${quoted(typed)} splits the price into two cells. Write it with no comma, or add a word to the description.`,
+  }),
+  formulaError: (title: Bilingual, typed: string) => ({
+    es: `la celda de ${title.es} tiene el error de fórmula ${typed}`,
+    en: `the ${title.en} cell holds the formula error ${typed}`,
   }),
   notAPrice: (typed: string) => ({
     es: `${quoted(typed)} no es un precio en pesos.`,
@@ -65,7 +73,7 @@ export const causes = {
     es: `${title.es}: ${problem.es.toLowerCase()}.`,
     en: `${title.en}: ${problem.en.toLowerCase()}.`,
   }),
-  contradicts: (name: string, other: Place) => ({
+  contradicts: (name: string, other: RowLocation) => ({
     es: `${quoted(name)} también está en la fila ${numberOf(other)}, con otros datos.`,
     en: `${quoted(name)} is also on row ${numberOf(other)}, with other values.`,
   }),

@@ -20,7 +20,8 @@ const MEANINGS: Record<Column, RegExp> = {
   section: /^(seccion(es)?|sections?|categorias?|category|departamento|department)$/,
   name: new RegExp(`^(nombres?( del? ${PRODUCT}| ${PRODUCT})?|(${PRODUCT} ?)?name|${PRODUCT})$`),
   description: new RegExp(`^(descripcion( del? ${PRODUCT})?|(${PRODUCT} )?description|detalles?)$`),
-  price: /^(precios?( (de )?venta| (al )?publico| unitario)?|((unit|sale|selling) )?prices?)$/,
+  price:
+    /^(precios?( (de )?venta| (al )?publico| unitario)?|p (venta|publico|unitario)|((unit|sale|selling) )?prices?)$/,
   available: /^(disponibles?|disponibilidad|available|availability|in stock)$/,
 };
 

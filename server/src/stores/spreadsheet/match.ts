@@ -50,9 +50,9 @@ function pair(rows: ListedProduct[], namesakes: Product[]): (Match | Fault)[] {
       continue;
     }
     if (free.length > 1) {
-      faults.push({ ...listed.place, cause: causes.severalProducts(listed.name) });
+      faults.push({ ...listed.location, cause: causes.severalProducts(listed.name) });
     } else if (free.length === 0 && earlier) {
-      faults.push({ ...listed.place, cause: causes.contradicts(listed.name, earlier.place) });
+      faults.push({ ...listed.location, cause: causes.contradicts(listed.name, earlier.location) });
     } else {
       matches.push({ listed, product: free.pop() });
     }

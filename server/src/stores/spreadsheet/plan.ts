@@ -66,13 +66,13 @@ export function planImport(listing: Listing, menu: MenuSection[], language: Lang
     const values = { description, priceCents, available };
     if (priceCents === 0 && product?.priceCents !== 0) {
       // Tills write 0 for "no price yet", and nobody means to give those away.
-      faults.push({ ...listed.place, cause: causes.zeroPrice(name) });
+      faults.push({ ...listed.location, cause: causes.zeroPrice(name) });
     } else if (product) {
       const section = nameOfSection.get(product.sectionId) ?? '';
       updates.push({ ...values, id: product.id });
       changes.push({ ...values, name: product.name, section, before: valuesOf(product) });
     } else {
-      const section = sectionFor(listed.section);
+      const section = sectionFor(listed.section ?? listed.defaultSection);
       additions.push({ ...values, name, sectionId: section.id });
       changes.push({ ...values, name, section: section.name, before: null });
     }

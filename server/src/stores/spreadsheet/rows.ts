@@ -1,14 +1,16 @@
-import { limits, lineOfText, productForm } from '@huacal/contract';
+import { limits, lineOfText, parsePesos, productForm } from '@huacal/contract';
 import { Refusal } from '../../core/refusal';
-import { BadCell, isBlank, readAvailable, readPrice, readText } from './cells';
-import { causes, type Fault, type Place } from './faults';
+import { BadCell, hasDecimalComma, isBlank, readAvailable, readPrice, readText } from './cells';
+import { causes, type Fault, type RowLocation } from './faults';
 import { columnOf, columns, headerIndexOf, isHeader, type Cell, type Column } from './header';
 import { tooManyRows, type Sheet } from './sheets';
 
 /** A value that is undefined was not given, and stays as it is on the menu. */
 export interface ListedProduct {
-  place: Place;
+  location: RowLocation;
   section?: string;
+  /** The section for a new product whose `section` is undefined. Matching ignores it. */
+  defaultSection?: string;
   name: string;
   description?: string | null;
   priceCents: number;
@@ -24,6 +26,11 @@ export interface Listing {
 interface Header {
   width: number;
   indexOf: Map<Column, number>;
+}
+
+interface SheetFormat {
+  isCommaDelimited: boolean;
+  usesDecimalComma: boolean;
 }
 
 const sectionName = lineOfText(limits.sectionName, 0);
@@ -54,12 +61,27 @@ function hasSpilled(cells: Cell[], { width, indexOf }: Header): boolean {
   return cells.length > width && (isFilled(cells.slice(width)) || /^[\d.]+$/.test(afterPrice));
 }
 
-type RowReading = { product: Omit<ListedProduct, 'place'> } | { heading: string } | undefined;
+/** Rejects an unquoted `1,250.50` whose second half landed in an omitted description cell. */
+function checkPriceNotSplit(cells: Cell[], { indexOf }: Header): void {
+  const priceIndex = indexOf.get('price') ?? 0;
+  if (indexOf.get('description') !== priceIndex + 1) {
+    return;
+  }
+  const joined = cells.slice(priceIndex, priceIndex + 2).join(',');
+  if (!isBlank(cells[priceIndex + 1]) && 'cents' in parsePesos(joined)) {
+    throw new BadCell(causes.splitPrice(joined));
+  }
+}
 
-function readRow(cells: Cell[], header: Header): RowReading {
+type RowReading = { product: Omit<ListedProduct, 'location'> } | { heading: string } | undefined;
+
+function readRow(cells: Cell[], header: Header, format: SheetFormat): RowReading {
   const cell = (column: Column) => cells[header.indexOf.get(column) ?? -1] ?? null;
   if (hasSpilled(cells, header)) {
     throw new BadCell(causes.extraCells);
+  }
+  if (format.isCommaDelimited) {
+    checkPriceNotSplit(cells, header);
   }
   const labels = columns
     .filter(column => column !== 'price')
@@ -83,40 +105,70 @@ function readRow(cells: Cell[], header: Header): RowReading {
   const description = header.indexOf.has('description')
     ? readText('description', cell('description'), productForm.shape.description)
     : undefined;
-  const priceCents = readPrice(cell('price'));
+  const priceCents = readPrice(cell('price'), format.usesDecimalComma);
   const available = readAvailable(cell('available'));
   return { product: { section, name, description, priceCents, available } };
 }
 
-function readSheet({ rows, brokenRow }: Sheet, sheet: string | undefined, listing: Listing): void {
+function getSheetFormat({ rows, delimiter }: Sheet): SheetFormat {
+  const titles = rows[headerIndexOf(rows)] ?? [];
+  const priceIndex = titles.findIndex(title => columnOf(title) === 'price');
+  return {
+    isCommaDelimited: delimiter === ',',
+    usesDecimalComma: rows.some(cells => hasDecimalComma(cells[priceIndex] ?? null)),
+  };
+}
+
+/**
+ * A merged section cell has its value on its first row only. If two adjacent rows repeat a section,
+ * the cells are not merged, and a blank one means no section.
+ */
+function fillMergedSections(products: ListedProduct[]): ListedProduct[] {
+  const repeatsSection = products.some(
+    ({ section }, index) => section && section === products[index - 1]?.section,
+  );
+  if (repeatsSection) {
+    return products;
+  }
+  let defaultSection: string | undefined;
+  return products.map(product => {
+    defaultSection = product.section ?? defaultSection;
+    return { ...product, defaultSection };
+  });
+}
+
+function readSheet(sheet: Sheet, sheetName: string | undefined, listing: Listing): void {
+  const format = getSheetFormat(sheet);
+  const products: ListedProduct[] = [];
   let header: Header | undefined;
   let heading: string | undefined;
 
-  for (const [index, cells] of rows.entries()) {
-    const place = { row: index + 1, sheet };
+  for (const [index, cells] of sheet.rows.entries()) {
+    const location = { row: index + 1, sheet: sheetName };
     try {
-      if (index === brokenRow) {
+      if (index === sheet.brokenRow) {
         throw new BadCell(causes.brokenQuotes);
       }
       // A list that was printed, or pasted together, repeats its header.
       if (isHeader(cells)) {
-        header = readHeader(cells, place.row, listing.ignored);
+        header = readHeader(cells, location.row, listing.ignored);
         continue;
       }
-      const read = header && isFilled(cells) ? readRow(cells, header) : undefined;
+      const read = header && isFilled(cells) ? readRow(cells, header, format) : undefined;
       if (read && 'heading' in read) {
         heading = read.heading;
       } else if (read) {
         heading = read.product.section ? undefined : heading;
-        listing.products.push({ ...read.product, section: read.product.section ?? heading, place });
+        products.push({ ...read.product, section: read.product.section ?? heading, location });
       }
     } catch (error) {
       if (!(error instanceof BadCell)) {
         throw error;
       }
-      listing.faults.push({ ...place, cause: error.reason });
+      listing.faults.push({ ...location, cause: error.reason });
     }
   }
+  listing.products.push(...fillMergedSections(products));
 }
 
 /** Reads every sheet that has a header. */

@@ -7,6 +7,8 @@ import { readWorkbook } from './workbook';
 export interface Sheet {
   name: string;
   rows: Cell[][];
+  /** Undefined for an XLSX sheet. */
+  delimiter?: string;
   /** The index of a CSV row whose quotation marks do not pair up. */
   brokenRow?: number;
 }
@@ -54,7 +56,7 @@ function readCsv(file: Buffer): Sheet {
   if (data.length === MAX_LINES) {
     throw tooManyRows();
   }
-  return { name: '', rows: data, brokenRow: errors[0]?.row };
+  return { name: '', rows: data, delimiter, brokenRow: errors[0]?.row };
 }
 
 export async function readSheets(file: Buffer): Promise<Sheet[]> {
