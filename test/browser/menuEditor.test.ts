@@ -1,4 +1,5 @@
-import { menuRows, openStore } from '../support/stores';
+import sharp from 'sharp';
+import { menuRows, openStore, plainPicture } from '../support/stores';
 import { expect, test } from './support/fixtures';
 import { button } from './support/locators';
 import {
@@ -54,6 +55,64 @@ for (const restarts of [false, true]) {
     await expect.poll(async () => (await phone.read()).keptPhotos).toEqual([]);
   });
 }
+
+async function pickFromGallery(phone, buffer) {
+  const fileChooser = phone.waitForEvent('filechooser');
+  await button(phone, 'Gallery').click();
+  await (await fileChooser).setFiles({ name: 'photo.png', mimeType: 'image/png', buffer });
+}
+
+test('a large PNG from the gallery uploads as a JPEG of 1600 px', async ({ server, openPhone }) => {
+  const { shop, phone } = await openEditor(server, openPhone, { answers: { camera: 'blocked' } });
+  await productRow(phone, 'Tacos al pastor').click();
+  await pickFromGallery(phone, await plainPicture(3200, 2400).png().toBuffer());
+  await expect(button(phone, 'Remove photo')).toBeVisible();
+  await saveSheet(phone);
+
+  await expect(productRow(phone, 'Tacos al pastor').locator('img[src*="/photos/"]')).toBeVisible();
+  const { photoUrl } = await productNamed(shop, 'Tacos al pastor');
+  const response = await fetch(server.url + photoUrl);
+  const metadata = await sharp(await response.arrayBuffer()).metadata();
+  expect(metadata).toMatchObject({ format: 'jpeg', width: 1600, height: 1200 });
+});
+
+test('a gallery file that is not an image shows an error and keeps the form', async ({
+  server,
+  openPhone,
+}) => {
+  const { phone } = await openEditor(server, openPhone);
+  await button(phone, 'New product').click();
+  await field(phone, 'Name').fill('Tlayuda');
+  await pickFromGallery(phone, Buffer.from('not an image'));
+
+  await expect(phone.getByText("We couldn't use that photo")).toBeVisible();
+  await expect(field(phone, 'Name')).toHaveValue('Tlayuda');
+});
+
+test('a menu of 3,000 products can be edited offline after a restart', async ({
+  server,
+  openPhone,
+}) => {
+  const shop = await openStore(server, { products: [] });
+  const description = 'Descripción larga. '.repeat(26);
+  const rows = Array.from({ length: 3000 }, (_, index) => `Atún ${index},${description},20`);
+  const file = Buffer.from(['name,description,price', ...rows].join('\n'));
+  await shop.owner.call('importMenu', { params: shop.params, file });
+  const phone = await openPhone(shop.owner);
+  await openMenuTab(phone);
+  await expect(productRow(phone, 'Atún 0')).toBeVisible();
+
+  await phone.set({ airplane: true });
+  await phone.reload();
+  await openMenuTab(phone);
+  await phone.getByLabel('Search your menu').fill('atun 2999');
+  await phone.getByRole('switch', { name: 'Available: Atún 2999' }).click();
+  await expect(productRow(phone, 'Atún 2999')).toContainText(/pending/i);
+
+  await phone.set({ airplane: false });
+  await expect(productRow(phone, 'Atún 2999')).not.toContainText(/pending/i);
+  expect(await productNamed(shop, 'Atún 2999')).toMatchObject({ available: false });
+});
 
 test('a lost answer makes no second product, and a failed photo holds nothing up', async ({
   server,

@@ -4,15 +4,15 @@ import type { LocalFile } from '../../ports/files';
 import { api } from '../core/api';
 import { phone } from '../core/phone';
 import { queryClient } from '../core/queries';
-import { keepMenu, keptMenu } from './keptMenu';
+import { cacheMenu, readCachedMenu } from './menuCache';
 
 const QUIET_MS = 1_500;
 
 export const ownMenuQuery = (id: string) =>
   queryOptions({
     queryKey: ['ownMenu', id],
-    queryFn: ({ signal }) => api('getMenu', { params: { id }, signal }).then(keepMenu),
-    initialData: keptMenu,
+    queryFn: async ({ signal }) => cacheMenu(id, await api('getMenu', { params: { id }, signal })),
+    initialData: () => readCachedMenu(id),
     // An event or a reconnection says when to read it again.
     staleTime: Infinity,
   });

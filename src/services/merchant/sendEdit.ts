@@ -2,7 +2,7 @@ import { applyEdit, type StoreEdit } from '../../utils/storeEdit';
 import { api } from '../core/api';
 import { phone } from '../core/phone';
 import { queryClient } from '../core/queries';
-import { keepMenu } from './keptMenu';
+import { cacheMenu } from './menuCache';
 import { ownMenuQuery, refreshOwnMenuSoon } from './menu.service';
 import { refreshOwnStore, updateStore } from './store.service';
 
@@ -58,7 +58,8 @@ export async function sendEdit(storeId: string, edit: StoreEdit): Promise<void> 
     await queryClient.cancelQueries({ queryKey });
     queryClient.setQueryData(
       queryKey,
-      menu => menu && keepMenu({ ...menu, sections: applyEdit(menu.sections, taken, storeId) }),
+      menu =>
+        menu && cacheMenu(storeId, { ...menu, sections: applyEdit(menu.sections, taken, storeId) }),
     );
     refreshOwnMenuSoon();
   }
