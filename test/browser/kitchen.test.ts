@@ -1,6 +1,6 @@
 import { act, customerWithAddress, onlineDriver, orderAt, placeOrder } from '../support/orders';
 import { openStore } from '../support/stores';
-import { expect, test } from './support/fixtures';
+import { expect, sizes, test } from './support/fixtures';
 import { button } from './support/locators';
 
 const cardOf = (phone, order) => phone.getByRole('group', { name: `Order ${order.code}` });
@@ -30,6 +30,26 @@ test('acceptance 5: a placed order shows under New, rings and notifies', async (
   expect(await kitchen.accessFaults()).toEqual([]);
 });
 
+test('at 360×640, Accept of a three-line order is visible without scrolling', async ({
+  server,
+  openPhone,
+}) => {
+  const shop = await openStore(server);
+  const [tacos, drink] = shop.products;
+  const lines = [
+    { product: tacos, qty: 2, note: 'Sin cebolla' },
+    { product: tacos, qty: 1 },
+    { product: drink, qty: 1 },
+  ];
+  await placeOrder(await customerWithAddress(server), shop, { lines });
+  const kitchen = await openPhone(shop.owner, { size: sizes.small, language: 'es' });
+
+  await expect(kitchen.getByRole('switch', { name: 'Tienda abierta' })).toBeVisible();
+  const acceptBox = await button(kitchen, 'Aceptar · 20 min').boundingBox();
+  const tabBox = await kitchen.getByRole('tab', { name: 'Menú' }).boundingBox();
+  expect(acceptBox.y + acceptBox.height).toBeLessThanOrEqual(tabBox.y);
+});
+
 test('an order goes from New to Ready with its own minutes, extra time and a driver', async ({
   server,
   openPhone,
@@ -44,7 +64,7 @@ test('an order goes from New to Ready with its own minutes, extra time and a dri
   await expect(kitchen.getByRole('tab', { name: 'Preparing, 1', selected: true })).toBeVisible();
   await expect(card).toContainText('Looking for a driver');
 
-  await button(card, '10 more minutes').click();
+  await button(card, '+10 min').click();
   await expect(card.getByRole('timer', { name: '35 min left' })).toBeVisible();
   await button(card, 'Mark ready').click();
   await expect(kitchen.getByRole('tab', { name: 'Ready, 1', selected: true })).toBeVisible();

@@ -58,7 +58,6 @@ export function AcceptedOrderCard({ order }: { order: Order }) {
           {canMove(order, 'store', 'extend') && (
             <Button
               label={t('extend', { minutes })}
-              spokenLabel={t('extendSpoken', { minutes })}
               variant="quiet"
               onPress={() => extend.take({ fromPrepMinutes: prepMinutes ?? undefined })}
               {...extend.button}

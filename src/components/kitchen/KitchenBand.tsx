@@ -4,37 +4,51 @@ import Settings from 'lucide-react-native/icons/settings';
 import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useOpeningWords } from '../../hooks/useOpeningWords';
 import { useStoreSwitch } from '../../hooks/useOwnStore';
 import { showFailure } from '../../services/core/showFailure';
 import { useIsOnline } from '../../state/link';
 import { palette, radius, size } from '../../theme';
-import { Band, IconButton, Picture, ToggleRow } from '../shared';
+import { Band, Column, IconButton, Picture, Row, ToggleRow } from '../shared';
 
+/** In a short window the open switch replaces the store's name, to leave room for an order. */
 export function KitchenBand({ store }: { store?: OwnStore }) {
   const { t } = useTranslation('kitchen');
   const navigation = useNavigation();
+  const isShortWindow = useIsShortWindow();
+  const logo = (
+    <Picture
+      path={store?.logoUrl}
+      category={store?.category}
+      size={size.touch}
+      thumbnail
+      style={styles.logo}
+    />
+  );
+  const settingsButton = (
+    <IconButton
+      icon={Settings}
+      variant="brand"
+      label={t('settings')}
+      onPress={() => navigation.navigate('StoreSettings')}
+    />
+  );
+
+  if (store && isShortWindow) {
+    return (
+      <Band>
+        <Row>
+          <Column grow>
+            <OpenSwitch store={store} />
+          </Column>
+          {settingsButton}
+        </Row>
+      </Band>
+    );
+  }
   return (
-    <Band
-      title={store?.name ?? 'Huacal'}
-      leading={
-        <Picture
-          path={store?.logoUrl}
-          category={store?.category}
-          size={size.touch}
-          thumbnail
-          style={styles.logo}
-        />
-      }
-      trailing={
-        <IconButton
-          icon={Settings}
-          variant="brand"
-          label={t('settings')}
-          onPress={() => navigation.navigate('StoreSettings')}
-        />
-      }
-    >
+    <Band title={store?.name ?? 'Huacal'} leading={logo} trailing={settingsButton}>
       {store && <OpenSwitch store={store} />}
     </Band>
   );

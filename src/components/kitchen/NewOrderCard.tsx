@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useOrderStep } from '../../hooks/useOrderStep';
 import { useTownTime } from '../../hooks/useTownTime';
 import { ChatButton, OrderCard, OrderLines, PaymentTag } from '../order';
@@ -19,6 +20,7 @@ export function NewOrderCard({ order, isFirst }: { order: Order; isFirst: boolea
   const { t } = useTranslation('kitchen');
   const townTime = useTownTime();
   const isRoomy = useWindowDimensions().width >= ROOMY_WIDTH;
+  const isShortWindow = useIsShortWindow();
   const [minutes, setMinutes] = useState(FIRST_CHOICE);
   const accept = useOrderStep('acceptOrder', order.id, {
     done: t('accepted', { code: order.code }),
@@ -36,23 +38,7 @@ export function NewOrderCard({ order, isFirst }: { order: Order; isFirst: boolea
       <Rule dashed />
       <OrderLines items={order.items} />
       <Rule dashed />
-      <Row>
-        <Column grow>
-          <AppText variant="caption">
-            {t('youGet')}{' '}
-            <AppText variant="title" color="green">
-              {formatPesos(order.storeNetCents)}
-            </AppText>
-          </AppText>
-          <AppText variant="caption" color="muted">
-            {t('lessCommission', {
-              amount: formatPesos(order.subtotalCents),
-              percent: order.commissionBasisPoints / 100,
-            })}
-          </AppText>
-        </Column>
-        <ChatButton orderId={order.id} round />
-      </Row>
+      {!isShortWindow && <NetAmountRow order={order} />}
       <PrepMinutes minutes={minutes} onChange={setMinutes} />
       <Row top wrap>
         {canMove(order, 'store', 'reject') && <RejectOrder order={order} />}
@@ -66,7 +52,31 @@ export function NewOrderCard({ order, isFirst }: { order: Order; isFirst: boolea
           />
         )}
       </Row>
+      {isShortWindow && <NetAmountRow order={order} />}
     </OrderCard>
+  );
+}
+
+function NetAmountRow({ order }: { order: Order }) {
+  const { t } = useTranslation('kitchen');
+  return (
+    <Row>
+      <Column grow>
+        <AppText variant="caption">
+          {t('youGet')}{' '}
+          <AppText variant="title" color="green">
+            {formatPesos(order.storeNetCents)}
+          </AppText>
+        </AppText>
+        <AppText variant="caption" color="muted">
+          {t('lessCommission', {
+            amount: formatPesos(order.subtotalCents),
+            percent: order.commissionBasisPoints / 100,
+          })}
+        </AppText>
+      </Column>
+      <ChatButton orderId={order.id} round />
+    </Row>
   );
 }
 

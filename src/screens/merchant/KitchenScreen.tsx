@@ -50,7 +50,7 @@ export function KitchenScreen({ route }: ScreenProps<'Kitchen'>) {
         options={kitchenStages.map(value => ({
           value,
           label: t(`stage.${value}`),
-          count: board[value].filter(isInStore).length,
+          count: query.data && board[value].filter(isInStore).length,
         }))}
       />
       <QueryView query={query}>
