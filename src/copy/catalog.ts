@@ -199,6 +199,20 @@ export const catalog = bilingual(
       emptyHint: 'Tus clientes califican al recibir su pedido.',
       more: 'Ver más',
     },
+    withdrawal: {
+      action: 'Retirar solicitud',
+      title: '¿Retirar tu solicitud?',
+      confirm: 'Retirar',
+      store: {
+        hint: 'Si ya no quieres vender, o prefieres repartir',
+        message:
+          'Se borran los datos, el menú y las fotos de tu tienda. Después podrás solicitar de nuevo, para vender o para repartir.',
+      },
+      driver: {
+        hint: 'Si ya no quieres repartir, o prefieres vender',
+        message: 'Después podrás solicitar de nuevo, para repartir o para vender.',
+      },
+    },
     apply: {
       send: 'Enviar solicitud',
       pending: 'Solicitud en revisión',
@@ -431,6 +445,20 @@ export const catalog = bilingual(
       empty: 'No ratings yet',
       emptyHint: 'Customers rate an order once it arrives.',
       more: 'Show more',
+    },
+    withdrawal: {
+      action: 'Withdraw application',
+      title: 'Withdraw your application?',
+      confirm: 'Withdraw',
+      store: {
+        hint: 'If you no longer want to sell, or would rather drive',
+        message:
+          "Your store's details, menu and photos are deleted. You can then apply again, to sell or to drive.",
+      },
+      driver: {
+        hint: 'If you no longer want to drive, or would rather sell',
+        message: 'You can then apply again, to drive or to sell.',
+      },
     },
     apply: {
       send: 'Send application',

@@ -1,12 +1,18 @@
+import type { User } from '@huacal/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { onServerEvent } from '../services/core/connection';
+import { clearStoreData } from '../services/merchant/clearStoreData';
 import { keepSendingEdits } from '../services/merchant/edits.service';
 import { ownMenuQuery, refreshOwnMenuSoon } from '../services/merchant/menu.service';
 import { ownStoreQuery, refreshOwnStore } from '../services/merchant/store.service';
 
-/** Sends an owner's waiting edits, and holds store and menu ready for when the signal goes. */
-export function useStoreUpkeep(storeId: string | undefined): void {
+/**
+ * Sends the owner's queued edits, and prefetches the store and its menu for offline use.
+ * `store` is undefined until the account has loaded, and null if the account has no store.
+ */
+export function useStoreUpkeep(store: User['store'] | undefined): void {
+  const storeId = store?.id;
   const inBackground = { enabled: !!storeId, notifyOnChangeProps: [] };
   useQuery({ ...ownStoreQuery, ...inBackground });
   useQuery({ ...ownMenuQuery(storeId ?? ''), ...inBackground });
@@ -14,4 +20,9 @@ export function useStoreUpkeep(storeId: string | undefined): void {
   useEffect(() => onServerEvent('store:changed', refreshOwnStore), []);
   useEffect(() => onServerEvent('menu:changed', refreshOwnMenuSoon), []);
   useEffect(() => (storeId ? keepSendingEdits(storeId) : undefined), [storeId]);
+  useEffect(() => {
+    if (store === null) {
+      clearStoreData();
+    }
+  }, [store]);
 }

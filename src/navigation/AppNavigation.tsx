@@ -19,7 +19,7 @@ function SignedIn() {
   const { data: town, error: townError, refetch: refetchTown } = useQuery(townQuery);
   const resident = useMemo(() => me && town && { me, town }, [me, town]);
   useAccountUpdates(me?.id);
-  useStoreUpkeep(me?.store?.id);
+  useStoreUpkeep(me?.store);
 
   if (!resident) {
     const retry = () => Promise.all([refetchMe(), refetchTown()]);

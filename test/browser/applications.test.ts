@@ -1,6 +1,7 @@
 import { newPhone, signIn } from '../support/client';
 import { operator } from '../support/operator';
 import { customerWithAddress } from '../support/orders';
+import { openStore } from '../support/stores';
 import { expect, test } from './support/fixtures';
 import { button } from './support/locators';
 import { enterProductWithPhoto, field } from './support/menuEditor';
@@ -89,4 +90,42 @@ test('a driver applies, and sees a refusal and then the approval as they happen'
   await button(phone, 'Start delivering').click();
   await expect(phone.getByRole('tab', { name: 'Earnings' })).toBeVisible();
   expect((await beto.call('getDriver')).vehicle).toBe('bike');
+});
+
+test('a refused store applicant withdraws and applies as a driver', async ({
+  server,
+  openPhone,
+}) => {
+  const { owner, store } = await openStore(server, { approved: false });
+  await operator(server, 'refuse-store', store.id, '--reason', 'Falta el local');
+  const phone = await openPhone(owner);
+
+  await openFromProfile(phone, 'Withdraw application');
+  await expect(phone.getByRole('dialog')).toContainText('menu and photos are deleted');
+  await button(phone, 'Withdraw').click();
+  await phone.getByRole('button', { name: 'Become a driver' }).click();
+  await button(phone, 'Send application').click();
+
+  await expect(phone.getByText('Application under review')).toBeVisible();
+  expect(await owner.call('getMe')).toMatchObject({ store: null, driver: { approval: 'pending' } });
+});
+
+test('a withdrawal on another phone deletes the cached menu and the queued edits', async ({
+  server,
+  openPhone,
+}) => {
+  const { owner } = await openStore(server, { approved: false });
+  const phone = await openPhone(owner);
+  const readStorage = async () => JSON.stringify(await phone.stored());
+  await openFromProfile(phone, 'My store');
+  await button(phone, 'Build my menu').click();
+  await button(phone, 'New product').click();
+  await phone.set({ airplane: true });
+  await enterProductWithPhoto(phone, 'Tlayuda', '95');
+  expect(await readStorage()).toContain('Tlayuda');
+
+  await owner.call('withdrawApplication');
+  await phone.set({ airplane: false });
+
+  await expect.poll(readStorage).not.toMatch(/Tlayuda|Tacos al pastor/);
 });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { approval, cents, id, lineOfText, optionalText, timestamp } from '../fields';
+import { approval, cents, id, lineOfText, optionalText, timestamp, type Approval } from '../fields';
 import { point } from '../geo';
 import { opening, weekHours } from '../hours';
 import { limits } from '../limits';
@@ -72,6 +72,9 @@ const storeRating = z.object({
 });
 export type StoreRating = z.infer<typeof storeRating>;
 
+export const isWithdrawable = (status: Approval): boolean =>
+  status === 'pending' || status === 'refused';
+
 /** Photo URLs are paths on the server. Lists show the small copy. */
 export const thumbnailOf = (photoUrl: string): string => photoUrl.replace(/\.jpg$/, '.small.webp');
 
@@ -114,6 +117,11 @@ export const storeRoutes = {
     reply: ownStore,
     status: 201,
   }),
+  withdrawApplication: route({
+    method: 'delete',
+    path: '/me/application',
+    summary: 'Withdraw a pending or refused application to sell or drive; a store loses its menu',
+  }),
   getOwnStore: route({
     method: 'get',
     path: '/me/store',
@@ -151,6 +159,11 @@ export const storeRefusals = {
     status: 409,
     es: 'Ya tienes una tienda registrada.',
     en: 'You already have a store.',
+  },
+  application_not_withdrawable: {
+    status: 409,
+    es: 'Esta solicitud ya no se puede retirar: fue aprobada, está suspendida o tiene pedidos.',
+    en: 'This application can no longer be withdrawn: it is approved, suspended or has orders.',
   },
   driver_cannot_sell: {
     status: 409,

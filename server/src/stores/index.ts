@@ -12,6 +12,7 @@ import { addSection, updateSection } from './sections';
 import { updateStore } from './settings';
 import { exportMenu } from './spreadsheet/export';
 import { importMenu } from './spreadsheet/import';
+import { withdrawApplication } from './withdrawal';
 
 export const stores = {
   handlers: {
@@ -23,6 +24,7 @@ export const stores = {
       await applyAsStore(ctx, caller.userId, body);
       return readOwnStore(ctx, caller.userId);
     },
+    withdrawApplication: (ctx, { caller }) => withdrawApplication(ctx, caller.userId),
     getOwnStore: (ctx, { caller }) => readOwnStore(ctx, caller.userId),
     async updateStore(ctx, call) {
       await updateStore(ctx, ownStoreId(call), call.body);

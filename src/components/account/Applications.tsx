@@ -1,3 +1,4 @@
+import { isWithdrawable } from '@huacal/contract';
 import { useNavigation } from '@react-navigation/native';
 import Motorbike from 'lucide-react-native/icons/motorbike';
 import Store from 'lucide-react-native/icons/store';
@@ -6,6 +7,7 @@ import { useResident } from '../../hooks/useResident';
 import { switchRole, useRole } from '../../state/role';
 import { Banner, ListRow, RuledHeading, Tag } from '../shared';
 import { RowGroup } from './RowGroup';
+import { WithdrawApplicationRow } from './WithdrawApplicationRow';
 
 const WORK = [
   { role: 'store', icon: Store, screen: 'StoreApplication' },
@@ -58,6 +60,7 @@ export function Applications() {
           trailing={<Tag label={t(`approval.${approval}`)} tone={TONES[approval]} />}
           onPress={approval === 'suspended' ? undefined : open}
         />
+        {isWithdrawable(approval) && <WithdrawApplicationRow role={applied.role} />}
       </RowGroup>
       {approval !== 'approved' && (
         <Banner

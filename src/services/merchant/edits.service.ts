@@ -105,6 +105,8 @@ export function discardEdit({ key, edit }: QueuedEdit): void {
   sendWaitingEdits();
 }
 
+export const discardAllEdits = (): void => drop(() => true);
+
 /** Sends the queue now and at each reconnection, until the returned function is called. */
 export function keepSendingEdits(ownStoreId: string): () => void {
   storeId = ownStoreId;

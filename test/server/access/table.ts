@@ -82,6 +82,7 @@ export const access = {
   getStore: signedIn(({ shop }) => ({ params: shop.params })),
   getMenu: signedIn(({ shop }) => ({ params: shop.params })),
   applyAsStore: signedIn(({ server }) => ({ body: storeApplication(server) })),
+  withdrawApplication: signedIn(),
   getOwnStore: only(['owner', 'otherStore'], 'placed', () => ({})),
   updateStore: onStore({ body: { isOpen: false } }),
   uploadStoreLogo: onStore({ file: jpeg }),

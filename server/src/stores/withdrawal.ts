@@ -1,0 +1,56 @@
+import { isWithdrawable } from '@huacal/contract';
+import { holdAccount } from '../accounts/holdAccount';
+import { readUser } from '../accounts/users';
+import type { Context } from '../core/context';
+import type { Transaction } from '../core/database';
+import { Refusal } from '../core/refusal';
+import { unlistStoreOf } from './archive';
+
+/** The operator can refuse a store or driver that already traded, and accounting needs its row. */
+async function hasAccountingRecords(tx: Transaction, userId: string, storeId?: string) {
+  const rowCount = await tx.run(
+    `select from orders where driver_id = $1 or store_id = $2
+     union all
+     select from ledger_entries where driver_id = $1 or store_id = $2
+     limit 1`,
+    [userId, storeId],
+  );
+  return rowCount > 0;
+}
+
+async function deleteStore(ctx: Context, tx: Transaction, ownerId: string, storeId: string) {
+  // Locks the store against concurrent menu edits, and removes its photo files.
+  await unlistStoreOf(ctx, tx, ownerId);
+  await tx.run('delete from products where store_id = $1', [storeId]);
+  await tx.run('delete from menu_sections where store_id = $1', [storeId]);
+  await tx.run('delete from stores where id = $1', [storeId]);
+}
+
+/**
+ * Deletes the pending or refused store or driver application of `userId`, who may then apply for
+ * either role. Does nothing if there is no application, so the request is safe to repeat.
+ */
+export const withdrawApplication = (ctx: Context, userId: string): Promise<void> =>
+  ctx.db.transaction(async tx => {
+    // The operator's decisions lock the same row, so none can commit after the check below.
+    await holdAccount(tx, userId);
+    const { store, driver } = await readUser(tx, userId);
+    const application = store ?? driver;
+    if (!application) {
+      return;
+    }
+    if (
+      !isWithdrawable(application.approval) ||
+      (await hasAccountingRecords(tx, userId, store?.id))
+    ) {
+      throw new Refusal('application_not_withdrawable');
+    }
+
+    if (store) {
+      await deleteStore(ctx, tx, userId, store.id);
+    } else {
+      await tx.run('delete from drivers where user_id = $1', [userId]);
+    }
+    await tx.run(`update users set roles = '{customer}' where id = $1`, [userId]);
+    tx.afterCommit(() => ctx.live.send([userId], 'account:changed', {}));
+  });
