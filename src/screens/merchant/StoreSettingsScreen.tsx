@@ -26,7 +26,7 @@ function SettingsForm({ saved }: { saved: OwnStore }) {
     <Chip
       icon={Star}
       label={store.rating.average.toFixed(1)}
-      spokenLabel={t('ratings.title')}
+      spokenLabel={`${t('ratings.title')}, ${store.rating.average.toFixed(1)}`}
       onPress={() => navigation.navigate('StoreRatings')}
     />
   );
