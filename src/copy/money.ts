@@ -34,6 +34,7 @@ export const money = bilingual(
       earlier: 'Periodo anterior',
       later: 'Periodo siguiente',
       dayEnds: 'El día cierra a las 4:00 de la mañana.',
+      bestDay: 'Mejor día',
       weekdays: 'lu ma mi ju vi sá do',
     },
     earnings: {
@@ -154,6 +155,7 @@ export const money = bilingual(
       earlier: 'Earlier period',
       later: 'Later period',
       dayEnds: 'The day closes at 4:00 in the morning.',
+      bestDay: 'Best day',
       weekdays: 'mo tu we th fr sa su',
     },
     earnings: {

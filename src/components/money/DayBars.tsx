@@ -8,8 +8,8 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../hooks/useLanguage';
-import { palette, radius, size, space } from '../../theme';
-import { AppText, Row } from '../shared';
+import { palette, radius, space } from '../../theme';
+import { AppText, Column, Row } from '../shared';
 
 interface DayBarsProps {
   label: string;
@@ -19,73 +19,91 @@ interface DayBarsProps {
   partsOf: (day: BusinessDay) => { cents: number; color: string }[];
 }
 
-const TALLEST = 72;
-const WEEK = 7;
+const MAX_BAR_HEIGHT = 72;
+const DAYS_PER_WEEK = 7;
 
-/** `850`, `1.2k`: it has to fit over a bar. */
-function roughPesos(cents: number): string {
+/** Formats `cents` as `850` or `1.2k`, which fits over a bar. */
+function formatCompactPesos(cents: number): string {
   const pesos = Math.round(cents / 100);
   return pesos < 1000
     ? String(pesos)
     : `${Number((pesos / 1000).toFixed(pesos < 10_000 ? 1 : 0))}k`;
 }
 
-/** One rounded bar a day. A week shows every amount; a month, only its best day's. */
+/** One rounded bar a day. A month's bars are too narrow for labels, so it names only its best day. */
 export function DayBars({ label, span, today, partsOf }: DayBarsProps) {
   const { t } = useTranslation('money');
   const language = useLanguage();
   const bars = daysIn(span).map(day => {
     const parts = partsOf(day);
-    return { day, parts, cents: parts.reduce((sum, part) => sum + part.cents, 0) };
+    const cents = parts.reduce((sum, part) => sum + part.cents, 0);
+    return { day, parts, cents };
   });
-  const most = Math.max(1, ...bars.map(bar => bar.cents));
-  const best = bars.find(bar => bar.cents === most);
-  const isWeek = bars.length <= WEEK;
-  const names = isWeek
-    ? t('period.weekdays').split(' ')
-    : bars.map((_, index) => (index % WEEK === 0 ? String(index + 1) : ' '));
-  const spoken = bars
-    .filter(bar => bar.cents !== 0)
-    .map(bar => `${formatBusinessDay(bar.day, language)}: ${formatPesos(bar.cents)}`);
+  const maxCents = Math.max(1, ...bars.map(bar => bar.cents));
+  const tallestBar = bars.find(bar => bar.cents === maxCents);
+  const isWeek = bars.length <= DAYS_PER_WEEK;
+  const weekdays = t('period.weekdays').split(' ');
+  const describeBar = ({ day, cents }: (typeof bars)[number]) =>
+    `${formatBusinessDay(day, language)}: ${formatPesos(cents)}`;
+  const descriptions = bars.filter(bar => bar.cents !== 0).map(describeBar);
 
   return (
-    <Row
-      accessible
-      role="img"
-      aria-label={[label, ...spoken].join('. ')}
-      gap={isWeek ? 'sm' : 'xxs'}
-      style={styles.chart}
-    >
-      {bars.map((bar, index) => {
-        const words = {
-          variant: 'tag',
-          color: bar.day === today ? 'brandText' : 'muted',
-          align: 'center',
-          maxFontSizeMultiplier: 1.2,
-          style: styles.words,
-        } as const;
-        return (
-          <View key={bar.day} style={styles.day}>
-            {bar.cents > 0 && (isWeek || bar === best) && (
-              <AppText {...words}>{roughPesos(bar.cents)}</AppText>
+    <Column gap="xs" accessible role="img" aria-label={[label, ...descriptions].join('. ')}>
+      <Row gap={isWeek ? 'sm' : 'xxs'} style={styles.chart}>
+        {bars.map(({ day, parts, cents }, index) => (
+          <View key={day} style={styles.day}>
+            {isWeek && cents > 0 && (
+              <ChartLabel text={formatCompactPesos(cents)} isToday={day === today} />
             )}
             <View
-              style={[styles.bar, { height: Math.max(space.xs, (TALLEST * bar.cents) / most) }]}
+              style={[
+                styles.bar,
+                { height: Math.max(space.xs, (MAX_BAR_HEIGHT * cents) / maxCents) },
+              ]}
             >
-              {bar.parts.map(({ cents, color }) => (
+              {parts.map(part => (
                 <View
-                  key={color}
-                  style={{ flexGrow: Math.max(0, cents), backgroundColor: color }}
+                  key={part.color}
+                  style={{ flexGrow: Math.max(0, part.cents), backgroundColor: part.color }}
                 />
               ))}
             </View>
-            <AppText {...words} caps>
-              {names[index]}
-            </AppText>
+            {isWeek && <ChartLabel text={weekdays[index]} isToday={day === today} caps />}
           </View>
-        );
-      })}
-    </Row>
+        ))}
+      </Row>
+      {!isWeek && (
+        <Row spread>
+          {[1, Math.ceil(bars.length / 2), bars.length].map(dayOfMonth => (
+            <ChartLabel key={dayOfMonth} text={String(dayOfMonth)} />
+          ))}
+        </Row>
+      )}
+      {!isWeek && tallestBar && (
+        <AppText variant="caption" color="muted">
+          {t('period.bestDay')} · {describeBar(tallestBar)}
+        </AppText>
+      )}
+    </Column>
+  );
+}
+
+interface ChartLabelProps {
+  text: string | undefined;
+  isToday?: boolean;
+  caps?: boolean;
+}
+
+function ChartLabel({ text, isToday, caps }: ChartLabelProps) {
+  return (
+    <AppText
+      variant="tag"
+      color={isToday ? 'brandText' : 'muted'}
+      maxFontSizeMultiplier={1.2}
+      caps={caps}
+    >
+      {text}
+    </AppText>
   );
 }
 
@@ -98,5 +116,4 @@ const styles = StyleSheet.create({
     backgroundColor: palette.skeleton,
     overflow: 'hidden',
   },
-  words: { width: size.disc },
 });
