@@ -21,6 +21,9 @@ export async function hasOpenBalance(sql: Sql, userId: string): Promise<boolean>
        or exists (
          select from cash_holdings where (driver_id = $1 or store_id = (table own)) and cents <> 0)
        or exists (
+         select from orders
+         where customer_id = $1 and status = 'delivered' and payment_status = 'failed')
+       or exists (
          select from refunds r
          where due_at is not null and $1 = (select customer_id from orders where id = r.order_id)
        ) as is_open`,

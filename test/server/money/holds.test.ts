@@ -285,6 +285,15 @@ test('case 4: an expired hold leaves the order delivered, its payment failed and
   );
 });
 
+test('a customer whose capture failed has an open balance', async () => {
+  const sale = await orderAt(server, 'picked_up', byCard);
+  server.cards.expireHold(holdsOf(server, sale.customer)[0].id);
+  await act(sale.driver, 'deliverOrder', sale.order, {});
+  await paymentBecomes(sale, 'failed');
+
+  expect((await sale.customer.call('previewDeletion')).hasOpenBalance).toBe(true);
+});
+
 test('a long outage goes before the operator once, and clears itself when the capture succeeds', async () => {
   const scene = await orderAt(server, 'picked_up', byCard);
   plan(scene.customer, 'capture', 'unavailable', { times: 1000 });
