@@ -84,7 +84,7 @@ export const account = bilingual(
       confirm: 'Eliminar',
       blocked: 'Podrás eliminar tus datos en cuanto termine.',
       moneyOwed:
-        'Solo el operador conservará tu nombre y número hasta saldarlo, 30 días como máximo.',
+        'Solo el operador conservará tu nombre y número hasta saldarlo, {{days}} días como máximo.',
       confirmAnyway: 'Eliminar igual',
       done: 'Eliminamos tus datos',
     },
@@ -168,7 +168,7 @@ export const account = bilingual(
       confirm: 'Delete',
       blocked: 'You can delete your data as soon as it ends.',
       moneyOwed:
-        'Only the operator keeps your name and number until it is settled, 30 days at most.',
+        'Only the operator keeps your name and number until it is settled, {{days}} days at most.',
       confirmAnyway: 'Delete anyway',
       done: 'Your data was deleted',
     },

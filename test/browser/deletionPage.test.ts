@@ -50,6 +50,14 @@ test('a confirmation left open runs out', async ({ page, server }) => {
   expect((await person.call('getMe')).id).toBe(person.id);
 });
 
+test('reloading the page after a deletion shows the same result', async ({ page, server }) => {
+  await proveNumber(page, server, await signIn(server));
+  await page.getByRole('button', { name: 'Delete my data' }).click();
+  await page.getByRole('status').waitFor();
+  await page.reload();
+  await expect(page.getByRole('status')).toHaveText('Done: your data is deleted.');
+});
+
 test.describe('in Spanish', () => {
   test.use({ locale: 'es-MX' });
 

@@ -62,6 +62,16 @@ test('someone who owes money is told before deleting', async ({ server, openPhon
   await expect(driver.call('getMe')).rejects.toMatchObject({ status: 401 });
 });
 
+test.describe('with DELETION_DAYS at 7', () => {
+  test.use({ serverOptions: { rules: { deletionDays: 7 } } });
+
+  test('the deletion dialog states that limit', async ({ server, openPhone }) => {
+    const phone = await openProfile(openPhone, (await orderAt(server, 'delivered')).driver);
+    await button(phone, 'Request data deletion').click();
+    await expect(dialog(phone)).toContainText('7 days at most');
+  });
+});
+
 for (const airplane of [false, true]) {
   test(`signing out ${airplane ? 'offline' : 'online'} leaves nothing of the account`, async ({
     server,

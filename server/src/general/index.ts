@@ -4,7 +4,7 @@ import { html, sendPage } from '../core/page';
 import { PreparedReply } from '../core/preparedReply';
 import type { Subject } from '../core/subject';
 import { describeApi } from './openApi';
-import { privacyNotice } from './privacyNotice';
+import { buildPrivacyNotice } from './privacyNotice';
 
 export const general = {
   handlers: {
@@ -29,7 +29,9 @@ export const general = {
       deletionDays: rules.deletionDays,
       operator: { name: operator.name, contact: operator.contact },
     }),
-    getPrivacyNotice: async (ctx, { language }) => ({ sections: privacyNotice(ctx, language) }),
+    getPrivacyNotice: async (ctx, { language }) => ({
+      sections: buildPrivacyNotice(ctx, language),
+    }),
   },
   pages(ctx) {
     let description: PreparedReply<object> | undefined;
@@ -40,7 +42,7 @@ export const general = {
       })
       .get('/privacy', (req, res) => {
         const language = languageOf(req.headers['accept-language']);
-        const sections = privacyNotice(ctx, language).map(
+        const sections = buildPrivacyNotice(ctx, language).map(
           ({ title, body }) =>
             html`<h2>${title}</h2>
               <p>${body}</p>`,

@@ -1,8 +1,8 @@
 import type { Bilingual, Language } from '@huacal/contract';
 import type { Context } from '../core/context';
 
-/** Whoever changes what is collected or kept changes this text too. */
-export function privacyNotice({ operator, rules }: Context, language: Language) {
+/** Update this text with any change to the data that the server or the app stores. */
+export function buildPrivacyNotice({ operator, rules, publicUrl }: Context, language: Language) {
   const sections: Bilingual<[title: string, body: string][]> = {
     es: [
       [
@@ -11,7 +11,7 @@ export function privacyNotice({ operator, rules }: Context, language: Language) 
       ],
       [
         'Qué guardamos',
-        'Tu número, nombre, idioma, ajustes de avisos y, si lo das, tu correo. Tus direcciones con su ubicación, pedidos, notas, mensajes, reportes y calificaciones. Un identificador al azar de tu teléfono y otro para enviarte avisos. De una tienda: ubicación, horario, menú, fotos y ventas. De un repartidor: vehículo, última ubicación, ganancias y efectivo.',
+        'Tu número, nombre, idioma, ajustes de avisos y, si lo das, tu correo. Tus direcciones con su ubicación, pedidos, notas, mensajes, reportes y calificaciones. Un identificador al azar de tu teléfono, otro para enviarte avisos y la fecha de tu último acceso. Tus avisos, hasta 3 días. Las decisiones y notas del operador sobre tu cuenta y tus pedidos. De una tienda: ubicación, horario, menú, fotos y ventas. De un repartidor: vehículo, última ubicación, ganancias y efectivo.',
       ],
       [
         'Para qué',
@@ -19,19 +19,27 @@ export function privacyNotice({ operator, rules }: Context, language: Language) 
       ],
       [
         'Ubicación',
-        'Si eres cliente, la usamos para buscar tiendas y solo la guardamos en una dirección tuya. Si eres repartidor, se envía mientras estás en línea, aun con el teléfono bloqueado; guardamos solo la última, y la ve el cliente del pedido que llevas.',
+        'Si eres cliente, la usamos para buscar tiendas y solo la guardamos en tus direcciones y en los pedidos que van a ellas. Si eres repartidor, se envía mientras estás en línea o llevas un pedido, aun con el teléfono bloqueado; guardamos solo la última, y la ve el cliente de ese pedido.',
       ],
       [
         'Quién ve qué',
-        'La tienda ve tu nombre, pedido y calificación. El repartidor ve tu colonia y, al aceptar, tu nombre y dirección. Los tres ven el chat. Ninguno ve tu número; el operador sí. Las llamadas no se graban. La compañía telefónica recibe tu número para entregarte los SMS.',
+        'La tienda y tu repartidor ven tu nombre, colonia, pedido y calificación; solo el repartidor ve tu dirección, hasta que termina el pedido. Los repartidores cercanos ven la colonia y los importes. Los tres del pedido ven el chat, y el nombre y vehículo del repartidor. Ninguno ve tu número; el operador puede verlo todo. Las llamadas no se graban. La compañía telefónica recibe tu número para entregarte los SMS.',
       ],
       [
         'Tarjetas',
         'Escribes tu tarjeta en la página de pagos del operador, que la pasa a su procesador. Huacal guarda solo la marca, los últimos cuatro dígitos, una referencia y el resultado de cada cobro.',
       ],
       [
+        'En tu teléfono',
+        'Para funcionar sin señal, la app guarda tu sesión, perfil, direcciones, carrito, pedidos, mensajes y cuentas, y el menú y las fotos por enviar de tu tienda. Al cerrar sesión se borran; quedan el idioma, el identificador al azar y las fotos públicas de los menús. El micrófono se usa solo en llamadas. A las fotos que subes les quitamos la ubicación.',
+      ],
+      [
         'Eliminar tus datos',
-        `Pídelo en Perfil, sin pedidos en curso. Borramos al momento tu número, nombre, correo, direcciones, notas, mensajes, comentarios y tarjeta. Los importes y productos de los pedidos, y el nombre y lugar de una tienda, se conservan sin tus datos, por contabilidad. Si hay dinero pendiente, solo el operador conserva tu nombre y número hasta saldarlo, ${rules.deletionDays} días como máximo. Una huella ilegible de tu número y de tu red dura un día, para limitar el envío de códigos.`,
+        `Pídelo en Perfil o en ${publicUrl}/delete-account, sin pedidos en curso. Borramos al momento tu número, nombre, correo, direcciones, ubicación, notas, mensajes, comentarios, fotos y tarjeta. Si hay dinero pendiente, solo el operador conserva tu nombre y número hasta saldarlo, ${rules.deletionDays} días como máximo. Sus notas sobre ti se borran en ese mismo plazo.`,
+      ],
+      [
+        'Qué queda después',
+        'Por contabilidad y sin tus datos: fechas, productos, distancias, importes y estrellas de los pedidos; nombre, lugar, horario y menú de una tienda; el tipo de vehículo de un repartidor. Una huella ilegible de tu número y de tu red dura un día, para limitar el envío de códigos. Los respaldos del operador duran hasta 30 días.',
       ],
       [
         'Tus derechos',
@@ -45,7 +53,7 @@ export function privacyNotice({ operator, rules }: Context, language: Language) 
       ],
       [
         'What we keep',
-        'Your number, name, language, notification settings and, if you give it, your e-mail. Your addresses with their pins, orders, notes, messages, reports and ratings. One random identifier for your phone and another for notifications. For a store: location, hours, menu, photos and sales. For a driver: vehicle, last position, earnings and cash.',
+        'Your number, name, language, notification settings and, if you give it, your e-mail. Your addresses with their pins, orders, notes, messages, reports and ratings. One random identifier for your phone, another for notifications, and when you last used the app. Your notifications, for up to 3 days. The operator’s decisions and notes on your account and orders. For a store: location, hours, menu, photos and sales. For a driver: vehicle, last position, earnings and cash.',
       ],
       [
         'What for',
@@ -53,19 +61,27 @@ export function privacyNotice({ operator, rules }: Context, language: Language) 
       ],
       [
         'Location',
-        "A customer's location is used to find stores, and is kept only in an address that you save. A driver's is sent while online, even with the phone locked; we keep only the last one, and the customer of the order being carried sees it.",
+        "A customer's location is used to find stores, and is kept only in the addresses that you save and the orders sent to them. A driver's is sent while online or on a delivery, even with the phone locked; we keep only the last one, and that order's customer sees it.",
       ],
       [
         'Who sees what',
-        'The store sees your name, order and rating. The driver sees your neighbourhood and, after accepting, your name and address. All three see the chat. None sees your number; the operator does. Calls are not recorded. The phone company receives your number to deliver texts.',
+        'The store and your driver see your name, neighbourhood, order and rating; only the driver sees your address, until the order ends. Nearby drivers see the neighbourhood and the amounts. All three on an order see the chat, and the driver’s name and vehicle. None sees your number; the operator can see everything. Calls are not recorded. The phone company receives your number to deliver texts.',
       ],
       [
         'Cards',
         "You type your card on the operator's payment page, which passes it to its processor. Huacal keeps only the brand, the last four digits, a reference and the result of each charge.",
       ],
       [
+        'On your phone',
+        'To work without signal, the app stores your sign-in, profile, addresses, cart, orders, messages and balances, and your store’s menu and unsent photos. Signing out erases them; the language, the random identifier and public menu photos stay. The microphone is used only in calls. We remove the location from photos that you upload.',
+      ],
+      [
         'Deleting your data',
-        `Ask in Profile, with no active order. We erase your number, name, e-mail, addresses, notes, messages, comments and card at once. Orders' amounts and products, and a store's name and place, are kept without your details, for accounting. If money is still owed, only the operator keeps your name and number until it is settled, ${rules.deletionDays} days at most. An unreadable fingerprint of your number and network lasts a day, to limit how many codes are sent.`,
+        `Ask in Profile or at ${publicUrl}/delete-account, with no active order. We erase your number, name, e-mail, addresses, position, notes, messages, comments, photos and card at once. If money is still owed, only the operator keeps your name and number until it is settled, ${rules.deletionDays} days at most. Their notes on you are erased within that same limit.`,
+      ],
+      [
+        'What stays afterwards',
+        'For accounting, and without your details: orders’ dates, products, distances, amounts and stars; a store’s name, place, hours and menu; a driver’s kind of vehicle. An unreadable fingerprint of your number and network lasts a day, to limit how many codes are sent. The operator’s backups last up to 30 days.',
       ],
       [
         'Your rights',

@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useDeletion } from '../../hooks/useDeletion';
-import { useMe } from '../../hooks/useMe';
+import { useResident } from '../../hooks/useResident';
 import { palette } from '../../theme';
 import { Banner, Dialog, ListRow } from '../shared';
 
@@ -12,7 +12,7 @@ const ICONS = { plain: Trash, blocked: Hourglass, moneyOwed: HandCoins };
 
 export function DeletionRow() {
   const { t } = useTranslation('account');
-  const me = useMe();
+  const { me, town } = useResident();
   const deletion = useDeletion();
   const { question } = deletion;
   const isBlocked = question === 'blocked';
@@ -39,7 +39,9 @@ export function DeletionRow() {
         busy={deletion.isDeleting}
         error={deletion.error}
       >
-        {question === 'moneyOwed' && <Banner message={t('deletion.moneyOwed')} />}
+        {question === 'moneyOwed' && (
+          <Banner message={t('deletion.moneyOwed', { days: town.deletionDays })} />
+        )}
         {!isBlocked && me.store && <Banner message={t('deletion.store')} />}
       </Dialog>
     </>
