@@ -1,8 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import Share from 'react-native-share';
 import type { Files } from '../src/ports/files';
-import { keptPhoto } from './keptPhotos';
+import { getExportDirectory, getPendingPhoto } from './accountFiles';
 
 export const files: Files = {
   async pickSpreadsheet() {
@@ -16,16 +16,15 @@ export const files: Files = {
   },
 
   async toForm(field, { uri, name, mimeType }) {
-    const photo = keptPhoto(name);
+    const photo = getPendingPhoto(name);
     const form = new FormData();
     form.append(field, { uri: photo.exists ? photo.uri : uri, name, type: mimeType });
     return form;
   },
 
   async shareFile({ name, mimeType, text }) {
-    // On Android, react-native-share can hand out files from the cache only.
-    const file = new File(Paths.cache, name);
-    file.create({ overwrite: true });
+    const file = new File(getExportDirectory(), name);
+    file.create({ intermediates: true, overwrite: true });
     file.write(text);
     await Share.open({ url: file.uri, type: mimeType, failOnCancel: false });
   },

@@ -9,5 +9,6 @@ export interface Camera {
   /** The photo comes back within the upload limits, as a private copy that survives a restart. */
   pick(source: PhotoSource): Promise<PhotoPick>;
   discard(file: LocalFile): Promise<void>;
+  /** Deletes every photo, and the copies of imported and exported files. */
   discardAll(): Promise<void>;
 }
