@@ -2,6 +2,7 @@ import notifee, { AndroidForegroundServiceType as ServiceType } from '@notifee/r
 import { AppState, Platform } from 'react-native';
 import type { BackgroundNeed, BackgroundWork } from '../../src/ports/background';
 import { isPermitted } from '../permissions';
+import { setWakeLockHeld } from '../wakeLock';
 import { inOrder, show } from './show';
 
 /** Android crashes a service whose type needs a permission that the app lacks. */
@@ -42,6 +43,7 @@ export function registerBackgroundWork(): BackgroundWork {
       if (wanted.length === 0 || AppState.currentState === 'active') {
         running = wanted;
       }
+      setWakeLockHeld(running.length > 0);
       if (running.length > 0) {
         await show('background', {
           id: 'background',

@@ -116,6 +116,16 @@ test('Expo modules and the libraries with set-up of their own are wired in', () 
   expect(folders.filter(folder => !existsSync(folder))).toEqual([]);
 });
 
+test('the native module that platform/wakeLock.ts calls is registered', () => {
+  const [, moduleName, methodName] = /NativeModules\.(\w+)\.(\w+)/.exec(
+    read('platform/wakeLock.ts'),
+  );
+  const readKotlin = name => read(`${MAIN}/java/mx/huacal/app/${name}.kt`);
+  expect(readKotlin('WakeLockModule')).toContain(`NAME = "${moduleName}"`);
+  expect(readKotlin('WakeLockModule')).toContain(`@ReactMethod\n  fun ${methodName}(`);
+  expect(readKotlin('MainApplication')).toContain('add(WakeLockPackage())');
+});
+
 test('only a debug build starts from the dev entry', () => {
   const entryOf = variant =>
     namesIn(`android/app/src/${variant}/res/values/strings.xml`, /"js_entry".*>(.+)</g);

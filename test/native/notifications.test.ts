@@ -9,7 +9,7 @@ const text = { title: 'Pedido nuevo', body: '#K7M4QD' };
 const notice = (kind, id = kind) => ({ ...text, id, kind, role: 'customer', orderId: 'order-1' });
 const [LOCATION, MICROPHONE, SPECIAL_USE] = [8, 128, 2 ** 30];
 
-let native, appState, events, isPermitted, tray, listenForTaps, alarm, background;
+let native, wakeLock, appState, events, isPermitted, tray, listenForTaps, alarm, background;
 const shown = () => native.displayNotification.mock.calls.map(([notification]) => notification);
 
 beforeEach(() => {
@@ -24,6 +24,7 @@ beforeEach(() => {
     getNotificationSettings: jest.fn(async () => ({ authorizationStatus: 1 })),
     getDisplayedNotifications: jest.fn(async () => []),
   };
+  wakeLock = NativeModules.WakeLock = { setHeld: jest.fn() };
   appState = Object.assign(AppState, { currentState: 'active' });
   events = DeviceEventEmitter;
   ({ isPermitted } = require('../../platform/permissions'));
@@ -154,4 +155,10 @@ test('a notice does not restart a silenced alarm', async () => {
   await alarm.silence();
   await jest.advanceTimersByTimeAsync(60_000);
   expect(shown().map(({ id }) => id)).toEqual(['alarm', 'order-1/chat_message']);
+});
+
+test('the wake lock is held only while the foreground service runs', async () => {
+  await background.keepAlive(['listening'], text);
+  await background.keepAlive([], text);
+  expect(wakeLock.setHeld.mock.calls).toEqual(isAndroid ? [[true], [false]] : []);
 });
