@@ -76,6 +76,13 @@ test('the menu of another store is not returned', () => {
   expect(readCachedMenu(randomUUID())).toBeUndefined();
 });
 
+test('an unchanged menu is not written again', () => {
+  const menu = cacheMenu(STORE_ID, createMenu(1));
+  disk.clear();
+  cacheMenu(STORE_ID, menu);
+  expect(disk.size).toBe(0);
+});
+
 test('a smaller menu removes the chunks that it no longer needs', () => {
   cacheMenu(STORE_ID, createMenu(3000));
   cacheMenu(STORE_ID, createMenu(1));

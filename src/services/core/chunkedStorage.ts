@@ -46,6 +46,9 @@ export const chunkedStorage = {
   },
 
   async setItem(name: string, value: string): Promise<void> {
+    if (chunkedStorage.getItem(name) === value) {
+      return;
+    }
     const chunks = splitIntoChunks(value);
     const header = `${phone().device.randomId()} ${chunks.length}\n`;
     const writes = chunks.map((chunk, index) =>
