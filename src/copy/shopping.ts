@@ -6,7 +6,7 @@ export const shopping = bilingual(
     products_other: '{{count}} productos',
     home: {
       deliverTo: 'Entregar en {{label}}',
-      whereTo: '¿A dónde lo llevamos?',
+      whereTo: '¿Dónde entregamos?',
       here: 'Tu ubicación actual',
       addAddress: 'Agrega tu dirección',
       account: 'Mi cuenta',

@@ -1,14 +1,18 @@
 import { useEffect, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
+
+// The events that KeyboardAvoidingView uses, so that both change the layout in one frame.
+const SHOW_EVENT = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
+const HIDE_EVENT = Platform.OS === 'ios' ? 'keyboardWillHide' : 'keyboardDidHide';
 
 export function useIsKeyboardUp(): boolean {
-  const [isUp, setUp] = useState(() => Keyboard.isVisible());
+  const [isVisible, setIsVisible] = useState(() => Keyboard.isVisible());
   useEffect(() => {
-    const listeners = [
-      Keyboard.addListener('keyboardDidShow', () => setUp(true)),
-      Keyboard.addListener('keyboardDidHide', () => setUp(false)),
+    const subscriptions = [
+      Keyboard.addListener(SHOW_EVENT, () => setIsVisible(true)),
+      Keyboard.addListener(HIDE_EVENT, () => setIsVisible(false)),
     ];
-    return () => listeners.forEach(listener => listener.remove());
+    return () => subscriptions.forEach(subscription => subscription.remove());
   }, []);
-  return isUp;
+  return isVisible;
 }

@@ -15,3 +15,15 @@ export const lettering = {
   display: { fontFamily: fonts.bold, fontSize: 32, lineHeight: 38, letterSpacing: -0.5 },
   hero: { fontFamily: fonts.bold, fontSize: 36, lineHeight: 44, letterSpacing: -0.5 },
 } as const;
+
+/** The limit of the system font scale. Larger variants grow less, so the size order is kept. */
+export const maxFontScales: Record<keyof typeof lettering, number> = {
+  tag: 1.5,
+  caption: 1.6,
+  body: 1.6,
+  title: 1.5,
+  heading: 1.3,
+  amount: 1.25,
+  display: 1.15,
+  hero: 1.1,
+};

@@ -1,6 +1,6 @@
-import { seedDemo } from '../screens/demo';
-import { runTour } from '../screens/runTour';
-import { tours } from '../screens/tours';
+import { seedDemo } from '../screens/demoServer';
+import { flows } from '../screens/flows';
+import { runFlow } from '../screens/runFlow';
 import { expect, test } from './support/fixtures';
 
 let demo;
@@ -9,10 +9,16 @@ test.beforeAll(async () => {
 });
 test.afterAll(() => demo?.remove());
 
-for (const tour of Object.keys(tours)) {
-  test(`every screen of the ${tour} tour is sound on a small phone`, async ({ browser }) => {
-    const builtDir = process.env.HUACAL_BUILT_DIR;
-    const options = { browser, demo, builtDir, language: 'es', viewNames: ['360x640'] };
-    expect(await runTour(tour, options)).toEqual([]);
+// Spanish has the longer texts, and 360×640 is the smallest supported screen.
+for (const flowName of Object.keys(flows)) {
+  test(`the ${flowName} screens have no layout or accessibility violation`, async ({ browser }) => {
+    const violations = await runFlow(flowName, {
+      browser,
+      demo,
+      buildDirectory: process.env.HUACAL_BUILT_DIR,
+      language: 'es',
+      viewportNames: ['360x640', 'large-text'],
+    });
+    expect(violations).toEqual([]);
   });
 }

@@ -1,82 +1,82 @@
-import { resolve } from 'node:path';
+import { join, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { languages } from '@huacal/contract';
 import buildOnce from '../browser/support/buildOnce';
 import { launchChromium } from '../browser/support/chromium';
-import { seedDemo } from './demo';
-import { runTour, views } from './runTour';
-import { tours } from './tours';
+import { seedDemo } from './demoServer';
+import { flows } from './flows';
+import { writeOverview } from './overview';
+import { runFlow, viewports } from './runFlow';
 
-const USAGE = `Usage: npm run screens -- DIR [--only TOUR[/SCENE]] [--language L] [--size S] [--density N]
+const CHOICES = {
+  flow: Object.keys(flows),
+  language: [...languages],
+  size: Object.keys(viewports),
+};
 
-Writes a picture of every screen and state to DIR, and fails on a fault in any of them.
-Each filter may be repeated. SCENE is the start of a scene's name.
+const USAGE = `Usage: npm run screens -- DIR [--flow FLOW] [--language LANGUAGE] [--size SIZE]
 
-  --only      ${Object.keys(tours).join(', ')}
-  --language  ${languages.join(', ')}
-  --size      ${Object.keys(views).join(', ')}
-  --density   pixels per dp; 2 unless given`;
+Writes a screenshot of every screen and state to DIR. Exits with 1 on a layout or accessibility
+violation. A full run also writes DIR/screens.png, the source of docs/screens.png.
+Each option restricts the run and may be repeated.
 
-function refuse(reason) {
-  console.error(`${reason}\n\n${USAGE}`);
-  process.exit(2);
-}
+  --flow      ${CHOICES.flow.join(', ')}
+  --language  ${CHOICES.language.join(', ')}
+  --size      ${CHOICES.size.join(', ')}`;
 
-function readArguments() {
-  const all = choices => ({ type: 'string', multiple: true, default: [...choices] });
+function parseArguments() {
+  const options = Object.fromEntries(
+    Object.entries(CHOICES).map(([name, choices]) => [
+      name,
+      { type: 'string', multiple: true, default: choices },
+    ]),
+  );
   try {
-    return parseArgs({
-      allowPositionals: true,
-      options: {
-        only: all(Object.keys(tours)),
-        language: all(languages),
-        size: all(Object.keys(views)),
-        density: { type: 'string', default: '2' },
-      },
-    });
+    const { values, positionals } = parseArgs({ options, allowPositionals: true });
+    for (const [name, choices] of Object.entries(CHOICES)) {
+      const invalidValue = values[name].find(value => !choices.includes(value));
+      if (invalidValue !== undefined) {
+        throw new Error(`Invalid value "${invalidValue}" for --${name}.`);
+      }
+    }
+    if (positionals.length !== 1) {
+      throw new Error(`Expected 1 output directory, received ${positionals.length}.`);
+    }
+    return { ...values, outputDirectory: resolve(process.env.INIT_CWD ?? '', positionals[0]) };
   } catch (error) {
-    return refuse(error.message);
+    console.error(`${error.message}\n\n${USAGE}`);
+    process.exit(2);
   }
 }
 
-const { values, positionals } = readArguments();
-const wanted = values.only.map(filter => filter.split('/'));
-const unknown = [
-  ...wanted.map(([tour]) => tour).filter(tour => !tours[tour]),
-  ...values.language.filter(language => !languages.includes(language)),
-  ...values.size.filter(size => !views[size]),
-  ...(Number(values.density) > 0 ? [] : [values.density]),
-];
-if (unknown.length > 0) {
-  refuse(`Not known: ${unknown.join(', ')}.`);
-}
-if (positionals.length !== 1) {
-  refuse('Name one folder for the pictures.');
-}
-
-const outDir = resolve(process.env.INIT_CWD ?? '', positionals[0]);
+const { outputDirectory, ...filters } = parseArguments();
 const browser = await launchChromium();
 const [removeBuild, demo] = await Promise.all([buildOnce(), seedDemo()]);
+const flowOptions = {
+  browser,
+  demo,
+  buildDirectory: process.env.HUACAL_BUILT_DIR,
+  viewportNames: filters.size,
+  outputDirectory,
+  pixelRatio: 2,
+};
 try {
-  for (const tour of new Set(wanted.map(([name]) => name))) {
-    const walks = values.language.map(language =>
-      runTour(tour, {
-        browser,
-        demo,
-        builtDir: process.env.HUACAL_BUILT_DIR,
-        language,
-        viewNames: values.size,
-        outDir,
-        pixelRatio: Number(values.density),
-        isWanted: scene =>
-          wanted.some(([name, start = '']) => name === tour && scene.startsWith(start)),
-      }),
-    );
-    const faults = (await Promise.all(walks)).flat();
-    console.log([`${faults.length > 0 ? '✗' : '✓'} ${tour}`, ...faults].join('\n  '));
-    process.exitCode ||= faults.length > 0 ? 1 : 0;
+  for (const flowName of filters.flow) {
+    const runs = filters.language.map(language => runFlow(flowName, { ...flowOptions, language }));
+    const violations = (await Promise.all(runs)).flat();
+    console.log([`${violations.length > 0 ? '✗' : '✓'} ${flowName}`, ...violations].join('\n  '));
+    if (violations.length > 0) {
+      process.exitCode = 1;
+    }
   }
-  console.log(`The pictures are in ${outDir}`);
+  const isFullRun = Object.entries(CHOICES).every(([name, choices]) =>
+    choices.every(choice => filters[name].includes(choice)),
+  );
+  if (isFullRun && !process.exitCode) {
+    const screenshotDirectory = join(outputDirectory, 'es', '390x844');
+    await writeOverview(browser, screenshotDirectory, join(outputDirectory, 'screens.png'));
+  }
+  console.log(`Screenshots written to ${outputDirectory}`);
 } finally {
   await Promise.all([browser.close(), demo.remove(), removeBuild()]);
 }

@@ -17,6 +17,8 @@ import { AppText, Column, Picture, Row, SpringIn, Tappable } from '../shared';
 
 const HEIGHT = 60;
 const PHOTOS = 3;
+/** Keeps the capsule within `CAPSULE_CLEARANCE` at any system font scale. */
+const MAX_FONT_SCALE = 1.2;
 
 /** The room that a list leaves at its end for the capsule. */
 export const CAPSULE_CLEARANCE = HEIGHT + space.xxl;
@@ -66,10 +68,15 @@ export function BasketCapsule({ lift }: { lift: number }) {
               ))}
             </Row>
             <Column style={styles.words}>
-              <AppText weight="bold" color="white" numberOfLines={1}>
+              <AppText
+                weight="bold"
+                color="white"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+              >
                 {t('basket.see')}
               </AppText>
-              <AppText variant="caption" color="white">
+              <AppText variant="caption" color="white" maxFontSizeMultiplier={MAX_FONT_SCALE}>
                 {summary}
               </AppText>
             </Column>

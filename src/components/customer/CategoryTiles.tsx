@@ -35,7 +35,13 @@ export function CategoryTiles({ chosen, onChange }: CategoryTilesProps) {
             ]}
           >
             <Picture category={category} style={styles.picture} />
-            <AppText variant="tag" align="center" numberOfLines={1} adjustsFontSizeToFit>
+            <AppText
+              variant="tag"
+              align="center"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.2}
+            >
               {t(`category.${category}`)}
             </AppText>
           </Tappable>

@@ -118,7 +118,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    height: FIRST_ROW,
+    minHeight: FIRST_ROW,
     paddingBottom: space.md,
   },
   address: { flex: 1, alignItems: 'flex-start', gap: space.xxs },

@@ -43,5 +43,6 @@ export function PaymentMethods({ method, acceptsCard, onChange }: PaymentMethods
 }
 
 const styles = StyleSheet.create({
-  choice: { flexGrow: 1, flexBasis: 160 },
+  // With large text the cards exceed half the row, and wrap.
+  choice: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
 });

@@ -44,11 +44,11 @@ export const ProductTile = memo(function ProductTileBody({
           style={styles.photo}
         />
         <Column style={styles.words}>
-          <AppText weight="bold" color={color} numberOfLines={3}>
+          <AppText weight="bold" color={color} numberOfLines={3} maxFontSizeMultiplier={1.3}>
             {name}
           </AppText>
           {description ? (
-            <AppText variant="caption" color="muted" numberOfLines={2}>
+            <AppText variant="caption" color="muted" numberOfLines={2} maxFontSizeMultiplier={1.3}>
               {description}
             </AppText>
           ) : null}

@@ -46,18 +46,18 @@ export const StoreCard = memo(function StoreCardBody({ store }: { store: NearbyS
             thumbnail
             faded={!openNow}
           />
-          <Column grow gap="xxs">
-            <Row top>
+          <Column grow>
+            <Row>
               <AppText weight="bold" color={openNow ? 'ink' : 'muted'} grow numberOfLines={3}>
                 {name}
               </AppText>
-              <OpenTag openNow={openNow} />
+              <RatingFact rating={store.rating} />
             </Row>
-            <Row spread>
-              <AppText variant="caption" color="muted" grow>
+            <Row spread wrap style={styles.summary}>
+              <AppText variant="caption" color="muted">
                 {kindAndDistance}
               </AppText>
-              <RatingFact rating={store.rating} />
+              <OpenTag openNow={openNow} />
             </Row>
             {openNow ? (
               <Row gap="md" wrap style={styles.terms}>
@@ -93,6 +93,7 @@ const styles = StyleSheet.create({
   closed: { boxShadow: 'none' },
   cover: { height: 116, marginBottom: space.sm, borderRadius: radius.photo },
   facts: { padding: space.xs },
-  terms: { marginTop: space.xxs, rowGap: space.xxs },
+  summary: { rowGap: space.xxs },
+  terms: { rowGap: space.xxs },
   match: { marginTop: space.sm, marginBottom: -space.sm, paddingHorizontal: space.xs },
 });

@@ -50,8 +50,8 @@ export function StoreHero({ store, isOutOfReach }: { store: StoreDetail; isOutOf
             </AppText>
             <Row wrap style={styles.status}>
               <OpenTag openNow={store.openNow} />
-              <Row gap="xxs">
-                <AppText variant="caption" color="muted">
+              <Row gap="xxs" style={styles.shrink}>
+                <AppText variant="caption" color="muted" style={styles.shrink}>
                   {openingWords}
                 </AppText>
                 <ChevronDown size={size.inlineIcon} color={palette.muted} />
@@ -93,6 +93,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.white,
   },
   identity: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  shrink: { flexShrink: 1 },
   status: { rowGap: space.xs },
   terms: {
     flexDirection: 'row',

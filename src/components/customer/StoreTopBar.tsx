@@ -33,7 +33,13 @@ export function StoreTopBar({ name, isSolid, search, onSearch, children }: Store
         <Row spread style={styles.row}>
           <BackButton />
           {isSolid && (
-            <AppText role="heading" variant="title" grow numberOfLines={1}>
+            <AppText
+              role="heading"
+              variant="title"
+              grow
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+            >
               {name}
             </AppText>
           )}

@@ -1,5 +1,5 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { fonts, lettering, palette, type PaletteColor } from '../../theme';
+import { fonts, lettering, maxFontScales, palette, type PaletteColor } from '../../theme';
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof lettering;
@@ -10,8 +10,6 @@ interface AppTextProps extends TextProps {
   /** Takes the rest of its row, and wraps there. */
   grow?: boolean;
 }
-
-const LARGE_TYPE = lettering.heading.fontSize;
 
 /** All text, on the theme's scale. */
 export function AppText({
@@ -26,7 +24,7 @@ export function AppText({
 }: AppTextProps) {
   return (
     <Text
-      maxFontSizeMultiplier={lettering[variant].fontSize >= LARGE_TYPE ? 1.3 : 2}
+      maxFontSizeMultiplier={maxFontScales[variant]}
       {...rest}
       style={[
         styles.text,

@@ -49,7 +49,7 @@ export function ChoiceCard({
         {Icon && (
           <Icon size={size.tabIcon} color={palette[iconColor ?? (selected ? 'brand' : 'muted')]} />
         )}
-        <Column grow>
+        <Column style={styles.text}>
           <AppText weight="bold">{label}</AppText>
           {detail ? (
             <AppText variant="caption" color="muted">
@@ -94,8 +94,10 @@ const styles = StyleSheet.create({
   },
   chosen: { borderColor: palette.brand, backgroundColor: palette.brandWash },
   disabled: { opacity: 0.5 },
+  text: { flexGrow: 1, flexShrink: 1 },
   choice: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

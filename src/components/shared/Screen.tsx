@@ -18,11 +18,11 @@ import { depth, palette, space } from '../../theme';
 import { OfflineBanner } from './Banner';
 import { FormScroll } from './FormScroll';
 
-/** How much of the screen's foot the tab bar or the home bar covers. */
+/** The height in dp of the tab bar or the home indicator; 0 while the keyboard covers them. */
 export function useBottomInset(): number {
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const { bottom } = useSafeAreaInsets();
-  return tabBarHeight ?? bottom;
+  return useIsKeyboardUp() ? 0 : (tabBarHeight ?? bottom);
 }
 
 /** A list's `refreshControl`, which spins only for a pull and never for a background refetch. */
@@ -86,8 +86,7 @@ export function Screen({
   children,
 }: ScreenProps) {
   const { top } = useSafeAreaInsets();
-  const inset = useBottomInset();
-  const bottom = useIsKeyboardUp() ? 0 : inset;
+  const bottom = useBottomInset();
   const isOverTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const refreshControl = usePullToRefresh(onRefresh);
   const footerClearance = isOverTabs ? bottom + space.md : Math.max(bottom, space.md);

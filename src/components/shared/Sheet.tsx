@@ -2,7 +2,10 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollView } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDragToDismiss } from '../../hooks/useDragToDismiss';
+import { useIsKeyboardUp } from '../../hooks/useIsKeyboardUp';
 import { palette, radius, size, space } from '../../theme';
 import { AppText } from './AppText';
 import { DiscardDialog } from './DiscardGuard';
@@ -37,8 +40,10 @@ export function Sheet({
 }: SheetProps) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const paddingBottom = useIsKeyboardUp() ? space.md : Math.max(bottom, space.lg);
   const [isAsking, setAsking] = useState(false);
   const close = dirty ? () => setAsking(true) : onClose;
+  const { dragHandlers, dragStyle } = useDragToDismiss(close);
   const closeButton = <IconButton icon={X} label={t('close')} onPress={close} />;
   const heading = (
     <AppText role="heading" variant="heading" grow numberOfLines={hero ? undefined : 3}>
@@ -48,14 +53,16 @@ export function Sheet({
 
   return (
     <Overlay visible={visible} label={title} place="foot" onClose={close}>
-      <View style={[styles.sheet, { paddingBottom: Math.max(bottom, space.lg) }]}>
-        <SheetHandle />
-        {!hero && (
-          <Row style={styles.heading}>
-            {heading}
-            {closeButton}
-          </Row>
-        )}
+      <Animated.View style={[styles.sheet, { paddingBottom }, dragStyle]}>
+        <View {...dragHandlers}>
+          <SheetHandle />
+          {!hero && (
+            <Row style={styles.heading}>
+              {heading}
+              {closeButton}
+            </Row>
+          )}
+        </View>{' '}
         <FormScroll ref={scrollRef} style={styles.scroll} contentContainerStyle={styles.body}>
           {hero}
           {hero && <Row style={styles.underHero}>{heading}</Row>}
@@ -63,7 +70,7 @@ export function Sheet({
         </FormScroll>
         {hero && <View style={styles.overHero}>{closeButton}</View>}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </View>
+      </Animated.View>
       <DiscardDialog
         visible={isAsking}
         onKeep={() => setAsking(false)}

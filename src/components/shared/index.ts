@@ -12,6 +12,7 @@ export { ErrorBoundary } from './ErrorBoundary';
 export { bareInput, Field, FieldError } from './Field';
 export { AmountRow, FigureTile } from './Figures';
 export { FormField, FormPesoField } from './FormField';
+export { FormScroll } from './FormScroll';
 export { BackButton, Band, GlassHeader } from './Headers';
 export { IconButton } from './IconButton';
 export { ListRow } from './ListRow';

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useLiveRoute } from '../../hooks/useLiveRoute';
 import { useNow } from '../../hooks/useNow';
 import { useTownTime } from '../../hooks/useTownTime';
+import { useIsOnline } from '../../state/link';
 import { space } from '../../theme';
 import { atTime, outlookOf, stalenessOf, type Outlook } from '../../utils/arrival';
 import { formatDistance } from '../../utils/distance';
@@ -57,12 +58,12 @@ function Countdown({ outlook }: { outlook: Outlook }) {
 
 function Freshness({ seenAt, now }: { seenAt: string; now: number }) {
   const { t } = useTranslation('tracking');
+  const isOnline = useIsOnline();
   const stale = stalenessOf(seenAt, now);
-  return stale ? (
-    <Tag tone="amber" label={t(`eta.${stale.unit}Old`, { age: stale.age })} />
-  ) : (
-    <Tag tone="green" dot label={t('eta.live')} />
-  );
+  if (stale) {
+    return <Tag tone="amber" label={t(`eta.${stale.unit}Old`, { age: stale.age })} />;
+  }
+  return isOnline && <Tag tone="green" dot label={t('eta.live')} />;
 }
 
 function Whereabouts({ order, route }: { order: Order; route?: LiveRoute }) {
@@ -85,6 +86,6 @@ function Whereabouts({ order, route }: { order: Order; route?: LiveRoute }) {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: space.lg },
-  countdown: { maxWidth: '60%' },
+  countdown: { maxWidth: '55%' },
   driver: { alignItems: 'flex-end' },
 });

@@ -32,7 +32,7 @@ export const HistoryCard = memo(({ order }: { order: Order }) => {
             {store.name}
           </AppText>
           <AppText variant="caption" color="muted" numberOfLines={2}>
-            {items.map(item => `${item.qty}× ${item.nameSnapshot}`).join(', ')}
+            {items.map(item => `${item.qty}×\u00A0${item.nameSnapshot}`).join(', ')}
           </AppText>
         </Column>
         <AppText variant="title">{formatPesosShort(order.totalCents)}</AppText>

@@ -1,8 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AddressFields } from '../../components/address/AddressFields';
 import { PinPicker } from '../../components/map';
-import { Banner, Button, DiscardGuard, GlassHeader, Screen } from '../../components/shared';
+import {
+  Banner,
+  Button,
+  DiscardGuard,
+  FormScroll,
+  GlassHeader,
+  Screen,
+} from '../../components/shared';
 import { useAddresses } from '../../hooks/useAddresses';
 import { useAddressForm } from '../../hooks/useAddressForm';
 import { useIsKeyboardUp } from '../../hooks/useIsKeyboardUp';
@@ -68,9 +75,9 @@ export function AddressEditorScreen({ navigation, route }: ScreenProps<'AddressE
         />
       </View>
       <View style={styles.sheet}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+        <FormScroll contentContainerStyle={styles.fields}>
           <AddressFields form={form} />
-        </ScrollView>
+        </FormScroll>
       </View>
       <DiscardGuard when={form.isUnsaved} />
     </Screen>

@@ -21,18 +21,21 @@ import {
   usePullToRefresh,
   Wordmark,
 } from '../../components/shared';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useHomeScroll } from '../../hooks/useHomeScroll';
 import { useNearbyStores } from '../../hooks/useNearbyStores';
 import { useOrigin } from '../../hooks/useOrigin';
 import { useLostAnswerWatch } from '../../hooks/usePlacing';
 import { useTown } from '../../hooks/useTown';
 import type { ScreenProps } from '../../navigation/routes';
+import { useIsOnline } from '../../state/link';
 import { useTabBar } from '../../state/tabBar';
 import { space } from '../../theme';
 
 export function NearbyStoresScreen({ navigation }: ScreenProps<'NearbyStores'>) {
   const { t } = useTranslation('shopping');
   const town = useTown();
+  const isOnline = useIsOnline();
   const { origin, address, trouble } = useOrigin();
   const [category, setCategory] = useState<StoreCategory>();
   const [search, setSearch] = useState('');
@@ -55,9 +58,16 @@ export function NearbyStoresScreen({ navigation }: ScreenProps<'NearbyStores'>) 
     setSearch('');
     setCategory(undefined);
   };
+  const isSearching = search.trim() !== '';
+  const isFiltered = isSearching || category !== undefined;
+  const isLoading = !stores.data && !stores.error && isOnline;
+  const hasList = !trouble && (isLoading || isFiltered || shown.length > 0);
+  // During a search the tiles would push the results behind the keyboard.
+  const showsCategories = hasList && (!isSearching || category !== undefined);
+  useAndroidBack(isFiltered, showAll);
 
   const noStores = () =>
-    search.trim() || category ? (
+    isFiltered ? (
       <EmptyState
         icon={SearchX}
         title={t('home.noMatch')}
@@ -99,10 +109,8 @@ export function NearbyStoresScreen({ navigation }: ScreenProps<'NearbyStores'>) 
           renderItem={({ item }) => <StoreCard store={item} />}
           ListHeaderComponent={
             <Column gap="md" style={[styles.head, { paddingTop: bandHeight + space.lg }]}>
-              {!trouble && <CategoryTiles chosen={category} onChange={setCategory} />}
-              {!trouble && (
-                <RuledHeading title={t(search.trim() ? 'home.results' : 'home.nearby')} />
-              )}
+              {showsCategories && <CategoryTiles chosen={category} onChange={setCategory} />}
+              {hasList && <RuledHeading title={t(isSearching ? 'home.results' : 'home.nearby')} />}
             </Column>
           }
           ListEmptyComponent={

@@ -20,10 +20,12 @@ import {
   Screen,
   usePullToRefresh,
 } from '../../components/shared';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useBasketFiller } from '../../hooks/useBasketFiller';
 import { useSectionScroll } from '../../hooks/useSectionScroll';
 import { useStorefront } from '../../hooks/useStorefront';
 import type { ScreenProps } from '../../navigation/routes';
+import { useIsOnline } from '../../state/link';
 import { palette } from '../../theme';
 import { lineOf } from '../../utils/basket';
 import { shelve } from '../../utils/shelves';
@@ -63,6 +65,7 @@ function Storefront({ store, menu, isOutOfReach, refresh, soughtProductId }: Sto
 
   const [search, setSearch] = useState<string>();
   const isSearching = search !== undefined;
+  useAndroidBack(isSearching, () => setSearch(undefined));
   const sought = useDeferredValue(search ?? '');
   const sections = menu.data?.sections;
   const { rows, starts } = useMemo(
@@ -95,6 +98,8 @@ function Storefront({ store, menu, isOutOfReach, refresh, soughtProductId }: Sto
     [store, open, fill],
   );
 
+  // Offline, the banner is attached to a solid bar instead of floating across the cover.
+  const isBarSolid = !useIsOnline() || isPinned || isSearching;
   const chips = starts.length > 0 && (
     <SectionChips sections={starts} current={current} onChoose={jumpTo} />
   );
@@ -104,15 +109,10 @@ function Storefront({ store, menu, isOutOfReach, refresh, soughtProductId }: Sto
       header={null}
       scroll={false}
       offlineBanner={false}
-      statusBar={store.coverUrl && !isPinned && !isSearching ? 'light' : 'dark'}
+      statusBar={store.coverUrl && !isBarSolid ? 'light' : 'dark'}
       overlay={<BasketCapsule lift={bottom} />}
     >
-      <StoreTopBar
-        name={store.name}
-        isSolid={isPinned || isSearching}
-        search={search}
-        onSearch={setSearch}
-      >
+      <StoreTopBar name={store.name} isSolid={isBarSolid} search={search} onSearch={setSearch}>
         {isPinned && !isSearching && chips}
       </StoreTopBar>
       <FlashList

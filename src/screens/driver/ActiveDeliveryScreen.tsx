@@ -23,6 +23,7 @@ import {
   SheetHandle,
 } from '../../components/shared';
 import { useActiveDelivery } from '../../hooks/useActiveDelivery';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useOrder } from '../../hooks/useOrders';
 import { openTab } from '../../navigation/shortcuts';
 import { depth, palette, radius, size, space } from '../../theme';
@@ -59,6 +60,7 @@ export function ActiveDeliveryScreen() {
 function UnderWay({ order }: { order: Order }) {
   const { t } = useTranslation('driver');
   const [isMapLarge, setMapLarge] = useState(false);
+  useAndroidBack(isMapLarge, () => setMapLarge(false));
   const isCarrying = canMove(order, 'driver', 'deliver');
   return (
     <Screen

@@ -84,8 +84,12 @@ export async function openPhoneIn(
       ),
     /** What axe finds serious or critical on the screen. */
     async accessFaults() {
-      await page.evaluate(axe.source);
-      const { violations } = await page.evaluate(() => globalThis.axe.run());
+      if (await page.evaluate(() => !globalThis.axe)) {
+        await page.evaluate(axe.source);
+      }
+      const violations = await page.evaluate(
+        async () => (await globalThis.axe.run({ resultTypes: ['violations'] })).violations,
+      );
       return violations
         .filter(({ impact }) => impact === 'serious' || impact === 'critical')
         .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}`));

@@ -1,14 +1,16 @@
 import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { inTown } from '@huacal/contract';
 import { startDemoServer } from '../../dev/demoServer';
 import { prepareDemo } from '../../dev/seed';
+import { movableClock } from '../../dev/server/clock';
 import { throwawayDatabase } from '../../dev/server/databases';
 import { demoStreets, demoTown } from '../../dev/town';
 import { tileRoutes } from '../../dev/town/tiles';
 import { serveBuiltEntry } from '../../dev/web';
 
-/** The demo town as `npm run dev` first shows it. */
+/** Seeds a temporary database and files directory with the demo data of `npm run dev`. */
 export async function seedDemo() {
   const database = await throwawayDatabase({ isMigrated: false });
   const filesRoot = await mkdtemp(join(tmpdir(), 'huacal-screens-'));
@@ -21,20 +23,33 @@ export async function seedDemo() {
   return { databaseUrl: database.url, filesDir, remove };
 }
 
-const tiles = tileRoutes();
+/** Starts at the next 14:05 in town, so that no flow depends on the time of day of the run. */
+function createAfternoonClock() {
+  const startTime = inTown(Date.now(), demoTown().timeZone);
+  startTime.setHours(14, 5, 0, 0);
+  if (startTime.getTime() < Date.now()) {
+    startTime.setDate(startTime.getDate() + 1);
+  }
+  const clock = movableClock();
+  clock.set(startTime);
+  return clock;
+}
 
-/** A running copy, so that no tour meets what another one ordered or renamed. */
-export async function serveCopyOf(demo, builtDir) {
+const tileRouter = tileRoutes();
+
+/** Serves an isolated copy of `demo`, so that no flow sees the writes of another. */
+export async function serveDemoCopy(demo, buildDirectory) {
   const database = await throwawayDatabase({ isMigrated: false, copyOf: demo.databaseUrl });
   const filesDir = await mkdtemp(`${demo.filesDir}-`);
   await cp(demo.filesDir, filesDir, { recursive: true });
   const server = await startDemoServer({
     databaseUrl: database.url,
     filesDir,
-    routers: [tiles],
+    clock: createAfternoonClock(),
+    routers: [tileRouter],
     rules: { codesPerNetworkPerHour: 100_000 },
   });
-  const web = await serveBuiltEntry(builtDir, { port: 0, apiUrl: server.url });
+  const web = await serveBuiltEntry(buildDirectory, { port: 0, apiUrl: server.url });
   async function close() {
     await web.close();
     await server.close();

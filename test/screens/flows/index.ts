@@ -1,0 +1,21 @@
+import { captureApplications, captureProfile, captureSignIn } from './account';
+import { captureCheckout, captureShopping } from './customer';
+import { captureDelivery, captureEarnings } from './driver';
+import { captureLongNames } from './longNames';
+import { captureKitchen, captureMenu, captureStoreManagement } from './store';
+import { captureTracking } from './tracking';
+
+export const flows = {
+  'sign-in': captureSignIn,
+  shopping: captureShopping,
+  checkout: captureCheckout,
+  tracking: captureTracking,
+  profile: captureProfile,
+  applications: captureApplications,
+  kitchen: captureKitchen,
+  menu: captureMenu,
+  management: captureStoreManagement,
+  delivery: captureDelivery,
+  earnings: captureEarnings,
+  'long-names': captureLongNames,
+};

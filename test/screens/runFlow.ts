@@ -1,0 +1,96 @@
+import { join } from 'node:path';
+import { translator } from '../../src/copy';
+import { openPhoneIn, sizes } from '../browser/support/phone';
+import { serveDemoCopy } from './demoServer';
+import { signInDemoUsers } from './demoUsers';
+import { findViolations } from './findViolations';
+import { flows } from './flows';
+import { createPageObject } from './pageObject';
+import { setFontScale, waitForStableLayout } from './pageScripts';
+import { pauseRequests } from './pauseRequests';
+
+export const viewports = {
+  '360x640': sizes.small,
+  '390x844': sizes.large,
+  'large-text': { ...sizes.small, fontScale: 2 },
+};
+
+async function applyViewport(page, devTools, { width, height, insets, fontScale = 1 }) {
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await page.setViewportSize({ width, height });
+  await page.evaluate(setFontScale, fontScale);
+  await page.evaluate(waitForStableLayout);
+}
+
+/**
+ * Runs the flow `flowName` on its own copy of `demo`, checks each screen in every viewport of
+ * `viewportNames`, and returns the violations. With `outputDirectory`, it also writes
+ * <language>/<viewport>/<flow>-<number>-<screen>.png there.
+ */
+export async function runFlow(
+  flowName,
+  { browser, demo, buildDirectory, language, viewportNames, outputDirectory, pixelRatio },
+) {
+  const demoCopy = await serveDemoCopy(demo, buildDirectory);
+  const t = translator.getFixedT(language);
+  const baseViewport = { ...viewports[viewportNames[0]], fontScale: 1, scale: pixelRatio };
+  const violations = [];
+  let page;
+  let devTools;
+  let screenCount = 0;
+
+  const addViolations = (location, messages) =>
+    violations.push(...messages.map(message => `${language}/${location}: ${message}`));
+
+  async function captureScreen(screenName) {
+    const fileName = `${flowName}-${String(++screenCount).padStart(2, '0')}-${screenName}`;
+    for (const viewportName of viewportNames) {
+      await applyViewport(page, devTools, viewports[viewportName]);
+      const location = `${viewportName}/${fileName}`;
+      addViolations(location, await findViolations(page));
+      if (outputDirectory) {
+        await page.screenshot({ path: join(outputDirectory, language, `${location}.png`) });
+      }
+      // The axe results do not depend on the viewport.
+      if (viewportName === viewportNames[0]) {
+        addViolations(location, await page.accessFaults());
+      }
+    }
+    await applyViewport(page, devTools, baseViewport);
+  }
+
+  async function closePhone() {
+    addViolations(flowName, page?.errors ?? []);
+    await page?.context().close();
+  }
+
+  /** Replaces the open phone with one signed in as `user`, with `pausedRoutes` paused at launch. */
+  async function openPhone(user, { pausedRoutes, ...controls } = {}) {
+    await closePhone();
+    let pausedRequests;
+    async function newContext(options) {
+      const context = await browser.newContext({ ...options, reducedMotion: 'reduce' });
+      pausedRequests = pausedRoutes && (await pauseRequests(context, pausedRoutes, language));
+      return context;
+    }
+    const phoneOptions = { language, size: baseViewport, ...controls };
+    page = await openPhoneIn({ newContext }, demoCopy, user, phoneOptions);
+    devTools = await page.context().newCDPSession(page);
+    return { ...createPageObject(page, { t, language, captureScreen }), pausedRequests };
+  }
+
+  try {
+    const { server } = demoCopy;
+    const users = await signInDemoUsers(server, language);
+    await flows[flowName]({ ...users, server, language, t, openPhone });
+  } catch (error) {
+    addViolations(flowName, [`failed after screen ${screenCount}: ${error.stack}`]);
+    if (outputDirectory) {
+      await page?.screenshot({ path: join(outputDirectory, `failed-${flowName}-${language}.png`) });
+    }
+  } finally {
+    await closePhone();
+    await demoCopy.close();
+  }
+  return violations;
+}
