@@ -4,7 +4,7 @@ const CONTROLS = ['button', 'tab', 'radio', 'checkbox', 'switch'].map(role => `[
 
 /** Selects the visible elements that match `selectors` and whose label starts with `label`. */
 const buildSelector = (selectors, label) =>
-  `:is(${selectors})[aria-label^=${JSON.stringify(label)}]:not([aria-hidden=true] *):visible`;
+  `:is(${selectors})[aria-label^=${JSON.stringify(label)} i]:not([aria-hidden=true] *):visible`;
 
 /** The actions that a flow performs on the app. */
 export function createPageObject(page, { t, language, captureScreen }) {

@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { join } from 'node:path';
 import { translator } from '../../src/copy';
 import { openPhoneIn, sizes } from '../browser/support/phone';
@@ -14,6 +15,14 @@ export const viewports = {
   '390x844': sizes.large,
   'large-text': { ...sizes.small, fontScale: 2 },
 };
+
+/** Returns a `t` that throws on an unknown key, which would otherwise cause a locator timeout. */
+function createStrictTranslate(language) {
+  return (key, options) => {
+    assert(translator.exists(key, options), `Unknown translation key "${key}".`);
+    return translator.t(key, { ...options, lng: language });
+  };
+}
 
 async function applyViewport(page, devTools, { width, height, insets, fontScale = 1 }) {
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
@@ -32,7 +41,7 @@ export async function runFlow(
   { browser, demo, buildDirectory, language, viewportNames, outputDirectory, pixelRatio },
 ) {
   const demoCopy = await serveDemoCopy(demo, buildDirectory);
-  const t = translator.getFixedT(language);
+  const t = createStrictTranslate(language);
   const baseViewport = { ...viewports[viewportNames[0]], fontScale: 1, scale: pixelRatio };
   const violations = [];
   let page;

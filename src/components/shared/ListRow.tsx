@@ -1,11 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { palette, size, space } from '../../theme';
 import { AppText } from './AppText';
 import { IconDisc } from './Discs';
 import { Column, Row } from './Stacks';
+import { Tag } from './Tag';
 import { Tappable } from './Tappable';
 
 interface ListRowProps {
@@ -13,6 +14,7 @@ interface ListRowProps {
   detail?: string;
   icon?: LucideIcon;
   value?: string;
+  tag?: ComponentProps<typeof Tag>;
   onPress?: () => void;
   trailing?: ReactNode;
   danger?: boolean;
@@ -25,6 +27,7 @@ export function ListRow({
   detail,
   icon,
   value,
+  tag,
   onPress,
   trailing,
   danger,
@@ -48,6 +51,7 @@ export function ListRow({
           {value}
         </AppText>
       ) : null}
+      {tag && <Tag {...tag} />}
       {trailing}
       {onPress && <ChevronRight size={size.icon} color={palette.fieldEdge} />}
     </Row>
@@ -57,7 +61,7 @@ export function ListRow({
   }
   return (
     <Tappable
-      label={[label, detail, value].filter(Boolean).join(', ')}
+      label={[label, detail, value, tag?.label].filter(Boolean).join(', ')}
       onPress={onPress}
       disabled={disabled}
       feedback="dim"

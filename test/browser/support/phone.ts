@@ -82,14 +82,16 @@ export async function openPhoneIn(
           Object.entries(globalThis.localStorage).filter(([key]) => !key.endsWith('/handset')),
         ),
       ),
-    /** What axe finds serious or critical on the screen. */
+    /** Returns axe's serious and critical violations in the topmost modal, or else the page. */
     async accessFaults() {
       if (await page.evaluate(() => !globalThis.axe)) {
         await page.evaluate(axe.source);
       }
-      const violations = await page.evaluate(
-        async () => (await globalThis.axe.run({ resultTypes: ['violations'] })).violations,
-      );
+      const violations = await page.evaluate(async () => {
+        const { document } = globalThis;
+        const root = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document;
+        return (await globalThis.axe.run(root, { resultTypes: ['violations'] })).violations;
+      });
       return violations
         .filter(({ impact }) => impact === 'serious' || impact === 'critical')
         .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}`));

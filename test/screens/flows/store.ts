@@ -107,9 +107,9 @@ export async function captureStoreManagement({ openPhone, owner, driver, shop, c
   await phone.captureAfterText(t('catalog:settings.category'), 'settings');
   await phone.scrollToControl(t('catalog:pin.move'));
   await phone.captureScreen('settings-place');
-  await phone.scrollToControl(t('catalog:hours.day.tue'));
+  await phone.scrollToControl(t('shopping:weekday.tue'));
   await phone.captureScreen('settings-hours');
-  await phone.captureModal(`${t('catalog:hours.day.mon')}:`, 'settings-range');
+  await phone.captureModal(`${t('shopping:weekday.mon')}:`, 'settings-range');
   await phone.scrollToControl(t('catalog:settings.card'));
   await phone.captureScreen('settings-end');
 
