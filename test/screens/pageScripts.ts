@@ -64,7 +64,8 @@ export function getVisibleElements() {
   return [...root.querySelectorAll('*')].filter(
     element =>
       element.checkVisibility({ opacityProperty: true, visibilityProperty: true }) &&
-      !element.closest('.leaflet-container, svg') &&
+      // Maps and charts position their own labels.
+      !element.closest('.leaflet-container, svg, [role=img] > *') &&
       !inactiveScreens.some(screen => screen.contains(element)),
   );
 }
@@ -106,7 +107,7 @@ export function measureTexts(elements) {
       let isScrollableX = false;
       let isScrollableY = false;
       for (let parent = element.parentElement; parent; parent = parent.parentElement) {
-        const { overflowX, overflowY, position } = getComputedStyle(parent);
+        const { overflowX, overflowY, position, transform } = getComputedStyle(parent);
         const { left, right, top, bottom, width } = parent.getBoundingClientRect();
         isScrollableX ||= overflowX === 'auto';
         isScrollableY ||= overflowY === 'auto';
@@ -116,8 +117,8 @@ export function measureTexts(elements) {
         if (width > 0 && !isScrollableY) {
           overflowDp = Math.max(overflowDp, top - bounds.top, bounds.bottom - bottom);
         }
-        // Badges and other positioned boxes leave their parents on purpose.
-        if (position === 'absolute' || position === 'fixed') {
+        // Positioned and translated boxes leave their parents on purpose.
+        if (position === 'absolute' || position === 'fixed' || transform !== 'none') {
           break;
         }
       }

@@ -5,7 +5,7 @@ import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
 import { useResident } from '../../hooks/useResident';
 import { switchRole, useRole } from '../../state/role';
-import { Banner, ListRow, RuledHeading, Tag } from '../shared';
+import { Banner, ListRow, RuledHeading } from '../shared';
 import { RowGroup } from './RowGroup';
 import { WithdrawApplicationRow } from './WithdrawApplicationRow';
 
@@ -57,7 +57,7 @@ export function Applications() {
         <ListRow
           icon={applied.icon}
           label={t(`apply.${applied.role}.mine`)}
-          trailing={<Tag label={t(`approval.${approval}`)} tone={TONES[approval]} />}
+          tag={{ label: t(`approval.${approval}`), tone: TONES[approval] }}
           onPress={approval === 'suspended' ? undefined : open}
         />
         {isWithdrawable(approval) && <WithdrawApplicationRow role={applied.role} />}

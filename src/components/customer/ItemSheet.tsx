@@ -62,7 +62,7 @@ export function ItemSheet({ store, product, visible, onClose }: ItemSheetProps) 
       footer={
         <>
           {tooMany ? <Banner message={tooMany} /> : null}
-          <Row>
+          <Row wrap>
             <Stepper
               label={t('product.quantity')}
               value={qty}
@@ -117,5 +117,5 @@ export function ItemSheet({ store, product, visible, onClose }: ItemSheetProps) 
 
 const styles = StyleSheet.create({
   photo: { aspectRatio: 16 / 9, borderRadius: radius.card },
-  add: { flex: 1 },
+  add: { flexGrow: 1 },
 });

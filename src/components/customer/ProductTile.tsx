@@ -6,6 +6,9 @@ import { takeOneOut, useQuantityInBasket } from '../../state/basket';
 import { size, space } from '../../theme';
 import { AddControl, AppText, Card, Column, Picture, Row, Tag, Tappable } from '../shared';
 
+/** The largest font scale at which a long word fits a tile on a 360 dp screen. */
+const MAX_FONT_SCALE = 1.3;
+
 interface ProductTileProps {
   product: Product;
   category: StoreCategory;
@@ -44,18 +47,33 @@ export const ProductTile = memo(function ProductTileBody({
           style={styles.photo}
         />
         <Column style={styles.words}>
-          <AppText weight="bold" color={color} numberOfLines={3} maxFontSizeMultiplier={1.3}>
+          <AppText
+            weight="bold"
+            color={color}
+            numberOfLines={3}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {name}
           </AppText>
           {description ? (
-            <AppText variant="caption" color="muted" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+            <AppText
+              variant="caption"
+              color="muted"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
               {description}
             </AppText>
           ) : null}
         </Column>
       </Tappable>
       <Row spread wrap gap="none" style={styles.foot}>
-        <AppText variant={price.length > 5 ? 'body' : 'title'} weight="bold" color={color}>
+        <AppText
+          variant={price.length > 5 ? 'body' : 'title'}
+          weight="bold"
+          color={color}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {price}
         </AppText>
         {available ? (

@@ -33,8 +33,8 @@ export function OfferCard({ offer }: { offer: Offer }) {
             : t('exactCash')}
         </AppText>
       )}
-      <Row>
-        <Column grow>
+      <Row wrap>
+        <Column style={styles.payout}>
           <AppText variant="amount" color="green">
             {formatPesos(offer.driverPayoutCents)}
           </AppText>
@@ -49,6 +49,7 @@ export function OfferCard({ offer }: { offer: Offer }) {
           label={t('accept')}
           trailingIcon={ArrowRight}
           onPress={() => claim.take().then(refreshOffers)}
+          style={styles.accept}
           {...claim.button}
         />
       </Row>
@@ -75,7 +76,12 @@ function Stops({ offer }: { offer: Offer }) {
           </AppText>
           <Readiness status={offer.status} promisedAt={offer.promisedAt} />
         </Column>
-        <AppText variant="caption" color="muted" style={styles.distance}>
+        <AppText
+          variant="caption"
+          color="muted"
+          maxFontSizeMultiplier={1.2}
+          style={styles.distance}
+        >
           {t('away', { distance: formatDistance(offer.metersToStore) })}
         </AppText>
       </Row>
@@ -84,7 +90,7 @@ function Stops({ offer }: { offer: Offer }) {
         <AppText weight="medium" grow numberOfLines={2}>
           {offer.area ?? t('customer')}
         </AppText>
-        <AppText variant="caption" color="muted">
+        <AppText variant="caption" color="muted" maxFontSizeMultiplier={1.2}>
           {`+${formatDistance(offer.distanceMeters)}`}
         </AppText>
       </Row>
@@ -93,6 +99,8 @@ function Stops({ offer }: { offer: Offer }) {
 }
 
 const styles = StyleSheet.create({
+  payout: { flexGrow: 3, maxWidth: '100%' },
+  accept: { flexGrow: 1 },
   stops: { gap: space.none },
   trail: { alignSelf: 'stretch', alignItems: 'center' },
   dots: { flexGrow: 1, justifyContent: 'space-evenly' },

@@ -21,7 +21,7 @@ export function KitchenCancellations() {
 function CancelledOrder({ orderId, title, body }: Cancellation) {
   const { data: order } = useOrder(orderId);
   // A cook knows an order by its dishes and its customer, not by its code.
-  const dishes = order?.items.map(item => `${item.qty}× ${item.nameSnapshot}`).join(', ');
+  const dishes = order?.items.map(item => `${item.qty}×\u00A0${item.nameSnapshot}`).join(', ');
   return (
     <Banner
       tone="red"

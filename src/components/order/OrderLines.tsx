@@ -23,8 +23,8 @@ function Line({ item, prices }: { item: OrderItem; prices: boolean }) {
         <AppText variant="caption" weight="bold" color="brandText">{`${item.qty}×`}</AppText>
       </View>
       <Column grow gap="xs" style={styles.words}>
-        <Row top>
-          <AppText weight="medium" grow>
+        <Row top wrap style={styles.summary}>
+          <AppText weight="medium" style={styles.name}>
             {item.nameSnapshot}
           </AppText>
           {prices && <AppText color="muted">{formatPesos(item.unitPriceCents * item.qty)}</AppText>}
@@ -62,6 +62,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.tag,
     backgroundColor: palette.brandTint,
   },
+  summary: { rowGap: space.none },
+  name: { flexGrow: 1, flexBasis: '60%' },
   words: { paddingTop: space.xxs },
   note: {
     alignSelf: 'flex-start',

@@ -54,6 +54,8 @@ export function Button({
 }: ButtonProps) {
   const isGreyed = disabled && !busy;
   const color = isGreyed ? 'muted' : TEXT_COLORS[variant];
+  // An amount and its action share one line.
+  const maxFontScale = amount === undefined ? 1.5 : 1.2;
   const iconSize = compact ? size.smallIcon : size.icon;
 
   return (
@@ -79,6 +81,7 @@ export function Button({
               weight="bold"
               color={color}
               align="center"
+              maxFontSizeMultiplier={maxFontScale}
               style={styles.label}
             >
               {label}
@@ -88,7 +91,7 @@ export function Button({
           {amount !== undefined && (
             <>
               <View style={[styles.split, isGreyed && styles.greyedSplit]} />
-              <AppText weight="bold" color={color}>
+              <AppText weight="bold" color={color} maxFontSizeMultiplier={maxFontScale}>
                 {amount}
               </AppText>
             </>
@@ -138,7 +141,6 @@ const styles = StyleSheet.create({
   compact: { minHeight: size.touch, borderRadius: radius.photo, paddingHorizontal: space.md },
   greyed: {
     backgroundColor: palette.chip,
-    borderWidth: 1,
     borderColor: palette.line,
     boxShadow: 'none',
   },

@@ -45,8 +45,12 @@ interface AmountRowProps {
 export function AmountRow({ label, cents, total }: AmountRowProps) {
   const amount = formatPesos(cents);
   return (
-    <Row accessible role="group" aria-label={`${label}: ${amount}`}>
-      <AppText variant={total ? 'title' : 'body'} color={total ? 'ink' : 'muted'} grow>
+    <Row spread wrap accessible role="group" aria-label={`${label}: ${amount}`}>
+      <AppText
+        variant={total ? 'title' : 'body'}
+        color={total ? 'ink' : 'muted'}
+        style={styles.amountLabel}
+      >
         {label}
       </AppText>
       <AppText
@@ -70,5 +74,6 @@ const styles = StyleSheet.create({
     padding: 10,
     borderRadius: radius.card,
   },
+  amountLabel: { flexGrow: 1, flexBasis: '45%' },
   label: { letterSpacing: 0 },
 });

@@ -55,7 +55,7 @@ export function GlassHeader({ title, subtitle, trailing, back = true }: GlassHea
       <Row style={styles.bar}>
         {back && <BackButton />}
         <Column grow>
-          <AppText role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          <AppText role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {title}
           </AppText>
           {subtitle ? (

@@ -32,7 +32,13 @@ export function CodeTicket({ code }: { code: string }) {
   return (
     <View style={styles.hug}>
       <View style={styles.ticket}>
-        <AppText variant="caption" weight="bold" color="brandText" caps>{`#${code}`}</AppText>
+        <AppText
+          variant="caption"
+          weight="bold"
+          color="brandText"
+          caps
+          maxFontSizeMultiplier={1.3}
+        >{`#${code}`}</AppText>
       </View>
     </View>
   );

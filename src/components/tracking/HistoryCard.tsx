@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useTownTime } from '../../hooks/useTownTime';
 import { OrderCard, StatusTag } from '../order';
 import { AppText, Button, Column, Picture, Row, Rule } from '../shared';
@@ -25,9 +26,9 @@ export const HistoryCard = memo(({ order }: { order: Order }) => {
         </AppText>
       }
     >
-      <Row gap="md">
+      <Row gap="md" wrap>
         <Picture path={store.logoUrl} category={store.category} size={48} thumbnail />
-        <Column grow gap="xxs">
+        <Column gap="xxs" style={styles.summary}>
           <AppText weight="bold" numberOfLines={2}>
             {store.name}
           </AppText>
@@ -59,4 +60,8 @@ export const HistoryCard = memo(({ order }: { order: Order }) => {
       </Row>
     </OrderCard>
   );
+});
+
+const styles = StyleSheet.create({
+  summary: { flexGrow: 1, flexBasis: '50%' },
 });

@@ -119,7 +119,7 @@ function VehicleCapsule({ vehicle }: { vehicle: Vehicle }) {
   return (
     <Row gap="xs" style={styles.vehicle}>
       <Icon size={size.smallIcon} color={palette.white} />
-      <AppText variant="caption" weight="medium" color="white">
+      <AppText variant="caption" weight="medium" color="white" maxFontSizeMultiplier={1.2}>
         {t(`vehicle.${vehicle}`)}
       </AppText>
     </Row>
@@ -131,7 +131,7 @@ function DayFigures() {
   const { data } = useEarnings();
   const pesos = (cents?: number) => (cents === undefined ? '—' : formatPesosShort(cents));
   return (
-    <Row>
+    <Row wrap>
       <FigureTile tone="green" label={t('figures.today')} value={pesos(data?.todayCents)} />
       <FigureTile label={t('figures.deliveries')} value={data?.todayDeliveries ?? '—'} />
       <FigureTile tone="amber" label={t('figures.cash')} value={pesos(data?.cashHeldCents)} />

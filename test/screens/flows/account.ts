@@ -127,6 +127,7 @@ export async function captureApplications({ openPhone, server, language, t }) {
   await phone.openTab('Account');
   await phone.scrollToControl(t('account:apply.store.mine'));
   await phone.captureScreen('profile-pending');
+  await phone.captureModal(t('catalog:withdrawal.action'), 'withdrawal', t('cancel'));
   await phone.tapControl(t('account:apply.store.mine'));
   await phone.captureAfterText(t('catalog:apply.pending'), 'store-pending');
   await phone.tapControl(t('catalog:apply.store.buildMenu'));

@@ -1,10 +1,11 @@
 import { LOCATED } from '../../browser/support/delivery';
-import { act, customerWithAddress } from '../../support/orders';
+import { act, beside, customerWithAddress } from '../../support/orders';
 import { PHARMACY, TAQUERIA } from '../demoUsers';
 
 export async function captureDelivery({
   openPhone,
   server,
+  customer,
   driver,
   owner,
   pharmacy,
@@ -60,6 +61,9 @@ export async function captureDelivery({
   await phone.closeModal(t('call:chat'));
   await phone.captureAfterText(t('chat:phrases.outside'), 'chat');
   await phone.goBack();
+  const doorPosition = beside(customer.address, 10);
+  await phone.page.set({ position: doorPosition });
+  await driver.moveTo(doorPosition);
   await phone.captureModal(t('driver:door.action'), 'nobody-at-door', t('driver:door.confirm'));
   await phone.captureAfterText(t('driver:door.waitingTitle'), 'waiting-at-door');
 
@@ -84,6 +88,7 @@ export async function captureEarnings({ openPhone, driver, createOrder, t }) {
   const handoverLabel = t('money:cash.handOverTo', { store: TAQUERIA });
   await phone.captureModal(handoverLabel, 'handover', t('money:handover.record'));
   await phone.captureAfterText(t('money:cash.pending'), 'handover-pending');
+  await phone.page.getByText(t('money:cash.pending')).hover();
   await phone.page.mouse.wheel(0, 600);
   await phone.captureScreen('deliveries');
 }
