@@ -3,48 +3,56 @@ import { onConnected, sendToServer } from '../core/connection';
 import { onForeground } from '../core/foreground';
 import { phone } from '../core/phone';
 
-const EVERY_MS = { online: 10_000, delivering: 5_000 };
-/** The server dates a position by its arrival, so an old one must not be sent as new. */
-const FRESH_MS = 30_000;
+const INTERVAL_MS = { online: 10_000, delivering: 5_000 };
+/** The server timestamps a position on arrival, so an older fix is not sent. */
+const MAX_FIX_AGE_MS = 30_000;
 
-/** Sends the driver's position at a steady pace, until the returned function is called. */
-export function reportPosition(pace: keyof typeof EVERY_MS): () => void {
-  let latest: { position: Point; at: number } | undefined;
+/** Sends the driver's position at the interval of `activity`, until the returned function is called. */
+export function reportPosition(activity: keyof typeof INTERVAL_MS): () => void {
+  const intervalMs = INTERVAL_MS[activity];
+  let latestFix: { position: Point; receivedAt: number } | undefined;
+  let reportTimer: ReturnType<typeof setTimeout> | undefined;
+  let nextReportAt = 0;
 
-  const freshPosition = () =>
-    latest && Date.now() - latest.at < FRESH_MS ? latest.position : undefined;
+  const getFreshPosition = () =>
+    latestFix && Date.now() - latestFix.receivedAt < MAX_FIX_AGE_MS
+      ? latestFix.position
+      : undefined;
 
-  function report() {
-    const position = freshPosition();
+  function sendReport() {
+    clearTimeout(reportTimer);
+    const position = getFreshPosition();
     if (position) {
       sendToServer('driver:position', position);
+      nextReportAt = Date.now() + intervalMs;
+      reportTimer = setTimeout(sendReport, intervalMs);
     }
   }
 
   function onPosition(position: Point) {
-    const wasLost = !freshPosition();
-    latest = { position, at: Date.now() };
-    if (wasLost) {
-      report();
+    // Android's timers pause while the CPU is suspended, so each fix also checks the wall clock.
+    const isReportDue = !getFreshPosition() || Date.now() >= nextReportAt;
+    latestFix = { position, receivedAt: Date.now() };
+    if (isReportDue) {
+      sendReport();
     }
   }
 
-  const watch = () => phone().location.watch(onPosition, () => (latest = undefined));
-  let stopWatching = watch();
+  const startWatching = () => phone().location.watch(onPosition, () => (latestFix = undefined));
+  let stopWatching = startWatching();
 
-  /** The driver may be back from Settings with location turned on. */
-  function watchAgainIfLost() {
-    if (!freshPosition()) {
+  /** The driver may have enabled location in Settings. */
+  function restartWatchingIfStale() {
+    if (!getFreshPosition()) {
       stopWatching();
-      stopWatching = watch();
+      stopWatching = startWatching();
     }
   }
 
-  const timer = setInterval(report, EVERY_MS[pace]);
-  const stops = [onConnected(report), onForeground(watchAgainIfLost)];
+  const cleanups = [onConnected(sendReport), onForeground(restartWatchingIfStale)];
   return () => {
-    clearInterval(timer);
+    clearTimeout(reportTimer);
     stopWatching();
-    stops.forEach(stop => stop());
+    cleanups.forEach(cleanup => cleanup());
   };
 }
