@@ -1,4 +1,6 @@
+import { Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
+import { PERMISSIONS, request } from 'react-native-permissions';
 import { mediaDevices, RTCPeerConnection } from 'react-native-webrtc';
 import type { Voice } from '../src/ports/voice';
 import { announceCall, withdrawCall } from './notifications/incomingCall';
@@ -8,16 +10,20 @@ const UNTIL_STOPPED = -1;
 // A pattern is played once, so it spells out half a minute of pulses.
 const PULSES = Array.from({ length: 30 }, () => 1_000);
 
-async function openMicrophone() {
+async function openMicrophone(allowsHeadset: boolean) {
   if ((await askPermission('microphone')) !== 'granted') {
     return null;
+  }
+  // From Android 12 (API 31), InCallManager ignores Bluetooth headsets without this permission.
+  if (allowsHeadset && Platform.OS === 'android' && Platform.Version >= 31) {
+    await request(PERMISSIONS.ANDROID.BLUETOOTH_CONNECT);
   }
   const stream = await mediaDevices.getUserMedia({ audio: true });
   return { stream, close: () => stream.release() };
 }
 
 export const voice: Voice = {
-  openMicrophone: () => openMicrophone().catch(() => null),
+  openMicrophone: ({ allowsHeadset }) => openMicrophone(allowsHeadset).catch(() => null),
 
   createPeer: settings => new RTCPeerConnection(settings),
 

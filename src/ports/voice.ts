@@ -37,8 +37,8 @@ export interface Microphone {
 }
 
 export interface Voice {
-  /** Asks for permission first. Null when the microphone cannot be had. */
-  openMicrophone(): Promise<Microphone | null>;
+  /** Requests permission first, for Bluetooth headsets too if `allowsHeadset`. Null when unavailable. */
+  openMicrophone(options: { allowsHeadset: boolean }): Promise<Microphone | null>;
   /** The sound that the peer receives is played. */
   createPeer(settings: {
     iceServers: RelayAccess[];

@@ -145,7 +145,9 @@ export class Conversation {
   }
 
   private async takeMicrophone(): Promise<boolean> {
-    const microphone = await phone().voice.openMicrophone();
+    // Only drivers need a headset enough to justify a second permission prompt.
+    const allowsHeadset = this.shown.parties.ownRole === 'driver';
+    const microphone = await phone().voice.openMicrophone({ allowsHeadset });
     if (!microphone || this.isOver) {
       microphone?.close();
       this.leave({ ending: 'no_microphone' });
