@@ -1,11 +1,9 @@
 import { useEffect } from 'react';
-import { refreshMe } from '../services/auth/account.service';
 import { tellServerMyLanguage } from '../services/auth/language.service';
-import { onConnected, onServerEvent } from '../services/core/connection';
+import { onConnected } from '../services/core/connection';
 
-/** Keeps the phone's and the server's view of the account in step. */
+/** Sends the app's language to the server for each `userId` and after each reconnection. */
 export function useAccountUpdates(userId: string | undefined): void {
-  useEffect(() => onServerEvent('account:changed', refreshMe), []);
   useEffect(() => {
     void tellServerMyLanguage();
     return onConnected(tellServerMyLanguage);

@@ -1,8 +1,6 @@
-import { useEffect } from 'react';
 import {
   answerCall,
   closeCall,
-  listenForCalls,
   setCallMuted,
   setCallSpeaker,
   startCall,
@@ -19,8 +17,4 @@ const controls = {
 
 export const useCallControls = () => controls;
 
-/** The call on show. The phone can be rung while a component that uses this is mounted. */
-export function useCall() {
-  useEffect(listenForCalls, []);
-  return useShownCall(state => state.call);
-}
+export const useCall = () => useShownCall(state => state.call);

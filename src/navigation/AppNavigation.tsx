@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { CallOverlay } from '../components/call';
-import { StayInTouch } from '../components/order';
 import { useAccountUpdates } from '../hooks/useAccountUpdates';
 import { ResidentContext } from '../hooks/useResident';
 import { useStartUp } from '../hooks/useStartUp';
@@ -29,7 +28,6 @@ function SignedIn() {
   return (
     <ResidentContext value={resident}>
       <StageStack stage={isNamed ? role : 'unnamed'} />
-      {isNamed && <StayInTouch />}
       {isNamed && <CallOverlay />}
     </ResidentContext>
   );

@@ -9,4 +9,3 @@ export { PaymentTag, StatusTag } from './OrderTags';
 export { OrderTimeline } from './OrderTimeline';
 export { PaymentStrip } from './PaymentStrip';
 export { PersonWell } from './PersonWell';
-export { StayInTouch } from './StayInTouch';

@@ -2,7 +2,6 @@ import type { CallEnding, VoiceCall } from '@huacal/contract';
 import { useShownCall, type CallParties } from '../../state/call';
 import { api } from '../core/api';
 import { onConnected, onServerEvent } from '../core/connection';
-import { onSignOut } from '../core/signOutTasks';
 import { Conversation, tellServerOfEnd } from './Conversation';
 
 let latest: Conversation | undefined;
@@ -65,7 +64,6 @@ export function listenForCalls(): () => void {
     onServerEvent('call:signal', ({ callId, signal }) => ongoingWithId(callId)?.receive(signal)),
     onServerEvent('resync', catchUp),
     onConnected(catchUp),
-    onSignOut(closeCall),
     closeCall,
   ];
   void catchUp();

@@ -30,8 +30,8 @@ export const sendToServer = <Name extends keyof ClientEvents>(
   payload: ClientEvents[Name],
 ): boolean => socket?.send(name, payload) ?? false;
 
-/** Ties the app's one socket to the sign-in, the network and the app's state. */
-export function keepConnected(): () => void {
+/** Binds the single socket to the sign-in, network and app state. Call it once per process. */
+export function startConnection(): void {
   let hasInternet = true;
   let isFailing = false;
 
@@ -70,22 +70,20 @@ export function keepConnected(): () => void {
       // A socket outlives its network by a whole heartbeat unless it is replaced.
       socket?.reopen();
       showStatus();
+      // While signed out, there is no socket whose opening would trigger the refetch.
+      if (isUp && !socket) {
+        void refetchEverything();
+      }
     }
   }
 
-  const stops = [
-    onForeground(() => socket?.tryNow()),
-    onForeground(refetchEverything),
-    phone().network.watch(followNetwork),
-    useAccount.subscribe((now, before) => now.isSignedIn !== before.isSignedIn && followSignIn()),
-    callOutcomes.add(wasAnswered => (wasAnswered ? socket?.tryNow() : socket?.doubt())),
-    onServerEvent('resync', refetchEverything),
-  ];
+  onForeground(() => socket?.tryNow());
+  onForeground(refetchEverything);
+  phone().network.watch(followNetwork);
+  useAccount.subscribe(
+    (state, previous) => state.isSignedIn !== previous.isSignedIn && followSignIn(),
+  );
+  callOutcomes.add(hasResponse => (hasResponse ? socket?.tryNow() : socket?.doubt()));
+  onServerEvent('resync', refetchEverything);
   followSignIn();
-
-  return () => {
-    stops.forEach(stop => stop());
-    socket?.stop();
-    socket = undefined;
-  };
 }

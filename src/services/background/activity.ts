@@ -1,0 +1,30 @@
+import { meQuery } from '../auth/account.service';
+import { queryClient } from '../core/queries';
+import { driverQuery } from '../driver/driver.service';
+import { ownStoreQuery } from '../merchant/store.service';
+import { cachedOpenOrders } from '../orders/orderCache';
+
+export type Activity = 'delivering' | 'online' | 'store' | 'order';
+
+export const getCachedUser = () => queryClient.getQueryData(meQuery.queryKey);
+
+export const isApprovedDriver = (): boolean => getCachedUser()?.driver?.approval === 'approved';
+
+export const isStoreOwner = (): boolean => Boolean(getCachedUser()?.store);
+
+/** The user's highest-priority activity across all of their roles, or null when idle. */
+export function getActivity(): Activity | null {
+  const orders = cachedOpenOrders();
+  if (orders.some(order => order.roles.includes('driver'))) {
+    return 'delivering';
+  }
+  if (isApprovedDriver() && queryClient.getQueryData(driverQuery.queryKey)?.online) {
+    return 'online';
+  }
+  // `isOpen` and not the opening hours: a suspended app cannot wake itself at opening time.
+  const store = queryClient.getQueryData(ownStoreQuery.queryKey);
+  if (store?.approved && store.isOpen) {
+    return 'store';
+  }
+  return orders.length > 0 ? 'order' : null;
+}

@@ -1,0 +1,45 @@
+import { translator } from '../../copy';
+import type { BackgroundNeed } from '../../ports/background';
+import { useBackgroundNeeds } from '../../state/background';
+import { onForeground } from '../core/foreground';
+import { phone } from '../core/phone';
+import { getActivity, type Activity } from './activity';
+import { combineCleanups, watchCache, type Cleanup } from './cacheEffects';
+import { onLanguageChange } from './languageEvents';
+
+const NEEDS_BY_ACTIVITY: Record<Activity, BackgroundNeed[]> = {
+  delivering: ['location', 'listening'],
+  online: ['location', 'listening'],
+  store: ['listening'],
+  order: ['listening'],
+};
+
+// Android rejects a service start from the background. The next foreground event retries it.
+const ignoreError = () => {};
+
+function releaseKeepAlive() {
+  phone().background.keepAlive([], { title: '', body: '' }).catch(ignoreError);
+}
+
+function updateKeepAlive() {
+  const activity = getActivity();
+  const isOnCall = useBackgroundNeeds.getState().call;
+  const reason = isOnCall ? 'call' : activity;
+  if (!reason) {
+    return releaseKeepAlive();
+  }
+  const needs = (activity ? NEEDS_BY_ACTIVITY[activity] : []).concat(isOnCall ? 'call' : []);
+  const title = translator.t(`notices:background.${reason}.title`);
+  const body = translator.t(`notices:background.${reason}.body`);
+  phone().background.keepAlive(needs, { title, body }).catch(ignoreError);
+}
+
+/** Keeps the process running on a locked phone while there is an activity or a call. */
+export const startKeepAlive = (): Cleanup =>
+  combineCleanups(
+    watchCache(getActivity, updateKeepAlive),
+    useBackgroundNeeds.subscribe(updateKeepAlive),
+    onForeground(updateKeepAlive),
+    onLanguageChange(updateKeepAlive),
+    releaseKeepAlive,
+  );

@@ -1,0 +1,57 @@
+import { formatTownTime, languageOf } from '@huacal/contract';
+import { translator } from '../../copy';
+import type { AlertText } from '../../ports/alarm';
+import { serverNow } from '../../state/link';
+import { usePushPermission } from '../../state/notices';
+import { phone } from '../core/phone';
+import { cachedOpenOrders } from '../orders/orderCache';
+import { combineCleanups, watchCache, type Cleanup } from './cacheEffects';
+import { onLanguageChange } from './languageEvents';
+
+// The alarm rejects when notifications are denied, which the dashboard already reports.
+const ignoreError = () => {};
+
+/** `answerBy` of each new order, in epoch ms. An offline phone gets no timeout event, so past ones are dropped. */
+const getPendingDeadlines = (): number[] =>
+  cachedOpenOrders()
+    .filter(order => order.roles.includes('store') && order.status === 'placed')
+    .map(order => Date.parse(order.answerBy))
+    .filter(deadline => deadline > serverNow());
+
+function formatAlarmText(deadlines: number[], timeZone: string): AlertText {
+  const time = formatTownTime(Math.min(...deadlines), timeZone, languageOf(translator.language));
+  return {
+    title: translator.t('notices:alarm.title', { count: deadlines.length }),
+    body: translator.t('notices:alarm.body', { time }),
+  };
+}
+
+/** Rings while any order of the user's store has status `placed`. */
+export function startOrderAlarm(timeZone: string): Cleanup {
+  let deadlineTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function silenceAlarm() {
+    clearTimeout(deadlineTimer);
+    phone().alarm.silence().catch(ignoreError);
+  }
+
+  function updateAlarm() {
+    const deadlines = getPendingDeadlines();
+    if (deadlines.length === 0) {
+      return silenceAlarm();
+    }
+    clearTimeout(deadlineTimer);
+    deadlineTimer = setTimeout(updateAlarm, Math.min(...deadlines) - serverNow());
+    phone().alarm.ring(formatAlarmText(deadlines, timeZone)).catch(ignoreError);
+  }
+
+  return combineCleanups(
+    // Joined, because `watchCache` compares by identity.
+    watchCache(() => getPendingDeadlines().join(), updateAlarm),
+    onLanguageChange(updateAlarm),
+    usePushPermission.subscribe(
+      (state, previous) => state.isRefused !== previous.isRefused && updateAlarm(),
+    ),
+    silenceAlarm,
+  );
+}

@@ -1,0 +1,60 @@
+// Swiping the app away on Android unmounts the React tree while the foreground service keeps the process.
+import { render, screen, waitFor } from '@testing-library/react-native';
+import { App } from '../../App';
+import { openApp, sees, withServer } from './support/app';
+
+const town = withServer();
+
+async function openAndUnmountApp(user, expectedNeeds) {
+  const ports = openApp(town, user);
+  await waitFor(() => expect(getKeepAliveNeeds(ports)).toEqual(expectedNeeds));
+  await screen.findByRole('tab', { name: 'Profile' });
+  screen.unmount();
+  return ports;
+}
+
+const getKeepAliveNeeds = ports => ports.background.keepAlive.mock.lastCall?.[0];
+
+const createOrderEvent = changes => ({ ...town.newOrder, roles: ['store'], ...changes });
+
+test('after an unmount, a new order still rings', async () => {
+  const ports = await openAndUnmountApp('owner', ['listening']);
+  await waitFor(() => expect(ports.alarm.ring).toHaveBeenCalled());
+
+  ports.emit('order:changed', createOrderEvent({ id: ports.device.randomId() }));
+
+  expect(ports.alarm.ring.mock.lastCall[0].title).toBe('2 orders await your answer');
+  expect(getKeepAliveNeeds(ports)).toEqual(['listening']);
+});
+
+test("after an unmount, the driver's location is still watched", async () => {
+  let watcherCount = 0;
+  const ports = openApp(town, 'driver');
+  ports.location.watch.mockImplementation(() => {
+    watcherCount++;
+    return () => watcherCount--;
+  });
+  await waitFor(() => expect(getKeepAliveNeeds(ports)).toEqual(['location', 'listening']));
+
+  screen.unmount();
+
+  expect(watcherCount).toBe(1);
+  expect(getKeepAliveNeeds(ports)).toEqual(['location', 'listening']);
+});
+
+test('a call that rings after an unmount is on screen after the next mount', async () => {
+  const ports = await openAndUnmountApp('customer', ['listening']);
+
+  ports.emit('call:changed', {
+    id: ports.device.randomId(),
+    orderId: town.order.id,
+    orderCode: town.order.code,
+    direction: 'incoming',
+    status: 'ringing',
+    ownRole: 'customer',
+    other: { role: 'driver', name: 'Beto Ramírez' },
+  });
+  render(<App ports={ports} />);
+
+  await sees('Incoming call');
+});
