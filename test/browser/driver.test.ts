@@ -106,6 +106,38 @@ test('case 7: the driver sees cash, 430 and change 70, also after a restart with
   await expect(button(phone, 'Picked up')).toBeDisabled();
 });
 
+const readSavedRoutes = async phone =>
+  Object.entries(await phone.stored()).find(([key]) => key.endsWith('/routes'))?.[1] ?? '';
+
+test('Active delivery draws the route line after a restart while offline', async ({
+  server,
+  openPhone,
+}) => {
+  const { driver, order } = await orderAt(server, 'picked_up');
+  const phone = await openDelivery(openPhone, driver);
+  await expect.poll(() => readSavedRoutes(phone)).toContain(order.id);
+  await expect.poll(async () => JSON.stringify(await phone.stored())).toContain('Hidalgo 214');
+
+  await phone.set({ airplane: true });
+  await phone.reload();
+  await button(phone, 'See delivery').click();
+
+  await expect(phone.getByTestId('map-line-route')).toBeVisible();
+});
+
+test("the saved route is deleted from the driver's phone when the order closes", async ({
+  server,
+  openPhone,
+}) => {
+  const { driver, order } = await orderAt(server, 'picked_up');
+  const phone = await openDelivery(openPhone, driver);
+  await expect.poll(() => readSavedRoutes(phone)).toContain(order.id);
+
+  await act(driver, 'deliverOrder', order, { cashCollectedCents: order.totalCents });
+
+  await expect.poll(() => readSavedRoutes(phone)).not.toContain(order.id);
+});
+
 for (const lost of ['request', 'answer']) {
   test(`case 18: Delivered as the link drops, losing the ${lost}, is delivered once`, async ({
     server,

@@ -1,9 +1,8 @@
-import type { LiveRoute, ReplyOf } from '@huacal/contract';
+import type { LiveRoute } from '@huacal/contract';
 import { queryOptions } from '@tanstack/react-query';
+import { getSavedRoute, type OrderRoute } from '../../state/savedRoutes';
 import { api } from '../core/api';
 import { queryClient } from '../core/queries';
-
-export type OrderRoute = ReplyOf<'getOrderRoute'>;
 
 const routeKey = (orderId: string) => ['orderRoute', orderId];
 
@@ -14,10 +13,13 @@ export const liveRouteQuery = (orderId: string) =>
   queryOptions({
     queryKey: routeKey(orderId),
     async queryFn({ signal }): Promise<OrderRoute> {
-      const answer = await api('getOrderRoute', { params: { id: orderId }, signal });
-      const shown = queryClient.getQueryData<OrderRoute>(routeKey(orderId));
-      return shown?.nextStop === answer.nextStop && isOlder(answer, shown) ? shown : answer;
+      const response = await api('getOrderRoute', { params: { id: orderId }, signal });
+      const cached = queryClient.getQueryData<OrderRoute>(routeKey(orderId));
+      return cached?.nextStop === response.nextStop && isOlder(response, cached)
+        ? cached
+        : response;
     },
+    initialData: () => getSavedRoute(orderId),
   });
 
 export function moveDriver(position: LiveRoute): void {

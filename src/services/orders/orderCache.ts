@@ -1,5 +1,6 @@
 import { isOpenOrder, type Order, type Role } from '@huacal/contract';
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
+import { pruneSavedRoutes } from '../../state/savedRoutes';
 import { api } from '../core/api';
 import { queryClient } from '../core/queries';
 import { onSignOut } from '../core/signOutTasks';
@@ -18,12 +19,15 @@ export const cachedOpenOrders = (): Order[] => queryClient.getQueryData<Order[]>
 const cachedOpenOrder = (orderId: string) => cachedOpenOrders().find(({ id }) => id === orderId);
 
 function replaceOpenOrder(orderId: string, order?: Order) {
-  queryClient.setQueryData<Order[]>(OPEN_KEY, open =>
-    open
+  const openOrders = queryClient.setQueryData<Order[]>(OPEN_KEY, cached =>
+    cached
       ?.filter(({ id }) => id !== orderId)
       .concat(order && isOpenOrder(order) ? order : [])
       .sort(newestFirst),
   );
+  if (openOrders) {
+    pruneSavedRoutes(openOrders);
+  }
 }
 
 /** Updates what hangs on an order, before the open list takes it. */
@@ -70,6 +74,7 @@ export const openOrdersQuery = queryOptions({
     const { items } = await api('listOrders', { query: { state: 'open' }, signal });
     const open = versions.settleOpen(items, askedAt);
     open.forEach(spread);
+    pruneSavedRoutes(open);
     const endedUnseen = cachedOpenOrders().filter(({ id }) => !open.some(now => now.id === id));
     endedUnseen.forEach(({ id }) => refreshOrder(id));
     if (endedUnseen.length > 0) {
