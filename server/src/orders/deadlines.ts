@@ -66,6 +66,13 @@ const deadlines: Deadline[] = [
     act: cancelFor('no_driver'),
   },
   {
+    name: 'orders not picked up',
+    isDue: `o.status = 'ready' and o.ready_at <= $1 and o.claimed_at <= $1
+      and not exists (select from problems where order_id = o.id and kind = 'not_picked_up')`,
+    minutes: rules => rules.noDriverMinutes,
+    act: ({ ctx, tx, order }) => openProblem(ctx, tx, { kind: 'not_picked_up', orderId: order.id }),
+  },
+  {
     name: 'unanswered doors',
     isDue: `o.status = 'picked_up' and o.door_deadline_at <= $1`,
     act: cancelFor('nobody_at_door'),

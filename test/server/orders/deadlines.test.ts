@@ -138,6 +138,22 @@ test('an hour late on the road opens one problem, though the driver keeps report
   expect(await now(scene)).toMatchObject({ status: 'picked_up', hasOpenProblem: true });
 });
 
+test('a ready order that its driver has not picked up after 45 minutes opens one problem', async () => {
+  const claimed = await orderAt(server, 'claimed');
+  // A position every 5 minutes keeps the driver from being released as silent.
+  async function advanceWithPositions(minutes) {
+    for (let elapsed = 0; elapsed < minutes; elapsed += 5) {
+      await claimed.driver.moveTo();
+      await wait(5);
+    }
+  }
+
+  await advanceWithPositions(40);
+  expect(await problemKindsOf(claimed)).toEqual([]);
+  await advanceWithPositions(10);
+  expect(await problemKindsOf(claimed)).toEqual(['not_picked_up']);
+});
+
 test('case 5: accept races the timeout 200 times, and the hold always matches the outcome', async () => {
   const race = await startTestServer({
     rules: { timeoutsToClose: 1_000, latePreparingMinutes: 1e5 },
