@@ -1,11 +1,34 @@
 import type { Point } from '@huacal/contract';
 import { StartupError } from '@huacal/server/core/startupError';
-import type pg from 'pg';
+import pg from 'pg';
+import { z } from 'zod';
+import { createDatabaseIfMissing } from '../server/databases';
 
 interface DemoMark {
   id: string;
   /** The centre of the town that the demo stands in. Null until seeding has finished. */
   center: Point | null;
+}
+
+const postgresUrl = z.url({ protocol: /^postgres(ql)?$/ });
+
+/** Creates the database of `databaseUrl` if it is missing. Errors omit the URL and its password. */
+export async function createDemoDatabase(databaseUrl: string): Promise<void> {
+  if (!postgresUrl.safeParse(databaseUrl).success) {
+    throw new StartupError(
+      'DATABASE_URL must have the form postgres://USER:PASSWORD@HOST:PORT/NAME.',
+    );
+  }
+  try {
+    await createDatabaseIfMissing(databaseUrl);
+  } catch (error) {
+    if (error instanceof pg.DatabaseError) {
+      throw new StartupError(
+        `Can't create the database (${error.message}): set DATABASE_URL to an existing, empty one.`,
+      );
+    }
+    throw error;
+  }
 }
 
 /**

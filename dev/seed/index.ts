@@ -2,12 +2,10 @@ import { existsSync } from 'node:fs';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { straightMeters } from '@huacal/contract';
-import { migrate } from '@huacal/server/core/migrate';
-import { connectOrExplain } from '@huacal/server/core/migrate';
+import { connectOrExplain, migrate } from '@huacal/server/core/migrate';
 import type { Streets, Town } from '@huacal/town';
 import { startDemoServer, type DemoServer } from '../demoServer';
-import { createDatabaseIfMissing } from '../server/databases';
-import { claimDatabase, markSeeded } from './demoDatabase';
+import { claimDatabase, createDemoDatabase, markSeeded } from './demoDatabase';
 import { doorFinder } from './doorways';
 import { moveTown } from './moveTown';
 import { playPastWeek, weekAgo } from './pastWeek';
@@ -30,7 +28,7 @@ export async function prepareDemo({
   streets,
   ...plan
 }: DemoPlan): Promise<string> {
-  await createDatabaseIfMissing(databaseUrl);
+  await createDemoDatabase(databaseUrl);
   const client = await connectOrExplain(databaseUrl);
   try {
     const { id, center } = await claimDatabase(client);

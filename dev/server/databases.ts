@@ -3,7 +3,7 @@ import { connectOrExplain, migrate } from '@huacal/server/core/migrate';
 import pg from 'pg';
 
 export const devDatabaseUrl =
-  process.env.DATABASE_URL ?? 'postgres://postgres:postgres@127.0.0.1:5432/huacal_dev';
+  process.env.DATABASE_URL || 'postgres://postgres:postgres@127.0.0.1:5432/huacal_dev';
 
 const nameIn = (databaseUrl: string) => decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 

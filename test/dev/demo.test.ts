@@ -42,6 +42,13 @@ test('names the address of a database that it cannot reach', async () => {
   await expect(starting).rejects.toThrow(new RegExp(`127.0.0.1:${port}.*DATABASE_URL`));
 });
 
+test.each(['huacal dev', 'localhost:5432/huacal'])(
+  'rejects the malformed DATABASE_URL %j with the expected form',
+  async databaseUrl => {
+    await expect(prepareDemo({ ...plan, databaseUrl })).rejects.toThrow('must have the form');
+  },
+);
+
 describe('after a first start that failed halfway', () => {
   let database;
   beforeAll(async () => {

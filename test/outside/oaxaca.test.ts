@@ -32,10 +32,15 @@ test.skipIf(!REFERENCE_DIR)(
       .sort((a, b) => a - b);
     const isServed = meters => meters <= 8000;
     const wrongVerdicts = trips.filter(trip => isServed(trip.found) !== isServed(trip.expected));
+    const [medianError, p95Error] = [errors[150], errors[285]];
+    const formatPercent = ratio => `${(ratio * 100).toFixed(2)}%`;
+    console.info(
+      `median error ${formatPercent(medianError)}, p95 ${formatPercent(p95Error)}, ${wrongVerdicts.length} wrong 8 km verdicts`,
+    );
 
     expect(trips.filter(({ found }) => found !== null)).toHaveLength(300);
-    expect(errors[150]).toBeLessThanOrEqual(0.005);
-    expect(errors[285]).toBeLessThanOrEqual(0.03);
+    expect(medianError).toBeLessThanOrEqual(0.005);
+    expect(p95Error).toBeLessThanOrEqual(0.03);
     expect(wrongVerdicts.length).toBeLessThanOrEqual(3);
   },
 );
