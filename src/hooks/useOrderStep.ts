@@ -1,10 +1,10 @@
+import { useMutation } from '@tanstack/react-query';
 import { messageOf } from '../services/core/ApiError';
 import { phone } from '../services/core/phone';
 import { showFailure } from '../services/core/showFailure';
-import type { ActionBody, OrderAction } from '../services/orders/orderActions';
+import { actOnOrder, type ActionBody, type OrderAction } from '../services/orders/orderActions';
 import { useIsOnline } from '../state/link';
 import { showToast } from '../state/toasts';
-import { useOrderAction } from './useOrderAction';
 
 interface StepOptions {
   /** The toast that says it worked. */
@@ -20,7 +20,9 @@ export function useOrderStep<Name extends OrderAction>(
   orderId: string,
   { done, onDone, inModal }: StepOptions = {},
 ) {
-  const action = useOrderAction(name, orderId);
+  const action = useMutation({
+    mutationFn: (body: ActionBody<Name>) => actOnOrder(name, orderId, body),
+  });
   const isOnline = useIsOnline();
 
   // Awaited, since `mutate` drops its callbacks when the change takes the card off the screen.

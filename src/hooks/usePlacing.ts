@@ -3,16 +3,16 @@ import { useIsMutating, useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { navigationRef, showPlacedOrder } from '../navigation/shortcuts';
+import { isOutcomeUnknown } from '../services/core/ApiError';
 import { onServerEvent } from '../services/core/connection';
 import { phone } from '../services/core/phone';
 import {
   attemptOutcomeQuery,
   isAttemptAt,
-  leavesDoubt,
   settleAttempt,
   submitOrder,
 } from '../services/customer/checkout.service';
-import { useBasket } from '../state/basket';
+import { currentBasket, useBasket } from '../state/basket';
 import { useAttempt } from '../state/placing';
 import { showToast } from '../state/toasts';
 
@@ -46,7 +46,7 @@ export function usePlacing(onRefused: () => unknown): Placing {
     },
     onError: async failure => {
       phone().device.haptic('error');
-      if (!leavesDoubt(failure)) {
+      if (!isOutcomeUnknown(failure)) {
         await onRefused();
       }
     },
@@ -58,7 +58,7 @@ export function usePlacing(onRefused: () => unknown): Placing {
   if (isPending) {
     return { status: 'sending' };
   }
-  if (error && !leavesDoubt(error)) {
+  if (error && !isOutcomeUnknown(error)) {
     return { status: 'refused', send, error, dismiss: reset };
   }
   return { status: attempt && isAttemptAt(attempt, basket) ? 'unconfirmed' : 'ready', send };
@@ -83,7 +83,11 @@ export function useLostAnswerWatch(): void {
         showPlacedOrder(order.id);
       }
       settleAttempt(order);
-      showToast(t('checkout.arrived'));
+      if (currentBasket()) {
+        showToast(t('checkout.earlierArrived'), 'amber');
+      } else {
+        showToast(t('checkout.arrived'));
+      }
     }
   }, [order, t]);
 }

@@ -86,6 +86,21 @@ export const itemsOf = (lines: BasketLine[]) =>
     optionIds: options.map(option => option.id),
   }));
 
+type ComparableItem = Pick<OrderItem, 'productId' | 'qty' | 'options'>;
+
+const serializeItems = (items: ComparableItem[]) =>
+  JSON.stringify(
+    items.map(({ productId, qty, options }) => [
+      productId,
+      qty,
+      options.map(({ id }) => id).sort(),
+    ]),
+  );
+
+/** Compares products, quantities and options. Notes are left out, as the server normalizes them. */
+export const hasSameItems = (lines: BasketLine[], orderItems: OrderItem[]): boolean =>
+  serializeItems(lines) === serializeItems(orderItems);
+
 export function shortfallOf({ store: { minOrderCents }, lines }: Basket): CartChange | undefined {
   return findShortfall(billOf(lines, 0, 0).subtotalCents, minOrderCents)[0];
 }

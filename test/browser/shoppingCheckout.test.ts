@@ -193,6 +193,32 @@ test('case 1: sent again with another tip, a lost order is shown and no second o
   expect(await ordersOf(customer)).toMatchObject([{ tipCents: 0 }]);
 });
 
+test('a cart edited between two lost responses is kept when the first order is found', async ({
+  server,
+  openPhone,
+}) => {
+  await openStore(server);
+  const phone = await openPhone(await customerWithAddress(server));
+  await checkOut(phone);
+  await phone.route(/idempotencyKey/, route => route.fulfill({ json: { items: [] } }));
+  await loseSignalWhilePlacing(phone, { arrives: true });
+  await placeOrder(phone).click();
+  await expect(shown(phone, 'We do not know if your order arrived')).toBeVisible();
+  await phone.set({ airplane: false });
+  await phone.reload();
+  await checkOut(phone, ['Agua de jamaica']);
+  await loseSignalWhilePlacing(phone, { arrives: false });
+  await placeOrder(phone).click();
+  await expect(shown(phone, 'We do not know if your order arrived')).toBeVisible();
+
+  await phone.unroute(/idempotencyKey/);
+  await phone.set({ airplane: false });
+
+  await expect(shown(phone, 'Your earlier order did arrive')).toBeVisible();
+  await phone.reload();
+  await expect(button(phone, 'View cart')).toContainText('2 items');
+});
+
 test('without an address, Checkout asks for one', async ({ server, openPhone }) => {
   await openStore(server);
   const phone = await openPhone(await signIn(server));

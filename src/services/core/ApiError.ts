@@ -31,5 +31,9 @@ export class ApiError extends Error {
 export const isRefusal = (error: unknown, code: RefusalCode): error is ApiError =>
   error instanceof ApiError && error.code === code;
 
+/** True unless the server rejected the request, which is the only proof that it had no effect. */
+export const isOutcomeUnknown = (error: unknown): boolean =>
+  !(error instanceof ApiError) || error.isUnreachable || error.status >= 500;
+
 export const messageOf = (error: unknown): string =>
   error instanceof ApiError ? error.message : translator.t('account:failure.unexpected');

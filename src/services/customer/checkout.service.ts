@@ -2,9 +2,9 @@ import { billOf, type Address, type Order, type OrderRequest } from '@huacal/con
 import { hashKey, queryOptions, skipToken } from '@tanstack/react-query';
 import { currentBasket, setBasket } from '../../state/basket';
 import { useAttempt, type Attempt } from '../../state/placing';
-import { itemsOf, type Basket } from '../../utils/basket';
+import { hasSameItems, itemsOf, type Basket } from '../../utils/basket';
 import { api } from '../core/api';
-import { ApiError, isRefusal } from '../core/ApiError';
+import { isOutcomeUnknown, isRefusal } from '../core/ApiError';
 import { phone } from '../core/phone';
 import { rememberOrder } from '../orders/orderCache';
 
@@ -37,17 +37,14 @@ export const attemptOutcomeQuery = (key: string | undefined) =>
     gcTime: 0,
   });
 
-export const leavesDoubt = (error: unknown): boolean =>
-  !(error instanceof ApiError) || error.isUnreachable || error.status >= 500;
-
 export const isAttemptAt = ({ request }: Attempt, basket: Basket | null): boolean =>
   basket !== null && hashKey(request.items) === hashKey(itemsOf(basket.lines));
 
-/** Ends the attempt that became this order. A basket changed since then is the customer's to keep. */
+/** Ends the attempt that created `order`. A basket whose items differ from the order's is kept. */
 export function settleAttempt(order: Order): void {
-  const { attempt } = useAttempt.getState();
+  const basket = currentBasket();
   rememberOrder(order);
-  if (attempt && isAttemptAt(attempt, currentBasket())) {
+  if (basket && hasSameItems(basket.lines, order.items)) {
     setBasket(null);
   }
   useAttempt.setState({ attempt: null });
@@ -70,7 +67,7 @@ export async function submitOrder(
       isEarlier: false,
     };
   } catch (error) {
-    if (!leavesDoubt(error)) {
+    if (!isOutcomeUnknown(error)) {
       // This try is over, but an earlier one with the same key may still be waiting on a bank.
       useAttempt.setState({ attempt: earlier });
     }

@@ -1,13 +1,13 @@
 import { useDelivery, type Handoff } from '../../state/delivery';
 import { useLink } from '../../state/link';
-import { ApiError } from '../core/ApiError';
+import { ApiError, isOutcomeUnknown } from '../core/ApiError';
 import { onConnected } from '../core/connection';
 import { actOnOrder } from '../orders/orderActions';
 
 const RETRY_MS = 15_000;
 
-const isFinal = (error: unknown) =>
-  error instanceof ApiError && error.status >= 400 && error.status < 500 && error.status !== 429;
+const isRetryable = (error: unknown) =>
+  isOutcomeUnknown(error) || (error instanceof ApiError && error.status === 429);
 
 /**
  * The food and the cash have changed hands whatever the signal does, so a delivery is kept on the
@@ -19,7 +19,7 @@ export async function finishDelivery(orderId: string, handoff: Handoff): Promise
     await actOnOrder('deliverOrder', orderId, handoff);
     useDelivery.setState({ unsent: null });
   } catch (error) {
-    if (isFinal(error)) {
+    if (!isRetryable(error)) {
       useDelivery.setState({ unsent: null });
       throw error;
     }
