@@ -11,3 +11,6 @@ export const demoPeople = {
   driver: { name: 'Beto Cruz', phone: '+529515550103', role: 'driver' },
   secondDriver: { name: 'Marisol Vega', phone: '+529515550104', role: 'driver' },
 } as const satisfies Record<string, DemoPerson>;
+
+/** The store of `demoPeople.owner`. */
+export const demoStoreName = 'Taquería Doña Lupe';

@@ -13,6 +13,7 @@ import { phone } from '../services/core/phone';
 import { isAttemptAt, quoteQuery } from '../services/customer/checkout.service';
 import { setBasket } from '../state/basket';
 import { useAttempt } from '../state/placing';
+import { MAX_CHANGE_CENTS } from '../utils/banknotes';
 import { canBeTaken, itemsOf, withChangesTaken, type Basket } from '../utils/basket';
 import { useChosenAddress } from './useAddresses';
 import { usePlacing } from './usePlacing';
@@ -77,7 +78,9 @@ export function useCheckout(basket: Basket) {
   }
   const payWithCents = payWith === 'exact' ? bill.totalCents : payWith;
   const payWithFault =
-    method === 'cash' ? faultIn(payWithCents, bill.totalCents, limits.amountCents) : undefined;
+    method === 'cash'
+      ? faultIn(payWithCents, bill.totalCents, bill.totalCents + MAX_CHANGE_CENTS)
+      : undefined;
   const tipFault = faultIn(tipCents, 0, limits.tipCents);
 
   function forgetRefusal() {

@@ -61,6 +61,19 @@ test('acceptance 4: paying 150.00 with 100.00 is an error, and nothing is placed
   ]);
 });
 
+test('a pay-with amount that needs more than $1,000 in change is an error', async ({
+  server,
+  openPhone,
+}) => {
+  await openStore(server);
+  const phone = await openPhone(await customerWithAddress(server));
+  await checkOut(phone);
+
+  await phone.getByRole('textbox', { name: 'Pay with' }).fill('50000');
+
+  await expect(phone.getByRole('alert')).toContainText('$1,080.00');
+});
+
 test('a changed price, a sold-out item and a new fee block the order until they are accepted', async ({
   server,
   openPhone,

@@ -1,5 +1,6 @@
 import type { TownFacts } from '@huacal/contract';
 import { createRoot } from 'react-dom/client';
+import { demoStoreName } from '../../seed/people';
 import { loadFonts } from '../fonts';
 import { eraseHandset } from '../handset';
 import { Inbox } from './Inbox';
@@ -33,6 +34,7 @@ function Desk({ town }: { town: TownFacts }) {
           </button>
           <button onClick={openFreshPhone}>Fresh phone</button>
         </div>
+        <p>Order from {demoStoreName}: it is the store on the middle phone.</p>
         <Whereabouts town={town} />
         <Inbox />
       </aside>

@@ -1,4 +1,4 @@
-import { demoPeople } from '../people';
+import { demoPeople, demoStoreName } from '../people';
 import { ALWAYS, choose, daily, item, pesos, soldOut, type DemoStore } from './shorthand';
 
 const extras = choose('Extras', 0, 3, { Queso: 10, Aguacate: 12, 'Cebollitas asadas': 8 });
@@ -12,7 +12,7 @@ const milk = choose('Leche', 1, 1, { Entera: 0, Deslactosada: 0, 'De avena': 10 
 
 export const restaurants: DemoStore[] = [
   {
-    name: 'Taquería Doña Lupe',
+    name: demoStoreName,
     category: 'restaurant',
     owner: demoPeople.owner,
     // Nearest to the demo customer, so that the first store on Home is the one that answers.
