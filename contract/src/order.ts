@@ -109,6 +109,7 @@ export const order = z
     cashPayWithCents: cents.nullable(),
     changeCents: cents.nullable(),
     cashCollectedCents: cents.nullable(),
+    refundedCents: cents,
 
     prepMinutes: z.int().nullable(),
     /** The store's deadline for accepting. */

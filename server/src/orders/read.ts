@@ -43,7 +43,7 @@ export const WHOLE_ORDERS = `
     o.version, o.customer_id, o.store_id, o.driver_id, s.owner_id, o.address_snapshot,
     o.payment_status, o.subtotal_cents, o.commission_basis_points, o.commission_cents,
     o.subtotal_cents - o.commission_cents as store_net_cents, o.cash_collected_cents,
-    o.prep_minutes, o.answer_by, o.eta_at, o.door_deadline_at,
+    o.refunded_cents, o.prep_minutes, o.answer_by, o.eta_at, o.door_deadline_at,
     o.created_at, o.created_at as placed_at, o.accepted_at, o.preparing_at, o.ready_at,
     o.claimed_at, o.picked_up_at, o.delivered_at, o.rejected_at, o.cancelled_at,
     o.reject_reason, o.cancel_cause, o.cancel_reason,
