@@ -104,12 +104,15 @@ export function measureTexts(elements) {
     .map(element => {
       const bounds = element.getBoundingClientRect();
       let overflowDp = 0;
-      let isScrollableX = false;
-      let isScrollableY = false;
+      const ancestors = [];
       for (let parent = element.parentElement; parent; parent = parent.parentElement) {
-        const { overflowX, overflowY, position, transform } = getComputedStyle(parent);
+        ancestors.push(parent);
+      }
+      const isScrollableX = ancestors.some(parent => getComputedStyle(parent).overflowX === 'auto');
+      let isScrollableY = false;
+      for (const parent of ancestors) {
+        const { overflowY, position, transform } = getComputedStyle(parent);
         const { left, right, top, bottom, width } = parent.getBoundingClientRect();
-        isScrollableX ||= overflowX === 'auto';
         isScrollableY ||= overflowY === 'auto';
         if (width > 0 && !isScrollableX) {
           overflowDp = Math.max(overflowDp, left - bounds.left, bounds.right - right);

@@ -20,9 +20,9 @@ export const StoreCard = memo(function StoreCardBody({ store }: { store: NearbyS
   const fee = useFeeWords(store.deliveryFeeCents);
   const spoken = [
     name,
-    t(openNow ? 'store.open' : 'store.closed'),
-    kindAndDistance,
     spokenRating(store),
+    kindAndDistance,
+    t(openNow ? 'store.open' : 'store.closed'),
     openNow
       ? `${t('store.minutes', { minutes: store.etaMinutes })}, ${t('store.fee')} ${fee}`
       : openingWords,
@@ -46,7 +46,7 @@ export const StoreCard = memo(function StoreCardBody({ store }: { store: NearbyS
             thumbnail
             faded={!openNow}
           />
-          <Column grow>
+          <Column grow gap="xxs">
             <Row>
               <AppText weight="bold" color={openNow ? 'ink' : 'muted'} grow numberOfLines={3}>
                 {name}

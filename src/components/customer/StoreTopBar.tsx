@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { phone } from '../../services/core/phone';
-import { size, space } from '../../theme';
+import { depth, radius, size, space } from '../../theme';
 import { AppText, BackButton, Button, IconButton, OfflineBanner, Row, SearchBox } from '../shared';
 
 export const STORE_BAR_HEIGHT = size.header + space.sm;
@@ -63,7 +63,7 @@ export function StoreTopBar({ name, isSolid, search, onSearch, children }: Store
         </Row>
       )}
       {children}
-      <OfflineBanner />
+      <OfflineBanner style={!isSolid && styles.floatingBanner} />
     </View>
   );
 }
@@ -72,5 +72,6 @@ const styles = StyleSheet.create({
   bar: { zIndex: 1, pointerEvents: 'box-none' },
   floating: { position: 'absolute', top: 0, left: 0, right: 0 },
   row: { height: STORE_BAR_HEIGHT, paddingHorizontal: space.lg, pointerEvents: 'box-none' },
+  floatingBanner: { marginHorizontal: space.lg, borderRadius: radius.round, ...depth.control },
   search: { flex: 1 },
 });

@@ -85,14 +85,14 @@ export function Banner({
 }
 
 /** The amber strip under a header while the server cannot be reached. */
-export function OfflineBanner() {
+export function OfflineBanner({ style }: { style?: StyleProp<ViewStyle> }) {
   const { t } = useTranslation();
   const status = useLink(link => link.status);
   if (status === 'online') {
     return null;
   }
   return (
-    <Row role="status" aria-live="polite" style={styles.offline}>
+    <Row role="status" aria-live="polite" style={[styles.offline, style]}>
       <WifiOff size={size.smallIcon} color={palette.amber} />
       <AppText variant="caption" weight="medium" color="amber" grow>
         {t(`link.${status}`)}

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { palette, radius, size, space, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Banner, toneIcons } from './Banner';
@@ -27,7 +27,7 @@ interface DialogProps {
   children?: ReactNode;
 }
 
-/** A question with two answers. */
+/** A confirmation modal. Its message scrolls, and its buttons stay visible. */
 export function Dialog({
   visible,
   tone = 'brand',
@@ -45,26 +45,29 @@ export function Dialog({
   const { t } = useTranslation();
   return (
     <Overlay visible={visible} label={title} place="centre" onClose={onClose}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        alwaysBounceVertical={false}
-        style={styles.dialog}
-        contentContainerStyle={styles.body}
-      >
-        <Column gap="md" style={styles.centred}>
-          <IconDisc icon={icon} tone={tone} size={64} />
-          <AppText role="heading" variant="title" align="center">
-            {title}
-          </AppText>
-          {message ? (
-            <AppText color="muted" align="center">
-              {message}
+      <View style={styles.dialog}>
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          style={styles.scroll}
+          contentContainerStyle={styles.body}
+        >
+          <Column gap="md" style={styles.centred}>
+            <IconDisc icon={icon} tone={tone} size={64} />
+            <AppText role="heading" variant="title" align="center">
+              {title}
             </AppText>
-          ) : null}
-        </Column>
-        {children}
-        {error ? <Banner tone="red" message={error} /> : null}
-        <Column gap="sm">
+            {message ? (
+              <AppText color="muted" align="center">
+                {message}
+              </AppText>
+            ) : null}
+          </Column>
+          {children}
+        </ScrollView>
+        <Column gap="sm" style={styles.actions}>
+          {error ? <Banner tone="red" message={error} /> : null}
           {onConfirm && (
             <Button
               label={confirmLabel ?? t('continue')}
@@ -79,20 +82,23 @@ export function Dialog({
             onPress={onClose}
           />
         </Column>
-      </ScrollView>
+      </View>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
   dialog: {
-    flexGrow: 0,
+    flexShrink: 1,
+    overflow: 'hidden',
     width: '100%',
     maxWidth: size.dialog,
     marginBottom: space.huge,
     borderRadius: radius.sheet,
     backgroundColor: palette.white,
   },
-  body: { gap: space.lg, padding: space.xl },
+  scroll: { flexGrow: 0 },
+  body: { gap: space.lg, padding: space.xl, paddingBottom: space.xs },
+  actions: { padding: space.xl, paddingTop: space.md },
   centred: { alignItems: 'center' },
 });

@@ -72,7 +72,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
                 weight={focused ? 'bold' : 'medium'}
                 color={focused ? 'brandText' : 'muted'}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
+                maxFontSizeMultiplier={1.15}
               >
                 {title}
               </AppText>

@@ -25,7 +25,6 @@ import { useBasketFiller } from '../../hooks/useBasketFiller';
 import { useSectionScroll } from '../../hooks/useSectionScroll';
 import { useStorefront } from '../../hooks/useStorefront';
 import type { ScreenProps } from '../../navigation/routes';
-import { useIsOnline } from '../../state/link';
 import { palette } from '../../theme';
 import { lineOf } from '../../utils/basket';
 import { shelve } from '../../utils/shelves';
@@ -98,8 +97,6 @@ function Storefront({ store, menu, isOutOfReach, refresh, soughtProductId }: Sto
     [store, open, fill],
   );
 
-  // Offline, the banner is attached to a solid bar instead of floating across the cover.
-  const isBarSolid = !useIsOnline() || isPinned || isSearching;
   const chips = starts.length > 0 && (
     <SectionChips sections={starts} current={current} onChoose={jumpTo} />
   );
@@ -109,10 +106,15 @@ function Storefront({ store, menu, isOutOfReach, refresh, soughtProductId }: Sto
       header={null}
       scroll={false}
       offlineBanner={false}
-      statusBar={store.coverUrl && !isBarSolid ? 'light' : 'dark'}
+      statusBar={store.coverUrl && !isPinned && !isSearching ? 'light' : 'dark'}
       overlay={<BasketCapsule lift={bottom} />}
     >
-      <StoreTopBar name={store.name} isSolid={isBarSolid} search={search} onSearch={setSearch}>
+      <StoreTopBar
+        name={store.name}
+        isSolid={isPinned || isSearching}
+        search={search}
+        onSearch={setSearch}
+      >
         {isPinned && !isSearching && chips}
       </StoreTopBar>
       <FlashList

@@ -46,7 +46,12 @@ export async function captureSignIn({ openPhone, server, t }) {
 }
 
 export async function captureProfile({ openPhone, customer, createOrder, t }) {
-  const phone = await openPhone(customer);
+  const phone = await openPhone(customer, { pausedRoutes: ['getMe'] });
+  await phone.captureAfterText('Huacal', 'splash');
+  phone.pausedRequests.failRequests();
+  await phone.captureAfterText(t('retry'), 'splash-error');
+  phone.pausedRequests.resumeRequests();
+  await phone.page.reload();
   await phone.openTab('Account');
   await phone.captureAfterText(customer.name, 'profile');
   await phone.tapControl(t('account:details.title'));
