@@ -60,7 +60,7 @@ export const kitchen = bilingual(
     settings: 'Store settings',
     open: 'Store open',
     closed: 'Store closed',
-    outsideHours: 'Outside your hours',
+    outsideHours: 'Outside hours',
     paused: 'Store paused',
     notTaking: 'Not taking orders',
     closedByTimeouts: {

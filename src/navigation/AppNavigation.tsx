@@ -4,7 +4,7 @@ import { CallOverlay } from '../components/call';
 import { useAccountUpdates } from '../hooks/useAccountUpdates';
 import { ResidentContext } from '../hooks/useResident';
 import { useStartUp } from '../hooks/useStartUp';
-import { useStoreUpkeep } from '../hooks/useStoreUpkeep';
+import { useStoreSync } from '../hooks/useStoreSync';
 import { SplashScreen } from '../screens/auth/SplashScreen';
 import { meQuery } from '../services/auth/account.service';
 import { townQuery } from '../services/core/town.service';
@@ -18,7 +18,7 @@ function SignedIn() {
   const { data: town, error: townError, refetch: refetchTown } = useQuery(townQuery);
   const resident = useMemo(() => me && town && { me, town }, [me, town]);
   useAccountUpdates(me?.id);
-  useStoreUpkeep(me?.store);
+  useStoreSync(me?.store);
 
   if (!resident) {
     const retry = () => Promise.all([refetchMe(), refetchTown()]);

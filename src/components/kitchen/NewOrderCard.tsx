@@ -12,16 +12,16 @@ import { CountdownRing } from './CountdownRing';
 import { RejectOrder } from './RejectOrder';
 
 const USUAL_MINUTES = [10, 15, 20, 30];
-const FIRST_CHOICE = 20;
+const DEFAULT_PREP_MINUTES = 20;
 /** On a narrower phone, Accept fits beside Reject only without its icon. */
-const ROOMY_WIDTH = 380;
+const MIN_WIDTH_FOR_ICON = 380;
 
 export function NewOrderCard({ order, isFirst }: { order: Order; isFirst: boolean }) {
   const { t } = useTranslation('kitchen');
   const townTime = useTownTime();
-  const isRoomy = useWindowDimensions().width >= ROOMY_WIDTH;
+  const isWideWindow = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON;
   const isShortWindow = useIsShortWindow();
-  const [minutes, setMinutes] = useState(FIRST_CHOICE);
+  const [minutes, setMinutes] = useState(DEFAULT_PREP_MINUTES);
   const accept = useOrderStep('acceptOrder', order.id, {
     done: t('accepted', { code: order.code }),
   });
@@ -45,7 +45,7 @@ export function NewOrderCard({ order, isFirst }: { order: Order; isFirst: boolea
         {canMove(order, 'store', 'accept') && (
           <Button
             label={t('accept', { minutes })}
-            icon={isRoomy ? Check : undefined}
+            icon={isWideWindow ? Check : undefined}
             style={styles.main}
             onPress={() => accept.take({ prepMinutes: minutes })}
             {...accept.button}

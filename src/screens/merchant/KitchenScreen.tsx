@@ -29,7 +29,7 @@ export function KitchenScreen({ route }: ScreenProps<'Kitchen'>) {
   const { t } = useTranslation('kitchen');
   const { data: store, refetch: refetchStore } = useOwnStore();
   const { query, board, stage, setStage } = useKitchenBoard(route.params);
-  const emptiness = stage === 'new' && store?.openNow === false ? 'closed' : stage;
+  const emptyState = stage === 'new' && store?.openNow === false ? 'closed' : stage;
   useTabBadge(board.new.length);
 
   return (
@@ -59,9 +59,9 @@ export function KitchenScreen({ route }: ScreenProps<'Kitchen'>) {
             <Cards orders={board[stage]} />
           ) : (
             <EmptyState
-              icon={EMPTY_ICONS[emptiness]}
-              title={t(`empty.${emptiness}.title`)}
-              message={t(`empty.${emptiness}.message`)}
+              icon={EMPTY_ICONS[emptyState]}
+              title={t(`empty.${emptyState}.title`)}
+              message={t(`empty.${emptyState}.message`)}
             />
           )
         }

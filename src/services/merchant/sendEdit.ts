@@ -52,14 +52,15 @@ export async function sendEdit(storeId: string, edit: StoreEdit): Promise<void> 
     });
     await refreshOwnStore();
   } else {
-    const taken = await sendMenuEdit(storeId, edit);
+    const savedEdit = await sendMenuEdit(storeId, edit);
     const { queryKey } = ownMenuQuery(storeId);
     // A read that set out before the edit would put the old menu back.
     await queryClient.cancelQueries({ queryKey });
     queryClient.setQueryData(
       queryKey,
       menu =>
-        menu && cacheMenu(storeId, { ...menu, sections: applyEdit(menu.sections, taken, storeId) }),
+        menu &&
+        cacheMenu(storeId, { ...menu, sections: applyEdit(menu.sections, savedEdit, storeId) }),
     );
     refreshOwnMenuSoon();
   }

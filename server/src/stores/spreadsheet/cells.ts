@@ -47,11 +47,11 @@ function getCellText(column: Column, cell: Cell): string {
 }
 
 export function readText<Text>(column: Column, cell: Cell, schema: z.ZodType<Text>): Text {
-  const typed = getCellText(column, cell);
-  if (GARBLED.test(typed)) {
-    throw new BadCell(causes.garbled(typed));
+  const cellText = getCellText(column, cell);
+  if (GARBLED.test(cellText)) {
+    throw new BadCell(causes.garbled(cellText));
   }
-  const text = FORMULA_START.test(typed) ? typed.replace(/^'/, '') : typed;
+  const text = FORMULA_START.test(cellText) ? cellText.replace(/^'/, '') : cellText;
   const read = schema.safeParse(text);
   if (read.success) {
     return read.data;
@@ -74,17 +74,17 @@ export const hasDecimalComma = (cell: Cell): boolean => DECIMAL_COMMA.test(Strin
 
 /** `12,500` is 12500, unless `usesDecimalComma` says that other rows write prices like `12,50`. */
 export function readPrice(cell: Cell, usesDecimalComma: boolean): number {
-  const typed = getCellText('price', cell);
-  if (usesDecimalComma && SINGLE_THOUSANDS_COMMA.test(typed)) {
-    throw new BadCell(causes.ambiguousPrice(typed));
+  const cellText = getCellText('price', cell);
+  if (usesDecimalComma && SINGLE_THOUSANDS_COMMA.test(cellText)) {
+    throw new BadCell(causes.ambiguousPrice(cellText));
   }
-  const isNumber = (typeof cell === 'number' && cell >= 0) || UNROUNDED.test(typed);
+  const isNumber = (typeof cell === 'number' && cell >= 0) || UNROUNDED.test(cellText);
   const price = isNumber
-    ? { cents: roundedCents(Number(typed.replace(',', '.'))) }
-    : parsePesos(typed);
+    ? { cents: roundedCents(Number(cellText.replace(',', '.'))) }
+    : parsePesos(cellText);
   if ('fault' in price) {
     const cause = price.fault === 'ambiguous' ? causes.ambiguousPrice : causes.notAPrice;
-    throw new BadCell(cause(typed));
+    throw new BadCell(cause(cellText));
   }
   if (price.cents > limits.amountCents) {
     throw new BadCell(causes.priceTooHigh(formatPesosShort(limits.amountCents)));
@@ -93,10 +93,10 @@ export function readPrice(cell: Cell, usesDecimalComma: boolean): number {
 }
 
 export function readAvailable(cell: Cell): boolean | undefined {
-  const typed = getCellText('available', cell);
-  const word = plainForm(typed);
+  const cellText = getCellText('available', cell);
+  const word = plainForm(cellText);
   if (word && !YES.test(word) && !NO.test(word)) {
-    throw new BadCell(causes.notYesOrNo(typed));
+    throw new BadCell(causes.notYesOrNo(cellText));
   }
   return word ? YES.test(word) : undefined;
 }

@@ -33,21 +33,21 @@ export const causes = {
     es: `falta el precio de ${quoted(name)}.`,
     en: `${quoted(name)} has no price.`,
   }),
-  ambiguousPrice: (typed: string) => ({
-    es: `no queda claro si el precio ${quoted(typed)} lleva miles o centavos. Escríbelo como 1250 o 1250.50.`,
-    en: `it is unclear whether the price ${quoted(typed)} has thousands or cents. Write it like 1250 or 1250.50.`,
+  ambiguousPrice: (cellText: string) => ({
+    es: `no queda claro si el precio ${quoted(cellText)} lleva miles o centavos. Escríbelo como 1250 o 1250.50.`,
+    en: `it is unclear whether the price ${quoted(cellText)} has thousands or cents. Write it like 1250 or 1250.50.`,
   }),
-  splitPrice: (typed: string) => ({
-    es: `la coma de ${quoted(typed)} parte el precio en dos celdas. Escríbelo sin coma, o agrega una palabra a la descripción.`,
-    en: `the comma in ${quoted(typed)} splits the price into two cells. Write it with no comma, or add a word to the description.`,
+  splitPrice: (cellText: string) => ({
+    es: `la coma de ${quoted(cellText)} parte el precio en dos celdas. Escríbelo sin coma, o agrega una palabra a la descripción.`,
+    en: `the comma in ${quoted(cellText)} splits the price into two cells. Write it with no comma, or add a word to the description.`,
   }),
-  formulaError: (title: Bilingual, typed: string) => ({
-    es: `la celda de ${title.es} tiene el error de fórmula ${typed}`,
-    en: `the ${title.en} cell holds the formula error ${typed}`,
+  formulaError: (title: Bilingual, cellText: string) => ({
+    es: `la celda de ${title.es} tiene el error de fórmula ${cellText}`,
+    en: `the ${title.en} cell holds the formula error ${cellText}`,
   }),
-  notAPrice: (typed: string) => ({
-    es: `${quoted(typed)} no es un precio en pesos.`,
-    en: `${quoted(typed)} is not a price in pesos.`,
+  notAPrice: (cellText: string) => ({
+    es: `${quoted(cellText)} no es un precio en pesos.`,
+    en: `${quoted(cellText)} is not a price in pesos.`,
   }),
   priceTooHigh: (limit: string) => ({
     es: `el precio pasa de ${limit}.`,
@@ -57,17 +57,17 @@ export const causes = {
     es: `${quoted(name)} quedaría en $0. Si de verdad es gratis, ponle ese precio desde el menú.`,
     en: `${quoted(name)} would cost $0. If it really is free, set that price in the menu editor.`,
   }),
-  notYesOrNo: (typed: string) => ({
-    es: `en Disponible dice ${quoted(typed)}. Escribe "sí" o "no".`,
-    en: `Available says ${quoted(typed)}. Write "yes" or "no".`,
+  notYesOrNo: (cellText: string) => ({
+    es: `en Disponible dice ${quoted(cellText)}. Escribe "sí" o "no".`,
+    en: `Available says ${quoted(cellText)}. Write "yes" or "no".`,
   }),
   becameDate: (title: Bilingual) => ({
     es: `Excel convirtió la celda de ${title.es} en una fecha. Cámbiale el formato y escríbela de nuevo.`,
     en: `Excel turned the ${title.en} cell into a date. Change its format and type it again.`,
   }),
-  garbled: (typed: string) => ({
-    es: `${quoted(typed)} tiene acentos dañados. Escríbelo de nuevo.`,
-    en: `${quoted(typed)} has damaged accents. Type it again.`,
+  garbled: (cellText: string) => ({
+    es: `${quoted(cellText)} tiene acentos dañados. Escríbelo de nuevo.`,
+    en: `${quoted(cellText)} has damaged accents. Type it again.`,
   }),
   badText: (title: Bilingual, problem: Bilingual) => ({
     es: `${title.es}: ${problem.es.toLowerCase()}.`,

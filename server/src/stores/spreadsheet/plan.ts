@@ -38,7 +38,7 @@ export function planImport(listing: Listing, menu: MenuSection[], language: Lang
   const sectionNamed = new Map<string, Heading>(menu.map(each => [plainForm(each.name), each]));
   const nameOfSection = new Map(menu.map(({ id, name }) => [id, name]));
 
-  function sectionFor(name = FALLBACK_SECTION): Heading {
+  function getOrCreateSection(name = FALLBACK_SECTION): Heading {
     let section = sectionNamed.get(plainForm(name));
     if (!section) {
       section = { id: randomUUID(), name };
@@ -72,7 +72,7 @@ export function planImport(listing: Listing, menu: MenuSection[], language: Lang
       updates.push({ ...values, id: product.id });
       changes.push({ ...values, name: product.name, section, before: valuesOf(product) });
     } else {
-      const section = sectionFor(listed.section ?? listed.defaultSection);
+      const section = getOrCreateSection(listed.section ?? listed.defaultSection);
       additions.push({ ...values, name, sectionId: section.id });
       changes.push({ ...values, name, section: section.name, before: null });
     }

@@ -27,21 +27,27 @@ export function HoursEditor({ hours, onChange }: HoursEditorProps) {
   const { t } = useTranslation(['catalog', 'shopping']);
   const sheet = useSheet<{ day: Weekday; index: number; end: keyof HourRange }>();
   const editing = sheet.subject;
-  const rangesOf = (day: Weekday) => hours[day] ?? [];
-  const spelled = (day: Weekday) =>
-    rangesOf(day)
+  const getRanges = (day: Weekday) => hours[day] ?? [];
+  const serializeRanges = (day: Weekday) =>
+    getRanges(day)
       .map(({ open, close }) => open + close)
       .join();
 
   // The day that was edited last is the one that the others are likely to follow.
   const [lastEdited, setLastEdited] = useState<Weekday>('mon');
-  const model = [lastEdited, ...weekdays].find(day => rangesOf(day).length > 0);
-  const areAlike = weekdays.every(day => spelled(day) === spelled('mon'));
+  const templateDay = [lastEdited, ...weekdays].find(day => getRanges(day).length > 0);
+  const areDaysEqual = weekdays.every(day => serializeRanges(day) === serializeRanges('mon'));
 
   const setDay = (day: Weekday, ranges: HourRange[]) => onChange({ ...hours, [day]: ranges });
 
+  // Spanish weekday names are stored in lower case, for use inside sentences.
+  function getDayLabel(day: Weekday) {
+    const name = t(`shopping:weekday.${day}`);
+    return name.charAt(0).toUpperCase() + name.slice(1);
+  }
+
   function replaceRange(day: Weekday, index: number, ...replacement: HourRange[]) {
-    const ranges = [...rangesOf(day).filter((_, each) => each !== index), ...replacement];
+    const ranges = [...getRanges(day).filter((_, each) => each !== index), ...replacement];
     setDay(
       day,
       ranges.sort((one, other) => (one.open < other.open ? -1 : 1)),
@@ -55,19 +61,21 @@ export function HoursEditor({ hours, onChange }: HoursEditorProps) {
         <Fragment key={day}>
           {day !== 'mon' && <Rule />}
           <DayHours
-            day={t(`shopping:weekday.${day}`)}
-            ranges={rangesOf(day)}
-            onSwitch={isOn => setDay(day, isOn ? (model ? rangesOf(model) : [DAYTIME]) : [])}
+            day={getDayLabel(day)}
+            ranges={getRanges(day)}
+            onSwitch={isOn =>
+              setDay(day, isOn ? (templateDay ? getRanges(templateDay) : [DAYTIME]) : [])
+            }
             onEdit={(index, end) => sheet.open({ day, index, end })}
             onRemove={index => replaceRange(day, index)}
           />
-          {day === model && !areAlike && (
+          {day === templateDay && !areDaysEqual && (
             <Button
               variant="link"
               compact
               icon={Copy}
               label={t('hours.copy')}
-              onPress={() => onChange(sameEveryDay(rangesOf(day)))}
+              onPress={() => onChange(sameEveryDay(getRanges(day)))}
             />
           )}
         </Fragment>
@@ -76,8 +84,8 @@ export function HoursEditor({ hours, onChange }: HoursEditorProps) {
         <RangeSheet
           key={sheet.key}
           visible={sheet.visible}
-          title={t(`shopping:weekday.${editing.day}`)}
-          range={rangesOf(editing.day)[editing.index] ?? EVENING}
+          title={getDayLabel(editing.day)}
+          range={getRanges(editing.day)[editing.index] ?? EVENING}
           end={editing.end}
           onClose={sheet.close}
           onDone={range => {

@@ -11,7 +11,7 @@ import { ownStoreQuery, refreshOwnStore } from '../services/merchant/store.servi
  * Sends the owner's queued edits, and prefetches the store and its menu for offline use.
  * `store` is undefined until the account has loaded, and null if the account has no store.
  */
-export function useStoreUpkeep(store: User['store'] | undefined): void {
+export function useStoreSync(store: User['store'] | undefined): void {
   const storeId = store?.id;
   const inBackground = { enabled: !!storeId, notifyOnChangeProps: [] };
   useQuery({ ...ownStoreQuery, ...inBackground });
