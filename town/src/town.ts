@@ -18,6 +18,7 @@ export interface Town extends TownFacts {
   /**
    * The shortest legal driving distance from each origin to the destination, in one search.
    * Null for an origin beyond `limitMeters`, or when either end lies outside the box.
+   * Each of `origins` is cached by object identity, so its coordinates must not be mutated.
    */
   roadMeters(origins: readonly Point[], destination: Point, limitMeters: number): (number | null)[];
   /** The quickest legal way, for the driver's line and the ETA. */

@@ -27,12 +27,20 @@ export function routedTown(facts: TownFacts, streets: Streets): Town {
   const streetNames = streets.links.map(link => link.name);
   const { neighbourhoods } = streets;
 
+  // Home passes the same store objects on every request, so each is snapped to its road once.
+  const kerbsByOrigin = new WeakMap<Point, Kerb>();
+  function getOriginKerb(origin: Point): Kerb {
+    const kerb = kerbsByOrigin.get(origin) ?? shapes.kerbOf(origin);
+    kerbsByOrigin.set(origin, kerb);
+    return kerb;
+  }
+
   function roadMeters(origins: readonly Point[], destination: Point, limitMeters: number) {
     const answers = origins.map((): number | null => null);
     const near = origins.flatMap((origin, index) =>
       isInBox(origin, facts.box) &&
       straightMeters(origin, destination) <= limitMeters + 2 * UNMAPPED_LANE_METERS
-        ? { index, kerb: shapes.kerbOf(origin) }
+        ? { index, kerb: getOriginKerb(origin) }
         : [],
     );
     if (near.length === 0 || !isInBox(destination, facts.box)) {
