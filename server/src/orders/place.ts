@@ -1,6 +1,5 @@
-import { hash, randomInt } from 'node:crypto';
+import { hash } from 'node:crypto';
 import {
-  commissionOf,
   describeChange,
   limits,
   type Language,
@@ -10,13 +9,13 @@ import {
 } from '@huacal/contract';
 import { holdAccount } from '../accounts/holdAccount';
 import type { Context } from '../core/context';
-import type { Sql, Transaction } from '../core/database';
+import type { Sql } from '../core/database';
 import { Refusal } from '../core/refusal';
 import type { Caller } from '../core/subject';
-import { minutesAfter } from '../core/time';
 import { abandonHold, attachHold, holdOnCard } from '../money/checkout';
 import { queueNotice } from '../notices/outbox';
 import { sendOrder } from './announce';
+import { insertOrder } from './insertOrder';
 import { addressOf, checkCart, readFacts, roadMetersOf, type Facts } from './quote';
 import { readOrder, seenBy } from './read';
 
@@ -27,17 +26,12 @@ interface Attempt {
   cart: ParsedRequestOf<'placeOrder'>['body'];
 }
 
-// Codes are read aloud across a counter, so there is no 0, O, 1, I or L.
-const CODE_LETTERS = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
-const newCode = () =>
-  Array.from({ length: 6 }, () => CODE_LETTERS[randomInt(CODE_LETTERS.length)]).join('');
-
-const hashOf = ({ cart }: Attempt) => hash('sha256', JSON.stringify(cart), 'base64url');
+const hashRequest = ({ cart }: Attempt) => hash('sha256', JSON.stringify(cart), 'base64url');
 
 const isSamePlace = (one: Point, other: Point) => one.lat === other.lat && one.lng === other.lng;
 
 function readPlaced(sql: Sql, attempt: Attempt, placed: NonNullable<Facts['placed']>) {
-  if (placed.requestHash !== hashOf(attempt)) {
+  if (placed.requestHash !== hashRequest(attempt)) {
     throw new Refusal('key_reused', { orderId: placed.id });
   }
   return readOrder(sql, placed.id);
@@ -63,66 +57,6 @@ function requirePlaceable(
     throw new Refusal('pay_with_too_low', { totalCents: bill.totalCents });
   }
   return { lines, bill, payWithCents, distanceMeters, address: addressOf(facts) };
-}
-
-async function insertOrder(
-  ctx: Context,
-  tx: Transaction,
-  attempt: Attempt,
-  checked: ReturnType<typeof requirePlaceable>,
-): Promise<string> {
-  const { caller, key, cart } = attempt;
-  const { lines, bill, payWithCents, distanceMeters, address } = checked;
-  const { commissionBasisPoints, storeAnswerMinutes } = ctx.rules;
-  const now = ctx.clock.now();
-  const columns = {
-    code: newCode(),
-    customer_id: caller.userId,
-    idempotency_key: key,
-    request_hash: hashOf(attempt),
-    store_id: cart.storeId,
-    address_snapshot: address,
-    area: ctx.town.areaName(address),
-    distance_meters: distanceMeters,
-    status: 'placed',
-    payment_method: cart.paymentMethod,
-    payment_status: cart.paymentMethod === 'cash' ? 'cash_due' : 'authorized',
-    cash_pay_with_cents: payWithCents,
-    subtotal_cents: bill.subtotalCents,
-    delivery_fee_cents: bill.deliveryFeeCents,
-    tip_cents: bill.tipCents,
-    total_cents: bill.totalCents,
-    driver_payout_cents: bill.driverPayoutCents,
-    commission_basis_points: commissionBasisPoints,
-    commission_cents: commissionOf(bill.subtotalCents, commissionBasisPoints),
-    created_at: now,
-    answer_by: minutesAfter(now, storeAnswerMinutes),
-  };
-  const names = Object.keys(columns);
-  const inserted = await tx.row<{ id: string }>(
-    `with placed as (
-       insert into orders (${names.join()}) values (${names.map((_, at) => `$${at + 2}`).join()})
-       on conflict (code) do nothing
-       returning id, created_at
-     ), items as (
-       insert into order_items
-         (order_id, position, product_id, name_snapshot, unit_price_cents, qty, note, options)
-       select id, line.* from placed, jsonb_to_recordset($1) as line (
-         position int, "productId" uuid, name text, "unitPriceCents" int, qty int, note text,
-         options jsonb
-       )
-     ), recorded as (
-       insert into order_history (order_id, at, move, status, actor)
-       select id, created_at, 'place', 'placed', 'customer' from placed
-     )
-     select id from placed`,
-    [
-      JSON.stringify(lines.map((line, position) => ({ ...line, position }))),
-      ...Object.values(columns),
-    ],
-  );
-  // With a million orders, about one code in 900 is taken.
-  return inserted?.id ?? insertOrder(ctx, tx, attempt, checked);
 }
 
 /**
@@ -153,7 +87,14 @@ export async function placeOrder(ctx: Context, attempt: Attempt): Promise<Order>
       }
       const isSameTrip = isSamePlace(facts, before) && isSamePlace(addressOf(facts), first.address);
       const meters = isSameTrip ? first.distanceMeters : roadMetersOf(ctx, facts);
-      const id = await insertOrder(ctx, tx, attempt, requirePlaceable(ctx, attempt, facts, meters));
+      const id = await insertOrder(ctx, tx, {
+        ...requirePlaceable(ctx, attempt, facts, meters),
+        customerId: userId,
+        storeId: cart.storeId,
+        paymentMethod: cart.paymentMethod,
+        idempotencyKey: key,
+        requestHash: hashRequest(attempt),
+      });
       if (hold) {
         await attachHold(ctx, tx, hold, id);
       }

@@ -1,5 +1,7 @@
 import {
   billOf,
+  findPaymentChanges,
+  findShortfall,
   openingOf,
   priceLine,
   type AddressSnapshot,
@@ -71,7 +73,7 @@ export function roadMetersOf({ town, rules }: Context, facts: Facts): number | n
   return meters === null ? null : Math.round(meters);
 }
 
-interface Line {
+export interface Line {
   productId: string;
   name: string;
   unitPriceCents: number;
@@ -133,20 +135,14 @@ export function checkCart(ctx: Context, cart: Cart, facts: Facts, distanceMeters
   if (distanceMeters === null) {
     changes.push({ kind: 'too_far' });
   }
-  changes.push(...lineChanges, ...checkFee(cart, facts.deliveryFeeCents, bill.totalCents));
-  if (bill.subtotalCents < minOrderCents) {
-    changes.push({
-      kind: 'minimum',
-      minOrderCents,
-      shortCents: minOrderCents - bill.subtotalCents,
-    });
-  }
-  if (cart.paymentMethod === 'card' && !acceptsCard) {
-    changes.push({ kind: 'no_cards' });
-  }
-  if (cart.paymentMethod === 'cash' && bill.totalCents > cashLimitCents) {
-    changes.push({ kind: 'cash_limit', limitCents: cashLimitCents });
-  }
+  const { paymentMethod } = cart;
+  const { subtotalCents, totalCents } = bill;
+  changes.push(
+    ...lineChanges,
+    ...checkFee(cart, facts.deliveryFeeCents, totalCents),
+    ...findShortfall(subtotalCents, minOrderCents),
+    ...findPaymentChanges({ paymentMethod, totalCents, acceptsCard, cashLimitCents }),
+  );
   return { lines, bill, acceptsCard, changes };
 }
 
