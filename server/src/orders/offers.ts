@@ -111,10 +111,12 @@ export async function announceOffer(
   order: Offered,
   { isNew }: { isNew: boolean },
 ): Promise<void> {
+  // `not in` is hashed. As an anti-join, a plan made with no open orders is quadratic.
   const free = await tx.rows<Point & { userId: string }>(
     `select user_id, lat, lng from drivers
      where online and approved and last_seen_at > $1 and lat is not null and user_id <> $2
-       and not exists (select from orders where driver_id = user_id and closed_at is null)`,
+       and user_id not in (
+         select driver_id from orders where closed_at is null and driver_id is not null)`,
     [staleAt(ctx), order.customerId],
   );
   const near = filterByRadius(ctx, order.store, free, driver => driver).map(
