@@ -81,7 +81,7 @@ function formFor({ phone, code, ticket }: Submission, language: Language): Marku
   );
 }
 
-async function nextStep(
+async function processSubmission(
   ctx: Context,
   { phone = '', code, ticket }: Submission,
   language: Language,
@@ -112,23 +112,24 @@ async function nextStep(
     return html`<p role="status">${words.noAccount}</p>`;
   }
   const { hasOpenBalance } = await previewDeletion(ctx.db, user.id);
-  const owed = refusalMessage('open_balance', language, { days: ctx.rules.deletionDays });
+  const balanceWarning = refusalMessage('open_balance', language, { days: ctx.rules.deletionDays });
   const expiresAt = minutesAfter(ctx.clock.now(), ctx.rules.codeMinutes).getTime();
   const confirmation = formFor(
     { ticket: ctx.keys.seal('deletion', `${user.id}.${expiresAt}`) },
     language,
   );
-  return html`${hasOpenBalance && html`<p role="alert">${owed}</p>`}${confirmation}`;
+  return html`${hasOpenBalance && html`<p role="alert">${balanceWarning}</p>`}${confirmation}`;
 }
 
-function show(res: Response, language: Language, step: Markup): void {
+function sendStep(res: Response, language: Language, step: Markup): void {
   const { title, restart, privacy } = WORDS[language];
+  const restartLink = res.req.method === 'POST' && html`<p><a href="${PATH}">${restart}</a></p>`;
   sendPage(
     res,
     language,
     title,
-    html`${step}
-      <p><a href="${PATH}">${restart}</a> · <a href="/privacy">${privacy}</a></p>`,
+    html`${step}${restartLink}
+      <p><a href="/privacy">${privacy}</a></p>`,
   );
 }
 
@@ -139,20 +140,20 @@ export function deletionPage(ctx: Context): Router {
     .Router()
     .get(PATH, (req, res) => {
       const language = languageOf(req.headers['accept-language']);
-      show(res, language, formFor({}, language));
+      sendStep(res, language, formFor({}, language));
     })
     .post(PATH, express.urlencoded({ limit: '2kb' }), async (req, res) => {
       const language = languageOf(req.headers['accept-language']);
       const submitted = validated(submission, req.body ?? {}, language);
       try {
         await limitNetwork(req.ip ?? '');
-        show(res, language, await nextStep(ctx, submitted, language, req.ip ?? ''));
+        sendStep(res, language, await processSubmission(ctx, submitted, language, req.ip ?? ''));
       } catch (error) {
         if (!(error instanceof Refusal)) {
           throw error;
         }
         const reason = refusalMessage(error.code, language, error.details);
-        show(
+        sendStep(
           res.status(refusals[error.code].status),
           language,
           html`<p role="alert">${reason}</p>

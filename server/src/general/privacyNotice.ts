@@ -11,7 +11,11 @@ export function buildPrivacyNotice({ operator, rules, publicUrl }: Context, lang
       ],
       [
         'Qué guardamos',
-        'Tu número, nombre, idioma, ajustes de avisos y, si lo das, tu correo. Tus direcciones con su ubicación, pedidos, notas, mensajes, reportes y calificaciones. Un identificador al azar de tu teléfono, otro para enviarte avisos y la fecha de tu último acceso. Tus avisos, hasta 3 días. Las decisiones y notas del operador sobre tu cuenta y tus pedidos. De una tienda: ubicación, horario, menú, fotos y ventas. De un repartidor: vehículo, última ubicación, ganancias y efectivo.',
+        'Tu número, nombre, idioma, ajustes de avisos y, si lo das, tu correo. Tus direcciones con su ubicación, pedidos, notas, mensajes, reportes y calificaciones. Un identificador al azar de tu teléfono, otro para enviarte avisos y la fecha de tu último acceso. Tus avisos, hasta 3 días. Las decisiones y notas del operador sobre tu cuenta y tus pedidos.',
+      ],
+      [
+        'Si vendes o repartes',
+        'De una tienda guardamos su nombre, dirección, ubicación, horario, menú, fotos y ventas. De un repartidor, su vehículo, última ubicación, ganancias y efectivo.',
       ],
       [
         'Para qué',
@@ -53,7 +57,11 @@ export function buildPrivacyNotice({ operator, rules, publicUrl }: Context, lang
       ],
       [
         'What we keep',
-        'Your number, name, language, notification settings and, if you give it, your e-mail. Your addresses with their pins, orders, notes, messages, reports and ratings. One random identifier for your phone, another for notifications, and when you last used the app. Your notifications, for up to 3 days. The operator’s decisions and notes on your account and orders. For a store: location, hours, menu, photos and sales. For a driver: vehicle, last position, earnings and cash.',
+        'Your number, name, language, notification settings and, if you give it, your e-mail. Your addresses with their pins, orders, notes, messages, reports and ratings. One random identifier for your phone, another for notifications, and when you last used the app. Your notifications, for up to 3 days. The operator’s decisions and notes on your account and orders.',
+      ],
+      [
+        'If you sell or deliver',
+        'For a store we keep its name, address, location, hours, menu, photos and sales. For a driver, their vehicle, last position, earnings and cash.',
       ],
       [
         'What for',

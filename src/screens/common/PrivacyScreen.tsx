@@ -1,8 +1,24 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText, Column, GlassHeader, QueryView, Screen } from '../../components/shared';
+import { AppText, Column, GlassHeader, QueryView, Screen, Skeleton } from '../../components/shared';
 import { usePrivacyNotice } from '../../hooks/usePrivacyNotice';
 import { space } from '../../theme';
+
+function NoticeSkeleton() {
+  const { t } = useTranslation();
+  return (
+    <Column gap="xl" accessible role="progressbar" aria-label={t('loading')}>
+      {Array.from({ length: 4 }, (_, index) => (
+        <Column key={index} gap="sm">
+          <Skeleton width="55%" height={space.lg} />
+          <Skeleton />
+          <Skeleton />
+          <Skeleton width="75%" />
+        </Column>
+      ))}
+    </Column>
+  );
+}
 
 export function PrivacyScreen() {
   const { t } = useTranslation('account');
@@ -15,7 +31,7 @@ export function PrivacyScreen() {
       header={<GlassHeader title={t('privacy')} />}
       onRefresh={notice.refetch}
     >
-      <QueryView query={notice}>
+      <QueryView query={notice} skeleton={<NoticeSkeleton />}>
         {({ sections }) =>
           sections.map(({ title, body }) => (
             <Column key={title} gap="sm">
