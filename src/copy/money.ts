@@ -112,7 +112,7 @@ export const money = bilingual(
       even: 'Saldo con Huacal',
       driver: 'Lo que ganas en pedidos con tarjeta, menos lo que ya te pagamos.',
       store: 'Tus ventas con tarjeta, menos comisiones y lo que ya se liquidó.',
-      netRefund: 'Reembolso, menos su comisión',
+      netRefund: 'Reembolso sin comisión',
       kind: {
         refund: 'Reembolso',
         adjustment: 'Ajuste',
@@ -233,7 +233,7 @@ export const money = bilingual(
       even: 'Balance with Huacal',
       driver: 'What you earn on card orders, less what we have paid you.',
       store: 'Your card sales, less commission and what has been settled.',
-      netRefund: 'Refund, less its commission',
+      netRefund: 'Refund less commission',
       kind: {
         refund: 'Refund',
         adjustment: 'Adjustment',

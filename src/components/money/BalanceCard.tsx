@@ -18,8 +18,8 @@ export function BalanceCard({ holder, cents, movements = [] }: BalanceCardProps)
   const owed = cents > 0 ? 'green' : undefined;
   return (
     <Card large>
-      <Row gap="md">
-        <Headline label={t(balanceWord(cents))} cents={Math.abs(cents)} color={owed} grow />
+      <Row spread wrap>
+        <Headline label={t(balanceWord(cents))} cents={Math.abs(cents)} color={owed} />
         <IconDisc icon={Landmark} tone={owed ?? 'neutral'} square />
       </Row>
       <AppText variant="caption" color="muted">
@@ -43,8 +43,8 @@ function MovementRow({ holder, movement }: MovementRowProps) {
   const townTime = useTownTime();
   return (
     <Column accessible>
-      <Row top>
-        <AppText weight="medium" grow>
+      <Row spread wrap gap="xs">
+        <AppText weight="medium">
           {t(
             holder === 'store' && kind === 'refund' ? 'balance.netRefund' : `balance.kind.${kind}`,
           )}

@@ -21,8 +21,8 @@ interface CashCardProps {
 export function CashCard({ label, cents, detail, children }: CashCardProps) {
   return (
     <AmberCard>
-      <Row gap="md">
-        <Headline label={label} cents={cents} color="amber" grow />
+      <Row spread wrap>
+        <Headline label={label} cents={cents} color="amber" />
         <IconDisc icon={Banknote} tone="amber" square />
       </Row>
       <AppText variant="caption" color="amber">
@@ -34,7 +34,7 @@ export function CashCard({ label, cents, detail, children }: CashCardProps) {
 }
 
 export function CashSlip(props: ViewProps) {
-  return <Row gap="md" style={styles.slip} {...props} />;
+  return <Column gap="xs" style={styles.slip} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,8 +1,9 @@
 import { formatPesos, formatPesosShort, type Holding, type Standing } from '@huacal/contract';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTown } from '../../hooks/useTown';
 import { useIsOnline } from '../../state/link';
-import { AppText, Banner, Button, Column, Row, Tag } from '../shared';
+import { AppText, Banner, Button, Row, Tag } from '../shared';
 import { CashCard, CashSlip } from './CashCard';
 
 interface CashToHandOverProps {
@@ -28,49 +29,55 @@ export function CashToHandOver({ standing, onHandOver }: CashToHandOverProps) {
     >
       {holdings.map(holding => (
         <CashSlip key={holding.storeId}>
-          <StoreAmount name={holding.storeName} cents={holding.heldCents} />
-          <Button
-            compact
-            label={t('cash.handOver')}
-            spokenLabel={t('cash.handOverTo', { store: holding.storeName })}
-            disabled={!isOnline}
-            onPress={() => onHandOver(holding)}
-          />
+          <StoreAmount name={holding.storeName} cents={holding.heldCents}>
+            <Button
+              compact
+              label={t('cash.handOver')}
+              spokenLabel={t('cash.handOverTo', { store: holding.storeName })}
+              disabled={!isOnline}
+              onPress={() => onHandOver(holding)}
+            />
+          </StoreAmount>
         </CashSlip>
       ))}
       {handovers.map(({ id, storeName, amountCents, status, note }) => (
         <CashSlip key={id} accessible>
-          <Column grow gap="xs">
-            <Row>
-              <StoreAmount name={storeName} cents={amountCents} />
-              <Column>
-                {status === 'disputed' ? (
-                  <Tag tone="red" label={t('cash.disputed')} />
-                ) : (
-                  <Tag tone="neutral" label={t('cash.pending')} />
-                )}
-              </Column>
-            </Row>
-            {status === 'disputed' && (
-              <AppText variant="caption" color="muted">
-                {note ? `“${note}”\n` : ''}
-                {t('cash.stillOwed')}
-              </AppText>
+          <StoreAmount name={storeName} cents={amountCents}>
+            {status === 'disputed' ? (
+              <Tag tone="red" label={t('cash.disputed')} />
+            ) : (
+              <Tag tone="neutral" label={t('cash.pending')} />
             )}
-          </Column>
+          </StoreAmount>
+          {status === 'disputed' && (
+            <AppText variant="caption" color="muted">
+              {note ? `“${note}”\n` : ''}
+              {t('cash.stillOwed')}
+            </AppText>
+          )}
         </CashSlip>
       ))}
     </CashCard>
   );
 }
 
-function StoreAmount({ name, cents }: { name: string; cents: number }) {
+interface StoreAmountProps {
+  name: string;
+  cents: number;
+  /** Shown beside the amount, or under it when large text leaves no room. */
+  children: ReactNode;
+}
+
+function StoreAmount({ name, cents, children }: StoreAmountProps) {
   return (
-    <Column grow>
-      <AppText variant="caption" color="muted" numberOfLines={2}>
+    <>
+      <AppText variant="caption" color="muted">
         {name}
       </AppText>
-      <AppText variant="title">{formatPesos(cents)}</AppText>
-    </Column>
+      <Row spread wrap>
+        <AppText variant="title">{formatPesos(cents)}</AppText>
+        {children}
+      </Row>
+    </>
   );
 }

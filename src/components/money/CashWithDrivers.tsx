@@ -1,7 +1,7 @@
 import { formatPesos, type Standing } from '@huacal/contract';
 import { useTranslation } from 'react-i18next';
 import { size } from '../../theme';
-import { AppText, InitialDisc } from '../shared';
+import { AppText, Column, InitialDisc, Row } from '../shared';
 import { CashCard, CashSlip } from './CashCard';
 
 /** What each driver holds of a store's cash. */
@@ -17,11 +17,15 @@ export function CashWithDrivers({ standing }: { standing: Standing }) {
         const name = driverName ?? t('order:deletedPerson');
         return (
           <CashSlip key={driverId} accessible>
-            <InitialDisc name={name} variant="driver" size={size.chip} />
-            <AppText grow numberOfLines={2}>
-              {name}
-            </AppText>
-            <AppText weight="bold">{formatPesos(heldCents)}</AppText>
+            <Row gap="md">
+              <InitialDisc name={name} variant="driver" size={size.chip} />
+              <Column grow>
+                <AppText variant="caption" color="muted">
+                  {name}
+                </AppText>
+                <AppText variant="title">{formatPesos(heldCents)}</AppText>
+              </Column>
+            </Row>
           </CashSlip>
         );
       })}

@@ -1,4 +1,5 @@
 import { formatPesos } from '@huacal/contract';
+import { StyleSheet } from 'react-native';
 import type { PaletteColor } from '../../theme';
 import { AppText, Column } from '../shared';
 
@@ -7,14 +8,19 @@ interface HeadlineProps {
   cents: number;
   variant?: 'display' | 'amount' | 'title';
   color?: PaletteColor;
-  grow?: boolean;
 }
 
 /** The amount that a card is about, under its label. */
-export function Headline({ label, cents, variant = 'amount', color, grow }: HeadlineProps) {
+export function Headline({ label, cents, variant = 'amount', color }: HeadlineProps) {
   const amount = formatPesos(cents);
   return (
-    <Column gap="xxs" grow={grow} accessible role="group" aria-label={`${label}: ${amount}`}>
+    <Column
+      gap="xxs"
+      style={styles.headline}
+      accessible
+      role="group"
+      aria-label={`${label}: ${amount}`}
+    >
       <AppText variant="tag" color={color ?? 'muted'} caps>
         {label}
       </AppText>
@@ -24,3 +30,7 @@ export function Headline({ label, cents, variant = 'amount', color, grow }: Head
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  headline: { flexShrink: 1 },
+});

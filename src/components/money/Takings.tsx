@@ -21,6 +21,9 @@ const LOOKS = {
   cash: { tone: 'amber', bar: palette.star },
 } as const;
 
+// Three columns must fit on a 360 dp screen.
+const TABLE_MAX_FONT_SCALE = 1.2;
+
 const STEPS = {
   sales: (takings: Takings) => takings.salesCents,
   refunds: (takings: Takings) => -takings.refundsCents,
@@ -115,6 +118,7 @@ export function DayTakings({ takings }: { takings: Payouts['days'][number] }) {
               color={tones[LOOKS[method].tone].text}
               align="right"
               caps
+              maxFontSizeMultiplier={TABLE_MAX_FONT_SCALE}
               grow
             >
               {t(`payouts.${method}`)}
@@ -134,10 +138,10 @@ function StepRow({ step, takings }: { step: keyof typeof STEPS; takings: Takings
   const label = t(`payouts.${step}`);
   const amountBy = (method: PaymentMethod) => formatPesos(STEPS[step](takings[method]));
   const spoken = METHODS.map(method => `${t(`payouts.${method}`)} ${amountBy(method)}`);
-  const look = step === 'net' ? ({ weight: 'bold' } as const) : ({ color: 'muted' } as const);
+  const textProps = step === 'net' ? ({ weight: 'bold' } as const) : ({ color: 'muted' } as const);
   return (
     <Row accessible role="group" aria-label={`${label}: ${spoken.join(', ')}`}>
-      <AppText variant="caption" grow {...look}>
+      <AppText variant="caption" grow maxFontSizeMultiplier={TABLE_MAX_FONT_SCALE} {...textProps}>
         {label}
       </AppText>
       {METHODS.map(method => (
@@ -148,7 +152,8 @@ function StepRow({ step, takings }: { step: keyof typeof STEPS; takings: Takings
           grow
           numberOfLines={1}
           adjustsFontSizeToFit
-          {...look}
+          maxFontSizeMultiplier={TABLE_MAX_FONT_SCALE}
+          {...textProps}
         >
           {amountBy(method)}
         </AppText>
