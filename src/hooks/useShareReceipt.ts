@@ -14,7 +14,7 @@ export function useShareReceipt(order: Order) {
   const townTime = useTownTime();
   const outcome = useOutcome(order);
 
-  function share() {
+  function shareReceipt() {
     const title = t('receipt.sharedTitle', { code: order.code });
     const paragraphs = [
       [title, order.store.name, townTime(order.placedAt, 'full'), outcome.title],
@@ -27,10 +27,13 @@ export function useShareReceipt(order: Order) {
         amountLine(t('order:bill.fee'), order.deliveryFeeCents),
         amountLine(t('order:bill.tip'), order.tipCents),
         `${amountLine(t('order:bill.total'), order.totalCents)} (${t(`order:method.${order.paymentMethod}`)})`,
+        ...(order.refundedCents > 0
+          ? [amountLine(t('order:payment.refunded'), order.refundedCents)]
+          : []),
       ],
     ];
     return phone().files.shareText(title, paragraphs.map(lines => lines.join('\n')).join('\n\n'));
   }
 
-  return useMutation({ mutationFn: share, onError: showFailure });
+  return useMutation({ mutationFn: shareReceipt, onError: showFailure });
 }

@@ -2,7 +2,7 @@ import { formatPesos, isOpenOrder, type Order, type PaymentStatus } from '@huaca
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { palette, radius, size, space, tones, type Tone } from '../../theme';
-import { AppText, Row } from '../shared';
+import { AppText, Column, Row } from '../shared';
 import { methodIcons } from './OrderTags';
 
 const TONES: Record<PaymentStatus, Tone> = {
@@ -16,22 +16,26 @@ const TONES: Record<PaymentStatus, Tone> = {
   failed: 'red',
 };
 
-/** A hold outlives its order for a moment, until the gateway has captured or released it. */
-function statusToShow(order: Order): PaymentStatus {
-  if (order.paymentStatus !== 'authorized' || isOpenOrder(order)) {
-    return order.paymentStatus;
+/** A closed order's hold may be unsettled, or its void may have failed. Neither is a charge. */
+function getDisplayedStatus(order: Order): PaymentStatus {
+  const { status, paymentStatus } = order;
+  if (isOpenOrder(order)) {
+    return paymentStatus;
   }
-  return order.status === 'delivered' ? 'pending' : 'voided';
+  if (status === 'delivered') {
+    return paymentStatus === 'authorized' ? 'pending' : paymentStatus;
+  }
+  return paymentStatus === 'authorized' || paymentStatus === 'failed' ? 'voided' : paymentStatus;
 }
 
 /** Where the customer's payment stands. */
 export function PaymentStrip({ order }: { order: Order }) {
   const { t } = useTranslation('order');
-  const status = statusToShow(order);
+  const status = getDisplayedStatus(order);
   const { text, wash, edge } = tones[TONES[status]];
   const Icon = methodIcons[order.paymentMethod];
 
-  const fact = (label: string, cents?: number) => (
+  const renderFact = (label: string, cents?: number) => (
     <AppText variant="caption" color={text} style={styles.fact}>
       {label}
       {cents !== undefined && (
@@ -48,16 +52,24 @@ export function PaymentStrip({ order }: { order: Order }) {
       <Icon size={size.smallIcon} color={palette[text]} />
       {status === 'cash_due' ? (
         <Row grow spread wrap gap="xs">
-          {fact(t('cash.youPayWith'), order.cashPayWithCents ?? order.totalCents)}
-          {order.changeCents ? fact(t('cash.change'), order.changeCents) : fact(t('cash.exact'))}
+          {renderFact(t('cash.youPayWith'), order.cashPayWithCents ?? order.totalCents)}
+          {order.changeCents
+            ? renderFact(t('cash.change'), order.changeCents)
+            : renderFact(t('cash.exact'))}
         </Row>
       ) : (
-        <Row grow spread wrap gap="xs">
-          {fact(t(`payment.${status}`))}
-          {status !== 'voided' &&
-            status !== 'refunded' &&
-            fact('', order.cashCollectedCents ?? order.totalCents)}
-        </Row>
+        <Column grow gap="xs">
+          <Row spread wrap gap="xs">
+            {renderFact(t(`payment.${status}`))}
+            {status !== 'voided' && renderFact('', order.cashCollectedCents ?? order.totalCents)}
+          </Row>
+          {status !== 'refunded' && order.refundedCents > 0 && (
+            <Row spread wrap gap="xs">
+              {renderFact(t('payment.refunded'))}
+              {renderFact('', order.refundedCents)}
+            </Row>
+          )}
+        </Column>
       )}
     </Row>
   );
