@@ -61,7 +61,11 @@ const deadlines: Deadline[] = [
   },
   {
     name: 'orders with no driver',
-    isDue: `o.status = 'ready' and o.driver_id is null and o.ready_at <= $1`,
+    // A release restarts the timeout, or a late one would cancel the order before any other claim.
+    isDue: `o.status = 'ready' and o.driver_id is null and o.ready_at <= $1
+      and not exists (
+        select from order_history h where h.order_id = o.id and h.move = 'release' and h.at > $1
+      )`,
     minutes: rules => rules.noDriverMinutes,
     act: cancelFor('no_driver'),
   },

@@ -90,6 +90,14 @@ test('an order ready for 45 minutes with no driver is cancelled', async () => {
   await expectCancelledAfter(45, await orderAt(server, 'ready'), 'no_driver');
 });
 
+test('a release restarts the 45 minutes without a driver', async () => {
+  const claimed = await orderAt(server, 'claimed');
+  await wait(5);
+  await act(claimed.driver, 'releaseOrder', claimed.order);
+
+  await expectCancelledAfter(45, claimed, 'no_driver');
+});
+
 async function atUnansweredDoor() {
   const scene = await orderAt(server, 'picked_up');
   await scene.driver.moveTo(beside(scene.customer.address, 145));
