@@ -16,9 +16,14 @@ const QUALITY_STEP = 15;
 /** Exceeds the longest possible delay between writing an upload's files and committing its URL. */
 const CLEANUP_DELAY_MINUTES = 60;
 
-/** The long edge of the small copy: about twice the widest that a list draws it. */
-const THUMBNAIL_EDGE = { product: 440, logo: 200, cover: 800 };
-export type PhotoKind = keyof typeof THUMBNAIL_EDGE;
+/** In pixels: the aspect ratio that the app displays, at 2 to 3 times its size in a list. */
+const THUMBNAIL_SIZES = {
+  product: { width: 440, height: 264 },
+  logo: { width: 160, height: 160 },
+  cover: { width: 800, height: 400 },
+};
+const THUMBNAIL_QUALITY = 50;
+export type PhotoKind = keyof typeof THUMBNAIL_SIZES;
 
 const getFilePath = (ctx: Context, url: string) => join(ctx.photoDir, basename(url));
 
@@ -55,13 +60,12 @@ export async function savePhotoFiles(ctx: Context, kind: PhotoKind, upload: Buff
   if (pixels > limits.photo.longEdge) {
     throw new Refusal('photo_too_large', { pixels, limit: limits.photo.longEdge });
   }
-  const edge = THUMBNAIL_EDGE[kind];
   const [whole, small] = await Promise.all([
     encodeWithinLimit(image),
     image
       .clone()
-      .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
-      .webp({ quality: QUALITY })
+      .resize({ ...THUMBNAIL_SIZES[kind], fit: 'cover' })
+      .webp({ quality: THUMBNAIL_QUALITY, effort: 6 })
       .toBuffer(),
   ]).catch(refuseAsNotJpeg);
 

@@ -56,7 +56,12 @@ export function ItemSheet({ store, product, visible, onClose }: ItemSheetProps) 
       scrollRef={scroll}
       hero={
         product.photoUrl ? (
-          <Picture path={product.photoUrl} category={store.category} style={styles.photo} />
+          <Picture
+            path={product.photoUrl}
+            category={store.category}
+            thumbnail
+            style={styles.photo}
+          />
         ) : undefined
       }
       footer={

@@ -10,8 +10,14 @@ import { formatDistance } from '../../utils/distance';
 import { AppText, Card, Column, ListRow, Picture, Row, Rule, Tappable } from '../shared';
 import { DeliveryFacts, OpenTag, RatingFact, spokenRating, useFeeWords } from './StoreFacts';
 
+interface StoreCardProps {
+  store: NearbyStore;
+  /** A cover is about ten times the download of a logo, so Home shows only one. */
+  showsCover: boolean;
+}
+
 /** A store on Home, with the products that a search found in it. */
-export const StoreCard = memo(function StoreCardBody({ store }: { store: NearbyStore }) {
+export const StoreCard = memo(function StoreCardBody({ store, showsCover }: StoreCardProps) {
   const { t } = useTranslation(['shopping', 'common']);
   const navigation = useNavigation();
   const openingWords = useOpeningWords(store);
@@ -35,7 +41,7 @@ export const StoreCard = memo(function StoreCardBody({ store }: { store: NearbyS
         feedback="dim"
         onPress={() => navigation.navigate('StoreMenu', { storeId })}
       >
-        {openNow && store.coverUrl && store.matches.length === 0 ? (
+        {showsCover && openNow && store.coverUrl && store.matches.length === 0 ? (
           <Picture path={store.coverUrl} category={category} thumbnail style={styles.cover} />
         ) : null}
         <Row gap="md" top style={styles.facts}>

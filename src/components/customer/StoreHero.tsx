@@ -33,6 +33,7 @@ export function StoreHero({ store, isOutOfReach }: { store: StoreDetail; isOutOf
       <Picture
         path={store.coverUrl}
         category={store.category}
+        thumbnail
         style={[styles.cover, { height: top + COVER_HEIGHT }]}
       />
       {store.coverUrl ? <StatusBarShade height={top + space.xl} /> : null}

@@ -106,7 +106,7 @@ export function NearbyStoresScreen({ navigation }: ScreenProps<'NearbyStores'>) 
           ref={list}
           data={shown}
           keyExtractor={store => store.id}
-          renderItem={({ item }) => <StoreCard store={item} />}
+          renderItem={({ item, index }) => <StoreCard store={item} showsCover={index === 0} />}
           ListHeaderComponent={
             <Column gap="md" style={[styles.head, { paddingTop: bandHeight + space.lg }]}>
               {showsCategories && <CategoryTiles chosen={category} onChange={setCategory} />}
