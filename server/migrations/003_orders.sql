@@ -95,6 +95,8 @@ create table orders (
 create index on orders (customer_id, created_at, id);
 create index on orders (store_id, created_at, id);
 create index on orders (driver_id, created_at, id) where driver_id is not null;
+-- Account deletion searches the operator's text for the person's name.
+create index orders_with_cancel_reason on orders (id) where cancel_reason is not null;
 
 -- These hold only open orders, so the work of the day does not grow with the past. Statistics
 -- taken at night show them all empty, and so alike: each `is not null` keeps the planner from
@@ -135,6 +137,7 @@ create table order_history (
   note text,
   primary key (order_id, id)
 );
+create index on order_history (driver_id) where driver_id is not null;
 
 create table ratings (
   order_id uuid primary key references orders,

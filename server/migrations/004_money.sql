@@ -117,6 +117,7 @@ create index on ledger_entries (driver_id, day)
 create index on ledger_entries (store_id, day)
   where kind not in ('delivery', 'capture_failed', 'handover');
 create index on ledger_entries (day, id);
+create index ledger_entries_with_note on ledger_entries (id) where note is not null;
 
 -- What a party earns is positive, and what it receives or is charged is negative. So a driver's or
 -- a store's lines add up to what the platform owes them.
@@ -253,6 +254,8 @@ create table handovers (
 );
 create index on handovers (driver_id) where status in ('pending', 'disputed');
 create index on handovers (store_id) where status in ('pending', 'disputed');
+create index on handovers (driver_id);
+create index on handovers (store_id);
 create index on handovers (store_id) where note is not null;
 create index on handovers (due_at) where due_at is not null;
 

@@ -39,7 +39,8 @@ export const findRelatedRecords = (sql: Sql, userId: string) =>
        array(table related_orders) as order_ids, array(table related_handovers) as handover_ids,
        array(
          select id::text from problems
-         where order_id in (table related_orders) or handover_id in (table related_handovers)
+         where order_id = any (array(table related_orders))
+           or handover_id = any (array(table related_handovers))
        ) as problem_ids`,
     [userId],
   );
