@@ -1,4 +1,4 @@
-import type { Writable } from 'node:stream';
+import { Readable, type Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { BUSINESS_DAY_STARTS_AT_HOUR, type DaySpan } from '@huacal/contract';
 import Papa from 'papaparse';
@@ -52,10 +52,22 @@ const ENTRY = {
   note: plainText('note'),
 };
 
+// Enums and numbers, which need no CSV quoting.
 const LINE = { party: 'party', account: 'account', amount: pesos('cents') };
 
 const selecting = (columns: Record<string, string>) =>
   `select ${Object.entries(columns).map(([name, value]) => `${value} as "${name}"`)}`;
+
+/** Cells in column order. A ledger entry also has its `lines`, each already joined with commas. */
+type ExportRow = Record<string, unknown> & { lines?: string[] };
+
+const formatCsv = (rows: unknown[][]) => `${Papa.unparse(rows)}\r\n`;
+
+/** One CSV row for each of `lines`. The cells of `entry` are serialized once and repeated. */
+function formatLedgerEntry({ lines = [], ...entry }: ExportRow): string {
+  const entryCells = Papa.unparse([Object.values(entry)]);
+  return lines.map(lineCells => `${entryCells},${lineCells}\r\n`).join('');
+}
 
 /** Each query takes the first day, the last day and the time zone. */
 const SHEETS = {
@@ -66,15 +78,16 @@ const SHEETS = {
         between (($1::date + ${DAY_START}) at time zone $3)
         and (($2::date + 1 + ${DAY_START} - interval '1 microsecond') at time zone $3)
       order by coalesce(closed_at, 'infinity')`,
+    formatBatch: (rows: ExportRow[]) => formatCsv(rows.map(Object.values)),
   },
   ledger: {
     header: Object.keys({ ...ENTRY, ...LINE }),
-    // `offset 0` has an entry's cells worked out once, and not again for each of its lines.
-    query: `select * from (
-        ${selecting(ENTRY)} from ledger_entries x
-        where day between $1 and $2 order by day, id offset 0
-      ) e, lateral (${selecting(LINE)} from ledger_lines where entry_id = e.entry offset 0) l
-      order by business_day, entry`,
+    query: `${selecting(ENTRY)},
+        to_json(array(
+          select concat_ws(',', ${Object.values(LINE)}) from ledger_lines
+          where entry_id = x.id order by party, account)) as lines
+      from ledger_entries x where day between $1 and $2 order by day, id`,
+    formatBatch: (rows: ExportRow[]) => rows.map(formatLedgerEntry).join(''),
   },
 };
 
@@ -84,24 +97,29 @@ export const sheets = Object.keys(SHEETS) as Sheet[];
 // Excel reads accents wrongly without it.
 const BYTE_ORDER_MARK = '\ufeff';
 
-const asCsv = (rows: unknown[][]) => `${Papa.unparse(rows)}\r\n`;
-
 /** Writes one consistent snapshot, a batch at a time, so that memory stays flat. */
 export function exportSheet(ctx: DeskContext, sheet: Sheet, span: Partial<DaySpan>, out: Writable) {
-  const { header, query } = SHEETS[sheet];
+  const { header, query, formatBatch } = SHEETS[sheet];
   return ctx.db.transaction(async tx => {
     await tx.run(`declare ${sheet}_sheet no scroll cursor for ${query}`, [
       span.from ?? '-infinity',
       span.to ?? 'infinity',
       ctx.town.timeZone,
     ]);
-    const nextBatch = () => tx.rows<object>(`fetch 2000 from ${sheet}_sheet`);
-    async function* text() {
-      yield BYTE_ORDER_MARK + asCsv([header]);
-      for (let batch = await nextBatch(); batch.length > 0; batch = await nextBatch()) {
-        yield asCsv(batch.map(Object.values));
+    const fetchBatch = () => tx.rows<ExportRow>(`fetch 500 from ${sheet}_sheet`);
+    async function* readBatches() {
+      for (let batch = await fetchBatch(); batch.length > 0; batch = await fetchBatch()) {
+        yield batch;
       }
     }
-    await pipeline(text, out, { end: false });
+    async function* formatBatches(batches: AsyncIterable<ExportRow[]>) {
+      yield BYTE_ORDER_MARK + formatCsv([header]);
+      for await (const batch of batches) {
+        yield formatBatch(batch);
+      }
+    }
+    // The stream reads ahead, so PostgreSQL produces one batch while Node formats the previous one.
+    const source = Readable.from(readBatches(), { highWaterMark: 2 });
+    await pipeline(source, formatBatches, out, { end: false });
   });
 }
