@@ -32,6 +32,11 @@ export function carryOut(on: Pick<SocketServer, 'to'>, command: LiveCommand): vo
 export function serveSockets(io: SocketServer, ctx: Context): void {
   const limit = perMinute(ctx.rules.socketMessagesPerMinute);
 
+  // Frees each connection's HTTP upgrade request, which nothing reads after `allowRequest`.
+  io.engine.on('connection', connection => {
+    connection.request = null;
+  });
+
   io.use(async (socket, next) => {
     try {
       socket.data = await callerOf(ctx, socket.handshake.auth.token);

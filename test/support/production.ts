@@ -9,11 +9,15 @@ import { generate } from 'selfsigned';
 import { Agent, setGlobalDispatcher } from 'undici';
 import { throwawayDatabase } from '../../dev/server/databases';
 import { writeDemoTown } from '../../dev/town';
+import serverPackage from '../../server/package.json';
 import { eventually } from './client';
+
+// The arguments between `node` and the entry file in `npm start -w server`.
+const NODE_ARGUMENTS = serverPackage.scripts.start.split(' ').slice(1, -1);
 
 /** Runs one of the server's real entries with nothing but these settings. */
 export function runEntry(entry, settings, args = []) {
-  const child = spawn(process.execPath, ['--import', 'tsx', `server/src/${entry}.ts`, ...args], {
+  const child = spawn(process.execPath, [...NODE_ARGUMENTS, `server/src/${entry}.ts`, ...args], {
     env: settings,
   });
   let output = '';
