@@ -3,6 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useTranslation } from 'react-i18next';
+import { ChatSkeleton } from '../../components/chat/ChatSkeleton';
 import { Composer } from '../../components/chat/Composer';
 import { MessageList } from '../../components/chat/MessageList';
 import {
@@ -74,7 +75,9 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>) {
       {hasEntries ? (
         <MessageList entries={entries} />
       ) : (
-        <QueryView query={query}>{nothingToRead}</QueryView>
+        <QueryView query={query} skeleton={<ChatSkeleton />}>
+          {nothingToRead}
+        </QueryView>
       )}
     </Screen>
   );
