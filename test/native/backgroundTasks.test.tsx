@@ -1,6 +1,7 @@
 // Swiping the app away on Android unmounts the React tree while the foreground service keeps the process.
-import { render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '../../App';
+import { endSignIn } from '../../src/services/core/tokens';
 import { openApp, sees, withServer } from './support/app';
 
 const town = withServer();
@@ -27,19 +28,34 @@ test('after an unmount, a new order still rings', async () => {
   expect(getKeepAliveNeeds(ports)).toEqual(['listening']);
 });
 
-test("after an unmount, the driver's location is still watched", async () => {
-  let watcherCount = 0;
+/** Returns the ports, and the set of location watchers that are currently active. */
+async function openDriverApp() {
+  const watchers = new Set();
   const ports = openApp(town, 'driver');
-  ports.location.watch.mockImplementation(() => {
-    watcherCount++;
-    return () => watcherCount--;
+  ports.location.watch.mockImplementation(listener => {
+    watchers.add(listener);
+    return () => watchers.delete(listener);
   });
   await waitFor(() => expect(getKeepAliveNeeds(ports)).toEqual(['location', 'listening']));
+  return { ports, watchers };
+}
+
+test("after an unmount, the driver's location is still watched", async () => {
+  const { ports, watchers } = await openDriverApp();
 
   screen.unmount();
 
-  expect(watcherCount).toBe(1);
+  expect(watchers.size).toBe(1);
   expect(getKeepAliveNeeds(ports)).toEqual(['location', 'listening']);
+});
+
+test('signing out stops the location watcher and the foreground service', async () => {
+  const { ports, watchers } = await openDriverApp();
+
+  await act(endSignIn);
+
+  expect(watchers.size).toBe(0);
+  expect(getKeepAliveNeeds(ports)).toEqual([]);
 });
 
 test('a call that rings after an unmount is on screen after the next mount', async () => {
