@@ -28,7 +28,7 @@ export function CallKey({ icon: Icon, label, onPress, fill = 'muted', isOn }: Ca
       <View style={[styles.disc, { backgroundColor: palette[isOn ? 'white' : fill] }]}>
         <Icon size={DISC * 0.4} color={isOn ? palette.ink : palette.white} />
       </View>
-      <AppText variant="caption" color="white" align="center">
+      <AppText variant="caption" color="white" align="center" maxFontSizeMultiplier={1.3}>
         {label}
       </AppText>
     </Tappable>
