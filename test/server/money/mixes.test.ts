@@ -143,17 +143,11 @@ const STEPS = {
 
   async adjustment({ stores, drivers }, { s, d, parties: [to, bearer], cents }) {
     const holders = { store: stores[s], driver: drivers[d], platform: { owed: 0 } };
-    const who = [
-      '--to',
-      to,
-      '--bearer',
-      bearer,
-      '--store',
-      stores[s].id,
-      '--driver',
-      drivers[d].id,
-    ];
-    await operator(server, 'adjust', formatPesos(cents), ...who, ...why);
+    const idOptions = [to, bearer]
+      .filter(party => party !== 'platform')
+      .flatMap(party => [`--${party}`, holders[party].id]);
+    const partyOptions = ['--to', to, '--bearer', bearer, ...idOptions];
+    await operator(server, 'adjust', formatPesos(cents), ...partyOptions, ...why);
     holders[to].owed += cents;
     holders[bearer].owed -= cents;
   },
