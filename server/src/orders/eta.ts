@@ -1,4 +1,4 @@
-import type { OrderStatus, Point, Vehicle } from '@huacal/contract';
+import { straightMeters, type OrderStatus, type Point, type Vehicle } from '@huacal/contract';
 import type { Town, Trip } from '@huacal/town';
 import type { Context } from '../core/context';
 import { found } from '../core/refusal';
@@ -6,6 +6,8 @@ import { secondsAfter } from '../core/time';
 import type { Turn } from './moves';
 
 const BIKE_METERS_PER_SECOND = 15 / 3.6;
+// More than the diagonal of the largest town box, which is 60 km a side.
+const MAX_RIDER_DISTANCE_METERS = 100_000;
 
 export interface Journey {
   status: OrderStatus;
@@ -39,6 +41,13 @@ const secondsOn = (rider: Rider | null, { meters, seconds }: Omit<Trip, 'line'>)
     rider?.vehicle === 'bike' ? Math.max(seconds, meters / BIKE_METERS_PER_SECOND) : seconds,
   );
 
+/** Null for a position too far from the store to be real, such as the 0, 0 of a failed GPS fix. */
+export function getValidPosition(order: Journey, rider: Rider | null): Point | null {
+  const position = rider?.position;
+  const isValid = position && straightMeters(position, order.store) <= MAX_RIDER_DISTANCE_METERS;
+  return isValid ? position : null;
+}
+
 export const rideOf = (town: Town, order: Journey): Trip =>
   town.quickestTrip(order.store, found(order.addressSnapshot));
 
@@ -58,9 +67,10 @@ export function outlookOf(
   rider: Rider | null,
 ): Outlook {
   const now = clock.now();
-  const nextStop = rider?.position && order.status !== 'picked_up' ? 'store' : 'customer';
+  const position = getValidPosition(order, rider);
+  const nextStop = position && order.status !== 'picked_up' ? 'store' : 'customer';
   const trip = town.quickestTrip(
-    rider?.position ?? order.store,
+    position ?? order.store,
     nextStop === 'store' ? order.store : found(order.addressSnapshot),
   );
   const leg = { ...trip, seconds: secondsOn(rider, trip) };

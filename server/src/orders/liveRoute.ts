@@ -8,7 +8,7 @@ import {
 import simplify from 'simplify-js';
 import type { Context } from '../core/context';
 import { found, Refusal } from '../core/refusal';
-import { outlookOf, rideOf, RIDER_JSON, type Journey, type Rider } from './eta';
+import { getValidPosition, outlookOf, rideOf, RIDER_JSON, type Journey, type Rider } from './eta';
 
 // About 3 m, which is less than the drawn line's width.
 const LINE_TOLERANCE_DEGREES = 0.00003;
@@ -41,7 +41,7 @@ const roundDegrees = (degrees: number) => Number(degrees.toFixed(6));
 
 function buildLiveRoute(ctx: Context, order: TrackedOrder): LiveRoute {
   const { nextStop, leg, etaAt } = outlookOf(ctx, order, order.rider);
-  const position = order.rider?.position ?? null;
+  const position = getValidPosition(order, order.rider);
   return {
     orderId: order.id,
     driver: position && { lat: roundDegrees(position.lat), lng: roundDegrees(position.lng) },

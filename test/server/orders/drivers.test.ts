@@ -186,6 +186,16 @@ test('the ETA waits for the later of the food and the driver', async () => {
   expect(seconds).toBeCloseTo(legs[0].seconds + legs[1].seconds, -1);
 });
 
+test('a position of 0, 0 is left out of the route and the ETA', async () => {
+  const { customer, driver, order } = await orderAt(server, 'picked_up');
+
+  await driver.moveTo({ lat: 0, lng: 0 });
+
+  const route = await act(customer, 'getOrderRoute', order);
+  expect(route.driver).toBeNull();
+  expect(route.seconds).toBeLessThan(600);
+});
+
 test('going offline forgets the position, and later ones are not kept', async () => {
   const driver = await onlineDriver(server);
   await driver.call('updateDriver', { body: { online: false } });
