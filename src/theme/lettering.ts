@@ -27,3 +27,6 @@ export const maxFontScales: Record<keyof typeof lettering, number> = {
   display: 1.15,
   hero: 1.1,
 };
+
+/** The limit for text that shares its row with other controls. */
+export const NARROW_MAX_FONT_SCALE = 1.2;

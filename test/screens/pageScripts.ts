@@ -64,8 +64,7 @@ export function getVisibleElements() {
   return [...root.querySelectorAll('*')].filter(
     element =>
       element.checkVisibility({ opacityProperty: true, visibilityProperty: true }) &&
-      // Maps and charts position their own labels.
-      !element.closest('.leaflet-container, svg, [role=img] > *') &&
+      !element.closest('.leaflet-container, svg') &&
       !inactiveScreens.some(screen => screen.contains(element)),
   );
 }
@@ -98,6 +97,8 @@ export function findControlViolations(elements) {
 /** Measures each text among `elements`: truncation, overflow of an ancestor and split words. */
 export function measureTexts(elements) {
   const { document, getComputedStyle, NodeFilter } = globalThis;
+  // Words and amounts, except inside a URL or an e-mail address, which may wrap anywhere.
+  const WORD_PATTERN = /(?<![/@]\S*)[\p{L}\d$]+([.,:]\d+)*/gu;
   const range = document.createRange();
   return elements
     .filter(element => element.matches('[dir=auto]:not(input, textarea)'))
@@ -130,7 +131,7 @@ export function measureTexts(elements) {
       const walker = document.createTreeWalker(element, NodeFilter.SHOW_TEXT);
       while (walker.nextNode()) {
         const node = walker.currentNode;
-        for (const { 0: word, index } of node.data.matchAll(/[\p{L}\d$]+([.,:]\d+)*/gu)) {
+        for (const { 0: word, index } of node.data.matchAll(WORD_PATTERN)) {
           range.setStart(node, index);
           range.setEnd(node, index + word.length);
           const lineTops = new Set([...range.getClientRects()].map(({ top }) => Math.round(top)));

@@ -16,8 +16,9 @@ export const viewports = {
 };
 
 async function applyViewport(page, devTools, { width, height, insets, fontScale = 1 }) {
-  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.setViewportSize({ width, height });
+  // In a browser the safe area frame is measured when the insets change, so they change last.
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.evaluate(setFontScale, fontScale);
   await page.evaluate(waitForStableLayout);
 }

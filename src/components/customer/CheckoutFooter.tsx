@@ -7,6 +7,7 @@ import type { Checkout } from '../../hooks/useCheckout';
 import { useIsKeyboardUp } from '../../hooks/useIsKeyboardUp';
 import { useSavedCard } from '../../hooks/useSavedCard';
 import { useIsOnline } from '../../state/link';
+import { NARROW_MAX_FONT_SCALE } from '../../theme';
 import { AppText, Button, Column, IconDisc, Row, Tappable } from '../shared';
 import { CheckoutNotice } from './CheckoutNotice';
 
@@ -54,14 +55,24 @@ function DeliveryRow({ address, placing }: Checkout) {
       <Row gap="md">
         <IconDisc icon={MapPin} square />
         <Column grow>
-          <AppText weight="medium" numberOfLines={1}>
+          <AppText weight="medium" numberOfLines={1} maxFontSizeMultiplier={NARROW_MAX_FONT_SCALE}>
             {t('home.deliverTo', { label: address.label })}
           </AppText>
-          <AppText variant="caption" color="muted" numberOfLines={1}>
+          <AppText
+            variant="caption"
+            color="muted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={NARROW_MAX_FONT_SCALE}
+          >
             {address.text}
           </AppText>
         </Column>
-        <AppText variant="caption" weight="bold" color="brandText">
+        <AppText
+          variant="caption"
+          weight="bold"
+          color="brandText"
+          maxFontSizeMultiplier={NARROW_MAX_FONT_SCALE}
+        >
           {t('checkout.changeAddress')}
         </AppText>
       </Row>

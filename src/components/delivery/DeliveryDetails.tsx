@@ -3,6 +3,7 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NARROW_MAX_FONT_SCALE } from '../../theme';
 import { CallButton } from '../call';
 import { MapMark } from '../map';
 import { CashWell, ChatButton, OrderLines } from '../order';
@@ -30,7 +31,9 @@ function Stop({ order, kind, errand, name, address, isNext, children }: StopProp
           <AppText variant="tag" color={isNext ? 'brandText' : 'muted'} caps>
             {errand}
           </AppText>
-          <AppText weight="bold">{name}</AppText>
+          <AppText weight="bold" maxFontSizeMultiplier={NARROW_MAX_FONT_SCALE}>
+            {name}
+          </AppText>
         </Column>
         <Row gap="xs">
           {isNext && <ChatButton orderId={order.id} round />}

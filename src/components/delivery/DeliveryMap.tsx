@@ -22,6 +22,11 @@ export function DeliveryMap({ order }: { order: Order }) {
   const line = useMemo(() => route && decodeLine(route.line), [route]);
   const onward = route?.nextStop === 'store' ? route.storeToCustomer : undefined;
   const onwardLine = useMemo(() => onward && decodeLine(onward), [onward]);
+  const nextStop = order.pickedUpAt ? order.addressSnapshot : order.store;
+  const currentLeg = useMemo(
+    () => [position, line, nextStop].flatMap(points => points ?? []),
+    [position, line, nextStop],
+  );
 
   return (
     <>
@@ -31,6 +36,7 @@ export function DeliveryMap({ order }: { order: Order }) {
         driver={position && { ...position, vehicle: order.driver?.vehicle }}
         route={line}
         dottedRoute={onwardLine}
+        focus={currentLeg}
         padding={COVERED}
       />
       {isOnline && route?.driver && (

@@ -27,6 +27,8 @@ interface TownMapProps {
   route?: readonly Point[];
   /** A leg that nobody is driving yet. */
   dottedRoute?: readonly Point[];
+  /** The points to keep in view. By default, every marker and line. */
+  focus?: readonly Point[];
   /** How much of the map other things cover. */
   padding?: { top?: number; bottom?: number };
   style?: StyleProp<ViewStyle>;
@@ -42,16 +44,17 @@ export function TownMap({ style, ...shown }: TownMapProps) {
 }
 
 function FollowingMap(props: TownMapProps & MapSize) {
-  const { store, customer, driver, route, dottedRoute, width, height } = props;
+  const { store, customer, driver, route, dottedRoute, focus, width, height } = props;
   const { top = 0, bottom = 0 } = props.padding ?? {};
   const { t } = useTranslation('map');
   const { box, center } = useTown();
   const { MapSurface } = phone();
 
   const points = useMemo(() => {
-    const all = [store, customer, driver, route, dottedRoute].flatMap(thing => thing ?? []);
+    const all =
+      focus ?? [store, customer, driver, route, dottedRoute].flatMap(thing => thing ?? []);
     return all.length > 0 ? all : [center];
-  }, [store, customer, driver, route, dottedRoute, center]);
+  }, [store, customer, driver, route, dottedRoute, focus, center]);
   const frame = useMemo(
     () => ({
       width,

@@ -2,6 +2,7 @@ import type { Role } from '@huacal/contract';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NARROW_MAX_FONT_SCALE } from '../../theme';
 import { AppText, Column, IconDisc, InitialDisc, Row, Well } from '../shared';
 
 interface PersonWellProps {
@@ -25,10 +26,10 @@ export function PersonWell({ role, name, detail, children }: PersonWellProps) {
           <InitialDisc name={shownName} variant={role === 'driver' ? 'driver' : 'tint'} />
         )}
         <Column grow>
-          <AppText weight="bold" numberOfLines={2}>
+          <AppText weight="bold" numberOfLines={2} maxFontSizeMultiplier={NARROW_MAX_FONT_SCALE}>
             {shownName}
           </AppText>
-          <AppText variant="caption" color="muted">
+          <AppText variant="caption" color="muted" maxFontSizeMultiplier={NARROW_MAX_FONT_SCALE}>
             {detail ?? t(`role.${role}`)}
           </AppText>
         </Column>

@@ -36,7 +36,7 @@ export function ListRow({
   const row = (
     <Row gap="md" style={[styles.row, disabled && styles.disabled]}>
       {icon && <IconDisc icon={icon} square tone={danger ? 'red' : 'brand'} />}
-      <Column grow>
+      <Column grow gap={tag ? 'xs' : 'none'}>
         <AppText weight="medium" color={danger ? 'red' : 'ink'}>
           {label}
         </AppText>
@@ -45,13 +45,13 @@ export function ListRow({
             {detail}
           </AppText>
         ) : null}
+        {tag && <Tag {...tag} />}
       </Column>
       {value ? (
         <AppText variant="caption" color="muted">
           {value}
         </AppText>
       ) : null}
-      {tag && <Tag {...tag} />}
       {trailing}
       {onPress && <ChevronRight size={size.icon} color={palette.fieldEdge} />}
     </Row>

@@ -69,8 +69,7 @@ export async function captureLongNames({
   await phone.captureAfterText(t('kitchen:driverCarrying'), 'on-the-way');
 
   phone = await openPhone(customer);
-  await phone.scrollToControl(STORE);
-  await phone.captureScreen('home');
+  await phone.captureAfterText(STORE, 'home');
   await phone.tapControl(STORE);
   await phone.captureAfterText(DISH, 'store');
   await phone.captureModal(DISH, 'item', t('shopping:product.addToBasket'));

@@ -5,7 +5,7 @@ import { useController, useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ProductControl } from '../../../hooks/useProductForm';
-import { space } from '../../../theme';
+import { NARROW_MAX_FONT_SCALE, space } from '../../../theme';
 import {
   AppText,
   Button,
@@ -70,6 +70,7 @@ function OptionGroupFields({ control, index, onRemove }: GroupProps) {
             label={t('options.extra')}
             aria-label={t('options.extraOf', { number: place + 1 })}
             trailing={null}
+            maxFontSizeMultiplier={NARROW_MAX_FONT_SCALE}
             style={styles.optionPrice}
           />
           <IconButton

@@ -2,7 +2,7 @@ import { formatPesosShort, type Product, type StoreCategory } from '@huacal/cont
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { size, space } from '../../../theme';
+import { NARROW_MAX_FONT_SCALE, size, space } from '../../../theme';
 import type { Rank } from '../../../utils/editorRows';
 import type { Marks } from '../../../utils/editQueue';
 import { AppText, Card, Column, Picture, Row, Tag, Tappable, Toggle } from '../../shared';
@@ -49,7 +49,12 @@ export const ProductRow = memo(function ProductRowContent(props: ProductRowProps
             faded={!available}
           />
           <Column grow gap="xs">
-            <AppText weight="bold" color={available ? 'ink' : 'muted'} numberOfLines={3}>
+            <AppText
+              weight="bold"
+              color={available ? 'ink' : 'muted'}
+              numberOfLines={3}
+              {...(rank && { maxFontSizeMultiplier: NARROW_MAX_FONT_SCALE })}
+            >
               {name}
             </AppText>
             <Row wrap style={styles.facts}>
