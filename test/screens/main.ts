@@ -17,7 +17,7 @@ const CHOICES = {
 const USAGE = `Usage: npm run screens -- DIR [--flow FLOW] [--language LANGUAGE] [--size SIZE]
 
 Writes a screenshot of every screen and state to DIR. Exits with 1 on a layout or accessibility
-violation. A full run also writes DIR/screens.png, the source of docs/screens.png.
+violation. A run of all flows in es at 390x844 also writes DIR/screens.png, the README's image.
 Each option restricts the run and may be repeated.
 
   --flow      ${CHOICES.flow.join(', ')}
@@ -69,10 +69,11 @@ try {
       process.exitCode = 1;
     }
   }
-  const isFullRun = Object.entries(CHOICES).every(([name, choices]) =>
-    choices.every(choice => filters[name].includes(choice)),
-  );
-  if (isFullRun && !process.exitCode) {
+  const hasOverviewScreens =
+    CHOICES.flow.every(flowName => filters.flow.includes(flowName)) &&
+    filters.language.includes('es') &&
+    filters.size.includes('390x844');
+  if (hasOverviewScreens && !process.exitCode) {
     const screenshotDirectory = join(outputDirectory, 'es', '390x844');
     await writeOverview(browser, screenshotDirectory, join(outputDirectory, 'screens.png'));
   }

@@ -15,7 +15,9 @@ export function setFontScale(fontScale) {
     let maxScale;
     for (; fiber && !maxScale; fiber = fiber.return) {
       const props = fiber.memoizedProps;
-      maxScale = props?.allowFontScaling === false ? 1 : props?.maxFontSizeMultiplier;
+      // A phone shrinks `adjustsFontSizeToFit` text to its box, so it is checked unscaled.
+      const isUnscaled = props?.allowFontScaling === false || props?.adjustsFontSizeToFit;
+      maxScale = isUnscaled ? 1 : props?.maxFontSizeMultiplier;
     }
     const factor = Math.min(fontScale, maxScale ?? fontScale);
     const { fontSize, lineHeight } = getComputedStyle(element);
@@ -78,7 +80,8 @@ export function findControlViolations(elements) {
     .concat('input', 'textarea')
     .join();
   const violations = [];
-  for (const element of elements) {
+  // An element may have unmounted since it was collected.
+  for (const element of elements.filter(candidate => candidate.checkVisibility())) {
     const label = element.ariaLabel ?? element.textContent;
     const { offsetWidth: width, offsetHeight: height } = element;
     if (!element.matches(controlSelector)) {

@@ -10,6 +10,9 @@ import { AppText, Banner, Button, Column, Field, Picture, Row, Sheet, Stepper } 
 import { ClearBasketDialog } from './ClearBasketDialog';
 import { OptionGroupChoice } from './OptionGroupChoice';
 
+/** A longer amount fits beside the stepper only in the compact button. */
+const MAX_FULL_SIZE_AMOUNT_LENGTH = 7;
+
 interface ItemSheetProps {
   store: BasketStore;
   product: Product;
@@ -29,6 +32,7 @@ export function ItemSheet({ store, product, visible, onClose }: ItemSheetProps) 
   const scroll = useRef<ScrollView>(null);
   const groupTops = useRef<Record<string, number>>({});
   const { unitPriceCents, faults } = priceLine(product, optionIds);
+  const amount = formatPesosShort(unitPriceCents * qty);
 
   function add() {
     const unmet = faults.find(fault => fault.kind !== 'gone');
@@ -67,7 +71,7 @@ export function ItemSheet({ store, product, visible, onClose }: ItemSheetProps) 
       footer={
         <>
           {tooMany ? <Banner message={tooMany} /> : null}
-          <Row wrap>
+          <Row>
             <Stepper
               label={t('product.quantity')}
               value={qty}
@@ -77,7 +81,8 @@ export function ItemSheet({ store, product, visible, onClose }: ItemSheetProps) 
             <Button
               variant="green"
               label={t(product.available ? 'product.addToBasket' : 'product.soldOut')}
-              amount={formatPesosShort(unitPriceCents * qty)}
+              amount={amount}
+              compact={amount.length > MAX_FULL_SIZE_AMOUNT_LENGTH}
               disabled={!product.available}
               onPress={add}
               style={styles.add}
@@ -122,5 +127,5 @@ export function ItemSheet({ store, product, visible, onClose }: ItemSheetProps) 
 
 const styles = StyleSheet.create({
   photo: { aspectRatio: 16 / 9, borderRadius: radius.card },
-  add: { flexGrow: 1 },
+  add: { flex: 1 },
 });

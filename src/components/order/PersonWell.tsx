@@ -19,7 +19,7 @@ export function PersonWell({ role, name, detail, children }: PersonWellProps) {
   const shownName = name ?? t('deletedPerson');
   return (
     <Well>
-      <Row gap="md">
+      <Row>
         {role === 'store' ? (
           <IconDisc icon={Store} square />
         ) : (

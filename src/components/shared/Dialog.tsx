@@ -48,6 +48,7 @@ export function Dialog({
       <View style={styles.dialog}>
         <ScrollView
           tabIndex={0}
+          persistentScrollbar
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           style={styles.scroll}

@@ -31,9 +31,13 @@ import { openTab } from '../../navigation/shortcuts';
 import { useIsOnline } from '../../state/link';
 import { palette, radius, size, space } from '../../theme';
 
+/** A longer first name needs the width of the vehicle's label. */
+const MAX_SHORT_NAME_LENGTH = 7;
+
 export function OffersScreen() {
   const { t } = useTranslation(['driver', 'common']);
   const name = useMe().name ?? '';
+  const firstName = name.split(' ')[0] ?? name;
   const km = useTown().driverRadiusMeters / 1000;
   const shift = useShift();
   const driver = shift.query.data;
@@ -43,9 +47,16 @@ export function OffersScreen() {
 
   const band = (
     <Band
-      title={t('greeting', { name: name.split(' ')[0] ?? name })}
+      title={t('greeting', { name: firstName })}
       leading={<InitialDisc name={name} variant="white" />}
-      trailing={driver && <VehicleCapsule vehicle={driver.vehicle} />}
+      trailing={
+        driver && (
+          <VehicleCapsule
+            vehicle={driver.vehicle}
+            isIconOnly={firstName.length > MAX_SHORT_NAME_LENGTH}
+          />
+        )
+      }
     >
       {driver && (
         <ToggleRow
@@ -113,15 +124,18 @@ export function OffersScreen() {
   );
 }
 
-function VehicleCapsule({ vehicle }: { vehicle: Vehicle }) {
+function VehicleCapsule({ vehicle, isIconOnly }: { vehicle: Vehicle; isIconOnly: boolean }) {
   const { t } = useTranslation('driver');
   const Icon = vehicleIcons[vehicle];
+  const label = t(`vehicle.${vehicle}`);
   return (
-    <Row gap="xs" style={styles.vehicle}>
+    <Row accessible role="img" aria-label={label} gap="xs" style={styles.vehicle}>
       <Icon size={size.smallIcon} color={palette.white} />
-      <AppText variant="caption" weight="medium" color="white" maxFontSizeMultiplier={1.2}>
-        {t(`vehicle.${vehicle}`)}
-      </AppText>
+      {!isIconOnly && (
+        <AppText variant="caption" weight="medium" color="white" maxFontSizeMultiplier={1.2}>
+          {label}
+        </AppText>
+      )}
     </Row>
   );
 }

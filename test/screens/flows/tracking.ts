@@ -45,7 +45,12 @@ export async function captureTracking({
   }
   await driver.moveTo(beside(shop.store, 120, -225));
   await phone.captureAfterText(t('tracking:eta.live'), 'on-the-way');
-  await phone.runOffline(() => phone.captureScreen('offline'));
+  await phone.runOffline(async () => {
+    await phone.page
+      .getByText(t('tracking:eta.live'), { exact: true })
+      .waitFor({ state: 'detached' });
+    await phone.captureScreen('offline');
+  });
   const call = await act(driver, 'startCall', order, { to: 'customer' });
   await phone.captureAfterText(t('call:status.incoming'), 'call-incoming');
   await act(driver, 'endCall', call, {});
