@@ -1,6 +1,6 @@
 import { foldText, openingsAt, type StoreCategory } from '@huacal/contract';
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
+import { replaceEqualDeep, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import {
   nearbyStoresQuery,
@@ -27,12 +27,13 @@ export function useNearbyStores(
   const { data: stores, error, isFetching, refetch } = asksServer ? found : nearby;
 
   const data = useMemo(() => {
-    // A kept list may be hours old, so each opening is worked out again from the store's hours.
+    // A cached list may be hours old, so the opening state is recomputed from `store.hours`.
+    // An unchanged store keeps its identity, so its memoized card does not render again.
     const openingOf = openingsAt(now, timeZone);
     return stores
       ?.filter(store => !category || store.category === category)
       .filter(store => asksServer || foldText(store.name).includes(sought))
-      .map(store => ({ ...store, ...openingOf(store) }))
+      .map(store => replaceEqualDeep(store, { ...store, ...openingOf(store) }))
       .sort(
         (one, other) =>
           Number(other.openNow) - Number(one.openNow) || one.distanceMeters - other.distanceMeters,

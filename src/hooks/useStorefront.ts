@@ -1,5 +1,5 @@
 import { openingOf } from '@huacal/contract';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { replaceEqualDeep, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import {
   nearbyStoresQuery,
@@ -28,7 +28,7 @@ export function useStorefront(storeId: string) {
       client.getQueryData(nearbyStoresQuery(origin).queryKey)?.find(({ id }) => id === storeId),
   });
   const data = useMemo(
-    () => loaded && { ...loaded, ...openingOf(loaded, now, timeZone) },
+    () => loaded && replaceEqualDeep(loaded, { ...loaded, ...openingOf(loaded, now, timeZone) }),
     [loaded, now, timeZone],
   );
 

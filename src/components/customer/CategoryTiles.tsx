@@ -1,4 +1,5 @@
 import { storeCategories, type StoreCategory } from '@huacal/contract';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { palette, pastels, radius, size, space } from '../../theme';
@@ -12,7 +13,10 @@ interface CategoryTilesProps {
 }
 
 /** Home's category chips. A second tap clears the choice. */
-export function CategoryTiles({ chosen, onChange }: CategoryTilesProps) {
+export const CategoryTiles = memo(function CategoryTilesBody({
+  chosen,
+  onChange,
+}: CategoryTilesProps) {
   const { t } = useTranslation();
   return (
     <Row>
@@ -49,7 +53,7 @@ export function CategoryTiles({ chosen, onChange }: CategoryTilesProps) {
       ))}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   slot: { flex: 1 },

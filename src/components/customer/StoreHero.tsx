@@ -1,7 +1,7 @@
 import { formatPesosShort, type StoreDetail } from '@huacal/contract';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,7 +15,13 @@ import { DeliveryFacts, Fact, OpenTag, RatingFact, spokenRating } from './StoreF
 const COVER_HEIGHT = 140;
 
 /** A store's cover, name, hours and terms. */
-export function StoreHero({ store, isOutOfReach }: { store: StoreDetail; isOutOfReach: boolean }) {
+export const StoreHero = memo(function StoreHeroBody({
+  store,
+  isOutOfReach,
+}: {
+  store: StoreDetail;
+  isOutOfReach: boolean;
+}) {
   const { t } = useTranslation('shopping');
   const { top } = useSafeAreaInsets();
   const openingWords = useOpeningWords(store);
@@ -81,7 +87,7 @@ export function StoreHero({ store, isOutOfReach }: { store: StoreDetail; isOutOf
       <HoursSheet store={store} visible={showsHours} onClose={() => setShowsHours(false)} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   cover: { borderRadius: space.none },

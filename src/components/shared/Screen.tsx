@@ -16,6 +16,7 @@ import { useIsKeyboardUp } from '../../hooks/useIsKeyboardUp';
 import { useIsOnline } from '../../state/link';
 import { depth, palette, space } from '../../theme';
 import { OfflineBanner } from './Banner';
+import { DeferredContent } from './DeferredContent';
 import { FormScroll } from './FormScroll';
 
 /** The height in dp of the tab bar or the home indicator; 0 while the keyboard covers them. */
@@ -90,6 +91,7 @@ export function Screen({
   const isOverTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const refreshControl = usePullToRefresh(onRefresh);
   const footerClearance = isOverTabs ? bottom + space.md : Math.max(bottom, space.md);
+  const content = <DeferredContent>{children}</DeferredContent>;
 
   return (
     <KeyboardAvoidingView
@@ -111,10 +113,10 @@ export function Screen({
               contentStyle,
             ]}
           >
-            {children}
+            {content}
           </FormScroll>
         ) : (
-          children
+          content
         )}
         {overlay}
       </View>

@@ -1,8 +1,8 @@
 import type { NearbyStore, StoreCategory } from '@huacal/contract';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import StoreIcon from 'lucide-react-native/icons/store';
-import { useEffect, useRef, useState } from 'react';
+import { useDeferredValue, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -32,6 +32,10 @@ import { useIsOnline } from '../../state/link';
 import { useTabBar } from '../../state/tabBar';
 import { space } from '../../theme';
 
+const renderStore: ListRenderItem<NearbyStore> = ({ item, index }) => (
+  <StoreCard store={item} showsCover={index === 0} />
+);
+
 export function NearbyStoresScreen({ navigation }: ScreenProps<'NearbyStores'>) {
   const { t } = useTranslation('shopping');
   const town = useTown();
@@ -39,7 +43,7 @@ export function NearbyStoresScreen({ navigation }: ScreenProps<'NearbyStores'>) 
   const { origin, address, trouble } = useOrigin();
   const [category, setCategory] = useState<StoreCategory>();
   const [search, setSearch] = useState('');
-  const stores = useNearbyStores(origin, category, search);
+  const stores = useNearbyStores(origin, useDeferredValue(category), search);
   const shown = (trouble ? undefined : stores.data) ?? [];
   useLostAnswerWatch();
 
@@ -106,7 +110,7 @@ export function NearbyStoresScreen({ navigation }: ScreenProps<'NearbyStores'>) 
           ref={list}
           data={shown}
           keyExtractor={store => store.id}
-          renderItem={({ item, index }) => <StoreCard store={item} showsCover={index === 0} />}
+          renderItem={renderStore}
           ListHeaderComponent={
             <Column gap="md" style={[styles.head, { paddingTop: bandHeight + space.lg }]}>
               {showsCategories && <CategoryTiles chosen={category} onChange={setCategory} />}

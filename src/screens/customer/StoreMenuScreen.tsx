@@ -27,7 +27,7 @@ import { useStorefront } from '../../hooks/useStorefront';
 import type { ScreenProps } from '../../navigation/routes';
 import { palette } from '../../theme';
 import { lineOf } from '../../utils/basket';
-import { shelve } from '../../utils/shelves';
+import { shelve, type ShelfRow } from '../../utils/shelves';
 
 export function StoreMenuScreen({ route: { params } }: ScreenProps<'StoreMenu'>) {
   const { t } = useTranslation('shopping');
@@ -96,6 +96,12 @@ function Storefront({ store, menu, isOutOfReach, refresh, soughtProductId }: Sto
         : fill({ store, lines: [lineOf(product)] }),
     [store, open, fill],
   );
+  const renderRow = useCallback(
+    ({ item }: { item: ShelfRow }) => (
+      <ShelfRowView row={item} category={store.category} onOpen={open} onAddOne={addOne} />
+    ),
+    [store.category, open, addOne],
+  );
 
   const chips = starts.length > 0 && (
     <SectionChips sections={starts} current={current} onChoose={jumpTo} />
@@ -122,9 +128,7 @@ function Storefront({ store, menu, isOutOfReach, refresh, soughtProductId }: Sto
         data={rows}
         keyExtractor={row => row.key}
         getItemType={row => row.kind}
-        renderItem={({ item }) => (
-          <ShelfRowView row={item} category={store.category} onOpen={open} onAddOne={addOne} />
-        )}
+        renderItem={renderRow}
         ListHeaderComponent={
           isSearching ? null : (
             <>
