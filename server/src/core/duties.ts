@@ -1,48 +1,60 @@
 import type { Context } from './context';
+import { DatabaseUnavailable } from './database';
 import type { Duty } from './subject';
 
-function schedule(ctx: Context, duty: Duty) {
-  let last: Promise<unknown> = Promise.resolve();
+function scheduleDuty(ctx: Context, duty: Duty) {
+  let latestRun: Promise<unknown> = Promise.resolve();
   let isQueued = false;
   let isStopped = false;
+  let isOutageLogged = false;
 
-  // One run at a time, and at most one waiting: it will see whatever fell due meanwhile.
-  function runNext() {
+  async function runDuty() {
+    isQueued = false;
+    try {
+      await duty.run(ctx);
+      isOutageLogged = false;
+    } catch (error) {
+      // A database outage fails every run, so only its first failure is logged.
+      const isOutage = error instanceof DatabaseUnavailable;
+      if (!isOutage || !isOutageLogged) {
+        ctx.log.error({ err: error, duty: duty.name }, 'background job failed');
+      }
+      isOutageLogged = isOutage;
+    }
+  }
+
+  // Runs are serialized, and at most one is queued: it processes every row due when it starts.
+  function queueRun() {
     if (!isQueued && !isStopped) {
       isQueued = true;
-      last = last
-        .then(() => {
-          isQueued = false;
-          return duty.run(ctx);
-        })
-        .catch(err => ctx.log.error({ err, duty: duty.name }, 'a duty failed'));
+      latestRun = latestRun.then(runDuty);
     }
-    return last;
+    return latestRun;
   }
 
-  const timer = setInterval(runNext, (duty.everySeconds ?? 1) * 1000);
-  function stop() {
+  const timer = setInterval(queueRun, (duty.everySeconds ?? 1) * 1000);
+  function stopRuns() {
     isStopped = true;
     clearInterval(timer);
-    return last;
+    return latestRun;
   }
-  return { runNext, stop };
+  return { queueRun, stopRuns };
 }
 
 export function startDuties(ctx: Context, duties: Duty[]) {
-  const scheduled = new Map(duties.map(duty => [duty.name, schedule(ctx, duty)]));
+  const scheduled = new Map(duties.map(duty => [duty.name, scheduleDuty(ctx, duty)]));
   return {
     wake(name: string): void {
-      void scheduled.get(name)?.runNext();
+      void scheduled.get(name)?.queueRun();
     },
     /** In the order given, so that a later duty carries out what an earlier one queued. */
     async runAll(): Promise<void> {
       for (const duty of scheduled.values()) {
-        await duty.runNext();
+        await duty.queueRun();
       }
     },
     async stop(): Promise<void> {
-      await Promise.all([...scheduled.values()].map(duty => duty.stop()));
+      await Promise.all([...scheduled.values()].map(duty => duty.stopRuns()));
     },
   };
 }
