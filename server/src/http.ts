@@ -4,6 +4,7 @@ import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import { callerOf } from './accounts/caller';
 import { answerError } from './core/answerError';
+import { getClientNetwork } from './core/clientNetwork';
 import type { Context } from './core/context';
 import type { Metrics } from './core/metrics';
 import { PreparedReply } from './core/preparedReply';
@@ -26,7 +27,7 @@ function mountRoutes(app: Express, ctx: Context): void {
 
     app[route.method](route.path, async (req, res) => {
       res.locals.route = name;
-      const networkAddress = req.ip ?? '';
+      const networkAddress = getClientNetwork(req);
       const token = req.headers.authorization?.replace(/^Bearer /i, '');
       const caller = route.isPublic ? undefined : await callerOf(ctx, token);
       const asked = req.headers['accept-language'];

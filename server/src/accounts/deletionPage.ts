@@ -1,6 +1,7 @@
 import { languageOf, refusalMessage, refusals, type Language } from '@huacal/contract';
 import express, { type Response, type Router } from 'express';
 import { z } from 'zod';
+import { getClientNetwork } from '../core/clientNetwork';
 import type { Context } from '../core/context';
 import { html, sendPage, type Markup } from '../core/page';
 import { perMinute } from '../core/rateLimit';
@@ -146,8 +147,12 @@ export function deletionPage(ctx: Context): Router {
       const language = languageOf(req.headers['accept-language']);
       const submitted = validated(submission, req.body ?? {}, language);
       try {
-        await limitNetwork(req.ip ?? '');
-        sendStep(res, language, await processSubmission(ctx, submitted, language, req.ip ?? ''));
+        await limitNetwork(getClientNetwork(req));
+        sendStep(
+          res,
+          language,
+          await processSubmission(ctx, submitted, language, getClientNetwork(req)),
+        );
       } catch (error) {
         if (!(error instanceof Refusal)) {
           throw error;

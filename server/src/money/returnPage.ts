@@ -1,5 +1,6 @@
 import { id, languageOf, type Bilingual } from '@huacal/contract';
 import { Router } from 'express';
+import { getClientNetwork } from '../core/clientNetwork';
 import type { Context } from '../core/context';
 import { html, sendPage } from '../core/page';
 import { perMinute } from '../core/rateLimit';
@@ -30,7 +31,7 @@ const BACK: Bilingual = { es: 'Volver a Huacal', en: 'Return to Huacal' };
 export function returnPage(ctx: Context): Router {
   const limitNetwork = perMinute(ctx.rules.requestsPerNetworkPerMinute);
   return Router().get('/cards/return/:id', async (req, res) => {
-    await limitNetwork(req.ip ?? '');
+    await limitNetwork(getClientNetwork(req));
     const page = await ctx.db.row<CardPage>('select * from card_pages where id = $1', [
       id.safeParse(req.params.id).data,
     ]);
