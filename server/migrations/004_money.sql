@@ -144,6 +144,8 @@ create table cash_holdings (
   primary key (driver_id, store_id)
 );
 create index on cash_holdings (store_id);
+-- In time, every driver has a settled row for every store.
+create index open_cash_holdings on cash_holdings (driver_id) where cents <> 0;
 
 create table store_days (
   store_id uuid not null,
