@@ -91,7 +91,9 @@ function handleOf(server: {
 
 /** Serves the dev page and the phone page from source, with hot reload. */
 export async function startBrowserEntry(addresses: Addresses): Promise<WebServer> {
-  const server = await createServer({ ...config, server: onLoopback(addresses) });
+  // Transforms the app's modules before the browser requests them.
+  const warmup = { clientFiles: ['./phone.tsx'] };
+  const server = await createServer({ ...config, server: { ...onLoopback(addresses), warmup } });
   return handleOf(await server.listen());
 }
 

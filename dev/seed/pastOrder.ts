@@ -102,7 +102,10 @@ export async function playOrder(server: DevServer, past: PastOrder): Promise<voi
     params,
     body: { cashCollectedCents: isCash ? order.totalCents : undefined },
   });
-  await server.runDuties();
+  if (!isCash) {
+    // Captures the card payment.
+    await server.runDuties();
+  }
   wait(5);
   await customer.call('rateOrder', { params, body: RATINGS[seed % RATINGS.length]! });
 
