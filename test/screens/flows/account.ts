@@ -113,13 +113,13 @@ export async function captureApplications({ openPhone, server, language, t }) {
   await phone.captureAfterText(t('catalog:apply.driver.question'), 'driver-form');
   await phone.tapControl(t('catalog:apply.send'));
   await phone.captureAfterText(t('catalog:apply.pending'), 'driver-pending');
-  const decide = (...verdict) =>
-    ctx.db.transaction(tx => decideOnDriver(ctx, tx, applicant.id, ...verdict));
-  await decide('refused', 'Falta que traigas tu licencia');
+  const decideApplication = (...decision) =>
+    ctx.db.transaction(tx => decideOnDriver(ctx, tx, applicant.id, ...decision));
+  await decideApplication('refused', 'Falta que traigas tu licencia');
   await phone.captureAfterText(t('catalog:apply.correct'), 'driver-refused');
   await phone.tapControl(t('catalog:apply.send'));
   await phone.waitForText(t('catalog:apply.pending'));
-  await decide('approved');
+  await decideApplication('approved');
   await phone.captureAfterText(t('catalog:apply.approved'), 'driver-approved');
   await phone.tapControl(t('catalog:apply.driver.start'));
   await phone.openTab('Earnings');

@@ -74,6 +74,12 @@ export async function captureDelivery({
   await phone.fillField(t('driver:cash.kept'), String(order.totalCents / 100));
   await phone.closeModal(t('driver:delivery.confirm'));
   await phone.captureAfterText(t('driver:outcome.delivered', order), 'delivered');
+
+  const deniedPhone = await openPhone(driver, {
+    ...LOCATED,
+    answers: { backgroundLocation: 'denied', notifications: 'denied' },
+  });
+  await deniedPhone.captureAfterText(t('driver:location.refusedTitle'), 'permissions-denied');
 }
 
 export async function captureEarnings({ openPhone, driver, createOrder, t }) {

@@ -7,7 +7,7 @@ const DISH = 'Tlayuda especial de la casa con tasajo, cecina enchilada, chorizo 
 const NOTE =
   'Sin cebolla ni cilantro, la salsa aparte y bien doradita. Es para una fiesta de niños.';
 
-/** Names near their limits and sums in the thousands, on the screens that show them. */
+/** Captures the screens with names near their length limits and amounts above $1,000. */
 export async function captureLongNames({
   openPhone,
   customer,
