@@ -60,3 +60,8 @@ textarea {
   cursor: pointer;
   pointer-events: auto;
 }
+
+/* A native view does not shrink by default, but an SVG in a browser does. */
+svg {
+  flex-shrink: 0;
+}
