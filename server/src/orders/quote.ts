@@ -33,6 +33,7 @@ export interface Facts extends Schedule, Point {
   placed: { id: string; requestHash: string } | null;
 }
 
+// The subquery hides the length of $4 from the planner, which would otherwise replan every call.
 const FACTS = `
   select owner_id, approved, lat, lng, hours, is_open, paused_until, delivery_fee_cents,
     min_order_cents, accepts_card,
@@ -42,7 +43,8 @@ const FACTS = `
     (select json_agg(json_build_object(
        'id', p.id, 'name', p.name, 'priceCents', price_cents, 'optionGroups', option_groups,
        'available', available and not archived
-     )) filter (where store_id = $1) from products p where p.id = any ($4)) as products,
+     )) filter (where store_id = $1)
+     from products p where p.id = any (array(select unnest($4::uuid[])))) as products,
     (select count(*) from orders where customer_id = $2 and closed_at is null) as open_orders,
     (select json_build_object('id', o.id, 'requestHash', request_hash)
      from orders o where customer_id = $2 and idempotency_key = $5) as placed
