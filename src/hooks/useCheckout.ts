@@ -115,8 +115,8 @@ export function useCheckout(basket: Basket) {
 
     /** Answers with the field that stopped the order, if one did. */
     place(): 'payWith' | 'tip' | undefined {
-      setTried(true);
       if (payWithFault || tipFault) {
+        setTried(true);
         phone().device.haptic('error');
         return payWithFault ? 'payWith' : 'tip';
       }

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import type { SectionStart, ShelfRow } from '../utils/shelves';
 
@@ -30,13 +30,16 @@ export function useSectionScroll(sections: SectionStart[], covered: number) {
     setCurrent(chosen => (isAtEnd ? Math.max(chosen, reached) : reached));
   }
 
-  async function jumpTo(position: number) {
-    await list.current?.scrollToIndex({
-      index: sections[position]?.row ?? 0,
-      viewOffset: -covered,
-    });
-    setCurrent(position);
-  }
+  const scrollToSection = useCallback(
+    async (sectionIndex: number) => {
+      await list.current?.scrollToIndex({
+        index: sections[sectionIndex]?.row ?? 0,
+        viewOffset: -covered,
+      });
+      setCurrent(sectionIndex);
+    },
+    [sections, covered],
+  );
 
-  return { list, current, isPinned, onScroll, jumpTo };
+  return { list, current, isPinned, onScroll, scrollToSection };
 }

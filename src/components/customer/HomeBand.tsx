@@ -1,6 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import User from 'lucide-react-native/icons/user';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
@@ -26,7 +27,7 @@ interface HomeBandProps {
 }
 
 /** Home's band. It lies over the list, and folds down to its search box as the list scrolls. */
-export function HomeBand({
+export const HomeBand = memo(function HomeBandBody({
   title,
   place,
   onChangePlace,
@@ -108,7 +109,7 @@ export function HomeBand({
       <OfflineBanner />
     </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   band: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },

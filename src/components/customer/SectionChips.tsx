@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
@@ -15,7 +15,11 @@ interface SectionChipsProps {
 }
 
 /** A menu's sections, with the one being read kept in view. */
-export function SectionChips({ sections, current, onChoose }: SectionChipsProps) {
+export const SectionChips = memo(function SectionChipsBody({
+  sections,
+  current,
+  onChoose,
+}: SectionChipsProps) {
   const { t } = useTranslation('shopping');
   const list = useRef<FlashListRef<SectionStart>>(null);
 
@@ -45,7 +49,7 @@ export function SectionChips({ sections, current, onChoose }: SectionChipsProps)
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { height: SECTION_CHIPS_HEIGHT },

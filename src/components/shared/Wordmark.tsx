@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
@@ -9,7 +9,7 @@ import { Column } from './Stacks';
 const UNDERLINE = { width: 60, height: 6 };
 
 /** The name, underline and tagline that close a long page. */
-export function Wordmark() {
+export const Wordmark = memo(function WordmarkBody() {
   const { t } = useTranslation();
   const fade = useId();
   return (
@@ -30,7 +30,7 @@ export function Wordmark() {
       </AppText>
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({
   mark: { alignItems: 'center', paddingVertical: space.xl },

@@ -2,7 +2,7 @@ import type { NearbyStore, StoreCategory } from '@huacal/contract';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import StoreIcon from 'lucide-react-native/icons/store';
-import { useDeferredValue, useEffect, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -56,8 +56,15 @@ export function NearbyStoresScreen({ navigation }: ScreenProps<'NearbyStores'>) 
   const isTucked = useTabBar(bar => bar.isTucked);
   useEffect(() => list.current?.scrollToTop(), [search, origin.name]);
 
-  const changePlace = () =>
-    navigation.navigate(address ? 'AddressBook' : 'AddressEditor', { choosing: true });
+  const changePlace = useCallback(
+    () => navigation.navigate(address ? 'AddressBook' : 'AddressEditor', { choosing: true }),
+    [navigation, address],
+  );
+  // A hidden screen can report a `height` of 0.
+  const updateBandHeight = useCallback(
+    (height: number) => setBandHeight(previous => height || previous),
+    [],
+  );
   const showAll = () => {
     setSearch('');
     setCategory(undefined);
@@ -103,7 +110,7 @@ export function NearbyStoresScreen({ navigation }: ScreenProps<'NearbyStores'>) 
         onSearch={setSearch}
         scrolled={scrolled}
         isFolded={isFolded}
-        onHeight={height => setBandHeight(known => height || known)}
+        onHeight={updateBandHeight}
       />
       {bandHeight > 0 && (
         <FlashList

@@ -71,7 +71,7 @@ function Storefront({ store, menu, isOutOfReach, refresh, soughtProductId }: Sto
     () => shelve(searchMenu(sections ?? [], sought)),
     [sections, sought],
   );
-  const { list, current, isPinned, onScroll, jumpTo } = useSectionScroll(
+  const { list, current, isPinned, onScroll, scrollToSection } = useSectionScroll(
     starts,
     top + STORE_BAR_HEIGHT + SECTION_CHIPS_HEIGHT,
   );
@@ -104,7 +104,7 @@ function Storefront({ store, menu, isOutOfReach, refresh, soughtProductId }: Sto
   );
 
   const chips = starts.length > 0 && (
-    <SectionChips sections={starts} current={current} onChoose={jumpTo} />
+    <SectionChips sections={starts} current={current} onChoose={scrollToSection} />
   );
 
   return (
