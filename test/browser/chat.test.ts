@@ -172,3 +172,16 @@ test('the thread follows a run of messages, but not while the person reads furth
   await phone.getByRole('button', { name: 'Show earlier' }).click();
   await expect(bubbles(phone)).toHaveCount(65);
 });
+
+test('a store messages the customer from the dashboard before accepting', async ({
+  server,
+  openPhone,
+}) => {
+  const { customer, owner, order } = await orderAt(server, 'placed');
+  const phone = await openPhone(owner);
+
+  await chatButton(phone).click();
+  await write(phone, 'Is green salsa all right?');
+
+  await expect.poll(() => sentBy(customer, order)).toEqual(['Is green salsa all right?']);
+});

@@ -254,3 +254,27 @@ test('closing the product sheet asks only when something would be lost', async (
   await button(phone, 'Discard').click();
   await expect.poll(async () => (await phone.read()).keptPhotos).toEqual([]);
 });
+
+test('an owner renames a section', async ({ server, openPhone }) => {
+  const { shop, phone } = await openEditor(server, openPhone);
+
+  await button(phone, 'Edit section De la casa').click();
+  await field(phone, 'Name').fill('  Antojitos ');
+  await saveSheet(phone);
+
+  await expect
+    .poll(() => shop.owner.call('getMenu', { params: shop.params }))
+    .toMatchObject({ sections: [{ id: shop.section.id, name: 'Antojitos' }] });
+});
+
+test('removing a section removes its products', async ({ server, openPhone }) => {
+  const { shop, phone } = await openEditor(server, openPhone);
+
+  await button(phone, 'Edit section De la casa').click();
+  await button(phone, 'Remove from menu').click();
+  await expect(phone.getByText('Its 2 products are removed too.')).toBeVisible();
+  await button(phone, 'Remove').click();
+
+  await expect(phone.getByText('Your menu is empty')).toBeVisible();
+  await expect.poll(() => menuRows(shop)).toEqual([]);
+});

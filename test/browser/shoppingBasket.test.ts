@@ -170,3 +170,77 @@ test('a note stays in sight when the keyboard takes the room, and is not lost un
   await button(phone, 'Discard').click();
   await expect(note).toBeHidden();
 });
+
+test.describe('Item sheet limits', () => {
+  async function openItemSheet(server, openPhone) {
+    await openStore(server);
+    const phone = await openPhone(await customerWithAddress(server));
+    await storeCard(phone).click();
+    await button(phone, 'Tacos al pastor, $50').click();
+    return phone;
+  }
+
+  test('the quantity stays between 1 and 20', async ({ server, openPhone }) => {
+    const phone = await openItemSheet(server, openPhone);
+    await expect(button(phone, 'Less: Quantity')).toBeDisabled();
+
+    await button(phone, 'More: Quantity').click({ clickCount: 25 });
+
+    await expect(button(phone, 'More: Quantity')).toBeDisabled();
+    await button(phone, 'Add to cart').click();
+    await expect(button(phone, 'View cart')).toContainText('20 items · $1,000');
+  });
+
+  test('the note stops at 140 characters', async ({ server, openPhone }) => {
+    const phone = await openItemSheet(server, openPhone);
+    const note = phone.getByRole('textbox', { name: 'Note for the store' });
+
+    await note.fill('a'.repeat(141));
+
+    await expect(note).toHaveValue('a'.repeat(140));
+  });
+});
+
+test.describe('Cart screen', () => {
+  async function openCart(server, openPhone) {
+    await openStore(server);
+    const phone = await openPhone(await customerWithAddress(server));
+    await storeCard(phone).click();
+    await button(phone, 'Add Tacos al pastor').click();
+    await button(phone, 'Back').click();
+    await button(phone, 'View cart').click();
+    return phone;
+  }
+
+  test('the subtotal and total follow the quantity', async ({ server, openPhone }) => {
+    const phone = await openCart(server, openPhone);
+
+    await button(phone, 'More: Tacos al pastor').click();
+
+    await expect(phone.locator('body')).toContainText(
+      'Subtotal (2 items)$100.00Delivery fee$30.00Total$130.00',
+    );
+  });
+
+  test('"Add something else" opens the menu from a cart opened on Home', async ({
+    server,
+    openPhone,
+  }) => {
+    const phone = await openCart(server, openPhone);
+
+    await button(phone, 'Add something else').click();
+
+    await expect(button(phone, 'Add Agua de jamaica')).toBeVisible();
+  });
+
+  test('a cleared cart leads back to the stores', async ({ server, openPhone }) => {
+    const phone = await openCart(server, openPhone);
+
+    await button(phone, 'Clear cart').click();
+    await button(phone.getByRole('dialog'), 'Clear cart').click();
+    await button(phone, 'See stores').click();
+
+    await expect(storeCard(phone)).toBeVisible();
+    await expect(button(phone, 'View cart')).toBeHidden();
+  });
+});

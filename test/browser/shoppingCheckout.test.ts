@@ -1,5 +1,5 @@
 import { signIn } from '../support/client';
-import { customerWithAddress, saveCard } from '../support/orders';
+import { beside, customerWithAddress, saveCard } from '../support/orders';
 import { openStore } from '../support/stores';
 import { expect, test } from './support/fixtures';
 import { button, checkOut, goToCheckout, ordersOf } from './support/shopping';
@@ -265,4 +265,54 @@ test("order again fills the cart at today's prices", async ({ server, openPhone 
   await button(phone, 'Order again').click();
   await expect(shown(phone, 'No longer available: Agua de jamaica')).toBeVisible();
   await expect(phone.getByRole('listitem')).toHaveText([/Tacos al pastor\$60\.00/]);
+});
+
+test.describe('Place order is disabled', () => {
+  test('while offline', async ({ server, openPhone }) => {
+    await openStore(server);
+    const phone = await openPhone(await customerWithAddress(server));
+    await checkOut(phone);
+
+    await phone.set({ airplane: true });
+    await expect(shown(phone, 'Offline. Check your signal.')).toBeVisible();
+    await expect(placeOrder(phone)).toBeDisabled();
+
+    await phone.set({ airplane: false });
+    await expect(placeOrder(phone)).toBeEnabled();
+  });
+
+  test('while a tip takes a cash total over $3,000', async ({ server, openPhone }) => {
+    await openStore(server, { products: [{ name: 'Taquiza', priceCents: 297_000 }] });
+    const phone = await openPhone(await customerWithAddress(server));
+    await checkOut(phone, ['Taquiza']);
+    await expect(placeOrder(phone)).toBeEnabled();
+
+    await phone.getByRole('radio', { name: 'Other' }).click();
+    await phone.getByRole('textbox', { name: 'Tip amount' }).fill('0.01');
+
+    await expect(shown(phone, 'Cash orders can be up to $3,000.00.')).toBeVisible();
+    await expect(placeOrder(phone)).toBeDisabled();
+  });
+
+  test('while the chosen address is over 8 km from the store', async ({ server, openPhone }) => {
+    const { store } = await openStore(server);
+    const customer = await customerWithAddress(server, { at: beside(store, 8_100) });
+    await customer.call('addAddress', {
+      body: { label: 'Trabajo', text: 'Morelos 5', ...beside(store, 300) },
+    });
+    const phone = await openPhone(customer);
+    async function chooseAddress(label) {
+      await button(phone, /^Deliver to/).click();
+      await phone.getByRole('radio', { name: label }).click();
+    }
+    await chooseAddress('Trabajo');
+    await checkOut(phone);
+
+    await chooseAddress('Casa');
+    await expect(shown(phone, 'The store does not deliver to this address.')).toBeVisible();
+    await expect(placeOrder(phone)).toBeDisabled();
+
+    await chooseAddress('Trabajo');
+    await expect(placeOrder(phone)).toBeEnabled();
+  });
 });

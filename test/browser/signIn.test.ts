@@ -125,3 +125,30 @@ test('the number and its button stay in view when a keyboard takes half of a sma
   await expect(phone.getByRole('textbox')).toBeInViewport({ ratio: 1 });
   await expect(button(phone, 'Continue')).toBeInViewport({ ratio: 1 });
 });
+
+test('a phone in an unsupported language starts in Spanish', async ({ openPhone }) => {
+  const phone = await openPhone(null, { languageTag: 'fr-CA' });
+
+  await expect(phone.getByRole('textbox', { name: 'Número de celular' })).toBeVisible();
+});
+
+test('a mistyped number can be corrected from the code screen', async ({ server, openPhone }) => {
+  const phone = await openPhone(null);
+  await askForCode(phone, '951 123 4560');
+
+  await button(phone, 'Back').click();
+  await askForCode(phone);
+  await codeField(phone).fill(await newestCode(server));
+
+  await expect(phone.getByRole('heading', { name: 'What’s your name?' })).toBeVisible();
+});
+
+test('"Use another number" signs out from the Name step', async ({ server, openPhone }) => {
+  const phone = await openPhone(null);
+  await askForCode(phone);
+  await codeField(phone).fill(await newestCode(server));
+
+  await button(phone, 'Use another number').click();
+
+  await expect(phone.getByRole('textbox', { name: 'Phone number' })).toHaveValue('');
+});
