@@ -23,7 +23,7 @@ async function switchToCustomer(phone) {
   await expect(phone.getByRole('tab', { name: 'Home' })).toBeVisible();
 }
 
-test('case 15: the alarm rings until no order is new, on every phone and in any role', async ({
+test('the alarm rings until no order is new, on every phone and in any role', async ({
   server,
   openPhone,
 }) => {
@@ -64,7 +64,7 @@ test('a phone that lost its signal stops ringing at the deadline', async ({
   await state(phone, 'ringing').toBeNull();
 });
 
-test('case 16: a cancellation sounds in the kitchen, and stays until dismissed', async ({
+test('a cancellation sounds in the kitchen, and stays until dismissed', async ({
   server,
   openPhone,
 }) => {
@@ -89,7 +89,7 @@ test('case 16: a cancellation sounds in the kitchen, and stays until dismissed',
   await expect(warning(away)).toBeVisible();
 });
 
-test('case 17: alerts follow the account, not the phone', async ({ server, openPhone }) => {
+test('alerts follow the account, not the phone', async ({ server, openPhone }) => {
   const { shop, owner, order } = await orderAt(server, 'placed');
   const next = await customerWithAddress(server, { name: 'Julián Vega' });
   const phone = await openPhone(owner);

@@ -4,7 +4,7 @@ import { openTracking, step } from './support/tracking';
 
 const tokensOn = async phone => JSON.parse((await phone.stored())['phone/test/secrets/tokens']);
 
-test('case 19: after an outage that outlasts its token, the app shows what it missed', async ({
+test('after an outage that outlasts its token, the app shows what it missed', async ({
   server,
   openPhone,
 }) => {

@@ -81,7 +81,7 @@ test('acceptance 7: of two drivers who tap Accept, one delivers and the other is
   await expect(button(winner, 'Picked up')).toBeDisabled();
 });
 
-test('case 7: the driver sees cash, 430 and change 70, also after a restart with no signal', async ({
+test('the driver sees cash, 430 and change 70, also after a restart with no signal', async ({
   server,
   openPhone,
 }) => {
@@ -139,7 +139,7 @@ test("the saved route is deleted from the driver's phone when the order closes",
 });
 
 for (const lost of ['request', 'answer']) {
-  test(`case 18: Delivered as the link drops, losing the ${lost}, is delivered once`, async ({
+  test(`Delivered as the link drops, losing the ${lost}, is delivered once`, async ({
     server,
     openPhone,
   }) => {

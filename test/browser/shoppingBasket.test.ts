@@ -37,7 +37,7 @@ test('acceptance 2: an item from a second store asks to clear the cart', async (
   await expect(button(phone, 'View cart')).toBeHidden();
 });
 
-test('case 10: three meats must be chosen, no fewer and no more', async ({ server, openPhone }) => {
+test('three meats must be chosen, no fewer and no more', async ({ server, openPhone }) => {
   const meats = {
     name: 'Carnes',
     min: 3,
@@ -62,7 +62,7 @@ test('case 10: three meats must be chosen, no fewer and no more', async ({ serve
   await expect(button(phone, 'View cart')).toContainText('1 item · $240');
 });
 
-test('case 11: a taco with cheese and a plain one are two lines, 45 in all', async ({
+test('a taco with cheese and a plain one are two lines, 45 in all', async ({
   server,
   openPhone,
 }) => {

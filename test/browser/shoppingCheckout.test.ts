@@ -126,7 +126,7 @@ test('a store that closes during Checkout takes no order', async ({ server, open
   await expect(placeOrder(phone)).toBeDisabled();
 });
 
-test('case 1: a card order whose answer is lost is found after a restart, and not placed twice', async ({
+test('a card order whose answer is lost is found after a restart, and not placed twice', async ({
   server,
   openPhone,
 }) => {
@@ -152,7 +152,7 @@ test('case 1: a card order whose answer is lost is found after a restart, and no
   await expect(button(phone, 'View cart')).toBeHidden();
 });
 
-test('case 1: an order that never arrived waits for the customer, and goes again under its key', async ({
+test('an order that never arrived waits for the customer, and goes again under its key', async ({
   server,
   openPhone,
 }) => {
@@ -180,7 +180,7 @@ test('case 1: an order that never arrived waits for the customer, and goes again
   expect(await ordersOf(customer)).toHaveLength(1);
 });
 
-test('case 1: sent again with another tip, a lost order is shown and no second one is placed', async ({
+test('sent again with another tip, a lost order is shown and no second one is placed', async ({
   server,
   openPhone,
 }) => {

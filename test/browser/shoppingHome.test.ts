@@ -89,7 +89,7 @@ for (const [whose, arrive] of [
   });
 }
 
-test('case 12: between two ranges a store is closed, and says when it opens', async ({
+test('between two ranges a store is closed, and says when it opens', async ({
   server,
   openPhone,
 }) => {
@@ -104,7 +104,7 @@ test('case 12: between two ranges a store is closed, and says when it opens', as
   await expect(phone.getByRole('dialog')).toContainText(/Friday08:00–12:00\s18:00–23:00/);
 });
 
-test("case 13: Friday's hours hold until 02:00 on Saturday", async ({ server, openPhone }) => {
+test("Friday's hours hold until 02:00 on Saturday", async ({ server, openPhone }) => {
   server.clock.set('2030-01-05T01:55:00-06:00');
   await openStore(server, { hours: { fri: [{ open: '19:00', close: '02:00' }] } });
   const customer = await customerWithAddress(server);

@@ -7,7 +7,7 @@ import { openTracking, step } from './support/tracking';
 const arrival = phone => phone.getByRole('group', { name: 'Arrival time' });
 const standing = (phone, words) => phone.getByRole('status').filter({ hasText: words });
 
-test('case 14: a phone in Tijuana shows town time everywhere', async ({ server, openPhone }) => {
+test('a phone in Tijuana shows town time everywhere', async ({ server, openPhone }) => {
   server.clock.set('2027-03-09T19:38:00Z');
   const { customer, owner, order } = await orderAt(server, 'placed');
   const phone = await openPhone(customer, { timeZone: 'America/Tijuana' });

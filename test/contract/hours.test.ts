@@ -20,14 +20,14 @@ describe('opening hours', () => {
     ],
   };
 
-  test('case 12: between two ranges the store is closed and opens at the second', () => {
+  test('between two ranges the store is closed and opens at the second', () => {
     const at = time => openingOf(store(split), local(time), ZONE);
     expect(at('08T15:00')).toEqual(closedUntil(iso('08T18:00')));
     expect(at('08T08:00')).toEqual(openUntil(iso('08T12:00')));
     expect(at('08T23:00')).toEqual(closedUntil(iso('15T08:00')));
   });
 
-  test('case 13: Friday night runs into a Saturday off', () => {
+  test('Friday night runs into a Saturday off', () => {
     const late = store({ fri: [{ open: '19:00', close: '02:00' }], sat: [] });
     expect(openingOf(late, local('09T01:59:59'), ZONE)).toEqual(openUntil(iso('09T02:00')));
     expect(openingOf(late, local('09T02:00'), ZONE)).toEqual(closedUntil(iso('15T19:00')));

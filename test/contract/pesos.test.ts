@@ -60,6 +60,6 @@ test('commission is the nearest centavo, with halves going up', () => {
   );
 });
 
-test('case 14: a time is shown in town time', () => {
+test('a time is shown in town time', () => {
   expect(formatTownTime('2027-01-08T19:38:00Z', 'America/Mexico_City', 'es')).toBe('13:38');
 });

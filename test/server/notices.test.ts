@@ -167,7 +167,7 @@ test('two servers share a burst of pushes, and send each once', async () => {
   expect([bodies.length, new Set(bodies).size]).toEqual([300, 300]);
 });
 
-test('case 17: a push token ends with its sign-in, and follows the phone to its next account', async () => {
+test('a push token ends with its sign-in, and follows the phone to its next account', async () => {
   const [leaver, forgetful, next] = [
     await signIn(server),
     await signIn(server),

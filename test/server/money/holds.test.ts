@@ -75,7 +75,7 @@ test.each([
   expect(atGateway(scene.customer)).toEqual(['cancelled']);
 });
 
-test('case 1: one key sent four times, the first answer dropped, gives one order and one hold', async () => {
+test('one key sent four times, the first answer dropped, gives one order and one hold', async () => {
   const { shop, customer } = await readyToPay();
   const key = randomUUID();
   const link = new AbortController();
@@ -114,7 +114,7 @@ test('twenty requests at once with one key share one hold', async () => {
   expect(atGateway(customer)).toEqual(['requires_capture']);
 });
 
-test('case 3: a card order with no saved card is refused, and the store sees nothing', async () => {
+test('a card order with no saved card is refused, and the store sees nothing', async () => {
   const [shop, customer] = await Promise.all([openStore(server), customerWithAddress(server)]);
 
   const refusal = await refusalOf(placeOrder(customer, shop, byCard));
@@ -271,7 +271,7 @@ test('a hold is not recorded as voided while the gateway lacks its processor acc
   expect(await openProblemsWith(server, order)).toEqual(['void_failed']);
 });
 
-test('case 4: an expired hold leaves the order delivered, its payment failed and the operator told', async () => {
+test('an expired hold leaves the order delivered, its payment failed and the operator told', async () => {
   const scene = await orderAt(server, 'picked_up', byCard);
   server.cards.expireHold(holdsOf(server, scene.customer)[0].id);
 

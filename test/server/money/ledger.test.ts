@@ -125,7 +125,7 @@ describe('who is owed what for an order of 200, with a fee of 30 and a tip of 10
 
   test.each([
     ['a refund of 80 that the store bears', 'store', { storeIsOwed: 108, commission: 12 }],
-    ['case 9: a refund of 80 that the platform bears', 'platform', { costsBorne: 80 }],
+    ['a refund of 80 that the platform bears', 'platform', { costsBorne: 80 }],
   ])('%s', async (_name, bearer, changes) => {
     const scene = await tableOrder('delivered', 'card');
     await paymentBecomes(scene, 'captured');
@@ -233,7 +233,7 @@ describe('PostgreSQL itself', () => {
   });
 });
 
-test('case 8: the list, the day’s total and the ledger all say 105', async () => {
+test('the list, the day’s total and the ledger all say 105', async () => {
   const driver = await onlineDriver(server);
   for (const [deliveryFeeCents, tipCents] of [
     [3000, 1000],

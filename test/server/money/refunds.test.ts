@@ -50,7 +50,7 @@ async function twoSweeps() {
 }
 
 test.each(['hang', 'lose_answer', 'unavailable', 'locked', 'answer_late'])(
-  'case 2: a refund of 50 that meets "%s" and is retried pays 50 in all',
+  'a refund of 50 that meets "%s" and is retried pays 50 in all',
   async fault => {
     const scene = await captured();
     server.cards.planFault({ operation: 'refund', fault, customerId: scene.customer.id });

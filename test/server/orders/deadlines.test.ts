@@ -162,7 +162,7 @@ test('a ready order that its driver has not picked up after 45 minutes opens one
   expect(await problemKindsOf(claimed)).toEqual(['not_picked_up']);
 });
 
-test('case 5: accept races the timeout 200 times, and the hold always matches the outcome', async () => {
+test('accept races the timeout 200 times, and the hold always matches the outcome', async () => {
   const race = await startTestServer({
     rules: { timeoutsToClose: 1_000, latePreparingMinutes: 1e5 },
   });

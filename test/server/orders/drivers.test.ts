@@ -34,7 +34,7 @@ test('an applicant waits for approval, and an owner cannot apply', async () => {
   expect(await codeOf(owner.call('applyAsDriver', { body }))).toBe('owner_cannot_drive');
 });
 
-test('case 7: an offer shows method, amount and change, and no address or name', async () => {
+test('an offer shows method, amount and change, and no address or name', async () => {
   const driver = await onlineDriver(server, { at: beside(center, 600) });
   const { order } = await orderAt(server, 'preparing', {
     subtotalCents: 40_000,

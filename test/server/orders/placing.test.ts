@@ -55,7 +55,7 @@ test('acceptance 5: a placed order reaches the store at once, with a notice', as
   expect(JSON.stringify(kitchen.events)).not.toContain(customer.phone);
 });
 
-test('case 1: one order sent four times with one key makes one order and one hold', async () => {
+test('one order sent four times with one key makes one order and one hold', async () => {
   const [customer, shop] = await cast();
   await saveCard(customer);
   const holdsBefore = server.cards.payments().length;
@@ -87,7 +87,7 @@ test('a repeat finds its order after the store has closed, and another cart cann
   expect(await ordersOf(shop.owner, { idempotencyKey: key })).toEqual([]);
 });
 
-test('case 6: a store that closes while the gateway answers gets no order, and the hold is voided', async () => {
+test('a store that closes while the gateway answers gets no order, and the hold is voided', async () => {
   const [customer, shop] = await cast();
   await saveCard(customer);
   server.cards.planFault({ operation: 'hold', before: () => updateStore(shop, { isOpen: false }) });
@@ -106,7 +106,7 @@ const group = (name, min, max, ...options) => ({
   options: options.map(([option, priceCents = 0]) => ({ name: option, priceCents })),
 });
 
-test('case 10: too few choices are refused, naming the group', async () => {
+test('too few choices are refused, naming the group', async () => {
   const meats = group('Choose 3 meats', 3, 3, ['Tasajo'], ['Cecina'], ['Chorizo']);
   const [customer, shop] = await cast({
     products: [{ name: 'Parrillada', priceCents: 20_000, optionGroups: [meats] }],
@@ -120,7 +120,7 @@ test('case 10: too few choices are refused, naming the group', async () => {
   });
 });
 
-test('case 11: an extra stays on its own line', async () => {
+test('an extra stays on its own line', async () => {
   const [customer, shop] = await cast({
     products: [
       { name: 'Taco', priceCents: 2_000, optionGroups: [group('Extras', 0, 1, ['Queso', 500])] },

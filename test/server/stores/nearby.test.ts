@@ -49,7 +49,7 @@ const ids = stores => stores.map(each => each.id ?? each.store.id);
 const read = (shop, query) => customer.call('getStore', { params: shop.params, query });
 
 describe("Home's list", () => {
-  test('case 12: open stores come first, then closed ones with their next opening', async () => {
+  test('open stores come first, then closed ones with their next opening', async () => {
     expect(ids(await list())).toEqual(ids([bakery, tacos, pharmacy]));
     server.clock.set(local('05T15:00'));
     const stores = await list();
@@ -95,7 +95,7 @@ describe("Home's list", () => {
 });
 
 describe('opening and closing', () => {
-  test('case 13: a Friday night store is open on Saturday until 02:00', async () => {
+  test('a Friday night store is open on Saturday until 02:00', async () => {
     server.clock.set(local('06T01:59'));
     expect(await read(pharmacy)).toMatchObject({ openNow: true, closesAt: local('06T02:00') });
     server.clock.set(local('06T02:00'));
