@@ -14,6 +14,7 @@ export const account = bilingual(
       Account: 'Perfil',
     },
     failure: {
+      storeUnlisted: 'Esta tienda no está en Huacal por ahora.',
       unreachable: 'No hay conexión con Huacal. Revisa tu señal.',
       unexpected: 'Algo salió mal. Intenta de nuevo.',
     },
@@ -102,6 +103,7 @@ export const account = bilingual(
       Account: 'Profile',
     },
     failure: {
+      storeUnlisted: 'This store is not on Huacal at the moment.',
       unreachable: 'Cannot reach Huacal. Check your signal.',
       unexpected: 'Something went wrong. Try again.',
     },

@@ -1,5 +1,6 @@
 import { signIn } from '../support/client';
-import { beside, customerWithAddress, saveCard } from '../support/orders';
+import { operator } from '../support/operator';
+import { beside, customerWithAddress, orderAt, saveCard } from '../support/orders';
 import { openStore } from '../support/stores';
 import { expect, test } from './support/fixtures';
 import { button, checkOut, goToCheckout, ordersOf } from './support/shopping';
@@ -265,6 +266,21 @@ test("order again fills the cart at today's prices", async ({ server, openPhone 
   await button(phone, 'Order again').click();
   await expect(shown(phone, 'No longer available: Agua de jamaica')).toBeVisible();
   await expect(phone.getByRole('listitem')).toHaveText([/Tacos al pastor\$60\.00/]);
+});
+
+test('order again from a suspended store says that the store is unlisted', async ({
+  server,
+  openPhone,
+}) => {
+  const { customer, shop } = await orderAt(server, 'delivered');
+  await operator(server, 'suspend-store', shop.store.id, '--reason', 'Higiene');
+  const phone = await openPhone(customer);
+  await phone.getByRole('tab', { name: 'Orders' }).click();
+  await button(phone, 'See receipt').click();
+
+  await button(phone, 'Order again').click();
+
+  await expect(shown(phone, 'This store is not on Huacal at the moment.')).toBeVisible();
 });
 
 test.describe('Place order is disabled', () => {

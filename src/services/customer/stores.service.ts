@@ -1,6 +1,8 @@
 import type { Point } from '@huacal/contract';
 import { keepPreviousData, queryOptions, skipToken } from '@tanstack/react-query';
+import { translator } from '../../copy';
 import { api } from '../core/api';
+import { ApiError, isRefusal } from '../core/ApiError';
 
 /** Where stores are measured from: a saved address, or else the phone. */
 export interface Origin {
@@ -29,14 +31,24 @@ export const storeSearchQuery = ({ name, point }: Origin, q: string) =>
     gcTime: 60_000,
   });
 
+/** A cart or a receipt can refer to a suspended or deleted store, which responds `not_found`. */
+function rethrowStoreError(error: unknown): never {
+  if (isRefusal(error, 'not_found')) {
+    const message = translator.t('account:failure.storeUnlisted');
+    throw new ApiError({ code: 'not_found', message }, error.status);
+  }
+  throw error;
+}
+
 export const storefrontQuery = (id: string, point?: Point) =>
   queryOptions({
     queryKey: ['storefront', id, point],
-    queryFn: ({ signal }) => api('getStore', { params: { id }, query: point ?? {}, signal }),
+    queryFn: ({ signal }) =>
+      api('getStore', { params: { id }, query: point ?? {}, signal }).catch(rethrowStoreError),
   });
 
 export const shelvesQuery = (id: string) =>
   queryOptions({
     queryKey: ['shelves', id],
-    queryFn: ({ signal }) => api('getMenu', { params: { id }, signal }),
+    queryFn: ({ signal }) => api('getMenu', { params: { id }, signal }).catch(rethrowStoreError),
   });
