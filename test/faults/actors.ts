@@ -30,8 +30,8 @@ export async function runCustomer(client, { orderQueue, shops, placements }) {
     const cart = cartOf(client.user, shop, { lines, paymentMethod, tipCents });
     const idempotencyKey = randomUUID();
 
-    const order = await client.placeOrder(idempotencyKey, cart);
-    placements.push({ idempotencyKey, cart, orderId: order?.id });
+    const { order, isAborted } = await client.placeOrder(idempotencyKey, cart);
+    placements.push({ idempotencyKey, cart, orderId: order?.id, isAborted });
     if (!order) {
       orderQueue.push(plannedOrder);
       await sleep(1000);

@@ -16,6 +16,7 @@ export function createClient(user, servers, reportError) {
   const positionOrderIds = new Set();
   let requestCount = 0;
   let shouldDropResponse = false;
+  let placementController;
   let socket;
 
   function getNextServerUrl() {
@@ -23,9 +24,12 @@ export function createClient(user, servers, reportError) {
     return servers[requestCount % servers.length].url;
   }
 
-  /** Retries on network errors and 5xx. Returns undefined for a 4xx response. */
-  async function callRoute(routeName, request) {
+  /** Retries on network errors and 5xx. Returns undefined for a 4xx, or once `signal` aborts. */
+  async function callRoute(routeName, request, signal) {
     for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) {
+      if (signal?.aborted) {
+        return undefined;
+      }
       user.connection.url = getNextServerUrl();
       try {
         const response = await apiClient(user.connection)(routeName, request);
@@ -50,12 +54,20 @@ export function createClient(user, servers, reportError) {
     versions.learn(order);
   }
 
-  async function callOrderRoute(routeName, request) {
-    const order = await callRoute(routeName, request);
+  async function callOrderRoute(routeName, request, signal) {
+    const order = await callRoute(routeName, request, signal);
     if (order?.version) {
       cacheOrder(order);
     }
     return order;
+  }
+
+  async function placeOrder(idempotencyKey, cart) {
+    placementController = new AbortController();
+    const { signal } = placementController;
+    const request = { headers: { 'idempotency-key': idempotencyKey }, body: cart };
+    const order = await callOrderRoute('placeOrder', request, signal);
+    return { order, isAborted: !order && signal.aborted };
   }
 
   async function refetchOpenOrders() {
@@ -87,8 +99,8 @@ export function createClient(user, servers, reportError) {
     /** Ids of the orders for which this client received a driver position. */
     positionOrderIds,
     callRoute,
-    placeOrder: (idempotencyKey, cart) =>
-      callOrderRoute('placeOrder', { headers: { 'idempotency-key': idempotencyKey }, body: cart }),
+    placeOrder,
+    abortPlacement: () => placementController?.abort(),
     updateOrder: (routeName, { id }, body) => callOrderRoute(routeName, { params: { id }, body }),
     sendEvent: (eventName, payload) => socket.send(eventName, payload),
     dropNextResponse() {

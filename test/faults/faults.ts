@@ -19,13 +19,14 @@ async function restartServer(server) {
 }
 
 /** Kills both servers when the gateway receives `operation`, which then succeeds uncommitted. */
-async function killServersDuring(cluster, operation) {
+async function killServersDuring(cluster, operation, onKill) {
   let killPromise;
   cluster.cards.clearFaults();
   const requestReceived = new Promise(resolve => {
     cluster.cards.planFault({
       operation,
       before() {
+        onKill?.();
         killPromise = Promise.all(cluster.servers.map(server => server.kill()));
         resolve();
         return killPromise;
@@ -53,6 +54,9 @@ const faultInjectors = {
   'drop gateway responses': ({ cluster }) => planGatewayFault(cluster, { fault: 'lose_answer' }),
   'kill server': ({ server }) => restartServer(server),
   'kill during authorization': ({ cluster }) => killServersDuring(cluster, 'hold'),
+  // Without a retry, only the server's sweep can void the hold.
+  'kill during authorization, no retry': ({ cluster, clients }) =>
+    killServersDuring(cluster, 'hold', () => clients.forEach(client => client.abortPlacement())),
   'kill during capture': ({ cluster }) => killServersDuring(cluster, 'capture'),
 };
 
