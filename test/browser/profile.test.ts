@@ -187,3 +187,12 @@ test('an owner who switches to customer stays one after a restart', async ({
   await phone.reload();
   await expect(tab(phone, 'Home')).toBeVisible();
 });
+
+test('the sign-out dialog warns a driver of an open delivery', async ({ server, openPhone }) => {
+  const { driver, order } = await orderAt(server, 'picked_up');
+  const phone = await openProfile(openPhone, driver);
+
+  await button(phone, 'Sign out').click();
+
+  await expect(dialog(phone)).toContainText(`Order #${order.code} is still yours.`);
+});

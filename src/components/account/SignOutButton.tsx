@@ -2,6 +2,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../hooks/useMe';
+import { useOpenOrders } from '../../hooks/useOrders';
 import { useSignOut } from '../../hooks/useSignOut';
 import { workRoleOf } from '../../state/role';
 import { useStoreEdits } from '../../state/storeEdits';
@@ -12,6 +13,7 @@ export function SignOutButton() {
   const workRole = workRoleOf(useMe());
   const signOut = useSignOut();
   const unsentEdits = useStoreEdits(edits => edits.queue.length);
+  const openDelivery = useOpenOrders('driver').data?.[0];
   const [isAsking, setAsking] = useState(false);
 
   return (
@@ -31,6 +33,9 @@ export function SignOutButton() {
         onConfirm={() => signOut.mutate()}
         onClose={() => setAsking(false)}
       >
+        {openDelivery && (
+          <Banner tone="red" message={t('signOut.openDelivery', { code: openDelivery.code })} />
+        )}
         {unsentEdits > 0 && (
           <Banner tone="red" message={t('signOut.unsent', { count: unsentEdits })} />
         )}
