@@ -23,7 +23,7 @@ const permissions = manifest('uses-permission')
 const namesIn = (path, pattern) => [...read(path).matchAll(pattern)].map(match => match[1]);
 const gradle = read('android/app/build.gradle');
 
-test("case 20: the manifest replaces Notifee's short service with the types that the app starts", () => {
+test("the manifest replaces Notifee's short service with the types that the app starts", () => {
   const service = manifest('service').find(
     ({ name }) => name === 'app.notifee.core.ForegroundService',
   );

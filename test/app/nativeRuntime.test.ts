@@ -103,7 +103,7 @@ test.each([
   'Mazatlan',
   'Ojinaga',
   'Ciudad_Juarez',
-])("case 14: a phone that knows only the clock rules of 2021 shows %s's time", city => {
+])("a phone that knows only the clock rules of 2021 shows %s's time", city => {
   const zone = `America/${city}`;
   for (const day of ['01-15', '03-25', '07-15', '11-20']) {
     const clockIn = (year, timeZone) => formatTownTime(`${year}-${day}T19:38:00Z`, timeZone, 'es');
