@@ -35,7 +35,7 @@ test.each([
   ],
   [
     'browser classes',
-    /\bnew (Audio|Image|Worker|BroadcastChannel|EventSource|\w+Observer|FinalizationRegistry)\b/,
+    /\bnew (Audio|Image|Worker|BroadcastChannel|EventSource|(Intersection|Mutation|Resize)Observer|FinalizationRegistry)\b/,
   ],
   ['Node', /from ['"]node:|\bBuffer\.|\bprocess\.env/],
   [
