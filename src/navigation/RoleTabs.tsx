@@ -12,7 +12,7 @@ import { TabBar, tabIcon } from '../components/shared';
 import { useOpenOrders } from '../hooks/useOrders';
 import { AccountScreen } from '../screens/common/AccountScreen';
 import { NearbyStoresScreen } from '../screens/customer/NearbyStoresScreen';
-import { OrderHistoryScreen } from '../screens/customer/OrderHistoryScreen';
+import { CustomerOrdersScreen } from '../screens/customer/CustomerOrdersScreen';
 import { ActiveDeliveryScreen } from '../screens/driver/ActiveDeliveryScreen';
 import { EarningsScreen } from '../screens/driver/EarningsScreen';
 import { OffersScreen } from '../screens/driver/OffersScreen';
@@ -60,7 +60,7 @@ export function RoleTabs() {
           <Tab.Screen name="NearbyStores" component={NearbyStoresScreen} />
           <Tab.Screen
             name="OrderHistory"
-            component={OrderHistoryScreen}
+            component={CustomerOrdersScreen}
             options={{ tabBarBadge: ordersUnderWay || undefined }}
           />
         </>

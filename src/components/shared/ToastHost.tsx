@@ -1,9 +1,8 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { phone } from '../../services/core/phone';
 import { hideToast, useToasts, type Toast } from '../../state/toasts';
-import { depth, motion, space } from '../../theme';
+import { depth, motion, palette, space } from '../../theme';
 import { AppText } from './AppText';
 import { toneIcons } from './Banner';
 import { IconDisc } from './Discs';
@@ -25,8 +24,6 @@ export function ToastHost() {
 }
 
 function Capsule({ message, tone }: Toast) {
-  const { Frost } = phone().surfaces;
-
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
     const timer = setTimeout(
@@ -39,7 +36,6 @@ function Capsule({ message, tone }: Toast) {
   return (
     <SpringIn from={-HEIGHT} style={styles.lift}>
       <Row role="status" gap="md" style={styles.capsule}>
-        <Frost blur={15} />
         <IconDisc icon={toneIcons[tone]} tone={tone} size={34} />
         <AppText variant="caption" weight="bold" grow>
           {message}
@@ -57,6 +53,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: HEIGHT / 2,
-    overflow: 'hidden',
+    backgroundColor: palette.white,
   },
 });

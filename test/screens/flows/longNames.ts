@@ -20,8 +20,7 @@ export async function captureLongNames({
 }) {
   await customer.call('updateMe', { body: { name: 'María Guadalupe Hernández Villavicencio' } });
   await driver.call('updateMe', { body: { name: 'Maximiliano de la Santa Cruz Bustamante' } });
-  await customer.call('updateAddress', {
-    params: { id: customer.address.id },
+  await customer.call('addAddress', {
     body: {
       ...customer.address,
       label: 'Casa de mi abuelita Concepción',

@@ -34,7 +34,7 @@ const drawRow = ({ item }: { item: HistoryRow }) => (
 // Otherwise a new order is inserted above the first row, out of sight.
 const showNewRows = { disabled: true };
 
-export function OrderHistoryScreen({ navigation }: ScreenProps<'OrderHistory'>) {
+export function CustomerOrdersScreen({ navigation }: ScreenProps<'OrderHistory'>) {
   const { t } = useTranslation(['tracking', 'common']);
   const open = useOpenOrders('customer');
   const past = usePastOrders('customer');
