@@ -129,17 +129,10 @@ export const accountRoutes = {
   addAddress: route({
     method: 'post',
     path: '/addresses',
-    summary: 'Save an address; with an id it is safe to repeat',
+    summary: 'Add an address, or replace the one with this id',
     body: addressForm.extend({ id: id.optional() }),
     reply: address,
     status: 201,
-  }),
-  updateAddress: route({
-    method: 'patch',
-    path: '/addresses/:id',
-    summary: 'Change an address',
-    body: addressForm.partial(),
-    reply: address,
   }),
   deleteAddress: route({ method: 'delete', path: '/addresses/:id', summary: 'Delete an address' }),
 };

@@ -13,7 +13,6 @@ const townFacts = z
     takesCards: z.boolean(),
     cashLimitCents: cents,
     commissionBasisPoints: z.int(),
-    deliveryRadiusMeters: z.int(),
     driverRadiusMeters: z.int(),
     extraPrepMinutes: z.int(),
     doorWaitMinutes: z.int(),

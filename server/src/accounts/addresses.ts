@@ -44,33 +44,6 @@ export const addAddress = (
     );
   });
 
-export const updateAddress = async (
-  sql: Sql,
-  userId: string,
-  addressId: string,
-  change: ParsedRequestOf<'updateAddress'>['body'],
-) =>
-  found(
-    await sql.row<Address>(
-      `update addresses set
-         label = coalesce($3, label), text = coalesce($4, text),
-         lat = coalesce($5, lat), lng = coalesce($6, lng),
-         reference = case when $7 then $8 else reference end
-       where id = $1 and user_id = $2
-       returning ${COLUMNS}`,
-      [
-        addressId,
-        userId,
-        change.label,
-        change.text,
-        change.lat,
-        change.lng,
-        change.reference !== undefined,
-        change.reference,
-      ],
-    ),
-  );
-
 export async function deleteAddress(sql: Sql, userId: string, addressId: string): Promise<void> {
   await sql.run('delete from addresses where id = $1 and user_id = $2', [addressId, userId]);
 }

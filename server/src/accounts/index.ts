@@ -1,5 +1,5 @@
 import type { Subject } from '../core/subject';
-import { addAddress, deleteAddress, listAddresses, updateAddress } from './addresses';
+import { addAddress, deleteAddress, listAddresses } from './addresses';
 import { forgetOldCodes, sendCode, spendCode } from './codes';
 import { deleteAccount, finishDeletions, previewDeletion } from './deletion';
 import { deletionPage } from './deletionPage';
@@ -27,8 +27,6 @@ export const accounts = {
       items: await listAddresses(db, caller.userId),
     }),
     addAddress: (ctx, { caller, body }) => addAddress(ctx, caller.userId, body),
-    updateAddress: ({ db }, { caller, params, body }) =>
-      updateAddress(db, caller.userId, params.id, body),
     deleteAddress: ({ db }, { caller, params }) => deleteAddress(db, caller.userId, params.id),
   },
   pages: deletionPage,

@@ -21,7 +21,6 @@ export const general = {
       takesCards: gateways.cards !== null,
       cashLimitCents: rules.cashLimitCents,
       commissionBasisPoints: rules.commissionBasisPoints,
-      deliveryRadiusMeters: rules.deliveryRadiusMeters,
       driverRadiusMeters: rules.driverRadiusMeters,
       extraPrepMinutes: rules.extraPrepMinutes,
       doorWaitMinutes: rules.doorWaitMinutes,

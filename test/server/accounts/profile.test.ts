@@ -41,7 +41,7 @@ test('an address is saved once under its id, edited and deleted, by its owner al
   const params = { id: body.id };
   await ana.call('addAddress', { body });
   await ana.call('addAddress', { body });
-  await ana.call('updateAddress', { params, body: { label: 'Trabajo' } });
+  await ana.call('addAddress', { body: { ...body, label: 'Trabajo' } });
 
   expect((await refusalOf(other.call('addAddress', { body }))).status).toBe(404);
   await other.call('deleteAddress', { params });
