@@ -151,3 +151,10 @@ export function measureTexts(elements) {
       return { text: element.textContent, overflowDp, splitWords, isTruncated };
     });
 }
+
+/** Discards every later timeout of exactly `delayMs`, such as the one that hides a toast. */
+export function discardTimeouts(delayMs) {
+  const originalSetTimeout = globalThis.setTimeout;
+  globalThis.setTimeout = (callback, timeoutMs, ...args) =>
+    timeoutMs === delayMs ? 0 : originalSetTimeout(callback, timeoutMs, ...args);
+}

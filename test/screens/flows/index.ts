@@ -1,6 +1,7 @@
 import { captureApplications, captureProfile, captureSignIn } from './account';
 import { captureCheckout, captureShopping } from './customer';
 import { captureDelivery, captureEarnings } from './driver';
+import { captureDeliveryFailures, captureLoadFailures } from './failures';
 import { captureLongNames } from './longNames';
 import { captureKitchen, captureMenu, captureStoreManagement } from './store';
 import { captureTracking } from './tracking';
@@ -17,5 +18,7 @@ export const flows = {
   management: captureStoreManagement,
   delivery: captureDelivery,
   earnings: captureEarnings,
+  'load-failures': captureLoadFailures,
+  'delivery-failures': captureDeliveryFailures,
   'long-names': captureLongNames,
 };
