@@ -46,7 +46,7 @@ function Capsule({ message, tone }: Toast) {
 }
 
 const styles = StyleSheet.create({
-  host: { position: 'absolute', left: space.xl, right: space.xl, pointerEvents: 'none' },
+  host: { position: 'absolute', left: space.lg, right: space.lg, pointerEvents: 'none' },
   lift: { borderRadius: HEIGHT / 2, ...depth.floating },
   capsule: {
     minHeight: HEIGHT,
