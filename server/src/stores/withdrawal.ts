@@ -6,13 +6,10 @@ import type { Transaction } from '../core/database';
 import { Refusal } from '../core/refusal';
 import { unlistStoreOf } from './archive';
 
-/** The operator can refuse a store or driver that already traded, and accounting needs its row. */
-async function hasAccountingRecords(tx: Transaction, userId: string, storeId?: string) {
+/** The operator can post an adjustment to an applicant, and the ledger then references its row. */
+async function hasLedgerEntries(tx: Transaction, userId: string, storeId?: string) {
   const rowCount = await tx.run(
-    `select from orders where driver_id = $1 or store_id = $2
-     union all
-     select from ledger_entries where driver_id = $1 or store_id = $2
-     limit 1`,
+    'select from ledger_entries where driver_id = $1 or store_id = $2 limit 1',
     [userId, storeId],
   );
   return rowCount > 0;
@@ -39,10 +36,7 @@ export const withdrawApplication = (ctx: Context, userId: string): Promise<void>
     if (!application) {
       return;
     }
-    if (
-      !isWithdrawable(application.approval) ||
-      (await hasAccountingRecords(tx, userId, store?.id))
-    ) {
+    if (!isWithdrawable(application.approval) || (await hasLedgerEntries(tx, userId, store?.id))) {
       throw new Refusal('application_not_withdrawable');
     }
 

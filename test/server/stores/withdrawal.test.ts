@@ -1,7 +1,6 @@
 import { beforeAll, expect, test } from 'vitest';
 import { refusalOf, signIn } from '../../support/client';
 import { operator } from '../../support/operator';
-import { orderAt } from '../../support/orders';
 import { startTestServer } from '../../support/server';
 import { openStore, plainPicture } from '../../support/stores';
 
@@ -66,14 +65,26 @@ test('a suspended store cannot withdraw', async () => {
   await expectWithdrawalRejected(owner);
 });
 
-test('a refused store that has orders cannot withdraw', async () => {
-  const { owner, shop } = await orderAt(server, 'delivered');
-  await operator(server, 'refuse-store', shop.store.id, '--reason', 'Sin permiso');
+const postAdjustment = (party, id) =>
+  operator(
+    server,
+    'adjust',
+    '50',
+    `--to=${party}`,
+    `--${party}=${id}`,
+    '--bearer=platform',
+    '--reason=Bono',
+  );
+
+test('a pending store that has a ledger entry cannot withdraw', async () => {
+  const { owner, store } = await openStore(server, { approved: false });
+  await postAdjustment('store', store.id);
   await expectWithdrawalRejected(owner);
 });
 
-test('a refused driver who has deliveries cannot withdraw', async () => {
-  const { driver } = await orderAt(server, 'delivered');
-  await operator(server, 'refuse-driver', driver.id, '--reason', 'Sin licencia');
-  await expectWithdrawalRejected(driver);
+test('a pending driver who has a ledger entry cannot withdraw', async () => {
+  const user = await signIn(server);
+  await applyAsDriver(user);
+  await postAdjustment('driver', user.id);
+  await expectWithdrawalRejected(user);
 });
