@@ -95,6 +95,7 @@ create table orders (
 create index on orders (customer_id, created_at, id);
 create index on orders (store_id, created_at, id);
 create index on orders (driver_id, created_at, id) where driver_id is not null;
+create index unpaid_orders on orders (customer_id) where payment_status = 'failed';
 -- Account deletion searches the operator's text for the person's name.
 create index orders_with_cancel_reason on orders (id) where cancel_reason is not null;
 

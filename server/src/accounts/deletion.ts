@@ -33,7 +33,7 @@ const scrubOrders = (tx: Transaction, userId: string) =>
          idempotency_key = id::text, reject_reason = null, cancel_reason = null, version = version + 1
        where customer_id = $1 returning id
      ), items as (
-       update order_items set note = null where order_id = any (array(table own))
+       update order_items set note = null where order_id = any (array(table own)) and note is not null
      ), history as (
        update order_history set note = null where order_id = any (array(table own)) and note is not null
      ), comments as (
