@@ -28,7 +28,7 @@ export const createDatabaseIfMissing = (databaseUrl: string, copyOf?: string) =>
   });
 
 /** A new database on the same PostgreSQL server as the dev one. `copyOf` is another's address. */
-export async function throwawayDatabase({ isMigrated = true, copyOf = '' } = {}) {
+export async function createTemporaryDatabase({ isMigrated = true, copyOf = '' } = {}) {
   const url = siblingOf(devDatabaseUrl, `huacal_test_${randomBytes(6).toString('hex')}`);
   const drop = () =>
     onItsServer(url, (client, name) =>

@@ -9,7 +9,7 @@ import { startDemoServer } from '../../dev/demoServer';
 import { prepareDemo } from '../../dev/seed';
 import { demoPeople } from '../../dev/seed/people';
 import { signInByInbox } from '../../dev/server/apiClient';
-import { throwawayDatabase } from '../../dev/server/databases';
+import { createTemporaryDatabase } from '../../dev/server/databases';
 import { demoStreets, demoTown } from '../../dev/town';
 import { freePorts } from '../support/programs';
 import { sketchTown } from '../support/sketchedTown';
@@ -28,7 +28,7 @@ async function rowsOf(connectionString, sql) {
 }
 
 test('refuses a database that it did not seed, before migrating it', async () => {
-  const { url, drop } = await throwawayDatabase({ isMigrated: false });
+  const { url, drop } = await createTemporaryDatabase({ isMigrated: false });
   onTestFinished(drop);
   await rowsOf(url, 'create table invoices (id int)');
   await expect(prepareDemo({ ...plan, databaseUrl: url })).rejects.toThrow(/left untouched/);
@@ -52,7 +52,7 @@ test.each(['huacal dev', 'localhost:5432/huacal'])(
 describe('after a first start that failed halfway', () => {
   let database;
   beforeAll(async () => {
-    database = await throwawayDatabase({ isMigrated: false });
+    database = await createTemporaryDatabase({ isMigrated: false });
     const noStreets = { ...plan, databaseUrl: database.url, streets: { links: [] } };
     await expect(prepareDemo(noStreets)).rejects.toThrow();
   });

@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { openDatabase } from '@huacal/server/core/database';
 import { createLog } from '@huacal/server/core/log';
 import { startCardStandIn } from '../../dev/cards';
-import { throwawayDatabase } from '../../dev/server/databases';
+import { createTemporaryDatabase } from '../../dev/server/databases';
 import { demoTown } from '../../dev/town';
 import { cuttableProxy } from '../support/cuttableProxy';
 import { freePorts } from '../support/programs';
@@ -57,7 +57,7 @@ async function startServerProcess(port, sharedOptions, onCrash) {
 /** Starts two server processes on one database. Every connection passes through a loopback proxy. */
 export async function startCluster(onCrash) {
   const [database, redis, cards, photoDir] = await Promise.all([
-    throwawayDatabase(),
+    createTemporaryDatabase(),
     startRedis(),
     startCardStandIn(),
     mkdtemp(join(tmpdir(), 'huacal-photos-')),

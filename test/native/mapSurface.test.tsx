@@ -20,29 +20,32 @@ jest.mock('@maplibre/maplibre-react-native', () => ({
 }));
 
 const center = { lat: 17, lng: -96 };
-const only = type => screen.UNSAFE_getByType(type);
+const getByType = type => screen.UNSAFE_getByType(type);
 
 const checkLibrary = {
   android() {
-    expect(only('Map').props.mapStyle.sources.town).toMatchObject({
+    expect(getByType('Map').props.mapStyle.sources.town).toMatchObject({
       tiles: ['asset://tiles/{z}/{x}/{y}.png'],
       bounds: [-97, 16, -95, 18],
     });
-    expect(only('Camera').props.initialViewState).toEqual({ center: [-96, 17], zoom: 15 });
-    expect(only('Marker').props.lngLat).toEqual([-96, 17]);
-    fireEvent(only('Map'), 'regionWillChange', { nativeEvent: { userInteraction: false } });
-    fireEvent(only('Map'), 'regionWillChange', { nativeEvent: { userInteraction: true } });
-    fireEvent(only('Map'), 'regionDidChange', { nativeEvent: { center: [-96.5, 17.5] } });
+    expect(getByType('Camera').props.initialViewState).toEqual({ center: [-96, 17], zoom: 15 });
+    expect(getByType('Marker').props.lngLat).toEqual([-96, 17]);
+    fireEvent(getByType('Map'), 'regionWillChange', { nativeEvent: { userInteraction: false } });
+    fireEvent(getByType('Map'), 'regionWillChange', { nativeEvent: { userInteraction: true } });
+    fireEvent(getByType('Map'), 'regionDidChange', { nativeEvent: { center: [-96.5, 17.5] } });
   },
   ios() {
-    expect(only('UrlTile').props).toMatchObject({
+    expect(getByType('UrlTile').props).toMatchObject({
       urlTemplate: 'file:///Huacal.app/tiles/{z}/{x}/{y}.png',
       shouldReplaceMapContent: true,
     });
-    expect(only('Map').props.initialRegion).toMatchObject({ latitude: 17, longitudeDelta: 0.02 });
-    expect(only('Marker').props.coordinate).toEqual({ latitude: 17, longitude: -96 });
-    fireEvent(only('Map'), 'panDrag');
-    fireEvent(only('Map'), 'regionChangeComplete', { latitude: 17.5, longitude: -96.5 });
+    expect(getByType('Map').props.initialRegion).toMatchObject({
+      latitude: 17,
+      longitudeDelta: 0.02,
+    });
+    expect(getByType('Marker').props.coordinate).toEqual({ latitude: 17, longitude: -96 });
+    fireEvent(getByType('Map'), 'panDrag');
+    fireEvent(getByType('Map'), 'regionChangeComplete', { latitude: 17.5, longitude: -96.5 });
   },
 };
 

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { expect, onTestFinished, test } from 'vitest';
 import { startDevServer } from '../../dev/server';
-import { throwawayDatabase } from '../../dev/server/databases';
+import { createTemporaryDatabase } from '../../dev/server/databases';
 import { orderAt } from '../support/orders';
 import { startTestServer } from '../support/server';
 import { plainPicture } from '../support/stores';
@@ -45,7 +45,7 @@ test('a backup restored by the documented steps serves the same orders and photo
   expect(before.orders.items).toHaveLength(1);
 
   const backups = await scratchFolder();
-  const empty = await throwawayDatabase({ isMigrated: false });
+  const empty = await createTemporaryDatabase({ isMigrated: false });
   onTestFinished(empty.drop);
   const elsewhere = {
     ...original.options,

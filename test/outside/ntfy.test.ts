@@ -95,7 +95,7 @@ test('a replay leaves out what went out of date meanwhile', async () => {
   await (await launchApp(customer, stored)).kinds().toEqual(['payout_recorded']);
 });
 
-test("after a sign-out that the server never heard of, the phone gets only its new account's pushes", async () => {
+test("after a sign-out that never reached the server, the phone gets only its new account's pushes", async () => {
   const { shop, owner } = await orderAt(server, 'placed');
   const app = await launchApp(owner);
   await app.channel.unregister();

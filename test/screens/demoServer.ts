@@ -5,14 +5,14 @@ import { inTown } from '@huacal/contract';
 import { startDemoServer } from '../../dev/demoServer';
 import { prepareDemo } from '../../dev/seed';
 import { movableClock } from '../../dev/server/clock';
-import { throwawayDatabase } from '../../dev/server/databases';
+import { createTemporaryDatabase } from '../../dev/server/databases';
 import { demoStreets, demoTown } from '../../dev/town';
 import { tileRoutes } from '../../dev/town/tiles';
 import { serveBuiltEntry } from '../../dev/web';
 
 /** Seeds a temporary database and files directory with the demo data of `npm run dev`. */
 export async function seedDemo() {
-  const database = await throwawayDatabase({ isMigrated: false });
+  const database = await createTemporaryDatabase({ isMigrated: false });
   const filesRoot = await mkdtemp(join(tmpdir(), 'huacal-screens-'));
   const remove = () => Promise.all([database.drop(), rm(filesRoot, { recursive: true })]);
   const plan = { databaseUrl: database.url, town: demoTown(), streets: demoStreets(), filesRoot };
@@ -39,7 +39,7 @@ const tileRouter = tileRoutes();
 
 /** Serves an isolated copy of `demo`, so that no flow sees the writes of another. */
 export async function serveDemoCopy(demo, buildDirectory) {
-  const database = await throwawayDatabase({ isMigrated: false, copyOf: demo.databaseUrl });
+  const database = await createTemporaryDatabase({ isMigrated: false, copyOf: demo.databaseUrl });
   const filesDir = await mkdtemp(`${demo.filesDir}-`);
   await cp(demo.filesDir, filesDir, { recursive: true });
   const server = await startDemoServer({

@@ -7,7 +7,7 @@ import { join } from 'node:path';
 import express from 'express';
 import { generate } from 'selfsigned';
 import { Agent, setGlobalDispatcher } from 'undici';
-import { throwawayDatabase } from '../../dev/server/databases';
+import { createTemporaryDatabase } from '../../dev/server/databases';
 import { writeDemoTown } from '../../dev/town';
 import serverPackage from '../../server/package.json';
 import { eventually } from './client';
@@ -46,7 +46,7 @@ async function startGatewayInbox() {
 /** All that an operator would prepare: an empty database, a town, a certificate and settings. */
 export async function prepareProduction() {
   const folder = await mkdtemp(join(tmpdir(), 'huacal-production-'));
-  const database = await throwawayDatabase({ isMigrated: false });
+  const database = await createTemporaryDatabase({ isMigrated: false });
   const inbox = await startGatewayInbox();
   const secret = () => randomBytes(24).toString('hex');
   const settings = {

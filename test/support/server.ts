@@ -5,14 +5,14 @@ import { createHyperswitch } from '@huacal/server/gateways/hyperswitch';
 import { startCardStandIn } from '../../dev/cards';
 import { startDevServer } from '../../dev/server';
 import { movableClock } from '../../dev/server/clock';
-import { throwawayDatabase } from '../../dev/server/databases';
+import { createTemporaryDatabase } from '../../dev/server/databases';
 
 /**
  * The real server on a throwaway database, with the real card adapter on the gateway's stand-in.
  * Takes `startDevServer`'s options, and `cardTimeoutMs`.
  */
 export async function startTestServer({ cardTimeoutMs, ...overrides } = {}) {
-  const database = await throwawayDatabase();
+  const database = await createTemporaryDatabase();
   const photoDir = await mkdtemp(join(tmpdir(), 'huacal-photos-'));
   const cards = await startCardStandIn();
   const options = {

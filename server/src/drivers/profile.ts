@@ -4,7 +4,7 @@ import type { Context, DeskContext } from '../core/context';
 import type { Transaction } from '../core/database';
 import { found, Refusal } from '../core/refusal';
 import { queueNotice } from '../notices/outbox';
-import { release } from '../orders/claims';
+import { unassignDriver } from '../orders/claims';
 import { changeOrderWhere } from '../orders/turns';
 import { reportPosition } from './positions';
 import { lockDriver, readDriver } from './record';
@@ -74,7 +74,7 @@ export async function decideOnDriver(
   if (!approved) {
     const condition = `o.driver_id = $1 and o.closed_at is null and o.status <> 'picked_up'`;
     await changeOrderWhere(ctx, tx, { condition, values: [userId] }, turn =>
-      release(turn, 'admin', `driver_${approval}`),
+      unassignDriver(turn, 'admin', `driver_${approval}`),
     );
   }
   await queueNotice(ctx, tx, { userId, role: 'driver', kind: `driver_${approval}` });

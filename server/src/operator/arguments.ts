@@ -21,7 +21,7 @@ export function reasonArgument(typed: string): string {
   return parsed.data;
 }
 
-export function numberArgument(typed: string): number {
+export function parseWholeNumber(typed: string): number {
   const [, digits] = /^\s*#?(\d{1,15})\s*$/.exec(typed) ?? [];
   if (!digits) {
     throw new InvalidArgumentError('That is not a whole number.');
@@ -29,7 +29,7 @@ export function numberArgument(typed: string): number {
   return Number(digits);
 }
 
-export const choiceArgument =
+export const createChoiceParser =
   <Choice extends string>(choices: readonly Choice[]) =>
   (typed: string): Choice => {
     const choice = choices.find(each => each === typed.trim().toLowerCase());

@@ -13,22 +13,22 @@ interface Action {
   arguments: { values: unknown[] } & Record<string, unknown>;
 }
 
-/** The arguments as they were understood, so that `50` and `$50.00` are the same command. */
-function argumentsOf(command: Command): Action['arguments'] {
-  const shown = (name: string, value: unknown) =>
+/** Uses the parsed values of `command`, so that `50` and `$50.00` serialize identically. */
+function serializeArguments(command: Command): Action['arguments'] {
+  const formatValue = (name: string, value: unknown) =>
     name.includes('pesos') && typeof value === 'number' ? formatPesos(value) : value;
-  const values = command.registeredArguments.map((argument, place) =>
-    shown(argument.name(), command.processedArgs[place]),
+  const values = command.registeredArguments.map((argument, index) =>
+    formatValue(argument.name(), command.processedArgs[index]),
   );
   const options = command.options.map(option => [
     option.attributeName(),
-    shown(option.flags, command.getOptionValue(option.attributeName())),
+    formatValue(option.flags, command.getOptionValue(option.attributeName())),
   ]);
   return { values: values.filter(value => value !== undefined), ...Object.fromEntries(options) };
 }
 
-async function refuseRepeat(ctx: DeskContext, tx: Transaction, action: Action): Promise<void> {
-  // Of two operators who act on the same text, the second waits here and then finds the first.
+async function rejectDuplicate(ctx: DeskContext, tx: Transaction, action: Action): Promise<void> {
+  // The lock serializes concurrent commands, so the second one sees the audit row of the first.
   await tx.run(`select pg_advisory_xact_lock(hashtext('operator_actions'))`);
   const earlier = await tx.row<Action>(
     `select at, operator from operator_actions
@@ -45,20 +45,24 @@ async function refuseRepeat(ctx: DeskContext, tx: Transaction, action: Action): 
 }
 
 /**
- * Runs `work` and its audit row as one transaction, into which the rules' own are folded. A command
+ * Runs `work` and inserts its audit row in one transaction, which nested transactions join. A command
  * that takes `--again` is refused without it if it was run in the last day.
  */
-export function audited<Result>(ctx: DeskContext, command: Command, work: () => Promise<Result>) {
+export function runWithAudit<Result>(
+  ctx: DeskContext,
+  command: Command,
+  work: () => Promise<Result>,
+) {
   const { db } = ctx;
   const action: Action = {
     at: ctx.clock.now(),
     operator: process.env.SUDO_USER ?? userInfo().username,
     command: command.name(),
-    arguments: argumentsOf(command),
+    arguments: serializeArguments(command),
   };
   return db.transaction(async tx => {
     if ('again' in action.arguments && !action.arguments.again) {
-      await refuseRepeat(ctx, tx, action);
+      await rejectDuplicate(ctx, tx, action);
     }
     await tx.run(
       'insert into operator_actions (at, operator, command, arguments) values ($1, $2, $3, $4)',

@@ -4,7 +4,7 @@ import { openDatabase } from '../core/database';
 import { liveThrough, type LiveCommand } from '../core/live';
 import { createLog } from '../core/log';
 import { relayToServers } from '../core/operatorEvents';
-import { audited } from './audit';
+import { runWithAudit } from './audit';
 import { confirmAmount, type Streams } from './confirmation';
 import { readServerSettings } from './serverSettings';
 import { asTable, type Outcome } from './table';
@@ -54,12 +54,12 @@ export function createDesk(loadEnvironment: LoadEnvironment, streams: Streams) {
       function (this: Command, ...args: Args) {
         return withContext(async ctx => print(ctx, this, await work(ctx, ...args)));
       },
-    /** Changes something, is audited, and prints what it returns. */
+    /** Changes something, is runWithAudit, and prints what it returns. */
     change: <Args extends unknown[]>(work: Work<Args, Outcome>) =>
       async function (this: Command, ...args: Args) {
         await confirmAmount(this, streams);
         return withContext(async ctx =>
-          print(ctx, this, await audited(ctx, this, () => work(ctx, ...args))),
+          print(ctx, this, await runWithAudit(ctx, this, () => work(ctx, ...args))),
         );
       },
     /** Writes its own output. */

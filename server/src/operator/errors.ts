@@ -4,8 +4,10 @@ import type { Refusal } from '../core/refusal';
 /** A command that cannot be carried out. Its message is complete, and needs no stack trace. */
 export class DeskError extends Error {}
 
-/** Where the app's words, which speak to a customer or a driver, would puzzle the operator. */
-const REWORDED: Partial<Record<RefusalCode, (details?: Record<string, unknown>) => string>> = {
+/** Overrides the messages that are addressed to a customer or a driver. */
+const OPERATOR_MESSAGES: Partial<
+  Record<RefusalCode, (details?: Record<string, unknown>) => string>
+> = {
   driver_busy: () => 'That driver is carrying another order.',
   order_moved_on(details) {
     switch (details?.status) {
@@ -21,5 +23,5 @@ const REWORDED: Partial<Record<RefusalCode, (details?: Record<string, unknown>) 
   },
 };
 
-export const wordRefusal = ({ code, details }: Refusal): string =>
-  REWORDED[code]?.(details) ?? refusalMessage(code, 'en', details);
+export const formatRefusal = ({ code, details }: Refusal): string =>
+  OPERATOR_MESSAGES[code]?.(details) ?? refusalMessage(code, 'en', details);

@@ -2,7 +2,7 @@ import { formatPesos, parsePesos } from '@huacal/contract';
 import { InvalidArgumentError, Option } from 'commander';
 import { z } from 'zod';
 import { parties } from '../money/ledger';
-import { choiceArgument } from './arguments';
+import { createChoiceParser } from './arguments';
 
 const LARGEST_CENTS = 1_000_000_000;
 
@@ -39,5 +39,5 @@ export function dayArgument(typed: string): string {
 export const partyOption = (flags: string, description: string) =>
   new Option(flags, description)
     .choices(parties)
-    .argParser(choiceArgument(parties))
+    .argParser(createChoiceParser(parties))
     .makeOptionMandatory();

@@ -15,7 +15,7 @@ import { readOrder } from '../orders/read';
 import { idArgument, orderCodeArgument, reasonArgument } from './arguments';
 import type { Desk } from './desk';
 import { DeskError } from './errors';
-import { orderIdOf, requireId } from './lookups';
+import { findOrderId, requireId } from './lookups';
 import { partyOption, PESOS_HELP, pesosArgument, pesosOrZeroArgument } from './moneyArguments';
 
 const AGAIN = ['--again', 'do it though the same was done in the last 24 hours'] as const;
@@ -44,7 +44,7 @@ async function runAdjustment(
     }
   }
   const order = options.order
-    ? await readOrder(ctx.db, await orderIdOf(ctx.db, options.order))
+    ? await readOrder(ctx.db, await findOrderId(ctx.db, options.order))
     : undefined;
   // --driver may differ from the order's, to pay a driver who was taken off it.
   if (order && options.store && options.store !== order.storeId) {
@@ -84,7 +84,7 @@ function addCorrections(program: Command, desk: Desk): void {
     .option(...AGAIN)
     .action(
       desk.change(async (ctx, code: string, amountCents: number, { bearer, reason }: Blame) => {
-        const orderId = await orderIdOf(ctx.db, code);
+        const orderId = await findOrderId(ctx.db, code);
         const state = await refundOrder(ctx, { orderId, amountCents, bearer, reason });
         const next =
           state === 'paid'
@@ -117,7 +117,7 @@ function addCorrections(program: Command, desk: Desk): void {
     .action(
       desk.change(
         async (ctx, code: string, amountCents: number | undefined, options: { reason: string }) => {
-          const orderId = await orderIdOf(ctx.db, code);
+          const orderId = await findOrderId(ctx.db, code);
           const allowed = await allowShortfall(ctx, { orderId, amountCents, ...options });
           return {
             allowedCents: allowed.allowedCents,
@@ -168,7 +168,7 @@ function addSettling(program: Command, desk: Desk): void {
     .action(
       desk.change(async (ctx, code: string, { note }: { note?: string }) => ({
         code,
-        amountCents: await recordCollection(ctx, await orderIdOf(ctx.db, code), note),
+        amountCents: await recordCollection(ctx, await findOrderId(ctx.db, code), note),
       })),
     );
 

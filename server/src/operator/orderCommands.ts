@@ -9,10 +9,10 @@ import {
   settleProblem,
   type Problem,
 } from '../problems/desk';
-import { idArgument, numberArgument, orderCodeArgument, reasonArgument } from './arguments';
+import { idArgument, parseWholeNumber, orderCodeArgument, reasonArgument } from './arguments';
 import type { Desk } from './desk';
 import { DeskError } from './errors';
-import { orderIdOf, requireUndeleted } from './lookups';
+import { findOrderId, requireUndeleted } from './lookups';
 
 const SUMMARIES = `
   select o.code, o.status, s.name as store, d.name as driver, o.payment_method as method,
@@ -123,14 +123,14 @@ export function addOrderCommands(program: Command, desk: Desk): void {
     );
 
   onOrder('order', 'show an order with its people, history, payments and problems').action(
-    desk.report(async ({ db }, code: string) => storyOf(db, await orderIdOf(db, code))),
+    desk.report(async ({ db }, code: string) => storyOf(db, await findOrderId(db, code))),
   );
 
   onOrder('cancel', 'cancel an order at any step; a delivered one takes `refund`')
     .requiredOption('--reason <text>', 'why; everyone on the order reads it', reasonArgument)
     .action(
       desk.change(async (ctx, code: string, { reason }: { reason: string }) => {
-        const orderId = await orderIdOf(ctx.db, code);
+        const orderId = await findOrderId(ctx.db, code);
         await ctx.db.transaction(tx => cancelAsOperator(ctx, tx, orderId, reason));
         return summaryOf(ctx.db, orderId);
       }),
@@ -140,7 +140,7 @@ export function addOrderCommands(program: Command, desk: Desk): void {
     .argument('[user-id]', 'the driver, as in `find`', idArgument)
     .action(
       desk.change(async (ctx, code: string, driverId: string | undefined) => {
-        const orderId = await orderIdOf(ctx.db, code);
+        const orderId = await findOrderId(ctx.db, code);
         if (driverId) {
           await requireUndeleted(ctx.db, driverId, 'driver');
         }
@@ -157,7 +157,7 @@ export function addOrderCommands(program: Command, desk: Desk): void {
   program
     .command('settle-problem')
     .description('close a problem, and tell whoever reported it')
-    .argument('<number>', 'as in `problems`', numberArgument)
+    .argument('<number>', 'as in `problems`', parseWholeNumber)
     .requiredOption('--note <text>', 'what was done', reasonArgument)
     .action(
       desk.change(async (ctx, problemId: number, { note }: { note: string }) => {

@@ -2,7 +2,7 @@ import { Command, CommanderError } from 'commander';
 import { Refusal } from '../core/refusal';
 import type { Streams } from './confirmation';
 import { createDesk, type LoadEnvironment } from './desk';
-import { DeskError, wordRefusal } from './errors';
+import { DeskError, formatRefusal } from './errors';
 import { addMoneyCommands } from './moneyCommands';
 import { addOrderCommands } from './orderCommands';
 import { addPeopleCommands } from './peopleCommands';
@@ -47,7 +47,7 @@ export async function runOperator(
       return error.exitCode;
     }
     if (error instanceof Refusal || error instanceof DeskError) {
-      stderr.write(`error: ${error instanceof Refusal ? wordRefusal(error) : error.message}\n`);
+      stderr.write(`error: ${error instanceof Refusal ? formatRefusal(error) : error.message}\n`);
       return 1;
     }
     throw error;

@@ -6,7 +6,7 @@ import type { DaySpan } from '@huacal/contract';
 import { Argument, type Command } from 'commander';
 import type { DeskContext } from '../core/context';
 import { exportSheet, sheets, type Sheet } from '../money/exports';
-import { choiceArgument, numberArgument } from './arguments';
+import { createChoiceParser, parseWholeNumber } from './arguments';
 import { listAudit } from './audit';
 import type { Desk } from './desk';
 import { DeskError } from './errors';
@@ -35,7 +35,9 @@ export function addRecordCommands(program: Command, desk: Desk): void {
     .command('export')
     .description('write the orders or the ledger as CSV, in pesos and town time')
     .addArgument(
-      new Argument('<sheet>', 'what to export').choices(sheets).argParser(choiceArgument(sheets)),
+      new Argument('<sheet>', 'what to export')
+        .choices(sheets)
+        .argParser(createChoiceParser(sheets)),
     )
     .argument('[file]', 'a new file; with none, standard output, for which use `npm run -s`')
     .option('--from <day>', 'the first business day, such as 2027-01-31', dayArgument)
@@ -48,7 +50,7 @@ export function addRecordCommands(program: Command, desk: Desk): void {
         if (!file) {
           return exportToStdout(ctx, sheet, span, desk.out);
         }
-        // npm runs a script at the project's root; people mean the folder that they were in.
+        // npm runs scripts in the project root. INIT_CWD is the caller's working directory.
         const path = resolve(process.env.INIT_CWD ?? '', file);
         const handle = await open(path, 'wx').catch((error: Error) => {
           throw new DeskError(error.message);
@@ -62,6 +64,6 @@ export function addRecordCommands(program: Command, desk: Desk): void {
   program
     .command('audit')
     .description('list the latest changes made with these commands')
-    .option('--last <number>', 'how many', numberArgument, 30)
+    .option('--last <number>', 'how many', parseWholeNumber, 30)
     .action(desk.report((ctx, { last }: { last: number }) => listAudit(ctx.db, last)));
 }

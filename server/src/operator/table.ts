@@ -13,7 +13,7 @@ const heading = (key: string) =>
 const isRows = (value: unknown): value is object[] =>
   Array.isArray(value) && value.every(row => typeof row === 'object');
 
-function tableOf(rows: string[][], options: Table.TableConstructorOptions = {}): string {
+function formatTable(rows: string[][], options: Table.TableConstructorOptions = {}): string {
   const table = new Table({ ...options, style: { head: [], border: [], compact: true } });
   table.push(...rows.map(row => row.map(text => text.replace(LONG_LINE, '$1\n'))));
   return table.toString();
@@ -39,7 +39,7 @@ export function asTable(outcome: Outcome, timeZone: string): string {
       row => new Map(Object.entries(row).map(field => [field[0], cell(field)])),
     );
     const keys = Object.keys(outcome[0] ?? {}).filter(key => rows.some(row => row.get(key)));
-    const table = tableOf(
+    const table = formatTable(
       rows.map(row => keys.map(key => row.get(key) ?? '')),
       {
         head: keys.map(heading),
@@ -49,7 +49,7 @@ export function asTable(outcome: Outcome, timeZone: string): string {
     return outcome.length > 0 ? table : 'None.';
   }
   const fields = Object.entries(outcome);
-  const table = tableOf(
+  const table = formatTable(
     fields
       .filter(field => !isRows(field[1]) && cell(field))
       .map(field => [heading(field[0]), cell(field)]),

@@ -2,7 +2,7 @@ import type { OrderActor, OrderMove, OrderStatus } from '@huacal/contract';
 import type { DeskContext } from '../core/context';
 import type { Sql, Transaction } from '../core/database';
 import { lockDriver } from '../drivers/record';
-import { assignDriver, release } from './claims';
+import { assignDriver, unassignDriver } from './claims';
 import { applyMove, requireMove } from './moves';
 import { changeOrder, notify } from './turns';
 
@@ -31,7 +31,7 @@ export async function reassignOrder(
   return changeOrder(ctx, tx, orderId, async turn => {
     requireMove(turn.order, 'admin', 'reassign');
     if (turn.order.driverId !== driverId) {
-      await (driver ? assignDriver(turn, driver) : release(turn, 'admin'));
+      await (driver ? assignDriver(turn, driver) : unassignDriver(turn, 'admin'));
     }
   });
 }

@@ -54,7 +54,11 @@ export async function assignDriver(turn: Turn<DeskContext>, driver: Driver): Pro
   await notify({ ...turn, order: reassigned }, 'driver_assigned');
 }
 
-export async function release(turn: Turn<DeskContext>, actor: 'driver' | 'admin', note?: string) {
+export async function unassignDriver(
+  turn: Turn<DeskContext>,
+  actor: 'driver' | 'admin',
+  note?: string,
+) {
   await applyMove(turn, actor, 'release', {
     driver_id: null,
     claimed_at: null,
@@ -67,7 +71,7 @@ export async function release(turn: Turn<DeskContext>, actor: 'driver' | 'admin'
 export async function releaseOrder(ctx: Context, act: Act): Promise<void> {
   await changeOrderFor(ctx, act, async turn => {
     if (turn.order.driverId === act.userId) {
-      return release(turn, 'driver');
+      return unassignDriver(turn, 'driver');
     }
     const hadItBefore = await turn.tx.run(
       'select from order_history where order_id = $1 and driver_id = $2',

@@ -6,7 +6,7 @@ import type { Duty } from '../core/subject';
 import { minutesAfter } from '../core/time';
 import { queueNotice } from '../notices/outbox';
 import { openProblem, type ProblemKind } from '../problems/open';
-import { release } from './claims';
+import { unassignDriver } from './claims';
 import { applyMove, type Turn } from './moves';
 import { changeOrderWhere, notify } from './turns';
 
@@ -51,7 +51,7 @@ const deadlines: Deadline[] = [
     isDue: `o.status in ('accepted', 'preparing', 'ready') and o.claimed_at <= $1
       and not exists (select from drivers where user_id = o.driver_id and last_seen_at > $1)`,
     minutes: rules => rules.silentDriverMinutes,
-    act: turn => release(turn, 'admin', 'silent_driver'),
+    act: turn => unassignDriver(turn, 'admin', 'silent_driver'),
   },
   {
     name: 'orders never ready',

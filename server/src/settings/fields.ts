@@ -41,7 +41,7 @@ export const readablePath = text
 
 export const writableDirectory = readablePath.refine(
   path => statSync(path).isDirectory() && isSuccessful(() => accessSync(path, constants.W_OK)),
-  'must name a folder that this user may write to',
+  'must be a writable directory',
 );
 
 /** False when either path is unreadable, which `readablePath` reports by itself. */

@@ -166,9 +166,9 @@ test('people’s text never becomes a formula, and a negative amount stays a num
 });
 
 test('an export goes to a new file, and never over an old one', async () => {
-  const folder = await mkdtemp(join(tmpdir(), 'huacal-export-'));
-  onTestFinished(() => rm(folder, { recursive: true }));
-  const file = join(folder, 'pedidos.csv');
+  const outputDirectory = await mkdtemp(join(tmpdir(), 'huacal-export-'));
+  onTestFinished(() => rm(outputDirectory, { recursive: true }));
+  const file = join(outputDirectory, 'pedidos.csv');
 
   await runCommand(server, 'export', 'Orders', file);
   expect((await runCommand(server, 'export', 'ledger', file)).errors).toContain('already exists');
@@ -195,11 +195,11 @@ test.each([
   ['record-payout', -500, ({ shop }, pesos) => ['record-payout', shop.store.id, pesos]],
 ])('%s, run twice, moves money once unless told --again', async (name, cents, args) => {
   const sale = await orderAt(server, 'delivered', { paymentMethod: 'card' });
-  const moved = async () => {
+  const getBalanceChange = async () => {
     await server.runDuties();
     return (await payoutsOf(sale.shop)).balanceCents - 9000;
   };
-  expect(await moved()).toBe(0);
+  expect(await getBalanceChange()).toBe(0);
 
   const runs = await Promise.all(
     ['5', '$5.00'].map(pesos => runCommand(server, ...args(sale, pesos))),
@@ -208,14 +208,14 @@ test.each([
     '',
     expect.stringContaining(`The same ${name} was run`),
   ]);
-  expect(await moved()).toBe(cents);
+  expect(await getBalanceChange()).toBe(cents);
 
   await operator(server, ...args(sale, '5'), '--again');
-  expect(await moved()).toBe(2 * cents);
+  expect(await getBalanceChange()).toBe(2 * cents);
 
   await server.advance(24 * 3600);
   await operator(server, ...args(sale, '5'));
-  expect(await moved()).toBe(3 * cents);
+  expect(await getBalanceChange()).toBe(3 * cents);
 });
 
 test('a dispute over cash is closed only by ruling on the cash, and both sides are told', async () => {

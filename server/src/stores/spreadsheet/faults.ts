@@ -17,7 +17,7 @@ const quoted = (text: string) => {
   return `"${letters.slice(0, QUOTED_LENGTH).join('')}${letters.length > QUOTED_LENGTH ? '…' : ''}"`;
 };
 
-const numberOf = ({ row, sheet }: RowLocation) => (sheet ? `${row} (${sheet})` : row);
+const formatRowLocation = ({ row, sheet }: RowLocation) => (sheet ? `${row} (${sheet})` : row);
 
 export const causes = {
   brokenQuotes: {
@@ -74,8 +74,8 @@ export const causes = {
     en: `${title.en}: ${problem.en.toLowerCase()}.`,
   }),
   contradicts: (name: string, other: RowLocation) => ({
-    es: `${quoted(name)} también está en la fila ${numberOf(other)}, con otros datos.`,
-    en: `${quoted(name)} is also on row ${numberOf(other)}, with other values.`,
+    es: `${quoted(name)} también está en la fila ${formatRowLocation(other)}, con otros datos.`,
+    en: `${quoted(name)} is also on row ${formatRowLocation(other)}, with other values.`,
   }),
   severalProducts: (name: string) => ({
     es: `tu menú tiene varios productos llamados ${quoted(name)}. Indica la sección, o cámbiale el nombre a uno.`,
@@ -85,5 +85,5 @@ export const causes = {
 
 export const wordFault = (fault: Fault, language: Language): ImportFault => ({
   row: fault.row,
-  message: `${language === 'es' ? 'Fila' : 'Row'} ${numberOf(fault)}: ${fault.cause[language]}`,
+  message: `${language === 'es' ? 'Fila' : 'Row'} ${formatRowLocation(fault)}: ${fault.cause[language]}`,
 });
