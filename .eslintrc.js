@@ -18,5 +18,10 @@ module.exports = {
       files: ['src/**', 'platform/**'],
       rules: { 'no-console': 'error' },
     },
+    {
+      // A string outside <Text> renders in a browser, and is an error on a phone.
+      files: ['App.tsx', 'src/**/*.tsx', 'platform/**/*.tsx'],
+      rules: { 'react-native/no-raw-text': ['error', { skip: ['AppText'] }] },
+    },
   ],
 };

@@ -62,7 +62,7 @@ export function Sheet({
               {closeButton}
             </Row>
           )}
-        </View>{' '}
+        </View>
         <FormScroll ref={scrollRef} style={styles.scroll} contentContainerStyle={styles.body}>
           {hero}
           {hero && <Row style={styles.underHero}>{heading}</Row>}
