@@ -1,9 +1,11 @@
 import { demoPlaces } from '../../dev/town';
 import { signIn } from '../support/client';
 import { operator } from '../support/operator';
-import { customerWithAddress, saveCard } from '../support/orders';
+import { beside, customerWithAddress, saveCard } from '../support/orders';
 import { openStore } from '../support/stores';
 import { DRIVER_COUNT, STORE_COUNT } from './scenario';
+
+const DRIVER_SPACING_METERS = 5;
 
 // No price is a multiple of 10 cents, so the 10% commission needs rounding.
 const products = [4995, 1805, 7333].map(priceCents => ({
@@ -23,12 +25,14 @@ async function createCustomer(cluster) {
   return customer;
 }
 
-async function createDriver(cluster) {
+/** Each `index` gets its own `position`, by which the checker identifies a position's driver. */
+async function createDriver(cluster, index) {
+  const position = beside(demoPlaces.market, index * DRIVER_SPACING_METERS);
   const driver = await signIn(cluster);
   await driver.call('applyAsDriver', { body: { vehicle: 'motorbike' } });
   await operator(cluster, 'approve-driver', driver.id);
-  await driver.call('updateDriver', { body: { online: true, ...demoPlaces.market } });
-  return driver;
+  await driver.call('updateDriver', { body: { online: true, ...position } });
+  return { ...driver, position };
 }
 
 export async function createAccounts(cluster, customerCount) {
@@ -36,7 +40,7 @@ export async function createAccounts(cluster, customerCount) {
   async function createMany(count, createOne) {
     const created = [];
     while (created.length < count) {
-      created.push(await createOne(cluster));
+      created.push(await createOne(cluster, created.length));
     }
     return created;
   }

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { demoPlaces } from '../../dev/town';
 import { cartOf } from '../support/orders';
 
 const POLL_INTERVAL_MS = 100;
@@ -103,7 +102,7 @@ async function claimOffers(client) {
 
 export async function runDriver(client, state) {
   while (!state.signal.aborted) {
-    client.sendEvent('driver:position', demoPlaces.market);
+    client.sendEvent('driver:position', client.user.position);
     const [order] = client.getOpenOrders();
     if (order) {
       await advanceDelivery(client, order, state);

@@ -13,7 +13,7 @@ const MAX_ATTEMPTS = 400;
 export function createClient(user, servers, reportError) {
   const versions = new OrderVersions();
   const knownOrderIds = new Set();
-  const positionOrderIds = new Set();
+  const receivedPositions = [];
   let requestCount = 0;
   let shouldDropResponse = false;
   let placementController;
@@ -54,6 +54,9 @@ export function createClient(user, servers, reportError) {
     versions.learn(order);
   }
 
+  const getCachedOrders = () =>
+    [...knownOrderIds].flatMap(orderId => versions.newest(orderId) ?? []);
+
   async function callOrderRoute(routeName, request, signal) {
     const order = await callRoute(routeName, request, signal);
     if (order?.version) {
@@ -80,7 +83,8 @@ export function createClient(user, servers, reportError) {
     resync: refetchOpenOrders,
     'order:changed': cacheOrder,
     'order:gone': ({ orderId, version }) => versions.lose(orderId, version),
-    'order:position': ({ orderId }) => positionOrderIds.add(orderId),
+    'order:position': ({ orderId, driver }) =>
+      receivedPositions.push({ orderId, position: driver }),
   };
 
   function connectSocket() {
@@ -96,8 +100,7 @@ export function createClient(user, servers, reportError) {
 
   return {
     user,
-    /** Ids of the orders for which this client received a driver position. */
-    positionOrderIds,
+    receivedPositions,
     callRoute,
     placeOrder,
     abortPlacement: () => placementController?.abort(),
@@ -106,9 +109,7 @@ export function createClient(user, servers, reportError) {
     dropNextResponse() {
       shouldDropResponse = true;
     },
-    getOpenOrders: () =>
-      [...knownOrderIds]
-        .map(orderId => versions.newest(orderId))
-        .filter(order => order && isOpenOrder(order)),
+    getCachedOrders,
+    getOpenOrders: () => getCachedOrders().filter(isOpenOrder),
   };
 }

@@ -1,9 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
-import { isLegalPath } from '@huacal/contract';
+import { isLegalPath, straightMeters } from '@huacal/contract';
 
 // Consecutive faults can keep both servers down for this long.
 const TIMEOUT_TOLERANCE_SECONDS = 45;
 const ACCEPT_TOLERANCE_SECONDS = 1;
+// The server rounds positions to 6 decimals.
+const POSITION_TOLERANCE_METERS = 1;
 
 const readOrders = db =>
   db.rows(
@@ -175,19 +177,32 @@ function checkClientState(client, orders) {
   );
 }
 
-function checkPositionRecipients(client, orders) {
-  const userId = client.user.id;
-  const isAuthorized = order =>
-    order.customerId === userId || order.history.some(entry => entry.driver_id === userId);
-  return orders
-    .filter(order => client.positionOrderIds.has(order.id) && !isAuthorized(order))
-    .map(order => `user ${userId} received a driver position for order ${order.code}`);
+function checkCachedStatuses(client, ordersById) {
+  return client
+    .getCachedOrders()
+    .flatMap(({ id, code, status }) =>
+      compareValues(`order ${code} of user ${client.user.id}`, status, ordersById.get(id)?.status),
+    );
+}
+
+/** Only the order's customer and the driver who reported a position may receive it. */
+function checkPositionRecipients({ user, receivedPositions }, ordersById) {
+  const isOwnPosition = position =>
+    user.position &&
+    position &&
+    straightMeters(user.position, position) < POSITION_TOLERANCE_METERS;
+  return receivedPositions
+    .filter(({ orderId }) => ordersById.get(orderId)?.customerId !== user.id)
+    .filter(({ position }) => !isOwnPosition(position))
+    .map(({ orderId }) => `user ${user.id} received a driver position for order ${orderId}`);
 }
 
 function checkClients({ clients, orders }) {
+  const ordersById = new Map(orders.map(order => [order.id, order]));
   return clients.flatMap(client => [
     ...checkClientState(client, orders),
-    ...checkPositionRecipients(client, orders),
+    ...checkCachedStatuses(client, ordersById),
+    ...checkPositionRecipients(client, ordersById),
   ]);
 }
 
