@@ -1,8 +1,11 @@
+import { createRequire } from 'node:module';
 import { refusalMessage } from '@huacal/contract';
-import { motion } from '../../../src/theme/motion';
 import { LOCATED } from '../../browser/support/delivery';
 import { act, onlineDriver } from '../../support/orders';
 import { discardTimeouts } from '../pageScripts';
+
+// Playwright compiles src/ to CommonJS, whose named exports an ES module cannot import.
+const { motion } = createRequire(import.meta.url)('../../../src/theme/motion');
 
 export async function captureLoadFailures({ openPhone, customer, createOrder, t }) {
   const order = await createOrder('preparing');
