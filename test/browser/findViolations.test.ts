@@ -7,6 +7,7 @@ const cases = [
   { expected: 'has no role', html: '<div tabindex="0" style="cursor: pointer">Pay</div>' },
   { expected: 'has no label', html: `<div role="button" style="${TARGET_STYLE}"></div>` },
   { expected: 'below 44', html: '<div role="button" style="height: 43px">Pay</div>' },
+  { expected: 'outside a Text', html: '<div class="css-view">0</div>' },
   { expected: 'raw key', html: '<div dir="auto">checkout.place</div>' },
   {
     expected: 'overflows',

@@ -1,4 +1,9 @@
-import { findControlViolations, getVisibleElements, measureTexts } from './pageScripts';
+import {
+  findControlViolations,
+  findUnwrappedTextViolations,
+  getVisibleElements,
+  measureTexts,
+} from './pageScripts';
 import { translations } from './translations';
 
 const OVERFLOW_TOLERANCE_DP = 2;
@@ -31,10 +36,11 @@ function findClippingViolations({ text, overflowDp, splitWords, isTruncated }) {
   return violations;
 }
 
-/** Reports inaccessible controls, clipped text and untranslated text on the current screen. */
+/** Reports inaccessible controls, and unwrapped, clipped or untranslated text on the current screen. */
 export async function findViolations(page) {
   const elements = await page.evaluateHandle(getVisibleElements);
   const controlViolations = await elements.evaluate(findControlViolations);
+  const unwrappedTextViolations = await elements.evaluate(findUnwrappedTextViolations);
   const measurements = await elements.evaluate(measureTexts);
   const labels = await elements.evaluate(all =>
     all.flatMap(element => [element.ariaLabel, element.placeholder]).filter(Boolean),
@@ -45,6 +51,7 @@ export async function findViolations(page) {
   return [
     ...new Set([
       ...controlViolations,
+      ...unwrappedTextViolations,
       ...measurements.flatMap(findClippingViolations),
       ...rawTexts.map(text => `text "${text}" contains a raw key or value`),
     ]),

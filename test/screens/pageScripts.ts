@@ -97,6 +97,17 @@ export function findControlViolations(elements) {
   return violations;
 }
 
+/** Reports a string that is a direct child of a View. Browsers render it, and React Native does not. */
+export function findUnwrappedTextViolations(elements) {
+  const views = elements.filter(
+    element => element.matches('[class*=css-]') && !element.closest('[dir=auto]'),
+  );
+  return views
+    .flatMap(view => [...view.childNodes])
+    .filter(node => node.nodeType === node.TEXT_NODE)
+    .map(node => `text "${node.data}" is outside a Text component`);
+}
+
 /** Measures each text among `elements`: truncation, overflow of an ancestor and split words. */
 export function measureTexts(elements) {
   const { document, getComputedStyle, NodeFilter } = globalThis;
