@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { ownMenuQuery } from '../services/merchant/menu.service';
 import { changeSection, moveProduct, setAvailable } from '../services/merchant/menuEditing.service';
 import { useStoreEdits } from '../state/storeEdits';
@@ -29,6 +29,12 @@ export function useMenuEditor() {
   const listedView = useDeferredValue(view);
   const rows = useMemo(() => editorRows(sections, listedView), [sections, listedView]);
 
+  const setSearch = useCallback((search: string) => setView({ search, filter: WHOLE_MENU }), []);
+  const setFilter = useCallback(
+    (filter: string) => setView(previous => ({ ...previous, filter })),
+    [],
+  );
+
   /** Everything that the owner had entered for a product whose edit was refused. */
   function correctionOf(id: string): ProductStart {
     const start: ProductStart = { product: findProduct(saved ?? [], id), corrects: id };
@@ -45,8 +51,8 @@ export function useMenuEditor() {
     rows,
     view,
     productCount: sections.reduce((sum, { products }) => sum + products.length, 0),
-    search: (search: string) => setView({ search, filter: WHOLE_MENU }),
-    filterBy: (filter: string) => setView({ ...view, filter }),
+    setSearch,
+    setFilter,
     // Places count within a whole section, so sorting shows every product of it.
     sort: (sorting?: Sorting) =>
       setView({ search: '', filter: view.filter === SOLD_OUT ? WHOLE_MENU : view.filter, sorting }),

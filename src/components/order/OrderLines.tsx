@@ -1,11 +1,12 @@
 import { formatPesos, type OrderItem } from '@huacal/contract';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { palette, radius, size, space, tones } from '../../theme';
 import { AppText, Column, Row } from '../shared';
 
-export function OrderLines({ items, prices = true }: { items: OrderItem[]; prices?: boolean }) {
+export const OrderLines = memo(function OrderLinesBody({ items, prices = true }: { items: OrderItem[]; prices?: boolean }) {
   return (
     <Column role="list" gap="sm">
       {items.map(item => (
@@ -13,7 +14,7 @@ export function OrderLines({ items, prices = true }: { items: OrderItem[]; price
       ))}
     </Column>
   );
-}
+});
 
 function Line({ item, prices }: { item: OrderItem; prices: boolean }) {
   const { t } = useTranslation('order');

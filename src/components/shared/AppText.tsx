@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { fonts, lettering, maxFontScales, palette, type PaletteColor } from '../../theme';
 
@@ -12,7 +13,7 @@ interface AppTextProps extends TextProps {
 }
 
 /** All text, on the theme's scale. */
-export function AppText({
+export const AppText = memo(function AppTextBody({
   variant = 'body',
   weight,
   color = 'ink',
@@ -37,7 +38,7 @@ export function AppText({
       ]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   text: { includeFontPadding: false },

@@ -13,6 +13,7 @@ import { palette, radius, size, space, tones, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Button, type Action } from './Button';
 import { IconButton } from './IconButton';
+import { MemoizedIcon } from './MemoizedIcon';
 import { Column, Row } from './Stacks';
 
 export const toneIcons: Record<Tone, LucideIcon> = {
@@ -39,7 +40,7 @@ export function Banner({
   tone = 'amber',
   title,
   message,
-  icon: Icon = toneIcons[tone],
+  icon = toneIcons[tone],
   action,
   onDismiss,
   children,
@@ -55,7 +56,7 @@ export function Banner({
       style={[styles.banner, { backgroundColor: wash, borderColor: edge }, style]}
     >
       <Row top>
-        <Icon size={size.smallIcon} color={palette[text]} />
+        <MemoizedIcon icon={icon} size={size.smallIcon} color={palette[text]} />
         <Column grow gap="xxs">
           {title ? (
             <AppText variant="caption" weight="bold" color={text}>

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { depth, palette, radius, size, space } from '../../theme';
 import { AppText } from './AppText';
+import { MemoizedIcon } from './MemoizedIcon';
 import { Column, Row } from './Stacks';
 import { Tappable } from './Tappable';
 
@@ -42,8 +43,8 @@ export function Button({
   label,
   onPress,
   variant = 'main',
-  icon: Icon,
-  trailingIcon: TrailingIcon,
+  icon,
+  trailingIcon,
   amount,
   busy,
   disabled,
@@ -75,7 +76,7 @@ export function Button({
       >
         <Row gap="lg" style={[styles.content, busy && styles.unseen]}>
           <Row style={styles.action}>
-            {Icon && <Icon size={iconSize} color={palette[color]} />}
+            {icon && <MemoizedIcon icon={icon} size={iconSize} color={palette[color]} />}
             <AppText
               variant={compact ? 'caption' : 'body'}
               weight="bold"
@@ -86,7 +87,7 @@ export function Button({
             >
               {label}
             </AppText>
-            {TrailingIcon && <TrailingIcon size={iconSize} color={palette[color]} />}
+            {trailingIcon && <MemoizedIcon icon={trailingIcon} size={iconSize} color={palette[color]} />}
           </Row>
           {amount !== undefined && (
             <>

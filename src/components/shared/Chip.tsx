@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { palette, radius, size, space } from '../../theme';
 import { AppText } from './AppText';
+import { MemoizedIcon } from './MemoizedIcon';
 import { Row } from './Stacks';
 import { Tappable } from './Tappable';
 
@@ -26,7 +27,7 @@ export function Chip({
   onPress,
   selected,
   variant = 'value',
-  icon: Icon,
+  icon,
   grow,
   disabled,
   spokenLabel,
@@ -50,7 +51,7 @@ export function Chip({
           grow && styles.snug,
         ]}
       >
-        {Icon && <Icon size={size.inlineIcon} color={palette[color]} />}
+        {icon && <MemoizedIcon icon={icon} size={size.inlineIcon} color={palette[color]} />}
         <AppText
           variant="caption"
           weight={selected ? 'bold' : 'medium'}

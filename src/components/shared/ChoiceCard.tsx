@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { palette, radius, size, space, type PaletteColor } from '../../theme';
 import { AppText } from './AppText';
+import { MemoizedIcon } from './MemoizedIcon';
 import { Column, Row } from './Stacks';
 import { Tappable } from './Tappable';
 
@@ -24,7 +25,7 @@ interface ChoiceCardProps {
 export function ChoiceCard({
   label,
   detail,
-  icon: Icon,
+  icon,
   iconColor,
   selected,
   onPress,
@@ -46,8 +47,8 @@ export function ChoiceCard({
         feedback="dim"
         style={styles.choice}
       >
-        {Icon && (
-          <Icon size={size.tabIcon} color={palette[iconColor ?? (selected ? 'brand' : 'muted')]} />
+        {icon && (
+          <MemoizedIcon icon={icon} size={size.tabIcon} color={palette[iconColor ?? (selected ? 'brand' : 'muted')]} />
         )}
         <Column style={styles.text}>
           <AppText weight="bold">{label}</AppText>

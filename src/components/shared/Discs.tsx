@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palette, radius, size as sizes, tones, type Tone } from '../../theme';
 import { AppText } from './AppText';
@@ -11,7 +12,7 @@ interface IconDiscProps {
 }
 
 /** An icon on a tinted disc or rounded square. */
-export function IconDisc({ icon: Icon, tone = 'brand', size = sizes.disc, square }: IconDiscProps) {
+export const IconDisc = memo(function IconDiscBody({ icon: Icon, tone = 'brand', size = sizes.disc, square }: IconDiscProps) {
   const { text, tint } = tones[tone];
   return (
     <View
@@ -28,7 +29,7 @@ export function IconDisc({ icon: Icon, tone = 'brand', size = sizes.disc, square
       />
     </View>
   );
-}
+});
 
 const INITIAL_LOOKS = {
   white: { fill: palette.white, text: 'button' },

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useContext, useRef, useState, type ReactNode, type Ref } from 'react';
+import { memo, useContext, useRef, useState, type ReactNode, type Ref } from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -29,7 +29,7 @@ export interface FieldProps extends Omit<TextInputProps, 'style'> {
 }
 
 /** A text input with its label above, and its error or hint below. */
-export function Field({
+export const Field = memo(function FieldBody({
   label,
   error,
   hint,
@@ -91,7 +91,7 @@ export function Field({
       ) : null}
     </View>
   );
-}
+});
 
 /** What is wrong with the control above it. */
 export function FieldError({ message }: { message: string }) {

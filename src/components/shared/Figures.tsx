@@ -1,4 +1,5 @@
 import { formatPesos } from '@huacal/contract';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, tones, type Tone } from '../../theme';
 import { AppText } from './AppText';
@@ -42,7 +43,7 @@ interface AmountRowProps {
 }
 
 /** A line of a bill. The total is large and orange. */
-export function AmountRow({ label, cents, total }: AmountRowProps) {
+export const AmountRow = memo(function AmountRowBody({ label, cents, total }: AmountRowProps) {
   const amount = formatPesos(cents);
   return (
     <Row spread wrap accessible role="group" aria-label={`${label}: ${amount}`}>
@@ -62,7 +63,7 @@ export function AmountRow({ label, cents, total }: AmountRowProps) {
       </AppText>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -46,7 +46,7 @@ interface GlassHeaderProps {
 }
 
 /** The frosted header of an inner screen. */
-export function GlassHeader({ title, subtitle, trailing, back = true }: GlassHeaderProps) {
+export const GlassHeader = memo(function GlassHeaderBody({ title, subtitle, trailing, back = true }: GlassHeaderProps) {
   const { top } = useSafeAreaInsets();
   const { Frost } = phone().surfaces;
   return (
@@ -68,14 +68,14 @@ export function GlassHeader({ title, subtitle, trailing, back = true }: GlassHea
       </Row>
     </View>
   );
-}
+});
 
 /** The round white button that goes back. */
-export function BackButton() {
+export const BackButton = memo(function BackButtonBody() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return <IconButton icon={ArrowLeft} label={t('back')} onPress={() => navigation.goBack()} />;
-}
+});
 
 const styles = StyleSheet.create({
   band: { padding: space.lg, backgroundColor: palette.brand },

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { depth, palette, radius, size as sizes } from '../../theme';
+import { MemoizedIcon } from './MemoizedIcon';
 import { Tappable } from './Tappable';
 
 const LOOKS = {
@@ -26,7 +27,7 @@ interface IconButtonProps {
 
 /** A round button that shows only an icon. */
 export function IconButton({
-  icon: Icon,
+  icon,
   variant = 'white',
   size = sizes.disc,
   style,
@@ -43,7 +44,7 @@ export function IconButton({
           control.disabled && styles.disabled,
         ]}
       >
-        <Icon size={size / 2} color={stroke} />
+        <MemoizedIcon icon={icon} size={size / 2} color={stroke} />
       </View>
     </Tappable>
   );

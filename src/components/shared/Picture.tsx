@@ -1,6 +1,6 @@
 import { thumbnailOf } from '@huacal/contract';
 import { Image } from 'expo-image';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { categoryPictures } from '../../assets/categories';
 import { phone } from '../../services/core/phone';
@@ -28,7 +28,7 @@ function addressOf(path: string, thumbnail?: boolean): string {
 }
 
 /** A cached photo. One that is missing or fails shows its category's picture on a pastel. */
-export function Picture({ path, category = 'other', size, thumbnail, faded, style }: PictureProps) {
+export const Picture = memo(function PictureBody({ path, category = 'other', size, thumbnail, faded, style }: PictureProps) {
   const uri = path ? addressOf(path, thumbnail) : undefined;
   // The link's state is part of the attempt, so a photo lost to bad signal is tried again.
   const attempt = `${useIsOnline()} ${uri}`;
@@ -65,7 +65,7 @@ export function Picture({ path, category = 'other', size, thumbnail, faded, styl
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: {

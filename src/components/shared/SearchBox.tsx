@@ -1,6 +1,7 @@
 import { limits } from '@huacal/contract';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type StyleProp, type ViewStyle } from 'react-native';
 import { palette, radius, size, space } from '../../theme';
@@ -20,7 +21,7 @@ interface SearchBoxProps {
 }
 
 /** A search input with a button that clears it. */
-export function SearchBox({ label, placeholder = label, onBand, style, ...input }: SearchBoxProps) {
+export const SearchBox = memo(function SearchBoxBody({ label, placeholder = label, onBand, style, ...input }: SearchBoxProps) {
   const { t } = useTranslation();
   return (
     <Row style={[styles.box, onBand && styles.onBand, style]}>
@@ -49,7 +50,7 @@ export function SearchBox({ label, placeholder = label, onBand, style, ...input 
       )}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   box: {

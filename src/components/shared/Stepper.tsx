@@ -1,10 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { palette, radius, size, space } from '../../theme';
 import { AppText } from './AppText';
+import { MemoizedIcon } from './MemoizedIcon';
 import { Row } from './Stacks';
 import { Tappable } from './Tappable';
 
@@ -22,7 +24,7 @@ interface StepperProps {
 }
 
 /** Minus, a number, plus. */
-export function Stepper({
+export const Stepper = memo(function StepperBody({
   label,
   value,
   min,
@@ -34,7 +36,7 @@ export function Stepper({
 }: StepperProps) {
   const { t } = useTranslation();
 
-  const stepButton = (Icon: LucideIcon, spoken: string, next: number) => (
+  const stepButton = (icon: LucideIcon, spoken: string, next: number) => (
     <Tappable
       label={spoken}
       haptic
@@ -42,7 +44,8 @@ export function Stepper({
       onPress={() => onChange(next)}
       style={styles.step}
     >
-      <Icon
+      <MemoizedIcon
+        icon={icon}
         size={compact ? size.smallIcon : size.icon}
         strokeWidth={2.5}
         color={next === value ? palette.handle : palette.brandText}
@@ -68,7 +71,7 @@ export function Stepper({
       {stepButton(Plus, t('more', { label }), Math.min(max, value + step))}
     </Row>
   );
-}
+});
 
 interface AddControlProps {
   name: string;

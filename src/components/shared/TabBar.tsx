@@ -10,13 +10,14 @@ import { phone } from '../../services/core/phone';
 import { useTabBar } from '../../state/tabBar';
 import { motion, palette, radius, size, space } from '../../theme';
 import { AppText } from './AppText';
+import { MemoizedIcon } from './MemoizedIcon';
 import { Tappable } from './Tappable';
 
 /** Makes a tab's `tabBarIcon` option. */
 export const tabIcon =
-  (Icon: LucideIcon) =>
+  (icon: LucideIcon) =>
   ({ focused, color }: { focused: boolean; color: string }) => (
-    <Icon size={size.tabIcon} color={color} strokeWidth={focused ? 2.5 : 2} />
+    <MemoizedIcon icon={icon} size={size.tabIcon} color={color} strokeWidth={focused ? 2.5 : 2} />
   );
 
 /** The frosted bar that floats over a tab's content. It reads `title`, `tabBarIcon` and `tabBarBadge`. */

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palette, radius, size, space, tones, type Tone } from '../../theme';
 import { AppText } from './AppText';
@@ -12,7 +13,7 @@ interface TagProps {
 }
 
 /** A state in small capitals on its tint. */
-export function Tag({ label, tone = 'neutral', icon: Icon, dot }: TagProps) {
+export const Tag = memo(function TagBody({ label, tone = 'neutral', icon: Icon, dot }: TagProps) {
   const { text, tint } = tones[tone];
   return (
     <View style={styles.hug}>
@@ -25,7 +26,7 @@ export function Tag({ label, tone = 'neutral', icon: Icon, dot }: TagProps) {
       </Row>
     </View>
   );
-}
+});
 
 /** An order's code in its dashed ticket. */
 export function CodeTicket({ code }: { code: string }) {

@@ -1,7 +1,20 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MenuEditor } from '../../../hooks/useMenuEditor';
 import { SOLD_OUT, WHOLE_MENU } from '../../../utils/editorRows';
 import { Chip, ChipRow, Column, SearchBox, Segments } from '../../shared';
+
+interface FilterChipProps {
+  filter: string;
+  label: string;
+  selected: boolean;
+  onSelect: (filter: string) => void;
+}
+
+/** Memoized, because every product edit changes `sections` and there is one chip per section. */
+const FilterChip = memo(function FilterChipBody({ filter, onSelect, ...chip }: FilterChipProps) {
+  return <Chip {...chip} variant="filter" onPress={() => onSelect(filter)} />;
+});
 
 /** Search and section chips or, while sorting, the choice of what to sort. */
 export function MenuFilters({ editor }: { editor: MenuEditor }) {
@@ -27,17 +40,17 @@ export function MenuFilters({ editor }: { editor: MenuEditor }) {
           ]}
         />
       ) : (
-        <SearchBox label={t('menu.search')} value={view.search} onChangeText={editor.search} />
+        <SearchBox label={t('menu.search')} value={view.search} onChangeText={editor.setSearch} />
       )}
       {view.sorting !== 'sections' && (
         <ChipRow label={t('menu.sortSections')} scroll>
           {filters.map(({ id, name }) => (
-            <Chip
+            <FilterChip
               key={id}
-              variant="filter"
+              filter={id}
               label={name}
               selected={id === chosen}
-              onPress={() => editor.filterBy(id)}
+              onSelect={editor.setFilter}
             />
           ))}
         </ChipRow>
