@@ -15,7 +15,7 @@ export function useHomeScroll(foldScroll: number) {
 
   useFocusEffect(useCallback(() => () => useTabBar.setState({ isTucked: false }), []));
 
-  const onScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
+  const onScroll = useCallback(({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
     const { y } = nativeEvent.contentOffset;
     scrolled.set(y);
     setFolded(y > foldScroll / 2);
@@ -23,7 +23,7 @@ export function useHomeScroll(foldScroll: number) {
       useTabBar.setState({ isTucked: y > foldScroll && y > lastTurn.current });
       lastTurn.current = y;
     }
-  };
+  }, [scrolled, foldScroll]);
 
   return { scrolled, isFolded, onScroll };
 }

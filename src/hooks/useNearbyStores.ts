@@ -40,5 +40,16 @@ export function useNearbyStores(
       );
   }, [stores, category, asksServer, sought, now, timeZone]);
 
-  return { data, error, isFetching, refetch: () => origin.point && refetch() };
+  // A background refetch leaves the result's identity unchanged, so the list does not render.
+  const isFetchingFirstResult = isFetching && data === undefined;
+  const hasOriginPoint = origin.point !== undefined;
+  return useMemo(
+    () => ({
+      data,
+      error,
+      isFetching: isFetchingFirstResult,
+      refetch: () => hasOriginPoint && refetch(),
+    }),
+    [data, error, isFetchingFirstResult, hasOriginPoint, refetch],
+  );
 }

@@ -1,7 +1,7 @@
 import { billOf, formatPesosShort } from '@huacal/contract';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
@@ -24,7 +24,7 @@ const MAX_FONT_SCALE = 1.2;
 export const CAPSULE_CLEARANCE = HEIGHT + space.xxl;
 
 /** The green capsule that floats over Home and a store while the basket holds something. */
-export function BasketCapsule({ lift }: { lift: number }) {
+export const BasketCapsule = memo(function BasketCapsuleBody({ lift }: { lift: number }) {
   const { t } = useTranslation('shopping');
   const navigation = useNavigation();
   const basket = useBasket();
@@ -88,7 +88,7 @@ export function BasketCapsule({ lift }: { lift: number }) {
       </SpringIn>
     </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   dock: { position: 'absolute', bottom: space.md, alignSelf: 'center', maxWidth: '94%' },

@@ -1,0 +1,130 @@
+import { searchMenu, type Product, type StoreDetail } from '@huacal/contract';
+import { FlashList } from '@shopify/flash-list';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { memo, useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useSectionScroll } from '../../hooks/useSectionScroll';
+import type { useStorefront } from '../../hooks/useStorefront';
+import { palette } from '../../theme';
+import { shelve, type ShelfRow } from '../../utils/shelves';
+import { EmptyState, QueryView, Screen, usePullToRefresh } from '../shared';
+import { BasketCapsule, CAPSULE_CLEARANCE } from './BasketCapsule';
+import { SECTION_CHIPS_HEIGHT, SectionChips } from './SectionChips';
+import { ShelfRowView, ShelvesSkeleton } from './ShelfRowView';
+import { StoreHero } from './StoreHero';
+import { STORE_BAR_HEIGHT, StoreTopBar } from './StoreTopBar';
+
+export interface LoadedStorefront extends Omit<ReturnType<typeof useStorefront>, 'store'> {
+  store: StoreDetail;
+}
+
+interface StoreMenuProps extends LoadedStorefront {
+  onOpen: (product: Product) => void;
+  onAddOne: (product: Product) => void;
+}
+
+/** A store's searchable product list. Memoized, because each render measures every mounted row. */
+export const StoreMenu = memo(function StoreMenuBody({
+  store,
+  menu,
+  isOutOfReach,
+  refresh,
+  onOpen,
+  onAddOne,
+}: StoreMenuProps) {
+  const { t } = useTranslation(['shopping', 'common']);
+  const { top, bottom } = useSafeAreaInsets();
+  const refreshControl = usePullToRefresh(refresh);
+
+  const [search, setSearch] = useState<string>();
+  const isSearching = search !== undefined;
+  useAndroidBack(isSearching, () => setSearch(undefined));
+  const deferredSearch = useDeferredValue(search ?? '');
+  const sections = menu.data?.sections;
+  const { rows, starts } = useMemo(
+    () => shelve(searchMenu(sections ?? [], deferredSearch)),
+    [sections, deferredSearch],
+  );
+  const { list, current, isPinned, onScroll, scrollToSection } = useSectionScroll(
+    starts,
+    top + STORE_BAR_HEIGHT + SECTION_CHIPS_HEIGHT,
+  );
+  useEffect(() => list.current?.scrollToTop(), [list, deferredSearch, isSearching]);
+
+  const renderRow = useCallback(
+    ({ item }: { item: ShelfRow }) => (
+      <ShelfRowView row={item} category={store.category} onOpen={onOpen} onAddOne={onAddOne} />
+    ),
+    [store.category, onOpen, onAddOne],
+  );
+
+  const chips = starts.length > 0 && (
+    <SectionChips sections={starts} current={current} onChoose={scrollToSection} />
+  );
+
+  return (
+    <Screen
+      header={null}
+      scroll={false}
+      offlineBanner={false}
+      statusBar={store.coverUrl && !isPinned && !isSearching ? 'light' : 'dark'}
+      overlay={<BasketCapsule lift={bottom} />}
+    >
+      <StoreTopBar
+        name={store.name}
+        isSolid={isPinned || isSearching}
+        search={search}
+        onSearch={setSearch}
+      >
+        {isPinned && !isSearching && chips}
+      </StoreTopBar>
+      <FlashList
+        ref={list}
+        data={rows}
+        keyExtractor={row => row.key}
+        getItemType={row => row.kind}
+        renderItem={renderRow}
+        ListHeaderComponent={
+          isSearching ? null : (
+            <>
+              <StoreHero store={store} isOutOfReach={isOutOfReach} />
+              {chips && <View style={styles.chipsSlot}>{!isPinned && chips}</View>}
+            </>
+          )
+        }
+        ListEmptyComponent={
+          <QueryView query={menu} skeleton={<ShelvesSkeleton label={t('common:loading')} />}>
+            {() =>
+              isSearching ? (
+                <EmptyState
+                  icon={SearchX}
+                  title={t('home.noMatch')}
+                  message={t('home.noMatchHint')}
+                />
+              ) : (
+                <EmptyState
+                  icon={BookOpen}
+                  title={t('store.emptyMenu')}
+                  message={t('store.emptyMenuHint')}
+                />
+              )
+            }
+          </QueryView>
+        }
+        maintainVisibleContentPosition={{ disabled: isSearching }}
+        onScroll={onScroll}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: bottom + CAPSULE_CLEARANCE }}
+      />
+    </Screen>
+  );
+});
+
+const styles = StyleSheet.create({
+  chipsSlot: { height: SECTION_CHIPS_HEIGHT, backgroundColor: palette.white },
+});
