@@ -15,15 +15,18 @@ export function useHomeScroll(foldScroll: number) {
 
   useFocusEffect(useCallback(() => () => useTabBar.setState({ isTucked: false }), []));
 
-  const onScroll = useCallback(({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
-    const { y } = nativeEvent.contentOffset;
-    scrolled.set(y);
-    setFolded(y > foldScroll / 2);
-    if (Math.abs(y - lastTurn.current) > DELIBERATE_SCROLL) {
-      useTabBar.setState({ isTucked: y > foldScroll && y > lastTurn.current });
-      lastTurn.current = y;
-    }
-  }, [scrolled, foldScroll]);
+  const onScroll = useCallback(
+    ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
+      const { y } = nativeEvent.contentOffset;
+      scrolled.set(y);
+      setFolded(y > foldScroll / 2);
+      if (Math.abs(y - lastTurn.current) > DELIBERATE_SCROLL) {
+        useTabBar.setState({ isTucked: y > foldScroll && y > lastTurn.current });
+        lastTurn.current = y;
+      }
+    },
+    [scrolled, foldScroll],
+  );
 
   return { scrolled, isFolded, onScroll };
 }

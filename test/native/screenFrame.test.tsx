@@ -1,4 +1,4 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, renderHook, screen, waitFor } from '@testing-library/react-native';
 import {
@@ -24,6 +24,7 @@ function Providers({ children }) {
       <NavigationContainer>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Test">{() => children}</Stack.Screen>
+          <Stack.Screen name="Other">{() => null}</Stack.Screen>
         </Stack.Navigator>
       </NavigationContainer>
     </SafeAreaProvider>
@@ -76,4 +77,20 @@ if (Platform.OS === 'android') {
       expect(onBack).toHaveBeenCalledTimes(expectedCallCount);
     },
   );
+
+  test('the back button does not call onBack while another screen is focused', () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    const onBack = jest.fn();
+    const { result } = renderHook(
+      () => {
+        useAndroidBack(true, onBack);
+        return useNavigation();
+      },
+      { wrapper: Providers },
+    );
+    act(() => result.current.navigate('Other'));
+    const [[, hookListener]] = addListener.mock.calls;
+    hookListener();
+    expect(onBack).not.toHaveBeenCalled();
+  });
 }

@@ -1,6 +1,7 @@
 import { canMove, formatPesos, type Order } from '@huacal/contract';
 import Check from 'lucide-react-native/icons/check';
 import Motorbike from 'lucide-react-native/icons/motorbike';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useOrderStep } from '../../hooks/useOrderStep';
@@ -26,7 +27,7 @@ function useMilestone({ pickedUpAt, readyAt, promisedAt }: Order): string | unde
 }
 
 /** An order from the stove until it reaches the customer. */
-export function AcceptedOrderCard({ order }: { order: Order }) {
+export const AcceptedOrderCard = memo(function AcceptedOrderCardBody({ order }: { order: Order }) {
   const { t } = useTranslation('kitchen');
   const { code, acceptedAt, promisedAt, readyAt, prepMinutes } = order;
   const minutes = useTown().extraPrepMinutes;
@@ -75,7 +76,7 @@ export function AcceptedOrderCard({ order }: { order: Order }) {
       <ReportProblem order={order} role="store" />
     </OrderCard>
   );
-}
+});
 
 function DriverWell({ order }: { order: Order }) {
   const { t } = useTranslation('kitchen');

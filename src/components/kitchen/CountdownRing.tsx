@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
@@ -18,7 +19,13 @@ const AROUND = 2 * Math.PI * RING.r;
 const URGENT_SECONDS = 120;
 
 /** Empties between two moments, turns red for the last two minutes, then counts the delay. */
-export function CountdownRing({ from, to }: { from: string; to: string }) {
+export const CountdownRing = memo(function CountdownRingBody({
+  from,
+  to,
+}: {
+  from: string;
+  to: string;
+}) {
   const { t } = useTranslation('kitchen');
   const wholeSeconds = (Date.parse(to) - Date.parse(from)) / 1000;
   const secondsLeft = Math.round(Math.min(wholeSeconds, (Date.parse(to) - useNow(1000)) / 1000));
@@ -54,7 +61,7 @@ export function CountdownRing({ from, to }: { from: string; to: string }) {
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   ring: { width: SIDE, height: SIDE, alignItems: 'center', justifyContent: 'center' },

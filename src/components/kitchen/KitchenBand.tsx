@@ -2,6 +2,7 @@ import type { OwnStore } from '@huacal/contract';
 import { useNavigation } from '@react-navigation/native';
 import Settings from 'lucide-react-native/icons/settings';
 import Store from 'lucide-react-native/icons/store';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
@@ -13,7 +14,7 @@ import { palette, radius, size } from '../../theme';
 import { Band, Column, IconButton, Picture, Row, ToggleRow } from '../shared';
 
 /** In a short window the open switch replaces the store's name, to leave room for an order. */
-export function KitchenBand({ store }: { store?: OwnStore }) {
+export const KitchenBand = memo(function KitchenBandBody({ store }: { store?: OwnStore }) {
   const { t } = useTranslation('kitchen');
   const navigation = useNavigation();
   const isShortWindow = useIsShortWindow();
@@ -52,7 +53,7 @@ export function KitchenBand({ store }: { store?: OwnStore }) {
       {store && <OpenSwitch store={store} />}
     </Band>
   );
-}
+});
 
 function standingOf({ isOpen, openNow, pausedUntil }: OwnStore) {
   if (!isOpen || openNow) {

@@ -1,6 +1,6 @@
 import { canMove, formatPesos, limits, type Order } from '@huacal/contract';
 import Check from 'lucide-react-native/icons/check';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
@@ -16,7 +16,13 @@ const DEFAULT_PREP_MINUTES = 20;
 /** On a narrower phone, Accept fits beside Reject only without its icon. */
 const MIN_WIDTH_FOR_ICON = 380;
 
-export function NewOrderCard({ order, isFirst }: { order: Order; isFirst: boolean }) {
+export const NewOrderCard = memo(function NewOrderCardBody({
+  order,
+  isFirst,
+}: {
+  order: Order;
+  isFirst: boolean;
+}) {
   const { t } = useTranslation('kitchen');
   const townTime = useTownTime();
   const isWideWindow = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON;
@@ -55,7 +61,7 @@ export function NewOrderCard({ order, isFirst }: { order: Order; isFirst: boolea
       {isShortWindow && <NetAmountRow order={order} />}
     </OrderCard>
   );
-}
+});
 
 function NetAmountRow({ order }: { order: Order }) {
   const { t } = useTranslation('kitchen');

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { limits, rejectionForm, type Order } from '@huacal/contract';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useOrderStep } from '../../hooks/useOrderStep';
@@ -8,7 +8,7 @@ import { Banner, Button, Chip, ChipRow, FormField, Sheet } from '../shared';
 
 const USUAL_REASONS = ['soldOut', 'busy', 'closing'] as const;
 
-export function RejectOrder({ order }: { order: Order }) {
+export const RejectOrder = memo(function RejectOrderBody({ order }: { order: Order }) {
   const { t } = useTranslation(['kitchen', 'common']);
   const [isOpen, setOpen] = useState(false);
   const reject = useOrderStep('rejectOrder', order.id, { inModal: true });
@@ -65,4 +65,4 @@ export function RejectOrder({ order }: { order: Order }) {
       </Sheet>
     </>
   );
-}
+});

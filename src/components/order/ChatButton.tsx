@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useUnreadCount } from '../../hooks/useChat';
@@ -7,7 +8,13 @@ import { palette, radius, size, space } from '../../theme';
 import { AppText, Row, Tappable } from '../shared';
 
 /** Opens an order's chat and counts what is unread. `round` leaves out the word. */
-export function ChatButton({ orderId, round }: { orderId: string; round?: boolean }) {
+export const ChatButton = memo(function ChatButtonBody({
+  orderId,
+  round,
+}: {
+  orderId: string;
+  round?: boolean;
+}) {
   const { t } = useTranslation('chat');
   const navigation = useNavigation();
   const count = useUnreadCount(orderId);
@@ -34,7 +41,7 @@ export function ChatButton({ orderId, round }: { orderId: string; round?: boolea
       )}
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   target: { alignItems: 'center' },

@@ -6,7 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { palette, radius, size, space, tones } from '../../theme';
 import { AppText, Column, Row } from '../shared';
 
-export const OrderLines = memo(function OrderLinesBody({ items, prices = true }: { items: OrderItem[]; prices?: boolean }) {
+export const OrderLines = memo(function OrderLinesBody({
+  items,
+  prices = true,
+}: {
+  items: OrderItem[];
+  prices?: boolean;
+}) {
   return (
     <Column role="list" gap="sm">
       {items.map(item => (

@@ -8,7 +8,7 @@ import {
   type Role,
 } from '@huacal/contract';
 import Flag from 'lucide-react-native/icons/flag';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../hooks/useLanguage';
@@ -16,7 +16,13 @@ import { useOrderStep } from '../../hooks/useOrderStep';
 import { AppText, Banner, Button, Chip, ChipRow, FieldError, FormField, Sheet } from '../shared';
 
 /** The way to put an order before the operator, and the sign that someone has. */
-export function ReportProblem({ order, role }: { order: Order; role: Role }) {
+export const ReportProblem = memo(function ReportProblemBody({
+  order,
+  role,
+}: {
+  order: Order;
+  role: Role;
+}) {
   const { t } = useTranslation(['problem', 'common']);
   const [isOpen, setOpen] = useState(false);
   const { control, handleSubmit, reset, formState } = useForm({
@@ -86,4 +92,4 @@ export function ReportProblem({ order, role }: { order: Order; role: Role }) {
       </Sheet>
     </>
   );
-}
+});

@@ -87,7 +87,9 @@ export function Button({
             >
               {label}
             </AppText>
-            {trailingIcon && <MemoizedIcon icon={trailingIcon} size={iconSize} color={palette[color]} />}
+            {trailingIcon && (
+              <MemoizedIcon icon={trailingIcon} size={iconSize} color={palette[color]} />
+            )}
           </Row>
           {amount !== undefined && (
             <>

@@ -48,7 +48,11 @@ export function ChoiceCard({
         style={styles.choice}
       >
         {icon && (
-          <MemoizedIcon icon={icon} size={size.tabIcon} color={palette[iconColor ?? (selected ? 'brand' : 'muted')]} />
+          <MemoizedIcon
+            icon={icon}
+            size={size.tabIcon}
+            color={palette[iconColor ?? (selected ? 'brand' : 'muted')]}
+          />
         )}
         <Column style={styles.text}>
           <AppText weight="bold">{label}</AppText>

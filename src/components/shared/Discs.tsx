@@ -12,7 +12,12 @@ interface IconDiscProps {
 }
 
 /** An icon on a tinted disc or rounded square. */
-export const IconDisc = memo(function IconDiscBody({ icon: Icon, tone = 'brand', size = sizes.disc, square }: IconDiscProps) {
+export const IconDisc = memo(function IconDiscBody({
+  icon: Icon,
+  tone = 'brand',
+  size = sizes.disc,
+  square,
+}: IconDiscProps) {
   const { text, tint } = tones[tone];
   return (
     <View

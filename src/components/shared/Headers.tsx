@@ -46,7 +46,12 @@ interface GlassHeaderProps {
 }
 
 /** The frosted header of an inner screen. */
-export const GlassHeader = memo(function GlassHeaderBody({ title, subtitle, trailing, back = true }: GlassHeaderProps) {
+export const GlassHeader = memo(function GlassHeaderBody({
+  title,
+  subtitle,
+  trailing,
+  back = true,
+}: GlassHeaderProps) {
   const { top } = useSafeAreaInsets();
   const { Frost } = phone().surfaces;
   return (

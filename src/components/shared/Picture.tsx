@@ -28,7 +28,14 @@ function addressOf(path: string, thumbnail?: boolean): string {
 }
 
 /** A cached photo. One that is missing or fails shows its category's picture on a pastel. */
-export const Picture = memo(function PictureBody({ path, category = 'other', size, thumbnail, faded, style }: PictureProps) {
+export const Picture = memo(function PictureBody({
+  path,
+  category = 'other',
+  size,
+  thumbnail,
+  faded,
+  style,
+}: PictureProps) {
   const uri = path ? addressOf(path, thumbnail) : undefined;
   // The link's state is part of the attempt, so a photo lost to bad signal is tried again.
   const attempt = `${useIsOnline()} ${uri}`;

@@ -21,7 +21,13 @@ interface SearchBoxProps {
 }
 
 /** A search input with a button that clears it. */
-export const SearchBox = memo(function SearchBoxBody({ label, placeholder = label, onBand, style, ...input }: SearchBoxProps) {
+export const SearchBox = memo(function SearchBoxBody({
+  label,
+  placeholder = label,
+  onBand,
+  style,
+  ...input
+}: SearchBoxProps) {
   const { t } = useTranslation();
   return (
     <Row style={[styles.box, onBand && styles.onBand, style]}>
