@@ -1,3 +1,4 @@
+export { createTokenStyles } from './createTokenStyles';
 export * from './depth';
 export * from './lettering';
 export * from './measures';

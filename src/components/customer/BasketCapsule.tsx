@@ -1,7 +1,7 @@
 import { billOf, formatPesosShort } from '@huacal/contract';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { memo, useEffect } from 'react';
+import { memo, useDeferredValue, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
@@ -12,7 +12,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useBasket } from '../../state/basket';
 import { depth, motion, palette, radius, size, space } from '../../theme';
-import { countOf } from '../../utils/basket';
+import { countOf, type Basket } from '../../utils/basket';
 import { AppText, Column, Picture, Row, SpringIn, Tappable } from '../shared';
 
 const HEIGHT = 60;
@@ -24,10 +24,22 @@ const MAX_FONT_SCALE = 1.2;
 export const CAPSULE_CLEARANCE = HEIGHT + space.xxl;
 
 /** The green capsule that floats over Home and a store while the basket holds something. */
-export const BasketCapsule = memo(function BasketCapsuleBody({ lift }: { lift: number }) {
+export function BasketCapsule({ lift }: { lift: number }) {
+  const basket = useBasket();
+  // Home stays mounted under a store. Its hidden capsule renders at low priority.
+  const deferredBasket = useDeferredValue(basket);
+  return <CapsuleContent basket={useIsFocused() ? basket : deferredBasket} lift={lift} />;
+}
+
+const CapsuleContent = memo(function CapsuleContentBody({
+  basket,
+  lift,
+}: {
+  basket: Basket | null;
+  lift: number;
+}) {
   const { t } = useTranslation('shopping');
   const navigation = useNavigation();
-  const basket = useBasket();
   const count = countOf(basket?.lines ?? []);
 
   const swell = useSharedValue(1);

@@ -1,6 +1,13 @@
 import { memo } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { fonts, lettering, maxFontScales, palette, type PaletteColor } from '../../theme';
+import {
+  createTokenStyles,
+  fonts,
+  lettering,
+  maxFontScales,
+  palette,
+  type PaletteColor,
+} from '../../theme';
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof lettering;
@@ -30,7 +37,8 @@ export const AppText = memo(function AppTextBody({
       style={[
         styles.text,
         lettering[variant],
-        { color: palette[color], textAlign: align },
+        colorStyles[color],
+        align && styles[align],
         weight && { fontFamily: fonts[weight] },
         caps && styles.caps,
         grow && styles.grow,
@@ -40,8 +48,13 @@ export const AppText = memo(function AppTextBody({
   );
 });
 
+const colorStyles = createTokenStyles(palette, color => ({ color }));
+
 const styles = StyleSheet.create({
   text: { includeFontPadding: false },
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
   caps: { textTransform: 'uppercase', letterSpacing: 0.5 },
   grow: { flex: 1 },
 });

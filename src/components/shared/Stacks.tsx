@@ -1,5 +1,5 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { space, type Space } from '../../theme';
+import { createTokenStyles, space, type Space } from '../../theme';
 
 interface StackProps extends ViewProps {
   gap?: Space;
@@ -19,7 +19,7 @@ export function Row({ gap = 'sm', grow, spread, wrap, top, style, ...rest }: Row
       {...rest}
       style={[
         styles.row,
-        { gap: space[gap] },
+        gapStyles[gap],
         grow && styles.grow,
         spread && styles.spread,
         wrap && styles.wrap,
@@ -32,8 +32,10 @@ export function Row({ gap = 'sm', grow, spread, wrap, top, style, ...rest }: Row
 
 /** Children one under another. */
 export function Column({ gap = 'none', grow, style, ...rest }: StackProps) {
-  return <View {...rest} style={[{ gap: space[gap] }, grow && styles.grow, style]} />;
+  return <View {...rest} style={[gapStyles[gap], grow && styles.grow, style]} />;
 }
+
+const gapStyles = createTokenStyles(space, gap => ({ gap }));
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

@@ -4,6 +4,7 @@ export { Button } from './Button';
 export { Card, Well } from './Card';
 export { Chip, ChipRow } from './Chip';
 export { ChoiceCard, ChoiceMark } from './ChoiceCard';
+export { DeferredContent } from './DeferredContent';
 export { Dialog } from './Dialog';
 export { DiscardGuard } from './DiscardGuard';
 export { IconDisc, InitialDisc } from './Discs';

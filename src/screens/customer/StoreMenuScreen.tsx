@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ClearBasketDialog } from '../../components/customer/ClearBasketDialog';
 import { ItemSheet } from '../../components/customer/ItemSheet';
 import { StoreMenu, type LoadedStorefront } from '../../components/customer/StoreMenu';
-import { GlassHeader, QueryView, Screen } from '../../components/shared';
+import { DeferredContent, GlassHeader, QueryView, Screen } from '../../components/shared';
 import { useBasketFiller } from '../../hooks/useBasketFiller';
 import { useStorefront } from '../../hooks/useStorefront';
 import type { ScreenProps } from '../../navigation/routes';
@@ -64,16 +64,18 @@ function Storefront({ initialProductId, ...storefront }: StorefrontProps) {
   return (
     <>
       <StoreMenu {...storefront} onOpen={openSheet} onAddOne={addProduct} />
-      {sheetProduct && (
-        <ItemSheet
-          key={sheet.openCount}
-          store={store}
-          product={sheetProduct}
-          visible={sheet.visible}
-          onClose={() => setSheet(shown => ({ ...shown, visible: false }))}
-        />
-      )}
-      <ClearBasketDialog {...question} />
+      <DeferredContent>
+        {sheetProduct && (
+          <ItemSheet
+            key={sheet.openCount}
+            store={store}
+            product={sheetProduct}
+            visible={sheet.visible}
+            onClose={() => setSheet(shown => ({ ...shown, visible: false }))}
+          />
+        )}
+        <ClearBasketDialog {...question} />
+      </DeferredContent>
     </>
   );
 }

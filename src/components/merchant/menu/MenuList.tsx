@@ -14,6 +14,7 @@ import { space } from '../../../theme';
 import type { EditorRow } from '../../../utils/editorRows';
 import { Button, Column, EmptyState, useBottomInset, usePullToRefresh } from '../../shared';
 import { UnsentEdits } from '../UnsentEdits';
+import { AddProductRow } from './AddProductRow';
 import { MenuFilters } from './MenuFilters';
 import { ProductRow } from './ProductRow';
 import { SectionRow } from './SectionRow';
@@ -39,7 +40,7 @@ export function MenuList({ editor, onProduct, onSection }: MenuListProps) {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [search, filter, sorting]);
 
-  function draw(row: EditorRow) {
+  function renderRow(row: EditorRow) {
     switch (row.kind) {
       case 'section':
         return (
@@ -47,8 +48,8 @@ export function MenuList({ editor, onProduct, onSection }: MenuListProps) {
             section={row.section}
             marks={marks.get(row.key)}
             rank={sorting === 'sections' ? row.rank : undefined}
-            onOpen={() => onSection(row)}
-            onMove={position => editor.changeSection(row.section, { position })}
+            onOpen={onSection}
+            onMove={editor.changeSection}
           />
         );
       case 'product':
@@ -65,17 +66,7 @@ export function MenuList({ editor, onProduct, onSection }: MenuListProps) {
           />
         );
       case 'add':
-        return (
-          <Button
-            variant="dashed"
-            compact
-            icon={Plus}
-            label={t('product.add')}
-            spokenLabel={t('product.addTo', { name: row.section.name })}
-            onPress={() => onProduct({ values: { sectionId: row.section.id } })}
-            style={styles.addProduct}
-          />
-        );
+        return <AddProductRow section={row.section} onOpen={onProduct} />;
     }
   }
 
@@ -89,7 +80,7 @@ export function MenuList({ editor, onProduct, onSection }: MenuListProps) {
         data={editor.rows}
         keyExtractor={row => row.key}
         getItemType={row => row.kind}
-        renderItem={({ item }) => <View style={styles.gutter}>{draw(item)}</View>}
+        renderItem={({ item }) => <View style={styles.gutter}>{renderRow(item)}</View>}
         maintainVisibleContentPosition={STAY_PUT}
         keyboardShouldPersistTaps="handled"
         refreshControl={usePullToRefresh(editor.query.refetch)}
@@ -136,5 +127,4 @@ const styles = StyleSheet.create({
   gutter: { paddingHorizontal: space.lg },
   filters: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
   notices: { paddingTop: space.xs },
-  addProduct: { marginBottom: space.lg },
 });

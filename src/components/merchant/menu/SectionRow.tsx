@@ -1,5 +1,6 @@
 import type { MenuSection } from '@huacal/contract';
 import Pencil from 'lucide-react-native/icons/pencil';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '../../../theme';
@@ -14,18 +15,19 @@ interface SectionRowProps {
   marks?: Marks;
   /** Given while sorting sections. */
   rank?: Rank;
-  onOpen: () => void;
-  onMove: (position: number) => void;
+  onOpen: (start: { section: MenuSection }) => void;
+  onMove: (section: MenuSection, changes: { position: number }) => void;
 }
 
-export function SectionRow({
-  section: { name, products },
+export const SectionRow = memo(function SectionRowBody({
+  section,
   marks,
   rank,
   onOpen,
   onMove,
 }: SectionRowProps) {
   const { t } = useTranslation('catalog');
+  const { name, products } = section;
   const title = (
     <Column grow>
       <AppText role="heading" variant="title">
@@ -43,7 +45,7 @@ export function SectionRow({
   return rank ? (
     <Card style={styles.card}>
       {title}
-      <MoveButtons name={name} {...rank} onMove={onMove} />
+      <MoveButtons name={name} {...rank} onMove={position => onMove(section, { position })} />
     </Card>
   ) : (
     <Row style={styles.heading}>
@@ -52,11 +54,11 @@ export function SectionRow({
         icon={Pencil}
         variant="plain"
         label={t('section.edit', { name })}
-        onPress={onOpen}
+        onPress={() => onOpen({ section })}
       />
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   heading: { paddingVertical: space.sm },
