@@ -9,17 +9,29 @@ export function setFontScale(fontScale) {
     return;
   }
   const elements = document.querySelectorAll('[dir=auto], [dir=auto] span, input, textarea');
-  const rules = [...elements].map((element, index) => {
-    // The scale limits are React props that never reach the DOM.
-    let fiber = element[Object.keys(element).find(key => key.startsWith('__reactFiber'))];
-    let maxScale;
-    for (; fiber && !maxScale; fiber = fiber.return) {
-      const props = fiber.memoizedProps;
-      // A phone shrinks `adjustsFontSizeToFit` text to its box, so it is checked unscaled.
-      const isUnscaled = props?.allowFontScaling === false || props?.adjustsFontSizeToFit;
-      maxScale = isUnscaled ? 1 : props?.maxFontSizeMultiplier;
+
+  // The scale limits are React props that never reach the DOM. They are read from the root's
+  // current tree, because the fiber on a DOM node can hold the previous render's props.
+  let root = elements[0][Object.keys(elements[0]).find(key => key.startsWith('__reactFiber'))];
+  while (root.return) {
+    root = root.return;
+  }
+  const maxScalesByElement = new Map();
+  const stack = [{ fiber: root.stateNode.current }];
+  while (stack.length > 0) {
+    const { fiber, parentMaxScale } = stack.pop();
+    const props = fiber.memoizedProps;
+    // A phone shrinks `adjustsFontSizeToFit` text to its box, so it is checked unscaled.
+    const isUnscaled = props?.allowFontScaling === false || props?.adjustsFontSizeToFit;
+    const maxScale = isUnscaled ? 1 : (props?.maxFontSizeMultiplier ?? parentMaxScale);
+    maxScalesByElement.set(fiber.stateNode, maxScale);
+    for (let child = fiber.child; child; child = child.sibling) {
+      stack.push({ fiber: child, parentMaxScale: maxScale });
     }
-    const factor = Math.min(fontScale, maxScale ?? fontScale);
+  }
+
+  const rules = [...elements].map((element, index) => {
+    const factor = Math.min(fontScale, maxScalesByElement.get(element) ?? fontScale);
     const { fontSize, lineHeight } = getComputedStyle(element);
     return `[data-text-index="${index}"] {
       font-size: calc(${fontSize} * ${factor}) !important;
