@@ -76,7 +76,7 @@ test('a cancellation sounds in the kitchen, and stays until dismissed', async ({
 
   await operator(server, 'cancel', order.code, '--reason', 'The customer called');
   await state(grill, 'chimes').toHaveLength(1);
-  await expect(warning(grill)).toHaveText(/Order cancelled.*The customer called.*2× Tacos/s);
+  await expect(warning(grill)).toHaveText(/Order cancelled.*The customer called.*2×\sTacos/s);
 
   await grill.reload();
   await warning(grill).getByRole('button').click();

@@ -10,8 +10,10 @@ export const sizes = {
 const HARMLESS = [
   // react-native-modal and react-native-ratings, in a browser.
   /element\.ref|useNativeDriver/,
-  // Chromium's own log of a refusal, or of a server that the test has stopped.
-  /status of (4\d\d|502|503) .*\/api\/(?!.*\.(png|jpe?g|webp)$)/,
+  // The proxy returns 502 for every request, images included, while a test has the server stopped.
+  /status of 502 .*\/api\//,
+  // Chromium logs each API error response. An error response for an image still fails the test.
+  /status of (4\d\d|503) .*\/api\/(?!.*\.(png|jpe?g|webp)$)/,
   /WebSocket connection to .* failed/,
 ];
 
