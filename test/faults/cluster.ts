@@ -2,7 +2,7 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { openDatabase } from '@huacal/server/core/database';
 import { createLog } from '@huacal/server/core/log';
 import { startCardStandIn } from '../../dev/cards';
@@ -11,6 +11,7 @@ import { demoTown } from '../../dev/town';
 import { cuttableProxy } from '../support/cuttableProxy';
 import { freePorts } from '../support/programs';
 import { startRedis } from '../support/redis';
+import { bundleServer } from './bundleServer';
 
 // A 15 s store deadline expires during the run. The other two limits must never trigger.
 const rules = {
@@ -19,7 +20,7 @@ const rules = {
   requestsPerPersonPerMinute: 10_000,
 };
 
-async function startServerProcess(port, sharedOptions, onCrash) {
+async function startServerProcess(bundlePath, port, sharedOptions, onCrash) {
   const proxies = {
     clients: await cuttableProxy(`http://127.0.0.1:${port}`),
     database: await cuttableProxy(sharedOptions.databaseUrl, 5432),
@@ -36,7 +37,7 @@ async function startServerProcess(port, sharedOptions, onCrash) {
     url: new URL(proxies.clients.url).origin,
     proxies,
     async start() {
-      child = fork(new URL('serverProcess.ts', import.meta.url), [JSON.stringify(options)]);
+      child = fork(bundlePath, [JSON.stringify(options)], { execArgv: [] });
       child.on('exit', (exitCode, signal) => {
         if (signal !== 'SIGKILL') {
           onCrash(exitCode);
@@ -56,6 +57,7 @@ async function startServerProcess(port, sharedOptions, onCrash) {
 
 /** Starts two server processes on one database. Every connection passes through a loopback proxy. */
 export async function startCluster(onCrash) {
+  const bundlePath = await bundleServer();
   const [database, redis, cards, photoDir] = await Promise.all([
     createTemporaryDatabase(),
     startRedis(),
@@ -71,7 +73,7 @@ export async function startCluster(onCrash) {
   };
   const ports = await freePorts(2);
   const servers = await Promise.all(
-    ports.map(port => startServerProcess(port, sharedOptions, onCrash)),
+    ports.map(port => startServerProcess(bundlePath, port, sharedOptions, onCrash)),
   );
   return {
     servers,
@@ -85,6 +87,7 @@ export async function startCluster(onCrash) {
       await Promise.all(servers.map(server => server.kill()));
       await Promise.all([redis.stop(), cards.close(), database.drop()]);
       await rm(photoDir, { recursive: true });
+      await rm(dirname(bundlePath), { recursive: true });
     },
   };
 }
