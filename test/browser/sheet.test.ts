@@ -7,7 +7,9 @@ const PRODUCT_NAME = 'Tacos al pastor';
 
 async function openItemSheet(server, openPhone) {
   await openStore(server);
-  const phone = await openPhone(await customerWithAddress(server));
+  const phone = await openPhone(await customerWithAddress(server), {
+    reducedMotion: 'no-preference',
+  });
   await storeCard(phone).click();
   await button(phone, new RegExp(`^${PRODUCT_NAME}`)).click();
   return phone;

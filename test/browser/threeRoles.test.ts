@@ -26,7 +26,7 @@ test("acceptance 8: after Picked up, the customer's marker and line follow the d
 }) => {
   const { customer, driver, shop } = await orderAt(server, 'claimed');
   const [home, road] = await Promise.all([
-    openTracking(openPhone, customer),
+    openTracking(openPhone, customer, { reducedMotion: 'no-preference' }),
     openDelivery(openPhone, driver),
   ]);
   await button(road, 'Picked up').click();

@@ -41,7 +41,9 @@ export const test = base.extend({
   async openPhone({ browser, server, webUrl }, provide) {
     const phones = [];
     await provide(async (person, options) => {
-      const phone = await openPhoneIn(browser, { server, webUrl }, person, options);
+      // On a loaded machine, a click can miss a control in a sheet that is still sliding in.
+      const phoneOptions = { reducedMotion: 'reduce', ...options };
+      const phone = await openPhoneIn(browser, { server, webUrl }, person, phoneOptions);
       phones.push(phone);
       return phone;
     });

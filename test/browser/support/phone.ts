@@ -44,7 +44,13 @@ export async function openPhoneIn(
   browser,
   { server, webUrl },
   person,
-  { language = person?.language ?? 'en', size = sizes.large, timeZone, ...controls } = {},
+  {
+    language = person?.language ?? 'en',
+    size = sizes.large,
+    timeZone,
+    reducedMotion,
+    ...controls
+  } = {},
 ) {
   const state = {
     languageTag: language === 'en' ? 'en-US' : 'es-MX',
@@ -61,6 +67,7 @@ export async function openPhoneIn(
     viewport: { width: size.width, height: size.height },
     deviceScaleFactor: size.scale,
     timezoneId: timeZone,
+    reducedMotion,
     storageState: { cookies: [], origins: [{ origin: webUrl, localStorage }] },
   });
 
