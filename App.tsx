@@ -7,12 +7,12 @@ import { ErrorBoundary, ToastHost } from './src/components/shared';
 import { translator } from './src/copy';
 import { AppNavigation } from './src/navigation/AppNavigation';
 import type { Ports } from './src/ports';
-import { plugInPhone } from './src/services/core/phone';
+import { setPorts } from './src/services/core/ports';
 import { queryClient } from './src/services/core/queries';
 import { palette } from './src/theme';
 
 export function App({ ports }: { ports: Ports }) {
-  plugInPhone(ports);
+  setPorts(ports);
 
   return (
     <GestureHandlerRootView style={styles.root}>

@@ -5,7 +5,7 @@ export const account = bilingual(
     tab: {
       NearbyStores: 'Inicio',
       OrderHistory: 'Pedidos',
-      Kitchen: 'Pedidos',
+      StoreDashboard: 'Pedidos',
       MenuEditor: 'Menú',
       Payouts: 'Cobros',
       Offers: 'Disponibles',
@@ -95,7 +95,7 @@ export const account = bilingual(
     tab: {
       NearbyStores: 'Home',
       OrderHistory: 'Orders',
-      Kitchen: 'Orders',
+      StoreDashboard: 'Orders',
       MenuEditor: 'Menu',
       Payouts: 'Payouts',
       Offers: 'Available',

@@ -66,7 +66,7 @@ export const shopping = bilingual(
     },
     product: {
       add: 'Agregar',
-      addToBasket: 'Agregar',
+      addToCart: 'Agregar',
       soldOut: 'Agotado',
       quantity: 'Cantidad',
       note: 'Nota para la tienda',
@@ -91,7 +91,7 @@ export const shopping = bilingual(
       confirm: 'Vaciar y agregar',
       keep: 'Conservar mi carrito',
     },
-    basket: {
+    cart: {
       title: 'Tu carrito',
       see: 'Ver carrito',
       addMore: 'Agregar algo más',
@@ -202,7 +202,7 @@ export const shopping = bilingual(
     },
     product: {
       add: 'Add',
-      addToBasket: 'Add to cart',
+      addToCart: 'Add to cart',
       soldOut: 'Sold out',
       quantity: 'Quantity',
       note: 'Note for the store',
@@ -227,7 +227,7 @@ export const shopping = bilingual(
       confirm: 'Clear and add',
       keep: 'Keep my cart',
     },
-    basket: {
+    cart: {
       title: 'Your cart',
       see: 'View cart',
       addMore: 'Add something else',

@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { CallOverlay } from '../components/call';
-import { useAccountUpdates } from '../hooks/useAccountUpdates';
-import { ResidentContext } from '../hooks/useResident';
-import { useStartUp } from '../hooks/useStartUp';
-import { useStoreSync } from '../hooks/useStoreSync';
+import { useAccountUpdates } from '../hooks/account/useAccountUpdates';
+import { ResidentContext } from '../hooks/account/useResident';
+import { useStartUp } from '../hooks/auth/useStartUp';
+import { useStoreSync } from '../hooks/store/useStoreSync';
 import { SplashScreen } from '../screens/auth/SplashScreen';
 import { meQuery } from '../services/auth/account.service';
 import { townQuery } from '../services/core/town.service';

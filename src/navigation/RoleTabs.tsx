@@ -9,16 +9,16 @@ import User from 'lucide-react-native/icons/user';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import { TabBar, tabIcon } from '../components/shared';
-import { useOpenOrders } from '../hooks/useOrders';
+import { useOpenOrders } from '../hooks/orders/useOrders';
 import { AccountScreen } from '../screens/common/AccountScreen';
 import { NearbyStoresScreen } from '../screens/customer/NearbyStoresScreen';
 import { CustomerOrdersScreen } from '../screens/customer/CustomerOrdersScreen';
 import { ActiveDeliveryScreen } from '../screens/driver/ActiveDeliveryScreen';
 import { EarningsScreen } from '../screens/driver/EarningsScreen';
 import { OffersScreen } from '../screens/driver/OffersScreen';
-import { KitchenScreen } from '../screens/merchant/KitchenScreen';
-import { MenuEditorScreen } from '../screens/merchant/MenuEditorScreen';
-import { PayoutsScreen } from '../screens/merchant/PayoutsScreen';
+import { StoreDashboardScreen } from '../screens/store/StoreDashboardScreen';
+import { MenuEditorScreen } from '../screens/store/MenuEditorScreen';
+import { PayoutsScreen } from '../screens/store/PayoutsScreen';
 import { useRole } from '../state/role';
 import type { TabParams } from './routes';
 
@@ -27,7 +27,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 const icons = {
   NearbyStores: tabIcon(House),
   OrderHistory: tabIcon(ShoppingBag),
-  Kitchen: tabIcon(ReceiptText),
+  StoreDashboard: tabIcon(ReceiptText),
   MenuEditor: tabIcon(BookOpen),
   Payouts: tabIcon(Wallet),
   Offers: tabIcon(Package),
@@ -67,7 +67,7 @@ export function RoleTabs() {
       )}
       {role === 'store' && (
         <>
-          <Tab.Screen name="Kitchen" component={KitchenScreen} />
+          <Tab.Screen name="StoreDashboard" component={StoreDashboardScreen} />
           <Tab.Screen name="MenuEditor" component={MenuEditorScreen} />
           <Tab.Screen name="Payouts" component={PayoutsScreen} options={withBadge} />
         </>

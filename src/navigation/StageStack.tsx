@@ -14,15 +14,15 @@ import { SavedCardScreen } from '../screens/common/SavedCardScreen';
 import { StoreApplicationScreen } from '../screens/common/StoreApplicationScreen';
 import { AddressBookScreen } from '../screens/customer/AddressBookScreen';
 import { AddressEditorScreen } from '../screens/customer/AddressEditorScreen';
-import { BasketScreen } from '../screens/customer/BasketScreen';
+import { CartScreen } from '../screens/customer/CartScreen';
 import { ConfirmOrderScreen } from '../screens/customer/ConfirmOrderScreen';
 import { ReceiptScreen } from '../screens/customer/ReceiptScreen';
 import { StoreMenuScreen } from '../screens/customer/StoreMenuScreen';
 import { TrackingScreen } from '../screens/customer/TrackingScreen';
-import { MenuEditorScreen } from '../screens/merchant/MenuEditorScreen';
-import { MenuImportScreen } from '../screens/merchant/MenuImportScreen';
-import { StoreRatingsScreen } from '../screens/merchant/StoreRatingsScreen';
-import { StoreSettingsScreen } from '../screens/merchant/StoreSettingsScreen';
+import { MenuEditorScreen } from '../screens/store/MenuEditorScreen';
+import { MenuImportScreen } from '../screens/store/MenuImportScreen';
+import { StoreRatingsScreen } from '../screens/store/StoreRatingsScreen';
+import { StoreSettingsScreen } from '../screens/store/StoreSettingsScreen';
 import { palette } from '../theme';
 import { RoleTabs } from './RoleTabs';
 import type { StackParams } from './routes';
@@ -77,7 +77,7 @@ export function StageStack({ stage }: { stage: 'signedOut' | 'unnamed' | Role })
         {stage === 'customer' && (
           <>
             <Stack.Screen name="StoreMenu" component={StoreMenuScreen} />
-            <Stack.Screen name="Basket" component={BasketScreen} />
+            <Stack.Screen name="Cart" component={CartScreen} />
             <Stack.Screen name="ConfirmOrder" component={ConfirmOrderScreen} />
             <Stack.Screen name="Tracking" component={TrackingScreen} getId={byOrder} />
             <Stack.Screen name="Receipt" component={ReceiptScreen} getId={byOrder} />

@@ -4,7 +4,7 @@ import { queryClient } from '../services/core/queries';
 import { workRoleOf } from '../state/role';
 import { openChat, openOrder, openTabAs } from './shortcuts';
 
-const FIRST_TABS = { customer: 'Account', store: 'Kitchen', driver: 'Offers' } as const;
+const FIRST_TABS = { customer: 'Account', store: 'StoreDashboard', driver: 'Offers' } as const;
 const MONEY_TABS = { customer: 'Account', store: 'Payouts', driver: 'Earnings' } as const;
 
 const ABOUT_MONEY: NoticeKind[] = [

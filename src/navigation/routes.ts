@@ -7,7 +7,7 @@ export type TabParams = {
   NearbyStores: undefined;
   OrderHistory: undefined;
 
-  Kitchen: { orderId: string } | undefined;
+  StoreDashboard: { orderId: string } | undefined;
   MenuEditor: undefined;
   Payouts: undefined;
 
@@ -26,7 +26,7 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 
   StoreMenu: { storeId: string; productId?: string };
-  Basket: undefined;
+  Cart: undefined;
   ConfirmOrder: undefined;
 
   AddressBook: { choosing?: boolean } | undefined;

@@ -32,7 +32,11 @@ export function openOrder(orderId: string, role: Role): void {
   const moves = {
     customer: () => navigationRef.navigate('Tracking', { orderId }, { pop: true }),
     store: () =>
-      navigationRef.navigate('Tabs', { screen: 'Kitchen', params: { orderId } }, { pop: true }),
+      navigationRef.navigate(
+        'Tabs',
+        { screen: 'StoreDashboard', params: { orderId } },
+        { pop: true },
+      ),
     driver: () => openTab('ActiveDelivery'),
   };
   moveAs(role, moves[role]);

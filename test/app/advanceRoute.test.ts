@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { advanceRoute } from '../../src/utils/advanceRoute';
+import { advanceRoute } from '../../src/services/orders/advanceRoute';
 
 const routeToStore = { nextStop: 'store', line: [[1, 2]], storeToCustomer: [[3, 4]], meters: 10 };
 const readyOrder = { pickedUpAt: null, etaAt: '2027-01-08T20:05:00Z', distanceMeters: 1800 };

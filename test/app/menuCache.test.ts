@@ -4,8 +4,8 @@ import { limits } from '@huacal/contract';
 import { beforeEach, expect, test } from 'vitest';
 import { accountStorage } from '../../src/services/core/accountStorage';
 import { chunkedStorage } from '../../src/services/core/chunkedStorage';
-import { plugInPhone } from '../../src/services/core/phone';
-import { cacheMenu, readCachedMenu } from '../../src/services/merchant/menuCache';
+import { setPorts } from '../../src/services/core/ports';
+import { cacheMenu, readCachedMenu } from '../../src/services/store/menuCache';
 
 const BYTES_PER_MB = 2 ** 20;
 const CURSOR_WINDOW_BYTES = 2 * BYTES_PER_MB;
@@ -16,7 +16,7 @@ let disk;
 
 beforeEach(async () => {
   disk = new Map();
-  plugInPhone({
+  setPorts({
     device: { randomId: randomUUID },
     storage: {
       getItem: async key => disk.get(key)?.toString() ?? null,

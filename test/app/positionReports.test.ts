@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { sendToServer } from '../../src/services/core/connection';
-import { plugInPhone } from '../../src/services/core/phone';
+import { setPorts } from '../../src/services/core/ports';
 import { reportPosition } from '../../src/services/driver/positionReports';
 
 vi.mock('../../src/services/core/foreground', () => ({ onForeground: () => () => {} }));
@@ -15,7 +15,7 @@ let emitFix, stopReporting;
 beforeEach(() => {
   vi.useFakeTimers();
   sendToServer.mockClear();
-  plugInPhone({
+  setPorts({
     location: {
       watch(onPosition) {
         emitFix = onPosition;

@@ -15,7 +15,7 @@ async function launch() {
   const write = async (key, value) => own.set(key, value);
   const remove = async key => own.delete(key);
   const nothing = async () => {};
-  (await import('../../src/services/core/phone')).plugInPhone({
+  (await import('../../src/services/core/ports')).setPorts({
     storage: { getItem: read, setItem: write, removeItem: remove },
     secrets: { read, write, remove },
     device: { randomId: randomUUID },

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
-import { editorRows, SOLD_OUT, WHOLE_MENU } from '../../src/utils/editorRows';
-import { marksOf, nextToSend, outdatedBy } from '../../src/utils/editQueue';
-import { changedFields } from '../../src/utils/storeEdit';
+import { editorRows, SOLD_OUT, WHOLE_MENU } from '../../src/services/store/editorRows';
+import { marksOf, nextToSend, outdatedBy } from '../../src/services/store/editQueue';
+import { changedFields } from '../../src/services/store/storeEdit';
 
 const section = { edit: { kind: 'addSection', id: 'tacos', name: 'Tacos' } };
 const product = { edit: { kind: 'addProduct', id: 'pastor', changes: { sectionId: 'tacos' } } };

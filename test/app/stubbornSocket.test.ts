@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { plugInPhone } from '../../src/services/core/phone';
+import { setPorts } from '../../src/services/core/ports';
 import { StubbornSocket } from '../../src/services/core/StubbornSocket';
 
 let attempts, owner, socket;
@@ -7,7 +7,7 @@ let attempts, owner, socket;
 beforeEach(() => {
   vi.useFakeTimers();
   attempts = [];
-  plugInPhone({
+  setPorts({
     openSocket(_, listeners) {
       attempts.push({ ...listeners, at: Date.now(), send: vi.fn(), close: vi.fn() });
       return attempts.at(-1);

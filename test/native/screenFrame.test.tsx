@@ -10,7 +10,7 @@ import {
 } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Screen, useBottomInset } from '../../src/components/shared/Screen';
-import { useAndroidBack } from '../../src/hooks/useAndroidBack';
+import { useAndroidBack } from '../../src/hooks/shared/useAndroidBack';
 
 const FRAME = { x: 0, y: 0, width: 390, height: 844 };
 const INSETS = { top: 47, bottom: 34, left: 0, right: 0 };

@@ -2,7 +2,7 @@ import { latLngBounds, map as createMap, tileLayer, type Map as LeafletMap } fro
 import 'leaflet/dist/leaflet.css';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { CLOSEST_ZOOM, tileSet, type MapSurfaceProps } from '../../../src/ports/map';
-import { phone } from '../../../src/services/core/phone';
+import { getPorts } from '../../../src/services/core/ports';
 import './map.css';
 import { Line, MapContext, Marker } from './parts';
 
@@ -17,7 +17,7 @@ export function MapSurface({ viewpoint, townBox, onGrab, onRest, children }: Map
   });
   const open = useEffectEvent((element: HTMLElement) => {
     const bounds = latLngBounds([townBox.south, townBox.west], [townBox.north, townBox.east]);
-    const tiles = tileLayer(`${phone().network.apiUrl}/dev/${tileSet.path}`, {
+    const tiles = tileLayer(`${getPorts().network.apiUrl}/dev/${tileSet.path}`, {
       bounds,
       maxNativeZoom: tileSet.maxZoom,
     });

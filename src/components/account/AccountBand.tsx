@@ -1,7 +1,7 @@
 import { formatPhone } from '@huacal/contract';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { StyleSheet } from 'react-native';
-import { useMe } from '../../hooks/useMe';
+import { useMe } from '../../hooks/account/useMe';
 import { palette, radius, size, space } from '../../theme';
 import { AppText, Band, Column, InitialDisc, Row } from '../shared';
 

@@ -3,7 +3,7 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Ban from 'lucide-react-native/icons/ban';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
-import { useTown } from '../../hooks/useTown';
+import { useTown } from '../../hooks/shared/useTown';
 import { useIsOnline } from '../../state/link';
 import { switchRole } from '../../state/role';
 import { Banner, Button, EmptyState } from '../shared';

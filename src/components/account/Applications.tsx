@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import Motorbike from 'lucide-react-native/icons/motorbike';
 import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
-import { useResident } from '../../hooks/useResident';
+import { useResident } from '../../hooks/account/useResident';
 import { switchRole, useRole } from '../../state/role';
 import { Banner, ListRow, RuledHeading } from '../shared';
 import { RowGroup } from './RowGroup';

@@ -3,8 +3,8 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { useDeletion } from '../../hooks/useDeletion';
-import { useResident } from '../../hooks/useResident';
+import { useDeletion } from '../../hooks/account/useDeletion';
+import { useResident } from '../../hooks/account/useResident';
 import { palette } from '../../theme';
 import { Banner, Dialog, ListRow } from '../shared';
 

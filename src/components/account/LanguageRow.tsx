@@ -2,7 +2,7 @@ import { languages, type Language } from '@huacal/contract';
 import Languages from 'lucide-react-native/icons/languages';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLanguage } from '../../hooks/useLanguage';
+import { useLanguage } from '../../hooks/shared/useLanguage';
 import { chooseLanguage } from '../../services/auth/language.service';
 import { ChoiceCard, ListRow, Sheet } from '../shared';
 

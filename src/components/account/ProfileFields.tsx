@@ -1,7 +1,7 @@
 import Mail from 'lucide-react-native/icons/mail';
 import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
-import type { useProfileForm } from '../../hooks/useProfileForm';
+import type { useProfileForm } from '../../hooks/account/useProfileForm';
 import { messageOf } from '../../services/core/ApiError';
 import { Banner, Column, FormField } from '../shared';
 

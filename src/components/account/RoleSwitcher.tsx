@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useMe } from '../../hooks/useMe';
+import { useMe } from '../../hooks/account/useMe';
 import { switchRole, useRole, workRoleOf } from '../../state/role';
 import { Segments } from '../shared';
 

@@ -1,9 +1,9 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMe } from '../../hooks/useMe';
-import { useOpenOrders } from '../../hooks/useOrders';
-import { useSignOut } from '../../hooks/useSignOut';
+import { useMe } from '../../hooks/account/useMe';
+import { useOpenOrders } from '../../hooks/orders/useOrders';
+import { useSignOut } from '../../hooks/auth/useSignOut';
 import { workRoleOf } from '../../state/role';
 import { useStoreEdits } from '../../state/storeEdits';
 import { Banner, Button, Dialog } from '../shared';

@@ -1,6 +1,6 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
-import { useApplicationWithdrawal } from '../../hooks/useApplicationWithdrawal';
+import { useApplicationWithdrawal } from '../../hooks/account/useApplicationWithdrawal';
 import { Dialog, ListRow } from '../shared';
 
 export function WithdrawApplicationRow({ role }: { role: 'store' | 'driver' }) {

@@ -2,7 +2,7 @@ import { limits } from '@huacal/contract';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { AddressFormState } from '../../hooks/useAddressForm';
+import type { AddressFormState } from '../../hooks/customer/useAddressForm';
 import { Chip, ChipRow, FormField } from '../shared';
 
 export function AddressFields({ form: { control, setFocus } }: { form: AddressFormState }) {

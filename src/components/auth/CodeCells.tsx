@@ -8,7 +8,7 @@ import Animated, {
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
-import { CODE_LENGTH } from '../../hooks/useCodeEntry';
+import { CODE_LENGTH } from '../../hooks/auth/useCodeEntry';
 import { depth, palette, radius, space } from '../../theme';
 import { AppText, Column, FieldError } from '../shared';
 

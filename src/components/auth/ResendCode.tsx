@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCodeRequest } from '../../hooks/useCodeRequest';
-import { useNow } from '../../hooks/useNow';
+import { useCodeRequest } from '../../hooks/auth/useCodeRequest';
+import { useNow } from '../../hooks/shared/useNow';
 import { messageOf } from '../../services/core/ApiError';
 import { serverNow } from '../../state/link';
 import { showToast } from '../../state/toasts';

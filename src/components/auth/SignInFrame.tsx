@@ -1,6 +1,6 @@
 import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import { phone } from '../../services/core/phone';
+import { getPorts } from '../../services/core/ports';
 import { gradients, palette, radius, space } from '../../theme';
 import { Column, Screen, useBottomInset } from '../shared';
 
@@ -14,7 +14,7 @@ interface SignInFrameProps {
 
 /** The cream ground of the three sign-in steps. */
 export function SignInFrame({ corner, actions, children }: SignInFrameProps) {
-  const { Gradient } = phone().surfaces;
+  const { Gradient } = getPorts().surfaces;
   const bottom = useBottomInset();
   const page = useRef<ScrollView>(null);
   const lastHeight = useRef(0);

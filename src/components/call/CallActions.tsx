@@ -6,9 +6,9 @@ import Settings from 'lucide-react-native/icons/settings';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { useCallControls } from '../../hooks/useCall';
+import { useCallControls } from '../../hooks/orders/useCall';
 import { openChat } from '../../navigation/shortcuts';
-import { phone } from '../../services/core/phone';
+import { getPorts } from '../../services/core/ports';
 import type { ShownCall } from '../../state/call';
 import { Button, Column, Row } from '../shared';
 import { CallKey } from './CallKey';
@@ -65,7 +65,7 @@ export function CallActions({
           <CallKey
             icon={Settings}
             label={t('common:openSettings')}
-            onPress={() => phone().device.openSettings()}
+            onPress={() => getPorts().device.openSettings()}
           />
         )}
         {canReachThem && (

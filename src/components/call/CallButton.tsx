@@ -1,7 +1,7 @@
 import type { Role } from '@huacal/contract';
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
-import { useCallControls } from '../../hooks/useCall';
+import { useCallControls } from '../../hooks/orders/useCall';
 import { useIsOnline } from '../../state/link';
 import { useRole } from '../../state/role';
 import { size } from '../../theme';

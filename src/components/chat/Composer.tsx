@@ -2,7 +2,7 @@ import { limits, type Order } from '@huacal/contract';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
-import { useComposer } from '../../hooks/useChat';
+import { useComposer } from '../../hooks/orders/useChat';
 import { lettering, palette, radius, space } from '../../theme';
 import { AppText, bareInput, Chip, IconButton, Row } from '../shared';
 

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-native';
-import type { ChatEntry } from '../../hooks/useChat';
+import type { ChatEntry } from '../../hooks/orders/useChat';
 import { space } from '../../theme';
 import { Button } from '../shared';
 import { MessageBubble } from './MessageBubble';

@@ -1,9 +1,9 @@
 import { describeChange } from '@huacal/contract';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import type { Checkout } from '../../hooks/useCheckout';
-import { useLanguage } from '../../hooks/useLanguage';
-import { useOpeningWords } from '../../hooks/useOpeningWords';
+import type { Checkout } from '../../hooks/customer/useCheckout';
+import { useLanguage } from '../../hooks/shared/useLanguage';
+import { useOpeningWords } from '../../hooks/shared/useOpeningWords';
 import { AppText, Banner, Column } from '../shared';
 
 /** The one thing that most needs saying above Place order. */

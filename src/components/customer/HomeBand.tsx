@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { openTab } from '../../navigation/shortcuts';
-import { phone } from '../../services/core/phone';
+import { getPorts } from '../../services/core/ports';
 import { palette, radius, space } from '../../theme';
 import { AppText, IconButton, OfflineBanner, Row, SearchBox, Tappable } from '../shared';
 
@@ -39,7 +39,7 @@ export const HomeBand = memo(function HomeBandBody({
 }: HomeBandProps) {
   const { t } = useTranslation('shopping');
   const { top } = useSafeAreaInsets();
-  const { Frost } = phone().surfaces;
+  const { Frost } = getPorts().surfaces;
 
   const fold = useAnimatedStyle(() => ({
     transform: [

@@ -2,7 +2,7 @@ import { ALL_DAY, weekdayAt, weekdays, type HourRange, type Store } from '@huaca
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useTown } from '../../hooks/useTown';
+import { useTown } from '../../hooks/shared/useTown';
 import { serverNow } from '../../state/link';
 import { AppText, ListRow, Row, Sheet, Well } from '../shared';
 

@@ -2,19 +2,19 @@ import { formatPesosShort, limits, priceLine, type Product } from '@huacal/contr
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ScrollView } from 'react-native';
-import { useBasketFiller } from '../../hooks/useBasketFiller';
-import { phone } from '../../services/core/phone';
+import { useCartFiller } from '../../hooks/customer/useCartFiller';
+import { getPorts } from '../../services/core/ports';
 import { radius, size } from '../../theme';
-import { lineOf, type BasketStore } from '../../utils/basket';
+import { lineOf, type CartStore } from '../../services/customer/cart';
 import { AppText, Banner, Button, Column, Field, Picture, Row, Sheet, Stepper } from '../shared';
-import { ClearBasketDialog } from './ClearBasketDialog';
+import { ClearCartDialog } from './ClearCartDialog';
 import { OptionGroupChoice } from './OptionGroupChoice';
 
 /** A longer amount fits beside the stepper only in the compact button. */
 const MAX_FULL_SIZE_AMOUNT_LENGTH = 7;
 
 interface ItemSheetProps {
-  store: BasketStore;
+  store: CartStore;
   product: Product;
   visible: boolean;
   onClose: () => void;
@@ -23,7 +23,7 @@ interface ItemSheetProps {
 /** One product with its options, note and quantity. */
 export function ItemSheet({ store, product, visible, onClose }: ItemSheetProps) {
   const { t } = useTranslation('shopping');
-  const { fill, question } = useBasketFiller();
+  const { fill, question } = useCartFiller();
   const [qty, setQty] = useState(1);
   const [note, setNote] = useState('');
   const [optionIds, setOptionIds] = useState<string[]>([]);
@@ -38,7 +38,7 @@ export function ItemSheet({ store, product, visible, onClose }: ItemSheetProps) 
     const unmet = faults.find(fault => fault.kind !== 'gone');
     if (unmet) {
       setInsists(true);
-      phone().device.haptic('error');
+      getPorts().device.haptic('error');
       scroll.current?.scrollTo({ y: (groupTops.current[unmet.groupId] ?? 0) - size.header });
     } else if (visible) {
       // A second tap while the sheet slides away must not add the line again.
@@ -80,7 +80,7 @@ export function ItemSheet({ store, product, visible, onClose }: ItemSheetProps) 
             />
             <Button
               variant="green"
-              label={t(product.available ? 'product.addToBasket' : 'product.soldOut')}
+              label={t(product.available ? 'product.addToCart' : 'product.soldOut')}
               amount={amount}
               compact={amount.length > MAX_FULL_SIZE_AMOUNT_LENGTH}
               disabled={!product.available}
@@ -120,7 +120,7 @@ export function ItemSheet({ store, product, visible, onClose }: ItemSheetProps) 
         showCount
         multiline
       />
-      <ClearBasketDialog {...question} />
+      <ClearCartDialog {...question} />
     </Sheet>
   );
 }

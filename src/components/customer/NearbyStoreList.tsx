@@ -5,9 +5,9 @@ import StoreIcon from 'lucide-react-native/icons/store';
 import { memo, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ScrollViewProps } from 'react-native';
-import { useAndroidBack } from '../../hooks/useAndroidBack';
-import type { useNearbyStores } from '../../hooks/useNearbyStores';
-import { useTown } from '../../hooks/useTown';
+import { useAndroidBack } from '../../hooks/shared/useAndroidBack';
+import type { useNearbyStores } from '../../hooks/customer/useNearbyStores';
+import { useTown } from '../../hooks/shared/useTown';
 import { useIsOnline } from '../../state/link';
 import { space } from '../../theme';
 import {
@@ -19,7 +19,7 @@ import {
   usePullToRefresh,
   Wordmark,
 } from '../shared';
-import { CAPSULE_CLEARANCE } from './BasketCapsule';
+import { CAPSULE_CLEARANCE } from './CartPill';
 import { CategoryTiles } from './CategoryTiles';
 import { NoLocation } from './NoLocation';
 import { StoreCard } from './StoreCard';

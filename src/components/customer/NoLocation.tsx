@@ -1,8 +1,8 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
-import { useOrigin } from '../../hooks/useOrigin';
-import { phone } from '../../services/core/phone';
+import { useOrigin } from '../../hooks/customer/useOrigin';
+import { getPorts } from '../../services/core/ports';
 import { Button, EmptyState } from '../shared';
 
 /** Home for someone with neither an address nor a location. */
@@ -13,7 +13,7 @@ export function NoLocation({ onTypeAddress }: { onTypeAddress: () => void }) {
   async function tryAgain() {
     const { data } = await locate();
     if (trouble === 'blocked' && data?.trouble === 'blocked') {
-      await phone().device.openSettings();
+      await getPorts().device.openSettings();
     }
   }
 

@@ -3,10 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOrderAgain } from '../../hooks/useOrderAgain';
+import { useOrderAgain } from '../../hooks/customer/useOrderAgain';
 import { useIsOnline } from '../../state/link';
 import { Button } from '../shared';
-import { ClearBasketDialog } from './ClearBasketDialog';
+import { ClearCartDialog } from './ClearCartDialog';
 
 type Look = Pick<ComponentProps<typeof Button>, 'variant' | 'compact' | 'style'>;
 
@@ -14,7 +14,7 @@ export function OrderAgainButton({ order, ...look }: { order: Order } & Look) {
   const { t } = useTranslation('shopping');
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const { start, isPending, question } = useOrderAgain(order, () => navigation.navigate('Basket'));
+  const { start, isPending, question } = useOrderAgain(order, () => navigation.navigate('Cart'));
   return (
     <>
       <Button
@@ -25,7 +25,7 @@ export function OrderAgainButton({ order, ...look }: { order: Order } & Look) {
         disabled={!isOnline}
         onPress={start}
       />
-      <ClearBasketDialog {...question} />
+      <ClearCartDialog {...question} />
     </>
   );
 }

@@ -3,7 +3,7 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useTown } from '../../hooks/useTown';
+import { useTown } from '../../hooks/shared/useTown';
 import { AppText, ChoiceCard, Column, Row } from '../shared';
 
 interface PaymentMethodsProps {

@@ -2,7 +2,7 @@ import { formatPesosShort, limits, type Product, type StoreCategory } from '@hua
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { takeOneOut, useQuantityInBasket } from '../../state/basket';
+import { takeOneOut, useQuantityInCart } from '../../state/cart';
 import { size, space } from '../../theme';
 import { AddControl, AppText, Card, Column, Picture, Row, Tag, Tappable } from '../shared';
 
@@ -24,7 +24,7 @@ export const ProductTile = memo(function ProductTileBody({
 }: ProductTileProps) {
   const { t } = useTranslation('shopping');
   const { id, name, description, available } = product;
-  const quantity = useQuantityInBasket(id);
+  const quantity = useQuantityInCart(id);
   const price = formatPesosShort(product.priceCents);
   const color = available ? 'ink' : 'muted';
 

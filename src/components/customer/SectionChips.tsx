@@ -3,7 +3,7 @@ import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
-import type { SectionStart } from '../../utils/shelves';
+import type { SectionStart } from '../../services/customer/shelves';
 import { Chip } from '../shared';
 
 export const SECTION_CHIPS_HEIGHT = 56;

@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
-import { PRODUCTS_PER_ROW, type ShelfRow } from '../../utils/shelves';
+import { PRODUCTS_PER_ROW, type ShelfRow } from '../../services/customer/shelves';
 import { AppText, Column, Skeleton } from '../shared';
 import { ProductTile } from './ProductTile';
 

@@ -4,7 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useOpeningWords } from '../../hooks/useOpeningWords';
+import { useOpeningWords } from '../../hooks/shared/useOpeningWords';
 import { palette, radius, size, space } from '../../theme';
 import { formatDistance } from '../../utils/distance';
 import { AppText, Card, Column, ListRow, Picture, Row, Rule, Tappable } from '../shared';

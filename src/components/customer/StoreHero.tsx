@@ -5,7 +5,7 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useOpeningWords } from '../../hooks/useOpeningWords';
+import { useOpeningWords } from '../../hooks/shared/useOpeningWords';
 import { palette, radius, size, space } from '../../theme';
 import { AppText, Banner, Column, Picture, Row, Tappable, Well } from '../shared';
 import { HoursSheet } from './HoursSheet';

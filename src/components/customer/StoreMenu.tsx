@@ -6,13 +6,13 @@ import { memo, useCallback, useDeferredValue, useEffect, useMemo, useState } fro
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAndroidBack } from '../../hooks/useAndroidBack';
-import { useSectionScroll } from '../../hooks/useSectionScroll';
-import type { useStorefront } from '../../hooks/useStorefront';
+import { useAndroidBack } from '../../hooks/shared/useAndroidBack';
+import { useSectionScroll } from '../../hooks/customer/useSectionScroll';
+import type { useStorefront } from '../../hooks/customer/useStorefront';
 import { palette } from '../../theme';
-import { shelve, type ShelfRow } from '../../utils/shelves';
+import { shelve, type ShelfRow } from '../../services/customer/shelves';
 import { EmptyState, QueryView, Screen, usePullToRefresh } from '../shared';
-import { BasketCapsule, CAPSULE_CLEARANCE } from './BasketCapsule';
+import { CartPill, CAPSULE_CLEARANCE } from './CartPill';
 import { SECTION_CHIPS_HEIGHT, SectionChips } from './SectionChips';
 import { ShelfRowView, ShelvesSkeleton } from './ShelfRowView';
 import { StoreHero } from './StoreHero';
@@ -72,7 +72,7 @@ export const StoreMenu = memo(function StoreMenuBody({
       scroll={false}
       offlineBanner={false}
       statusBar={store.coverUrl && !isPinned && !isSearching ? 'light' : 'dark'}
-      overlay={<BasketCapsule lift={bottom} />}
+      overlay={<CartPill lift={bottom} />}
     >
       <StoreTopBar
         name={store.name}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { phone } from '../../services/core/phone';
+import { getPorts } from '../../services/core/ports';
 import { depth, radius, size, space } from '../../theme';
 import { AppText, BackButton, Button, IconButton, OfflineBanner, Row, SearchBox } from '../shared';
 
@@ -23,7 +23,7 @@ interface StoreTopBarProps {
 export function StoreTopBar({ name, isSolid, search, onSearch, children }: StoreTopBarProps) {
   const { t } = useTranslation(['shopping', 'common']);
   const { top } = useSafeAreaInsets();
-  const { Frost } = phone().surfaces;
+  const { Frost } = getPorts().surfaces;
 
   return (
     <View style={[styles.bar, search === undefined && styles.floating]}>

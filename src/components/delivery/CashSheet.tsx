@@ -1,7 +1,7 @@
 import { cashFaultOf, formatPesos, limits, refusalMessage, type Order } from '@huacal/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLanguage } from '../../hooks/useLanguage';
+import { useLanguage } from '../../hooks/shared/useLanguage';
 import type { Handoff } from '../../state/delivery';
 import { CashWell } from '../order';
 import { Banner, Button, Field, PesoField, Sheet } from '../shared';

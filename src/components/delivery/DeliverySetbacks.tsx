@@ -4,9 +4,9 @@ import DoorClosed from 'lucide-react-native/icons/door-closed';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOrderStep } from '../../hooks/useOrderStep';
-import { useTown } from '../../hooks/useTown';
-import { useTownTime } from '../../hooks/useTownTime';
+import { useOrderStep } from '../../hooks/orders/useOrderStep';
+import { useTown } from '../../hooks/shared/useTown';
+import { useTownTime } from '../../hooks/shared/useTownTime';
 import { openTab } from '../../navigation/shortcuts';
 import { Banner, Button, Dialog } from '../shared';
 

@@ -1,6 +1,6 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
-import { useLocationPermission } from '../../hooks/useDriverLocation';
+import { useLocationPermission } from '../../hooks/driver/useDriverLocation';
 import { Banner } from '../shared';
 
 /**

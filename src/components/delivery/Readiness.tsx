@@ -1,6 +1,6 @@
 import type { Order } from '@huacal/contract';
 import { useTranslation } from 'react-i18next';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../hooks/shared/useNow';
 import { AppText } from '../shared';
 
 export function Readiness({ status, promisedAt }: Pick<Order, 'status' | 'promisedAt'>) {

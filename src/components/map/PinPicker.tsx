@@ -3,9 +3,9 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useLocateMe } from '../../hooks/useLocateMe';
-import { useTown } from '../../hooks/useTown';
-import { phone } from '../../services/core/phone';
+import { useLocateMe } from '../../hooks/map/useLocateMe';
+import { useTown } from '../../hooks/shared/useTown';
+import { getPorts } from '../../services/core/ports';
 import { depth, palette, radius, size as sizes, space } from '../../theme';
 import { viewpointAt } from '../../utils/viewpoint';
 import { AppText, Banner, Tappable } from '../shared';
@@ -40,7 +40,7 @@ function PinnedMap(props: PinPickerProps & { size: MapSize }) {
   const { value, onChange, kind = 'customer', bottom = 0, size } = props;
   const { t } = useTranslation(['map', 'common']);
   const { box, center } = useTown();
-  const { MapSurface } = phone();
+  const { MapSurface } = getPorts();
   const [viewpoint, setViewpoint] = useState(() =>
     viewpointAt(value ?? center, value ? DOOR_ZOOM : TOWN_ZOOM, size),
   );

@@ -3,10 +3,10 @@ import Scan from 'lucide-react-native/icons/scan';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { useGlide } from '../../hooks/useGlide';
-import { useTown } from '../../hooks/useTown';
+import { useGlide } from '../../hooks/map/useGlide';
+import { useTown } from '../../hooks/shared/useTown';
 import type { MapParts, Viewpoint } from '../../ports/map';
-import { phone } from '../../services/core/phone';
+import { getPorts } from '../../services/core/ports';
 import { palette, space } from '../../theme';
 import { fitViewpoint, follow } from '../../utils/viewpoint';
 import { IconButton } from '../shared';
@@ -48,7 +48,7 @@ function FollowingMap(props: TownMapProps & MapSize) {
   const { top = 0, bottom = 0 } = props.padding ?? {};
   const { t } = useTranslation('map');
   const { box, center } = useTown();
-  const { MapSurface } = phone();
+  const { MapSurface } = getPorts();
 
   const points = useMemo(() => {
     const all =

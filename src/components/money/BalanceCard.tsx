@@ -1,7 +1,7 @@
 import { formatPesos, type Movement } from '@huacal/contract';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { useTranslation } from 'react-i18next';
-import { useTownTime } from '../../hooks/useTownTime';
+import { useTownTime } from '../../hooks/shared/useTownTime';
 import { balanceWord } from '../../services/money/statement';
 import { AppText, Card, Column, IconDisc, Row, Rule } from '../shared';
 import { Headline } from './Headline';

@@ -2,7 +2,7 @@ import type { SavedCard } from '@huacal/contract';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { useOpenCardPage, useSavedCard } from '../../hooks/useSavedCard';
+import { useOpenCardPage, useSavedCard } from '../../hooks/money/useSavedCard';
 import { messageOf } from '../../services/core/ApiError';
 import { useIsOnline } from '../../state/link';
 import { size } from '../../theme';

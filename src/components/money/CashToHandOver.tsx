@@ -1,7 +1,7 @@
 import { formatPesos, formatPesosShort, type Holding, type Standing } from '@huacal/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTown } from '../../hooks/useTown';
+import { useTown } from '../../hooks/shared/useTown';
 import { useIsOnline } from '../../state/link';
 import { AppText, Banner, Button, Row, Tag } from '../shared';
 import { CashCard, CashSlip } from './CashCard';

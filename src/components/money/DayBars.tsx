@@ -7,7 +7,7 @@ import {
 } from '@huacal/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useLanguage } from '../../hooks/useLanguage';
+import { useLanguage } from '../../hooks/shared/useLanguage';
 import { palette, radius, space } from '../../theme';
 import { AppText, Column, Row } from '../shared';
 

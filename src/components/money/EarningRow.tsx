@@ -1,6 +1,6 @@
 import { formatPesosShort, type Earning } from '@huacal/contract';
 import { useTranslation } from 'react-i18next';
-import { useTownTime } from '../../hooks/useTownTime';
+import { useTownTime } from '../../hooks/shared/useTownTime';
 import { formatWorked } from '../../services/money/statement';
 import { PaymentTag } from '../order';
 import { AppText, Card, CodeTicket, Column, Row } from '../shared';

@@ -1,7 +1,7 @@
 import { formatPesos } from '@huacal/contract';
 import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
-import type { HandoverForm } from '../../hooks/useHandovers';
+import type { HandoverForm } from '../../hooks/money/useHandovers';
 import { messageOf } from '../../services/core/ApiError';
 import { useIsOnline } from '../../state/link';
 import {

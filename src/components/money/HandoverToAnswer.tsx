@@ -3,8 +3,8 @@ import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useHandoverAnswer } from '../../hooks/useHandovers';
-import { useTownTime } from '../../hooks/useTownTime';
+import { useHandoverAnswer } from '../../hooks/money/useHandovers';
+import { useTownTime } from '../../hooks/shared/useTownTime';
 import { messageOf } from '../../services/core/ApiError';
 import { useIsOnline } from '../../state/link';
 import {

@@ -2,7 +2,7 @@ import { spanOf, type BusinessDay, type Period } from '@huacal/contract';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
-import { useLanguage } from '../../hooks/useLanguage';
+import { useLanguage } from '../../hooks/shared/useLanguage';
 import { formatSpan } from '../../services/money/statement';
 import { AppText, Column, IconButton, Row } from '../shared';
 

@@ -9,7 +9,7 @@ import {
 } from '@huacal/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useLanguage } from '../../hooks/useLanguage';
+import { useLanguage } from '../../hooks/shared/useLanguage';
 import { palette, radius, space, tones } from '../../theme';
 import { AmountRow, AppText, Card, Column, Row, Rule } from '../shared';
 import { DayBars } from './DayBars';

@@ -3,7 +3,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useUnreadCount } from '../../hooks/useChat';
+import { useUnreadCount } from '../../hooks/orders/useChat';
 import { palette, radius, size, space } from '../../theme';
 import { AppText, Row, Tappable } from '../shared';
 

@@ -1,6 +1,6 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
-import { phone } from '../../services/core/phone';
+import { getPorts } from '../../services/core/ports';
 import { usePushPermission } from '../../state/notices';
 import { Banner } from '../shared';
 
@@ -13,7 +13,7 @@ export function NotificationsOffBanner() {
       icon={BellOff}
       title={t('refused.title')}
       message={t('refused.message')}
-      action={{ label: t('common:openSettings'), onPress: () => phone().device.openSettings() }}
+      action={{ label: t('common:openSettings'), onPress: () => getPorts().device.openSettings() }}
     />
   ) : null;
 }

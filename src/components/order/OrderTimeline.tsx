@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useTownTime } from '../../hooks/useTownTime';
+import { useTownTime } from '../../hooks/shared/useTownTime';
 import { palette, radius, size, space } from '../../theme';
 import { AppText, Row } from '../shared';
 

@@ -1,7 +1,7 @@
 export { BillWell } from './BillWell';
 export { CashWell } from './CashWell';
 export { ChatButton } from './ChatButton';
-export { KitchenCancellations } from './KitchenCancellations';
+export { StoreCancellations } from './StoreCancellations';
 export { NotificationsOffBanner } from './NotificationsOffBanner';
 export { OrderCard } from './OrderCard';
 export { OrderLines } from './OrderLines';

@@ -11,8 +11,8 @@ import Flag from 'lucide-react-native/icons/flag';
 import { memo, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useLanguage } from '../../hooks/useLanguage';
-import { useOrderStep } from '../../hooks/useOrderStep';
+import { useLanguage } from '../../hooks/shared/useLanguage';
+import { useOrderStep } from '../../hooks/orders/useOrderStep';
 import { AppText, Banner, Button, Chip, ChipRow, FieldError, FormField, Sheet } from '../shared';
 
 /** The way to put an order before the operator, and the sign that someone has. */

@@ -4,7 +4,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { phone } from '../../services/core/phone';
+import { getPorts } from '../../services/core/ports';
 import { palette, size, space } from '../../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -53,7 +53,7 @@ export const GlassHeader = memo(function GlassHeaderBody({
   back = true,
 }: GlassHeaderProps) {
   const { top } = useSafeAreaInsets();
-  const { Frost } = phone().surfaces;
+  const { Frost } = getPorts().surfaces;
   return (
     <View style={[styles.glass, { paddingTop: top }]}>
       <Frost blur={20} />

@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import { memo, useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { categoryPictures } from '../../assets/categories';
-import { phone } from '../../services/core/phone';
+import { getPorts } from '../../services/core/ports';
 import { useIsOnline } from '../../state/link';
 import { palette, pastels, radius } from '../../theme';
 
@@ -24,7 +24,7 @@ function addressOf(path: string, thumbnail?: boolean): string {
   if (!path.startsWith('/')) {
     return path;
   }
-  return phone().network.apiUrl + (thumbnail ? thumbnailOf(path) : path);
+  return getPorts().network.apiUrl + (thumbnail ? thumbnailOf(path) : path);
 }
 
 /** A cached photo. One that is missing or fails shows its category's picture on a pastel. */

@@ -12,7 +12,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsKeyboardUp } from '../../hooks/useIsKeyboardUp';
+import { useIsKeyboardUp } from '../../hooks/shared/useIsKeyboardUp';
 import { useIsOnline } from '../../state/link';
 import { depth, palette, space } from '../../theme';
 import { OfflineBanner } from './Banner';

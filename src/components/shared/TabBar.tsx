@@ -6,7 +6,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { phone } from '../../services/core/phone';
+import { getPorts } from '../../services/core/ports';
 import { useTabBar } from '../../state/tabBar';
 import { motion, palette, radius, size, space } from '../../theme';
 import { AppText } from './AppText';
@@ -22,7 +22,7 @@ export const tabIcon =
 
 /** The frosted bar that floats over a tab's content. It reads `title`, `tabBarIcon` and `tabBarBadge`. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
-  const { Frost } = phone().surfaces;
+  const { Frost } = getPorts().surfaces;
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const isTucked = useTabBar(bar => bar.isTucked);
   const drop = isTucked ? size.tabBar + insets.bottom + space.sm : 0;

@@ -5,7 +5,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { phone } from '../../services/core/phone';
+import { getPorts } from '../../services/core/ports';
 import { motion, size } from '../../theme';
 
 interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -30,7 +30,7 @@ export function Tappable({
 }: TappableProps) {
   const press = () => {
     if (haptic) {
-      phone().device.haptic('tap');
+      getPorts().device.haptic('tap');
     }
     onPress?.();
   };

@@ -1,12 +1,12 @@
 import { straightMeters, type LiveRoute, type Order } from '@huacal/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useLiveRoute } from '../../hooks/useLiveRoute';
-import { useNow } from '../../hooks/useNow';
-import { useTownTime } from '../../hooks/useTownTime';
+import { useLiveRoute } from '../../hooks/orders/useLiveRoute';
+import { useNow } from '../../hooks/shared/useNow';
+import { useTownTime } from '../../hooks/shared/useTownTime';
 import { useIsOnline } from '../../state/link';
 import { space } from '../../theme';
-import { atTime, outlookOf, stalenessOf, type Outlook } from '../../utils/arrival';
+import { atTime, estimateEta, stalenessOf, type EtaEstimate } from '../../services/orders/eta';
 import { formatDistance } from '../../utils/distance';
 import { AppText, Card, Column, Row, Tag } from '../shared';
 
@@ -16,7 +16,7 @@ export function ArrivalCard({ order }: { order: Order }) {
   const { t } = useTranslation('tracking');
   const route = useLiveRoute(order.id);
   const now = useNow(5_000);
-  const outlook = outlookOf(order, route, now);
+  const outlook = estimateEta(order, route, now);
 
   return (
     <Card role="group" aria-label={t('eta.label')} style={styles.card}>
@@ -33,7 +33,7 @@ export function ArrivalCard({ order }: { order: Order }) {
   );
 }
 
-function Countdown({ outlook }: { outlook: Outlook }) {
+function Countdown({ outlook }: { outlook: EtaEstimate }) {
   const { t } = useTranslation('tracking');
   const townTime = useTownTime();
   return (

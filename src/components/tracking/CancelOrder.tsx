@@ -1,7 +1,7 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOrderStep } from '../../hooks/useOrderStep';
+import { useOrderStep } from '../../hooks/orders/useOrderStep';
 import { Button, Dialog } from '../shared';
 
 export function CancelOrder({ orderId }: { orderId: string }) {

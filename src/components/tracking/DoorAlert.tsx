@@ -1,8 +1,8 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useTranslation } from 'react-i18next';
-import { useOrderStep } from '../../hooks/useOrderStep';
-import { useTownTime } from '../../hooks/useTownTime';
-import { atTime } from '../../utils/arrival';
+import { useOrderStep } from '../../hooks/orders/useOrderStep';
+import { useTownTime } from '../../hooks/shared/useTownTime';
+import { atTime } from '../../services/orders/eta';
 import { Banner, Button } from '../shared';
 
 /** The driver reported nobody at the door, and the order is cancelled unless the customer answers. */

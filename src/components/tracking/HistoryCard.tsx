@@ -4,7 +4,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useTownTime } from '../../hooks/useTownTime';
+import { useTownTime } from '../../hooks/shared/useTownTime';
 import { OrderCard, StatusTag } from '../order';
 import { AppText, Button, Column, Picture, Row, Rule } from '../shared';
 import { DoorAlert } from './DoorAlert';

@@ -4,10 +4,10 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import { useTranslation } from 'react-i18next';
-import { useOutcome } from '../../hooks/useOutcome';
-import { useTownTime } from '../../hooks/useTownTime';
+import { useOutcome } from '../../hooks/customer/useOutcome';
+import { useTownTime } from '../../hooks/shared/useTownTime';
 import { tones, type Tone } from '../../theme';
-import { atTime } from '../../utils/arrival';
+import { atTime } from '../../services/orders/eta';
 import { AppText, Card, Column, IconDisc, Row } from '../shared';
 
 interface StandingCardProps {

@@ -1,7 +1,7 @@
 import { decodeLine, isOpenOrder, type EncodedLine, type Order } from '@huacal/contract';
 import { useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useLiveRoute } from '../../hooks/useLiveRoute';
+import { useLiveRoute } from '../../hooks/orders/useLiveRoute';
 import { radius, space } from '../../theme';
 import { TownMap } from '../map';
 import { ArrivalCard } from './ArrivalCard';

@@ -5,7 +5,7 @@ import { CodeCells } from '../../components/auth/CodeCells';
 import { ResendCode } from '../../components/auth/ResendCode';
 import { SignInFrame } from '../../components/auth/SignInFrame';
 import { AppText, BackButton, Button, Column } from '../../components/shared';
-import { useCodeEntry } from '../../hooks/useCodeEntry';
+import { useCodeEntry } from '../../hooks/auth/useCodeEntry';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>) {

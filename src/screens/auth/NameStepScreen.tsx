@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ProfileFields } from '../../components/account/ProfileFields';
 import { SignInFrame } from '../../components/auth/SignInFrame';
 import { AppText, Button, Column } from '../../components/shared';
-import { useProfileForm } from '../../hooks/useProfileForm';
-import { useSignOut } from '../../hooks/useSignOut';
+import { useProfileForm } from '../../hooks/account/useProfileForm';
+import { useSignOut } from '../../hooks/auth/useSignOut';
 
 export function NameStepScreen() {
   const { t } = useTranslation(['signIn', 'common']);

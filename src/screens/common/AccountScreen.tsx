@@ -12,7 +12,7 @@ import { RowGroup } from '../../components/account/RowGroup';
 import { SignOutButton } from '../../components/account/SignOutButton';
 import { AccountBand } from '../../components/account/AccountBand';
 import { ListRow, RuledHeading, Screen, Wordmark } from '../../components/shared';
-import { useResident } from '../../hooks/useResident';
+import { useResident } from '../../hooks/account/useResident';
 import type { ScreenProps } from '../../navigation/routes';
 import { refreshMe } from '../../services/auth/account.service';
 

@@ -14,9 +14,9 @@ import {
   QueryView,
   Screen,
 } from '../../components/shared';
-import { useThread } from '../../hooks/useChat';
-import { useMe } from '../../hooks/useMe';
-import { useOrder } from '../../hooks/useOrders';
+import { useThread } from '../../hooks/orders/useChat';
+import { useMe } from '../../hooks/account/useMe';
+import { useOrder } from '../../hooks/orders/useOrders';
 import type { ScreenProps } from '../../navigation/routes';
 
 const othersOn = (order: Order): string =>

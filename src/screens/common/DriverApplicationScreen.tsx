@@ -18,7 +18,7 @@ import {
   RuledHeading,
   Screen,
 } from '../../components/shared';
-import { useDriverApplication } from '../../hooks/useDriverApplication';
+import { useDriverApplication } from '../../hooks/driver/useDriverApplication';
 
 const ICONS = { bike: Bike, motorbike: Motorbike, car: Car };
 

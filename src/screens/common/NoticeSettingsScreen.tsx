@@ -7,10 +7,10 @@ import { StyleSheet } from 'react-native';
 import { RowGroup } from '../../components/account/RowGroup';
 import { NotificationsOffBanner } from '../../components/order';
 import { Banner, GlassHeader, ListRow, Screen, ToggleRow } from '../../components/shared';
-import { useMe } from '../../hooks/useMe';
-import { useNoticeSettings } from '../../hooks/useNoticeSettings';
+import { useMe } from '../../hooks/account/useMe';
+import { useNotificationSettings } from '../../hooks/account/useNotificationSettings';
 import { messageOf } from '../../services/core/ApiError';
-import { phone } from '../../services/core/phone';
+import { getPorts } from '../../services/core/ports';
 import { useIsOnline } from '../../state/link';
 import { space } from '../../theme';
 
@@ -24,7 +24,7 @@ export function NoticeSettingsScreen() {
   const { t } = useTranslation('account');
   const me = useMe();
   const isOnline = useIsOnline();
-  const { settings, change, failure } = useNoticeSettings();
+  const { settings, change, failure } = useNotificationSettings();
 
   return (
     <Screen header={<GlassHeader title={t('notices.title')} />}>
@@ -50,7 +50,7 @@ export function NoticeSettingsScreen() {
           icon={Volume2}
           label={t('notices.system')}
           detail={t('notices.systemDetail')}
-          onPress={() => phone().device.openSettings()}
+          onPress={() => getPorts().device.openSettings()}
         />
       </RowGroup>
     </Screen>

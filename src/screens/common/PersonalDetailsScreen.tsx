@@ -3,8 +3,8 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { ProfileFields } from '../../components/account/ProfileFields';
 import { Banner, Button, DiscardGuard, GlassHeader, Screen } from '../../components/shared';
-import { useMe } from '../../hooks/useMe';
-import { useProfileForm } from '../../hooks/useProfileForm';
+import { useMe } from '../../hooks/account/useMe';
+import { useProfileForm } from '../../hooks/account/useProfileForm';
 import type { ScreenProps } from '../../navigation/routes';
 import { showToast } from '../../state/toasts';
 

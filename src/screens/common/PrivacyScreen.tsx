@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, Column, GlassHeader, QueryView, Screen, Skeleton } from '../../components/shared';
-import { usePrivacyNotice } from '../../hooks/usePrivacyNotice';
+import { usePrivacyNotice } from '../../hooks/account/usePrivacyNotice';
 import { space } from '../../theme';
 
 function NoticeSkeleton() {

@@ -22,8 +22,8 @@ import {
   Screen,
   SkeletonList,
 } from '../../components/shared';
-import { useOpenCardPage, useRemoveCard, useSavedCard } from '../../hooks/useSavedCard';
-import { useTown } from '../../hooks/useTown';
+import { useOpenCardPage, useRemoveCard, useSavedCard } from '../../hooks/money/useSavedCard';
+import { useTown } from '../../hooks/shared/useTown';
 import { messageOf } from '../../services/core/ApiError';
 import { useIsOnline } from '../../state/link';
 import { showToast } from '../../state/toasts';

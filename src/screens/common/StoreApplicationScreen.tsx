@@ -5,7 +5,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { ApplicationOutcome, SendApplication } from '../../components/account/ApplicationOutcome';
-import { StoreFields } from '../../components/merchant/settings/StoreFields';
+import { StoreFields } from '../../components/store/settings/StoreFields';
 import {
   AppText,
   Button,
@@ -14,10 +14,10 @@ import {
   QueryView,
   Screen,
 } from '../../components/shared';
-import { useMe } from '../../hooks/useMe';
-import { useOwnStore } from '../../hooks/useOwnStore';
-import { useStoreApplication } from '../../hooks/useStoreForm';
-import { useTown } from '../../hooks/useTown';
+import { useMe } from '../../hooks/account/useMe';
+import { useOwnStore } from '../../hooks/store/useOwnStore';
+import { useStoreApplication } from '../../hooks/store/useStoreForm';
+import { useTown } from '../../hooks/shared/useTown';
 import type { ScreenProps } from '../../navigation/routes';
 
 function ApplicationForm({ refused }: { refused?: OwnStore }) {

@@ -14,7 +14,11 @@ import {
   QueryView,
   Screen,
 } from '../../components/shared';
-import { useAddresses, useAddressRemoval, useChosenAddress } from '../../hooks/useAddresses';
+import {
+  useAddresses,
+  useAddressRemoval,
+  useChosenAddress,
+} from '../../hooks/customer/useAddresses';
 import type { ScreenProps } from '../../navigation/routes';
 import { chooseAddress } from '../../state/addressChoice';
 import { showToast } from '../../state/toasts';

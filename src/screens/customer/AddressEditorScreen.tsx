@@ -10,9 +10,9 @@ import {
   GlassHeader,
   Screen,
 } from '../../components/shared';
-import { useAddresses } from '../../hooks/useAddresses';
-import { useAddressForm } from '../../hooks/useAddressForm';
-import { useIsKeyboardUp } from '../../hooks/useIsKeyboardUp';
+import { useAddresses } from '../../hooks/customer/useAddresses';
+import { useAddressForm } from '../../hooks/customer/useAddressForm';
+import { useIsKeyboardUp } from '../../hooks/shared/useIsKeyboardUp';
 import type { ScreenProps } from '../../navigation/routes';
 import { chooseAddress } from '../../state/addressChoice';
 import { useIsOnline } from '../../state/link';

@@ -3,25 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 import { CashPayment } from '../../components/customer/CashPayment';
 import { CheckoutFooter } from '../../components/customer/CheckoutFooter';
-import { EmptyBasket } from '../../components/customer/EmptyBasket';
+import { EmptyCart } from '../../components/customer/EmptyCart';
 import { PaymentMethods } from '../../components/customer/PaymentMethods';
 import { TipChoice } from '../../components/customer/TipChoice';
 import { CardOnFile } from '../../components/money/CardOnFile';
 import { BillWell } from '../../components/order';
 import { GlassHeader, Screen } from '../../components/shared';
-import { useCheckout } from '../../hooks/useCheckout';
-import { useBasket } from '../../state/basket';
+import { useCheckout } from '../../hooks/customer/useCheckout';
+import { useCart } from '../../state/cart';
 import { space } from '../../theme';
-import { countOf, type Basket } from '../../utils/basket';
+import { countOf, type Cart } from '../../services/customer/cart';
 
 export function ConfirmOrderScreen() {
-  const basket = useBasket();
-  return basket ? <OrderForm basket={basket} /> : <EmptyBasket />;
+  const cart = useCart();
+  return cart ? <OrderForm cart={cart} /> : <EmptyCart />;
 }
 
-function OrderForm({ basket }: { basket: Basket }) {
+function OrderForm({ cart }: { cart: Cart }) {
   const { t } = useTranslation('shopping');
-  const checkout = useCheckout(basket);
+  const checkout = useCheckout(cart);
   const { choices, choose, bill, acceptsCard } = checkout;
   const fields = { payWith: useRef<TextInput>(null), tip: useRef<TextInput>(null) };
 
@@ -35,7 +35,7 @@ function OrderForm({ basket }: { basket: Basket }) {
   return (
     <Screen
       ground="white"
-      header={<GlassHeader title={t('checkout.title')} subtitle={basket.store.name} />}
+      header={<GlassHeader title={t('checkout.title')} subtitle={cart.store.name} />}
       footer={<CheckoutFooter checkout={checkout} onPlace={place} />}
       contentStyle={styles.form}
     >
@@ -60,7 +60,7 @@ function OrderForm({ basket }: { basket: Basket }) {
         error={checkout.tipError}
         fieldRef={fields.tip}
       />
-      <BillWell bill={bill} itemCount={countOf(basket.lines)} />
+      <BillWell bill={bill} itemCount={countOf(cart.lines)} />
     </Screen>
   );
 }

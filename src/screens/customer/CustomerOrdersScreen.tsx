@@ -15,7 +15,7 @@ import {
   usePullToRefresh,
 } from '../../components/shared';
 import { HistoryCard } from '../../components/tracking/HistoryCard';
-import { useOpenOrders, usePastOrders } from '../../hooks/useOrders';
+import { useOpenOrders, usePastOrders } from '../../hooks/orders/useOrders';
 import type { ScreenProps } from '../../navigation/routes';
 import { messageOf } from '../../services/core/ApiError';
 import { space } from '../../theme';

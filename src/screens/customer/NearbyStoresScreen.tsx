@@ -3,14 +3,14 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BasketCapsule } from '../../components/customer/BasketCapsule';
+import { CartPill } from '../../components/customer/CartPill';
 import { FOLD_SCROLL, HomeBand } from '../../components/customer/HomeBand';
 import { NearbyStoreList } from '../../components/customer/NearbyStoreList';
 import { Screen, useBottomInset } from '../../components/shared';
-import { useHomeScroll } from '../../hooks/useHomeScroll';
-import { useNearbyStores } from '../../hooks/useNearbyStores';
-import { useOrigin } from '../../hooks/useOrigin';
-import { useLostAnswerWatch } from '../../hooks/usePlacing';
+import { useHomeScroll } from '../../hooks/customer/useHomeScroll';
+import { useNearbyStores } from '../../hooks/customer/useNearbyStores';
+import { useOrigin } from '../../hooks/customer/useOrigin';
+import { useLostAnswerWatch } from '../../hooks/customer/usePlacing';
 import type { ScreenProps } from '../../navigation/routes';
 import { useTabBar } from '../../state/tabBar';
 
@@ -50,7 +50,7 @@ export function NearbyStoresScreen({ navigation }: ScreenProps<'NearbyStores'>) 
       scroll={false}
       offlineBanner={false}
       statusBar={isFolded ? 'dark' : 'light'}
-      overlay={<BasketCapsule lift={isTucked ? bottom : tabBarHeight} />}
+      overlay={<CartPill lift={isTucked ? bottom : tabBarHeight} />}
     >
       <HomeBand
         title={address ? t('home.deliverTo', { label: address.label }) : t('home.whereTo')}

@@ -9,8 +9,8 @@ import { OrderContact } from '../../components/tracking/OrderContact';
 import { OrderRating } from '../../components/tracking/OrderRating';
 import { OrderStops } from '../../components/tracking/OrderStops';
 import { OutcomeCard } from '../../components/tracking/StandingCard';
-import { useOrder } from '../../hooks/useOrders';
-import { useShareReceipt } from '../../hooks/useShareReceipt';
+import { useOrder } from '../../hooks/orders/useOrders';
+import { useShareReceipt } from '../../hooks/customer/useShareReceipt';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {

@@ -1,14 +1,14 @@
 import type { Product } from '@huacal/contract';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ClearBasketDialog } from '../../components/customer/ClearBasketDialog';
+import { ClearCartDialog } from '../../components/customer/ClearCartDialog';
 import { ItemSheet } from '../../components/customer/ItemSheet';
 import { StoreMenu, type LoadedStorefront } from '../../components/customer/StoreMenu';
 import { DeferredContent, GlassHeader, QueryView, Screen } from '../../components/shared';
-import { useBasketFiller } from '../../hooks/useBasketFiller';
-import { useStorefront } from '../../hooks/useStorefront';
+import { useCartFiller } from '../../hooks/customer/useCartFiller';
+import { useStorefront } from '../../hooks/customer/useStorefront';
 import type { ScreenProps } from '../../navigation/routes';
-import { lineOf } from '../../utils/basket';
+import { lineOf } from '../../services/customer/cart';
 
 export function StoreMenuScreen({ route: { params } }: ScreenProps<'StoreMenu'>) {
   const { t } = useTranslation('shopping');
@@ -39,7 +39,7 @@ interface StorefrontProps extends LoadedStorefront {
 function Storefront({ initialProductId, ...storefront }: StorefrontProps) {
   const { store, menu } = storefront;
   const sections = menu.data?.sections;
-  const { fill, question } = useBasketFiller();
+  const { fill, question } = useCartFiller();
 
   // `openCount` is the sheet's key, so its state resets each time it opens.
   const [sheet, setSheet] = useState({ productId: initialProductId, visible: true, openCount: 0 });
@@ -74,7 +74,7 @@ function Storefront({ initialProductId, ...storefront }: StorefrontProps) {
             onClose={() => setSheet(shown => ({ ...shown, visible: false }))}
           />
         )}
-        <ClearBasketDialog {...question} />
+        <ClearCartDialog {...question} />
       </DeferredContent>
     </>
   );

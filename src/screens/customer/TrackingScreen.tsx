@@ -28,7 +28,7 @@ import { OrderContact } from '../../components/tracking/OrderContact';
 import { OrderRating } from '../../components/tracking/OrderRating';
 import { OrderStops } from '../../components/tracking/OrderStops';
 import { TrackingMap } from '../../components/tracking/TrackingMap';
-import { useOrder } from '../../hooks/useOrders';
+import { useOrder } from '../../hooks/orders/useOrders';
 import type { ScreenProps } from '../../navigation/routes';
 import { openTab } from '../../navigation/shortcuts';
 import { depth, palette, radius, space } from '../../theme';

@@ -22,9 +22,9 @@ import {
   Screen,
   SheetHandle,
 } from '../../components/shared';
-import { useActiveDelivery } from '../../hooks/useActiveDelivery';
-import { useAndroidBack } from '../../hooks/useAndroidBack';
-import { useOrder } from '../../hooks/useOrders';
+import { useActiveDelivery } from '../../hooks/driver/useActiveDelivery';
+import { useAndroidBack } from '../../hooks/shared/useAndroidBack';
+import { useOrder } from '../../hooks/orders/useOrders';
 import { openTab } from '../../navigation/shortcuts';
 import { depth, palette, radius, size, space } from '../../theme';
 

@@ -24,8 +24,8 @@ import {
   useBottomInset,
   usePullToRefresh,
 } from '../../components/shared';
-import { useEarnings, useShareStatement } from '../../hooks/useEarnings';
-import { useHandoverForm } from '../../hooks/useHandovers';
+import { useEarnings, useShareStatement } from '../../hooks/driver/useEarnings';
+import { useHandoverForm } from '../../hooks/money/useHandovers';
 import { openTab } from '../../navigation/shortcuts';
 import { space } from '../../theme';
 

@@ -21,12 +21,12 @@ import {
   Screen,
   ToggleRow,
 } from '../../components/shared';
-import { useActiveDelivery } from '../../hooks/useActiveDelivery';
-import { useEarnings } from '../../hooks/useEarnings';
-import { useMe } from '../../hooks/useMe';
-import { refreshOffers } from '../../hooks/useOffers';
-import { useShift } from '../../hooks/useShift';
-import { useTown } from '../../hooks/useTown';
+import { useActiveDelivery } from '../../hooks/driver/useActiveDelivery';
+import { useEarnings } from '../../hooks/driver/useEarnings';
+import { useMe } from '../../hooks/account/useMe';
+import { refreshOffers } from '../../hooks/driver/useOffers';
+import { useShift } from '../../hooks/driver/useShift';
+import { useTown } from '../../hooks/shared/useTown';
 import { openTab } from '../../navigation/shortcuts';
 import { useIsOnline } from '../../state/link';
 import { palette, radius, size, space } from '../../theme';

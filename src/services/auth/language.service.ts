@@ -1,15 +1,15 @@
 import { languageOf, type Language } from '@huacal/contract';
 import { translator } from '../../copy';
-import { phone } from '../core/phone';
+import { getPorts } from '../core/ports';
 import { queryClient } from '../core/queries';
 import { meQuery, updateMe } from './account.service';
 
 const STORAGE_KEY = 'language';
 
-const phoneLanguage = () => languageOf(phone().device.languageTag());
+const phoneLanguage = () => languageOf(getPorts().device.languageTag());
 
 export async function restoreLanguage(): Promise<void> {
-  const chosen = await phone().storage.getItem(STORAGE_KEY);
+  const chosen = await getPorts().storage.getItem(STORAGE_KEY);
   await translator.changeLanguage(chosen ?? phoneLanguage());
 }
 
@@ -24,7 +24,7 @@ export async function tellServerMyLanguage(): Promise<void> {
 
 /** Choosing the phone's own language goes back to following the phone. */
 export async function chooseLanguage(language: Language): Promise<void> {
-  const { storage } = phone();
+  const { storage } = getPorts();
   await translator.changeLanguage(language);
   await (language === phoneLanguage()
     ? storage.removeItem(STORAGE_KEY)

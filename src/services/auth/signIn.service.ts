@@ -3,7 +3,7 @@ import { accountStorage } from '../core/accountStorage';
 import { api } from '../core/api';
 import { restoreKeptSlices } from '../core/kept';
 import { restoreKeptQueries } from '../core/keptQueries';
-import { phone } from '../core/phone';
+import { getPorts } from '../core/ports';
 import { queryClient } from '../core/queries';
 import { beginSignIn, currentSignIn, endSignIn, loadTokens } from '../core/tokens';
 import { townQuery } from '../core/town.service';
@@ -11,7 +11,7 @@ import { meQuery } from './account.service';
 
 /** It belongs to the phone, not the account, so a saved card still works after signing in again. */
 async function deviceKey(): Promise<string> {
-  const { secrets, device } = phone();
+  const { secrets, device } = getPorts();
   const key = (await secrets.read('deviceKey')) ?? device.randomId();
   await secrets.write('deviceKey', key);
   return key;

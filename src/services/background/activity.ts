@@ -1,7 +1,7 @@
 import { meQuery } from '../auth/account.service';
 import { queryClient } from '../core/queries';
 import { driverQuery } from '../driver/driver.service';
-import { ownStoreQuery } from '../merchant/store.service';
+import { ownStoreQuery } from '../store/store.service';
 import { cachedOpenOrders } from '../orders/orderCache';
 
 export type Activity = 'delivering' | 'online' | 'store' | 'order';

@@ -2,7 +2,7 @@ import { translator } from '../../copy';
 import type { BackgroundNeed } from '../../ports/background';
 import { useBackgroundNeeds } from '../../state/background';
 import { onForeground } from '../core/foreground';
-import { phone } from '../core/phone';
+import { getPorts } from '../core/ports';
 import { getActivity, type Activity } from './activity';
 import { combineCleanups, watchCache, type Cleanup } from './cacheEffects';
 import { onLanguageChange } from './languageEvents';
@@ -18,7 +18,7 @@ const NEEDS_BY_ACTIVITY: Record<Activity, BackgroundNeed[]> = {
 const ignoreError = () => {};
 
 function releaseKeepAlive() {
-  phone().background.keepAlive([], { title: '', body: '' }).catch(ignoreError);
+  getPorts().background.keepAlive([], { title: '', body: '' }).catch(ignoreError);
 }
 
 function updateKeepAlive() {
@@ -31,7 +31,7 @@ function updateKeepAlive() {
   const needs = (activity ? NEEDS_BY_ACTIVITY[activity] : []).concat(isOnCall ? 'call' : []);
   const title = translator.t(`notices:background.${reason}.title`);
   const body = translator.t(`notices:background.${reason}.body`);
-  phone().background.keepAlive(needs, { title, body }).catch(ignoreError);
+  getPorts().background.keepAlive(needs, { title, body }).catch(ignoreError);
 }
 
 /** Keeps the process running on a locked phone while there is an activity or a call. */

@@ -3,7 +3,7 @@ import { translator } from '../../copy';
 import type { AlertText } from '../../ports/alarm';
 import { serverNow } from '../../state/link';
 import { usePushPermission } from '../../state/notices';
-import { phone } from '../core/phone';
+import { getPorts } from '../core/ports';
 import { cachedOpenOrders } from '../orders/orderCache';
 import { combineCleanups, watchCache, type Cleanup } from './cacheEffects';
 import { onLanguageChange } from './languageEvents';
@@ -32,7 +32,7 @@ export function startOrderAlarm(timeZone: string): Cleanup {
 
   function silenceAlarm() {
     clearTimeout(deadlineTimer);
-    phone().alarm.silence().catch(ignoreError);
+    getPorts().alarm.silence().catch(ignoreError);
   }
 
   function updateAlarm() {
@@ -42,7 +42,7 @@ export function startOrderAlarm(timeZone: string): Cleanup {
     }
     clearTimeout(deadlineTimer);
     deadlineTimer = setTimeout(updateAlarm, Math.min(...deadlines) - serverNow());
-    phone().alarm.ring(formatAlarmText(deadlines, timeZone)).catch(ignoreError);
+    getPorts().alarm.ring(formatAlarmText(deadlines, timeZone)).catch(ignoreError);
   }
 
   return combineCleanups(

@@ -5,13 +5,13 @@ import { listenForCalls } from '../call/call.service';
 import { forgetEndedThreads } from '../chat/chat.service';
 import { followChat } from '../chat/followChat';
 import { onServerEvent, startConnection } from '../core/connection';
-import { phone } from '../core/phone';
+import { getPorts } from '../core/ports';
 import { queryClient } from '../core/queries';
 import { townQuery } from '../core/town.service';
 import { driverQuery } from '../driver/driver.service';
 import { resendDelivery } from '../driver/finishDelivery';
 import { reportPosition } from '../driver/positionReports';
-import { ownStoreQuery } from '../merchant/store.service';
+import { ownStoreQuery } from '../store/store.service';
 import { followNotices } from '../notices/inbox';
 import { keepPushRegistered } from '../notices/registration';
 import { followOrders } from '../orders/followOrders';
@@ -63,7 +63,7 @@ const startUserTasks = (userId: string, onNoticeOpen: NoticeHandler) =>
     startDriverTasks(),
     followNotices(),
     keepPushRegistered(),
-    phone().push.onOpen(onNoticeOpen),
+    getPorts().push.onOpen(onNoticeOpen),
     startKeepAlive(),
   );
 

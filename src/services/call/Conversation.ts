@@ -7,7 +7,7 @@ import { serverNow } from '../../state/link';
 import { api } from '../core/api';
 import { isRefusal, messageOf } from '../core/ApiError';
 import { sendToServer } from '../core/connection';
-import { phone } from '../core/phone';
+import { getPorts } from '../core/ports';
 import { VoiceLine } from './VoiceLine';
 
 // The server ends an unanswered call. This is for a phone that lost its signal meanwhile.
@@ -54,7 +54,7 @@ export class Conversation {
   ring(call: VoiceCall): void {
     this.call = call;
     this.show({ phase: { status: 'incoming' } });
-    phone().voice.ring({
+    getPorts().voice.ring({
       title: translator.t('call:isCalling', { name: call.other.name }),
       body: translator.t('call:aboutOrder', { code: call.orderCode }),
     });
@@ -71,7 +71,7 @@ export class Conversation {
       return;
     }
     this.show({ phase: { status: 'connecting' } });
-    phone().voice.setSound('off');
+    getPorts().voice.setSound('off');
     if (await this.takeMicrophone()) {
       // The line opens first, since the caller's offer may outrun the server's reply.
       this.openLine(call);
@@ -116,7 +116,7 @@ export class Conversation {
   }
 
   setSpeaker(isOnSpeaker: boolean): void {
-    phone().voice.setSpeaker(isOnSpeaker);
+    getPorts().voice.setSpeaker(isOnSpeaker);
     this.show({ isOnSpeaker });
   }
 
@@ -137,7 +137,7 @@ export class Conversation {
     clearTimeout(this.ringLimit);
     this.line?.close();
     this.microphone?.close();
-    phone().voice.setSound('off');
+    getPorts().voice.setSound('off');
     setBackgroundNeed('call', false);
     useShownCall.setState({
       call: outcome && { ...this.shown, phase: { status: 'over', ...outcome } },
@@ -147,7 +147,7 @@ export class Conversation {
   private async takeMicrophone(): Promise<boolean> {
     // Only drivers need a headset enough to justify a second permission prompt.
     const allowsHeadset = this.shown.parties.ownRole === 'driver';
-    const microphone = await phone().voice.openMicrophone({ allowsHeadset });
+    const microphone = await getPorts().voice.openMicrophone({ allowsHeadset });
     if (!microphone || this.isOver) {
       microphone?.close();
       this.leave({ ending: 'no_microphone' });
@@ -162,8 +162,8 @@ export class Conversation {
 
   // Starting a call's sound resets where it comes out.
   private play(sound: 'ringback' | 'conversation') {
-    phone().voice.setSound(sound);
-    phone().voice.setSpeaker(this.shown.isOnSpeaker);
+    getPorts().voice.setSound(sound);
+    getPorts().voice.setSpeaker(this.shown.isOnSpeaker);
   }
 
   private limitRinging(outcome?: CallOutcome) {

@@ -1,6 +1,6 @@
 import type { CallSignal, RelayAccess } from '@huacal/contract';
 import type { Microphone, Peer } from '../../ports/voice';
-import { phone } from '../core/phone';
+import { getPorts } from '../core/ports';
 
 const RETRY_MS = 8_000;
 const RETRIES = 2;
@@ -27,7 +27,7 @@ export class VoiceLine {
 
   constructor(setup: LineSetup) {
     this.setup = setup;
-    this.peer = phone().voice.createPeer({
+    this.peer = getPorts().voice.createPeer({
       iceServers: [setup.relay],
       iceTransportPolicy: 'relay',
       bundlePolicy: 'max-bundle',

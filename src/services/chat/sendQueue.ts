@@ -8,7 +8,7 @@ import {
 import { showToast } from '../../state/toasts';
 import { api } from '../core/api';
 import { ApiError } from '../core/ApiError';
-import { phone } from '../core/phone';
+import { getPorts } from '../core/ports';
 import { rememberMessage } from './chat.service';
 
 /** The refusals that no retry will change. */
@@ -66,7 +66,7 @@ export async function sendWaitingMessages(): Promise<void> {
 
 export function queueMessage(orderId: string, body: string): void {
   const message: UnsentMessage = {
-    id: phone().device.randomId(),
+    id: getPorts().device.randomId(),
     orderId,
     body,
     status: 'waiting',

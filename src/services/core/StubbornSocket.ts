@@ -1,6 +1,6 @@
 import type { ClientEvents } from '@huacal/contract';
 import type { LiveSocket, SocketListeners } from '../../ports/socket';
-import { phone } from './phone';
+import { getPorts } from './ports';
 import { renewTokens, type SignIn } from './tokens';
 
 const FIRST_WAIT_MS = 500;
@@ -81,7 +81,7 @@ export class StubbornSocket {
   private open(hasJustRenewed = false) {
     const { tokens } = this.signIn;
     this.hangUp({ name: 'opening' });
-    this.socket = phone().openSocket(tokens.accessToken, {
+    this.socket = getPorts().openSocket(tokens.accessToken, {
       onEvent: this.owner.onEvent,
       onOpen: () => {
         this.phase = { name: 'open' };

@@ -1,4 +1,4 @@
-import { phone } from './phone';
+import { getPorts } from './ports';
 
 const INDEX = 'kept';
 const keyOf = (name: string) => `${INDEX}/${name}`;
@@ -7,7 +7,7 @@ const keyOf = (name: string) => `${INDEX}/${name}`;
 let entries: Map<string, string> | null = null;
 
 async function storedNames(): Promise<string[]> {
-  const index = await phone().storage.getItem(INDEX);
+  const index = await getPorts().storage.getItem(INDEX);
   return index ? index.split('\n') : [];
 }
 
@@ -18,7 +18,7 @@ async function storedNames(): Promise<string[]> {
 export const accountStorage = {
   async open(): Promise<void> {
     const read = async (name: string) => {
-      const value = await phone().storage.getItem(keyOf(name));
+      const value = await getPorts().storage.getItem(keyOf(name));
       return value === null ? [] : [[name, value] as const];
     };
     entries = new Map((await Promise.all((await storedNames()).map(read))).flat());
@@ -30,7 +30,7 @@ export const accountStorage = {
     if (!entries || entries.get(name) === value) {
       return;
     }
-    const { storage } = phone();
+    const { storage } = getPorts();
     const isNew = !entries.has(name);
     entries.set(name, value);
     await Promise.all([
@@ -41,12 +41,12 @@ export const accountStorage = {
 
   async removeItem(name: string): Promise<void> {
     entries?.delete(name);
-    await phone().storage.removeItem(keyOf(name));
+    await getPorts().storage.removeItem(keyOf(name));
   },
 
   async wipe(): Promise<void> {
     entries = null;
     await Promise.all((await storedNames()).map(accountStorage.removeItem));
-    await phone().storage.removeItem(INDEX);
+    await getPorts().storage.removeItem(INDEX);
   },
 };

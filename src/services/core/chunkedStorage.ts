@@ -1,5 +1,5 @@
 import { accountStorage } from './accountStorage';
-import { phone } from './phone';
+import { getPorts } from './ports';
 
 /** At most 1.5 MB of UTF-8. Android's AsyncStorage cannot read back a value over 2 MB. */
 const CHUNK_LENGTH = 500_000;
@@ -50,7 +50,7 @@ export const chunkedStorage = {
       return;
     }
     const chunks = splitIntoChunks(value);
-    const header = `${phone().device.randomId()} ${chunks.length}\n`;
+    const header = `${getPorts().device.randomId()} ${chunks.length}\n`;
     const writes = chunks.map((chunk, index) =>
       accountStorage.setItem(getChunkName(name, index), header + chunk),
     );

@@ -3,7 +3,7 @@ import { useAccount } from '../../state/account';
 import { useLink } from '../../state/link';
 import { onForeground } from './foreground';
 import { listeners } from './listeners';
-import { phone } from './phone';
+import { getPorts } from './ports';
 import { refetchEverything } from './queries';
 import { StubbornSocket } from './StubbornSocket';
 import { currentSignIn } from './tokens';
@@ -79,7 +79,7 @@ export function startConnection(): void {
 
   onForeground(() => socket?.tryNow());
   onForeground(refetchEverything);
-  phone().network.watch(followNetwork);
+  getPorts().network.watch(followNetwork);
   useAccount.subscribe(
     (state, previous) => state.isSignedIn !== previous.isSignedIn && followSignIn(),
   );

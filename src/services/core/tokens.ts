@@ -3,7 +3,7 @@ import { useAccount } from '../../state/account';
 import { showToast } from '../../state/toasts';
 import { accountStorage } from './accountStorage';
 import { isRefusal } from './ApiError';
-import { phone } from './phone';
+import { getPorts } from './ports';
 import { queryClient } from './queries';
 import { runSignOutTasks } from './signOutTasks';
 import { send } from './transport';
@@ -19,12 +19,12 @@ let current: SignIn | null = null;
 export const currentSignIn = (): SignIn | null => current;
 
 export async function loadTokens(): Promise<boolean> {
-  const stored = await phone().secrets.read('tokens');
+  const stored = await getPorts().secrets.read('tokens');
   current = stored ? { tokens: JSON.parse(stored) } : null;
   return current !== null;
 }
 
-const storeTokens = (tokens: Tokens) => phone().secrets.write('tokens', JSON.stringify(tokens));
+const storeTokens = (tokens: Tokens) => getPorts().secrets.write('tokens', JSON.stringify(tokens));
 
 function emptyMemory() {
   queryClient.clear();
@@ -39,7 +39,7 @@ export async function beginSignIn(tokens: Tokens): Promise<void> {
 
 /** Removes every trace of the account from the phone. It needs no connection. */
 export async function endSignIn(): Promise<void> {
-  const { secrets, push, camera, alarm } = phone();
+  const { secrets, push, camera, alarm } = getPorts();
   current = null;
   useAccount.setState({ isSignedIn: false });
   await Promise.allSettled([

@@ -4,7 +4,7 @@ import { translator } from '../../copy';
 import { useLink } from '../../state/link';
 import { ApiError, type Refusal } from './ApiError';
 import { listeners } from './listeners';
-import { phone } from './phone';
+import { getPorts } from './ports';
 
 const TIMEOUT_MS = 25_000;
 /** Enough for a full-size photo over one bar of signal. */
@@ -43,7 +43,7 @@ export async function send<Name extends RouteName>(
   { params, query, headers, body, form, signal }: Sendable,
   accessToken?: string,
 ): Promise<ReplyOf<Name>> {
-  const { apiUrl, httpAdapter } = phone().network;
+  const { apiUrl, httpAdapter } = getPorts().network;
   const { method, path } = routes[name];
   const sentAt = Date.now();
   const response = await axios

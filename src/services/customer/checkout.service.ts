@@ -1,24 +1,24 @@
 import { billOf, type Address, type Order, type OrderRequest } from '@huacal/contract';
 import { hashKey, queryOptions, skipToken } from '@tanstack/react-query';
-import { currentBasket, setBasket } from '../../state/basket';
+import { currentCart, setCart } from '../../state/cart';
 import { useAttempt, type Attempt } from '../../state/placing';
-import { hasSameItems, itemsOf, type Basket } from '../../utils/basket';
+import { hasSameItems, itemsOf, type Cart } from './cart';
 import { api } from '../core/api';
 import { isOutcomeUnknown, isRefusal } from '../core/ApiError';
-import { phone } from '../core/phone';
+import { getPorts } from '../core/ports';
 import { rememberOrder } from '../orders/orderCache';
 
 /** Tip and method are left out, so that choosing them costs no call. */
-export function quoteQuery({ store, lines }: Basket, address: Address | undefined) {
-  const cart = {
+export function quoteQuery({ store, lines }: Cart, address: Address | undefined) {
+  const selection = {
     storeId: store.id,
     items: itemsOf(lines),
     totalCents: billOf(lines, store.deliveryFeeCents, 0).totalCents,
   };
   return queryOptions({
-    queryKey: ['quote', cart, address],
+    queryKey: ['quote', selection, address],
     queryFn: address
-      ? ({ signal }) => api('quoteOrder', { body: { ...cart, addressId: address.id }, signal })
+      ? ({ signal }) => api('quoteOrder', { body: { ...selection, addressId: address.id }, signal })
       : skipToken,
     gcTime: 0,
   });
@@ -37,15 +37,15 @@ export const attemptOutcomeQuery = (key: string | undefined) =>
     gcTime: 0,
   });
 
-export const isAttemptAt = ({ request }: Attempt, basket: Basket | null): boolean =>
-  basket !== null && hashKey(request.items) === hashKey(itemsOf(basket.lines));
+export const isAttemptAt = ({ request }: Attempt, cart: Cart | null): boolean =>
+  cart !== null && hashKey(request.items) === hashKey(itemsOf(cart.lines));
 
-/** Ends the attempt that created `order`. A basket whose items differ from the order's is kept. */
+/** Ends the attempt that created `order`. A cart whose items differ from the order's is kept. */
 export function settleAttempt(order: Order): void {
-  const basket = currentBasket();
+  const cart = currentCart();
   rememberOrder(order);
-  if (basket && hasSameItems(basket.lines, order.items)) {
-    setBasket(null);
+  if (cart && hasSameItems(cart.lines, order.items)) {
+    setCart(null);
   }
   useAttempt.setState({ attempt: null });
 }
@@ -59,7 +59,7 @@ export async function submitOrder(
   request: OrderRequest,
 ): Promise<{ order: Order; isEarlier: boolean }> {
   const earlier = useAttempt.getState().attempt;
-  const key = earlier?.key ?? phone().device.randomId();
+  const key = earlier?.key ?? getPorts().device.randomId();
   await useAttempt.setState({ attempt: { key, request } });
   try {
     return {

@@ -1,11 +1,11 @@
 import type { Point } from '@huacal/contract';
 import { queryOptions } from '@tanstack/react-query';
-import { phone } from '../core/phone';
+import { getPorts } from '../core/ports';
 
 type NoWhereabouts = 'denied' | 'blocked' | 'lost';
 
 async function findPhone(): Promise<{ point?: Point; trouble?: NoWhereabouts }> {
-  const { location } = phone();
+  const { location } = getPorts();
   const answer = await location.ask('foreground');
   if (answer !== 'granted') {
     return { trouble: answer };

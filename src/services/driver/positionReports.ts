@@ -1,7 +1,7 @@
 import type { Point } from '@huacal/contract';
 import { onConnected, sendToServer } from '../core/connection';
 import { onForeground } from '../core/foreground';
-import { phone } from '../core/phone';
+import { getPorts } from '../core/ports';
 
 const INTERVAL_MS = { online: 10_000, delivering: 5_000 };
 /** The server timestamps a position on arrival, so an older fix is not sent. */
@@ -38,7 +38,7 @@ export function reportPosition(activity: keyof typeof INTERVAL_MS): () => void {
     }
   }
 
-  const startWatching = () => phone().location.watch(onPosition, () => (latestFix = undefined));
+  const startWatching = () => getPorts().location.watch(onPosition, () => (latestFix = undefined));
   let stopWatching = startWatching();
 
   /** The driver may have enabled location in Settings. */

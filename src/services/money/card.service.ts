@@ -1,6 +1,6 @@
 import { queryOptions } from '@tanstack/react-query';
 import { api } from '../core/api';
-import { phone } from '../core/phone';
+import { getPorts } from '../core/ports';
 import { queryClient } from '../core/queries';
 
 export const cardQuery = queryOptions({
@@ -12,7 +12,7 @@ export const refreshCard = () => queryClient.invalidateQueries(cardQuery);
 
 export async function openCardPage(): Promise<void> {
   const { url } = await api('openCardPage');
-  await phone().device.openInBrowser(url);
+  await getPorts().device.openInBrowser(url);
   await refreshCard();
 }
 

@@ -4,7 +4,7 @@ import { api } from '../core/api';
 import { onConnected, onServerEvent } from '../core/connection';
 import { onForeground } from '../core/foreground';
 import { keptSlice } from '../core/kept';
-import { phone } from '../core/phone';
+import { getPorts } from '../core/ports';
 import { refreshOpenOrders } from '../orders/orderCache';
 import { showNotice } from './showNotice';
 
@@ -73,7 +73,7 @@ export function followNotices(): () => void {
   const stops = [
     () => clearInterval(safetyNet),
     onServerEvent('notice', hear),
-    phone().push.onMessage(hearPush),
+    getPorts().push.onMessage(hearPush),
     onServerEvent('resync', catchUp),
     onConnected(catchUp),
     onForeground(catchUp),

@@ -2,11 +2,11 @@ import { usePushPermission } from '../../state/notices';
 import { api } from '../core/api';
 import { onConnected } from '../core/connection';
 import { onForeground } from '../core/foreground';
-import { phone } from '../core/phone';
+import { getPorts } from '../core/ports';
 
 /** Asks for notifications once, and sees that the server has this sign-in's token. */
 export function keepPushRegistered(): () => void {
-  const { push } = phone();
+  const { push } = getPorts();
   let isStopped = false;
   let token: string | null | undefined;
   let tokenOnServer: typeof token;

@@ -3,7 +3,7 @@ import { useOpenThread } from '../../state/chat';
 import { pinCancellation } from '../../state/notices';
 import { showToast } from '../../state/toasts';
 import { isInForeground } from '../core/foreground';
-import { phone } from '../core/phone';
+import { getPorts } from '../core/ports';
 
 function warnKitchen({ role, kind, orderId, title, body }: Notice) {
   if (role !== 'store' || !orderId) {
@@ -14,7 +14,7 @@ function warnKitchen({ role, kind, orderId, title, body }: Notice) {
   }
   // Nobody is cooking an order that timed out, so the end of its alarm says enough.
   if (kind === 'order_cancelled') {
-    phone()
+    getPorts()
       .alarm.chime({ title, body })
       .catch(() => {});
   }
@@ -29,7 +29,7 @@ export async function showNotice(notice: Notice): Promise<boolean> {
   }
   warnKitchen(notice);
   try {
-    await phone().push.display(notice.title, notice.body, notice);
+    await getPorts().push.display(notice.title, notice.body, notice);
     return true;
   } catch {
     if (isInForeground()) {

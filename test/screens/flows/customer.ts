@@ -46,17 +46,17 @@ export async function captureCheckout({ openPhone, customer, shop, t }) {
   const incrementQuantity = label => phone.tapControl(t('more', { label }));
   await phone.tapControl(TAQUERIA);
   await phone.tapControl(`${t('shopping:product.add')} Tacos al pastor`);
-  await phone.tapControl(t('shopping:basket.see'));
-  await phone.captureAfterText(t('shopping:basket.addMore'), 'cart-short');
+  await phone.tapControl(t('shopping:cart.see'));
+  await phone.captureAfterText(t('shopping:cart.addMore'), 'cart-short');
   await phone.tapControl(t('continue'));
   await phone.captureAfterText(t('shopping:checkout.method'), 'short');
   await phone.goBack();
   await incrementQuantity('Tacos al pastor');
-  await phone.tapControl(t('shopping:basket.addMore'));
+  await phone.tapControl(t('shopping:cart.addMore'));
   await phone.tapControl(`${t('shopping:product.add')} Tamal de rajas`);
   await incrementQuantity('Tamal de rajas');
-  await phone.tapControl(t('shopping:basket.see'));
-  await phone.captureAfterText(t('shopping:basket.addMore'), 'cart');
+  await phone.tapControl(t('shopping:cart.see'));
+  await phone.captureAfterText(t('shopping:cart.addMore'), 'cart');
 
   await phone.tapControl(t('continue'));
   await phone.tapControl('$15');
@@ -86,6 +86,6 @@ export async function captureCheckout({ openPhone, customer, shop, t }) {
   await phone.runOffline(() => {});
   await phone.captureAfterText(t('shopping:checkout.changed'), 'changed');
   await phone.goBack();
-  await phone.captureModal(t('shopping:basket.clear'), 'cart-clear', t('shopping:basket.clear'));
-  await phone.captureAfterText(t('shopping:basket.empty'), 'cart-empty');
+  await phone.captureModal(t('shopping:cart.clear'), 'cart-clear', t('shopping:cart.clear'));
+  await phone.captureAfterText(t('shopping:cart.empty'), 'cart-empty');
 }

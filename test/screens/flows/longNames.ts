@@ -71,10 +71,10 @@ export async function captureLongNames({
   await phone.captureAfterText(STORE, 'home');
   await phone.tapControl(STORE);
   await phone.captureAfterText(DISH, 'store');
-  await phone.captureModal(DISH, 'item', t('shopping:product.addToBasket'));
+  await phone.captureModal(DISH, 'item', t('shopping:product.addToCart'));
   await phone.captureScreen('store-with-cart');
-  await phone.tapControl(t('shopping:basket.see'));
-  await phone.captureAfterText(t('shopping:basket.addMore'), 'cart');
+  await phone.tapControl(t('shopping:cart.see'));
+  await phone.captureAfterText(t('shopping:cart.addMore'), 'cart');
   await phone.tapControl(t('continue'));
   await phone.captureAfterText(t('shopping:checkout.method'), 'checkout');
   await phone.page.reload();

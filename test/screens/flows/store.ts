@@ -102,7 +102,7 @@ export async function captureStoreManagement({ openPhone, owner, driver, shop, c
   await phone.captureScreen('handover');
   await phone.captureModal(t('money:handover.dispute'), 'handover-dispute');
 
-  await phone.openTab('Kitchen');
+  await phone.openTab('StoreDashboard');
   await phone.tapControl(t('kitchen:settings'));
   await phone.captureAfterText(t('catalog:settings.category'), 'settings');
   await phone.scrollToControl(t('catalog:pin.move'));

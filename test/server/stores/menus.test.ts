@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
 import { startDevServer } from '../../../dev/server';
 import { apiClient } from '../../../dev/server/apiClient';
-import { applyEdit } from '../../../src/utils/storeEdit';
+import { applyEdit } from '../../../src/services/store/storeEdit';
 import { refusalOf, signIn } from '../../support/client';
 import { act, orderAt } from '../../support/orders';
 import { startTestServer } from '../../support/server';

@@ -1,0 +1,40 @@
+import Ban from 'lucide-react-native/icons/ban';
+import { useOrder } from '../../hooks/orders/useOrders';
+import { dismissCancellation, useCancellations, type Cancellation } from '../../state/notices';
+import { AppText, Banner, Column } from '../shared';
+
+/** Each cancelled order stays before the kitchen until someone dismisses it. */
+export function StoreCancellations() {
+  const cancellations = useCancellations(state => state.items);
+  if (cancellations.length === 0) {
+    return null;
+  }
+  return (
+    <Column gap="sm">
+      {cancellations.map(cancellation => (
+        <CancelledOrder key={cancellation.orderId} {...cancellation} />
+      ))}
+    </Column>
+  );
+}
+
+function CancelledOrder({ orderId, title, body }: Cancellation) {
+  const { data: order } = useOrder(orderId);
+  // A cook knows an order by its dishes and its customer, not by its code.
+  const dishes = order?.items.map(item => `${item.qty}×\u00A0${item.nameSnapshot}`).join(', ');
+  return (
+    <Banner
+      tone="red"
+      icon={Ban}
+      title={title}
+      message={order?.cancelReason ? `${body}\n“${order.cancelReason}”` : body}
+      onDismiss={() => dismissCancellation(orderId)}
+    >
+      {order && (
+        <AppText variant="caption" weight="medium" numberOfLines={3}>
+          {[order.customer.name, dishes].filter(Boolean).join(' · ')}
+        </AppText>
+      )}
+    </Banner>
+  );
+}

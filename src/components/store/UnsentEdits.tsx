@@ -1,0 +1,48 @@
+import Clock from 'lucide-react-native/icons/clock';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useEditQueue } from '../../hooks/store/useEditQueue';
+import { Banner, Button, Row } from '../shared';
+
+/** What waits for signal, and what the server refused. */
+export function UnsentEdits({ onCorrect }: { onCorrect?: (productId: string) => void }) {
+  const { t } = useTranslation(['catalog', 'common']);
+  const { heldUp, refused, retry, discard } = useEditQueue();
+  return (
+    <>
+      {heldUp > 0 && <Banner icon={Clock} message={t('queue.heldUp', { count: heldUp })} />}
+      {refused.map(queued => {
+        const correct = queued.draft && onCorrect;
+        return (
+          <Banner
+            key={queued.key}
+            tone="red"
+            title={t('queue.refused', { name: queued.subject })}
+            message={queued.refusal}
+          >
+            <Row>
+              <Button
+                variant="quietDanger"
+                compact
+                label={t('queue.discard')}
+                onPress={() => discard(queued)}
+                style={styles.half}
+              />
+              <Button
+                variant="quiet"
+                compact
+                label={t(correct ? 'queue.correct' : 'common:retry')}
+                onPress={() => (correct ?? retry)(queued.edit.id)}
+                style={styles.half}
+              />
+            </Row>
+          </Banner>
+        );
+      })}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  half: { flex: 1 },
+});

@@ -1,0 +1,111 @@
+import { canMove, formatPesos, type Order } from '@huacal/contract';
+import Check from 'lucide-react-native/icons/check';
+import Motorbike from 'lucide-react-native/icons/motorbike';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useOrderStep } from '../../../hooks/orders/useOrderStep';
+import { useTown } from '../../../hooks/shared/useTown';
+import { useTownTime } from '../../../hooks/shared/useTownTime';
+import { size } from '../../../theme';
+import { CallButton } from '../../call';
+import { ChatButton, OrderCard, OrderLines, PaymentTag, PersonWell } from '../../order';
+import { ReportProblem } from '../../problem/ReportProblem';
+import { AppText, Button, IconDisc, Row, Rule, Well } from '../../shared';
+import { CountdownRing } from './CountdownRing';
+
+function useMilestone({ pickedUpAt, readyAt, promisedAt }: Order): string | undefined {
+  const { t } = useTranslation('kitchen');
+  const townTime = useTownTime();
+  if (pickedUpAt) {
+    return t('leftAt', { time: townTime(pickedUpAt) });
+  }
+  if (readyAt) {
+    return t('readySince', { time: townTime(readyAt) });
+  }
+  return promisedAt ? t('promisedFor', { time: townTime(promisedAt) }) : undefined;
+}
+
+/** An order from the stove until it reaches the customer. */
+export const AcceptedOrderCard = memo(function AcceptedOrderCardBody({ order }: { order: Order }) {
+  const { t } = useTranslation('kitchen');
+  const { code, acceptedAt, promisedAt, readyAt, prepMinutes } = order;
+  const minutes = useTown().extraPrepMinutes;
+  const extend = useOrderStep('extendOrder', order.id, { done: t('extended') });
+  const ready = useOrderStep('readyOrder', order.id, { done: t('markedReady', { code }) });
+
+  return (
+    <OrderCard
+      code={code}
+      tags={<PaymentTag method={order.paymentMethod} />}
+      heading={order.customer.name}
+      caption={useMilestone(order)}
+      aside={
+        acceptedAt && promisedAt && !readyAt ? (
+          <CountdownRing from={acceptedAt} to={promisedAt} />
+        ) : null
+      }
+    >
+      <Rule dashed />
+      <OrderLines items={order.items} prices={false} />
+      <DriverWell order={order} />
+      {readyAt && order.paymentMethod === 'cash' ? (
+        <AppText variant="caption" color="amber">
+          {t('cashLater', { amount: formatPesos(order.subtotalCents) })}
+        </AppText>
+      ) : null}
+      {canMove(order, 'store', 'ready') && (
+        <Row top wrap>
+          {canMove(order, 'store', 'extend') && (
+            <Button
+              label={t('extend', { minutes })}
+              variant="quiet"
+              onPress={() => extend.take({ fromPrepMinutes: prepMinutes ?? undefined })}
+              {...extend.button}
+            />
+          )}
+          <Button
+            label={t('markReady')}
+            icon={Check}
+            style={styles.main}
+            onPress={() => ready.take()}
+            {...ready.button}
+          />
+        </Row>
+      )}
+      <ReportProblem order={order} role="store" />
+    </OrderCard>
+  );
+});
+
+function DriverWell({ order }: { order: Order }) {
+  const { t } = useTranslation('kitchen');
+  const chat = <ChatButton orderId={order.id} round />;
+  if (!order.driver) {
+    return (
+      <Well>
+        <Row gap="md">
+          <IconDisc icon={Motorbike} tone="neutral" size={size.touch} />
+          <AppText weight="medium" color="muted" grow>
+            {t('findingDriver')}
+          </AppText>
+          {chat}
+        </Row>
+      </Well>
+    );
+  }
+  return (
+    <PersonWell
+      role="driver"
+      name={order.driver.name}
+      detail={t(order.pickedUpAt ? 'driverCarrying' : 'driverComing')}
+    >
+      {chat}
+      <CallButton order={order} to="driver" name={order.driver.name ?? ''} />
+    </PersonWell>
+  );
+}
+
+const styles = StyleSheet.create({
+  main: { flexGrow: 1 },
+});

@@ -1,0 +1,68 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { limits, rejectionForm, type Order } from '@huacal/contract';
+import { memo, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useOrderStep } from '../../../hooks/orders/useOrderStep';
+import { Banner, Button, Chip, ChipRow, FormField, Sheet } from '../../shared';
+
+const USUAL_REASONS = ['soldOut', 'busy', 'closing'] as const;
+
+export const RejectOrder = memo(function RejectOrderBody({ order }: { order: Order }) {
+  const { t } = useTranslation(['kitchen', 'common']);
+  const [isOpen, setOpen] = useState(false);
+  const reject = useOrderStep('rejectOrder', order.id, { inModal: true });
+  const { control, handleSubmit, setValue } = useForm({
+    resolver: zodResolver(rejectionForm),
+    defaultValues: { reason: '' },
+  });
+  const typed = useWatch({ control, name: 'reason' });
+
+  return (
+    <>
+      <Button
+        label={t('reject')}
+        variant="quietDanger"
+        disabled={reject.button.disabled}
+        onPress={() => setOpen(true)}
+      />
+      <Sheet
+        visible={isOpen}
+        title={t('rejection.title', { code: order.code })}
+        onClose={() => setOpen(false)}
+        footer={
+          <>
+            {reject.failure ? <Banner tone="red" message={reject.failure} /> : null}
+            <Button
+              label={t('rejection.confirm')}
+              variant="danger"
+              reason={t('common:needsConnection')}
+              onPress={() => handleSubmit(reject.take)()}
+              {...reject.button}
+            />
+          </>
+        }
+      >
+        <ChipRow label={t('rejection.usual')}>
+          {USUAL_REASONS.map(key => t(`rejection.${key}`)).map(reason => (
+            <Chip
+              key={reason}
+              label={reason}
+              selected={reason === typed}
+              onPress={() => setValue('reason', reason, { shouldValidate: true })}
+            />
+          ))}
+        </ChipRow>
+        <FormField
+          control={control}
+          name="reason"
+          label={t('rejection.reason')}
+          hint={t('rejection.hint')}
+          invalidMessage={t('rejection.missing')}
+          maxLength={limits.reason}
+          showCount
+        />
+      </Sheet>
+    </>
+  );
+});

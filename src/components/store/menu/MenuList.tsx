@@ -1,0 +1,130 @@
+import type { MenuSection } from '@huacal/contract';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useEditQueue } from '../../../hooks/store/useEditQueue';
+import type { MenuEditor } from '../../../hooks/store/useMenuEditor';
+import { useOwnStore } from '../../../hooks/store/useOwnStore';
+import type { ProductStart } from '../../../hooks/store/useProductForm';
+import { space } from '../../../theme';
+import type { EditorRow } from '../../../services/store/editorRows';
+import { Button, Column, EmptyState, useBottomInset, usePullToRefresh } from '../../shared';
+import { UnsentEdits } from '../UnsentEdits';
+import { AddProductRow } from './AddProductRow';
+import { MenuFilters } from './MenuFilters';
+import { ProductRow } from './ProductRow';
+import { SectionRow } from './SectionRow';
+
+interface MenuListProps {
+  editor: MenuEditor;
+  onProduct: (start: ProductStart) => void;
+  onSection: (start: { section?: MenuSection }) => void;
+}
+
+// Left on, the list would scroll after a row that is moved.
+const STAY_PUT = { disabled: true };
+
+export function MenuList({ editor, onProduct, onSection }: MenuListProps) {
+  const { t } = useTranslation('catalog');
+  const { marks, retry } = useEditQueue();
+  const category = useOwnStore().data?.category;
+  const paddingBottom = useBottomInset() + space.lg;
+  const { search, filter, sorting } = editor.view;
+  const list = useRef<FlashListRef<EditorRow>>(null);
+
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [search, filter, sorting]);
+
+  function renderRow(row: EditorRow) {
+    switch (row.kind) {
+      case 'section':
+        return (
+          <SectionRow
+            section={row.section}
+            marks={marks.get(row.key)}
+            rank={sorting === 'sections' ? row.rank : undefined}
+            onOpen={onSection}
+            onMove={editor.changeSection}
+          />
+        );
+      case 'product':
+        return (
+          <ProductRow
+            product={row.product}
+            category={category}
+            marks={marks.get(row.key)}
+            rank={sorting && row.rank}
+            onOpen={onProduct}
+            onSwitch={editor.setAvailable}
+            onMove={editor.moveProduct}
+            onRetry={retry}
+          />
+        );
+      case 'add':
+        return <AddProductRow section={row.section} onOpen={onProduct} />;
+    }
+  }
+
+  return (
+    <>
+      <View style={styles.filters}>
+        <MenuFilters editor={editor} />
+      </View>
+      <FlashList
+        ref={list}
+        data={editor.rows}
+        keyExtractor={row => row.key}
+        getItemType={row => row.kind}
+        renderItem={({ item }) => <View style={styles.gutter}>{renderRow(item)}</View>}
+        maintainVisibleContentPosition={STAY_PUT}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={usePullToRefresh(editor.query.refetch)}
+        contentContainerStyle={{ paddingBottom }}
+        ListHeaderComponent={
+          <Column gap="sm" style={[styles.gutter, styles.notices]}>
+            <UnsentEdits onCorrect={id => onProduct(editor.correctionOf(id))} />
+          </Column>
+        }
+        ListEmptyComponent={
+          search.trim() ? (
+            <EmptyState
+              icon={SearchX}
+              title={t('menu.notFound')}
+              message={t('menu.notFoundHint')}
+            />
+          ) : (
+            <EmptyState
+              icon={CircleCheck}
+              tone="green"
+              title={t('menu.noneSoldOut')}
+              message={t('menu.noneSoldOutHint')}
+            />
+          )
+        }
+        ListFooterComponent={
+          editor.rows.at(-1)?.kind === 'add' ? (
+            <View style={styles.gutter}>
+              <Button
+                variant="quiet"
+                icon={Plus}
+                label={t('section.add')}
+                onPress={() => onSection({})}
+              />
+            </View>
+          ) : null
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  gutter: { paddingHorizontal: space.lg },
+  filters: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
+  notices: { paddingTop: space.xs },
+});

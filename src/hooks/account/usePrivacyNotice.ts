@@ -1,0 +1,5 @@
+import { useQuery } from '@tanstack/react-query';
+import { privacyNoticeQuery } from '../../services/auth/account.service';
+import { useLanguage } from '../shared/useLanguage';
+
+export const usePrivacyNotice = () => useQuery(privacyNoticeQuery(useLanguage()));

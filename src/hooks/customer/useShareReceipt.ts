@@ -1,0 +1,42 @@
+import { formatPesos, type Order } from '@huacal/contract';
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { getPorts } from '../../services/core/ports';
+import { showFailure } from '../../services/core/showFailure';
+import { useOutcome } from './useOutcome';
+import { useTownTime } from '../shared/useTownTime';
+
+const amountLine = (label: string, cents: number) => `${label}: ${formatPesos(cents)}`;
+
+/** Shares the receipt as text, without the customer's address. */
+export function useShareReceipt(order: Order) {
+  const { t } = useTranslation(['tracking', 'order']);
+  const townTime = useTownTime();
+  const outcome = useOutcome(order);
+
+  function shareReceipt() {
+    const title = t('receipt.sharedTitle', { code: order.code });
+    const paragraphs = [
+      [title, order.store.name, townTime(order.placedAt, 'full'), outcome.title],
+      order.items.map(({ qty, nameSnapshot, options, unitPriceCents }) => {
+        const names = [nameSnapshot, ...options.map(option => option.name)];
+        return amountLine(`${qty}× ${names.join(', ')}`, qty * unitPriceCents);
+      }),
+      [
+        amountLine(t('order:bill.subtotal'), order.subtotalCents),
+        amountLine(t('order:bill.fee'), order.deliveryFeeCents),
+        amountLine(t('order:bill.tip'), order.tipCents),
+        `${amountLine(t('order:bill.total'), order.totalCents)} (${t(`order:method.${order.paymentMethod}`)})`,
+        ...(order.refundedCents > 0
+          ? [amountLine(t('order:payment.refunded'), order.refundedCents)]
+          : []),
+      ],
+    ];
+    return getPorts().files.shareText(
+      title,
+      paragraphs.map(lines => lines.join('\n')).join('\n\n'),
+    );
+  }
+
+  return useMutation({ mutationFn: shareReceipt, onError: showFailure });
+}

@@ -1,0 +1,41 @@
+import { openingOf } from '@huacal/contract';
+import { replaceEqualDeep, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import {
+  nearbyStoresQuery,
+  shelvesQuery,
+  storefrontQuery,
+} from '../../services/customer/stores.service';
+import { useNow } from '../shared/useNow';
+import { useOrigin } from './useOrigin';
+import { useTown } from '../shared/useTown';
+
+/** A store and its menu, as a customer sees them. Home's card stands in until the store loads. */
+export function useStorefront(storeId: string) {
+  const client = useQueryClient();
+  const { timeZone } = useTown();
+  const { origin } = useOrigin();
+  const now = useNow(30_000);
+  const menu = useQuery(shelvesQuery(storeId));
+  const {
+    data: loaded,
+    error,
+    isFetching,
+    refetch,
+  } = useQuery({
+    ...storefrontQuery(storeId, origin.point),
+    initialData: () =>
+      client.getQueryData(nearbyStoresQuery(origin).queryKey)?.find(({ id }) => id === storeId),
+  });
+  const data = useMemo(
+    () => loaded && replaceEqualDeep(loaded, { ...loaded, ...openingOf(loaded, now, timeZone) }),
+    [loaded, now, timeZone],
+  );
+
+  return {
+    store: { data, error, isFetching, refetch },
+    menu,
+    isOutOfReach: origin.point !== undefined && loaded?.etaMinutes === null,
+    refresh: () => Promise.all([refetch(), menu.refetch()]),
+  };
+}

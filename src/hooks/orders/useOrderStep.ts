@@ -1,0 +1,48 @@
+import { useMutation } from '@tanstack/react-query';
+import { messageOf } from '../../services/core/ApiError';
+import { getPorts } from '../../services/core/ports';
+import { showFailure } from '../../services/core/showFailure';
+import { actOnOrder, type ActionBody, type OrderAction } from '../../services/orders/orderActions';
+import { useIsOnline } from '../../state/link';
+import { showToast } from '../../state/toasts';
+
+interface StepOptions {
+  /** The toast that says it worked. */
+  done?: string;
+  onDone?: () => void;
+  /** A sheet or dialog covers the toasts, and shows `failure` itself. */
+  inModal?: boolean;
+}
+
+/** An order's button: its action, its busy and offline states, and how the outcome is told. */
+export function useOrderStep<Name extends OrderAction>(
+  name: Name,
+  orderId: string,
+  { done, onDone, inModal }: StepOptions = {},
+) {
+  const action = useMutation({
+    mutationFn: (body: ActionBody<Name>) => actOnOrder(name, orderId, body),
+  });
+  const isOnline = useIsOnline();
+
+  // Awaited, since `mutate` drops its callbacks when the change takes the card off the screen.
+  async function take(body: ActionBody<Name>): Promise<void> {
+    try {
+      await action.mutateAsync(body);
+    } catch (error) {
+      return inModal ? getPorts().device.haptic('error') : showFailure(error);
+    }
+    getPorts().device.haptic('success');
+    if (done) {
+      showToast(done);
+    }
+    onDone?.();
+  }
+
+  return {
+    take,
+    button: { busy: action.isPending, disabled: !isOnline },
+    failure: action.error ? messageOf(action.error) : undefined,
+    reset: action.reset,
+  };
+}

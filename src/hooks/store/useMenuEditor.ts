@@ -1,0 +1,66 @@
+import { useQuery } from '@tanstack/react-query';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { ownMenuQuery } from '../../services/store/menu.service';
+import { changeSection, moveProduct, setAvailable } from '../../services/store/menuEditing.service';
+import { useStoreEdits } from '../../state/storeEdits';
+import {
+  editorRows,
+  SOLD_OUT,
+  WHOLE_MENU,
+  type EditorView,
+  type Sorting,
+} from '../../services/store/editorRows';
+import { applyEdit, findProduct } from '../../services/store/storeEdit';
+import { useOwnStoreId } from './useOwnStore';
+import type { ProductStart } from './useProductForm';
+
+/** The owner's menu with the unsent edits laid over it, and the way it is being looked at. */
+export function useMenuEditor() {
+  const storeId = useOwnStoreId();
+  const query = useQuery(ownMenuQuery(storeId));
+  const queue = useStoreEdits(state => state.queue);
+  const saved = query.data?.sections;
+  const sections = useMemo(
+    () => queue.reduce((menu, { edit }) => applyEdit(menu, edit, storeId), saved ?? []),
+    [saved, queue, storeId],
+  );
+
+  const [view, setView] = useState<EditorView>({ search: '', filter: WHOLE_MENU });
+  const listedView = useDeferredValue(view);
+  const rows = useMemo(() => editorRows(sections, listedView), [sections, listedView]);
+
+  const setSearch = useCallback((search: string) => setView({ search, filter: WHOLE_MENU }), []);
+  const setFilter = useCallback(
+    (filter: string) => setView(previous => ({ ...previous, filter })),
+    [],
+  );
+
+  /** Everything that the owner had entered for a product whose edit was refused. */
+  function correctionOf(id: string): ProductStart {
+    const start: ProductStart = { product: findProduct(saved ?? [], id), corrects: id };
+    for (const { edit, draft } of queue.filter(queued => queued.edit.id === id)) {
+      start.values = draft ?? start.values;
+      start.photo = 'file' in edit ? edit.file : start.photo;
+    }
+    return start;
+  }
+
+  return {
+    query,
+    sections,
+    rows,
+    view,
+    productCount: sections.reduce((sum, { products }) => sum + products.length, 0),
+    setSearch,
+    setFilter,
+    // Places count within a whole section, so sorting shows every product of it.
+    sort: (sorting?: Sorting) =>
+      setView({ search: '', filter: view.filter === SOLD_OUT ? WHOLE_MENU : view.filter, sorting }),
+    correctionOf,
+    setAvailable,
+    moveProduct,
+    changeSection,
+  };
+}
+
+export type MenuEditor = ReturnType<typeof useMenuEditor>;

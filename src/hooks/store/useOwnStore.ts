@@ -1,0 +1,31 @@
+import type { OwnStore } from '@huacal/contract';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { ownStoreQuery, updateStore, type StoreChanges } from '../../services/store/store.service';
+import { serverNow } from '../../state/link';
+import { useMe } from '../account/useMe';
+
+const SHORTEST_WAIT_MS = 5_000;
+
+/** The store opens and closes by its hours, and no event says so. */
+function untilItOpensOrCloses(store?: OwnStore): number | false {
+  const next = store?.closesAt ?? store?.opensAt;
+  return next ? Math.max(Date.parse(next) - serverNow(), SHORTEST_WAIT_MS) : false;
+}
+
+export function useOwnStore() {
+  return useQuery({
+    ...ownStoreQuery,
+    enabled: useMe().store !== null,
+    refetchInterval: ({ state }) => untilItOpensOrCloses(state.data),
+  });
+}
+
+/** For the store role's screens, which only an owner can open. */
+export const useOwnStoreId = (): string => useMe().store?.id ?? '';
+
+export function useStoreSwitch() {
+  const storeId = useOwnStoreId();
+  return useMutation({
+    mutationFn: (change: Pick<StoreChanges, 'isOpen' | 'paused'>) => updateStore(storeId, change),
+  });
+}

@@ -1,0 +1,51 @@
+import type { Order, OrderStatus } from '@huacal/contract';
+import { useMemo, useState } from 'react';
+import { useOpenOrders } from '../orders/useOrders';
+
+export const dashboardStages = ['new', 'preparing', 'ready'] as const;
+type DashboardStage = (typeof dashboardStages)[number];
+
+const STATUSES: Record<DashboardStage, OrderStatus[]> = {
+  new: ['placed'],
+  preparing: ['accepted', 'preparing'],
+  ready: ['ready', 'picked_up'],
+};
+
+const urgentFrom = (order: Order) =>
+  Date.parse(order.readyAt ?? order.promisedAt ?? order.answerBy);
+
+function byStage(orders: Order[] = []): Record<DashboardStage, Order[]> {
+  const inStage = (stage: DashboardStage) =>
+    orders
+      .filter(order => STATUSES[stage].includes(order.status))
+      .sort((one, other) => urgentFrom(one) - urgentFrom(other));
+  return { new: inStage('new'), preparing: inStage('preparing'), ready: inStage('ready') };
+}
+
+/** The store's open orders by stage, most urgent first. `sought` comes from a tapped notification. */
+export function useStoreDashboard(sought?: { orderId: string }) {
+  const query = useOpenOrders('store');
+  const board = useMemo(() => byStage(query.data), [query.data]);
+  const [stage, setStage] = useState<DashboardStage>('new');
+
+  // An empty stage gives way when orders move. One with cards never does: a tap may be on its way.
+  const counts = dashboardStages.map(each => board[each].length).join();
+  const [lastCounts, setLastCounts] = useState('');
+  if (counts !== lastCounts) {
+    setLastCounts(counts);
+    if (board[stage].length === 0) {
+      setStage(dashboardStages.find(each => board[each].length > 0) ?? 'new');
+    }
+  }
+
+  const [lastFound, setLastFound] = useState<typeof sought>();
+  const soughtStage = dashboardStages.find(each =>
+    board[each].some(({ id }) => id === sought?.orderId),
+  );
+  if (soughtStage && sought !== lastFound) {
+    setLastFound(sought);
+    setStage(soughtStage);
+  }
+
+  return { query, board, stage, setStage };
+}

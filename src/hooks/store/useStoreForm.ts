@@ -1,0 +1,93 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { issuesIn, sameEveryDay, storeForm, type OwnStore, type StoreForm } from '@huacal/contract';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useForm, type DefaultValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { LocalFile } from '../../ports/files';
+import { messageOf } from '../../services/core/ApiError';
+import { queueEdit } from '../../services/store/edits.service';
+import { applyAsStore } from '../../services/store/store.service';
+import { useIsOnline } from '../../state/link';
+import { useStoreEdits } from '../../state/storeEdits';
+import { showToast } from '../../state/toasts';
+import { changedFields, type StoreEdit } from '../../services/store/storeEdit';
+import { useLanguage } from '../shared/useLanguage';
+import { useTown } from '../shared/useTown';
+
+function useStoreFields(defaultValues: DefaultValues<StoreForm>) {
+  return useForm<StoreForm>({
+    resolver: zodResolver(storeForm, issuesIn(useLanguage())),
+    defaultValues,
+  });
+}
+
+export type StoreControl = ReturnType<typeof useStoreFields>['control'];
+
+const USUAL_HOURS = sameEveryDay([{ open: '09:00', close: '21:00' }]);
+
+/** A refused applicant starts from what they sent. */
+export function useStoreApplication(refused: OwnStore | undefined, onInvalid: () => void) {
+  const { takesCards } = useTown();
+  const { control, handleSubmit, formState } = useStoreFields(
+    refused
+      ? storeForm.parse(refused)
+      : {
+          name: '',
+          category: 'restaurant',
+          addressText: '',
+          hours: USUAL_HOURS,
+          minOrderCents: 0,
+          acceptsCard: takesCards,
+        },
+  );
+  const sending = useMutation({ mutationFn: applyAsStore });
+  const submit = handleSubmit(
+    values => sending.mutate(values),
+    // The map is no text field, so the form cannot bring it into view by focusing it.
+    errors => errors.lat && onInvalid(),
+  );
+  return {
+    control,
+    submit: () => submit(),
+    isSending: sending.isPending,
+    isUnsaved: Object.keys(formState.dirtyFields).length > 0 && !sending.isSuccess,
+    failure: sending.error && messageOf(sending.error),
+  };
+}
+
+function withEdit(store: OwnStore, edit: StoreEdit): OwnStore {
+  if (edit.kind === 'setPicture') {
+    return { ...store, [`${edit.id}Url`]: edit.file.uri };
+  }
+  return edit.kind === 'updateStore' ? { ...store, ...edit.changes } : store;
+}
+
+export function useStoreSettings(saved: OwnStore) {
+  const { t } = useTranslation('catalog');
+  const isOnline = useIsOnline();
+  const queue = useStoreEdits(state => state.queue);
+  const store = queue.map(({ edit }) => edit).reduce(withEdit, saved);
+  const [lastSaved, setLastSaved] = useState(() => storeForm.parse(store));
+  const { control, handleSubmit, formState, reset } = useStoreFields(lastSaved);
+
+  const submit = handleSubmit(values => {
+    const changes = changedFields(lastSaved, values);
+    queueEdit({
+      edit: { kind: 'updateStore', id: 'settings', changes },
+      subject: t('settings.title'),
+    });
+    setLastSaved(values);
+    reset(values);
+    showToast(t(isOnline ? 'settings.saved' : 'queue.whenBack'), isOnline ? 'green' : 'amber');
+  });
+
+  return {
+    store,
+    control,
+    submit: () => submit(),
+    isUnsaved: formState.isDirty,
+    setPicture: (id: 'logo' | 'cover', file: LocalFile) =>
+      queueEdit({ edit: { kind: 'setPicture', id, file }, subject: t(`settings.${id}`) }),
+  };
+}

@@ -1,5 +1,0 @@
-import { useQuery } from '@tanstack/react-query';
-import { privacyNoticeQuery } from '../services/auth/account.service';
-import { useLanguage } from './useLanguage';
-
-export const usePrivacyNotice = () => useQuery(privacyNoticeQuery(useLanguage()));

@@ -1,9 +1,0 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
-import { storeRatingsQuery } from '../services/merchant/store.service';
-import { useOwnStoreId } from './useOwnStore';
-
-export const useStoreRatings = () =>
-  useInfiniteQuery({
-    ...storeRatingsQuery(useOwnStoreId()),
-    select: ({ pages }) => pages.flatMap(page => page.items),
-  });

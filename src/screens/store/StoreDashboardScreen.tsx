@@ -1,0 +1,89 @@
+import type { Order } from '@huacal/contract';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import CookingPot from 'lucide-react-native/icons/cooking-pot';
+import Moon from 'lucide-react-native/icons/moon';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import { useTranslation } from 'react-i18next';
+import { AcceptedOrderCard } from '../../components/store/dashboard/AcceptedOrderCard';
+import { DashboardHeader } from '../../components/store/dashboard/DashboardHeader';
+import { NewOrderCard } from '../../components/store/dashboard/NewOrderCard';
+import { StoreCancellations, NotificationsOffBanner } from '../../components/order';
+import {
+  Banner,
+  EmptyState,
+  QueryView,
+  RuledHeading,
+  Screen,
+  Segments,
+} from '../../components/shared';
+import { dashboardStages, useStoreDashboard } from '../../hooks/store/useStoreDashboard';
+import { useOwnStore } from '../../hooks/store/useOwnStore';
+import { useTabBadge } from '../../hooks/shared/useTabBadge';
+import type { ScreenProps } from '../../navigation/routes';
+
+const EMPTY_ICONS = { new: BellRing, closed: Moon, preparing: CookingPot, ready: ShoppingBag };
+
+const isInStore = (order: Order) => order.pickedUpAt === null;
+
+export function StoreDashboardScreen({ route }: ScreenProps<'StoreDashboard'>) {
+  const { t } = useTranslation('kitchen');
+  const { data: store, refetch: refetchStore } = useOwnStore();
+  const { query, board, stage, setStage } = useStoreDashboard(route.params);
+  const emptyState = stage === 'new' && store?.openNow === false ? 'closed' : stage;
+  useTabBadge(board.new.length);
+
+  return (
+    <Screen
+      statusBar="light"
+      header={<DashboardHeader store={store} />}
+      onRefresh={() => Promise.all([query.refetch(), refetchStore()])}
+    >
+      <StoreCancellations />
+      {store?.closedByTimeouts && (
+        <Banner title={t('closedByTimeouts.title')} message={t('closedByTimeouts.message')} />
+      )}
+      <NotificationsOffBanner />
+      <Segments
+        label={t('stages')}
+        value={stage}
+        onChange={setStage}
+        options={dashboardStages.map(value => ({
+          value,
+          label: t(`stage.${value}`),
+          count: query.data && board[value].filter(isInStore).length,
+        }))}
+      />
+      <QueryView query={query}>
+        {() =>
+          board[stage].length > 0 ? (
+            <Cards orders={board[stage]} />
+          ) : (
+            <EmptyState
+              icon={EMPTY_ICONS[emptyState]}
+              title={t(`empty.${emptyState}.title`)}
+              message={t(`empty.${emptyState}.message`)}
+            />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
+
+function Cards({ orders }: { orders: Order[] }) {
+  const { t } = useTranslation('kitchen');
+  const onTheWay = orders.filter(order => !isInStore(order));
+  const card = (order: Order, place: number) =>
+    order.acceptedAt ? (
+      <AcceptedOrderCard key={order.id} order={order} />
+    ) : (
+      <NewOrderCard key={order.id} order={order} isFirst={place === 0} />
+    );
+  return (
+    <>
+      {orders.filter(isInStore).map(card)}
+      {onTheWay.length > 0 && <RuledHeading title={t('onTheWay')} />}
+      {onTheWay.map(card)}
+    </>
+  );
+}
