@@ -104,7 +104,7 @@ export async function playOrder(server: DevServer, past: PastOrder): Promise<voi
   });
   if (!isCash) {
     // Captures the card payment.
-    await server.runDuties();
+    await server.runJobs();
   }
   wait(5);
   await customer.call('rateOrder', { params, body: RATINGS[seed % RATINGS.length]! });

@@ -43,5 +43,5 @@ export async function playPastWeek(server: DevServer, { owners, drivers, custome
   // No phone was on to see the week's notices, and they must not greet the first one that is.
   await server.ctx.db.run('delete from notices');
   server.clock.set(new Date());
-  await server.runDuties();
+  await server.runJobs();
 }

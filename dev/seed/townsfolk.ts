@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Vehicle } from '@huacal/contract';
-import { decideOnDriver } from '@huacal/server/drivers/profile';
-import { decideOnStore } from '@huacal/server/stores/application';
+import { decideOnDriver } from '@huacal/server/accounts/driverApproval';
+import { decideOnStore } from '@huacal/server/accounts/storeApproval';
 import { submitCardPage } from '../cards';
 import type { DevServer } from '../server';
 import { signInByInbox } from '../server/apiClient';

@@ -70,7 +70,7 @@ export async function startDevServer(options: DevOptions) {
   /** Moves the clock and runs whatever fell due. */
   async function advance(seconds: number): Promise<void> {
     clock.advance(seconds);
-    await server.runDuties();
+    await server.runJobs();
     // Open apps read the new time from their next answers.
     server.resync();
   }

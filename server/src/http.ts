@@ -2,17 +2,17 @@ import { languageOf, routes, type Route, type RouteName } from '@huacal/contract
 import compression from 'compression';
 import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
-import { callerOf } from './accounts/caller';
 import { answerError } from './core/answerError';
 import { getClientNetwork } from './core/clientNetwork';
 import type { Context } from './core/context';
+import { DomainError } from './core/errors';
 import type { Metrics } from './core/metrics';
 import { PreparedReply } from './core/preparedReply';
 import type { ProxyTrust } from './core/proxy';
 import { perMinute } from './core/rateLimit';
 import { requestReader } from './core/readRequest';
-import { Refusal } from './core/refusal';
-import { handlers, subjects } from './subjects';
+import { handlers, modules } from './modules';
+import { callerOf } from './users/caller';
 
 // The table pairs each handler with its own route; a loop over the table cannot say so in types.
 type AnyHandler = (ctx: Context, call: object) => Promise<unknown>;
@@ -73,14 +73,14 @@ export function createHttpApp(ctx: Context, metrics: Metrics, proxies: ProxyTrus
   app.use((req, res, next) => {
     // Phones set their countdowns by this header, since their own clocks are often wrong.
     res.setHeader('Date', ctx.clock.now().toUTCString());
-    next(proxies.admits(req) ? undefined : new Refusal('https_required'));
+    next(proxies.admits(req) ? undefined : new DomainError('https_required'));
   });
   mountRoutes(app, ctx);
-  for (const { pages } of subjects) {
+  for (const { pages } of modules) {
     if (pages) {
       app.use(pages(ctx));
     }
   }
-  app.use((_req, _res, next) => next(new Refusal('not_found')));
+  app.use((_req, _res, next) => next(new DomainError('not_found')));
   return app.use(answerError(ctx.log));
 }

@@ -1,9 +1,9 @@
 import { createServer } from 'node:http';
 import express from 'express';
 import { collectDefaultMetrics } from 'prom-client';
+import { bindPort } from './bindPort';
 import type { Context } from './core/context';
 import type { Metrics } from './core/metrics';
-import { bindPort } from './bindPort';
 
 /** On a port of its own, on loopback, so that no proxy rule can make it public. */
 export async function serveMetrics(

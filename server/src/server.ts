@@ -1,19 +1,19 @@
 import type { RequestListener, Server as HttpServer } from 'node:http';
-import { endedAmong } from './accounts/signIns';
 import type { Context, Environment } from './core/context';
 import { openDatabase } from './core/database';
-import { startDuties } from './core/duties';
+import { createEventPublisher, signInRoom } from './core/events';
+import { startJobs } from './core/jobs';
 import { keysFrom } from './core/keys';
-import { liveThrough, signInRoom } from './core/live';
 import { createMetrics } from './core/metrics';
+import type { Job } from './core/module';
 import { listenToOperator, pruneRelayedEvents } from './core/operatorEvents';
 import { trustProxies } from './core/proxy';
-import type { Duty } from './core/subject';
 import { createHttpApp } from './http';
+import { modules } from './modules';
 import { publishSettings } from './operator/serverSettings';
 import { shareSockets } from './redis';
 import { carryOut, createSocketServer, serveSockets, type SocketServer } from './sockets';
-import { subjects } from './subjects';
+import { endedAmong } from './users/sessions';
 
 export interface Hosting {
   createListener(app: RequestListener): HttpServer;
@@ -22,7 +22,7 @@ export interface Hosting {
 }
 
 // The order to close a socket can be lost with Redis, or with the server that gave it.
-const closeEndedSockets = (io: SocketServer): Duty => ({
+const closeEndedSockets = (io: SocketServer): Job => ({
   name: 'closeEndedSockets',
   everySeconds: 30,
   async run(ctx) {
@@ -42,8 +42,8 @@ export async function createServer(environment: Environment, hosting: Hosting) {
     ...shared,
     db: openDatabase(databaseUrl, shared.log),
     keys: keysFrom(secret),
-    live: liveThrough(command => carryOut(io, command)),
-    wake: name => duties.wake(name),
+    events: createEventPublisher(command => carryOut(io, command)),
+    wake: name => jobs.wake(name),
   };
   await publishSettings(ctx);
   const resync = () => io.local.emit('resync', {});
@@ -55,8 +55,8 @@ export async function createServer(environment: Environment, hosting: Hosting) {
     command: command => carryOut(io.local, command),
     gap: resync,
   });
-  const duties = startDuties(ctx, [
-    ...subjects.flatMap(subject => subject.duties ?? []),
+  const jobs = startJobs(ctx, [
+    ...modules.flatMap(subject => subject.jobs ?? []),
     closeEndedSockets(io),
     pruneRelayedEvents,
   ]);
@@ -75,16 +75,16 @@ export async function createServer(environment: Environment, hosting: Hosting) {
   io.attach(listener);
   serveSockets(io, ctx);
 
-  /** Lets requests and duties in flight finish. */
+  /** Lets requests and jobs in flight finish. */
   async function close() {
     const closingIdle = setInterval(() => listener.closeIdleConnections(), 50);
     await io.close();
     clearInterval(closingIdle);
-    await duties.stop();
+    await jobs.stop();
     await leaveOperator();
     leaveRedis?.();
     await ctx.db.pool.end();
   }
 
-  return { ctx, listener, metrics, runDuties: duties.runAll, resync, close };
+  return { ctx, listener, metrics, runJobs: jobs.runAll, resync, close };
 }

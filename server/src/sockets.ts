@@ -1,14 +1,14 @@
 import { clientEvents, limits, type ClientEvents } from '@huacal/contract';
 import { Server, type DefaultEventsMap } from 'socket.io';
-import { callerOf } from './accounts/caller';
 import type { Context } from './core/context';
-import { signInRoom, userRoom, type LiveCommand } from './core/live';
+import { DomainError } from './core/errors';
+import { signInRoom, userRoom, type EventCommand } from './core/events';
+import type { Caller } from './core/module';
 import type { ProxyTrust } from './core/proxy';
 import { perMinute } from './core/rateLimit';
 import { validated } from './core/readRequest';
-import { Refusal } from './core/refusal';
-import type { Caller } from './core/subject';
-import { listeners } from './subjects';
+import { listeners } from './modules';
+import { callerOf } from './users/caller';
 
 export type SocketServer = Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, Caller>;
 type AnyListener = (ctx: Context, caller: Caller, payload: unknown) => Promise<unknown>;
@@ -21,7 +21,7 @@ export const createSocketServer = (proxies: ProxyTrust): SocketServer =>
     allowRequest: (req, answer) => answer(null, proxies.admits(req)),
   });
 
-export function carryOut(on: Pick<SocketServer, 'to'>, command: LiveCommand): void {
+export function carryOut(on: Pick<SocketServer, 'to'>, command: EventCommand): void {
   if (command.kind === 'send') {
     on.to(command.rooms).emit(command.name, command.payload);
   } else {
@@ -44,7 +44,7 @@ export function serveSockets(io: SocketServer, ctx: Context): void {
       next();
     } catch (error) {
       // Only `unauthorized` makes a phone refresh its token; after any other word it tries again.
-      const isRefused = error instanceof Refusal && error.code !== 'too_many_requests';
+      const isRefused = error instanceof DomainError && error.code !== 'too_many_requests';
       next(new Error(isRefused ? 'unauthorized' : 'unavailable'));
     }
   });
@@ -67,7 +67,7 @@ export function serveSockets(io: SocketServer, ctx: Context): void {
       previous = previous
         .then(() => receive(caller, name, payload))
         .catch(err => {
-          if (!(err instanceof Refusal)) {
+          if (!(err instanceof DomainError)) {
             ctx.log.error({ err }, 'a socket event failed');
           } else if (err.code === 'too_many_requests') {
             socket.disconnect(true);

@@ -83,7 +83,7 @@ test('fonts and tiles are gathered where the app looks for them', () => {
 
 test("the card page's link opens the running app", () => {
   const [{ scheme, host }] = manifest('data');
-  expect(read('server/src/money/returnPage.ts')).toContain(`'${scheme}://${host}'`);
+  expect(read('server/src/web/cardReturnPage.ts')).toContain(`'${scheme}://${host}'`);
   expect(manifest('activity')).toMatchObject([{ launchMode: 'singleTask' }]);
 });
 

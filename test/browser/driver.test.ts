@@ -1,4 +1,4 @@
-import { historyOf } from '@huacal/server/orders/admin';
+import { historyOf } from '@huacal/server/fulfillment/operator';
 import { act, beside, onlineDriver, orderAt } from '../support/orders';
 import { LOCATED, openDelivery } from './support/delivery';
 import { expect, test } from './support/fixtures';

@@ -1,4 +1,4 @@
-import { decideOnDriver } from '@huacal/server/drivers/profile';
+import { decideOnDriver } from '@huacal/server/accounts/driverApproval';
 import { signIn } from '../support/client';
 import { customerWithAddress, onlineDriver, orderAt } from '../support/orders';
 import { openStore } from '../support/stores';

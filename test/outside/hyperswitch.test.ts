@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { createHyperswitch } from '@huacal/server/gateways/hyperswitch';
 import { paymentOf } from '@huacal/server/gateways/hyperswitchAnswers';
-import { newReference } from '@huacal/server/money/reference';
+import { newReference } from '@huacal/server/payments/reference';
 import Ajv from 'ajv';
 import { request as mockedRequest } from 'undici';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';

@@ -60,7 +60,7 @@ test("an order's push reaches the release channel whole, and is replayed after a
   const stored = await app.kill();
   await act(owner, 'extendOrder', order, {});
   await act(owner, 'readyOrder', order);
-  await server.runDuties();
+  await server.runJobs();
   const again = await launchApp(customer, stored);
   expect(again.token).toBe(app.token);
   await again.kinds().toEqual(['order_delayed', 'order_ready']);
@@ -71,11 +71,11 @@ test('when ntfy dies, the server retries and the channel finds its way back', as
   const app = await launchApp(customer);
   const { owner, order } = await orderAt(server, 'preparing', { customer });
   await app.kinds().toEqual(['order_accepted']);
-  await server.runDuties();
+  await server.runJobs();
 
   await ntfy.crash();
   await act(owner, 'readyOrder', order);
-  await server.runDuties();
+  await server.runJobs();
   // Long enough for the channel's first attempt to be refused.
   await sleep(1_500);
   await ntfy.restart();

@@ -1,4 +1,4 @@
-import { textOperator } from '@huacal/server/notices/outbox';
+import { textOperator } from '@huacal/server/notifications/outbox';
 import { afterEach, expect, test, vi } from 'vitest';
 import { signIn } from '../support/client';
 import { acknowledgeAll, textsTo } from '../support/notices';
@@ -83,7 +83,7 @@ test('a text to the operator outlasts a gateway failure and a restart', async ()
   const text = `Problema: ${'el repartidor no llega. '.repeat(10)}`;
   const failing = vi.spyOn(server.sms, 'send').mockRejectedValue(new Error('Kannel is down'));
   await server.ctx.db.transaction(tx => textOperator(server.ctx, tx, text));
-  await server.runDuties();
+  await server.runJobs();
   expect(failing).toHaveBeenCalled();
 
   await server.stop();

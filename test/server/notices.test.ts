@@ -1,6 +1,6 @@
 import { languages, noticeKinds, roles } from '@huacal/contract';
-import { queueNotice } from '@huacal/server/notices/outbox';
-import { wordNotice } from '@huacal/server/notices/wording';
+import { queueNotification } from '@huacal/server/notifications/outbox';
+import { wordNotice } from '@huacal/server/notifications/wording';
 import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
 import { startDevServer } from '../../dev/server';
 import { refusalOf, signIn } from '../support/client';
@@ -23,7 +23,7 @@ const refund = (person, amountCents = 5000) => ({
   amountCents,
 });
 const tell = (...notices) =>
-  server.ctx.db.transaction(tx => queueNotice(server.ctx, tx, ...notices));
+  server.ctx.db.transaction(tx => queueNotification(server.ctx, tx, ...notices));
 
 test('each step reaches the right people once, by socket and push, in their language', async () => {
   const shop = await openStore(server);
@@ -80,7 +80,7 @@ test('a change that is rolled back tells nobody', async () => {
   const person = await signIn(server);
   const [socket, pushed] = [await person.connect(), await listenForPush(server, person)];
   const failing = server.ctx.db.transaction(async tx => {
-    await queueNotice(server.ctx, tx, refund(person, 100));
+    await queueNotification(server.ctx, tx, refund(person, 100));
     throw new Error('The change failed');
   });
   await expect(failing).rejects.toThrow('The change failed');
@@ -159,7 +159,7 @@ test('two servers share a burst of pushes, and send each once', async () => {
   const twin = await startDevServer({ ...server.options, gateways });
   try {
     await tell(...Array.from({ length: 300 }, (_, index) => refund(person, index + 1)));
-    await Promise.all([twin.runDuties(), server.runDuties()]);
+    await Promise.all([twin.runJobs(), server.runJobs()]);
   } finally {
     await twin.close();
   }

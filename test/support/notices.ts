@@ -8,7 +8,7 @@ export async function listenForPush(
 ) {
   await person.call('setPushToken', { body: { token } });
   return async () => {
-    await server.runDuties();
+    await server.runJobs();
     return server.push.sent.filter(message => message.token === token);
   };
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { billOf, priceLine } from '@huacal/contract';
-import { decideOnDriver } from '@huacal/server/drivers/profile';
+import { decideOnDriver } from '@huacal/server/accounts/driverApproval';
 import { submitCardPage } from '../../dev/cards';
 import { signIn } from './client';
 import { openStore } from './stores';

@@ -1,5 +1,5 @@
 import { ALL_DAY, sameEveryDay } from '@huacal/contract';
-import { decideOnStore } from '@huacal/server/stores/application';
+import { decideOnStore } from '@huacal/server/accounts/storeApproval';
 import sharp from 'sharp';
 import { signIn } from './client';
 

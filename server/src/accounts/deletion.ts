@@ -1,17 +1,17 @@
 import type { User } from '@huacal/contract';
+import { unlistStoreOf } from '../catalog/archive';
 import { forgetMessages } from '../chat/forget';
 import type { Context } from '../core/context';
 import type { Sql, Transaction } from '../core/database';
-import { Refusal } from '../core/refusal';
+import { DomainError } from '../core/errors';
 import { daysAfter } from '../core/time';
-import { hasOpenBalance } from '../money/balances';
-import { forgetCards } from '../money/forget';
-import { forgetNotices } from '../notices/forget';
-import { unlistStoreOf } from '../stores/archive';
-import { holdAccount } from './holdAccount';
-import { endAllSignIns } from './signIns';
+import { hasOpenBalance } from '../ledger/balances';
+import { forgetNotices } from '../notifications/forget';
+import { forgetCards } from '../payments/cardRemovals';
+import { lockUser } from '../users/lockUser';
+import { readUser } from '../users/profile';
+import { endAllSignIns } from '../users/sessions';
 import { eraseOperatorText, findRelatedRecords, redactMentions } from './thirdPartyText';
-import { readUser } from './users';
 
 export async function previewDeletion(sql: Sql, userId: string) {
   const activeOrders = await sql.run(
@@ -75,16 +75,16 @@ export const deleteAccount = (
 ): Promise<User> =>
   ctx.db.transaction(async tx => {
     // Placing and claiming lock these rows too, so no order can begin after the check.
-    await holdAccount(tx, userId);
+    await lockUser(tx, userId);
     await tx.run('select from stores where owner_id = $1 for no key update', [userId]);
     await tx.run('select from drivers where user_id = $1 for no key update', [userId]);
 
     const preview = await previewDeletion(tx, userId);
     if (preview.hasActiveOrder) {
-      throw new Refusal('active_order');
+      throw new DomainError('active_order');
     }
     if (preview.hasOpenBalance && !acceptOpenBalance) {
-      throw new Refusal('open_balance', { days: ctx.rules.deletionDays });
+      throw new DomainError('open_balance', { days: ctx.rules.deletionDays });
     }
 
     const now = ctx.clock.now();

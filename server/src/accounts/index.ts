@@ -1,38 +1,12 @@
-import type { Subject } from '../core/subject';
-import { addAddress, deleteAddress, listAddresses } from './addresses';
-import { forgetOldCodes, sendCode, spendCode } from './codes';
+import type { Module } from '../core/module';
 import { deleteAccount, finishDeletions, previewDeletion } from './deletion';
-import { deletionPage } from './deletionPage';
-import { endIdleSignIns, endSignIn, refreshSignIn, startSignIn } from './signIns';
-import { readUser, updateUser } from './users';
+import { withdrawApplication } from './withdrawal';
 
 export const accounts = {
   handlers: {
-    requestCode: (ctx, { body, networkAddress, language }) =>
-      sendCode(ctx, { phone: body.phone, networkAddress, language }),
-    verifyCode: async (ctx, { body, language }) =>
-      startSignIn(ctx, { phone: await spendCode(ctx, body), language, deviceKey: body.deviceKey }),
-    refreshTokens: (ctx, { body }) => refreshSignIn(ctx, body.refreshToken),
-    signOut: (ctx, { body }) => endSignIn(ctx, body.refreshToken),
-
-    getMe: ({ db }, { caller }) => readUser(db, caller.userId),
-    async updateMe({ db }, { caller, body }) {
-      await updateUser(db, caller.userId, body);
-      return readUser(db, caller.userId);
-    },
     previewDeletion: ({ db }, { caller }) => previewDeletion(db, caller.userId),
     deleteMe: (ctx, { caller, body }) => deleteAccount(ctx, caller.userId, body),
-
-    listAddresses: async ({ db }, { caller }) => ({
-      items: await listAddresses(db, caller.userId),
-    }),
-    addAddress: (ctx, { caller, body }) => addAddress(ctx, caller.userId, body),
-    deleteAddress: ({ db }, { caller, params }) => deleteAddress(db, caller.userId, params.id),
+    withdrawApplication: (ctx, { caller }) => withdrawApplication(ctx, caller.userId),
   },
-  pages: deletionPage,
-  duties: [
-    { name: 'finishDeletions', everySeconds: 60, run: finishDeletions },
-    { name: 'forgetOldCodes', everySeconds: 600, run: forgetOldCodes },
-    { name: 'endIdleSignIns', everySeconds: 3600, run: endIdleSignIns },
-  ],
-} satisfies Subject;
+  jobs: [{ name: 'finishDeletions', everySeconds: 60, run: finishDeletions }],
+} satisfies Module;

@@ -1,11 +1,15 @@
-import type { DeskContext } from '../core/context';
-import { decideOnDriver } from '../drivers/profile';
-import { endAllSignIns } from './signIns';
-import { readUser } from './users';
-import { decideOnStore } from '../stores/application';
+import type { OperatorContext } from '../core/context';
+import { readUser } from '../users/profile';
+import { endAllSignIns } from '../users/sessions';
+import { decideOnDriver } from './driverApproval';
+import { decideOnStore } from './storeApproval';
 
 /** Shuts a person out of every role. Their store or driving needs approving again afterwards. */
-export const suspendAccount = (ctx: DeskContext, userId: string, reason: string): Promise<void> =>
+export const suspendAccount = (
+  ctx: OperatorContext,
+  userId: string,
+  reason: string,
+): Promise<void> =>
   ctx.db.transaction(async tx => {
     const { store, driver } = await readUser(tx, userId);
     await tx.run('update users set suspended_at = $2 where id = $1', [userId, ctx.clock.now()]);
@@ -18,6 +22,6 @@ export const suspendAccount = (ctx: DeskContext, userId: string, reason: string)
     await endAllSignIns(ctx, tx, userId);
   });
 
-export async function restoreAccount(ctx: DeskContext, userId: string): Promise<void> {
+export async function restoreAccount(ctx: OperatorContext, userId: string): Promise<void> {
   await ctx.db.run('update users set suspended_at = null where id = $1', [userId]);
 }

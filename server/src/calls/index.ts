@@ -1,4 +1,4 @@
-import type { Subject } from '../core/subject';
+import type { Module } from '../core/module';
 import { answer, callsOn, dial, endLapsedCalls, hangUp, passSignal } from './switchboard';
 
 export const calls = {
@@ -11,5 +11,5 @@ export const calls = {
   listeners: {
     'call:signal': (ctx, caller, { callId, signal }) => passSignal(ctx, caller, callId, signal),
   },
-  duties: [{ name: 'endLapsedCalls', run: endLapsedCalls }],
-} satisfies Subject;
+  jobs: [{ name: 'endLapsedCalls', run: endLapsedCalls }],
+} satisfies Module;

@@ -7,11 +7,11 @@ import {
 } from '@huacal/contract';
 import type { Context } from '../core/context';
 import type { Transaction } from '../core/database';
-import { found, Refusal } from '../core/refusal';
-import type { Caller } from '../core/subject';
+import { DomainError, requireFound } from '../core/errors';
+import type { Caller } from '../core/module';
 import { minutesAfter, secondsAfter } from '../core/time';
-import { queueNotice } from '../notices/outbox';
-import { stopDoorTimer } from '../orders/door';
+import { stopDoorTimer } from '../fulfillment/door';
+import { queueNotification } from '../notifications/outbox';
 import { masked } from './masking';
 import {
   callsOf,
@@ -38,7 +38,12 @@ const holds = (phone: Phone, call: CallRow) =>
 
 const isRungBy = (phone: Phone, call: CallRow) => phone.userId === call.toId && !call.toSignInId;
 
-function seenBy(ctx: Context, userId: string, call: CallRow, order: OrderParties): VoiceCall {
+function toCallResponse(
+  ctx: Context,
+  userId: string,
+  call: CallRow,
+  order: OrderParties,
+): VoiceCall {
   const isOutgoing = userId === call.fromId;
   const otherRole = isOutgoing ? call.toRole : call.fromRole;
   return {
@@ -58,12 +63,12 @@ async function finish(ctx: Context, tx: Transaction, call: CallRow, ending: Call
     return;
   }
   tx.afterCommit(() =>
-    ctx.live.send([call.fromId, call.toId], 'call:ended', { callId: call.id, ending }),
+    ctx.events.publish([call.fromId, call.toId], 'call:ended', { callId: call.id, ending }),
   );
   if (!call.toSignInId && (ending === 'no_answer' || ending === 'hung_up')) {
-    const { code } = found(await partiesOf(tx, call.orderId));
+    const { code } = requireFound(await partiesOf(tx, call.orderId));
     const order = { id: call.orderId, code };
-    await queueNotice(ctx, tx, {
+    await queueNotification(ctx, tx, {
       userId: call.toId,
       role: call.toRole,
       kind: 'missed_call',
@@ -74,11 +79,11 @@ async function finish(ctx: Context, tx: Transaction, call: CallRow, ending: Call
 
 export const dial = (ctx: Context, phone: Phone, orderId: string, toRole: Role) =>
   ctx.db.transaction(async tx => {
-    const order = found(await partiesOf(tx, orderId));
-    const fromRole = found(roles.find(role => order.ids[role] === phone.userId));
+    const order = requireFound(await partiesOf(tx, orderId));
+    const fromRole = requireFound(roles.find(role => order.ids[role] === phone.userId));
     const toId = order.ids[toRole];
     if (!order.isOpen || !toId || (fromRole === 'driver') === (toRole === 'driver')) {
-      throw new Refusal('call_not_possible');
+      throw new DomainError('call_not_possible');
     }
 
     await stopDoorTimer(ctx, tx, orderId, phone.userId);
@@ -86,7 +91,7 @@ export const dial = (ctx: Context, phone: Phone, orderId: string, toRole: Role) 
     for (const earlier of await callsOf(tx, [phone.userId, toId])) {
       if (!holds(phone, earlier)) {
         const isOwn = [earlier.fromId, earlier.toId].includes(phone.userId);
-        throw new Refusal(isOwn ? 'already_on_call' : 'line_busy');
+        throw new DomainError(isOwn ? 'already_on_call' : 'line_busy');
       }
       // A phone that dials has left its last call, though its hang-up never arrived.
       await finish(ctx, tx, earlier, 'dropped');
@@ -97,34 +102,40 @@ export const dial = (ctx: Context, phone: Phone, orderId: string, toRole: Role) 
       { orderId, fromId: phone.userId, fromRole, fromSignInId: phone.signInId, toId, toRole },
       secondsAfter(ctx.clock.now(), ctx.rules.ringSeconds),
     );
-    tx.afterCommit(() => ctx.live.send([toId], 'call:changed', seenBy(ctx, toId, call, order)));
-    return seenBy(ctx, phone.userId, call, order);
+    tx.afterCommit(() =>
+      ctx.events.publish([toId], 'call:changed', toCallResponse(ctx, toId, call, order)),
+    );
+    return toCallResponse(ctx, phone.userId, call, order);
   });
 
 export async function callsOn(ctx: Context, phone: Phone): Promise<VoiceCall[]> {
   const calls = await callsOf(ctx.db, [phone.userId]);
   const call = calls.find(each => holds(phone, each) || isRungBy(phone, each));
   return call
-    ? [seenBy(ctx, phone.userId, call, found(await partiesOf(ctx.db, call.orderId)))]
+    ? [toCallResponse(ctx, phone.userId, call, requireFound(await partiesOf(ctx.db, call.orderId)))]
     : [];
 }
 
 export async function answer(ctx: Context, phone: Phone, callId: string): Promise<void> {
   const { userId, signInId } = phone;
-  const call = found(await markAnswered(ctx.db, callId, userId, signInId, ctx.clock.now()));
-  const order = found(await partiesOf(ctx.db, call.orderId));
-  ctx.live.sendToSignIn(call.fromSignInId, 'call:changed', seenBy(ctx, call.fromId, call, order));
+  const call = requireFound(await markAnswered(ctx.db, callId, userId, signInId, ctx.clock.now()));
+  const order = requireFound(await partiesOf(ctx.db, call.orderId));
+  ctx.events.publishToSession(
+    call.fromSignInId,
+    'call:changed',
+    toCallResponse(ctx, call.fromId, call, order),
+  );
   for (const other of await otherSignIns(ctx.db, userId, signInId)) {
-    ctx.live.sendToSignIn(other.id, 'call:ended', { callId, ending: 'answered_elsewhere' });
+    ctx.events.publishToSession(other.id, 'call:ended', { callId, ending: 'answered_elsewhere' });
   }
   await ctx.db.transaction(tx => stopDoorTimer(ctx, tx, call.orderId, userId));
 }
 
 export const hangUp = (ctx: Context, phone: Phone, callId: string, hasDropped: boolean) =>
   ctx.db.transaction(async tx => {
-    const call = found(await lockCall(tx, callId));
+    const call = requireFound(await lockCall(tx, callId));
     if (!holds(phone, call) && !isRungBy(phone, call)) {
-      throw new Refusal('not_found');
+      throw new DomainError('not_found');
     }
     const chosenEnding = holds(phone, call) ? 'hung_up' : 'declined';
     await finish(ctx, tx, call, hasDropped ? 'dropped' : chosenEnding);
@@ -134,7 +145,7 @@ export async function passSignal(ctx: Context, phone: Phone, callId: string, sen
   const signal = masked(sent);
   const far = signal && (await farPhone(ctx.db, callId, phone.signInId));
   if (signal && far) {
-    ctx.live.sendToSignIn(far.signInId, 'call:signal', { callId, signal });
+    ctx.events.publishToSession(far.signInId, 'call:signal', { callId, signal });
   }
 }
 

@@ -1,4 +1,4 @@
-import type { Subject } from '../core/subject';
+import type { Module } from '../core/module';
 import { sendMessage } from './send';
 import { readThread } from './thread';
 import { markRead, unreadCounts } from './unread';
@@ -13,4 +13,4 @@ export const chat = {
       markRead(db, caller, params.id, body.position),
     listUnreadCounts: async ({ db }, { caller }) => ({ items: await unreadCounts(db, caller) }),
   },
-} satisfies Subject;
+} satisfies Module;

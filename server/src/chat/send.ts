@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { limits, type Message } from '@huacal/contract';
 import type { Context } from '../core/context';
-import { found, Refusal } from '../core/refusal';
-import type { Caller } from '../core/subject';
-import { queueNotice } from '../notices/outbox';
-import { stopDoorTimer } from '../orders/door';
+import { DomainError, requireFound } from '../core/errors';
+import type { Caller } from '../core/module';
+import { stopDoorTimer } from '../fulfillment/door';
+import { queueNotification } from '../notifications/outbox';
 import { enterThread, messagesFrom } from './thread';
 
 export function sendMessage(
@@ -24,17 +24,17 @@ export function sendMessage(
       [orderId, me.userId, id],
     );
     const messageAt = async (position: number) =>
-      found((await messagesFrom(tx, orderId, position))[0]);
+      requireFound((await messagesFrom(tx, orderId, position))[0]);
 
     // Before the refusals: a message whose answer was lost did arrive, even if the order has closed.
     if (thread.repeatOf) {
       return messageAt(thread.repeatOf);
     }
     if (order.isClosed) {
-      throw new Refusal('chat_closed');
+      throw new DomainError('chat_closed');
     }
     if (thread.mine >= limits.messagesPerOrder) {
-      throw new Refusal('too_many_messages', { limit: limits.messagesPerOrder });
+      throw new DomainError('too_many_messages', { limit: limits.messagesPerOrder });
     }
     const isStored = await tx.run(
       `insert into messages (id, order_id, position, sender_id, sender_role, body, sent_at)
@@ -42,14 +42,14 @@ export function sendMessage(
       [id, orderId, thread.length + 1, me.userId, me.role, body, ctx.clock.now()],
     );
     if (!isStored) {
-      throw new Refusal('message_id_taken');
+      throw new DomainError('message_id_taken');
     }
 
     const message = await messageAt(thread.length + 1);
     const userIds = members.map(member => member.userId);
-    tx.afterCommit(() => ctx.live.send(userIds, 'chat:message', message));
+    tx.afterCommit(() => ctx.events.publish(userIds, 'chat:message', message));
     const others = members.filter(member => member !== me);
-    await queueNotice(
+    await queueNotification(
       ctx,
       tx,
       ...others.map(member => ({ ...member, kind: 'chat_message' as const, order })),

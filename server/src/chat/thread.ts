@@ -1,7 +1,7 @@
 import type { Message, Role } from '@huacal/contract';
 import type { Sql } from '../core/database';
-import { found } from '../core/refusal';
-import type { Caller } from '../core/subject';
+import { requireFound } from '../core/errors';
+import type { Caller } from '../core/module';
 
 interface OrderPeople {
   id: string;
@@ -19,7 +19,7 @@ interface Member {
 
 /** Only those on the order now may enter, so a released driver is told that there is no such thread. */
 export async function enterThread(sql: Sql, orderId: string, userId: string) {
-  const { customerId, ownerId, driverId, ...order } = found(
+  const { customerId, ownerId, driverId, ...order } = requireFound(
     await sql.row<OrderPeople>(
       `select o.id, o.code, o.closed_at is not null as is_closed, o.customer_id, s.owner_id, o.driver_id
        from orders o join stores s on s.id = o.store_id where o.id = $1`,
@@ -34,7 +34,7 @@ export async function enterThread(sql: Sql, orderId: string, userId: string) {
   if (driverId) {
     members.push({ userId: driverId, role: 'driver' });
   }
-  return { order, members, me: found(members.find(member => member.userId === userId)) };
+  return { order, members, me: requireFound(members.find(member => member.userId === userId)) };
 }
 
 /** The store writes under its own name, not its owner's. */

@@ -1,5 +1,5 @@
 import type { Sql } from '../core/database';
-import type { Caller } from '../core/subject';
+import type { Caller } from '../core/module';
 import { enterThread } from './thread';
 
 /** The bookmark never moves back, nor past the thread's end. */

@@ -2,25 +2,25 @@ import { languageOf, refusalMessage, refusals } from '@huacal/contract';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { DatabaseUnavailable } from './database';
-import { Refusal } from './refusal';
+import { DomainError } from './errors';
 
-function refusalFor(error: unknown, log: Logger): Refusal {
-  if (error instanceof Refusal) {
+function toDomainError(error: unknown, log: Logger): DomainError {
+  if (error instanceof DomainError) {
     return error;
   }
   // Express marks its own errors, such as a malformed path or a missing file, with a status.
   const status = error instanceof Error && 'statusCode' in error ? Number(error.statusCode) : 500;
   if (status < 500) {
-    return new Refusal(status === 404 ? 'not_found' : 'unreadable_request');
+    return new DomainError(status === 404 ? 'not_found' : 'unreadable_request');
   }
   log.error({ err: error }, 'a request failed');
-  return new Refusal(error instanceof DatabaseUnavailable ? 'unavailable' : 'server_fault');
+  return new DomainError(error instanceof DatabaseUnavailable ? 'unavailable' : 'server_fault');
 }
 
 export const answerError =
   (log: Logger): ErrorRequestHandler =>
   (error, req, res, _next) => {
-    const { code, details } = refusalFor(error, log);
+    const { code, details } = toDomainError(error, log);
     if (res.headersSent) {
       res.destroy();
       return;

@@ -5,8 +5,8 @@ import type { PushGateway } from '../gateways/push';
 import type { CallRelay } from '../gateways/relay';
 import type { SmsGateway } from '../gateways/sms';
 import type { Database } from './database';
+import type { EventPublisher } from './events';
 import type { Keys } from './keys';
-import type { Live } from './live';
 import type { Rules } from './rules';
 
 export interface Clock {
@@ -37,13 +37,14 @@ export interface Environment {
 }
 
 /** What a rule works with if the operator's commands run it too: no gateway, key or road. */
-export interface DeskContext extends Pick<Environment, 'rules' | 'clock' | 'log'> {
+export interface OperatorContext extends Pick<Environment, 'rules' | 'clock' | 'log'> {
   town: Pick<Town, 'timeZone'>;
   db: Database;
-  live: Live;
-  /** Runs a duty now instead of at its next turn. */
-  wake(dutyName: string): void;
+  events: EventPublisher;
+  /** Runs a job now instead of at its next turn. */
+  wake(jobName: string): void;
 }
 
 /** What a rule works with on a server. */
-export type Context = DeskContext & Omit<Environment, 'databaseUrl' | 'secret'> & { keys: Keys };
+export type Context = OperatorContext &
+  Omit<Environment, 'databaseUrl' | 'secret'> & { keys: Keys };

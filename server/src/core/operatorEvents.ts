@@ -1,14 +1,14 @@
 import pg from 'pg';
-import type { Context, DeskContext } from './context';
-import type { LiveCommand } from './live';
-import type { Duty } from './subject';
+import type { Context, OperatorContext } from './context';
+import type { EventCommand } from './events';
+import type { Job } from './module';
 import { minutesAfter } from './time';
 
 const CHANNEL = 'operator_events';
 const RETRY_MS = 1000;
 
 /** The operator's commands have no sockets, so they reach the servers through PostgreSQL. */
-export async function relayToServers(ctx: DeskContext, command: LiveCommand): Promise<void> {
+export async function relayToServers(ctx: OperatorContext, command: EventCommand): Promise<void> {
   // The event travels by its id, because a notification holds less than a large order.
   await ctx.db.run(
     `with added as (insert into relayed_events (event, created_at) values ($1, $2) returning id)
@@ -18,7 +18,7 @@ export async function relayToServers(ctx: DeskContext, command: LiveCommand): Pr
 }
 
 /** A relayed event can hold a whole order, with its name and address. */
-export const pruneRelayedEvents: Duty = {
+export const pruneRelayedEvents: Job = {
   name: 'pruneRelayedEvents',
   everySeconds: 60,
   run: ({ db, clock }) =>
@@ -28,7 +28,7 @@ export const pruneRelayedEvents: Duty = {
 export async function listenToOperator(
   ctx: Context,
   databaseUrl: string,
-  on: { command(command: LiveCommand): void; gap(): void },
+  on: { command(command: EventCommand): void; gap(): void },
 ): Promise<() => Promise<void>> {
   let client: pg.Client;
   let retry: NodeJS.Timeout | undefined;
@@ -48,7 +48,7 @@ export async function listenToOperator(
     fresh.on('notification', ({ payload }) => {
       previous = previous
         .then(() =>
-          ctx.db.one<{ event: LiveCommand }>('select event from relayed_events where id = $1', [
+          ctx.db.one<{ event: EventCommand }>('select event from relayed_events where id = $1', [
             payload,
           ]),
         )

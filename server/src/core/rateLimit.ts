@@ -1,12 +1,12 @@
 import { RateLimiterMemory } from 'rate-limiter-flexible';
-import { Refusal } from './refusal';
+import { DomainError } from './errors';
 
 /** Counts on this server alone: it guards the server's own capacity. */
 export function perMinute(points: number): (key: string) => Promise<void> {
   const limiter = new RateLimiterMemory({ points, duration: 60 });
   return async key => {
     await limiter.consume(key).catch(() => {
-      throw new Refusal('too_many_requests');
+      throw new DomainError('too_many_requests');
     });
   };
 }

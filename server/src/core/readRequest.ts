@@ -3,7 +3,7 @@ import { id, issuesIn, limits, type Language, type Route } from '@huacal/contrac
 import express, { type Request, type Response } from 'express';
 import multer from 'multer';
 import { z } from 'zod';
-import { found, Refusal } from './refusal';
+import { DomainError, requireFound } from './errors';
 
 export function validated<Schema extends z.ZodType>(
   schema: Schema,
@@ -17,7 +17,7 @@ export function validated<Schema extends z.ZodType>(
   const issues = result.error.issues
     .slice(0, 20)
     .map(issue => ({ field: issue.path.join('.') || 'body', problem: issue.message }));
-  throw new Refusal('invalid_input', { ...issues[0], issues });
+  throw new DomainError('invalid_input', { ...issues[0], issues });
 }
 
 const isOverSize = (error: unknown) =>
@@ -37,8 +37,8 @@ function bodyReader({ upload }: Route) {
   return (req: Request, res: Response) =>
     parse(req, res).catch(error => {
       throw isOverSize(error)
-        ? new Refusal('too_large', { limit })
-        : new Refusal('unreadable_request');
+        ? new DomainError('too_large', { limit })
+        : new DomainError('unreadable_request');
     });
 }
 
@@ -54,7 +54,7 @@ export function requestReader(route: Route) {
     }
     const ids = Object.entries(req.params).map(([name, value]) => [
       name,
-      found(id.safeParse(value).data),
+      requireFound(id.safeParse(value).data),
     ]);
     return {
       params: Object.fromEntries(ids),

@@ -1,7 +1,7 @@
 import type { Driver, Point } from '@huacal/contract';
-import type { DeskContext } from '../core/context';
+import type { OperatorContext } from '../core/context';
 import type { Sql, Transaction } from '../core/database';
-import { found, Refusal } from '../core/refusal';
+import { DomainError, requireFound } from '../core/errors';
 import { serializeDates } from '../core/serializeDates';
 import { minutesAfter } from '../core/time';
 
@@ -13,14 +13,14 @@ const DRIVERS = `
 export async function readDriver(sql: Sql, userId: string): Promise<Driver> {
   const driver = await sql.row<Driver>(`${DRIVERS} where user_id = $1`, [userId]);
   if (!driver) {
-    throw new Refusal('driver_not_approved');
+    throw new DomainError('driver_not_approved');
   }
   return serializeDates(driver);
 }
 
 /** For the operator: the driver's own calls, which hold their account too, wait their turn. */
 export async function lockDriver(tx: Transaction, userId: string): Promise<Driver> {
-  found(
+  requireFound(
     await tx.row(
       `select from users where id = $1 and 'driver' = any (roles) and deletion_requested_at is null
        for no key update`,
@@ -31,10 +31,13 @@ export async function lockDriver(tx: Transaction, userId: string): Promise<Drive
 }
 
 /** A position from this moment or before no longer says where a driver is. */
-export const staleAt = ({ clock, rules }: DeskContext): Date =>
+export const staleAt = ({ clock, rules }: OperatorContext): Date =>
   minutesAfter(clock.now(), -rules.stalePositionMinutes);
 
-export function freshPositionOf(ctx: DeskContext, { lat, lng, lastSeenAt }: Driver): Point | null {
+export function freshPositionOf(
+  ctx: OperatorContext,
+  { lat, lng, lastSeenAt }: Driver,
+): Point | null {
   const isFresh = lastSeenAt !== null && new Date(lastSeenAt) > staleAt(ctx);
   return isFresh && lat !== null && lng !== null ? { lat, lng } : null;
 }

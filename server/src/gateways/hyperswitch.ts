@@ -178,9 +178,9 @@ export function createHyperswitch(settings: HyperswitchSettings): CardGateway {
       try {
         return await send();
       } catch (error) {
-        const found = await findPayment(reference);
-        if (found.state !== 'absent' || signal.aborted) {
-          return found;
+        const requireFound = await findPayment(reference);
+        if (requireFound.state !== 'absent' || signal.aborted) {
+          return requireFound;
         }
         if (hasCode(error, NOT_FOUND)) {
           return { state: 'declined', reason: 'save_again', raw: null };

@@ -1,9 +1,4 @@
-import { languageOf } from '@huacal/contract';
-import { Router } from 'express';
-import { html, sendPage } from '../core/page';
-import { PreparedReply } from '../core/preparedReply';
-import type { Subject } from '../core/subject';
-import { describeApi } from './openApi';
+import type { Module } from '../core/module';
 import { buildPrivacyNotice } from './privacyNotice';
 
 export const general = {
@@ -32,22 +27,4 @@ export const general = {
       sections: buildPrivacyNotice(ctx, language),
     }),
   },
-  pages(ctx) {
-    let description: PreparedReply<object> | undefined;
-    return Router()
-      .get('/openapi.json', (req, res) => {
-        description ??= new PreparedReply(describeApi(ctx.publicUrl));
-        description.send(req, res);
-      })
-      .get('/privacy', (req, res) => {
-        const language = languageOf(req.headers['accept-language']);
-        const sections = buildPrivacyNotice(ctx, language).map(
-          ({ title, body }) =>
-            html`<h2>${title}</h2>
-              <p>${body}</p>`,
-        );
-        const title = { es: 'Aviso de privacidad', en: 'Privacy notice' }[language];
-        sendPage(res, language, title, html`${sections}`);
-      });
-  },
-} satisfies Subject;
+} satisfies Module;

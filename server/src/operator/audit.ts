@@ -1,10 +1,10 @@
 import { userInfo } from 'node:os';
 import { formatPesos, formatTownTime } from '@huacal/contract';
 import type { Command } from 'commander';
-import type { DeskContext } from '../core/context';
+import type { OperatorContext } from '../core/context';
 import type { Sql, Transaction } from '../core/database';
 import { daysAfter } from '../core/time';
-import { DeskError } from './errors';
+import { OperatorError } from './errors';
 
 interface Action {
   at: Date;
@@ -27,7 +27,11 @@ function serializeArguments(command: Command): Action['arguments'] {
   return { values: values.filter(value => value !== undefined), ...Object.fromEntries(options) };
 }
 
-async function rejectDuplicate(ctx: DeskContext, tx: Transaction, action: Action): Promise<void> {
+async function rejectDuplicate(
+  ctx: OperatorContext,
+  tx: Transaction,
+  action: Action,
+): Promise<void> {
   // The lock serializes concurrent commands, so the second one sees the audit row of the first.
   await tx.run(`select pg_advisory_xact_lock(hashtext('operator_actions'))`);
   const earlier = await tx.row<Action>(
@@ -38,7 +42,7 @@ async function rejectDuplicate(ctx: DeskContext, tx: Transaction, action: Action
   );
   if (earlier) {
     const when = formatTownTime(earlier.at, ctx.town.timeZone, 'en', 'full');
-    throw new DeskError(
+    throw new OperatorError(
       `The same ${action.command} was run by ${earlier.operator} on ${when}, so nothing was changed. Add --again if you mean a second one.`,
     );
   }
@@ -49,7 +53,7 @@ async function rejectDuplicate(ctx: DeskContext, tx: Transaction, action: Action
  * that takes `--again` is refused without it if it was run in the last day.
  */
 export function runWithAudit<Result>(
-  ctx: DeskContext,
+  ctx: OperatorContext,
   command: Command,
   work: () => Promise<Result>,
 ) {

@@ -2,7 +2,7 @@ import { createInterface } from 'node:readline';
 import type { Readable, Writable } from 'node:stream';
 import { formatPesos } from '@huacal/contract';
 import type { Command } from 'commander';
-import { DeskError } from './errors';
+import { OperatorError } from './errors';
 
 export interface Streams {
   stdin?: Readable & { isTTY?: boolean };
@@ -35,6 +35,6 @@ export async function confirmAmount(command: Command, { stdin, stderr }: Streams
   }
   stderr.write(`${command.name()}: is ${formatPesos(amountCents)} the right amount? (y/n) `);
   if (!/^\s*(y|yes|s|s[ií])\s*$/i.test(await readLine(stdin))) {
-    throw new DeskError('Nothing was changed. Write the amount with no $.');
+    throw new OperatorError('Nothing was changed. Write the amount with no $.');
   }
 }

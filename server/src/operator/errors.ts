@@ -1,8 +1,8 @@
 import { refusalMessage, type RefusalCode } from '@huacal/contract';
-import type { Refusal } from '../core/refusal';
+import type { DomainError } from '../core/errors';
 
 /** A command that cannot be carried out. Its message is complete, and needs no stack trace. */
-export class DeskError extends Error {}
+export class OperatorError extends Error {}
 
 /** Overrides the messages that are addressed to a customer or a driver. */
 const OPERATOR_MESSAGES: Partial<
@@ -23,5 +23,5 @@ const OPERATOR_MESSAGES: Partial<
   },
 };
 
-export const formatRefusal = ({ code, details }: Refusal): string =>
+export const formatDomainError = ({ code, details }: DomainError): string =>
   OPERATOR_MESSAGES[code]?.(details) ?? refusalMessage(code, 'en', details);

@@ -1,10 +1,10 @@
 import type { Sql } from '../core/database';
-import { DeskError } from './errors';
+import { OperatorError } from './errors';
 
 export async function findOrderId(sql: Sql, code: string): Promise<string> {
   const order = await sql.row<{ id: string }>('select id from orders where code = $1', [code]);
   if (!order) {
-    throw new DeskError(`No order has the code ${code}.`);
+    throw new OperatorError(`No order has the code ${code}.`);
   }
   return order.id;
 }
@@ -27,7 +27,7 @@ export async function requireId(sql: Sql, id: string, ...expectedKinds: Kind[]) 
   const record = records.find(({ kind }) => expectedKinds.includes(kind));
   if (!record) {
     const hint = records[0] ? ` It belongs to ${records[0].label}.` : '';
-    throw new DeskError(`No ${expectedKinds.join(' or ')} has the id ${id}.${hint}`);
+    throw new OperatorError(`No ${expectedKinds.join(' or ')} has the id ${id}.${hint}`);
   }
   return record;
 }
@@ -35,6 +35,6 @@ export async function requireId(sql: Sql, id: string, ...expectedKinds: Kind[]) 
 /** Throws if the account is deleted. Only the money commands accept a deleted account. */
 export async function requireUndeleted(sql: Sql, id: string, kind: Kind): Promise<void> {
   if ((await requireId(sql, id, kind)).isDeleted) {
-    throw new DeskError(`That ${kind}'s account has been deleted.`);
+    throw new OperatorError(`That ${kind}'s account has been deleted.`);
   }
 }

@@ -1,7 +1,7 @@
 import { formatPesos, parsePesos } from '@huacal/contract';
 import { InvalidArgumentError, Option } from 'commander';
 import { z } from 'zod';
-import { parties } from '../money/ledger';
+import { parties } from '../ledger/entries';
 import { createChoiceParser } from './arguments';
 
 const LARGEST_CENTS = 1_000_000_000;

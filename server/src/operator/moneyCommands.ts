@@ -1,26 +1,26 @@
 import type { Command } from 'commander';
-import type { DeskContext } from '../core/context';
-import { listBalances } from '../money/balances';
+import { listOpenHandovers, settleHandover } from '../cash/handovers';
+import type { OperatorContext } from '../core/context';
+import { listBalances } from '../ledger/balances';
+import type { Party } from '../ledger/entries';
+import { readOrder } from '../orders/read';
+import { refundOrder } from '../payments/refunds';
 import {
   accountHolder,
   adjustBalance,
   allowShortfall,
   recordCollection,
   recordTransfer,
-} from '../money/corrections';
-import { listOpenHandovers, settleHandover } from '../money/handovers';
-import type { Party } from '../money/ledger';
-import { refundOrder } from '../money/refunds';
-import { readOrder } from '../orders/read';
+} from '../settlement/corrections';
+import type { CommandActions } from './actions';
 import { idArgument, orderCodeArgument, reasonArgument } from './arguments';
-import type { Desk } from './desk';
-import { DeskError } from './errors';
+import { OperatorError } from './errors';
 import { findOrderId, requireId } from './lookups';
 import { partyOption, PESOS_HELP, pesosArgument, pesosOrZeroArgument } from './moneyArguments';
 
 const AGAIN = ['--again', 'do it though the same was done in the last 24 hours'] as const;
 
-async function balanceOf(ctx: DeskContext, holderId: string) {
+async function balanceOf(ctx: OperatorContext, holderId: string) {
   const { party, id, name, balanceCents } = await accountHolder(ctx.db, holderId);
   return { party, id, name, balanceCents };
 }
@@ -31,16 +31,16 @@ interface Blame {
 }
 
 async function runAdjustment(
-  ctx: DeskContext,
+  ctx: OperatorContext,
   amountCents: number,
   options: Blame & { to: Party; order?: string; store?: string; driver?: string },
 ) {
   if (options.to === options.bearer) {
-    throw new DeskError('--to and --bearer must differ.');
+    throw new OperatorError('--to and --bearer must differ.');
   }
   for (const party of ['store', 'driver'] as const) {
     if (options[party] && party !== options.to && party !== options.bearer) {
-      throw new DeskError(`--${party} is given, but neither --to nor --bearer is ${party}.`);
+      throw new OperatorError(`--${party} is given, but neither --to nor --bearer is ${party}.`);
     }
   }
   const order = options.order
@@ -48,7 +48,7 @@ async function runAdjustment(
     : undefined;
   // --driver may differ from the order's, to pay a driver who was taken off it.
   if (order && options.store && options.store !== order.storeId) {
-    throw new DeskError(`Order ${order.code} belongs to another store, ${order.store.name}.`);
+    throw new OperatorError(`Order ${order.code} belongs to another store, ${order.store.name}.`);
   }
   async function findHolder(party: Party) {
     if (party === 'platform') {
@@ -56,7 +56,7 @@ async function runAdjustment(
     }
     const id = options[party] ?? order?.[`${party}Id`];
     if (!id) {
-      throw new DeskError(`Name the ${party} with --${party}, or an --order that has one.`);
+      throw new OperatorError(`Name the ${party} with --${party}, or an --order that has one.`);
     }
     await requireId(ctx.db, id, party);
     return accountHolder(ctx.db, id);
@@ -71,7 +71,7 @@ async function runAdjustment(
   return { amountCents, to: options.to, bearer: options.bearer, balances };
 }
 
-function addCorrections(program: Command, desk: Desk): void {
+function addCorrections(program: Command, actions: CommandActions): void {
   const REASON = ['--reason <text>', 'why; the store or driver reads it', reasonArgument] as const;
 
   program
@@ -83,7 +83,7 @@ function addCorrections(program: Command, desk: Desk): void {
     .requiredOption(...REASON)
     .option(...AGAIN)
     .action(
-      desk.change(async (ctx, code: string, amountCents: number, { bearer, reason }: Blame) => {
+      actions.change(async (ctx, code: string, amountCents: number, { bearer, reason }: Blame) => {
         const orderId = await findOrderId(ctx.db, code);
         const state = await refundOrder(ctx, { orderId, amountCents, bearer, reason });
         const next =
@@ -105,7 +105,7 @@ function addCorrections(program: Command, desk: Desk): void {
     .option('--driver <id>', 'the driver', idArgument)
     .requiredOption(...REASON)
     .option(...AGAIN)
-    .action(desk.change(runAdjustment));
+    .action(actions.change(runAdjustment));
 
   program
     .command('allow-shortfall')
@@ -115,7 +115,7 @@ function addCorrections(program: Command, desk: Desk): void {
     .requiredOption(...REASON)
     .option(...AGAIN)
     .action(
-      desk.change(
+      actions.change(
         async (ctx, code: string, amountCents: number | undefined, options: { reason: string }) => {
           const orderId = await findOrderId(ctx.db, code);
           const allowed = await allowShortfall(ctx, { orderId, amountCents, ...options });
@@ -128,11 +128,11 @@ function addCorrections(program: Command, desk: Desk): void {
     );
 }
 
-function addSettling(program: Command, desk: Desk): void {
+function addSettling(program: Command, actions: CommandActions): void {
   program
     .command('balances')
     .description('list what the platform owes each store and driver; below zero, they owe it')
-    .action(desk.report(ctx => listBalances(ctx.db)));
+    .action(actions.report(ctx => listBalances(ctx.db)));
 
   for (const [name, kind, description] of [
     ['record-payout', 'payout', 'record money that you paid to a store or driver'],
@@ -150,7 +150,7 @@ function addSettling(program: Command, desk: Desk): void {
       .option('--note <text>', 'such as the transfer’s number; they read it', reasonArgument)
       .option(...AGAIN)
       .action(
-        desk.change(
+        actions.change(
           async (ctx, holderId: string, amountCents: number, { note }: { note?: string }) => {
             await requireId(ctx.db, holderId, 'store', 'driver');
             await recordTransfer(ctx, kind, { holderId, amountCents, note });
@@ -166,7 +166,7 @@ function addSettling(program: Command, desk: Desk): void {
     .argument('<order-code>', 'a delivered order whose payment failed', orderCodeArgument)
     .option('--note <text>', 'such as the transfer’s number', reasonArgument)
     .action(
-      desk.change(async (ctx, code: string, { note }: { note?: string }) => ({
+      actions.change(async (ctx, code: string, { note }: { note?: string }) => ({
         code,
         amountCents: await recordCollection(ctx, await findOrderId(ctx.db, code), note),
       })),
@@ -175,7 +175,7 @@ function addSettling(program: Command, desk: Desk): void {
   program
     .command('handovers')
     .description('list cash handovers that are disputed or await the store')
-    .action(desk.report(ctx => listOpenHandovers(ctx.db)));
+    .action(actions.report(ctx => listOpenHandovers(ctx.db)));
 
   program
     .command('settle-handover')
@@ -187,14 +187,14 @@ function addSettling(program: Command, desk: Desk): void {
       pesosOrZeroArgument,
     )
     .action(
-      desk.change(async (ctx, id: string, { received }: { received: number }) => {
+      actions.change(async (ctx, id: string, { received }: { received: number }) => {
         await requireId(ctx.db, id, 'handover');
         return { ...(await settleHandover(ctx, id, received)), receivedCents: received };
       }),
     );
 }
 
-export function addMoneyCommands(program: Command, desk: Desk): void {
-  addSettling(program, desk);
-  addCorrections(program, desk);
+export function addMoneyCommands(program: Command, actions: CommandActions): void {
+  addSettling(program, actions);
+  addCorrections(program, actions);
 }

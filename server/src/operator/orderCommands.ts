@@ -1,6 +1,6 @@
 import type { Command } from 'commander';
 import type { Sql } from '../core/database';
-import { cancelAsOperator, historyOf, reassignOrder } from '../orders/admin';
+import { cancelAsOperator, historyOf, reassignOrder } from '../fulfillment/operator';
 import { readOrder } from '../orders/read';
 import {
   findProblem,
@@ -8,10 +8,10 @@ import {
   problemsOf,
   settleProblem,
   type Problem,
-} from '../problems/desk';
-import { idArgument, parseWholeNumber, orderCodeArgument, reasonArgument } from './arguments';
-import type { Desk } from './desk';
-import { DeskError } from './errors';
+} from '../problems/settle';
+import type { CommandActions } from './actions';
+import { idArgument, orderCodeArgument, parseWholeNumber, reasonArgument } from './arguments';
+import { OperatorError } from './errors';
 import { findOrderId, requireUndeleted } from './lookups';
 
 const SUMMARIES = `
@@ -93,20 +93,20 @@ async function storyOf(sql: Sql, orderId: string) {
 async function requireSettleable(sql: Sql, number: number): Promise<void> {
   const problem = await findProblem(sql, number);
   if (!problem) {
-    throw new DeskError(`No problem has the number ${number}.`);
+    throw new OperatorError(`No problem has the number ${number}.`);
   }
   if (problem.settledAt) {
-    throw new DeskError(`Problem ${number} is settled already: ${problem.resolution}`);
+    throw new OperatorError(`Problem ${number} is settled already: ${problem.resolution}`);
   }
   // Closing the problem alone would leave the cash in doubt, with nothing to recall it.
   if (problem.handoverId) {
-    throw new DeskError(
+    throw new OperatorError(
       `Say how much reached the store: settle-handover ${problem.handoverId} --received PESOS`,
     );
   }
 }
 
-export function addOrderCommands(program: Command, desk: Desk): void {
+export function addOrderCommands(program: Command, actions: CommandActions): void {
   const onOrder = (name: string, description: string) =>
     program
       .command(name)
@@ -117,19 +117,19 @@ export function addOrderCommands(program: Command, desk: Desk): void {
     .command('orders')
     .description('list the orders under way')
     .action(
-      desk.report(ctx =>
+      actions.report(ctx =>
         ctx.db.rows<object>(`${SUMMARIES} where o.closed_at is null order by o.created_at`),
       ),
     );
 
   onOrder('order', 'show an order with its people, history, payments and problems').action(
-    desk.report(async ({ db }, code: string) => storyOf(db, await findOrderId(db, code))),
+    actions.report(async ({ db }, code: string) => storyOf(db, await findOrderId(db, code))),
   );
 
   onOrder('cancel', 'cancel an order at any step; a delivered one takes `refund`')
     .requiredOption('--reason <text>', 'why; everyone on the order reads it', reasonArgument)
     .action(
-      desk.change(async (ctx, code: string, { reason }: { reason: string }) => {
+      actions.change(async (ctx, code: string, { reason }: { reason: string }) => {
         const orderId = await findOrderId(ctx.db, code);
         await ctx.db.transaction(tx => cancelAsOperator(ctx, tx, orderId, reason));
         return summaryOf(ctx.db, orderId);
@@ -139,7 +139,7 @@ export function addOrderCommands(program: Command, desk: Desk): void {
   onOrder('reassign', 'give an order to another driver, or put it back on offer')
     .argument('[user-id]', 'the driver, as in `find`', idArgument)
     .action(
-      desk.change(async (ctx, code: string, driverId: string | undefined) => {
+      actions.change(async (ctx, code: string, driverId: string | undefined) => {
         const orderId = await findOrderId(ctx.db, code);
         if (driverId) {
           await requireUndeleted(ctx.db, driverId, 'driver');
@@ -152,7 +152,7 @@ export function addOrderCommands(program: Command, desk: Desk): void {
   program
     .command('problems')
     .description('list the open problems')
-    .action(desk.report(async ctx => (await listOpenProblems(ctx.db)).map(problemRow)));
+    .action(actions.report(async ctx => (await listOpenProblems(ctx.db)).map(problemRow)));
 
   program
     .command('settle-problem')
@@ -160,7 +160,7 @@ export function addOrderCommands(program: Command, desk: Desk): void {
     .argument('<number>', 'as in `problems`', parseWholeNumber)
     .requiredOption('--note <text>', 'what was done', reasonArgument)
     .action(
-      desk.change(async (ctx, problemId: number, { note }: { note: string }) => {
+      actions.change(async (ctx, problemId: number, { note }: { note: string }) => {
         await requireSettleable(ctx.db, problemId);
         return problemRow(await ctx.db.transaction(tx => settleProblem(ctx, tx, problemId, note)));
       }),

@@ -1,5 +1,5 @@
 import { id, readPhone } from '@huacal/contract';
-import type { DeskContext } from '../core/context';
+import type { OperatorContext } from '../core/context';
 import type { Sql } from '../core/database';
 
 const PEOPLE = `
@@ -37,7 +37,7 @@ export const listApplications = async (sql: Sql) => ({
   ),
 });
 
-export const listDeletions = ({ db, rules }: DeskContext) =>
+export const listDeletions = ({ db, rules }: OperatorContext) =>
   db.rows<object>(
     `select user_id, requested_at, kept_name, kept_phone,
        case when kept_phone is not null then requested_at + $1 * interval '24 hours' end as kept_until

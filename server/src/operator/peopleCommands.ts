@@ -1,19 +1,19 @@
 import type { Command } from 'commander';
+import { decideOnDriver } from '../accounts/driverApproval';
+import { decideOnStore, type StoreVerdict } from '../accounts/storeApproval';
 import { restoreAccount, suspendAccount } from '../accounts/suspension';
-import type { DeskContext } from '../core/context';
-import { decideOnDriver } from '../drivers/profile';
-import { decideOnStore, type StoreVerdict } from '../stores/application';
+import type { OperatorContext } from '../core/context';
+import type { CommandActions } from './actions';
 import { idArgument, reasonArgument } from './arguments';
-import type { Desk } from './desk';
-import { DeskError } from './errors';
+import { OperatorError } from './errors';
 import { requireUndeleted } from './lookups';
 import { findPeople, listApplications, listDeletions, personWithId } from './people';
 
 /** Each returns the id of the person concerned. */
 const DECIDE_ON = {
-  store: async (ctx: DeskContext, storeId: string, verdict: StoreVerdict) =>
+  store: async (ctx: OperatorContext, storeId: string, verdict: StoreVerdict) =>
     (await decideOnStore(ctx, storeId, verdict)).ownerId,
-  async driver(ctx: DeskContext, userId: string, { approval, reason }: StoreVerdict) {
+  async driver(ctx: OperatorContext, userId: string, { approval, reason }: StoreVerdict) {
     await ctx.db.transaction(tx => decideOnDriver(ctx, tx, userId, approval, reason));
     return userId;
   },
@@ -26,19 +26,23 @@ const VERDICTS = [
 ] as const;
 
 /** Refusing would shut down an approved store or driver, and let a suspended one apply again. */
-async function requireApplication(ctx: DeskContext, role: keyof typeof DECIDE_ON, id: string) {
+async function requireApplication(ctx: OperatorContext, role: keyof typeof DECIDE_ON, id: string) {
   const { approval } = await ctx.db.one<{ approval: string }>(
     'select approval from stores where id = $1 union all select approval from drivers where user_id = $1',
     [id],
   );
   if (approval === 'approved' || approval === 'suspended') {
-    throw new DeskError(
+    throw new OperatorError(
       `That ${role} is ${approval}, so it has no application to refuse. See \`suspend-${role}\`.`,
     );
   }
 }
 
-function addVerdicts(program: Command, desk: Desk, role: keyof typeof DECIDE_ON): void {
+function addVerdicts(
+  program: Command,
+  actions: CommandActions,
+  role: keyof typeof DECIDE_ON,
+): void {
   for (const [verb, approval, description] of VERDICTS) {
     const command = program
       .command(`${verb}-${role}`)
@@ -52,7 +56,7 @@ function addVerdicts(program: Command, desk: Desk, role: keyof typeof DECIDE_ON)
       command.requiredOption('--reason <text>', 'why; they read it', reasonArgument);
     }
     command.action(
-      desk.change(async (ctx, id: string, { reason }: { reason: string }) => {
+      actions.change(async (ctx, id: string, { reason }: { reason: string }) => {
         await requireUndeleted(ctx.db, id, role);
         if (approval === 'refused') {
           await requireApplication(ctx, role, id);
@@ -63,12 +67,12 @@ function addVerdicts(program: Command, desk: Desk, role: keyof typeof DECIDE_ON)
           approval === 'approved' ? { approval } : { approval, reason },
         );
         if (approval === 'suspended') {
-          ctx.live.closeSockets({ userId });
+          ctx.events.closeSockets({ userId });
         }
         const person = await personWithId(ctx.db, userId);
         // A store would take orders that its owner could not sign in to answer.
         if (approval === 'approved' && person.accountSuspendedAt) {
-          throw new DeskError(`Their account is suspended. First run: restore ${userId}`);
+          throw new OperatorError(`Their account is suspended. First run: restore ${userId}`);
         }
         return person;
       }),
@@ -76,20 +80,20 @@ function addVerdicts(program: Command, desk: Desk, role: keyof typeof DECIDE_ON)
   }
 }
 
-export function addPeopleCommands(program: Command, desk: Desk): void {
+export function addPeopleCommands(program: Command, actions: CommandActions): void {
   program
     .command('applications')
     .description('list the stores and drivers that await a decision')
-    .action(desk.report(ctx => listApplications(ctx.db)));
+    .action(actions.report(ctx => listApplications(ctx.db)));
 
   program
     .command('find')
     .description('find people and stores')
     .argument('<text...>', 'a phone number, an id or part of a name')
-    .action(desk.report((ctx, words: string[]) => findPeople(ctx.db, words.join(' '))));
+    .action(actions.report((ctx, words: string[]) => findPeople(ctx.db, words.join(' '))));
 
-  addVerdicts(program, desk, 'store');
-  addVerdicts(program, desk, 'driver');
+  addVerdicts(program, actions, 'store');
+  addVerdicts(program, actions, 'driver');
 
   program
     .command('suspend')
@@ -97,7 +101,7 @@ export function addPeopleCommands(program: Command, desk: Desk): void {
     .argument('<user-id>', 'as in `find`', idArgument)
     .requiredOption('--reason <text>', 'why', reasonArgument)
     .action(
-      desk.change(async (ctx, userId: string, { reason }: { reason: string }) => {
+      actions.change(async (ctx, userId: string, { reason }: { reason: string }) => {
         await requireUndeleted(ctx.db, userId, 'person');
         await suspendAccount(ctx, userId, reason);
         return personWithId(ctx.db, userId);
@@ -109,7 +113,7 @@ export function addPeopleCommands(program: Command, desk: Desk): void {
     .description('let a suspended person sign in again, as a customer')
     .argument('<user-id>', 'as in `find`', idArgument)
     .action(
-      desk.change(async (ctx, userId: string) => {
+      actions.change(async (ctx, userId: string) => {
         await requireUndeleted(ctx.db, userId, 'person');
         await restoreAccount(ctx, userId);
         return personWithId(ctx.db, userId);
@@ -119,5 +123,5 @@ export function addPeopleCommands(program: Command, desk: Desk): void {
   program
     .command('deletions')
     .description('list deleted accounts, with name and number while money is still owed')
-    .action(desk.report(listDeletions));
+    .action(actions.report(listDeletions));
 }

@@ -1,8 +1,8 @@
 import { Command, CommanderError } from 'commander';
-import { Refusal } from '../core/refusal';
+import { DomainError } from '../core/errors';
+import { createCommandActions, type LoadEnvironment } from './actions';
 import type { Streams } from './confirmation';
-import { createDesk, type LoadEnvironment } from './desk';
-import { DeskError, formatRefusal } from './errors';
+import { formatDomainError, OperatorError } from './errors';
 import { addMoneyCommands } from './moneyCommands';
 import { addOrderCommands } from './orderCommands';
 import { addPeopleCommands } from './peopleCommands';
@@ -29,11 +29,11 @@ export async function runOperator(
     .configureHelp({ showGlobalOptions: true, subcommandTerm: command => command.name() })
     .showHelpAfterError('See: npm run operator -- help COMMAND')
     .exitOverride();
-  const desk = createDesk(loadEnvironment, streams);
-  addPeopleCommands(program.commandsGroup('People:'), desk);
-  addOrderCommands(program.commandsGroup('Orders:'), desk);
-  addMoneyCommands(program.commandsGroup('Money:'), desk);
-  addRecordCommands(program.commandsGroup('Records:'), desk);
+  const actions = createCommandActions(loadEnvironment, streams);
+  addPeopleCommands(program.commandsGroup('People:'), actions);
+  addOrderCommands(program.commandsGroup('Orders:'), actions);
+  addMoneyCommands(program.commandsGroup('Money:'), actions);
+  addRecordCommands(program.commandsGroup('Records:'), actions);
   program.commandsGroup('Help:').helpCommand('help [command]', "show a command's arguments");
 
   try {
@@ -46,8 +46,10 @@ export async function runOperator(
       }
       return error.exitCode;
     }
-    if (error instanceof Refusal || error instanceof DeskError) {
-      stderr.write(`error: ${error instanceof Refusal ? formatRefusal(error) : error.message}\n`);
+    if (error instanceof DomainError || error instanceof OperatorError) {
+      stderr.write(
+        `error: ${error instanceof DomainError ? formatDomainError(error) : error.message}\n`,
+      );
       return 1;
     }
     throw error;

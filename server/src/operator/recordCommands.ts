@@ -4,17 +4,17 @@ import type { Writable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import type { DaySpan } from '@huacal/contract';
 import { Argument, type Command } from 'commander';
-import type { DeskContext } from '../core/context';
-import { exportSheet, sheets, type Sheet } from '../money/exports';
+import type { OperatorContext } from '../core/context';
+import { exportSheet, sheets, type Sheet } from '../settlement/exports';
+import type { CommandActions } from './actions';
 import { createChoiceParser, parseWholeNumber } from './arguments';
 import { listAudit } from './audit';
-import type { Desk } from './desk';
-import { DeskError } from './errors';
+import { OperatorError } from './errors';
 import { dayArgument } from './moneyArguments';
 
 /** Stops without an error when the reader closes `stdout` early, as `export ledger | head` does. */
 async function exportToStdout(
-  ctx: DeskContext,
+  ctx: OperatorContext,
   sheet: Sheet,
   span: Partial<DaySpan>,
   stdout: Writable,
@@ -30,7 +30,7 @@ async function exportToStdout(
   });
 }
 
-export function addRecordCommands(program: Command, desk: Desk): void {
+export function addRecordCommands(program: Command, actions: CommandActions): void {
   program
     .command('export')
     .description('write the orders or the ledger as CSV, in pesos and town time')
@@ -43,27 +43,29 @@ export function addRecordCommands(program: Command, desk: Desk): void {
     .option('--from <day>', 'the first business day, such as 2027-01-31', dayArgument)
     .option('--to <day>', 'the last; with none, open orders are listed too', dayArgument)
     .action(
-      desk.stream(async (ctx, sheet: Sheet, file: string | undefined, span: Partial<DaySpan>) => {
-        if (span.from && span.to && span.from > span.to) {
-          throw new DeskError('--from is after --to.');
-        }
-        if (!file) {
-          return exportToStdout(ctx, sheet, span, desk.out);
-        }
-        // npm runs scripts in the project root. INIT_CWD is the caller's working directory.
-        const path = resolve(process.env.INIT_CWD ?? '', file);
-        const handle = await open(path, 'wx').catch((error: Error) => {
-          throw new DeskError(error.message);
-        });
-        const out = handle.createWriteStream();
-        await exportSheet(ctx, sheet, span, out).finally(() => finished(out.end()));
-        desk.out.write(`Wrote ${path}\n`);
-      }),
+      actions.stream(
+        async (ctx, sheet: Sheet, file: string | undefined, span: Partial<DaySpan>) => {
+          if (span.from && span.to && span.from > span.to) {
+            throw new OperatorError('--from is after --to.');
+          }
+          if (!file) {
+            return exportToStdout(ctx, sheet, span, actions.out);
+          }
+          // npm runs scripts in the project root. INIT_CWD is the caller's working directory.
+          const path = resolve(process.env.INIT_CWD ?? '', file);
+          const handle = await open(path, 'wx').catch((error: Error) => {
+            throw new OperatorError(error.message);
+          });
+          const out = handle.createWriteStream();
+          await exportSheet(ctx, sheet, span, out).finally(() => finished(out.end()));
+          actions.out.write(`Wrote ${path}\n`);
+        },
+      ),
     );
 
   program
     .command('audit')
     .description('list the latest changes made with these commands')
     .option('--last <number>', 'how many', parseWholeNumber, 30)
-    .action(desk.report((ctx, { last }: { last: number }) => listAudit(ctx.db, last)));
+    .action(actions.report((ctx, { last }: { last: number }) => listAudit(ctx.db, last)));
 }

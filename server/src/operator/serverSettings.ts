@@ -1,11 +1,11 @@
-import type { DeskContext } from '../core/context';
+import type { OperatorContext } from '../core/context';
 import { connectOrExplain } from '../core/migrate';
 import { StartupError } from '../core/startupError';
 
-type ServerSettings = Pick<DeskContext, 'town' | 'rules'>;
+type ServerSettings = Pick<OperatorContext, 'town' | 'rules'>;
 
 /** A server leaves these in the database, so that the commands can never disagree with it. */
-export const publishSettings = ({ db, town, rules }: DeskContext) =>
+export const publishSettings = ({ db, town, rules }: OperatorContext) =>
   db.run(
     `insert into server_settings (time_zone, rules) values ($1, $2)
      on conflict ((true)) do update set time_zone = $1, rules = $2`,

@@ -1,8 +1,8 @@
 import { limits, type ParsedRequestOf, type Role } from '@huacal/contract';
 import type { Sql } from '../core/database';
+import type { Caller } from '../core/module';
 import { serializeDates } from '../core/serializeDates';
-import type { Caller } from '../core/subject';
-import { seenBy, WHOLE_ORDERS, type WholeOrder } from './read';
+import { toOrderResponse, WHOLE_ORDERS, type WholeOrder } from './read';
 
 const OPEN_PAGE_SIZE = 500;
 const STATE_CONDITIONS = { open: 'closed_at is null', past: 'closed_at is not null', any: 'true' };
@@ -31,7 +31,7 @@ export async function listOrders(
   { userId, storeId }: Caller,
   query: ParsedRequestOf<'listOrders'>['query'],
 ) {
-  const toResponse = (row: WholeOrder) => seenBy(serializeDates(row), userId);
+  const toResponse = (row: WholeOrder) => toOrderResponse(serializeDates(row), userId);
   if (query.idempotencyKey) {
     const placed = await sql.rows<WholeOrder>(
       `${WHOLE_ORDERS} where o.customer_id = $1 and o.idempotency_key = $2`,

@@ -1,6 +1,6 @@
 import { isOpenOrder, roles, type Order, type Role } from '@huacal/contract';
 import type { Sql } from '../core/database';
-import { found, Refusal } from '../core/refusal';
+import { DomainError, requireFound } from '../core/errors';
 import { serializeDates } from '../core/serializeDates';
 
 export interface Parties {
@@ -9,7 +9,7 @@ export interface Parties {
   driverId: string | null;
 }
 
-/** An order with nothing hidden. People get it through `seenBy`. */
+/** An order with nothing hidden. People get it through `toOrderResponse`. */
 export type WholeOrder = Omit<Order, 'roles'> & Parties;
 
 export const personIn = (order: Parties, role: Role): string | null =>
@@ -18,11 +18,11 @@ export const personIn = (order: Parties, role: Role): string | null =>
 export const rolesOf = (order: Parties, userId: string): Role[] =>
   roles.filter(role => personIn(order, role) === userId);
 
-export function seenBy(whole: WholeOrder, userId: string): Order {
+export function toOrderResponse(whole: WholeOrder, userId: string): Order {
   const { ownerId, addressSnapshot, ...order } = whole;
   const held = rolesOf({ ...order, ownerId }, userId);
   if (held.length === 0) {
-    throw new Refusal('not_found');
+    throw new DomainError('not_found');
   }
   const seesAddress = held.includes('customer') || (held.includes('driver') && isOpenOrder(order));
   return { ...order, roles: held, addressSnapshot: seesAddress ? addressSnapshot : null };
@@ -61,4 +61,6 @@ export const WHOLE_ORDERS = `
   from orders o join stores s on s.id = o.store_id`;
 
 export const readOrder = async (sql: Sql, orderId: string): Promise<WholeOrder> =>
-  serializeDates(found(await sql.row<WholeOrder>(`${WHOLE_ORDERS} where o.id = $1`, [orderId])));
+  serializeDates(
+    requireFound(await sql.row<WholeOrder>(`${WHOLE_ORDERS} where o.id = $1`, [orderId])),
+  );

@@ -1,7 +1,7 @@
-import type { Subject } from '../core/subject';
-import { actOf } from '../orders/turns';
+import type { Module } from '../core/module';
+import { toOrderCommand } from '../orders/transaction';
 import { reportProblem } from './report';
 
 export const problems = {
-  handlers: { reportProblem: (ctx, call) => reportProblem(ctx, actOf(call), call.body) },
-} satisfies Subject;
+  handlers: { reportProblem: (ctx, call) => reportProblem(ctx, toOrderCommand(call), call.body) },
+} satisfies Module;

@@ -1,8 +1,8 @@
 import { formatPesos, type ProblemReason } from '@huacal/contract';
-import type { DeskContext } from '../core/context';
+import type { OperatorContext } from '../core/context';
 import type { Transaction } from '../core/database';
-import { textOperator } from '../notices/outbox';
-import { markOrderChanged } from '../orders/announce';
+import { textOperator } from '../notifications/outbox';
+import { markOrderChanged } from '../orders/publish';
 
 /** How the operator's text names each kind. */
 const KINDS = {
@@ -34,7 +34,7 @@ export interface NewProblem {
 
 /** Puts a problem before the operator, by text too. False when the very same one is already open. */
 export async function openProblem(
-  ctx: DeskContext,
+  ctx: OperatorContext,
   tx: Transaction,
   { kind, orderId, handoverId, reporterId, reason, note, amountCents }: NewProblem,
 ): Promise<boolean> {

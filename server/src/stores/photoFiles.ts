@@ -6,7 +6,7 @@ import express, { Router } from 'express';
 import sharp, { type Sharp } from 'sharp';
 import type { Context } from '../core/context';
 import type { Sql, Transaction } from '../core/database';
-import { Refusal } from '../core/refusal';
+import { DomainError } from '../core/errors';
 import { minutesAfter } from '../core/time';
 
 const PHOTOS_PATH = '/photos';
@@ -28,7 +28,7 @@ export type PhotoKind = keyof typeof THUMBNAIL_SIZES;
 const getFilePath = (ctx: Context, url: string) => join(ctx.photoDir, basename(url));
 
 function refuseAsNotJpeg(): never {
-  throw new Refusal('photo_not_jpeg');
+  throw new DomainError('photo_not_jpeg');
 }
 
 /** A grainy photo that came heavily compressed can grow past the limit when encoded again. */
@@ -58,7 +58,7 @@ export async function savePhotoFiles(ctx: Context, kind: PhotoKind, upload: Buff
   const { width, height } = await image.metadata().catch(refuseAsNotJpeg);
   const pixels = Math.max(width, height);
   if (pixels > limits.photo.longEdge) {
-    throw new Refusal('photo_too_large', { pixels, limit: limits.photo.longEdge });
+    throw new DomainError('photo_too_large', { pixels, limit: limits.photo.longEdge });
   }
   const [whole, small] = await Promise.all([
     encodeWithinLimit(image),

@@ -6,8 +6,8 @@ import {
   type Store,
 } from '@huacal/contract';
 import type { Context } from '../core/context';
-import { found, Refusal } from '../core/refusal';
-import type { Caller } from '../core/subject';
+import { DomainError, requireFound } from '../core/errors';
+import type { Caller } from '../core/module';
 
 export interface StoreRow extends Omit<Store, keyof Opening | 'pausedUntil' | 'rating'> {
   pausedUntil: Date | null;
@@ -58,7 +58,7 @@ interface OwnStoreRow extends StoreRow {
 }
 
 export async function readOwnStore(ctx: Context, userId: string): Promise<OwnStore> {
-  const { ownerId, approval, approvalReason, closedByTimeouts, ...row } = found(
+  const { ownerId, approval, approvalReason, closedByTimeouts, ...row } = requireFound(
     await ctx.db.row<OwnStoreRow>(
       `select ${STORE_COLUMNS}, owner_id, approval, approval_reason,
          not is_open and timeouts_in_a_row >= $2 as closed_by_timeouts
@@ -72,7 +72,7 @@ export async function readOwnStore(ctx: Context, userId: string): Promise<OwnSto
 /** The store in the path, provided that it is the caller's. */
 export function ownStoreId({ caller, params }: { caller: Caller; params: { id: string } }): string {
   if (caller.storeId !== params.id) {
-    throw new Refusal('forbidden');
+    throw new DomainError('forbidden');
   }
   return params.id;
 }

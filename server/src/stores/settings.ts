@@ -1,11 +1,11 @@
 import { isInBox, type ParsedRequestOf, type Point } from '@huacal/contract';
 import type { Context } from '../core/context';
-import { Refusal } from '../core/refusal';
+import { DomainError } from '../core/errors';
 import { minutesAfter } from '../core/time';
 
 export function checkPin(ctx: Context, pin: Point): void {
   if (!isInBox(pin, ctx.town.box)) {
-    throw new Refusal('store_outside_town', { town: ctx.town.name });
+    throw new DomainError('store_outside_town', { town: ctx.town.name });
   }
 }
 
@@ -54,6 +54,6 @@ export function updateStore(
     if (changes.lat !== undefined || changes.lng !== undefined) {
       checkPin(ctx, pin);
     }
-    tx.afterCommit(() => ctx.live.send([ownerId], 'store:changed', {}));
+    tx.afterCommit(() => ctx.events.publish([ownerId], 'store:changed', {}));
   });
 }

@@ -1,5 +1,5 @@
-import { decideOnDriver } from '@huacal/server/drivers/profile';
-import { decideOnStore } from '@huacal/server/stores/application';
+import { decideOnDriver } from '@huacal/server/accounts/driverApproval';
+import { decideOnStore } from '@huacal/server/accounts/storeApproval';
 import { eventually, signIn } from '../../support/client';
 import { beside, saveCard } from '../../support/orders';
 import { openStore } from '../../support/stores';

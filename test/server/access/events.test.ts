@@ -76,7 +76,7 @@ test.each(STAGES)('with an order %s, events reach only their own people', async 
     releasedDriver,
     [scene.hasDriver ? 'driver' : 'freeDriver']: driver,
   }).filter(([kind]) => !SIGNED_OUT.includes(kind));
-  await server.runDuties();
+  await server.runJobs();
   const apps = await Promise.all(
     callers.map(async ([kind, caller], at) => ({
       kind,

@@ -46,7 +46,7 @@ test('nothing of a deleted customer is left in any table, and the books still ba
   await act(customer, 'rateOrder', order, { stars: 4, comment: 'Riquísimo todo' });
   const rejected = await orderAt(server, 'placed', { shop, customer });
   await act(shop.owner, 'rejectOrder', rejected.order, { reason: 'Perdón, Xóchitl' });
-  await server.runDuties();
+  await server.runJobs();
 
   const traces = [
     'Xóchitl',
@@ -66,7 +66,7 @@ test('nothing of a deleted customer is left in any table, and the books still ba
   expect((await tablesHolding(server, ...traces)).length).toBeGreaterThan(6);
   const { socket } = await customer.connect();
   await customer.call('deleteMe');
-  await server.runDuties();
+  await server.runJobs();
 
   expect(await tablesHolding(server, ...traces)).toEqual([]);
   expect(
@@ -161,6 +161,6 @@ test("an owner's store is unlisted, and they are forgotten as soon as they are p
   expect(items.map(store => store.id)).not.toContain(shop.store.id);
   expect(await tablesHolding(server, 'Yescas')).toEqual(['deletions']);
   await operator(server, 'record-payout', shop.store.id, '180');
-  await server.runDuties();
+  await server.runJobs();
   expect(await tablesHolding(server, 'Yescas', owner.phone.slice(3))).toEqual([]);
 });

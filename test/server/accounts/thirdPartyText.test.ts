@@ -77,7 +77,7 @@ test("the note on a deleted owner's last payout is erased with their name", asyn
   });
   await deleteAccount(owner);
   await operator(server, 'record-payout', shop.store.id, '180', '--note', 'CLABE de Lupita');
-  await server.runDuties();
+  await server.runJobs();
   expect(await tablesHolding(server, 'Lupita')).toEqual([]);
 });
 

@@ -74,12 +74,12 @@ test('a replaced or removed card is forgotten by the gateway too, even through a
   const customer = await customerWithAddress(server);
   await saveCard(customer);
   expect(await saveCard(customer, 'mastercard')).toEqual({ brand: 'Mastercard', lastFour: '4444' });
-  await server.runDuties();
+  await server.runJobs();
   expect(cardsAtGateway(customer)).toEqual(['4444']);
 
   server.cards.planFault({ operation: 'forget', fault: 'unavailable', customerId: customer.id });
   await customer.call('removeCard');
-  await server.runDuties();
+  await server.runJobs();
   expect((await refusalOf(placeOrder(customer, shop, byCard))).code).toBe('card_missing');
   expect(cardsAtGateway(customer)).toEqual(['4444']);
   await server.advance(30);

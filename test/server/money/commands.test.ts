@@ -196,7 +196,7 @@ test.each([
 ])('%s, run twice, moves money once unless told --again', async (name, cents, args) => {
   const sale = await orderAt(server, 'delivered', { paymentMethod: 'card' });
   const getBalanceChange = async () => {
-    await server.runDuties();
+    await server.runJobs();
     return (await payoutsOf(sale.shop)).balanceCents - 9000;
   };
   expect(await getBalanceChange()).toBe(0);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { cashHeldBy } from '@huacal/server/money/balances';
+import { cashHeldBy } from '@huacal/server/ledger/balances';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { refusalOf } from '../../support/client';
 import { earningsOf, handOver, openProblemsWith, payoutsOf } from '../../support/money';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { callerOf } from '@huacal/server/accounts/caller';
-import { holdOnCard } from '@huacal/server/money/checkout';
+import { callerOf } from '@huacal/server/users/caller';
+import { holdOnCard } from '@huacal/server/payments/holds';
 import { afterAll, afterEach, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { eventually, refusalOf } from '../../support/client';
 import { earningsOf, holdsOf, openProblemsWith, paymentBecomes } from '../../support/money';
@@ -37,7 +37,7 @@ async function readyToPay(cardName) {
 
 async function pass(times, seconds) {
   for (let turn = 0; turn < times; turn++) {
-    await server.runDuties();
+    await server.runJobs();
     await server.advance(seconds);
   }
 }
@@ -160,7 +160,7 @@ test('a hold whose fate cannot be learnt places no order, and is voided', async 
   plan(customer, 'find', 'unavailable');
 
   expect((await refusalOf(placeOrder(customer, shop, byCard))).code).toBe('card_bank_down');
-  await server.runDuties();
+  await server.runJobs();
   expect(atGateway(customer)).toEqual(['cancelled']);
 });
 
@@ -279,7 +279,7 @@ test('an expired hold leaves the order delivered, its payment failed and the ope
 
   expect((await paymentBecomes(scene, 'failed')).status).toBe('delivered');
   expect(await openProblemsWith(server, scene.order)).toEqual(['capture_failed']);
-  await server.runDuties();
+  await server.runJobs();
   expect(JSON.stringify(await server.sms.read(server.ctx.operator.phone))).toContain(
     scene.order.code,
   );

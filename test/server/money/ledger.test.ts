@@ -1,5 +1,5 @@
-import { hasOpenBalance } from '@huacal/server/money/balances';
-import { post } from '@huacal/server/money/ledger';
+import { hasOpenBalance } from '@huacal/server/ledger/balances';
+import { post } from '@huacal/server/ledger/entries';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { refusalOf } from '../../support/client';
 import { earningsOf, openProblemsWith, paymentBecomes, payoutsOf } from '../../support/money';
@@ -27,7 +27,7 @@ async function tableOrder(stage, paymentMethod) {
     tipCents: 1000,
   });
   async function books() {
-    await server.runDuties();
+    await server.runJobs();
     const after = await operator(server, 'balances');
     const earnings = await earningsOf(scene.driver);
     const figures = {

@@ -45,7 +45,7 @@ const paidBack = ({ customer }) =>
     .map(each => each.amount);
 
 async function twoSweeps() {
-  await server.runDuties();
+  await server.runJobs();
   await server.advance(30);
 }
 
@@ -56,7 +56,7 @@ test.each(['hang', 'lose_answer', 'unavailable', 'locked', 'answer_late'])(
     server.cards.planFault({ operation: 'refund', fault, customerId: scene.customer.id });
 
     await refund(scene, '50', 'store');
-    await server.runDuties();
+    await server.runJobs();
     expect((await payoutsOf(scene.shop)).total.refundsCents).toBe(0);
     await twoSweeps();
 
@@ -103,7 +103,7 @@ test('a refund that the gateway rejects as too old opens a problem at once', asy
   server.cards.planFault({ operation: 'refund', fault: 'refund_too_old', customerId });
 
   await refund(sale, '50');
-  await server.runDuties();
+  await server.runJobs();
 
   expect(await openProblemsWith(server, sale.order)).toEqual(['refund_failed']);
 });

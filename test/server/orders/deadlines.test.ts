@@ -1,4 +1,4 @@
-import { problemsOf } from '@huacal/server/problems/desk';
+import { problemsOf } from '@huacal/server/problems/settle';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { eventually, refusalOf } from '../../support/client';
 import {
@@ -185,11 +185,11 @@ test('accept races the timeout 200 times, and the hold always matches the outcom
     const [tries] = await Promise.all([Promise.allSettled(accepts), race.advance(600)]);
     raced.push(...orders.map((order, place) => ({ order, won: Boolean(tries[place].value) })));
   }
-  await race.runDuties();
+  await race.runJobs();
   const lost = raced.filter(({ won }) => !won);
   const voids = () => race.cards.payments().filter(({ status }) => status === 'cancelled');
   await eventually(() => voids().length >= lost.length);
-  await race.runDuties();
+  await race.runJobs();
 
   const outcomes = new Set();
   for (const { order, won } of raced) {

@@ -1,6 +1,6 @@
 import { decodeLine, straightMeters } from '@huacal/contract';
-import { decideOnDriver } from '@huacal/server/drivers/profile';
-import { reassignOrder } from '@huacal/server/orders/admin';
+import { decideOnDriver } from '@huacal/server/accounts/driverApproval';
+import { reassignOrder } from '@huacal/server/fulfillment/operator';
 import { afterAll, expect, test } from 'vitest';
 import { refusalOf, signIn } from '../../support/client';
 import { act, beside, onlineDriver, orderAt } from '../../support/orders';

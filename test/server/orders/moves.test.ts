@@ -1,5 +1,5 @@
 import { canMove, isLegalPath } from '@huacal/contract';
-import { cancelAsOperator, historyOf } from '@huacal/server/orders/admin';
+import { cancelAsOperator, historyOf } from '@huacal/server/fulfillment/operator';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 import { refusalOf, signIn } from '../../support/client';

@@ -62,7 +62,7 @@ test('one order sent four times with one key makes one order and one hold', asyn
   const send = () => placeOrder(customer, shop, { key: 'case-1', paymentMethod: 'card' });
 
   const answers = [...(await Promise.all([send(), send(), send()])), await send()];
-  await server.runDuties();
+  await server.runJobs();
 
   expect(new Set(answers.map(order => order.id)).size).toBe(1);
   expect(await ordersOf(shop.owner)).toMatchObject([{ paymentStatus: 'authorized' }]);

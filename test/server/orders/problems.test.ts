@@ -1,4 +1,4 @@
-import { listOpenProblems, problemsOf, settleProblem } from '@huacal/server/problems/desk';
+import { listOpenProblems, problemsOf, settleProblem } from '@huacal/server/problems/settle';
 import { afterAll, expect, test } from 'vitest';
 import { eventually, refusalOf, signIn } from '../../support/client';
 import { act, orderAt } from '../../support/orders';

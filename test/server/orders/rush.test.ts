@@ -1,5 +1,5 @@
 import { isLegalPath, refusals } from '@huacal/contract';
-import { historyOf, reassignOrder } from '@huacal/server/orders/admin';
+import { historyOf, reassignOrder } from '@huacal/server/fulfillment/operator';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 import { act, customerWithAddress, onlineDriver, placeOrder } from '../../support/orders';

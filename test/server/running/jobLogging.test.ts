@@ -1,5 +1,5 @@
 import { DatabaseUnavailable } from '@huacal/server/core/database';
-import { startDuties } from '@huacal/server/core/duties';
+import { startJobs } from '@huacal/server/core/jobs';
 import { createLog } from '@huacal/server/core/log';
 import { expect, test } from 'vitest';
 
@@ -19,7 +19,7 @@ async function countLogLines(errors) {
       }
     },
   };
-  const scheduler = startDuties({ log }, [job]);
+  const scheduler = startJobs({ log }, [job]);
   while (remainingErrors.length > 0) {
     await scheduler.runAll();
   }

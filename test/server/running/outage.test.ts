@@ -26,7 +26,7 @@ test('the server rides out losing PostgreSQL', async () => {
     link.cut();
   });
   await expect(midTransaction).rejects.toThrow('unavailable');
-  await server.runDuties();
+  await server.runJobs();
   expect((await refusalOf(customer.call('health'))).status).toBe(503);
   expect(await refusalOf(accept())).toMatchObject({ status: 503, code: 'unavailable' });
 

@@ -1,4 +1,4 @@
-import { decideOnStore } from '@huacal/server/stores/application';
+import { decideOnStore } from '@huacal/server/accounts/storeApproval';
 import { beforeAll, expect, test } from 'vitest';
 import { refusalOf, signIn } from '../../support/client';
 import { startTestServer } from '../../support/server';

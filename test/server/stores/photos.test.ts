@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { limits, thumbnailOf } from '@huacal/contract';
 import { savePhotoFiles } from '@huacal/server/stores/photoFiles';
-import { setStorePictures } from '@huacal/server/stores/photos';
+import { setStorePictures } from '@huacal/server/stores/pictures';
 import sharp from 'sharp';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { refusalOf } from '../../support/client';

@@ -1,0 +1,49 @@
+import type { Context } from '../core/context';
+import type { Transaction } from '../core/database';
+import { removePhotosAfterCommit } from '../stores/photoFiles';
+import { setStorePictures } from '../stores/pictures';
+import { editMenu } from './menu';
+
+/** The rows stay, because orders refer to them. The photos go. */
+async function archiveProducts(
+  ctx: Context,
+  tx: Transaction,
+  storeId: string,
+  only: { sectionId?: string; productId?: string } = {},
+): Promise<void> {
+  const archived = await tx.rows<{ photoUrl: string | null }>(
+    `update products p set archived = true, photo_url = null from products was
+     where was.id = p.id and p.store_id = $1 and not p.archived
+       and p.section_id = coalesce($2, p.section_id) and p.id = coalesce($3, p.id)
+     returning was.photo_url`,
+    [storeId, only.sectionId, only.productId],
+  );
+  const photoUrls = archived.map(({ photoUrl }) => photoUrl);
+  await removePhotosAfterCommit(ctx, tx, photoUrls);
+}
+
+export const archiveProduct = (ctx: Context, storeId: string, productId: string): Promise<void> =>
+  editMenu(ctx, storeId, tx => archiveProducts(ctx, tx, storeId, { productId }));
+
+export const archiveSection = (ctx: Context, storeId: string, sectionId: string): Promise<void> =>
+  editMenu(ctx, storeId, async tx => {
+    await tx.run('update menu_sections set archived = true where store_id = $1 and id = $2', [
+      storeId,
+      sectionId,
+    ]);
+    await archiveProducts(ctx, tx, storeId, { sectionId });
+  });
+
+/** For an owner who deletes their data. The store's name stays, since past orders show it. */
+export async function unlistStoreOf(ctx: Context, tx: Transaction, ownerId: string): Promise<void> {
+  const store = await tx.row<{ id: string }>(
+    `update stores
+     set approval = 'suspended', approval_reason = null, is_open = false, address_text = null
+     where owner_id = $1 returning id`,
+    [ownerId],
+  );
+  if (store) {
+    await setStorePictures(ctx, tx, store.id, { logo: null, cover: null });
+    await archiveProducts(ctx, tx, store.id);
+  }
+}

@@ -1,0 +1,87 @@
+import type { Menu, MenuSection, Product, SectionHeading } from '@huacal/contract';
+import { LRUCache } from 'lru-cache';
+import type { Context } from '../core/context';
+import type { Sql, Transaction } from '../core/database';
+import { requireFound } from '../core/errors';
+import { PreparedReply } from '../core/preparedReply';
+
+export const PRODUCT_COLUMNS = `id, store_id, section_id, name, description, price_cents,
+  photo_url, available, position, option_groups`;
+
+export async function readSections(sql: Sql, storeId: string): Promise<MenuSection[]> {
+  const headings = await sql.rows<SectionHeading>(
+    `select id, store_id, name, position from menu_sections
+     where store_id = $1 and not archived order by position, id`,
+    [storeId],
+  );
+  const products = await sql.rows<Product>(
+    `select ${PRODUCT_COLUMNS} from products
+     where store_id = $1 and not archived order by position, id`,
+    [storeId],
+  );
+  const sections = new Map<string, MenuSection>(
+    headings.map(heading => [heading.id, { ...heading, products: [] }]),
+  );
+  products.forEach(product => sections.get(product.sectionId)?.products.push(product));
+  return [...sections.values()];
+}
+
+const KEPT_MENU_BYTES = 32 * 2 ** 20;
+
+interface MenuToRead {
+  sql: Sql;
+  storeId: string;
+  version: number;
+}
+
+const newShelf = () =>
+  new LRUCache<string, PreparedReply<Menu>, MenuToRead>({
+    maxSize: KEPT_MENU_BYTES,
+    sizeCalculation: reply => reply.json.length,
+    ignoreFetchAbort: true,
+    fetchMethod: async (_key, _stale, { context: { sql, storeId, version } }) =>
+      new PreparedReply({ version, sections: await readSections(sql, storeId) }),
+  });
+
+const shelves = new WeakMap<Sql, ReturnType<typeof newShelf>>();
+
+/**
+ * The version is asked of the database on every read, and the menu is read after it. So what is
+ * kept under a version is never older than that version, whichever server made the edit.
+ */
+export async function serveMenu(
+  ctx: Context,
+  storeId: string,
+  readerId: string,
+): Promise<PreparedReply<Menu>> {
+  const { version } = requireFound(
+    await ctx.db.row<{ version: number }>(
+      'select menu_version as version from stores where id = $1 and (approved or owner_id = $2)',
+      [storeId, readerId],
+    ),
+  );
+  const shelf = shelves.get(ctx.db) ?? newShelf();
+  shelves.set(ctx.db, shelf);
+  return shelf.forceFetch(`${storeId} ${version}`, { context: { sql: ctx.db, storeId, version } });
+}
+
+/** Edits to one menu take turns, so that limits and positions hold with several phones at work. */
+export const editMenu = <Result>(
+  ctx: Context,
+  storeId: string,
+  edit: (tx: Transaction) => Promise<Result>,
+): Promise<Result> =>
+  ctx.db.transaction(async tx => {
+    const { ownerId } = await tx.one<{ ownerId: string }>(
+      'select owner_id from stores where id = $1 for no key update',
+      [storeId],
+    );
+    tx.afterCommit(() => ctx.events.publish([ownerId], 'menu:changed', {}));
+    return edit(tx);
+  });
+
+export const idsWithOneMoved = (rows: { id: string }[], movedId: string, position: number) =>
+  rows
+    .map(row => row.id)
+    .filter(id => id !== movedId)
+    .toSpliced(position, 0, movedId);

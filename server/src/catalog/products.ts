@@ -1,0 +1,136 @@
+import { randomUUID } from 'node:crypto';
+import { limits, withOptionIds, type ParsedRequestOf, type Product } from '@huacal/contract';
+import type { Context } from '../core/context';
+import type { Transaction } from '../core/database';
+import { DomainError, requireFound } from '../core/errors';
+import { editMenu, idsWithOneMoved, PRODUCT_COLUMNS } from './menu';
+import { checkSection } from './sections';
+
+export type NewProduct = ParsedRequestOf<'addProduct'>['body'];
+
+const readProduct = (tx: Transaction, storeId: string, id: string) =>
+  tx
+    .row<Product>(`select ${PRODUCT_COLUMNS} from products where store_id = $1 and id = $2`, [
+      storeId,
+      id,
+    ])
+    .then(requireFound);
+
+export async function productOnMenu(tx: Transaction, storeId: string, id: string) {
+  const product = await tx.row<Product>(
+    `select ${PRODUCT_COLUMNS} from products where store_id = $1 and id = $2 and not archived`,
+    [storeId, id],
+  );
+  if (!product) {
+    throw new DomainError('product_archived');
+  }
+  return product;
+}
+
+export function checkProductCount(count: number): void {
+  if (count > limits.productsPerStore) {
+    throw new DomainError('too_many_products', { limit: limits.productsPerStore });
+  }
+}
+
+async function moveProduct(
+  tx: Transaction,
+  { id, storeId, sectionId }: Pick<Product, 'id' | 'storeId' | 'sectionId'>,
+  position?: number,
+) {
+  if (position === undefined) {
+    return;
+  }
+  const neighbours = await tx.rows<{ id: string }>(
+    `select id from products
+     where store_id = $1 and section_id = $2 and not archived order by position, id`,
+    [storeId, sectionId],
+  );
+  await tx.run(
+    `update products p set position = n.place - 1
+     from unnest($1::uuid[]) with ordinality as n (id, place)
+     where p.id = n.id and p.position <> n.place - 1`,
+    [idsWithOneMoved(neighbours, id, position)],
+  );
+}
+
+/** Each goes to the end of its section. Returns how many were new. */
+export const appendProducts = (
+  tx: Transaction,
+  storeId: string,
+  products: NewProduct[],
+): Promise<number> =>
+  tx.run(
+    `with ends as materialized (
+       select section_id, max(position) as position from products
+       where store_id = $1 and not archived group by section_id
+     )
+     insert into products
+       (id, store_id, section_id, name, description, price_cents, available, option_groups, position)
+     select coalesce(n.id, gen_random_uuid()), $1, "sectionId", name, description, "priceCents",
+       coalesce(available, true), "optionGroups",
+       coalesce(ends.position, -1) + row_number() over (partition by "sectionId" order by place)
+     from jsonb_to_recordset($2) as n (place int, id uuid, "sectionId" uuid, name text,
+       description text, "priceCents" int, available boolean, "optionGroups" jsonb)
+     left join ends on ends.section_id = "sectionId"
+     on conflict (id) do nothing`,
+    [
+      storeId,
+      JSON.stringify(
+        products.map((each, place) => ({
+          ...each,
+          place,
+          optionGroups: withOptionIds(each.optionGroups ?? [], randomUUID),
+        })),
+      ),
+    ],
+  );
+
+export const addProduct = (
+  ctx: Context,
+  storeId: string,
+  { id = randomUUID(), position, ...form }: NewProduct,
+): Promise<Product> =>
+  editMenu(ctx, storeId, async tx => {
+    await checkSection(tx, storeId, form.sectionId);
+    if (await appendProducts(tx, storeId, [{ ...form, id }])) {
+      const { count } = await tx.one<{ count: number }>(
+        'select count(*) from products where store_id = $1 and not archived',
+        [storeId],
+      );
+      checkProductCount(count);
+      await moveProduct(tx, { id, storeId, sectionId: form.sectionId }, position);
+    }
+    return readProduct(tx, storeId, id);
+  });
+
+export const updateProduct = (
+  ctx: Context,
+  storeId: string,
+  id: string,
+  { position, ...changes }: ParsedRequestOf<'updateProduct'>['body'],
+): Promise<Product> =>
+  editMenu(ctx, storeId, async tx => {
+    const before = await productOnMenu(tx, storeId, id);
+    const after = { ...before, ...changes };
+    const changesSection = after.sectionId !== before.sectionId;
+    if (changesSection) {
+      await checkSection(tx, storeId, after.sectionId);
+    }
+    await tx.run(
+      `update products set (section_id, name, description, price_cents, available, option_groups)
+         = ($2, $3, $4, $5, $6, $7)
+       where id = $1`,
+      [
+        id,
+        after.sectionId,
+        after.name,
+        after.description,
+        after.priceCents,
+        after.available,
+        JSON.stringify(withOptionIds(after.optionGroups, randomUUID)),
+      ],
+    );
+    await moveProduct(tx, after, position ?? (changesSection ? Infinity : undefined));
+    return readProduct(tx, storeId, id);
+  });

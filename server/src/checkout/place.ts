@@ -1,0 +1,121 @@
+import { hash } from 'node:crypto';
+import {
+  describeChange,
+  limits,
+  type Language,
+  type Order,
+  type ParsedRequestOf,
+  type Point,
+} from '@huacal/contract';
+import type { Context } from '../core/context';
+import type { Sql } from '../core/database';
+import { DomainError } from '../core/errors';
+import type { Caller } from '../core/module';
+import { queueNotification } from '../notifications/outbox';
+import { publishOrder } from '../orders/publish';
+import { readOrder, toOrderResponse } from '../orders/read';
+import { abandonHold, attachHold, holdOnCard } from '../payments/holds';
+import { lockUser } from '../users/lockUser';
+import { insertOrder } from './insertOrder';
+import { addressOf, checkCart, readCheckoutData, roadMetersOf, type CheckoutData } from './quote';
+
+interface Attempt {
+  caller: Caller;
+  language: Language;
+  key: string;
+  cart: ParsedRequestOf<'placeOrder'>['body'];
+}
+
+const hashRequest = ({ cart }: Attempt) => hash('sha256', JSON.stringify(cart), 'base64url');
+
+const isSamePlace = (one: Point, other: Point) => one.lat === other.lat && one.lng === other.lng;
+
+function readPlaced(sql: Sql, attempt: Attempt, placed: NonNullable<CheckoutData['placed']>) {
+  if (placed.requestHash !== hashRequest(attempt)) {
+    throw new DomainError('key_reused', { orderId: placed.id });
+  }
+  return readOrder(sql, placed.id);
+}
+
+function requirePlaceable(
+  ctx: Context,
+  { cart, language }: Attempt,
+  checkoutData: CheckoutData,
+  distanceMeters: number | null,
+) {
+  if (checkoutData.openOrders >= limits.openOrdersPerCustomer) {
+    throw new DomainError('too_many_open_orders', { limit: limits.openOrdersPerCustomer });
+  }
+  const { lines, bill, changes } = checkCart(ctx, cart, checkoutData, distanceMeters);
+  if (changes.length > 0) {
+    const summary = changes.map(change => describeChange(change, language)).join(' ');
+    throw new DomainError('cart_changed', { summary, changes });
+  }
+  const payWithCents =
+    cart.paymentMethod === 'cash' ? (cart.cashPayWithCents ?? bill.totalCents) : null;
+  if (payWithCents !== null && payWithCents < bill.totalCents) {
+    throw new DomainError('pay_with_too_low', { totalCents: bill.totalCents });
+  }
+  return { lines, bill, payWithCents, distanceMeters, address: addressOf(checkoutData) };
+}
+
+/**
+ * The cart is checked twice. The card is held between the checks, with no transaction open, and
+ * the store may close or change a price while the gateway is answering.
+ */
+export async function placeOrder(ctx: Context, attempt: Attempt): Promise<Order> {
+  const { caller, key, cart } = attempt;
+  const { userId } = caller;
+  const before = await readCheckoutData(ctx.db, userId, cart, { key });
+  if (before.placed) {
+    return toOrderResponse(await readPlaced(ctx.db, attempt, before.placed), userId);
+  }
+  const first = requirePlaceable(ctx, attempt, before, roadMetersOf(ctx, before));
+  const hold =
+    cart.paymentMethod === 'card'
+      ? await holdOnCard(ctx, caller, { idempotencyKey: key, amountCents: cart.totalCents })
+      : null;
+
+  let isInserted = false;
+  try {
+    const placed = await ctx.db.transaction(async tx => {
+      // One customer's attempts take turns here, so a twin finds the order that came first.
+      await lockUser(tx, userId);
+      const checkoutData = await readCheckoutData(tx, userId, cart, { key, lock: true });
+      if (checkoutData.placed) {
+        return readPlaced(tx, attempt, checkoutData.placed);
+      }
+      const isSameTrip =
+        isSamePlace(checkoutData, before) && isSamePlace(addressOf(checkoutData), first.address);
+      const meters = isSameTrip ? first.distanceMeters : roadMetersOf(ctx, checkoutData);
+      const id = await insertOrder(ctx, tx, {
+        ...requirePlaceable(ctx, attempt, checkoutData, meters),
+        customerId: userId,
+        storeId: cart.storeId,
+        paymentMethod: cart.paymentMethod,
+        idempotencyKey: key,
+        requestHash: hashRequest(attempt),
+      });
+      if (hold) {
+        await attachHold(ctx, tx, hold, id);
+      }
+      const order = await readOrder(tx, id);
+      tx.afterCommit(() => {
+        isInserted = true;
+        publishOrder(ctx, order);
+      });
+      await queueNotification(ctx, tx, {
+        userId: checkoutData.ownerId,
+        role: 'store',
+        kind: 'order_placed',
+        order: { id, code: order.code },
+      });
+      return order;
+    });
+    return toOrderResponse(placed, userId);
+  } finally {
+    if (hold && !isInserted) {
+      await abandonHold(ctx, hold);
+    }
+  }
+}

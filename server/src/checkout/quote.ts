@@ -1,0 +1,173 @@
+import {
+  billOf,
+  findPaymentChanges,
+  findShortfall,
+  openingOf,
+  priceLine,
+  type AddressSnapshot,
+  type CartChange,
+  type ChosenOption,
+  type ParsedRequestOf,
+  type Point,
+  type Priced,
+  type Quote,
+  type Schedule,
+} from '@huacal/contract';
+import type { Context } from '../core/context';
+import type { Sql } from '../core/database';
+import { DomainError, requireFound } from '../core/errors';
+
+type Cart = ParsedRequestOf<'quoteOrder'>['body'];
+
+/** All that a cart is checked against. The point is the store's. */
+export interface CheckoutData extends Schedule, Point {
+  ownerId: string;
+  approved: boolean;
+  deliveryFeeCents: number;
+  minOrderCents: number;
+  acceptsCard: boolean;
+  address: AddressSnapshot | null;
+  products: (Priced & { id: string; name: string; available: boolean })[] | null;
+  openOrders: number;
+  /** The order that this key has placed already. */
+  placed: { id: string; requestHash: string } | null;
+}
+
+// The subquery hides the length of $4 from the planner, which would otherwise replan every call.
+const CHECKOUT_DATA = `
+  select owner_id, approved, lat, lng, hours, is_open, paused_until, delivery_fee_cents,
+    min_order_cents, accepts_card,
+    (select json_build_object(
+       'label', label, 'text', text, 'reference', reference, 'lat', a.lat, 'lng', a.lng
+     ) from addresses a where a.id = $3 and user_id = $2) as address,
+    (select json_agg(json_build_object(
+       'id', p.id, 'name', p.name, 'priceCents', price_cents, 'optionGroups', option_groups,
+       'available', available and not archived
+     )) filter (where store_id = $1)
+     from products p where p.id = any (array(select unnest($4::uuid[])))) as products,
+    (select count(*) from orders where customer_id = $2 and closed_at is null) as open_orders,
+    (select json_build_object('id', o.id, 'requestHash', request_hash)
+     from orders o where customer_id = $2 and idempotency_key = $5) as placed
+  from stores s where id = $1`;
+
+/** `lock` keeps the store from closing or changing its terms until the transaction ends. */
+export async function readCheckoutData(
+  sql: Sql,
+  userId: string,
+  cart: Cart,
+  { key, lock }: { key?: string; lock?: boolean } = {},
+): Promise<CheckoutData> {
+  const productIds = cart.items.map(item => item.productId);
+  const values = [cart.storeId, userId, cart.addressId, productIds, key];
+  return requireFound(
+    await sql.row<CheckoutData>(lock ? `${CHECKOUT_DATA} for share of s` : CHECKOUT_DATA, values),
+  );
+}
+
+export function addressOf({ address }: CheckoutData): AddressSnapshot {
+  if (!address) {
+    throw new DomainError('address_gone');
+  }
+  return address;
+}
+
+/** Null when the address is out of the store's reach. */
+export function roadMetersOf({ town, rules }: Context, checkoutData: CheckoutData): number | null {
+  const [meters = null] = town.roadMeters(
+    [checkoutData],
+    addressOf(checkoutData),
+    rules.deliveryRadiusMeters,
+  );
+  return meters === null ? null : Math.round(meters);
+}
+
+export interface Line {
+  productId: string;
+  name: string;
+  unitPriceCents: number;
+  qty: number;
+  note?: string | null;
+  options: ChosenOption[];
+}
+
+function checkLines(cart: Cart, checkoutData: CheckoutData) {
+  const lines: Line[] = [];
+  const changes: CartChange[] = [];
+  cart.items.forEach(({ productId, optionIds, qty, note, unitPriceCents: fromCents }, line) => {
+    const product = checkoutData.products?.find(({ id }) => id === productId);
+    if (!product?.available) {
+      changes.push({ kind: 'unavailable', line, productId, name: product?.name ?? null });
+      return;
+    }
+    const { name } = product;
+    const { unitPriceCents, options, faults } = priceLine(product, optionIds);
+    lines.push({ productId, name, unitPriceCents, qty, note, options });
+    // One fault is enough to send the customer back to the item, where all of them show.
+    const [fault] = faults;
+    if (fault) {
+      changes.push({ kind: 'options', line, productId, name, fault });
+    } else if (unitPriceCents !== fromCents) {
+      changes.push({ kind: 'price', line, productId, name, fromCents, toCents: unitPriceCents });
+    }
+  });
+  return { lines, changes };
+}
+
+/** The fee that the customer saw is what their total leaves after their lines and tip. */
+function checkFee(cart: Cart, feeCents: number, totalCents: number): CartChange[] {
+  if (cart.totalCents === undefined) {
+    return [];
+  }
+  const seenFeeCents = cart.totalCents - billOf(cart.items, 0, cart.tipCents).totalCents;
+  if (seenFeeCents < 0) {
+    return [{ kind: 'total', fromCents: cart.totalCents, toCents: totalCents }];
+  }
+  return seenFeeCents === feeCents
+    ? []
+    : [{ kind: 'fee', fromCents: seenFeeCents, toCents: feeCents }];
+}
+
+export function checkCart(
+  ctx: Context,
+  cart: Cart,
+  checkoutData: CheckoutData,
+  distanceMeters: number | null,
+) {
+  const { minOrderCents } = checkoutData;
+  const { cashLimitCents } = ctx.rules;
+  const { lines, changes: lineChanges } = checkLines(cart, checkoutData);
+  const bill = billOf(lines, checkoutData.deliveryFeeCents, cart.tipCents);
+  const acceptsCard = checkoutData.acceptsCard && ctx.gateways.cards !== null;
+  const schedule = { ...checkoutData, isOpen: checkoutData.isOpen && checkoutData.approved };
+  const { openNow, opensAt } = openingOf(schedule, ctx.clock.now(), ctx.town.timeZone);
+
+  const changes: CartChange[] = [];
+  if (!openNow) {
+    changes.push({ kind: 'closed', opensAt });
+  }
+  if (distanceMeters === null) {
+    changes.push({ kind: 'too_far' });
+  }
+  const { paymentMethod } = cart;
+  const { subtotalCents, totalCents } = bill;
+  changes.push(
+    ...lineChanges,
+    ...checkFee(cart, checkoutData.deliveryFeeCents, totalCents),
+    ...findShortfall(subtotalCents, minOrderCents),
+    ...findPaymentChanges({ paymentMethod, totalCents, acceptsCard, cashLimitCents }),
+  );
+  return { lines, bill, acceptsCard, changes };
+}
+
+export async function quoteOrder(ctx: Context, userId: string, cart: Cart): Promise<Quote> {
+  const checkoutData = await readCheckoutData(ctx.db, userId, cart);
+  const distanceMeters = roadMetersOf(ctx, checkoutData);
+  const { bill, acceptsCard, changes } = checkCart(ctx, cart, checkoutData, distanceMeters);
+  return {
+    ...bill,
+    minOrderCents: checkoutData.minOrderCents,
+    acceptsCard,
+    distanceMeters,
+    changes,
+  };
+}

@@ -1,0 +1,62 @@
+import type {
+  ClientEvents,
+  Language,
+  ParsedRequestOf,
+  ReplyOf,
+  RouteName,
+  routes,
+} from '@huacal/contract';
+import type { Router } from 'express';
+import type { Context } from './context';
+import type { PreparedReply } from './preparedReply';
+
+/** A signed-in account that is neither suspended nor deleted. */
+export interface Caller {
+  userId: string;
+  signInId: string;
+  /** The same for every sign-in from one phone. */
+  deviceHash: string;
+  language: Language;
+  /** The store that they own, approved or not. */
+  storeId: string | null;
+}
+
+type Definition<Name extends RouteName> = (typeof routes)[Name];
+
+type Call<Name extends RouteName> = ParsedRequestOf<Name> & {
+  language: Language;
+  networkAddress: string;
+} & (Definition<Name> extends { isPublic: true } ? object : { caller: Caller }) &
+  (Definition<Name> extends { upload: object } ? { file: Buffer } : object);
+
+export type Handlers<Name extends RouteName = RouteName> = {
+  [Each in Name]: (
+    ctx: Context,
+    call: Call<Each>,
+  ) => Promise<ReplyOf<Each> | PreparedReply<ReplyOf<Each>>>;
+};
+
+/** `caller` is as it was when the socket opened. */
+export type Listeners = {
+  [Name in keyof ClientEvents]?: (
+    ctx: Context,
+    caller: Caller,
+    payload: ClientEvents[Name],
+  ) => Promise<unknown>;
+};
+
+/** Work that falls due. Every server runs every job, so each claims its rows in SQL. */
+export interface Job {
+  name: string;
+  /** One second unless given. */
+  everySeconds?: number;
+  run(ctx: Context): Promise<unknown>;
+}
+
+export interface Module {
+  handlers: Partial<Handlers>;
+  listeners?: Listeners;
+  jobs?: Job[];
+  /** Public pages and files, outside the JSON API. */
+  pages?(ctx: Context): Router;
+}

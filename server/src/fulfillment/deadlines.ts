@@ -1,0 +1,122 @@
+import type { CancelCause } from '@huacal/contract';
+import type { Context } from '../core/context';
+import { DatabaseUnavailable } from '../core/database';
+import type { Job } from '../core/module';
+import type { Rules } from '../core/rules';
+import { minutesAfter } from '../core/time';
+import { queueNotification } from '../notifications/outbox';
+import { changeOrderWhere, notify, type OrderTransaction } from '../orders/transaction';
+import { openProblem, type ProblemKind } from '../problems/open';
+import { unassignDriver } from './claims';
+import { applyTransition } from './transitions';
+
+async function timeOut(orderTx: OrderTransaction) {
+  const { ctx, tx, order } = orderTx;
+  await applyTransition(orderTx, 'system', 'timeOut', { cancel_cause: 'timeout' });
+  await notify(orderTx, 'order_timed_out', ['customer', 'store']);
+  const store = await tx.row<{ isOpen: boolean }>(
+    `update stores set timeouts_in_a_row = timeouts_in_a_row + 1, is_open = timeouts_in_a_row + 1 < $2
+     where id = $1 and is_open returning is_open`,
+    [order.storeId, ctx.rules.timeoutsToClose],
+  );
+  if (store && !store.isOpen) {
+    await queueNotification(ctx, tx, {
+      userId: order.ownerId,
+      role: 'store',
+      kind: 'store_closed',
+    });
+    tx.afterCommit(() => ctx.events.publish([order.ownerId], 'store:changed', {}));
+  }
+}
+
+const cancelFor = (cause: CancelCause & ProblemKind) => async (orderTx: OrderTransaction) => {
+  await applyTransition(orderTx, 'admin', 'abort', { cancel_cause: cause, note: cause });
+  await notify(orderTx, 'order_cancelled');
+  await openProblem(orderTx.ctx, orderTx.tx, { kind: cause, orderId: orderTx.order.id });
+};
+
+interface Deadline {
+  name: string;
+  /** Over orders as `o`. `$1` is the present, less the rule's minutes. */
+  isDue: string;
+  minutes?: (rules: Rules) => number;
+  enforce(orderTx: OrderTransaction): Promise<unknown>;
+}
+
+/** No order stays open for ever. */
+const deadlines: Deadline[] = [
+  {
+    name: 'unanswered orders',
+    isDue: `o.status = 'placed' and o.answer_by <= $1`,
+    enforce: timeOut,
+  },
+  {
+    name: 'silent drivers',
+    isDue: `o.status in ('accepted', 'preparing', 'ready') and o.claimed_at <= $1
+      and not exists (select from drivers where user_id = o.driver_id and last_seen_at > $1)`,
+    minutes: rules => rules.silentDriverMinutes,
+    enforce: orderTx => unassignDriver(orderTx, 'admin', 'silent_driver'),
+  },
+  {
+    name: 'orders never ready',
+    isDue: `o.status = 'preparing' and o.promised_at <= $1`,
+    minutes: rules => rules.latePreparingMinutes,
+    enforce: cancelFor('preparing_too_long'),
+  },
+  {
+    name: 'orders with no driver',
+    // A release restarts the timeout, or a late one would cancel the order before any other claim.
+    isDue: `o.status = 'ready' and o.driver_id is null and o.ready_at <= $1
+      and not exists (
+        select from order_history h where h.order_id = o.id and h.move = 'release' and h.at > $1
+      )`,
+    minutes: rules => rules.noDriverMinutes,
+    enforce: cancelFor('no_driver'),
+  },
+  {
+    name: 'orders not picked up',
+    isDue: `o.status = 'ready' and o.ready_at <= $1 and o.claimed_at <= $1
+      and not exists (select from problems where order_id = o.id and kind = 'not_picked_up')`,
+    minutes: rules => rules.noDriverMinutes,
+    enforce: ({ ctx, tx, order }) =>
+      openProblem(ctx, tx, { kind: 'not_picked_up', orderId: order.id }),
+  },
+  {
+    name: 'unanswered doors',
+    isDue: `o.status = 'picked_up' and o.door_deadline_at <= $1`,
+    enforce: cancelFor('nobody_at_door'),
+  },
+  {
+    name: 'late deliveries',
+    isDue: `o.status = 'picked_up' and o.eta_at_pickup <= $1
+      and not exists (select from problems where order_id = o.id and kind = 'late_on_road')`,
+    minutes: rules => rules.lateDeliveryMinutes,
+    enforce: ({ ctx, tx, order }) =>
+      openProblem(ctx, tx, { kind: 'late_on_road', orderId: order.id }),
+  },
+];
+
+async function enforceDeadline(ctx: Context, { name, isDue, minutes, enforce }: Deadline) {
+  const cutoff = minutesAfter(ctx.clock.now(), -(minutes?.(ctx.rules) ?? 0));
+  const due = await ctx.db.rows<{ id: string }>(`select id from orders o where ${isDue}`, [cutoff]);
+  for (const { id } of due) {
+    // `isDue` is evaluated again under the row lock: a request or another server may have won.
+    const filter = { condition: `o.id = $2 and ${isDue}`, values: [cutoff, id], skipLocked: true };
+    try {
+      await ctx.db.transaction(tx => changeOrderWhere(ctx, tx, filter, enforce));
+    } catch (err) {
+      if (err instanceof DatabaseUnavailable) {
+        throw err;
+      }
+      // An error in one order must not block the remaining due orders.
+      ctx.log.error({ err, job: name, orderId: id }, 'a deadline could not be enforced');
+    }
+  }
+}
+
+export const deadlineJobs: Job[] = deadlines.map(deadline => ({
+  name: deadline.name,
+  // People watch the exact deadlines count down; nobody misses 15 seconds of an hour.
+  everySeconds: deadline.minutes ? 15 : 1,
+  run: ctx => enforceDeadline(ctx, deadline),
+}));

@@ -1,0 +1,56 @@
+import type { OrderActor, OrderMove, OrderStatus } from '@huacal/contract';
+import type { OperatorContext } from '../core/context';
+import type { Sql, Transaction } from '../core/database';
+import { lockDriver } from '../drivers/record';
+import { changeOrder, notify } from '../orders/transaction';
+import { assignDriver, unassignDriver } from './claims';
+import { applyTransition, requireTransition } from './transitions';
+
+/** In any open state. A delivered order is put right by a refund. */
+export const cancelAsOperator = (
+  ctx: OperatorContext,
+  tx: Transaction,
+  orderId: string,
+  reason: string,
+) =>
+  changeOrder(ctx, tx, orderId, async orderTx => {
+    if (orderTx.order.status !== 'cancelled') {
+      await applyTransition(orderTx, 'admin', 'abort', {
+        cancel_cause: 'operator',
+        cancel_reason: reason,
+      });
+      await notify(orderTx, 'order_cancelled');
+    }
+  });
+
+/** To any approved, free driver, however far or loaded with cash. With none, back on offer. */
+export async function reassignOrder(
+  ctx: OperatorContext,
+  tx: Transaction,
+  orderId: string,
+  driverId: string | null,
+) {
+  const driver = driverId ? await lockDriver(tx, driverId) : null;
+  return changeOrder(ctx, tx, orderId, async orderTx => {
+    requireTransition(orderTx.order, 'admin', 'reassign');
+    if (orderTx.order.driverId !== driverId) {
+      await (driver ? assignDriver(orderTx, driver) : unassignDriver(orderTx, 'admin'));
+    }
+  });
+}
+
+interface HistoryEntry {
+  at: Date;
+  move: OrderMove | 'place';
+  status: OrderStatus | null;
+  actor: OrderActor;
+  driverId: string | null;
+  note: string | null;
+}
+
+export const historyOf = (sql: Sql, orderId: string) =>
+  sql.rows<HistoryEntry>(
+    `select at, move, status, actor, driver_id, note from order_history
+     where order_id = $1 order by id`,
+    [orderId],
+  );

@@ -1,0 +1,59 @@
+import { commissionOf } from '@huacal/contract';
+import type { OrderMoney } from '../orders/money';
+import type { Line, Party } from './entries';
+
+export function deliveryLines(order: OrderMoney): Line[] {
+  const { subtotalCents, commissionCents, totalCents, paidCents } = order;
+  const earned: Line[] = [
+    ['store', 'commission', -commissionCents],
+    ['platform', 'commission', commissionCents],
+    ['driver', 'fees', order.deliveryFeeCents],
+    ['driver', 'tips', order.tipCents],
+  ];
+  // The driver owes the store the whole subtotal, and bears a shortfall until it is allowed.
+  const received: Line[] =
+    order.paymentMethod === 'card'
+      ? [['platform', 'gateway', -totalCents]]
+      : [
+          ['store', 'cash_with_driver', -subtotalCents],
+          ['driver', 'cash_kept', subtotalCents - paidCents],
+          ['driver', 'shortfalls', paidCents - totalCents],
+        ];
+  // The sales line stays even at zero: orders are counted by it.
+  return [
+    ['store', 'sales', subtotalCents],
+    ...[...earned, ...received].filter(([, , cents]) => cents !== 0),
+  ];
+}
+
+export const uncollectedLines = (cents: number): Line[] => [
+  ['platform', 'gateway', cents],
+  ['platform', 'uncollected', -cents],
+];
+
+export const handoverLines = (cents: number): Line[] => [
+  ['store', 'cash_with_driver', cents],
+  ['store', 'cash_kept', -cents],
+];
+
+/** `borneBeforeCents` is what the same party bore in the order's earlier refunds. */
+export function refundLines(
+  order: OrderMoney,
+  bearer: Party,
+  cents: number,
+  borneBeforeCents: number,
+): Line[] {
+  const lines: Line[] = [
+    [bearer, 'refunds', -cents],
+    // The operator hands back what was not taken by card.
+    ['platform', order.paymentStatus === 'captured' ? 'gateway' : 'transfers', cents],
+  ];
+  if (bearer !== 'store') {
+    return lines;
+  }
+  // Taken from what remains of the sale, so that refunds in parts return the commission exactly.
+  const remaining = order.subtotalCents - borneBeforeCents;
+  const rate = order.commissionBasisPoints;
+  const returned = commissionOf(remaining, rate) - commissionOf(remaining - cents, rate);
+  return [...lines, ['store', 'commission', returned], ['platform', 'commission', -returned]];
+}

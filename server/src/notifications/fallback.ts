@@ -1,0 +1,87 @@
+import type { OrderStatus } from '@huacal/contract';
+import type { Context } from '../core/context';
+import type { Transaction } from '../core/database';
+import type { Job } from '../core/module';
+import { daysAfter } from '../core/time';
+import { textOperator } from './outbox';
+import { policyOf } from './policy';
+import { BATCH, inBatches } from './retries';
+import { queueText } from './texts';
+import { wordNotice, type StoredNotice } from './wording';
+
+/** So that one silent phone cannot spend the whole town's budget. */
+const TEXTS_PER_PERSON_PER_DAY = 200;
+
+interface Unanswered extends StoredNotice {
+  userId: string;
+  expiresAt: Date;
+  status: OrderStatus | null;
+}
+
+function isStillTrue(notice: Unanswered, now: Date): boolean {
+  const { whileStatus = notice.status } = policyOf(notice);
+  return notice.expiresAt > now && notice.status === whileStatus;
+}
+
+async function textWithinBudget(ctx: Context, tx: Transaction, notices: Unanswered[]) {
+  // Servers take turns, so that together they stay within the budget.
+  await tx.run(`select pg_advisory_xact_lock(hashtext('fallback texts'))`);
+  const spending = await tx.rows<{ userId: string; count: number }>(
+    'select user_id, count(*) from texts where created_at > $1 and user_id is not null group by 1',
+    [daysAfter(ctx.clock.now(), -1)],
+  );
+  const spentOn = new Map(spending.map(({ userId, count }) => [userId, count]));
+  let left = spending.reduce((rest, { count }) => rest - count, ctx.rules.fallbackTextsPerDay);
+
+  for (const notice of notices) {
+    const { userId, expiresAt } = notice;
+    const spent = spentOn.get(userId) ?? 0;
+    if (left > 0 && spent < TEXTS_PER_PERSON_PER_DAY) {
+      const { title, body } = wordNotice(notice);
+      await queueText(ctx, tx, { userId, body: `Huacal: ${title}. ${body}`, expiresAt });
+      spentOn.set(userId, spent + 1);
+      if (--left === 0) {
+        await warnOperator(ctx, tx);
+      }
+    }
+  }
+}
+
+/** The budget refills text by text, so it can run out many times in one evening. */
+async function warnOperator(ctx: Context, tx: Transaction) {
+  const now = ctx.clock.now();
+  const isFirstToday = await tx.run(
+    `insert into text_budget_warnings (warned_at) select $1
+     where not exists (select from text_budget_warnings where warned_at > $2)`,
+    [now, daysAfter(now, -1)],
+  );
+  if (isFirstToday) {
+    const budget = ctx.rules.fallbackTextsPerDay;
+    await textOperator(ctx, tx, `Huacal: se agotaron los ${budget} avisos diarios por SMS.`);
+  }
+}
+
+async function textBatch(ctx: Context, tx: Transaction): Promise<number> {
+  const now = ctx.clock.now();
+  const batch = await tx.rows<Unanswered>(
+    `update notices set text_due_at = null
+     where id = any (array(
+       select id from notices where text_due_at <= $1
+       order by text_due_at limit $2 for update skip locked))
+     returning id, user_id, role, kind, order_id, facts, expires_at,
+       (select language from users where users.id = user_id),
+       (select status from orders where orders.id = order_id)`,
+    [now, BATCH],
+  );
+  const worthTexting = batch.filter(notice => isStillTrue(notice, now));
+  if (worthTexting.length > 0) {
+    await textWithinBudget(ctx, tx, worthTexting);
+  }
+  return batch.length;
+}
+
+/** A suspended iPhone hears no push, so what matters and went unacknowledged becomes an SMS. */
+export const fallBackToTexts: Job = {
+  name: 'fallbackTexts',
+  run: ctx => inBatches(() => ctx.db.transaction(tx => textBatch(ctx, tx))),
+};

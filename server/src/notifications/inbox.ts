@@ -1,0 +1,25 @@
+import { NOTICE_BATCH, type Notice } from '@huacal/contract';
+import type { Context } from '../core/context';
+import type { Caller } from '../core/module';
+import { wordNotice, type StoredNotice } from './wording';
+
+/** A new sign-in is shown only what no other phone has shown. */
+export async function missedNotices(ctx: Context, caller: Caller): Promise<Notice[]> {
+  const missed = await ctx.db.rows<StoredNotice>(
+    `select id, role, kind, order_id, facts, (select language from users where users.id = $1)
+     from notices
+     where user_id = $1 and expires_at > $2 and (acknowledged_at is null or $3 = any (unseen_by))
+     order by serial limit $4`,
+    [caller.userId, ctx.clock.now(), caller.signInId, NOTICE_BATCH],
+  );
+  return missed.map(wordNotice);
+}
+
+export async function acknowledgeNotices(ctx: Context, caller: Caller, ids: string[]) {
+  await ctx.db.run(
+    `update notices set unseen_by = array_remove(unseen_by, $3), text_due_at = null,
+       acknowledged_at = coalesce(acknowledged_at, $4)
+     where id = any ($1) and user_id = $2`,
+    [ids, caller.userId, caller.signInId, ctx.clock.now()],
+  );
+}

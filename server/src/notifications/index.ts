@@ -1,0 +1,15 @@
+import type { Module } from '../core/module';
+import { fallBackToTexts } from './fallback';
+import { pruneNotices } from './forget';
+import { acknowledgeNotices, missedNotices } from './inbox';
+import { sendPushes, setPushToken } from './pushes';
+import { sendTexts } from './texts';
+
+export const notifications = {
+  handlers: {
+    setPushToken: (ctx, { caller, body }) => setPushToken(ctx, caller.signInId, body.token),
+    listMissedNotices: async (ctx, { caller }) => ({ items: await missedNotices(ctx, caller) }),
+    acknowledgeNotices: (ctx, { caller, body }) => acknowledgeNotices(ctx, caller, body.ids),
+  },
+  jobs: [sendPushes, fallBackToTexts, sendTexts, pruneNotices],
+} satisfies Module;

@@ -1,0 +1,189 @@
+import {
+  formatPesos,
+  type Bilingual,
+  type Language,
+  type Notice,
+  type NoticeKind,
+} from '@huacal/contract';
+
+export interface StoredNotice extends Omit<Notice, 'title' | 'body'> {
+  /** A notice shows on a locked phone, so it holds no name, address or typed text. */
+  facts: { code?: string; minutes?: number; amountCents?: number };
+  language: Language;
+}
+
+type Words = Bilingual<[title: string, body: string]>;
+
+/** A role that is not named gets the kind's own words. */
+const WORDING: Record<NoticeKind, Words & Partial<Record<Notice['role'], Words>>> = {
+  order_placed: {
+    es: ['Pedido nuevo', 'Ábrelo para aceptarlo o rechazarlo.'],
+    en: ['New order', 'Open it to accept or reject it.'],
+  },
+  order_accepted: {
+    es: ['Pedido aceptado', 'Ya lo están preparando. Estará listo en {minutes} min.'],
+    en: ['Order accepted', 'It is being prepared and will be ready in {minutes} min.'],
+  },
+  order_delayed: {
+    es: ['Pedido con retraso', 'La tienda necesita {minutes} min más.'],
+    en: ['Order running late', 'The store needs {minutes} more min.'],
+  },
+  order_ready: {
+    es: ['Pedido listo', 'Solo falta que lo recoja un repartidor.'],
+    en: ['Order ready', 'It is waiting for a driver to pick it up.'],
+    driver: {
+      es: ['Pedido listo', 'Ya puedes recogerlo en la tienda.'],
+      en: ['Order ready', 'You can pick it up at the store.'],
+    },
+  },
+  order_picked_up: {
+    es: ['Pedido en camino', 'El repartidor ya lo recogió.'],
+    en: ['Order on its way', 'The driver has picked it up.'],
+  },
+  order_delivered: {
+    es: ['Pedido entregado', 'El cliente ya lo recibió.'],
+    en: ['Order delivered', 'The customer has received it.'],
+    customer: {
+      es: ['Pedido entregado', '¡Gracias! Cuéntanos cómo estuvo.'],
+      en: ['Order delivered', 'Thank you! Tell us how it was.'],
+    },
+  },
+  order_rejected: {
+    es: ['Pedido rechazado', 'No se te cobrará nada.'],
+    en: ['Order rejected', 'You will not be charged.'],
+  },
+  order_cancelled: {
+    es: ['Pedido cancelado', 'Ábrelo para ver el motivo.'],
+    en: ['Order cancelled', 'Open it to see why.'],
+    store: {
+      es: ['Pedido cancelado', 'Ya no lo prepares ni lo entregues.'],
+      en: ['Order cancelled', 'Do not prepare it or hand it over.'],
+    },
+    driver: {
+      es: ['Pedido cancelado', 'Ya no hay que entregarlo.'],
+      en: ['Order cancelled', 'It no longer needs delivering.'],
+    },
+  },
+  order_timed_out: {
+    es: ['Pedido cancelado', 'La tienda no respondió. Sin cargo.'],
+    en: ['Order cancelled', 'The store did not answer. No charge.'],
+    store: {
+      es: ['Pedido cancelado', 'Se acabó el tiempo para responder.'],
+      en: ['Order cancelled', 'The time to answer ran out.'],
+    },
+  },
+  driver_assigned: {
+    es: ['Repartidor asignado', 'Ya va hacia la tienda.'],
+    en: ['Driver assigned', 'They are heading to the store.'],
+    driver: {
+      es: ['Tienes una entrega', 'Huacal te asignó este pedido.'],
+      en: ['You have a delivery', 'Huacal assigned you this order.'],
+    },
+  },
+  driver_released: {
+    es: ['Buscando repartidor', 'El anterior ya no puede llevar el pedido.'],
+    en: ['Looking for a driver', 'The last one can no longer take the order.'],
+    driver: {
+      es: ['Entrega retirada', 'Este pedido ya no está a tu cargo.'],
+      en: ['Delivery withdrawn', 'This order is no longer yours to deliver.'],
+    },
+  },
+  nobody_at_door: {
+    es: ['Tu repartidor llegó', 'Responde en {minutes} min o se cancela.'],
+    en: ['Your driver is here', 'Answer in {minutes} min to keep it.'],
+  },
+  customer_answered: {
+    es: ['El cliente respondió', 'Sigue con la entrega.'],
+    en: ['The customer answered', 'Carry on with the delivery.'],
+  },
+  offer_nearby: {
+    es: ['Pedido cerca de ti', 'Ganas {amount} por entregarlo.'],
+    en: ['Order near you', 'Earn {amount} for delivering it.'],
+  },
+  problem_reported: {
+    es: ['Problema reportado', 'Huacal ya está avisado.'],
+    en: ['Problem reported', 'Huacal has been told.'],
+  },
+  problem_resolved: {
+    es: ['Problema atendido', 'Huacal cerró el reporte.'],
+    en: ['Problem handled', 'Huacal has closed the report.'],
+  },
+  payment_failed: {
+    es: ['No pudimos cobrar', 'Revisa tu tarjeta en Perfil.'],
+    en: ['Payment failed', 'Check your card in Profile.'],
+  },
+  refund_issued: {
+    es: ['Reembolso', 'Te devolvimos {amount}.'],
+    en: ['Refund', 'We refunded you {amount}.'],
+  },
+  missed_call: {
+    es: ['Llamada perdida', 'Te llamaron por este pedido.'],
+    en: ['Missed call', 'Someone called you about this order.'],
+  },
+  chat_message: {
+    es: ['Mensaje nuevo', 'Abre el chat para leerlo.'],
+    en: ['New message', 'Open the chat to read it.'],
+  },
+  store_approved: {
+    es: ['Tienda aprobada', 'Ya puedes abrir y recibir pedidos.'],
+    en: ['Store approved', 'You can open and take orders.'],
+  },
+  store_refused: {
+    es: ['Solicitud de tienda rechazada', 'Ve el motivo en Perfil.'],
+    en: ['Store application refused', 'See why in Profile.'],
+  },
+  store_suspended: {
+    es: ['Tienda suspendida', 'Ve el motivo en Perfil.'],
+    en: ['Store suspended', 'See why in Profile.'],
+  },
+  store_closed: {
+    es: ['Cerramos tu tienda', 'Hubo pedidos sin respuesta. Ábrela cuando puedas atender.'],
+    en: ['We closed your store', 'Orders went unanswered. Open it when you are ready.'],
+  },
+  driver_approved: {
+    es: ['Ya puedes repartir', 'Ponte en línea para ver pedidos.'],
+    en: ['You can start delivering', 'Go online to see orders.'],
+  },
+  driver_refused: {
+    es: ['Solicitud de repartidor rechazada', 'Ve el motivo en Perfil.'],
+    en: ['Driver application refused', 'See why in Profile.'],
+  },
+  driver_suspended: {
+    es: ['Repartos suspendidos', 'Ve el motivo en Perfil.'],
+    en: ['Deliveries suspended', 'See why in Profile.'],
+  },
+  handover_recorded: {
+    es: ['Entrega de efectivo', '¿Recibiste {amount}? Confírmalo en Cobros.'],
+    en: ['Cash handover', 'Did you receive {amount}? Confirm it in Payouts.'],
+  },
+  handover_confirmed: {
+    es: ['Efectivo confirmado', 'Quedaron liquidados {amount}.'],
+    en: ['Cash confirmed', '{amount} is settled.'],
+  },
+  handover_disputed: {
+    es: ['El efectivo no coincide', 'Huacal revisará la entrega de {amount}.'],
+    en: ['The cash does not match', 'Huacal will look into the handover of {amount}.'],
+  },
+  payout_recorded: {
+    es: ['Pago registrado', 'Huacal registró un pago de {amount}.'],
+    en: ['Payment recorded', 'Huacal recorded a payment of {amount}.'],
+  },
+  balance_adjusted: {
+    es: ['Ajuste de saldo', 'Huacal ajustó tu saldo en {amount}.'],
+    en: ['Balance adjusted', 'Huacal adjusted your balance by {amount}.'],
+  },
+};
+
+export function wordNotice({ id, kind, role, orderId, facts, language }: StoredNotice): Notice {
+  const [title, body] = (WORDING[kind][role] ?? WORDING[kind])[language];
+  return {
+    id,
+    kind,
+    role,
+    orderId,
+    title: facts.code ? `${title} #${facts.code}` : title,
+    body: body
+      .replace('{minutes}', String(facts.minutes))
+      .replace('{amount}', () => formatPesos(facts.amountCents ?? 0)),
+  };
+}

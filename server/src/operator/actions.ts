@@ -1,0 +1,76 @@
+import type { Command } from 'commander';
+import type { Environment, OperatorContext } from '../core/context';
+import { openDatabase } from '../core/database';
+import { createEventPublisher, type EventCommand } from '../core/events';
+import { createLog } from '../core/log';
+import { relayToServers } from '../core/operatorEvents';
+import { runWithAudit } from './audit';
+import { confirmAmount, type Streams } from './confirmation';
+import { readServerSettings } from './serverSettings';
+import { asTable, type Outcome } from './table';
+
+export type LoadEnvironment = () => Promise<Pick<Environment, 'databaseUrl' | 'clock'>>;
+
+type Work<Args extends unknown[], Result> = (
+  ctx: OperatorContext,
+  ...args: Args
+) => Promise<Result>;
+
+/** Makes commander actions. Each gets the context, then commander's arguments and options. */
+export function createCommandActions(loadEnvironment: LoadEnvironment, streams: Streams) {
+  const out = streams.stdout;
+
+  async function withContext(work: (ctx: OperatorContext) => Promise<void>) {
+    const { databaseUrl, clock } = await loadEnvironment();
+    const log = createLog('warn', process.stderr);
+    const forOpenApps: EventCommand[] = [];
+    const ctx: OperatorContext = {
+      ...(await readServerSettings(databaseUrl)),
+      clock,
+      log,
+      db: openDatabase(databaseUrl, log),
+      events: createEventPublisher(command => forOpenApps.push(command)),
+      // The servers' own sweeps find new work within a second.
+      wake: () => undefined,
+    };
+    try {
+      await work(ctx);
+      for (const command of forOpenApps) {
+        await relayToServers(ctx, command);
+      }
+    } finally {
+      await ctx.db.pool.end();
+    }
+  }
+
+  function print(ctx: OperatorContext, command: Command, outcome: Outcome) {
+    const text = command.optsWithGlobals().json
+      ? JSON.stringify(outcome, null, 2)
+      : asTable(outcome, ctx.town.timeZone);
+    out.write(`${text}\n`);
+  }
+
+  return {
+    out,
+    /** Reads, and prints what it returns. */
+    report: <Args extends unknown[]>(work: Work<Args, Outcome>) =>
+      function (this: Command, ...args: Args) {
+        return withContext(async ctx => print(ctx, this, await work(ctx, ...args)));
+      },
+    /** Changes something, is runWithAudit, and prints what it returns. */
+    change: <Args extends unknown[]>(work: Work<Args, Outcome>) =>
+      async function (this: Command, ...args: Args) {
+        await confirmAmount(this, streams);
+        return withContext(async ctx =>
+          print(ctx, this, await runWithAudit(ctx, this, () => work(ctx, ...args))),
+        );
+      },
+    /** Writes its own output. */
+    stream:
+      <Args extends unknown[]>(work: Work<Args, void>) =>
+      (...args: Args) =>
+        withContext(ctx => work(ctx, ...args)),
+  };
+}
+
+export type CommandActions = ReturnType<typeof createCommandActions>;

@@ -1,0 +1,51 @@
+import type { AddressSnapshot, OrderStatus, PaymentMethod, Point } from '@huacal/contract';
+import type { Transaction } from '../core/database';
+import { requireFound } from '../core/errors';
+import type { Parties } from './read';
+
+/** What the rules need of an order, which nobody else can change until the transaction ends. */
+export interface LockedOrder extends Parties {
+  id: string;
+  code: string;
+  status: OrderStatus;
+  storeId: string;
+  store: Point;
+  addressSnapshot: AddressSnapshot | null;
+  distanceMeters: number;
+  rideSeconds: number | null;
+  paymentMethod: PaymentMethod;
+  subtotalCents: number;
+  totalCents: number;
+  driverPayoutCents: number;
+  prepMinutes: number | null;
+  answerBy: Date;
+  promisedAt: Date | null;
+  doorDeadlineAt: Date | null;
+  acceptedAt: Date | null;
+  readyAt: Date | null;
+  pickedUpAt: Date | null;
+}
+
+export interface OrderFilter {
+  /** An SQL condition over `orders o` that matches at most one row. */
+  condition: string;
+  values: unknown[];
+  /** Treats a row that another transaction has locked as no match. */
+  skipLocked?: boolean;
+}
+
+export const lockOrderWhere = (tx: Transaction, { condition, values, skipLocked }: OrderFilter) =>
+  tx.row<LockedOrder>(
+    `select o.id, o.code, o.status, o.customer_id, o.store_id, o.driver_id, s.owner_id,
+       json_build_object('lat', s.lat, 'lng', s.lng) as store, o.address_snapshot,
+       o.distance_meters, o.ride_seconds, o.payment_method, o.subtotal_cents, o.total_cents,
+       o.driver_payout_cents, o.prep_minutes, o.answer_by, o.promised_at, o.door_deadline_at,
+       o.accepted_at, o.ready_at, o.picked_up_at
+     from orders o join stores s on s.id = o.store_id
+     where ${condition}
+     limit 1 for no key update of o ${skipLocked ? 'skip locked' : ''}`,
+    values,
+  );
+
+export const lockOrder = async (tx: Transaction, orderId: string): Promise<LockedOrder> =>
+  requireFound(await lockOrderWhere(tx, { condition: 'o.id = $1', values: [orderId] }));

@@ -1,0 +1,113 @@
+import { roles, type NoticeKind, type Order, type Role } from '@huacal/contract';
+import type { Context, OperatorContext } from '../core/context';
+import type { Transaction } from '../core/database';
+import { DomainError } from '../core/errors';
+import { queueNotification } from '../notifications/outbox';
+import { lockUser } from '../users/lockUser';
+import { lockOrder, lockOrderWhere, type LockedOrder, type OrderFilter } from './lock';
+import { publishOrder } from './publish';
+import { personIn, readOrder, rolesOf, toOrderResponse, type WholeOrder } from './read';
+
+/** One order, locked in one transaction. */
+export interface OrderTransaction<Ctx extends OperatorContext = Context> {
+  ctx: Ctx;
+  tx: Transaction;
+  order: LockedOrder;
+}
+
+/** Who is acting, and on which order. */
+export interface OrderCommand {
+  userId: string;
+  orderId: string;
+}
+
+export const toOrderCommand = (call: {
+  caller: { userId: string };
+  params: { id: string };
+}): OrderCommand => ({
+  userId: call.caller.userId,
+  orderId: call.params.id,
+});
+
+type Work<Ctx extends OperatorContext = Context> = (
+  orderTx: OrderTransaction<Ctx>,
+) => Promise<unknown>;
+
+/**
+ * Runs `work` and sends the resulting order to its parties after the commit. It sends even when
+ * `work` changes nothing: a retry may follow a crash between the first commit and its event.
+ */
+async function runAndPublish<Ctx extends OperatorContext>(
+  orderTx: OrderTransaction<Ctx>,
+  work: Work<Ctx>,
+): Promise<WholeOrder> {
+  await work(orderTx);
+  const order = await readOrder(orderTx.tx, orderTx.order.id);
+  orderTx.tx.afterCommit(() => publishOrder(orderTx.ctx, order));
+  return order;
+}
+
+export const changeOrder = async <Ctx extends OperatorContext>(
+  ctx: Ctx,
+  tx: Transaction,
+  orderId: string,
+  work: Work<Ctx>,
+) => runAndPublish({ ctx, tx, order: await lockOrder(tx, orderId) }, work);
+
+/** Does nothing when no order matches `filter`. */
+export async function changeOrderWhere<Ctx extends OperatorContext>(
+  ctx: Ctx,
+  tx: Transaction,
+  filter: OrderFilter,
+  work: Work<Ctx>,
+): Promise<void> {
+  const order = await lockOrderWhere(tx, filter);
+  if (order) {
+    await runAndPublish({ ctx, tx, order }, work);
+  }
+}
+
+export const changeOrderFor = (ctx: Context, { userId, orderId }: OrderCommand, work: Work) =>
+  ctx.db.transaction(async tx => {
+    await lockUser(tx, userId);
+    return changeOrder(ctx, tx, orderId, work);
+  });
+
+/** A stranger is told that there is no such order. */
+export async function changeOrderAs(
+  ctx: Context,
+  role: Role | 'anyone',
+  command: OrderCommand,
+  work: Work,
+): Promise<Order> {
+  const order = await changeOrderFor(ctx, command, orderTx => {
+    const held = rolesOf(orderTx.order, command.userId);
+    if (held.length === 0) {
+      throw new DomainError('not_found');
+    }
+    if (role !== 'anyone' && !held.includes(role)) {
+      throw new DomainError('forbidden');
+    }
+    return work(orderTx);
+  });
+  return toOrderResponse(order, command.userId);
+}
+
+/** A call whose answer was lost comes again, and must find its work done, unless it was undone. */
+export const isRepeat = ({ order }: OrderTransaction, wasDone: unknown): boolean =>
+  Boolean(wasDone) && order.status !== 'cancelled';
+
+export function notify(
+  { ctx, tx, order }: OrderTransaction<OperatorContext>,
+  kind: NoticeKind,
+  to: readonly Role[] = roles,
+  minutes?: number,
+) {
+  const notifications = to.flatMap(role => {
+    const userId = personIn(order, role);
+    return userId
+      ? [{ userId, role, kind, order: { id: order.id, code: order.code }, minutes }]
+      : [];
+  });
+  return queueNotification(ctx, tx, ...notifications);
+}

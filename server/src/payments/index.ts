@@ -1,0 +1,16 @@
+import type { Module } from '../core/module';
+import { cardRemovalsJob } from './cardRemovals';
+import { oldCardPagesJob, openCardPage, readWallet, removeCard } from './cards';
+import { paymentsJob } from './payments';
+import { refundsJob } from './refunds';
+
+export const payments = {
+  handlers: {
+    getCard: (ctx, { caller }) => readWallet(ctx, caller),
+    openCardPage: async (ctx, { caller, language }) => ({
+      url: await openCardPage(ctx, caller, language),
+    }),
+    removeCard: (ctx, { caller }) => removeCard(ctx, caller.userId),
+  },
+  jobs: [paymentsJob, refundsJob, oldCardPagesJob, cardRemovalsJob],
+} satisfies Module;

@@ -1,0 +1,142 @@
+import type { Context } from '../core/context';
+import type { Transaction } from '../core/database';
+import { secondsAfter } from '../core/time';
+import type { CardGateway, GatewayPayment } from '../gateways/cards';
+import { post } from '../ledger/entries';
+import { uncollectedLines } from '../ledger/postings';
+import { queueNotification } from '../notifications/outbox';
+import { lockOrderMoney, setPaymentStatus, type OrderMoney } from '../orders/money';
+import { closeProblems, gatewayNote } from '../problems/close';
+import { openProblem, type NewProblem } from '../problems/open';
+import { createGatewaySweep } from './sweep';
+import { LEASE_SECONDS, PAYMENTS_JOB } from './timing';
+
+interface DuePayment {
+  id: string;
+  providerRef: string;
+  orderId: string | null;
+  amountCents: number;
+  state: 'capturing' | 'voiding';
+  tries: number;
+  isLate: boolean;
+}
+
+type Ending = 'captured' | 'voided' | 'failed';
+
+const CAPTURE_TRIES = 3;
+
+/** How the gateway's answer ends a payment, if it does. */
+function endingOf(due: DuePayment, { state }: GatewayPayment): Ending | undefined {
+  const isReleased = state === 'voided' || state === 'expired';
+  if (state === 'captured') {
+    return 'captured';
+  }
+  if (due.state === 'capturing') {
+    const isRefused = state === 'declined' || state === 'absent';
+    return isReleased || (isRefused && due.tries >= CAPTURE_TRIES) ? 'failed' : undefined;
+  }
+  if (state === 'declined') {
+    // With an order, it was the void that the bank refused. Without one, it was the hold.
+    return due.orderId ? 'failed' : 'voided';
+  }
+  // A request that the gateway has not seen may yet arrive, so it is watched for a while.
+  return isReleased || (state === 'absent' && due.isLate) ? 'voided' : undefined;
+}
+
+const problemWith = (due: DuePayment, answer?: GatewayPayment): NewProblem => ({
+  kind: due.state === 'capturing' ? 'capture_failed' : 'void_failed',
+  orderId: due.orderId,
+  amountCents: due.amountCents,
+  note: gatewayNote(due.providerRef, answer?.state ?? 'no answer'),
+});
+
+async function bookUncollected(ctx: Context, tx: Transaction, order: OrderMoney): Promise<void> {
+  await queueNotification(ctx, tx, {
+    userId: order.customerId,
+    role: 'customer',
+    kind: 'payment_failed',
+    order,
+  });
+  await post(ctx, tx, { kind: 'capture_failed', order, lines: uncollectedLines(order.totalCents) });
+}
+
+const conclude = (ctx: Context, due: DuePayment, ending: Ending, answer: GatewayPayment) =>
+  ctx.db.transaction(async tx => {
+    const order = due.orderId ? await lockOrderMoney(tx, due.orderId) : undefined;
+    const isFirstToFinish = await tx.run(
+      `update payment_records set state = $3, due_at = null,
+         raw = (select $4::jsonb from users where id = customer_id and deletion_requested_at is null)
+       where id = $1 and state = $2`,
+      [due.id, due.state, ending, answer.raw],
+    );
+    if (!isFirstToFinish) {
+      return;
+    }
+    if (order) {
+      await setPaymentStatus(ctx, tx, order.id, ending);
+    }
+    if (ending !== (due.state === 'capturing' ? 'captured' : 'voided')) {
+      await openProblem(ctx, tx, problemWith(due, answer));
+    } else if (due.isLate) {
+      await closeProblems(
+        ctx,
+        tx,
+        'gatewayReference',
+        due.providerRef,
+        `It was ${ending} at last.`,
+      );
+    }
+    if (order && due.state === 'capturing' && ending === 'failed') {
+      await bookUncollected(ctx, tx, order);
+    }
+  });
+
+async function retryLater(ctx: Context, due: DuePayment, answer?: GatewayPayment): Promise<void> {
+  await ctx.db.run('update payment_records set due_at = $3 where id = $1 and state = $2', [
+    due.id,
+    due.state,
+    secondsAfter(ctx.clock.now(), Math.min(2 ** due.tries, LEASE_SECONDS)),
+  ]);
+  if (!due.isLate && answer?.state !== 'stuck') {
+    return;
+  }
+  await ctx.db.transaction(async tx => {
+    if (due.orderId) {
+      await lockOrderMoney(tx, due.orderId);
+    }
+    const isUntold = await tx.run(
+      'update payment_records set late_at = null where id = $1 and state = $2 and late_at is not null',
+      [due.id, due.state],
+    );
+    if (isUntold) {
+      await openProblem(ctx, tx, problemWith(due, answer));
+    }
+  });
+}
+
+async function settleHold(ctx: Context, gateway: CardGateway, due: DuePayment): Promise<void> {
+  const call =
+    due.state === 'capturing'
+      ? gateway.capture(due.providerRef, due.amountCents)
+      : gateway.release(due.providerRef);
+  const answer = await call.catch(async error => {
+    await retryLater(ctx, due);
+    throw error;
+  });
+  const ending = endingOf(due, answer);
+  await (ending ? conclude(ctx, due, ending, answer) : retryLater(ctx, due, answer));
+}
+
+/** Captures and voids. An attempt that is due while still authorizing has lost its checkout. */
+export const paymentsJob = createGatewaySweep<DuePayment>(
+  PAYMENTS_JOB,
+  `update payment_records
+   set state = case state when 'authorizing' then 'voiding' else state end,
+     due_at = $2, tries = tries + 1
+   where id = any (array(
+     select id from payment_records where due_at <= $1
+     order by due_at limit $3 for update skip locked))
+   returning id, provider_ref, order_id, amount_cents, state, tries,
+     coalesce(late_at <= $1, true) as is_late`,
+  settleHold,
+);

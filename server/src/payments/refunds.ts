@@ -1,0 +1,142 @@
+import type { Context, OperatorContext } from '../core/context';
+import type { Transaction } from '../core/database';
+import { DomainError } from '../core/errors';
+import { daysAfter } from '../core/time';
+import type { CardGateway } from '../gateways/cards';
+import { post, type Party } from '../ledger/entries';
+import { refundLines } from '../ledger/postings';
+import { queueNotification } from '../notifications/outbox';
+import { lockOrderMoney, setPaymentStatus, type OrderMoney } from '../orders/money';
+import { closeProblems, gatewayNote } from '../problems/close';
+import { openProblem } from '../problems/open';
+import { newReference } from './reference';
+import { createGatewaySweep } from './sweep';
+import { REFUNDS_JOB } from './timing';
+
+interface RefundRequest {
+  orderId: string;
+  amountCents: number;
+  bearer: Party;
+  reason: string | null;
+}
+type Refund = RefundRequest & { id: string };
+type DueRefund = Refund & { reference: string; paymentReference: string };
+
+/** What the order's refunds in these states add up to, in all and for one bearer. */
+const refundedSoFar = (tx: Transaction, { orderId, bearer }: RefundRequest, states: string[]) =>
+  tx.one<{ inAll: number; borne: number }>(
+    `select coalesce(sum(amount_cents), 0) as in_all,
+       coalesce(sum(amount_cents) filter (where bearer = $2), 0) as borne
+     from refunds where order_id = $1 and state = any ($3)`,
+    [orderId, bearer, states],
+  );
+
+const close = (tx: Transaction, refund: Refund, state: 'paid' | 'refused') =>
+  tx.run(`update refunds set state = $2, due_at = null where id = $1 and state = 'pending'`, [
+    refund.id,
+    state,
+  ]);
+
+async function bookPaid(ctx: OperatorContext, tx: Transaction, order: OrderMoney, refund: Refund) {
+  const { amountCents, bearer } = refund;
+  const before = await refundedSoFar(tx, refund, ['paid']);
+  if (!(await close(tx, refund, 'paid'))) {
+    return;
+  }
+  const refundedCents = before.inAll + amountCents;
+  await tx.run('update orders set refunded_cents = $2 where id = $1', [order.id, refundedCents]);
+  const paymentStatus = refundedCents === order.paidCents ? 'refunded' : order.paymentStatus;
+  await setPaymentStatus(ctx, tx, order.id, paymentStatus);
+  const userId = order.customerId;
+  await queueNotification(ctx, tx, {
+    userId,
+    role: 'customer',
+    kind: 'refund_issued',
+    order,
+    amountCents,
+  });
+  await post(ctx, tx, {
+    kind: 'refund',
+    order,
+    driverId: bearer === 'driver' ? order.driverId : null,
+    storeId: bearer === 'store' ? order.storeId : null,
+    sourceId: refund.id,
+    note: refund.reason,
+    lines: refundLines(order, bearer, amountCents, before.borne),
+  });
+}
+
+/** A card refund is booked once the gateway has paid it. A cash one is paid by hand, so at once. */
+export const refundOrder = (ctx: OperatorContext, request: RefundRequest) =>
+  ctx.db.transaction(async (tx): Promise<'paid' | 'pending'> => {
+    const { orderId, amountCents, bearer, reason } = request;
+    const order = await lockOrderMoney(tx, orderId);
+    if (!['captured', 'cash_collected', 'refunded'].includes(order.paymentStatus)) {
+      throw new DomainError('nothing_collected', { paymentStatus: order.paymentStatus });
+    }
+    // A bank may capture a hold that was to be voided, and then only the platform has the money.
+    const isEarned = order.status === 'delivered';
+    const share = {
+      store: isEarned ? order.subtotalCents : 0,
+      driver: isEarned ? order.driverPayoutCents : 0,
+      platform: order.paidCents,
+    }[bearer];
+    const { inAll, borne } = await refundedSoFar(tx, request, ['paid', 'pending']);
+    const limitCents = Math.min(order.paidCents - inAll, share - borne);
+    if (amountCents > limitCents) {
+      throw new DomainError('refund_too_large', { limitCents });
+    }
+
+    const now = ctx.clock.now();
+    const { id } = await tx.one<{ id: string }>(
+      `insert into refunds
+         (provider_ref, order_id, amount_cents, bearer, reason, created_at, due_at, late_at)
+       values ($1, $2, $3, $4, $5, $6, $6, $7) returning id`,
+      // Banks often take hours over a refund.
+      [newReference('ref'), orderId, amountCents, bearer, reason, now, daysAfter(now, 1)],
+    );
+    if (order.paymentStatus === 'cash_collected') {
+      await bookPaid(ctx, tx, order, { ...request, id });
+      return 'paid';
+    }
+    tx.afterCommit(() => ctx.wake(REFUNDS_JOB));
+    return 'pending';
+  });
+
+async function payRefund(ctx: Context, gateway: CardGateway, refund: DueRefund): Promise<void> {
+  const outcome = await gateway.refund(refund).catch(err => {
+    ctx.log.warn({ err }, 'the card gateway did not answer a refund');
+    return 'pending' as const;
+  });
+  await ctx.db.transaction(async tx => {
+    const order = await lockOrderMoney(tx, refund.orderId);
+    if (outcome === 'paid') {
+      await closeProblems(ctx, tx, 'gatewayReference', refund.reference, 'It was paid at last.');
+      return bookPaid(ctx, tx, order, refund);
+    }
+    const needsOperator = await (outcome === 'refused'
+      ? close(tx, refund, 'refused')
+      : tx.run(
+          `update refunds set late_at = null where id = $1 and state = 'pending' and late_at <= $2`,
+          [refund.id, ctx.clock.now()],
+        ));
+    if (needsOperator) {
+      await openProblem(ctx, tx, {
+        kind: 'refund_failed',
+        orderId: order.id,
+        amountCents: refund.amountCents,
+        note: gatewayNote(refund.reference, outcome),
+      });
+    }
+  });
+}
+
+export const refundsJob = createGatewaySweep<DueRefund>(
+  REFUNDS_JOB,
+  `update refunds r set due_at = $2
+   where id = any (array(
+     select id from refunds where due_at <= $1 order by due_at limit $3 for update skip locked))
+   returning id, provider_ref as reference, order_id, amount_cents, bearer, reason,
+     (select provider_ref from payment_records where order_id = r.order_id) as payment_reference`,
+  payRefund,
+);

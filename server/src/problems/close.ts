@@ -1,0 +1,32 @@
+import type { OperatorContext } from '../core/context';
+import type { Transaction } from '../core/database';
+import { markOrderChanged } from '../orders/publish';
+
+/** A problem's note on a hold or refund. It is found again by the reference at its start. */
+export const gatewayNote = (reference: string, answer: string): string =>
+  `${reference} at the gateway: ${answer}`;
+
+const ABOUT = {
+  handover: 'handover_id = $1',
+  shortfall: `order_id = $1 and kind = 'cash_short'`,
+  capture: `order_id = $1 and kind = 'capture_failed'`,
+  gatewayReference: 'reporter_id is null and starts_with(note, $1)',
+};
+
+/** Takes what has been put right off the operator's list, lest it be put right twice. */
+export async function closeProblems(
+  ctx: OperatorContext,
+  tx: Transaction,
+  about: keyof typeof ABOUT,
+  id: string,
+  resolution: string,
+): Promise<void> {
+  const closed = await tx.row<{ orderId: string | null }>(
+    `update problems set settled_at = $2, resolution = $3
+     where settled_at is null and ${ABOUT[about]} returning order_id`,
+    [id, ctx.clock.now(), resolution],
+  );
+  if (closed?.orderId) {
+    await markOrderChanged(ctx, tx, closed.orderId);
+  }
+}

@@ -1,0 +1,49 @@
+import type { BusinessDay, DaySpan, Holding, Movement, Standing } from '@huacal/contract';
+import { asHandover, HANDOVER_COLUMNS, PARTY_NAME_COLUMNS, type HandoverRow } from '../cash/read';
+import type { Sql } from '../core/database';
+
+export type Holder = 'driver' | 'store';
+
+/** The part of Earnings and Payouts that is the same for a driver and a store. */
+export async function readBalanceSummary(
+  sql: Sql,
+  holder: Holder,
+  id: string,
+  today: BusinessDay,
+  span: DaySpan,
+): Promise<Standing> {
+  const [balance, holdings, handovers, movements] = await Promise.all([
+    sql.row<{ cents: number }>('select cents from balances where party_id = $1', [id]),
+    sql.rows<Holding>(
+      `select ${PARTY_NAME_COLUMNS}, held_cents from cash_held h
+       where h.${holder}_id = $1 and held_cents > 0 order by held_cents desc, 1, 3`,
+      [id],
+    ),
+    sql.rows<HandoverRow>(
+      `select ${HANDOVER_COLUMNS} from handovers h
+       where h.${holder}_id = $1 and status in ('pending', 'disputed')
+       order by status = 'disputed', created_at`,
+      [id],
+    ),
+    sql.rows<Omit<Movement, 'at'> & { at: Date }>(
+      `select e.id::text, kind, note, at,
+         (select sum(cents) from ledger_lines where entry_id = e.id and party = '${holder}')
+           as amount_cents,
+         (select code from orders where id = e.order_id) as order_code
+       from ledger_entries e
+       where ${holder}_id = $1 and day between $2 and $3
+         and kind not in ('delivery', 'capture_failed', 'handover')
+       order by e.id desc`,
+      [id, span.from, span.to],
+    ),
+  ]);
+  return {
+    today,
+    ...span,
+    balanceCents: balance?.cents ?? 0,
+    cashHeldCents: holdings.reduce((sum, holding) => sum + holding.heldCents, 0),
+    holdings,
+    handovers: handovers.map(asHandover),
+    movements: movements.map(movement => ({ ...movement, at: movement.at.toISOString() })),
+  };
+}

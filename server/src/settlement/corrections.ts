@@ -1,0 +1,167 @@
+import type { NoticeKind } from '@huacal/contract';
+import type { OperatorContext } from '../core/context';
+import type { Sql, Transaction } from '../core/database';
+import { DomainError, requireFound } from '../core/errors';
+import { post, type Entry } from '../ledger/entries';
+import { queueNotification } from '../notifications/outbox';
+import { lockOrderMoney, setPaymentStatus } from '../orders/money';
+import { closeProblems } from '../problems/close';
+import type { Holder } from './balanceSummary';
+
+/** A store or a driver. */
+export interface AccountHolder {
+  party: Holder;
+  id: string;
+  name: string | null;
+  userId: string;
+  balanceCents: number;
+}
+
+export const accountHolder = async (sql: Sql, id: string | null): Promise<AccountHolder> =>
+  requireFound(
+    await sql.row<AccountHolder>(
+      `select *, coalesce((select cents from balances where party_id = $1), 0) as balance_cents
+       from (
+         select 'store' as party, id, name, owner_id as user_id from stores where id = $1
+         union all
+         select 'driver', id, name, id from drivers join users on id = user_id where id = $1
+       ) holder`,
+      [id],
+    ),
+  );
+
+const idsOf = (...holders: (AccountHolder | null)[]): Pick<Entry, 'driverId' | 'storeId'> => ({
+  driverId: holders.find(holder => holder?.party === 'driver')?.id,
+  storeId: holders.find(holder => holder?.party === 'store')?.id,
+});
+
+async function notify(
+  ctx: OperatorContext,
+  tx: Transaction,
+  holder: AccountHolder | null,
+  kind: NoticeKind,
+  amountCents: number,
+): Promise<void> {
+  if (holder) {
+    await queueNotification(ctx, tx, {
+      userId: holder.userId,
+      role: holder.party,
+      kind,
+      amountCents,
+    });
+  }
+}
+
+/** Moves an amount from the bearer's balance to the recipient's. Null is the platform. */
+export const adjustBalance = (
+  ctx: OperatorContext,
+  adjustment: {
+    recipient: AccountHolder | null;
+    bearer: AccountHolder | null;
+    amountCents: number;
+    order?: Entry['order'];
+    reason: string;
+  },
+) =>
+  ctx.db.transaction(async tx => {
+    const { recipient, bearer, amountCents, order, reason } = adjustment;
+    await notify(ctx, tx, recipient, 'balance_adjusted', amountCents);
+    await notify(ctx, tx, bearer, 'balance_adjusted', -amountCents);
+    await post(ctx, tx, {
+      kind: 'adjustment',
+      order,
+      ...idsOf(recipient, bearer),
+      note: reason,
+      lines: [
+        [recipient?.party ?? 'platform', 'adjustments', amountCents],
+        [bearer?.party ?? 'platform', 'adjustments', -amountCents],
+      ],
+    });
+  });
+
+/** The platform makes up cash that a driver came short of: all that is left, unless told less. */
+export const allowShortfall = (
+  ctx: OperatorContext,
+  { orderId, amountCents, reason }: { orderId: string; amountCents?: number; reason: string },
+) =>
+  ctx.db.transaction(async tx => {
+    const order = await lockOrderMoney(tx, orderId);
+    const allowed = await tx.one<{ cents: number }>(
+      `select coalesce(sum(cents), 0) as cents
+       from ledger_entries join ledger_lines on entry_id = id
+       where order_id = $1 and kind = 'shortfall_allowed' and party = 'driver'`,
+      [orderId],
+    );
+    const limitCents = order.totalCents - order.paidCents - allowed.cents;
+    const cents = amountCents ?? limitCents;
+    if (limitCents <= 0) {
+      throw new DomainError('no_shortfall');
+    }
+    if (cents > limitCents) {
+      throw new DomainError('more_than_owed', { limitCents });
+    }
+    const driver = await accountHolder(tx, order.driverId);
+    await closeProblems(ctx, tx, 'shortfall', orderId, reason);
+    await notify(ctx, tx, driver, 'balance_adjusted', cents);
+    await post(ctx, tx, {
+      kind: 'shortfall_allowed',
+      order,
+      driverId: driver.id,
+      note: reason,
+      lines: [
+        ['driver', 'shortfalls', cents],
+        ['platform', 'shortfalls', -cents],
+      ],
+    });
+    return { driverId: driver.id, allowedCents: cents };
+  });
+
+/** Money that changed hands outside Huacal. It cannot take a balance past zero. */
+export const recordTransfer = (
+  ctx: OperatorContext,
+  kind: 'payout' | 'payment_received',
+  { holderId, amountCents, note }: { holderId: string; amountCents: number; note?: string },
+) =>
+  ctx.db.transaction(async tx => {
+    await tx.run('select from balances where party_id = $1 for no key update', [holderId]);
+    const holder = await accountHolder(tx, holderId);
+    const towardHolder = kind === 'payout' ? 1 : -1;
+    const limitCents = Math.max(0, holder.balanceCents * towardHolder);
+    if (amountCents > limitCents) {
+      throw new DomainError(kind === 'payout' ? 'more_than_owed' : 'more_than_they_owe', {
+        limitCents,
+      });
+    }
+    await notify(ctx, tx, holder, 'payout_recorded', amountCents);
+    await post(ctx, tx, {
+      kind,
+      ...idsOf(holder),
+      note,
+      lines: [
+        [holder.party, 'transfers', -amountCents * towardHolder],
+        ['platform', 'transfers', amountCents * towardHolder],
+      ],
+    });
+  });
+
+/** The customer paid, by hand, the whole of a capture that had failed. Returns that amount. */
+export const recordCollection = (ctx: OperatorContext, orderId: string, note?: string) =>
+  ctx.db.transaction(async tx => {
+    const order = await lockOrderMoney(tx, orderId);
+    const { status, paymentStatus, totalCents } = order;
+    if (status !== 'delivered' || paymentStatus !== 'failed') {
+      throw new DomainError('nothing_uncollected', { status, paymentStatus });
+    }
+    await setPaymentStatus(ctx, tx, orderId, 'cash_collected');
+    await closeProblems(ctx, tx, 'capture', orderId, 'The customer paid it.');
+    await post(ctx, tx, {
+      kind: 'payment_received',
+      order,
+      note,
+      lines: [
+        ['platform', 'uncollected', totalCents],
+        ['platform', 'transfers', -totalCents],
+      ],
+    });
+    return totalCents;
+  });

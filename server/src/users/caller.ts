@@ -1,0 +1,23 @@
+import type { Context } from '../core/context';
+import { DomainError } from '../core/errors';
+import type { Caller } from '../core/module';
+import { readAccessToken } from './accessTokens';
+
+/** Read on every call, so that sign-out, suspension and deletion never wait for a token to expire. */
+export async function callerOf(ctx: Context, token: unknown): Promise<Caller> {
+  const signInId = typeof token === 'string' && (await readAccessToken(ctx, token));
+  const caller =
+    signInId &&
+    (await ctx.db.row<Caller>(
+      `select u.id as user_id, i.id as sign_in_id, i.device_hash, u.language, s.id as store_id
+       from sign_ins i
+       join users u on u.id = i.user_id
+       left join stores s on s.owner_id = u.id
+       where i.id = $1 and u.suspended_at is null and u.deletion_requested_at is null`,
+      [signInId],
+    ));
+  if (!caller) {
+    throw new DomainError('unauthorized');
+  }
+  return caller;
+}

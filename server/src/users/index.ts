@@ -1,0 +1,32 @@
+import type { Module } from '../core/module';
+import { addAddress, deleteAddress, listAddresses } from './addresses';
+import { forgetOldCodes, sendCode, spendCode } from './codes';
+import { readUser, updateUser } from './profile';
+import { endIdleSignIns, endSignIn, refreshSignIn, startSignIn } from './sessions';
+
+export const users = {
+  handlers: {
+    requestCode: (ctx, { body, networkAddress, language }) =>
+      sendCode(ctx, { phone: body.phone, networkAddress, language }),
+    verifyCode: async (ctx, { body, language }) =>
+      startSignIn(ctx, { phone: await spendCode(ctx, body), language, deviceKey: body.deviceKey }),
+    refreshTokens: (ctx, { body }) => refreshSignIn(ctx, body.refreshToken),
+    signOut: (ctx, { body }) => endSignIn(ctx, body.refreshToken),
+
+    getMe: ({ db }, { caller }) => readUser(db, caller.userId),
+    async updateMe({ db }, { caller, body }) {
+      await updateUser(db, caller.userId, body);
+      return readUser(db, caller.userId);
+    },
+
+    listAddresses: async ({ db }, { caller }) => ({
+      items: await listAddresses(db, caller.userId),
+    }),
+    addAddress: (ctx, { caller, body }) => addAddress(ctx, caller.userId, body),
+    deleteAddress: ({ db }, { caller, params }) => deleteAddress(db, caller.userId, params.id),
+  },
+  jobs: [
+    { name: 'forgetOldCodes', everySeconds: 600, run: forgetOldCodes },
+    { name: 'endIdleSignIns', everySeconds: 3600, run: endIdleSignIns },
+  ],
+} satisfies Module;

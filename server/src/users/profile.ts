@@ -1,0 +1,49 @@
+import type { ParsedRequestOf, User } from '@huacal/contract';
+import type { Sql } from '../core/database';
+import { requireFound } from '../core/errors';
+
+type UserRow = Omit<User, 'createdAt' | 'deletionRequestedAt'> & { createdAt: Date };
+
+export async function readUser(sql: Sql, userId: string): Promise<User> {
+  const row = requireFound(
+    await sql.row<UserRow>(
+      `select id, phone, name, email, roles, language, created_at,
+       json_build_object('orderUpdates', notify_order_updates, 'chat', notify_chat,
+                         'offers', notify_offers) as notifications,
+       (select json_build_object('id', id, 'approval', approval, 'reason', approval_reason)
+        from stores where owner_id = u.id) as store,
+       (select json_build_object('approval', approval, 'reason', approval_reason)
+        from drivers where user_id = u.id) as driver
+     from users u where id = $1 and deletion_requested_at is null`,
+      [userId],
+    ),
+  );
+  return { ...row, createdAt: row.createdAt.toISOString(), deletionRequestedAt: null };
+}
+
+export async function updateUser(
+  sql: Sql,
+  userId: string,
+  { name, email, language, notifications }: ParsedRequestOf<'updateMe'>['body'],
+): Promise<void> {
+  await sql.run(
+    `update users set
+       name = coalesce($2, name),
+       email = case when $3 then $4 else email end,
+       language = coalesce($5, language),
+       notify_order_updates = coalesce($6, notify_order_updates),
+       notify_chat = coalesce($7, notify_chat),
+       notify_offers = coalesce($8, notify_offers)
+     where id = $1 and deletion_requested_at is null`,
+    [
+      userId,
+      name,
+      email !== undefined,
+      email,
+      language,
+      notifications?.orderUpdates,
+      notifications?.chat,
+      notifications?.offers,
+    ],
+  );
+}

@@ -1,0 +1,22 @@
+import { Router } from 'express';
+import type { Context } from '../core/context';
+import type { Module } from '../core/module';
+import { PreparedReply } from '../core/preparedReply';
+import { cardReturnPage } from './cardReturnPage';
+import { deletionPage } from './deletionPage';
+import { describeApi } from './openApi';
+import { privacyPage } from './privacyPage';
+
+function serveOpenApi(ctx: Context): Router {
+  let description: PreparedReply<object> | undefined;
+  return Router().get('/openapi.json', (req, res) => {
+    description ??= new PreparedReply(describeApi(ctx.publicUrl));
+    description.send(req, res);
+  });
+}
+
+export const web = {
+  handlers: {},
+  pages: ctx =>
+    Router().use(serveOpenApi(ctx), privacyPage(ctx), deletionPage(ctx), cardReturnPage(ctx)),
+} satisfies Module;
