@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Ports } from '../src/ports';
 import type { PushChannel } from '../src/ports/push';
+import { appBuild } from './appBuild';
 import { camera } from './camera';
 import { device } from './device';
 import { files } from './files';
@@ -27,8 +28,8 @@ export function phonePorts(apiUrl: string, push: PushChannel): Ports {
     files,
     location: locator,
     MapSurface,
-    network: networkTo(apiUrl),
-    openSocket: socketTo(apiUrl),
+    network: networkTo(apiUrl, appBuild),
+    openSocket: socketTo(apiUrl, appBuild),
     push,
     secrets,
     storage: AsyncStorage,

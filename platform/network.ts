@@ -2,7 +2,7 @@ import { routes } from '@huacal/contract';
 import NetInfo from '@react-native-community/netinfo';
 import type { Network } from '../src/ports/network';
 
-export function networkTo(apiUrl: string): Network {
+export function networkTo(apiUrl: string, appBuild: number): Network {
   // Left alone, NetInfo probes a Google address. Our socket already tells whether the server answers.
   NetInfo.configure({
     reachabilityUrl: apiUrl + routes.ping.path,
@@ -10,6 +10,7 @@ export function networkTo(apiUrl: string): Network {
   });
   return {
     apiUrl,
+    appBuild,
     // Expo's `fetch` refuses the `{uri, name, type}` parts of an upload.
     httpAdapter: 'xhr',
     watch: listener =>

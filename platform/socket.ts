@@ -1,8 +1,11 @@
 import { io } from 'socket.io-client';
 import type { OpenSocket } from '../src/ports/socket';
 
+/** After these the app refreshes its token, and that HTTP response gives the full reason. */
+const REFRESH_ERRORS = ['unauthorized', 'update_required'];
+
 /** The server's live events. `apiUrl` may end in a path, as it does behind a proxy. */
-export function socketTo(apiUrl: string): OpenSocket {
+export function socketTo(apiUrl: string, appBuild: number): OpenSocket {
   // socket.io would take the address's path for a namespace.
   const origin = apiUrl.split('/').slice(0, 3).join('/');
   const path = `${apiUrl.slice(origin.length)}/socket.io`;
@@ -10,7 +13,7 @@ export function socketTo(apiUrl: string): OpenSocket {
   return (token, { onOpen, onClose, onEvent }) => {
     const socket = io(origin, {
       path,
-      auth: { token },
+      auth: { token, build: appBuild },
       transports: ['websocket'],
       reconnection: false,
       forceNew: true,
@@ -22,7 +25,9 @@ export function socketTo(apiUrl: string): OpenSocket {
     };
 
     socket.on('connect', onOpen);
-    socket.on('connect_error', error => end(error.message === 'unauthorized' ? 'refused' : 'lost'));
+    socket.on('connect_error', error =>
+      end(REFRESH_ERRORS.includes(error.message) ? 'refused' : 'lost'),
+    );
     socket.on('disconnect', () => end('lost'));
     socket.onAny(onEvent);
 

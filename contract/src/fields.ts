@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Bilingual } from './language';
 import { limits } from './limits';
+import { openEnum } from './unknownValues';
 
 /** The options of a `refine` whose message people read. */
 export const explained = (text: Bilingual) => ({ params: { text } });
@@ -49,5 +50,5 @@ export const roles = ['customer', 'store', 'driver'] as const;
 export const role = z.enum(roles);
 export type Role = z.infer<typeof role>;
 
-export const approval = z.enum(['pending', 'approved', 'refused', 'suspended']);
+export const approval = openEnum(['pending', 'approved', 'refused', 'suspended']);
 export type Approval = z.infer<typeof approval>;

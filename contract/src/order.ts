@@ -3,6 +3,7 @@ import { cents, id, role, timestamp, type Role } from './fields';
 import { point } from './geo';
 import { chosenOption } from './linePrice';
 import { orderStatuses } from './orderStates';
+import { openEnum } from './unknownValues';
 
 export const vehicles = ['bike', 'motorbike', 'car'] as const;
 export type Vehicle = (typeof vehicles)[number];
@@ -10,7 +11,7 @@ export type Vehicle = (typeof vehicles)[number];
 export const paymentMethod = z.enum(['cash', 'card']);
 export type PaymentMethod = z.infer<typeof paymentMethod>;
 
-const paymentStatus = z.enum([
+const paymentStatus = openEnum([
   'pending',
   'authorized',
   'captured',
@@ -78,7 +79,7 @@ export const order = z
     code: z.string().length(6),
     /** Rises with every change, so that a late event cannot undo a newer one. */
     version: z.int(),
-    status: z.enum(orderStatuses),
+    status: openEnum(orderStatuses),
     /** What the reader is to this order. An owner who orders from their own store is two things. */
     roles: z.array(role),
 
@@ -88,7 +89,7 @@ export const order = z
     /** A name is null once its account is deleted. */
     customer: z.object({ name: z.string().nullable() }),
     store: orderStore,
-    driver: z.object({ name: z.string().nullable(), vehicle: z.enum(vehicles) }).nullable(),
+    driver: z.object({ name: z.string().nullable(), vehicle: openEnum(vehicles) }).nullable(),
     /** For the customer, and for the driver while the order is open. */
     addressSnapshot: addressSnapshot.nullable(),
     /** The neighbourhood, which everyone on the order sees. */

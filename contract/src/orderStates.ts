@@ -1,7 +1,8 @@
 import type { Role } from './fields';
 
 const openStatuses = ['placed', 'accepted', 'preparing', 'ready', 'picked_up'] as const;
-export const orderStatuses = [...openStatuses, 'delivered', 'rejected', 'cancelled'] as const;
+const closedStatuses = ['delivered', 'rejected', 'cancelled'] as const;
+export const orderStatuses = [...openStatuses, ...closedStatuses] as const;
 export type OrderStatus = (typeof orderStatuses)[number];
 
 /** The standing rules act as `admin`; `system` is only the store's answer deadline. */
@@ -53,8 +54,9 @@ export function canMove(order: OrderState, actor: OrderActor, name: OrderMove): 
   );
 }
 
+/** A status from a newer server counts as open, so that an older app never reports a false ending. */
 export const isOpenOrder = ({ status }: Pick<OrderState, 'status'>): boolean =>
-  (openStatuses as readonly OrderStatus[]).includes(status);
+  !(closedStatuses as readonly OrderStatus[]).includes(status);
 
 /** Whether statuses, as recorded from the first, follow moves of the table. */
 export function isLegalPath(path: readonly OrderStatus[]): boolean {

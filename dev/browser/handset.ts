@@ -11,6 +11,8 @@ export type Permission =
 /** What the dev page or a test sets on a phone. */
 export interface Controls {
   airplane: boolean;
+  /** The installed app's build number. */
+  appBuild: number;
   languageTag: string;
   /** Null: the phone cannot find itself. */
   position: Point | null;
@@ -44,6 +46,7 @@ export type HandsetState = Controls & Traces;
 
 const outOfTheBox: HandsetState = {
   airplane: false,
+  appBuild: 1,
   languageTag: 'es-MX',
   position: null,
   answers: {},
@@ -78,6 +81,7 @@ export const handsetNamed = (phoneName: string) =>
       // What a real phone still has after the app restarts.
       partialize: state => ({
         airplane: state.airplane,
+        appBuild: state.appBuild,
         languageTag: state.languageTag,
         position: state.position,
         answers: state.answers,

@@ -1,4 +1,4 @@
-import { notice, type Notice } from '@huacal/contract';
+import { notice, type Notice, type NoticeKind } from '@huacal/contract';
 import { z } from 'zod';
 
 const RETRY_MS = { first: 1_000, longest: 30_000 };
@@ -13,6 +13,11 @@ const ntfyEvent = z.object({
   title: z.string().optional(),
   message: z.string().optional(),
   tags: z.array(z.string()).default([]),
+});
+
+/** The server writes the title and body, so a kind that this build does not know is still shown. */
+const pushedNotification = notice.extend({
+  kind: z.custom<NoticeKind>(kind => typeof kind === 'string'),
 });
 
 interface Subscription {
@@ -40,7 +45,7 @@ export function listenToNtfy({ url, topic, lastId, onMessage }: Subscription): (
     } else if (event === 'message') {
       since = id;
       const data = Object.fromEntries(tags.map(tag => tag.split('=')));
-      const heard = notice.safeParse({ orderId: null, ...data, title, body: message });
+      const heard = pushedNotification.safeParse({ orderId: null, ...data, title, body: message });
       // Both times are ntfy's, so a phone with a wrong clock loses nothing.
       const isStale = openedAt - time > Number(data.secondsLeft);
       onMessage(id, heard.success && !isStale ? heard.data : null);

@@ -20,6 +20,7 @@ export const call = bilingual(
     },
     ending: {
       hung_up: 'Llamada terminada',
+      unknown: 'Llamada terminada',
       declined: 'No puede contestar ahora',
       no_answer: 'No contestó',
       answered_elsewhere: 'Contestaron en otro teléfono',
@@ -50,6 +51,7 @@ export const call = bilingual(
     },
     ending: {
       hung_up: 'Call ended',
+      unknown: 'Call ended',
       declined: "They can't answer right now",
       no_answer: 'No answer',
       answered_elsewhere: 'Answered on another phone',

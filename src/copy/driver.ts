@@ -3,7 +3,7 @@ import { bilingual } from './bilingual';
 export const driver = bilingual(
   {
     greeting: '¡Hola, {{name}}!',
-    vehicle: { bike: 'Bici', motorbike: 'Moto', car: 'Auto' },
+    vehicle: { bike: 'Bici', motorbike: 'Moto', car: 'Auto', unknown: 'Vehículo' },
     online: 'Estás en línea',
     offline: 'Fuera de línea',
     within: 'Pedidos a {{km}} km a la redonda',
@@ -103,7 +103,7 @@ export const driver = bilingual(
   },
   {
     greeting: 'Hi, {{name}}!',
-    vehicle: { bike: 'Bike', motorbike: 'Motorbike', car: 'Car' },
+    vehicle: { bike: 'Bike', motorbike: 'Motorbike', car: 'Car', unknown: 'Vehicle' },
     online: 'You are online',
     offline: 'You are offline',
     within: 'Orders within {{km}} km',

@@ -16,6 +16,7 @@ import { problem } from './problem';
 import { shopping } from './shopping';
 import { signIn } from './signIn';
 import { tracking } from './tracking';
+import { update } from './update';
 
 const topics = {
   account,
@@ -33,6 +34,7 @@ const topics = {
   shopping,
   signIn,
   tracking,
+  update,
 };
 
 declare module 'i18next' {
@@ -47,12 +49,28 @@ const wordsIn = (language: Language) =>
 
 export const translator = createInstance();
 
+/**
+ * Keys are type-checked, so a missing one was built from a value that only a newer server knows.
+ * It reads as its group's `unknown` entry (`status.unknown` for `status.held`), or as a general hint.
+ */
+function translateMissingKey(namespacedKey: string, defaultValue?: string): string {
+  const [namespace = '', key = ''] = namespacedKey.split(':');
+  const fallbackKey = key.replace(/[^.]*$/, 'unknown');
+  return (
+    defaultValue ??
+    translator.getResource(translator.language, namespace, fallbackKey) ??
+    translator.t('update:unknownValue')
+  );
+}
+
 void translator.use(initReactI18next).init({
   resources: Object.fromEntries(languages.map(language => [language, wordsIn(language)])),
   lng: 'es',
   fallbackLng: 'es',
   defaultNS: 'common',
   initAsync: false,
+  appendNamespaceToMissingKey: true,
+  parseMissingKeyHandler: translateMissingKey,
   // React Native draws text as text, so HTML escaping would only garble names.
   interpolation: { escapeValue: false },
 });

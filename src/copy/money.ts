@@ -115,6 +115,7 @@ export const money = bilingual(
       netRefund: 'Reembolso sin comisión',
       kind: {
         refund: 'Reembolso',
+        unknown: 'Otro movimiento',
         adjustment: 'Ajuste',
         shortfall_allowed: 'Faltante cubierto',
         payout: 'Huacal te pagó',
@@ -236,6 +237,7 @@ export const money = bilingual(
       netRefund: 'Refund less commission',
       kind: {
         refund: 'Refund',
+        unknown: 'Other entry',
         adjustment: 'Adjustment',
         shortfall_allowed: 'Shortfall covered',
         payout: 'Huacal paid you',

@@ -26,7 +26,12 @@ export const tracking = bilingual(
       near: 'Muy cerca de ti',
       away: 'A {{distance}} de ti',
     },
-    driver: { bike: 'Repartidor · Bici', motorbike: 'Repartidor · Moto', car: 'Repartidor · Auto' },
+    driver: {
+      bike: 'Repartidor · Bici',
+      motorbike: 'Repartidor · Moto',
+      car: 'Repartidor · Auto',
+      unknown: 'Repartidor',
+    },
     door: {
       title: 'Tu repartidor está en la puerta',
       message_one: 'Responde antes de la {{time}} o el pedido se cancelará.',
@@ -113,7 +118,12 @@ export const tracking = bilingual(
       near: 'Almost there',
       away: '{{distance}} from you',
     },
-    driver: { bike: 'Driver · Bike', motorbike: 'Driver · Motorbike', car: 'Driver · Car' },
+    driver: {
+      bike: 'Driver · Bike',
+      motorbike: 'Driver · Motorbike',
+      car: 'Driver · Car',
+      unknown: 'Driver',
+    },
     door: {
       title: 'Your driver is at the door',
       message_one: 'Answer by {{time}} or the order will be cancelled.',

@@ -4,8 +4,10 @@ import { CallOverlay } from '../components/call';
 import { useAccountUpdates } from '../hooks/account/useAccountUpdates';
 import { ResidentContext } from '../hooks/account/useResident';
 import { useStartUp } from '../hooks/auth/useStartUp';
+import { useUpdateRequirement } from '../hooks/shared/useUpdateRequirement';
 import { useStoreSync } from '../hooks/store/useStoreSync';
 import { SplashScreen } from '../screens/auth/SplashScreen';
+import { UpdateRequiredScreen } from '../screens/common/UpdateRequiredScreen';
 import { meQuery } from '../services/auth/account.service';
 import { townQuery } from '../services/core/town.service';
 import { useAccount } from '../state/account';
@@ -36,7 +38,11 @@ function SignedIn() {
 export function AppNavigation() {
   const startUp = useStartUp();
   const isSignedIn = useAccount(state => state.isSignedIn);
+  const updateRequirement = useUpdateRequirement();
 
+  if (updateRequirement) {
+    return <UpdateRequiredScreen requirement={updateRequirement} />;
+  }
   if (!startUp.isDone) {
     return <SplashScreen error={startUp.error} onRetry={startUp.retry} />;
   }

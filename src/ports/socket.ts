@@ -2,7 +2,7 @@ import type { ClientEvents, ServerEvents } from '@huacal/contract';
 
 export interface SocketListeners {
   onOpen(): void;
-  /** Called once, whether or not the socket ever opened. `refused`: the server turned the token down. */
+  /** Called once, whether or not the socket ever opened. `refused`: the server rejected the token or the build. */
   onClose(cause: 'refused' | 'lost'): void;
   onEvent<Name extends keyof ServerEvents>(name: Name, payload: ServerEvents[Name]): void;
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { id, role } from '../fields';
+import { openEnum } from '../unknownValues';
 import { listOf, route, type EventTable, type RefusalTable } from './route';
 
 const relayAccess = z.object({
@@ -24,7 +25,7 @@ const voiceCall = z
   .meta({ id: 'VoiceCall' });
 export type VoiceCall = z.infer<typeof voiceCall>;
 
-const callEnding = z.enum([
+const callEnding = openEnum([
   'hung_up',
   'declined',
   'no_answer',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { freeText, id, role, timestamp } from '../fields';
 import { limits } from '../limits';
+import { openEnum } from '../unknownValues';
 import { listOf, route, type EventTable, type RefusalTable } from './route';
 
 export const noticeKinds = [
@@ -43,7 +44,7 @@ export const notice = z
   .object({
     /** The same by socket, by push and in the list of missed notices. */
     id,
-    kind: z.enum(noticeKinds),
+    kind: openEnum(noticeKinds),
     /** The role in which the person is told. */
     role,
     orderId: id.nullable(),

@@ -2,9 +2,10 @@ import { z } from 'zod';
 import { cents, id, timestamp } from '../fields';
 import { point } from '../geo';
 import { order, vehicles } from '../order';
+import { openEnum } from '../unknownValues';
 import { listOf, route, type EventTable, type RefusalTable } from './route';
 
-const vehicle = z.enum(vehicles);
+const vehicle = openEnum(vehicles);
 
 const driver = z
   .object({

@@ -77,6 +77,11 @@ export const generalRefusals = {
     es: 'Es demasiado grande: el límite es {limit}.',
     en: 'That is too large: the limit is {limit}.',
   },
+  update_required: {
+    status: 426,
+    es: 'Actualiza Huacal para continuar.',
+    en: 'Update Huacal to continue.',
+  },
   too_many_requests: {
     status: 429,
     es: 'Demasiadas solicitudes. Espera un momento.',

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { periods } from '../businessDays';
 import { cents, id, optionalText, timestamp } from '../fields';
 import { limits } from '../limits';
+import { openEnum } from '../unknownValues';
 import { route, type EventTable, type RefusalTable } from './route';
 
 const day = z.iso.date();
@@ -48,7 +49,7 @@ export type Holding = z.infer<typeof holding>;
 const movement = z
   .object({
     id: z.string(),
-    kind: z.enum(['refund', 'adjustment', 'shortfall_allowed', 'payout', 'payment_received']),
+    kind: openEnum(['refund', 'adjustment', 'shortfall_allowed', 'payout', 'payment_received']),
     /** Its effect on the balance. */
     amountCents: z.int(),
     orderCode: z.string().nullable(),

@@ -22,6 +22,9 @@ const httpAdapter: AxiosAdapter = async request => {
 
 export const network: Network = {
   apiUrl: `${location.origin}/api`,
+  get appBuild() {
+    return handset.getState().appBuild;
+  },
   httpAdapter,
   watch(listener) {
     listener(hasInternet());
@@ -38,7 +41,7 @@ export const openSocket: OpenSocket = (accessToken, listeners) => {
     close();
     listeners.onClose('lost');
   });
-  const socket = socketTo(network.apiUrl)(accessToken, {
+  const socket = socketTo(network.apiUrl, network.appBuild)(accessToken, {
     ...listeners,
     onClose(cause) {
       stopWatching();

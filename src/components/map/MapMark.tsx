@@ -7,7 +7,9 @@ import Store from 'lucide-react-native/icons/store';
 import { StyleSheet, View } from 'react-native';
 import { depth, palette, size as sizes } from '../../theme';
 
-export const vehicleIcons = { bike: Bike, motorbike: Motorbike, car: Car };
+const VEHICLE_ICONS = { bike: Bike, motorbike: Motorbike, car: Car };
+
+export const getVehicleIcon = (vehicle: Vehicle) => VEHICLE_ICONS[vehicle] ?? Motorbike;
 const RIM = 3;
 
 const LOOKS = {
@@ -29,7 +31,7 @@ interface MapMarkProps {
 /** The sign of a store, a customer or a driver: the same on the map and in lists. */
 export function MapMark({ kind, size = sizes.tabIcon, vehicle, rimmed }: MapMarkProps) {
   const { icon, fill, stroke, roundness } = LOOKS[kind];
-  const Icon = kind === 'driver' && vehicle ? vehicleIcons[vehicle] : icon;
+  const Icon = kind === 'driver' && vehicle ? getVehicleIcon(vehicle) : icon;
   const side = rimmed ? size + 2 * RIM : size;
   const shape = {
     width: side,

@@ -1,3 +1,3 @@
-export { MapMark, vehicleIcons } from './MapMark';
+export { getVehicleIcon, MapMark } from './MapMark';
 export { PinPicker } from './PinPicker';
 export { TownMap } from './TownMap';

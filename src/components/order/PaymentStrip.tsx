@@ -32,7 +32,7 @@ function getDisplayedStatus(order: Order): PaymentStatus {
 export function PaymentStrip({ order }: { order: Order }) {
   const { t } = useTranslation('order');
   const status = getDisplayedStatus(order);
-  const { text, wash, edge } = tones[TONES[status]];
+  const { text, wash, edge } = tones[TONES[status] ?? 'neutral'];
   const Icon = methodIcons[order.paymentMethod];
 
   const renderFact = (label: string, cents?: number) => (

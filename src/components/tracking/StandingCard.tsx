@@ -1,6 +1,7 @@
 import type { Order } from '@huacal/contract';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleX from 'lucide-react-native/icons/circle-x';
+import Download from 'lucide-react-native/icons/download';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import { useTranslation } from 'react-i18next';
@@ -39,6 +40,13 @@ export function WaitingCard({ order }: { order: Order }) {
   const { t } = useTranslation('tracking');
   const detail = t('waiting.deadline', atTime(useTownTime()(order.answerBy)));
   return <StandingCard icon={Hourglass} tone="brand" title={t('waiting.title')} detail={detail} />;
+}
+
+export function UnknownStatusCard() {
+  const { t } = useTranslation('update');
+  return (
+    <StandingCard icon={Download} tone="amber" title={t('orderChanged')} detail={t('suggestion')} />
+  );
 }
 
 export function OutcomeCard({ order }: { order: Order }) {

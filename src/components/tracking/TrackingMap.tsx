@@ -1,16 +1,32 @@
-import { decodeLine, isOpenOrder, type EncodedLine, type Order } from '@huacal/contract';
+import {
+  decodeLine,
+  isOpenOrder,
+  orderStatuses,
+  type EncodedLine,
+  type Order,
+} from '@huacal/contract';
 import { useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLiveRoute } from '../../hooks/orders/useLiveRoute';
 import { radius, space } from '../../theme';
 import { TownMap } from '../map';
 import { ArrivalCard } from './ArrivalCard';
-import { OutcomeCard, WaitingCard } from './StandingCard';
+import { OutcomeCard, UnknownStatusCard, WaitingCard } from './StandingCard';
 
 const SHARE_OF_SCREEN = 0.46;
 const LEAST_MAP_HEIGHT = 260;
 
 const useDecoded = (line?: EncodedLine) => useMemo(() => line && decodeLine(line), [line]);
+
+function selectStatusCard(order: Order) {
+  if (!orderStatuses.includes(order.status)) {
+    return UnknownStatusCard;
+  }
+  if (order.status === 'placed') {
+    return WaitingCard;
+  }
+  return isOpenOrder(order) ? ArrivalCard : OutcomeCard;
+}
 
 /** The map and the card over it. A driver's move redraws this and nothing else. */
 export function TrackingMap({ order }: { order: Order }) {
@@ -22,8 +38,7 @@ export function TrackingMap({ order }: { order: Order }) {
     useWindowDimensions().height * SHARE_OF_SCREEN,
     cardHeight + LEAST_MAP_HEIGHT,
   );
-  const Standing =
-    order.status === 'placed' ? WaitingCard : isOpenOrder(order) ? ArrivalCard : OutcomeCard;
+  const StatusCard = selectStatusCard(order);
 
   return (
     <View style={{ height }}>
@@ -40,7 +55,7 @@ export function TrackingMap({ order }: { order: Order }) {
         padding={{ top: cardHeight, bottom: radius.sheet }}
       />
       <View style={styles.card} onLayout={event => setCardHeight(event.nativeEvent.layout.height)}>
-        <Standing order={order} />
+        <StatusCard order={order} />
       </View>
     </View>
   );

@@ -1,15 +1,17 @@
-import type { Order, OrderStatus } from '@huacal/contract';
+import type { Order } from '@huacal/contract';
 import { useMemo, useState } from 'react';
 import { useOpenOrders } from '../orders/useOrders';
 
 export const dashboardStages = ['new', 'preparing', 'ready'] as const;
 type DashboardStage = (typeof dashboardStages)[number];
 
-const STATUSES: Record<DashboardStage, OrderStatus[]> = {
-  new: ['placed'],
-  preparing: ['accepted', 'preparing'],
-  ready: ['ready', 'picked_up'],
-};
+/** Every open order has a stage, including one whose status this build does not know. */
+function getStage({ status, readyAt }: Order): DashboardStage {
+  if (status === 'placed') {
+    return 'new';
+  }
+  return readyAt ? 'ready' : 'preparing';
+}
 
 const urgentFrom = (order: Order) =>
   Date.parse(order.readyAt ?? order.promisedAt ?? order.answerBy);
@@ -17,7 +19,7 @@ const urgentFrom = (order: Order) =>
 function byStage(orders: Order[] = []): Record<DashboardStage, Order[]> {
   const inStage = (stage: DashboardStage) =>
     orders
-      .filter(order => STATUSES[stage].includes(order.status))
+      .filter(order => getStage(order) === stage)
       .sort((one, other) => urgentFrom(one) - urgentFrom(other));
   return { new: inStage('new'), preparing: inStage('preparing'), ready: inStage('ready') };
 }

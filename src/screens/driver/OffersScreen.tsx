@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LocationBanner } from '../../components/delivery/LocationBanner';
 import { OfferList } from '../../components/delivery/OfferList';
-import { vehicleIcons } from '../../components/map';
+import { getVehicleIcon } from '../../components/map';
 import { NotificationsOffBanner } from '../../components/order';
 import {
   AppText,
@@ -126,7 +126,7 @@ export function OffersScreen() {
 
 function VehicleCapsule({ vehicle, isIconOnly }: { vehicle: Vehicle; isIconOnly: boolean }) {
   const { t } = useTranslation('driver');
-  const Icon = vehicleIcons[vehicle];
+  const Icon = getVehicleIcon(vehicle);
   const label = t(`vehicle.${vehicle}`);
   return (
     <Row accessible role="img" aria-label={label} gap="xs" style={styles.vehicle}>

@@ -22,9 +22,9 @@ export class ApiError extends Error {
     this.details = refusal?.details ?? {};
   }
 
-  /** The server may or may not have acted on the call. */
+  /** The server may or may not have acted on the call, or on an earlier attempt of it. */
   get isUnreachable(): boolean {
-    return this.code === 'unreachable' || this.code === 'unavailable';
+    return ['unreachable', 'unavailable', 'update_required'].includes(this.code);
   }
 }
 

@@ -1,6 +1,7 @@
 import type { ClientEvents, ServerEvents } from '@huacal/contract';
 import { useAccount } from '../../state/account';
 import { useLink } from '../../state/link';
+import { sanitizeEvents } from './compatibility';
 import { onForeground } from './foreground';
 import { listeners } from './listeners';
 import { getPorts } from './ports';
@@ -62,7 +63,7 @@ export function startConnection(): void {
     showStatus();
   }
 
-  const onEvent = serverEvents.emit;
+  const onEvent = sanitizeEvents(serverEvents.emit);
 
   function followNetwork(isUp: boolean) {
     if (isUp !== hasInternet) {

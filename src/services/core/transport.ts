@@ -1,8 +1,9 @@
-import { fillPath, routes, type ReplyOf, type RouteName } from '@huacal/contract';
+import { APP_BUILD_HEADER, fillPath, routes, type ReplyOf, type RouteName } from '@huacal/contract';
 import axios, { isCancel, type AxiosResponse } from 'axios';
 import { translator } from '../../copy';
 import { useLink } from '../../state/link';
 import { ApiError, type Refusal } from './ApiError';
+import { sanitizeReply, trackUpdateRequirement } from './compatibility';
 import { listeners } from './listeners';
 import { getPorts } from './ports';
 
@@ -43,7 +44,7 @@ export async function send<Name extends RouteName>(
   { params, query, headers, body, form, signal }: Sendable,
   accessToken?: string,
 ): Promise<ReplyOf<Name>> {
-  const { apiUrl, httpAdapter } = getPorts().network;
+  const { apiUrl, appBuild, httpAdapter } = getPorts().network;
   const { method, path } = routes[name];
   const sentAt = Date.now();
   const response = await axios
@@ -57,6 +58,7 @@ export async function send<Name extends RouteName>(
       headers: {
         ...headers,
         'Accept-Language': translator.language,
+        [APP_BUILD_HEADER]: appBuild,
         ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
         // Left alone, axios labels a React Native form as URL-encoded, which Android refuses.
         ...(form && { 'Content-Type': 'multipart/form-data' }),
@@ -77,9 +79,10 @@ export async function send<Name extends RouteName>(
     unanswered();
   }
   noteServerClock(response, sentAt);
+  trackUpdateRequirement(response);
   callOutcomes.emit(true);
   if (isRefused) {
     throw new ApiError(refusal, response.status);
   }
-  return response.data;
+  return sanitizeReply(name, response.data);
 }
