@@ -38,7 +38,7 @@ async function secretsOf(server, { phone, language, deviceKey }) {
 
 /**
  * A Playwright page that shows the app, signed in as `person` or, with null, freshly installed.
- * `controls` are those of dev/browser/handset.ts.
+ * `stored` is an earlier result of `stored()`, and `controls` are those of dev/browser/handset.ts.
  */
 export async function openPhoneIn(
   browser,
@@ -49,6 +49,7 @@ export async function openPhoneIn(
     size = sizes.large,
     timeZone,
     reducedMotion,
+    stored = {},
     ...controls
   } = {},
 ) {
@@ -62,6 +63,7 @@ export async function openPhoneIn(
   const localStorage = [
     { name: shelfOf('test', 'handset'), value: JSON.stringify({ state, version: 0 }) },
     ...secrets.map(([name, value]) => ({ name: `${shelfOf('test', 'secrets')}/${name}`, value })),
+    ...Object.entries(stored).map(([name, value]) => ({ name, value })),
   ];
   const context = await browser.newContext({
     viewport: { width: size.width, height: size.height },
