@@ -19,12 +19,53 @@ const PHONE_ONLY = [
   'socket.io-client/',
 ];
 
+// The folders of server/src. Each imports only from the rows below its own, so no cycle can form.
+const SERVER_LAYERS = [
+  // Entries
+  ['operator', 'web'],
+  // Workflows
+  ['accounts'],
+  ['calls', 'chat', 'checkout', 'settlement'],
+  ['fulfillment'],
+  // Rules over records
+  ['cash', 'dispatch', 'payments'],
+  // Records
+  ['catalog', 'ledger', 'problems'],
+  ['orders'],
+  ['drivers', 'stores'],
+  ['general', 'notifications', 'users'],
+  // Base
+  ['settings'],
+  ['core'],
+  ['gateways'],
+];
+
+const matchServerFolders = folders => `^server/src/(${folders.join('|')})/`;
+
+const serverLayerRules = SERVER_LAYERS.map((folders, index) => ({
+  name: 'server-imports-only-lower-layers',
+  severity: 'error',
+  from: { path: matchServerFolders(folders) },
+  to: {
+    path: '^server/src/',
+    // `$1` is the importing folder.
+    pathNot: matchServerFolders(['$1', ...SERVER_LAYERS.slice(index + 1).flat()]),
+  },
+}));
+
 module.exports = {
   forbidden: [
     { name: 'no-circles', severity: 'error', from: {}, to: { circular: true } },
     mayImportOnly('contract-stands-alone', '^contract/', '^contract/'),
     mayImportOnly('town-knows-no-orders', '^town/', '^(town|contract)/'),
     mayImportOnly('server-knows-no-app', '^server/', '^(server|town|contract)/'),
+    ...serverLayerRules,
+    {
+      name: 'server-folder-needs-a-layer',
+      severity: 'error',
+      from: {},
+      to: { path: '^server/src/[^/]+/', pathNot: matchServerFolders(SERVER_LAYERS.flat()) },
+    },
     mayImportOnly('app-knows-only-the-contract', '^(src/|App\\.tsx)', '^(src|contract)/'),
     mayImportOnly('platform-knows-only-the-ports', '^platform/', '^(platform|src/ports|contract)/'),
     mayImportOnly('release-entry-has-no-stand-in', '^index\\.js', '^(App\\.tsx|platform/)'),

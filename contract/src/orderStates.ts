@@ -8,7 +8,7 @@ export type OrderStatus = (typeof orderStatuses)[number];
 /** The standing rules act as `admin`; `system` is only the store's answer deadline. */
 export type OrderActor = Role | 'system' | 'admin';
 
-interface Move {
+interface Transition {
   by: readonly OrderActor[];
   from: readonly OrderStatus[];
   /** The statuses that it records, in order. None when the status stays as it is. */
@@ -18,35 +18,39 @@ interface Move {
 }
 
 /** While a driver may take the order, or give it back. */
-const beforePickup = ['accepted', 'preparing', 'ready'] as const;
+export const statusesBeforePickup = ['accepted', 'preparing', 'ready'] as const;
 
 /** Everything that can happen to an order. The server enforces it, and buttons derive from it. */
-export const orderMoves = {
+export const orderTransitions = {
   accept: { by: ['store'], from: ['placed'], to: ['accepted', 'preparing'] },
   reject: { by: ['store'], from: ['placed'], to: ['rejected'] },
   cancel: { by: ['customer'], from: ['placed'], to: ['cancelled'] },
   timeOut: { by: ['system'], from: ['placed'], to: ['cancelled'] },
   extend: { by: ['store'], from: ['preparing'], to: [] },
   ready: { by: ['store'], from: ['preparing'], to: ['ready'] },
-  claim: { by: ['driver'], from: beforePickup, to: [], withDriver: false },
-  release: { by: ['driver', 'admin'], from: beforePickup, to: [], withDriver: true },
+  claim: { by: ['driver'], from: statusesBeforePickup, to: [], withDriver: false },
+  release: { by: ['driver', 'admin'], from: statusesBeforePickup, to: [], withDriver: true },
   pickup: { by: ['driver'], from: ['ready'], to: ['picked_up'], withDriver: true },
   reportNobody: { by: ['driver'], from: ['picked_up'], to: [], withDriver: true },
   answerDoor: { by: ['customer'], from: ['picked_up'], to: [] },
   deliver: { by: ['driver'], from: ['picked_up'], to: ['delivered'], withDriver: true },
   rate: { by: ['customer'], from: ['delivered'], to: [] },
-  reassign: { by: ['admin'], from: [...beforePickup, 'picked_up'], to: [] },
+  reassign: { by: ['admin'], from: [...statusesBeforePickup, 'picked_up'], to: [] },
   abort: { by: ['admin'], from: openStatuses, to: ['cancelled'] },
-} as const satisfies Record<string, Move>;
-export type OrderMove = keyof typeof orderMoves;
+} as const satisfies Record<string, Transition>;
+export type OrderTransition = keyof typeof orderTransitions;
 
 export interface OrderState {
   status: OrderStatus;
   driverId: string | null;
 }
 
-export function canMove(order: OrderState, actor: OrderActor, name: OrderMove): boolean {
-  const { by, from, withDriver }: Move = orderMoves[name];
+export function canTransition(
+  order: OrderState,
+  actor: OrderActor,
+  name: OrderTransition,
+): boolean {
+  const { by, from, withDriver }: Transition = orderTransitions[name];
   return (
     by.includes(actor) &&
     from.includes(order.status) &&
@@ -58,11 +62,11 @@ export function canMove(order: OrderState, actor: OrderActor, name: OrderMove): 
 export const isOpenOrder = ({ status }: Pick<OrderState, 'status'>): boolean =>
   !(closedStatuses as readonly OrderStatus[]).includes(status);
 
-/** Whether statuses, as recorded from the first, follow moves of the table. */
+/** Whether statuses, as recorded from the first, follow transitions of the table. */
 export function isLegalPath(path: readonly OrderStatus[]): boolean {
-  const moves: Move[] = Object.values(orderMoves);
+  const transitions: Transition[] = Object.values(orderTransitions);
   const follows = (status: OrderStatus, previous: OrderStatus) =>
-    moves.some(({ from, to }) => {
+    transitions.some(({ from, to }) => {
       const step = to.indexOf(status);
       return step === 0 ? from.includes(previous) : step > 0 && to[step - 1] === previous;
     });

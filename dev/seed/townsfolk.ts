@@ -51,7 +51,7 @@ export async function settleTownsfolk({ url, ctx }: DevServer, doorNear: DoorFin
     const store = await call('applyAsStore', {
       body: { name, category, addressText, ...point, ...terms },
     });
-    await decideOnStore(ctx, store.id, { approval: 'approved' });
+    await ctx.db.transaction(tx => decideOnStore(ctx, tx, store.id, { approval: 'approved' }));
 
     const params = { id: store.id };
     const products = [];

@@ -1,10 +1,16 @@
-import { canMove, isLegalPath, isOpenOrder, orderMoves, orderStatuses } from '@huacal/contract';
+import {
+  canTransition,
+  isLegalPath,
+  isOpenOrder,
+  orderTransitions,
+  orderStatuses,
+} from '@huacal/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 const actors = ['customer', 'store', 'driver', 'system', 'admin'];
 const statusesFor = (actor, move, driverId = null) =>
-  orderStatuses.filter(status => canMove({ status, driverId }, actor, move));
+  orderStatuses.filter(status => canTransition({ status, driverId }, actor, move));
 
 test('a customer cancels only while the order is placed, and the admin in any open state', () => {
   expect(statusesFor('customer', 'cancel')).toEqual(['placed']);
@@ -44,15 +50,15 @@ test('whatever anyone tries, an order only goes forward and ends once', () => {
       const order = { status: 'placed', driverId: null };
       const path = ['placed'];
       for (const choice of choices) {
-        const legal = Object.keys(orderMoves).filter(move =>
-          actors.some(actor => canMove(order, actor, move)),
+        const legal = Object.keys(orderTransitions).filter(move =>
+          actors.some(actor => canTransition(order, actor, move)),
         );
         if (!isOpenOrder(order)) {
           expect(legal).toEqual(order.status === 'delivered' ? ['rate'] : []);
           break;
         }
         const move = legal[choice % legal.length];
-        path.push(...orderMoves[move].to);
+        path.push(...orderTransitions[move].to);
         order.status = path.at(-1);
         if (['claim', 'reassign', 'release'].includes(move)) {
           order.driverId = move === 'release' ? null : 'beto';

@@ -31,7 +31,9 @@ export async function openStore(server, overrides = {}) {
   const { id } = await owner.call('applyAsStore', { body: storeApplication(server, fields) });
   const params = { id };
   if (approved) {
-    await decideOnStore(server.ctx, id, { approval: 'approved' });
+    await server.ctx.db.transaction(tx =>
+      decideOnStore(server.ctx, tx, id, { approval: 'approved' }),
+    );
   }
   const section =
     forms.length > 0 && (await owner.call('addSection', { params, body: { name: 'De la casa' } }));

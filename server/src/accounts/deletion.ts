@@ -4,7 +4,6 @@ import { forgetMessages } from '../chat/forget';
 import type { Context } from '../core/context';
 import type { Sql, Transaction } from '../core/database';
 import { DomainError } from '../core/errors';
-import { daysAfter } from '../core/time';
 import { hasOpenBalance } from '../ledger/balances';
 import { forgetNotices } from '../notifications/forget';
 import { forgetCards } from '../payments/cardRemovals';
@@ -68,79 +67,44 @@ const scrubAccount = (tx: Transaction, userId: string, now: Date) =>
   );
 
 /** Returns the account as it last stood. */
-export const deleteAccount = (
+export async function deleteAccount(
   ctx: Context,
+  tx: Transaction,
   userId: string,
   { acceptOpenBalance = false },
-): Promise<User> =>
-  ctx.db.transaction(async tx => {
-    // Placing and claiming lock these rows too, so no order can begin after the check.
-    await lockUser(tx, userId);
-    await tx.run('select from stores where owner_id = $1 for no key update', [userId]);
-    await tx.run('select from drivers where user_id = $1 for no key update', [userId]);
+): Promise<User> {
+  // Placing and claiming lock these rows too, so no order can begin after the check.
+  await lockUser(tx, userId);
+  await tx.run('select from stores where owner_id = $1 for no key update', [userId]);
+  await tx.run('select from drivers where user_id = $1 for no key update', [userId]);
 
-    const preview = await previewDeletion(tx, userId);
-    if (preview.hasActiveOrder) {
-      throw new DomainError('active_order');
-    }
-    if (preview.hasOpenBalance && !acceptOpenBalance) {
-      throw new DomainError('open_balance', { days: ctx.rules.deletionDays });
-    }
-
-    const now = ctx.clock.now();
-    const user = await readUser(tx, userId);
-    const retained = preview.hasOpenBalance ? user : undefined;
-    await tx.run(
-      'insert into deletions (user_id, requested_at, kept_name, kept_phone) values ($1, $2, $3, $4)',
-      [userId, now, retained?.name, retained?.phone],
-    );
-    await endAllSignIns(ctx, tx, userId);
-    await unlistStoreOf(ctx, tx, userId);
-    await scrubOrders(tx, userId);
-    await forgetMessages(tx, userId);
-    await forgetNotices(tx, userId);
-    await forgetCards(ctx, tx, userId);
-    await scrubAccount(tx, userId, now);
-    const related = await findRelatedRecords(tx, userId);
-    await redactMentions(tx, related, user);
-    // The operator needs their own notes to settle an open balance.
-    if (!preview.hasOpenBalance) {
-      await eraseOperatorText(tx, related);
-    }
-    return { ...user, deletionRequestedAt: now.toISOString() };
-  });
-
-interface PendingDeletion {
-  userId: string;
-  keptName: string | null;
-  keptPhone: string | null;
-  isExpired: boolean;
-}
-
-/**
- * Erases a retained name and number when the balance is settled or `deletionDays` have passed.
- * Every deletion gets a last pass at `deletionDays`, for notes that the operator wrote after it.
- */
-export async function finishDeletions({ db, clock, rules }: Context): Promise<void> {
-  const pendingDeletions = await db.rows<PendingDeletion>(
-    `select user_id, kept_name, kept_phone, requested_at <= $1 as is_expired from deletions
-     where not is_complete and (kept_phone is not null or requested_at <= $1)`,
-    [daysAfter(clock.now(), -rules.deletionDays)],
-  );
-  for (const { userId, keptName, keptPhone, isExpired } of pendingDeletions) {
-    if (!isExpired && (await hasOpenBalance(db, userId))) {
-      continue;
-    }
-    await db.transaction(async tx => {
-      await tx.run(
-        'update deletions set kept_name = null, kept_phone = null, is_complete = $2 where user_id = $1',
-        [userId, isExpired],
-      );
-      const related = await findRelatedRecords(tx, userId);
-      await eraseOperatorText(tx, related);
-      if (keptPhone) {
-        await redactMentions(tx, related, { name: keptName, phone: keptPhone });
-      }
-    });
+  const preview = await previewDeletion(tx, userId);
+  if (preview.hasActiveOrder) {
+    throw new DomainError('active_order');
   }
+  if (preview.hasOpenBalance && !acceptOpenBalance) {
+    throw new DomainError('open_balance', { days: ctx.rules.deletionDays });
+  }
+
+  const now = ctx.clock.now();
+  const user = await readUser(tx, userId);
+  const retained = preview.hasOpenBalance ? user : undefined;
+  await tx.run(
+    'insert into deletions (user_id, requested_at, kept_name, kept_phone) values ($1, $2, $3, $4)',
+    [userId, now, retained?.name, retained?.phone],
+  );
+  await endAllSignIns(ctx, tx, userId);
+  await unlistStoreOf(ctx, tx, userId);
+  await scrubOrders(tx, userId);
+  await forgetMessages(tx, userId);
+  await forgetNotices(tx, userId);
+  await forgetCards(ctx, tx, userId);
+  await scrubAccount(tx, userId, now);
+  const related = await findRelatedRecords(tx, userId);
+  await redactMentions(tx, related, user);
+  // The operator needs their own notes to settle an open balance.
+  if (!preview.hasOpenBalance) {
+    await eraseOperatorText(tx, related);
+  }
+  return { ...user, deletionRequestedAt: now.toISOString() };
 }

@@ -5,6 +5,7 @@ import { requireFound } from '../core/errors';
 import { lockDriver } from '../drivers/record';
 import { unassignDriver } from '../fulfillment/claims';
 import { queueNotification } from '../notifications/outbox';
+import { IS_BEFORE_PICKUP } from '../orders/read';
 import { changeOrderWhere } from '../orders/transaction';
 
 /** A driver who loses approval goes offline and gives up an order that is still at the store. */
@@ -25,9 +26,9 @@ export async function decideOnDriver(
     ),
   );
   if (!approved) {
-    const condition = `o.driver_id = $1 and o.closed_at is null and o.status <> 'picked_up'`;
-    await changeOrderWhere(ctx, tx, { condition, values: [userId] }, turn =>
-      unassignDriver(turn, 'admin', `driver_${approval}`),
+    const condition = `o.driver_id = $1 and o.closed_at is null and ${IS_BEFORE_PICKUP}`;
+    await changeOrderWhere(ctx, tx, { condition, values: [userId] }, orderTx =>
+      unassignDriver(orderTx, 'admin', `driver_${approval}`),
     );
   }
   await queueNotification(ctx, tx, { userId, role: 'driver', kind: `driver_${approval}` });

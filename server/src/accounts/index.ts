@@ -1,12 +1,18 @@
+import { inTransaction } from '../core/inTransaction';
 import type { Module } from '../core/module';
-import { deleteAccount, finishDeletions, previewDeletion } from './deletion';
+import { deleteAccount, previewDeletion } from './deletion';
+import { finishDeletions } from './deletionJob';
 import { withdrawApplication } from './withdrawal';
 
 export const accounts = {
   handlers: {
     previewDeletion: ({ db }, { caller }) => previewDeletion(db, caller.userId),
-    deleteMe: (ctx, { caller, body }) => deleteAccount(ctx, caller.userId, body),
-    withdrawApplication: (ctx, { caller }) => withdrawApplication(ctx, caller.userId),
+    deleteMe: inTransaction((ctx, tx, { caller, body }) =>
+      deleteAccount(ctx, tx, caller.userId, body),
+    ),
+    withdrawApplication: inTransaction((ctx, tx, { caller }) =>
+      withdrawApplication(ctx, tx, caller.userId),
+    ),
   },
   jobs: [{ name: 'finishDeletions', everySeconds: 60, run: finishDeletions }],
 } satisfies Module;

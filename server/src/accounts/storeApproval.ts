@@ -1,4 +1,5 @@
 import type { OperatorContext } from '../core/context';
+import type { Transaction } from '../core/database';
 import { requireFound } from '../core/errors';
 import { queueNotification } from '../notifications/outbox';
 import { publishApplication } from '../stores/application';
@@ -8,32 +9,31 @@ export type StoreVerdict =
   | { approval: 'refused' | 'suspended'; reason: string };
 
 /** The operator's decision. Giving the same one again tells nobody twice. */
-export function decideOnStore(
+export async function decideOnStore(
   ctx: OperatorContext,
+  tx: Transaction,
   storeId: string,
   { approval, reason }: StoreVerdict,
 ): Promise<{ name: string; ownerId: string }> {
-  return ctx.db.transaction(async tx => {
-    const store = requireFound(
-      await tx.row<{ name: string; ownerId: string }>(
-        `select s.name, s.owner_id from stores s join users u on u.id = s.owner_id
-         where s.id = $1 and u.deletion_requested_at is null for share of u`,
-        [storeId],
-      ),
-    );
-    const isNews = await tx.run(
-      `update stores set approval = $2, approval_reason = $3
-       where id = $1 and (approval <> $2 or approval_reason is distinct from $3)`,
-      [storeId, approval, reason],
-    );
-    if (isNews) {
-      await queueNotification(ctx, tx, {
-        userId: store.ownerId,
-        role: 'store',
-        kind: `store_${approval}`,
-      });
-      publishApplication(ctx, tx, store.ownerId);
-    }
-    return store;
-  });
+  const store = requireFound(
+    await tx.row<{ name: string; ownerId: string }>(
+      `select s.name, s.owner_id from stores s join users u on u.id = s.owner_id
+       where s.id = $1 and u.deletion_requested_at is null for share of u`,
+      [storeId],
+    ),
+  );
+  const isNews = await tx.run(
+    `update stores set approval = $2, approval_reason = $3
+     where id = $1 and (approval <> $2 or approval_reason is distinct from $3)`,
+    [storeId, approval, reason],
+  );
+  if (isNews) {
+    await queueNotification(ctx, tx, {
+      userId: store.ownerId,
+      role: 'store',
+      kind: `store_${approval}`,
+    });
+    publishApplication(ctx, tx, store.ownerId);
+  }
+  return store;
 }

@@ -27,24 +27,27 @@ async function deleteStore(ctx: Context, tx: Transaction, ownerId: string, store
  * Deletes the pending or refused store or driver application of `userId`, who may then apply for
  * either role. Does nothing if there is no application, so the request is safe to repeat.
  */
-export const withdrawApplication = (ctx: Context, userId: string): Promise<void> =>
-  ctx.db.transaction(async tx => {
-    // The operator's decisions lock the same row, so none can commit after the check below.
-    await lockUser(tx, userId);
-    const { store, driver } = await readUser(tx, userId);
-    const application = store ?? driver;
-    if (!application) {
-      return;
-    }
-    if (!isWithdrawable(application.approval) || (await hasLedgerEntries(tx, userId, store?.id))) {
-      throw new DomainError('application_not_withdrawable');
-    }
+export async function withdrawApplication(
+  ctx: Context,
+  tx: Transaction,
+  userId: string,
+): Promise<void> {
+  // The operator's decisions lock the same row, so none can commit after the check below.
+  await lockUser(tx, userId);
+  const { store, driver } = await readUser(tx, userId);
+  const application = store ?? driver;
+  if (!application) {
+    return;
+  }
+  if (!isWithdrawable(application.approval) || (await hasLedgerEntries(tx, userId, store?.id))) {
+    throw new DomainError('application_not_withdrawable');
+  }
 
-    if (store) {
-      await deleteStore(ctx, tx, userId, store.id);
-    } else {
-      await tx.run('delete from drivers where user_id = $1', [userId]);
-    }
-    await tx.run(`update users set roles = '{customer}' where id = $1`, [userId]);
-    tx.afterCommit(() => ctx.events.publish([userId], 'account:changed', {}));
-  });
+  if (store) {
+    await deleteStore(ctx, tx, userId, store.id);
+  } else {
+    await tx.run('delete from drivers where user_id = $1', [userId]);
+  }
+  await tx.run(`update users set roles = '{customer}' where id = $1`, [userId]);
+  tx.afterCommit(() => ctx.events.publish([userId], 'account:changed', {}));
+}

@@ -1,12 +1,18 @@
+import { inTransaction } from '../core/inTransaction';
 import type { Module } from '../core/module';
-import { answer, callsOn, dial, endLapsedCalls, hangUp, passSignal } from './switchboard';
+import { endLapsedCalls } from './lapsedCallsJob';
+import { answer, callsOn, dial, hangUp, passSignal } from './switchboard';
 
 export const calls = {
   handlers: {
-    startCall: (ctx, { caller, params, body }) => dial(ctx, caller, params.id, body.to),
+    startCall: inTransaction((ctx, tx, { caller, params, body }) =>
+      dial(ctx, tx, caller, params.id, body.to),
+    ),
     listCalls: async (ctx, { caller }) => ({ items: await callsOn(ctx, caller) }),
-    answerCall: (ctx, { caller, params }) => answer(ctx, caller, params.id),
-    endCall: (ctx, { caller, params, body }) => hangUp(ctx, caller, params.id, body.dropped),
+    answerCall: inTransaction((ctx, tx, { caller, params }) => answer(ctx, tx, caller, params.id)),
+    endCall: inTransaction((ctx, tx, { caller, params, body }) =>
+      hangUp(ctx, tx, caller, params.id, body.dropped),
+    ),
   },
   listeners: {
     'call:signal': (ctx, caller, { callId, signal }) => passSignal(ctx, caller, callId, signal),

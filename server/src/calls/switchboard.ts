@@ -18,7 +18,6 @@ import {
   deleteUnchanged,
   farPhone,
   insertCall,
-  lapsedCalls,
   lockCall,
   markAnswered,
   otherSignIns,
@@ -58,7 +57,7 @@ function toCallResponse(
   };
 }
 
-async function finish(ctx: Context, tx: Transaction, call: CallRow, ending: CallEnding) {
+export async function finishCall(ctx: Context, tx: Transaction, call: CallRow, ending: CallEnding) {
   if (!(await deleteUnchanged(tx, call))) {
     return;
   }
@@ -77,36 +76,41 @@ async function finish(ctx: Context, tx: Transaction, call: CallRow, ending: Call
   }
 }
 
-export const dial = (ctx: Context, phone: Phone, orderId: string, toRole: Role) =>
-  ctx.db.transaction(async tx => {
-    const order = requireFound(await partiesOf(tx, orderId));
-    const fromRole = requireFound(roles.find(role => order.ids[role] === phone.userId));
-    const toId = order.ids[toRole];
-    if (!order.isOpen || !toId || (fromRole === 'driver') === (toRole === 'driver')) {
-      throw new DomainError('call_not_possible');
-    }
+export async function dial(
+  ctx: Context,
+  tx: Transaction,
+  phone: Phone,
+  orderId: string,
+  toRole: Role,
+) {
+  const order = requireFound(await partiesOf(tx, orderId));
+  const fromRole = requireFound(roles.find(role => order.ids[role] === phone.userId));
+  const toId = order.ids[toRole];
+  if (!order.isOpen || !toId || (fromRole === 'driver') === (toRole === 'driver')) {
+    throw new DomainError('call_not_possible');
+  }
 
-    await stopDoorTimer(ctx, tx, orderId, phone.userId);
-    await takeDialingTurn(tx);
-    for (const earlier of await callsOf(tx, [phone.userId, toId])) {
-      if (!holds(phone, earlier)) {
-        const isOwn = [earlier.fromId, earlier.toId].includes(phone.userId);
-        throw new DomainError(isOwn ? 'already_on_call' : 'line_busy');
-      }
-      // A phone that dials has left its last call, though its hang-up never arrived.
-      await finish(ctx, tx, earlier, 'dropped');
+  await stopDoorTimer(ctx, tx, orderId, phone.userId);
+  await takeDialingTurn(tx);
+  for (const earlier of await callsOf(tx, [phone.userId, toId])) {
+    if (!holds(phone, earlier)) {
+      const isOwn = [earlier.fromId, earlier.toId].includes(phone.userId);
+      throw new DomainError(isOwn ? 'already_on_call' : 'line_busy');
     }
+    // A phone that dials has left its last call, though its hang-up never arrived.
+    await finishCall(ctx, tx, earlier, 'dropped');
+  }
 
-    const call = await insertCall(
-      tx,
-      { orderId, fromId: phone.userId, fromRole, fromSignInId: phone.signInId, toId, toRole },
-      secondsAfter(ctx.clock.now(), ctx.rules.ringSeconds),
-    );
-    tx.afterCommit(() =>
-      ctx.events.publish([toId], 'call:changed', toCallResponse(ctx, toId, call, order)),
-    );
-    return toCallResponse(ctx, phone.userId, call, order);
-  });
+  const call = await insertCall(
+    tx,
+    { orderId, fromId: phone.userId, fromRole, fromSignInId: phone.signInId, toId, toRole },
+    secondsAfter(ctx.clock.now(), ctx.rules.ringSeconds),
+  );
+  tx.afterCommit(() =>
+    ctx.events.publish([toId], 'call:changed', toCallResponse(ctx, toId, call, order)),
+  );
+  return toCallResponse(ctx, phone.userId, call, order);
+}
 
 export async function callsOn(ctx: Context, phone: Phone): Promise<VoiceCall[]> {
   const calls = await callsOf(ctx.db, [phone.userId]);
@@ -116,42 +120,40 @@ export async function callsOn(ctx: Context, phone: Phone): Promise<VoiceCall[]> 
     : [];
 }
 
-export async function answer(ctx: Context, phone: Phone, callId: string): Promise<void> {
+export async function answer(ctx: Context, tx: Transaction, phone: Phone, callId: string) {
   const { userId, signInId } = phone;
-  const call = requireFound(await markAnswered(ctx.db, callId, userId, signInId, ctx.clock.now()));
-  const order = requireFound(await partiesOf(ctx.db, call.orderId));
-  ctx.events.publishToSession(
-    call.fromSignInId,
-    'call:changed',
-    toCallResponse(ctx, call.fromId, call, order),
-  );
-  for (const other of await otherSignIns(ctx.db, userId, signInId)) {
-    ctx.events.publishToSession(other.id, 'call:ended', { callId, ending: 'answered_elsewhere' });
-  }
-  await ctx.db.transaction(tx => stopDoorTimer(ctx, tx, call.orderId, userId));
+  const call = requireFound(await markAnswered(tx, callId, userId, signInId, ctx.clock.now()));
+  const order = requireFound(await partiesOf(tx, call.orderId));
+  const otherSessions = await otherSignIns(tx, userId, signInId);
+  tx.afterCommit(() => {
+    const response = toCallResponse(ctx, call.fromId, call, order);
+    ctx.events.publishToSession(call.fromSignInId, 'call:changed', response);
+    for (const { id } of otherSessions) {
+      ctx.events.publishToSession(id, 'call:ended', { callId, ending: 'answered_elsewhere' });
+    }
+  });
+  await stopDoorTimer(ctx, tx, call.orderId, userId);
 }
 
-export const hangUp = (ctx: Context, phone: Phone, callId: string, hasDropped: boolean) =>
-  ctx.db.transaction(async tx => {
-    const call = requireFound(await lockCall(tx, callId));
-    if (!holds(phone, call) && !isRungBy(phone, call)) {
-      throw new DomainError('not_found');
-    }
-    const chosenEnding = holds(phone, call) ? 'hung_up' : 'declined';
-    await finish(ctx, tx, call, hasDropped ? 'dropped' : chosenEnding);
-  });
+export async function hangUp(
+  ctx: Context,
+  tx: Transaction,
+  phone: Phone,
+  callId: string,
+  hasDropped: boolean,
+) {
+  const call = requireFound(await lockCall(tx, callId));
+  if (!holds(phone, call) && !isRungBy(phone, call)) {
+    throw new DomainError('not_found');
+  }
+  const chosenEnding = holds(phone, call) ? 'hung_up' : 'declined';
+  await finishCall(ctx, tx, call, hasDropped ? 'dropped' : chosenEnding);
+}
 
 export async function passSignal(ctx: Context, phone: Phone, callId: string, sent: CallSignal) {
   const signal = masked(sent);
   const far = signal && (await farPhone(ctx.db, callId, phone.signInId));
   if (signal && far) {
     ctx.events.publishToSession(far.signInId, 'call:signal', { callId, signal });
-  }
-}
-
-/** Ends the calls that rang out, whose delivery is over, or whose party signed out. */
-export async function endLapsedCalls(ctx: Context): Promise<void> {
-  for (const call of await lapsedCalls(ctx.db, ctx.clock.now())) {
-    await ctx.db.transaction(tx => finish(ctx, tx, call, call.ending));
   }
 }

@@ -2,13 +2,14 @@ import { formatPesos, type Handover } from '@huacal/contract';
 import type { Context, OperatorContext } from '../core/context';
 import type { Sql, Transaction } from '../core/database';
 import { DomainError, requireFound } from '../core/errors';
-import type { Caller, Job } from '../core/module';
+import type { Caller } from '../core/module';
 import { minutesAfter } from '../core/time';
 import { post, publishMoneyChange } from '../ledger/entries';
 import { handoverLines } from '../ledger/postings';
 import { queueNotification } from '../notifications/outbox';
 import { closeProblems } from '../problems/close';
 import { openProblem } from '../problems/open';
+import { listStoreMemberIds } from '../stores/members';
 import { asHandover, HANDOVER_COLUMNS, type HandoverRow } from './read';
 
 type Pair = Pick<Handover, 'driverId' | 'storeId'>;
@@ -46,45 +47,38 @@ function requireOpen({ status }: Handover): void {
   }
 }
 
-const ownerOf = async (sql: Sql, storeId: string): Promise<string> =>
-  (await sql.one<{ id: string }>('select owner_id as id from stores where id = $1', [storeId])).id;
-
-export const recordHandover = (
+export async function recordHandover(
   ctx: Context,
+  tx: Transaction,
   { id, driverId, storeId, amountCents }: Pair & Pick<Handover, 'id' | 'amountCents'>,
-) =>
-  ctx.db.transaction(async (tx): Promise<Handover> => {
-    const heldCents = await lockHeldCash(tx, { driverId, storeId });
-    const earlier = await readHandover(tx, id);
-    if (earlier && earlier.driverId !== driverId) {
-      throw new DomainError('not_found');
-    }
-    if (earlier && (earlier.storeId !== storeId || earlier.amountCents !== amountCents)) {
-      throw new DomainError('handover_differs', { amountCents: earlier.amountCents });
-    }
-    if (earlier) {
-      return earlier;
-    }
-    if (amountCents > heldCents) {
-      throw new DomainError('handover_too_large', { heldCents });
-    }
-    const now = ctx.clock.now();
-    const dueAt = minutesAfter(now, ctx.rules.handoverAnswerHours * 60);
-    const row = await tx.one<HandoverRow>(
-      `insert into handovers as h (id, driver_id, store_id, amount_cents, created_at, due_at)
-       values ($1, $2, $3, $4, $5, $6) returning ${HANDOVER_COLUMNS}`,
-      [id, driverId, storeId, amountCents, now, dueAt],
-    );
-    const userId = await ownerOf(tx, storeId);
-    await queueNotification(ctx, tx, {
-      userId,
-      role: 'store',
-      kind: 'handover_recorded',
-      amountCents,
-    });
-    publishMoneyChange(ctx, tx, [driverId, userId]);
-    return asHandover(row);
-  });
+): Promise<Handover> {
+  const heldCents = await lockHeldCash(tx, { driverId, storeId });
+  const earlier = await readHandover(tx, id);
+  if (earlier && earlier.driverId !== driverId) {
+    throw new DomainError('not_found');
+  }
+  if (earlier && (earlier.storeId !== storeId || earlier.amountCents !== amountCents)) {
+    throw new DomainError('handover_differs', { amountCents: earlier.amountCents });
+  }
+  if (earlier) {
+    return earlier;
+  }
+  if (amountCents > heldCents) {
+    throw new DomainError('handover_too_large', { heldCents });
+  }
+  const now = ctx.clock.now();
+  const dueAt = minutesAfter(now, ctx.rules.handoverAnswerHours * 60);
+  const row = await tx.one<HandoverRow>(
+    `insert into handovers as h (id, driver_id, store_id, amount_cents, created_at, due_at)
+     values ($1, $2, $3, $4, $5, $6) returning ${HANDOVER_COLUMNS}`,
+    [id, driverId, storeId, amountCents, now, dueAt],
+  );
+  const memberIds = await listStoreMemberIds(tx, storeId);
+  const notification = { role: 'store', kind: 'handover_recorded', amountCents } as const;
+  await queueNotification(ctx, tx, ...memberIds.map(userId => ({ ...notification, userId })));
+  publishMoneyChange(ctx, tx, [driverId, ...memberIds]);
+  return asHandover(row);
+}
 
 async function saveAnswer(
   ctx: OperatorContext,
@@ -97,7 +91,7 @@ async function saveAnswer(
     status,
     note,
   ]);
-  publishMoneyChange(ctx, tx, [driverId, await ownerOf(tx, storeId)]);
+  publishMoneyChange(ctx, tx, [driverId, ...(await listStoreMemberIds(tx, storeId))]);
   return answered;
 }
 
@@ -114,74 +108,73 @@ async function bookReceived(
 }
 
 /** A store that disputed and then finds the cash may still confirm. A confirmation is final. */
-export const answerHandover = (
+export async function answerHandover(
   ctx: Context,
+  tx: Transaction,
   caller: Caller,
   id: string,
   answer: { status: 'confirmed' } | { status: 'disputed'; note: string | null },
-) =>
-  ctx.db.transaction(async (tx): Promise<Handover> => {
-    const { handover, heldCents } = await lockHandover(tx, id);
-    const { driverId, amountCents, status } = handover;
-    if (handover.storeId !== caller.storeId) {
-      throw new DomainError('not_found');
-    }
-    if (status === answer.status) {
-      return handover;
-    }
-    requireOpen(handover);
-    if (status === 'disputed' && amountCents > heldCents) {
-      throw new DomainError('handover_recorded_again');
-    }
-    const answered = await saveAnswer(ctx, tx, { ...handover, ...answer });
-    if (answer.status === 'confirmed') {
-      await closeProblems(ctx, tx, 'handover', id, 'The store confirmed it.');
-      await bookReceived(ctx, tx, handover, amountCents);
-    } else {
-      const notice = { userId: driverId, role: 'driver', amountCents } as const;
-      await queueNotification(ctx, tx, { ...notice, kind: 'handover_disputed' });
-      await openProblem(ctx, tx, {
-        kind: 'handover_disputed',
-        handoverId: id,
-        reporterId: caller.userId,
-        note: answer.note,
-        amountCents,
-      });
-    }
-    return answered;
-  });
+): Promise<Handover> {
+  const { handover, heldCents } = await lockHandover(tx, id);
+  const { driverId, amountCents, status } = handover;
+  if (handover.storeId !== caller.storeId) {
+    throw new DomainError('not_found');
+  }
+  if (status === answer.status) {
+    return handover;
+  }
+  requireOpen(handover);
+  if (status === 'disputed' && amountCents > heldCents) {
+    throw new DomainError('handover_recorded_again');
+  }
+  const answered = await saveAnswer(ctx, tx, { ...handover, ...answer });
+  if (answer.status === 'confirmed') {
+    await closeProblems(ctx, tx, 'handover', id, 'The store confirmed it.');
+    await bookReceived(ctx, tx, handover, amountCents);
+  } else {
+    const notice = { userId: driverId, role: 'driver', amountCents } as const;
+    await queueNotification(ctx, tx, { ...notice, kind: 'handover_disputed' });
+    await openProblem(ctx, tx, {
+      kind: 'handover_disputed',
+      handoverId: id,
+      reporterId: caller.userId,
+      note: answer.note,
+      amountCents,
+    });
+  }
+  return answered;
+}
 
 /** The operator's word on how much really reached the store. The driver still holds the rest. */
-export const settleHandover = (ctx: OperatorContext, id: string, receivedCents: number) =>
-  ctx.db.transaction(async (tx): Promise<Handover> => {
-    const { handover, heldCents } = await lockHandover(tx, id);
-    const { status, amountCents } = handover;
-    requireOpen(handover);
-    const limitCents = heldCents + (status === 'pending' ? amountCents : 0);
-    if (receivedCents > limitCents) {
-      throw new DomainError('more_than_owed', { limitCents });
-    }
-    const settled = await saveAnswer(ctx, tx, { ...handover, status: 'settled' });
-    await closeProblems(
-      ctx,
-      tx,
-      'handover',
-      id,
-      `${formatPesos(receivedCents)} reached the store.`,
-    );
-    if (receivedCents > 0) {
-      await bookReceived(ctx, tx, handover, receivedCents);
-    } else {
-      await queueNotification(ctx, tx, {
-        userId: handover.driverId,
-        role: 'driver',
-        kind: 'problem_resolved',
-      });
-    }
-    const userId = await ownerOf(tx, handover.storeId);
-    await queueNotification(ctx, tx, { userId, role: 'store', kind: 'problem_resolved' });
-    return settled;
-  });
+export async function settleHandover(
+  ctx: OperatorContext,
+  tx: Transaction,
+  id: string,
+  receivedCents: number,
+): Promise<Handover> {
+  const { handover, heldCents } = await lockHandover(tx, id);
+  const { status, amountCents } = handover;
+  requireOpen(handover);
+  const limitCents = heldCents + (status === 'pending' ? amountCents : 0);
+  if (receivedCents > limitCents) {
+    throw new DomainError('more_than_owed', { limitCents });
+  }
+  const settled = await saveAnswer(ctx, tx, { ...handover, status: 'settled' });
+  await closeProblems(ctx, tx, 'handover', id, `${formatPesos(receivedCents)} reached the store.`);
+  if (receivedCents > 0) {
+    await bookReceived(ctx, tx, handover, receivedCents);
+  } else {
+    await queueNotification(ctx, tx, {
+      userId: handover.driverId,
+      role: 'driver',
+      kind: 'problem_resolved',
+    });
+  }
+  const memberIds = await listStoreMemberIds(tx, handover.storeId);
+  const notification = { role: 'store', kind: 'problem_resolved' } as const;
+  await queueNotification(ctx, tx, ...memberIds.map(userId => ({ ...notification, userId })));
+  return settled;
+}
 
 export const listOpenHandovers = (sql: Sql) =>
   sql.rows<Omit<HandoverRow, keyof Pair>>(
@@ -189,20 +182,3 @@ export const listOpenHandovers = (sql: Sql) =>
      from (select ${HANDOVER_COLUMNS} from handovers h) named
      where status in ('pending', 'disputed') order by created_at`,
   );
-
-export const unansweredHandoversJob: Job = {
-  name: 'unanswered handovers',
-  everySeconds: 30,
-  run: ctx =>
-    ctx.db.transaction(async tx => {
-      const unanswered = await tx.rows<{ handoverId: string; amountCents: number }>(
-        `update handovers set due_at = null
-         where id = any (array(select id from handovers where due_at <= $1 for update skip locked))
-         returning id as handover_id, amount_cents`,
-        [ctx.clock.now()],
-      );
-      for (const handover of unanswered) {
-        await openProblem(ctx, tx, { kind: 'handover_unanswered', ...handover });
-      }
-    }),
-};

@@ -2,7 +2,7 @@ import type { Context } from '../core/context';
 import type { Transaction } from '../core/database';
 import { removePhotosAfterCommit } from '../stores/photoFiles';
 import { setStorePictures } from '../stores/pictures';
-import { editMenu } from './menu';
+import { beginMenuEdit } from './menu';
 
 /** The rows stay, because orders refer to them. The photos go. */
 async function archiveProducts(
@@ -22,17 +22,29 @@ async function archiveProducts(
   await removePhotosAfterCommit(ctx, tx, photoUrls);
 }
 
-export const archiveProduct = (ctx: Context, storeId: string, productId: string): Promise<void> =>
-  editMenu(ctx, storeId, tx => archiveProducts(ctx, tx, storeId, { productId }));
+export async function archiveProduct(
+  ctx: Context,
+  tx: Transaction,
+  storeId: string,
+  productId: string,
+): Promise<void> {
+  await beginMenuEdit(ctx, tx, storeId);
+  await archiveProducts(ctx, tx, storeId, { productId });
+}
 
-export const archiveSection = (ctx: Context, storeId: string, sectionId: string): Promise<void> =>
-  editMenu(ctx, storeId, async tx => {
-    await tx.run('update menu_sections set archived = true where store_id = $1 and id = $2', [
-      storeId,
-      sectionId,
-    ]);
-    await archiveProducts(ctx, tx, storeId, { sectionId });
-  });
+export async function archiveSection(
+  ctx: Context,
+  tx: Transaction,
+  storeId: string,
+  sectionId: string,
+): Promise<void> {
+  await beginMenuEdit(ctx, tx, storeId);
+  await tx.run('update menu_sections set archived = true where store_id = $1 and id = $2', [
+    storeId,
+    sectionId,
+  ]);
+  await archiveProducts(ctx, tx, storeId, { sectionId });
+}
 
 /** For an owner who deletes their data. The store's name stays, since past orders show it. */
 export async function unlistStoreOf(ctx: Context, tx: Transaction, ownerId: string): Promise<void> {

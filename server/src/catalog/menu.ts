@@ -4,6 +4,7 @@ import type { Context } from '../core/context';
 import type { Sql, Transaction } from '../core/database';
 import { requireFound } from '../core/errors';
 import { PreparedReply } from '../core/preparedReply';
+import { publishToStore, STORE_MEMBER_IDS } from '../stores/members';
 
 export const PRODUCT_COLUMNS = `id, store_id, section_id, name, description, price_cents,
   photo_url, available, position, option_groups`;
@@ -56,7 +57,8 @@ export async function serveMenu(
 ): Promise<PreparedReply<Menu>> {
   const { version } = requireFound(
     await ctx.db.row<{ version: number }>(
-      'select menu_version as version from stores where id = $1 and (approved or owner_id = $2)',
+      `select menu_version as version from stores s
+       where id = $1 and (approved or $2 = any (${STORE_MEMBER_IDS}))`,
       [storeId, readerId],
     ),
   );
@@ -65,20 +67,14 @@ export async function serveMenu(
   return shelf.forceFetch(`${storeId} ${version}`, { context: { sql: ctx.db, storeId, version } });
 }
 
-/** Edits to one menu take turns, so that limits and positions hold with several phones at work. */
-export const editMenu = <Result>(
-  ctx: Context,
-  storeId: string,
-  edit: (tx: Transaction) => Promise<Result>,
-): Promise<Result> =>
-  ctx.db.transaction(async tx => {
-    const { ownerId } = await tx.one<{ ownerId: string }>(
-      'select owner_id from stores where id = $1 for no key update',
-      [storeId],
-    );
-    tx.afterCommit(() => ctx.events.publish([ownerId], 'menu:changed', {}));
-    return edit(tx);
-  });
+/**
+ * Locks the store, so that limits and positions hold under concurrent edits, and publishes
+ * `menu:changed` after the commit. Every menu edit calls it first.
+ */
+export async function beginMenuEdit(ctx: Context, tx: Transaction, storeId: string): Promise<void> {
+  await tx.one('select from stores where id = $1 for no key update', [storeId]);
+  await publishToStore(ctx, tx, storeId, 'menu:changed');
+}
 
 export const idsWithOneMoved = (rows: { id: string }[], movedId: string, position: number) =>
   rows

@@ -11,6 +11,7 @@ import {
 import type { Context } from '../core/context';
 import { requireFound } from '../core/errors';
 import { listedStores } from '../stores/listed';
+import { STORE_MEMBER_IDS } from '../stores/members';
 import { STORE_COLUMNS, storesNow, type StoreRow } from '../stores/read';
 
 const USUAL_PREP_MINUTES: Record<StoreCategory, number> = {
@@ -94,7 +95,8 @@ export async function readStore(
 ): Promise<StoreDetail> {
   const row = requireFound(
     await ctx.db.row<StoreRow>(
-      `select ${STORE_COLUMNS} from stores where id = $1 and (approved or owner_id = $2)`,
+      `select ${STORE_COLUMNS} from stores s
+       where id = $1 and (approved or $2 = any (${STORE_MEMBER_IDS}))`,
       [storeId, readerId],
     ),
   );

@@ -3,7 +3,7 @@ import { limits, withOptionIds, type ParsedRequestOf, type Product } from '@huac
 import type { Context } from '../core/context';
 import type { Transaction } from '../core/database';
 import { DomainError, requireFound } from '../core/errors';
-import { editMenu, idsWithOneMoved, PRODUCT_COLUMNS } from './menu';
+import { beginMenuEdit, idsWithOneMoved, PRODUCT_COLUMNS } from './menu';
 import { checkSection } from './sections';
 
 export type NewProduct = ParsedRequestOf<'addProduct'>['body'];
@@ -86,51 +86,53 @@ export const appendProducts = (
     ],
   );
 
-export const addProduct = (
+export async function addProduct(
   ctx: Context,
+  tx: Transaction,
   storeId: string,
   { id = randomUUID(), position, ...form }: NewProduct,
-): Promise<Product> =>
-  editMenu(ctx, storeId, async tx => {
-    await checkSection(tx, storeId, form.sectionId);
-    if (await appendProducts(tx, storeId, [{ ...form, id }])) {
-      const { count } = await tx.one<{ count: number }>(
-        'select count(*) from products where store_id = $1 and not archived',
-        [storeId],
-      );
-      checkProductCount(count);
-      await moveProduct(tx, { id, storeId, sectionId: form.sectionId }, position);
-    }
-    return readProduct(tx, storeId, id);
-  });
+): Promise<Product> {
+  await beginMenuEdit(ctx, tx, storeId);
+  await checkSection(tx, storeId, form.sectionId);
+  if (await appendProducts(tx, storeId, [{ ...form, id }])) {
+    const { count } = await tx.one<{ count: number }>(
+      'select count(*) from products where store_id = $1 and not archived',
+      [storeId],
+    );
+    checkProductCount(count);
+    await moveProduct(tx, { id, storeId, sectionId: form.sectionId }, position);
+  }
+  return readProduct(tx, storeId, id);
+}
 
-export const updateProduct = (
+export async function updateProduct(
   ctx: Context,
+  tx: Transaction,
   storeId: string,
   id: string,
   { position, ...changes }: ParsedRequestOf<'updateProduct'>['body'],
-): Promise<Product> =>
-  editMenu(ctx, storeId, async tx => {
-    const before = await productOnMenu(tx, storeId, id);
-    const after = { ...before, ...changes };
-    const changesSection = after.sectionId !== before.sectionId;
-    if (changesSection) {
-      await checkSection(tx, storeId, after.sectionId);
-    }
-    await tx.run(
-      `update products set (section_id, name, description, price_cents, available, option_groups)
-         = ($2, $3, $4, $5, $6, $7)
-       where id = $1`,
-      [
-        id,
-        after.sectionId,
-        after.name,
-        after.description,
-        after.priceCents,
-        after.available,
-        JSON.stringify(withOptionIds(after.optionGroups, randomUUID)),
-      ],
-    );
-    await moveProduct(tx, after, position ?? (changesSection ? Infinity : undefined));
-    return readProduct(tx, storeId, id);
-  });
+): Promise<Product> {
+  await beginMenuEdit(ctx, tx, storeId);
+  const before = await productOnMenu(tx, storeId, id);
+  const after = { ...before, ...changes };
+  const changesSection = after.sectionId !== before.sectionId;
+  if (changesSection) {
+    await checkSection(tx, storeId, after.sectionId);
+  }
+  await tx.run(
+    `update products set (section_id, name, description, price_cents, available, option_groups)
+       = ($2, $3, $4, $5, $6, $7)
+     where id = $1`,
+    [
+      id,
+      after.sectionId,
+      after.name,
+      after.description,
+      after.priceCents,
+      after.available,
+      JSON.stringify(withOptionIds(after.optionGroups, randomUUID)),
+    ],
+  );
+  await moveProduct(tx, after, position ?? (changesSection ? Infinity : undefined));
+  return readProduct(tx, storeId, id);
+}

@@ -3,7 +3,7 @@ import { limits, type ParsedRequestOf, type SectionHeading } from '@huacal/contr
 import type { Context } from '../core/context';
 import type { Transaction } from '../core/database';
 import { DomainError, requireFound } from '../core/errors';
-import { editMenu, idsWithOneMoved } from './menu';
+import { beginMenuEdit, idsWithOneMoved } from './menu';
 
 const readHeading = (tx: Transaction, storeId: string, id: string) =>
   tx
@@ -61,28 +61,30 @@ export const appendSections = (
     [storeId, sections.map(({ id }) => id), sections.map(({ name }) => name)],
   );
 
-export const addSection = (
+export async function addSection(
   ctx: Context,
+  tx: Transaction,
   storeId: string,
   { id = randomUUID(), name, position }: ParsedRequestOf<'addSection'>['body'],
-): Promise<SectionHeading> =>
-  editMenu(ctx, storeId, async tx => {
-    if (await appendSections(tx, storeId, [{ id, name }])) {
-      checkSectionCount((await sectionsInOrder(tx, storeId)).length);
-      await moveSection(tx, storeId, id, position);
-    }
-    return readHeading(tx, storeId, id);
-  });
+): Promise<SectionHeading> {
+  await beginMenuEdit(ctx, tx, storeId);
+  if (await appendSections(tx, storeId, [{ id, name }])) {
+    checkSectionCount((await sectionsInOrder(tx, storeId)).length);
+    await moveSection(tx, storeId, id, position);
+  }
+  return readHeading(tx, storeId, id);
+}
 
-export const updateSection = (
+export async function updateSection(
   ctx: Context,
+  tx: Transaction,
   storeId: string,
   id: string,
   { name, position }: ParsedRequestOf<'updateSection'>['body'],
-): Promise<SectionHeading> =>
-  editMenu(ctx, storeId, async tx => {
-    await checkSection(tx, storeId, id);
-    await tx.run('update menu_sections set name = $2 where id = $1 and name <> $2', [id, name]);
-    await moveSection(tx, storeId, id, position);
-    return readHeading(tx, storeId, id);
-  });
+): Promise<SectionHeading> {
+  await beginMenuEdit(ctx, tx, storeId);
+  await checkSection(tx, storeId, id);
+  await tx.run('update menu_sections set name = $2 where id = $1 and name <> $2', [id, name]);
+  await moveSection(tx, storeId, id, position);
+  return readHeading(tx, storeId, id);
+}

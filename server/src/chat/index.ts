@@ -1,3 +1,4 @@
+import { inTransaction } from '../core/inTransaction';
 import type { Module } from '../core/module';
 import { sendMessage } from './send';
 import { readThread } from './thread';
@@ -8,7 +9,9 @@ export const chat = {
     listMessages: async ({ db }, { caller, params }) => ({
       items: await readThread(db, caller, params.id),
     }),
-    sendMessage: (ctx, { caller, params, body }) => sendMessage(ctx, caller, params.id, body),
+    sendMessage: inTransaction((ctx, tx, { caller, params, body }) =>
+      sendMessage(ctx, tx, caller, params.id, body),
+    ),
     markMessagesRead: ({ db }, { caller, params, body }) =>
       markRead(db, caller, params.id, body.position),
     listUnreadCounts: async ({ db }, { caller }) => ({ items: await unreadCounts(db, caller) }),

@@ -2,13 +2,14 @@ import type { Message, Role } from '@huacal/contract';
 import type { Sql } from '../core/database';
 import { requireFound } from '../core/errors';
 import type { Caller } from '../core/module';
+import { STORE_MEMBER_IDS } from '../stores/members';
 
 interface OrderPeople {
   id: string;
   code: string;
   isClosed: boolean;
   customerId: string;
-  ownerId: string;
+  storeMemberIds: string[];
   driverId: string | null;
 }
 
@@ -19,17 +20,18 @@ interface Member {
 
 /** Only those on the order now may enter, so a released driver is told that there is no such thread. */
 export async function enterThread(sql: Sql, orderId: string, userId: string) {
-  const { customerId, ownerId, driverId, ...order } = requireFound(
+  const { customerId, storeMemberIds, driverId, ...order } = requireFound(
     await sql.row<OrderPeople>(
-      `select o.id, o.code, o.closed_at is not null as is_closed, o.customer_id, s.owner_id, o.driver_id
+      `select o.id, o.code, o.closed_at is not null as is_closed, o.customer_id, o.driver_id,
+         ${STORE_MEMBER_IDS} as store_member_ids
        from orders o join stores s on s.id = o.store_id where o.id = $1`,
       [orderId],
     ),
   );
   const members: Member[] = [{ userId: customerId, role: 'customer' }];
-  // An owner who orders from their own store is in the thread once.
-  if (ownerId !== customerId) {
-    members.push({ userId: ownerId, role: 'store' });
+  // A member who orders from their own store is in the thread once.
+  for (const memberId of storeMemberIds.filter(id => id !== customerId)) {
+    members.push({ userId: memberId, role: 'store' });
   }
   if (driverId) {
     members.push({ userId: driverId, role: 'driver' });

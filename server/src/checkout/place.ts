@@ -11,9 +11,9 @@ import type { Context } from '../core/context';
 import type { Sql } from '../core/database';
 import { DomainError } from '../core/errors';
 import type { Caller } from '../core/module';
-import { queueNotification } from '../notifications/outbox';
 import { publishOrder } from '../orders/publish';
 import { readOrder, toOrderResponse } from '../orders/read';
+import { notify } from '../orders/transaction';
 import { abandonHold, attachHold, holdOnCard } from '../payments/holds';
 import { lockUser } from '../users/lockUser';
 import { insertOrder } from './insertOrder';
@@ -104,12 +104,7 @@ export async function placeOrder(ctx: Context, attempt: Attempt): Promise<Order>
         isInserted = true;
         publishOrder(ctx, order);
       });
-      await queueNotification(ctx, tx, {
-        userId: checkoutData.ownerId,
-        role: 'store',
-        kind: 'order_placed',
-        order: { id, code: order.code },
-      });
+      await notify({ ctx, tx, order }, 'order_placed', ['store']);
       return order;
     });
     return toOrderResponse(placed, userId);

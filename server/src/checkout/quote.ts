@@ -21,7 +21,6 @@ type Cart = ParsedRequestOf<'quoteOrder'>['body'];
 
 /** All that a cart is checked against. The point is the store's. */
 export interface CheckoutData extends Schedule, Point {
-  ownerId: string;
   approved: boolean;
   deliveryFeeCents: number;
   minOrderCents: number;
@@ -35,7 +34,7 @@ export interface CheckoutData extends Schedule, Point {
 
 // The subquery hides the length of $4 from the planner, which would otherwise replan every call.
 const CHECKOUT_DATA = `
-  select owner_id, approved, lat, lng, hours, is_open, paused_until, delivery_fee_cents,
+  select approved, lat, lng, hours, is_open, paused_until, delivery_fee_cents,
     min_order_cents, accepts_card,
     (select json_build_object(
        'label', label, 'text', text, 'reference', reference, 'lat', a.lat, 'lng', a.lng

@@ -1,29 +1,34 @@
 import type { Driver, ParsedRequestOf, Vehicle } from '@huacal/contract';
 import type { Context } from '../core/context';
+import type { Transaction } from '../core/database';
 import { DomainError } from '../core/errors';
 import { lockUser } from '../users/lockUser';
 import { readDriver } from './record';
 
-export const applyAsDriver = (ctx: Context, userId: string, vehicle: Vehicle): Promise<Driver> =>
-  ctx.db.transaction(async tx => {
-    await lockUser(tx, userId);
-    const mayDrive = await tx.run(
-      `update users set roles = array_append(array_remove(roles, 'driver'), 'driver')
-       where id = $1 and not 'store' = any (roles)`,
-      [userId],
-    );
-    if (!mayDrive) {
-      throw new DomainError('owner_cannot_drive');
-    }
-    await tx.run(
-      `insert into drivers (user_id, vehicle, created_at) values ($1, $2, $3)
-       on conflict (user_id) do update set vehicle = $2, approval = 'pending', approval_reason = null
-         where drivers.approval in ('pending', 'refused')`,
-      [userId, vehicle, ctx.clock.now()],
-    );
-    tx.afterCommit(() => ctx.events.publish([userId], 'account:changed', {}));
-    return readDriver(tx, userId);
-  });
+export async function applyAsDriver(
+  ctx: Context,
+  tx: Transaction,
+  userId: string,
+  vehicle: Vehicle,
+): Promise<Driver> {
+  await lockUser(tx, userId);
+  const mayDrive = await tx.run(
+    `update users set roles = array_append(array_remove(roles, 'driver'), 'driver')
+     where id = $1 and not 'store' = any (roles)`,
+    [userId],
+  );
+  if (!mayDrive) {
+    throw new DomainError('owner_cannot_drive');
+  }
+  await tx.run(
+    `insert into drivers (user_id, vehicle, created_at) values ($1, $2, $3)
+     on conflict (user_id) do update set vehicle = $2, approval = 'pending', approval_reason = null
+       where drivers.approval in ('pending', 'refused')`,
+    [userId, vehicle, ctx.clock.now()],
+  );
+  tx.afterCommit(() => ctx.events.publish([userId], 'account:changed', {}));
+  return readDriver(tx, userId);
+}
 
 export async function updateDriver(
   ctx: Context,

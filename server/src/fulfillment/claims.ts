@@ -1,10 +1,11 @@
 import type { Driver, Order } from '@huacal/contract';
 import type { Context, OperatorContext } from '../core/context';
+import type { Transaction } from '../core/database';
 import { DomainError } from '../core/errors';
+import { requireAssignable } from '../dispatch/eligibility';
 import { estimateArrival, estimateEtaWithoutDriver } from '../dispatch/eta';
 import { requireOffered } from '../dispatch/offers';
 import { readDriver } from '../drivers/record';
-import type { LockedOrder } from '../orders/lock';
 import { toOrderResponse } from '../orders/read';
 import {
   changeOrderFor,
@@ -15,28 +16,19 @@ import {
 } from '../orders/transaction';
 import { applyTransition, requireTransition } from './transitions';
 
-/** The caller must have locked the account of `driver`, or `isBusy` could be stale. */
-function requireAssignable(order: LockedOrder, driver: Driver): void {
-  if (!driver.approved) {
-    throw new DomainError('driver_not_approved');
-  }
-  if (driver.userId === order.customerId) {
-    throw new DomainError('own_order');
-  }
-  if (driver.isBusy) {
-    throw new DomainError('driver_busy');
-  }
-}
-
-export async function claimOrder(ctx: Context, command: OrderCommand): Promise<Order> {
-  const order = await changeOrderFor(ctx, command, async orderTx => {
+export async function claimOrder(
+  ctx: Context,
+  tx: Transaction,
+  command: OrderCommand,
+): Promise<Order> {
+  const order = await changeOrderFor(ctx, tx, command, async orderTx => {
     if (isRepeat(orderTx, orderTx.order.driverId === command.userId)) {
       return;
     }
-    const driver = await readDriver(orderTx.tx, command.userId);
-    requireAssignable(orderTx.order, driver);
+    const driver = await readDriver(tx, command.userId);
+    requireAssignable(orderTx.ctx, driver, orderTx.order);
     requireTransition(orderTx.order, 'driver', 'claim');
-    await requireOffered(ctx, orderTx.tx, orderTx.order, driver);
+    await requireOffered(ctx, tx, orderTx.order, driver);
     await applyTransition(orderTx, 'driver', 'claim', {
       driver_id: driver.userId,
       claimed_at: ctx.clock.now(),
@@ -53,7 +45,7 @@ export async function assignDriver(
   driver: Driver,
 ): Promise<void> {
   const now = orderTx.ctx.clock.now();
-  requireAssignable(orderTx.order, driver);
+  requireAssignable(orderTx.ctx, driver, orderTx.order);
   const reassigned = await applyTransition(orderTx, 'admin', 'reassign', {
     driver_id: driver.userId,
     claimed_at: now,
@@ -78,12 +70,16 @@ export async function unassignDriver(
   await notify(orderTx, 'driver_released', actor === 'driver' ? ['customer', 'store'] : undefined);
 }
 
-export async function releaseOrder(ctx: Context, command: OrderCommand): Promise<void> {
-  await changeOrderFor(ctx, command, async orderTx => {
+export async function releaseOrder(
+  ctx: Context,
+  tx: Transaction,
+  command: OrderCommand,
+): Promise<void> {
+  await changeOrderFor(ctx, tx, command, async orderTx => {
     if (orderTx.order.driverId === command.userId) {
       return unassignDriver(orderTx, 'driver');
     }
-    const hadItBefore = await orderTx.tx.run(
+    const hadItBefore = await tx.run(
       'select from order_history where order_id = $1 and driver_id = $2',
       [command.orderId, command.userId],
     );

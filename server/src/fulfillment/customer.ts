@@ -1,11 +1,12 @@
 import type { ParsedRequestOf } from '@huacal/contract';
 import type { Context } from '../core/context';
+import type { Transaction } from '../core/database';
 import { DomainError } from '../core/errors';
 import { changeOrderAs, notify, type OrderCommand } from '../orders/transaction';
 import { applyTransition } from './transitions';
 
-export const cancelOrder = (ctx: Context, command: OrderCommand) =>
-  changeOrderAs(ctx, 'customer', command, async orderTx => {
+export const cancelOrder = (ctx: Context, tx: Transaction, command: OrderCommand) =>
+  changeOrderAs(ctx, tx, 'customer', command, async orderTx => {
     if (orderTx.order.status !== 'cancelled') {
       await applyTransition(orderTx, 'customer', 'cancel', { cancel_cause: 'customer' });
       await notify(orderTx, 'order_cancelled', ['store']);
@@ -14,9 +15,14 @@ export const cancelOrder = (ctx: Context, command: OrderCommand) =>
 
 type Rating = ParsedRequestOf<'rateOrder'>['body'];
 
-export const rateOrder = (ctx: Context, command: OrderCommand, { stars, comment = null }: Rating) =>
-  changeOrderAs(ctx, 'customer', command, async orderTx => {
-    const { tx, order } = orderTx;
+export const rateOrder = (
+  ctx: Context,
+  tx: Transaction,
+  command: OrderCommand,
+  { stars, comment = null }: Rating,
+) =>
+  changeOrderAs(ctx, tx, 'customer', command, async orderTx => {
+    const { order } = orderTx;
     const given = await tx.row<Rating>('select stars, comment from ratings where order_id = $1', [
       order.id,
     ]);

@@ -5,6 +5,7 @@ import type { Job } from '../core/module';
 import type { Rules } from '../core/rules';
 import { minutesAfter } from '../core/time';
 import { queueNotification } from '../notifications/outbox';
+import { IS_BEFORE_PICKUP } from '../orders/read';
 import { changeOrderWhere, notify, type OrderTransaction } from '../orders/transaction';
 import { openProblem, type ProblemKind } from '../problems/open';
 import { unassignDriver } from './claims';
@@ -20,12 +21,13 @@ async function timeOut(orderTx: OrderTransaction) {
     [order.storeId, ctx.rules.timeoutsToClose],
   );
   if (store && !store.isOpen) {
-    await queueNotification(ctx, tx, {
-      userId: order.ownerId,
-      role: 'store',
-      kind: 'store_closed',
-    });
-    tx.afterCommit(() => ctx.events.publish([order.ownerId], 'store:changed', {}));
+    const notification = { role: 'store', kind: 'store_closed' } as const;
+    await queueNotification(
+      ctx,
+      tx,
+      ...order.storeMemberIds.map(userId => ({ ...notification, userId })),
+    );
+    tx.afterCommit(() => ctx.events.publish(order.storeMemberIds, 'store:changed', {}));
   }
 }
 
@@ -52,7 +54,7 @@ const deadlines: Deadline[] = [
   },
   {
     name: 'silent drivers',
-    isDue: `o.status in ('accepted', 'preparing', 'ready') and o.claimed_at <= $1
+    isDue: `${IS_BEFORE_PICKUP} and o.claimed_at <= $1
       and not exists (select from drivers where user_id = o.driver_id and last_seen_at > $1)`,
     minutes: rules => rules.silentDriverMinutes,
     enforce: orderTx => unassignDriver(orderTx, 'admin', 'silent_driver'),

@@ -1,13 +1,14 @@
 import { cashFaultOf, type ParsedRequestOf } from '@huacal/contract';
 import type { Context } from '../core/context';
+import type { Transaction } from '../core/database';
 import { DomainError } from '../core/errors';
 import { estimateArrival } from '../dispatch/eta';
 import { changeOrderAs, isRepeat, notify, type OrderCommand } from '../orders/transaction';
 import { openProblem } from '../problems/open';
 import { applyTransition, requireTransition } from './transitions';
 
-export const pickUpOrder = (ctx: Context, command: OrderCommand) =>
-  changeOrderAs(ctx, 'driver', command, async orderTx => {
+export const pickUpOrder = (ctx: Context, tx: Transaction, command: OrderCommand) =>
+  changeOrderAs(ctx, tx, 'driver', command, async orderTx => {
     if (!isRepeat(orderTx, orderTx.order.pickedUpAt)) {
       requireTransition(orderTx.order, 'driver', 'pickup');
       const etaAt = await estimateArrival(orderTx, { status: 'picked_up' });
@@ -18,9 +19,14 @@ export const pickUpOrder = (ctx: Context, command: OrderCommand) =>
 
 type Handoff = ParsedRequestOf<'deliverOrder'>['body'];
 
-export const deliverOrder = (ctx: Context, command: OrderCommand, handoff: Handoff) =>
-  changeOrderAs(ctx, 'driver', command, async orderTx => {
-    const { tx, order } = orderTx;
+export const deliverOrder = (
+  ctx: Context,
+  tx: Transaction,
+  command: OrderCommand,
+  handoff: Handoff,
+) =>
+  changeOrderAs(ctx, tx, 'driver', command, async orderTx => {
+    const { order } = orderTx;
     if (order.status === 'delivered') {
       return;
     }

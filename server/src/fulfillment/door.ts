@@ -13,9 +13,9 @@ import {
 } from '../orders/transaction';
 import { applyTransition, requireTransition } from './transitions';
 
-export const reportNobodyAtDoor = (ctx: Context, command: OrderCommand) =>
-  changeOrderAs(ctx, 'driver', command, async orderTx => {
-    const { tx, order } = orderTx;
+export const reportNobodyAtDoor = (ctx: Context, tx: Transaction, command: OrderCommand) =>
+  changeOrderAs(ctx, tx, 'driver', command, async orderTx => {
+    const { order } = orderTx;
     if (order.doorDeadlineAt) {
       return;
     }
@@ -38,8 +38,8 @@ async function clearDoorDeadline(orderTx: OrderTransaction) {
   }
 }
 
-export const answerDoor = (ctx: Context, command: OrderCommand) =>
-  changeOrderAs(ctx, 'customer', command, orderTx => {
+export const answerDoor = (ctx: Context, tx: Transaction, command: OrderCommand) =>
+  changeOrderAs(ctx, tx, 'customer', command, orderTx => {
     requireTransition(orderTx.order, 'customer', 'answerDoor');
     return clearDoorDeadline(orderTx);
   });

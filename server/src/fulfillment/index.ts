@@ -1,3 +1,4 @@
+import { inTransaction } from '../core/inTransaction';
 import type { Module } from '../core/module';
 import { toOrderCommand } from '../orders/transaction';
 import { claimOrder, releaseOrder } from './claims';
@@ -9,20 +10,32 @@ import { acceptOrder, extendOrder, readyOrder, rejectOrder } from './store';
 
 export const fulfillment = {
   handlers: {
-    acceptOrder: (ctx, call) => acceptOrder(ctx, toOrderCommand(call), call.body.prepMinutes),
-    rejectOrder: (ctx, call) => rejectOrder(ctx, toOrderCommand(call), call.body.reason),
-    extendOrder: (ctx, call) => extendOrder(ctx, toOrderCommand(call), call.body.fromPrepMinutes),
-    readyOrder: (ctx, call) => readyOrder(ctx, toOrderCommand(call)),
+    acceptOrder: inTransaction((ctx, tx, call) =>
+      acceptOrder(ctx, tx, toOrderCommand(call), call.body.prepMinutes),
+    ),
+    rejectOrder: inTransaction((ctx, tx, call) =>
+      rejectOrder(ctx, tx, toOrderCommand(call), call.body.reason),
+    ),
+    extendOrder: inTransaction((ctx, tx, call) =>
+      extendOrder(ctx, tx, toOrderCommand(call), call.body.fromPrepMinutes),
+    ),
+    readyOrder: inTransaction((ctx, tx, call) => readyOrder(ctx, tx, toOrderCommand(call))),
 
-    claimOrder: (ctx, call) => claimOrder(ctx, toOrderCommand(call)),
-    releaseOrder: (ctx, call) => releaseOrder(ctx, toOrderCommand(call)),
-    pickUpOrder: (ctx, call) => pickUpOrder(ctx, toOrderCommand(call)),
-    deliverOrder: (ctx, call) => deliverOrder(ctx, toOrderCommand(call), call.body),
-    reportNobodyAtDoor: (ctx, call) => reportNobodyAtDoor(ctx, toOrderCommand(call)),
+    claimOrder: inTransaction((ctx, tx, call) => claimOrder(ctx, tx, toOrderCommand(call))),
+    releaseOrder: inTransaction((ctx, tx, call) => releaseOrder(ctx, tx, toOrderCommand(call))),
+    pickUpOrder: inTransaction((ctx, tx, call) => pickUpOrder(ctx, tx, toOrderCommand(call))),
+    deliverOrder: inTransaction((ctx, tx, call) =>
+      deliverOrder(ctx, tx, toOrderCommand(call), call.body),
+    ),
+    reportNobodyAtDoor: inTransaction((ctx, tx, call) =>
+      reportNobodyAtDoor(ctx, tx, toOrderCommand(call)),
+    ),
 
-    answerDoor: (ctx, call) => answerDoor(ctx, toOrderCommand(call)),
-    cancelOrder: (ctx, call) => cancelOrder(ctx, toOrderCommand(call)),
-    rateOrder: (ctx, call) => rateOrder(ctx, toOrderCommand(call), call.body),
+    answerDoor: inTransaction((ctx, tx, call) => answerDoor(ctx, tx, toOrderCommand(call))),
+    cancelOrder: inTransaction((ctx, tx, call) => cancelOrder(ctx, tx, toOrderCommand(call))),
+    rateOrder: inTransaction((ctx, tx, call) =>
+      rateOrder(ctx, tx, toOrderCommand(call), call.body),
+    ),
   },
   jobs: deadlineJobs,
 } satisfies Module;

@@ -1,4 +1,4 @@
-import type { OrderActor, OrderMove, OrderStatus } from '@huacal/contract';
+import type { OrderActor, OrderTransition, OrderStatus } from '@huacal/contract';
 import type { OperatorContext } from '../core/context';
 import type { Sql, Transaction } from '../core/database';
 import { lockDriver } from '../drivers/record';
@@ -41,7 +41,7 @@ export async function reassignOrder(
 
 interface HistoryEntry {
   at: Date;
-  move: OrderMove | 'place';
+  move: OrderTransition | 'place';
   status: OrderStatus | null;
   actor: OrderActor;
   driverId: string | null;

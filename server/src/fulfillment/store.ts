@@ -1,5 +1,6 @@
 import { limits } from '@huacal/contract';
 import type { Context } from '../core/context';
+import type { Transaction } from '../core/database';
 import { DomainError } from '../core/errors';
 import { minutesAfter } from '../core/time';
 import { estimateArrival, estimateEta } from '../dispatch/eta';
@@ -21,8 +22,13 @@ const endRunOfTimeouts = ({ tx, order }: OrderTransaction) =>
     [order.storeId],
   );
 
-export const acceptOrder = (ctx: Context, command: OrderCommand, prepMinutes: number) =>
-  changeOrderAs(ctx, 'store', command, async orderTx => {
+export const acceptOrder = (
+  ctx: Context,
+  tx: Transaction,
+  command: OrderCommand,
+  prepMinutes: number,
+) =>
+  changeOrderAs(ctx, tx, 'store', command, async orderTx => {
     const { order } = orderTx;
     if (isRepeat(orderTx, order.acceptedAt)) {
       return;
@@ -45,8 +51,8 @@ export const acceptOrder = (ctx: Context, command: OrderCommand, prepMinutes: nu
     await notify(orderTx, 'order_accepted', ['customer'], prepMinutes);
   });
 
-export const rejectOrder = (ctx: Context, command: OrderCommand, reason: string) =>
-  changeOrderAs(ctx, 'store', command, async orderTx => {
+export const rejectOrder = (ctx: Context, tx: Transaction, command: OrderCommand, reason: string) =>
+  changeOrderAs(ctx, tx, 'store', command, async orderTx => {
     if (orderTx.order.status !== 'rejected') {
       await applyTransition(orderTx, 'store', 'reject', { reject_reason: reason });
       await endRunOfTimeouts(orderTx);
@@ -54,8 +60,13 @@ export const rejectOrder = (ctx: Context, command: OrderCommand, reason: string)
     }
   });
 
-export const extendOrder = (ctx: Context, command: OrderCommand, fromPrepMinutes?: number) =>
-  changeOrderAs(ctx, 'store', command, async orderTx => {
+export const extendOrder = (
+  ctx: Context,
+  tx: Transaction,
+  command: OrderCommand,
+  fromPrepMinutes?: number,
+) =>
+  changeOrderAs(ctx, tx, 'store', command, async orderTx => {
     const prepMinutes = orderTx.order.prepMinutes ?? 0;
     if (isRepeat(orderTx, prepMinutes > (fromPrepMinutes ?? prepMinutes))) {
       return;
@@ -76,8 +87,8 @@ export const extendOrder = (ctx: Context, command: OrderCommand, fromPrepMinutes
     await notify(orderTx, 'order_delayed', ['customer', 'driver'], extraPrepMinutes);
   });
 
-export const readyOrder = (ctx: Context, command: OrderCommand) =>
-  changeOrderAs(ctx, 'store', command, async orderTx => {
+export const readyOrder = (ctx: Context, tx: Transaction, command: OrderCommand) =>
+  changeOrderAs(ctx, tx, 'store', command, async orderTx => {
     if (!isRepeat(orderTx, orderTx.order.readyAt)) {
       requireTransition(orderTx.order, 'store', 'ready');
       await applyTransition(orderTx, 'store', 'ready', {

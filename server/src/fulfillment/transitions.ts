@@ -1,10 +1,10 @@
 import {
-  canMove,
+  canTransition,
   isOpenOrder,
-  orderMoves,
+  orderTransitions,
   type CancelCause,
   type OrderActor,
-  type OrderMove,
+  type OrderTransition,
   type OrderStatus,
 } from '@huacal/contract';
 import type { OperatorContext } from '../core/context';
@@ -14,7 +14,8 @@ import type { LockedOrder } from '../orders/lock';
 import type { OrderTransaction } from '../orders/transaction';
 import { settleOrder } from '../payments/settle';
 
-interface Columns {
+/** The columns that a transition may set. Its status and timestamps come from the contract. */
+interface TransitionColumns {
   driver_id?: string | null;
   claimed_at?: Date | null;
   ride_seconds?: number;
@@ -29,65 +30,65 @@ interface Columns {
   cancel_reason?: string;
 }
 
-const MOVABLE = `
-  status, driver_id, claimed_at, ride_seconds, prep_minutes, promised_at, eta_at, eta_at_pickup,
-  door_deadline_at, cash_collected_cents, reject_reason, cancel_cause, cancel_reason, accepted_at,
-  preparing_at, ready_at, picked_up_at, delivered_at, rejected_at, cancelled_at, closed_at`;
-
-function whyNot(order: LockedOrder, move: OrderMove): DomainError {
+function createTransitionError(order: LockedOrder, transition: OrderTransition): DomainError {
   if (order.status === 'cancelled') {
     return new DomainError('order_cancelled');
   }
-  if (move === 'claim' && order.driverId) {
+  if (transition === 'claim' && order.driverId) {
     return new DomainError('order_taken');
   }
-  if (move === 'cancel' && order.acceptedAt) {
+  if (transition === 'cancel' && order.acceptedAt) {
     return new DomainError('too_late_to_cancel');
   }
-  if (move === 'pickup' && !order.readyAt) {
+  if (transition === 'pickup' && !order.readyAt) {
     return new DomainError('not_ready_yet');
   }
   return new DomainError('order_moved_on', { status: order.status });
 }
 
-export function requireTransition(order: LockedOrder, actor: OrderActor, move: OrderMove): void {
-  if (!canMove(order, actor, move)) {
-    throw whyNot(order, move);
+export function requireTransition(
+  order: LockedOrder,
+  actor: OrderActor,
+  transition: OrderTransition,
+): void {
+  if (!canTransition(order, actor, transition)) {
+    throw createTransitionError(order, transition);
   }
 }
 
-const isOnOffer = (order: LockedOrder) => canMove(order, 'driver', 'claim');
+const isOnOffer = (order: LockedOrder) => canTransition(order, 'driver', 'claim');
 
 /**
- * The only writer of an order's status and driver. It records the move, settles the money of an
+ * The only writer of an order's status and driver. It records the transition, settles the money of an
  * order that closes, and tells drivers when their offers change. The caller publishes the order.
  */
 export async function applyTransition(
   { ctx, tx, order }: OrderTransaction<OperatorContext>,
   actor: OrderActor,
-  move: OrderMove,
-  { note, ...columns }: Columns & { note?: string } = {},
+  transition: OrderTransition,
+  { note, ...columns }: TransitionColumns & { note?: string } = {},
 ): Promise<LockedOrder> {
-  requireTransition(order, actor, move);
+  requireTransition(order, actor, transition);
   const now = ctx.clock.now();
-  const statuses: readonly OrderStatus[] = orderMoves[move].to;
-  const moved = {
+  const statuses: readonly OrderStatus[] = orderTransitions[transition].to;
+  const updated = {
     ...order,
     status: statuses.at(-1) ?? order.status,
     driverId: columns.driver_id === undefined ? order.driverId : columns.driver_id,
   };
-  const closes = isOpenOrder(order) && !isOpenOrder(moved);
+  const closes = isOpenOrder(order) && !isOpenOrder(updated);
   const change = {
     ...columns,
     ...Object.fromEntries(statuses.map(status => [`${status}_at`, now])),
     ...(closes && { closed_at: now, door_deadline_at: null }),
-    status: moved.status,
+    status: updated.status,
   };
+  const columnNames = Object.keys(change).join();
 
   const { version } = await tx.one<{ version: number }>(
     `with moved as (
        update orders o set version = version + 1,
-         (${MOVABLE}) = (select ${MOVABLE} from jsonb_populate_record(o, $4))
+         (${columnNames}) = (select ${columnNames} from jsonb_populate_record(o, $4))
        where id = $1 and status = $2 and driver_id is not distinct from $3
        returning id, version, driver_id
      ), recorded as (
@@ -97,20 +98,20 @@ export async function applyTransition(
        order by place
      )
      select version from moved`,
-    [order.id, order.status, order.driverId, change, now, move, actor, note, statuses],
+    [order.id, order.status, order.driverId, change, now, transition, actor, note, statuses],
   );
 
   if (closes) {
     await settleOrder(ctx, tx, order.id);
   }
   const { driverId: formerDriverId } = order;
-  if (formerDriverId && formerDriverId !== moved.driverId) {
+  if (formerDriverId && formerDriverId !== updated.driverId) {
     tx.afterCommit(() =>
       ctx.events.publish([formerDriverId], 'order:gone', { orderId: order.id, version }),
     );
   }
-  if (isOnOffer(order) || isOnOffer(moved)) {
+  if (isOnOffer(order) || isOnOffer(updated)) {
     await publishOffer(ctx, tx, order, { isNew: !isOnOffer(order) });
   }
-  return moved;
+  return updated;
 }

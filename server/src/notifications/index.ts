@@ -1,13 +1,17 @@
+import { inTransaction } from '../core/inTransaction';
 import type { Module } from '../core/module';
 import { fallBackToTexts } from './fallback';
 import { pruneNotices } from './forget';
 import { acknowledgeNotices, missedNotices } from './inbox';
-import { sendPushes, setPushToken } from './pushes';
+import { setPushToken } from './pushTokens';
+import { sendPushes } from './pushes';
 import { sendTexts } from './texts';
 
 export const notifications = {
   handlers: {
-    setPushToken: (ctx, { caller, body }) => setPushToken(ctx, caller.signInId, body.token),
+    setPushToken: inTransaction((_ctx, tx, { caller, body }) =>
+      setPushToken(tx, caller.signInId, body.token),
+    ),
     listMissedNotices: async (ctx, { caller }) => ({ items: await missedNotices(ctx, caller) }),
     acknowledgeNotices: (ctx, { caller, body }) => acknowledgeNotices(ctx, caller, body.ids),
   },

@@ -1,6 +1,6 @@
 import type { Command } from 'commander';
 import type { Environment, OperatorContext } from '../core/context';
-import { openDatabase } from '../core/database';
+import { openDatabase, type Transaction } from '../core/database';
 import { createEventPublisher, type EventCommand } from '../core/events';
 import { createLog } from '../core/log';
 import { relayToServers } from '../core/operatorEvents';
@@ -57,19 +57,19 @@ export function createCommandActions(loadEnvironment: LoadEnvironment, streams: 
       function (this: Command, ...args: Args) {
         return withContext(async ctx => print(ctx, this, await work(ctx, ...args)));
       },
-    /** Changes something, is runWithAudit, and prints what it returns. */
-    change: <Args extends unknown[]>(work: Work<Args, Outcome>) =>
+    /** Runs `work` in an audited transaction, and prints what it returns. */
+    change: <Args extends unknown[]>(work: Work<[Transaction, ...Args], Outcome>) =>
       async function (this: Command, ...args: Args) {
         await confirmAmount(this, streams);
         return withContext(async ctx =>
-          print(ctx, this, await runWithAudit(ctx, this, () => work(ctx, ...args))),
+          print(ctx, this, await runWithAudit(ctx, this, tx => work(ctx, tx, ...args))),
         );
       },
-    /** Writes its own output. */
+    /** Runs `work`, which writes its own output, in a transaction. */
     stream:
-      <Args extends unknown[]>(work: Work<Args, void>) =>
+      <Args extends unknown[]>(work: Work<[Transaction, ...Args], void>) =>
       (...args: Args) =>
-        withContext(ctx => work(ctx, ...args)),
+        withContext(ctx => ctx.db.transaction(tx => work(ctx, tx, ...args))),
   };
 }
 

@@ -49,22 +49,21 @@ async function rejectDuplicate(
 }
 
 /**
- * Runs `work` and inserts its audit row in one transaction, which nested transactions join. A command
- * that takes `--again` is refused without it if it was run in the last day.
+ * Runs `work` and inserts its audit row in one transaction. A command that takes
+ * `--again` is refused without it if it was run in the last day.
  */
 export function runWithAudit<Result>(
   ctx: OperatorContext,
   command: Command,
-  work: () => Promise<Result>,
+  work: (tx: Transaction) => Promise<Result>,
 ) {
-  const { db } = ctx;
   const action: Action = {
     at: ctx.clock.now(),
     operator: process.env.SUDO_USER ?? userInfo().username,
     command: command.name(),
     arguments: serializeArguments(command),
   };
-  return db.transaction(async tx => {
+  return ctx.db.transaction(async tx => {
     if ('again' in action.arguments && !action.arguments.again) {
       await rejectDuplicate(ctx, tx, action);
     }
@@ -72,8 +71,7 @@ export function runWithAudit<Result>(
       'insert into operator_actions (at, operator, command, arguments) values ($1, $2, $3, $4)',
       [action.at, action.operator, action.command, action.arguments],
     );
-    ctx.db = { ...tx, pool: db.pool, transaction: inner => inner(tx) };
-    return work().finally(() => (ctx.db = db));
+    return work(tx);
   });
 }
 

@@ -1,6 +1,7 @@
 import type { Command } from 'commander';
 import { listOpenHandovers, settleHandover } from '../cash/handovers';
 import type { OperatorContext } from '../core/context';
+import type { Sql, Transaction } from '../core/database';
 import { listBalances } from '../ledger/balances';
 import type { Party } from '../ledger/entries';
 import { readOrder } from '../orders/read';
@@ -20,8 +21,8 @@ import { partyOption, PESOS_HELP, pesosArgument, pesosOrZeroArgument } from './m
 
 const AGAIN = ['--again', 'do it though the same was done in the last 24 hours'] as const;
 
-async function balanceOf(ctx: OperatorContext, holderId: string) {
-  const { party, id, name, balanceCents } = await accountHolder(ctx.db, holderId);
+async function readBalance(sql: Sql, holderId: string) {
+  const { party, id, name, balanceCents } = await accountHolder(sql, holderId);
   return { party, id, name, balanceCents };
 }
 
@@ -32,6 +33,7 @@ interface Blame {
 
 async function runAdjustment(
   ctx: OperatorContext,
+  tx: Transaction,
   amountCents: number,
   options: Blame & { to: Party; order?: string; store?: string; driver?: string },
 ) {
@@ -44,7 +46,7 @@ async function runAdjustment(
     }
   }
   const order = options.order
-    ? await readOrder(ctx.db, await findOrderId(ctx.db, options.order))
+    ? await readOrder(tx, await findOrderId(tx, options.order))
     : undefined;
   // --driver may differ from the order's, to pay a driver who was taken off it.
   if (order && options.store && options.store !== order.storeId) {
@@ -58,15 +60,15 @@ async function runAdjustment(
     if (!id) {
       throw new OperatorError(`Name the ${party} with --${party}, or an --order that has one.`);
     }
-    await requireId(ctx.db, id, party);
-    return accountHolder(ctx.db, id);
+    await requireId(tx, id, party);
+    return accountHolder(tx, id);
   }
   const recipient = await findHolder(options.to);
   const bearer = await findHolder(options.bearer);
-  await adjustBalance(ctx, { recipient, bearer, amountCents, order, reason: options.reason });
+  await adjustBalance(ctx, tx, { recipient, bearer, amountCents, order, reason: options.reason });
   const balances = [];
   for (const holder of [recipient, bearer].filter(each => each !== null)) {
-    balances.push(await balanceOf(ctx, holder.id));
+    balances.push(await readBalance(tx, holder.id));
   }
   return { amountCents, to: options.to, bearer: options.bearer, balances };
 }
@@ -83,15 +85,17 @@ function addCorrections(program: Command, actions: CommandActions): void {
     .requiredOption(...REASON)
     .option(...AGAIN)
     .action(
-      actions.change(async (ctx, code: string, amountCents: number, { bearer, reason }: Blame) => {
-        const orderId = await findOrderId(ctx.db, code);
-        const state = await refundOrder(ctx, { orderId, amountCents, bearer, reason });
-        const next =
-          state === 'paid'
-            ? 'Hand it back to the customer yourself.'
-            : 'The server sends it to their card.';
-        return { code, amountCents, bearer, state, next };
-      }),
+      actions.change(
+        async (ctx, tx, code: string, amountCents: number, { bearer, reason }: Blame) => {
+          const orderId = await findOrderId(tx, code);
+          const state = await refundOrder(ctx, tx, { orderId, amountCents, bearer, reason });
+          const next =
+            state === 'paid'
+              ? 'Hand it back to the customer yourself.'
+              : 'The server sends it to their card.';
+          return { code, amountCents, bearer, state, next };
+        },
+      ),
     );
 
   program
@@ -116,12 +120,18 @@ function addCorrections(program: Command, actions: CommandActions): void {
     .option(...AGAIN)
     .action(
       actions.change(
-        async (ctx, code: string, amountCents: number | undefined, options: { reason: string }) => {
-          const orderId = await findOrderId(ctx.db, code);
-          const allowed = await allowShortfall(ctx, { orderId, amountCents, ...options });
+        async (
+          ctx,
+          tx,
+          code: string,
+          amountCents: number | undefined,
+          options: { reason: string },
+        ) => {
+          const orderId = await findOrderId(tx, code);
+          const allowed = await allowShortfall(ctx, tx, { orderId, amountCents, ...options });
           return {
             allowedCents: allowed.allowedCents,
-            ...(await balanceOf(ctx, allowed.driverId)),
+            ...(await readBalance(tx, allowed.driverId)),
           };
         },
       ),
@@ -151,10 +161,10 @@ function addSettling(program: Command, actions: CommandActions): void {
       .option(...AGAIN)
       .action(
         actions.change(
-          async (ctx, holderId: string, amountCents: number, { note }: { note?: string }) => {
-            await requireId(ctx.db, holderId, 'store', 'driver');
-            await recordTransfer(ctx, kind, { holderId, amountCents, note });
-            return { amountCents, ...(await balanceOf(ctx, holderId)) };
+          async (ctx, tx, holderId: string, amountCents: number, { note }: { note?: string }) => {
+            await requireId(tx, holderId, 'store', 'driver');
+            await recordTransfer(ctx, tx, kind, { holderId, amountCents, note });
+            return { amountCents, ...(await readBalance(tx, holderId)) };
           },
         ),
       );
@@ -166,9 +176,9 @@ function addSettling(program: Command, actions: CommandActions): void {
     .argument('<order-code>', 'a delivered order whose payment failed', orderCodeArgument)
     .option('--note <text>', 'such as the transfer’s number', reasonArgument)
     .action(
-      actions.change(async (ctx, code: string, { note }: { note?: string }) => ({
+      actions.change(async (ctx, tx, code: string, { note }: { note?: string }) => ({
         code,
-        amountCents: await recordCollection(ctx, await findOrderId(ctx.db, code), note),
+        amountCents: await recordCollection(ctx, tx, await findOrderId(tx, code), note),
       })),
     );
 
@@ -187,9 +197,9 @@ function addSettling(program: Command, actions: CommandActions): void {
       pesosOrZeroArgument,
     )
     .action(
-      actions.change(async (ctx, id: string, { received }: { received: number }) => {
-        await requireId(ctx.db, id, 'handover');
-        return { ...(await settleHandover(ctx, id, received)), receivedCents: received };
+      actions.change(async (ctx, tx, id: string, { received }: { received: number }) => {
+        await requireId(tx, id, 'handover');
+        return { ...(await settleHandover(ctx, tx, id, received)), receivedCents: received };
       }),
     );
 }

@@ -58,9 +58,11 @@ async function storyOf(sql: Sql, orderId: string) {
     reason: order.rejectReason ?? order.cancelReason ?? order.cancelCause,
     people: await sql.rows<object>(
       `select role, id as user_id, name, phone
-       from unnest('{customer,store,driver}'::text[], $1::uuid[]) as party (role, id) join users using (id)
+       from (
+         values ('customer', $1::uuid), ('driver', $2) union all select 'store', unnest($3::uuid[])
+       ) party (role, id) join users using (id)
        order by role`,
-      [[order.customerId, order.ownerId, order.driverId]],
+      [order.customerId, order.driverId, order.storeMemberIds],
     ),
     items: order.items.map(({ qty, nameSnapshot, unitPriceCents, note }) => ({
       qty,
@@ -129,23 +131,23 @@ export function addOrderCommands(program: Command, actions: CommandActions): voi
   onOrder('cancel', 'cancel an order at any step; a delivered one takes `refund`')
     .requiredOption('--reason <text>', 'why; everyone on the order reads it', reasonArgument)
     .action(
-      actions.change(async (ctx, code: string, { reason }: { reason: string }) => {
-        const orderId = await findOrderId(ctx.db, code);
-        await ctx.db.transaction(tx => cancelAsOperator(ctx, tx, orderId, reason));
-        return summaryOf(ctx.db, orderId);
+      actions.change(async (ctx, tx, code: string, { reason }: { reason: string }) => {
+        const orderId = await findOrderId(tx, code);
+        await cancelAsOperator(ctx, tx, orderId, reason);
+        return summaryOf(tx, orderId);
       }),
     );
 
   onOrder('reassign', 'give an order to another driver, or put it back on offer')
     .argument('[user-id]', 'the driver, as in `find`', idArgument)
     .action(
-      actions.change(async (ctx, code: string, driverId: string | undefined) => {
-        const orderId = await findOrderId(ctx.db, code);
+      actions.change(async (ctx, tx, code: string, driverId: string | undefined) => {
+        const orderId = await findOrderId(tx, code);
         if (driverId) {
-          await requireUndeleted(ctx.db, driverId, 'driver');
+          await requireUndeleted(tx, driverId, 'driver');
         }
-        await ctx.db.transaction(tx => reassignOrder(ctx, tx, orderId, driverId ?? null));
-        return summaryOf(ctx.db, orderId);
+        await reassignOrder(ctx, tx, orderId, driverId ?? null);
+        return summaryOf(tx, orderId);
       }),
     );
 
@@ -160,9 +162,9 @@ export function addOrderCommands(program: Command, actions: CommandActions): voi
     .argument('<number>', 'as in `problems`', parseWholeNumber)
     .requiredOption('--note <text>', 'what was done', reasonArgument)
     .action(
-      actions.change(async (ctx, problemId: number, { note }: { note: string }) => {
-        await requireSettleable(ctx.db, problemId);
-        return problemRow(await ctx.db.transaction(tx => settleProblem(ctx, tx, problemId, note)));
+      actions.change(async (ctx, tx, problemId: number, { note }: { note: string }) => {
+        await requireSettleable(tx, problemId);
+        return problemRow(await settleProblem(ctx, tx, problemId, note));
       }),
     );
 }

@@ -3,6 +3,7 @@ import { decideOnDriver } from '../accounts/driverApproval';
 import { decideOnStore, type StoreVerdict } from '../accounts/storeApproval';
 import { restoreAccount, suspendAccount } from '../accounts/suspension';
 import type { OperatorContext } from '../core/context';
+import type { Sql, Transaction } from '../core/database';
 import type { CommandActions } from './actions';
 import { idArgument, reasonArgument } from './arguments';
 import { OperatorError } from './errors';
@@ -11,10 +12,15 @@ import { findPeople, listApplications, listDeletions, personWithId } from './peo
 
 /** Each returns the id of the person concerned. */
 const DECIDE_ON = {
-  store: async (ctx: OperatorContext, storeId: string, verdict: StoreVerdict) =>
-    (await decideOnStore(ctx, storeId, verdict)).ownerId,
-  async driver(ctx: OperatorContext, userId: string, { approval, reason }: StoreVerdict) {
-    await ctx.db.transaction(tx => decideOnDriver(ctx, tx, userId, approval, reason));
+  store: async (ctx: OperatorContext, tx: Transaction, storeId: string, verdict: StoreVerdict) =>
+    (await decideOnStore(ctx, tx, storeId, verdict)).ownerId,
+  async driver(
+    ctx: OperatorContext,
+    tx: Transaction,
+    userId: string,
+    { approval, reason }: StoreVerdict,
+  ) {
+    await decideOnDriver(ctx, tx, userId, approval, reason);
     return userId;
   },
 };
@@ -26,8 +32,8 @@ const VERDICTS = [
 ] as const;
 
 /** Refusing would shut down an approved store or driver, and let a suspended one apply again. */
-async function requireApplication(ctx: OperatorContext, role: keyof typeof DECIDE_ON, id: string) {
-  const { approval } = await ctx.db.one<{ approval: string }>(
+async function requireApplication(sql: Sql, role: keyof typeof DECIDE_ON, id: string) {
+  const { approval } = await sql.one<{ approval: string }>(
     'select approval from stores where id = $1 union all select approval from drivers where user_id = $1',
     [id],
   );
@@ -56,20 +62,21 @@ function addVerdicts(
       command.requiredOption('--reason <text>', 'why; they read it', reasonArgument);
     }
     command.action(
-      actions.change(async (ctx, id: string, { reason }: { reason: string }) => {
-        await requireUndeleted(ctx.db, id, role);
+      actions.change(async (ctx, tx, id: string, { reason }: { reason: string }) => {
+        await requireUndeleted(tx, id, role);
         if (approval === 'refused') {
-          await requireApplication(ctx, role, id);
+          await requireApplication(tx, role, id);
         }
         const userId = await DECIDE_ON[role](
           ctx,
+          tx,
           id,
           approval === 'approved' ? { approval } : { approval, reason },
         );
         if (approval === 'suspended') {
           ctx.events.closeSockets({ userId });
         }
-        const person = await personWithId(ctx.db, userId);
+        const person = await personWithId(tx, userId);
         // A store would take orders that its owner could not sign in to answer.
         if (approval === 'approved' && person.accountSuspendedAt) {
           throw new OperatorError(`Their account is suspended. First run: restore ${userId}`);
@@ -101,10 +108,10 @@ export function addPeopleCommands(program: Command, actions: CommandActions): vo
     .argument('<user-id>', 'as in `find`', idArgument)
     .requiredOption('--reason <text>', 'why', reasonArgument)
     .action(
-      actions.change(async (ctx, userId: string, { reason }: { reason: string }) => {
-        await requireUndeleted(ctx.db, userId, 'person');
-        await suspendAccount(ctx, userId, reason);
-        return personWithId(ctx.db, userId);
+      actions.change(async (ctx, tx, userId: string, { reason }: { reason: string }) => {
+        await requireUndeleted(tx, userId, 'person');
+        await suspendAccount(ctx, tx, userId, reason);
+        return personWithId(tx, userId);
       }),
     );
 
@@ -113,10 +120,10 @@ export function addPeopleCommands(program: Command, actions: CommandActions): vo
     .description('let a suspended person sign in again, as a customer')
     .argument('<user-id>', 'as in `find`', idArgument)
     .action(
-      actions.change(async (ctx, userId: string) => {
-        await requireUndeleted(ctx.db, userId, 'person');
-        await restoreAccount(ctx, userId);
-        return personWithId(ctx.db, userId);
+      actions.change(async (_ctx, tx, userId: string) => {
+        await requireUndeleted(tx, userId, 'person');
+        await restoreAccount(tx, userId);
+        return personWithId(tx, userId);
       }),
     );
 

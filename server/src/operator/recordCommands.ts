@@ -5,6 +5,7 @@ import { finished } from 'node:stream/promises';
 import type { DaySpan } from '@huacal/contract';
 import { Argument, type Command } from 'commander';
 import type { OperatorContext } from '../core/context';
+import type { Transaction } from '../core/database';
 import { exportSheet, sheets, type Sheet } from '../settlement/exports';
 import type { CommandActions } from './actions';
 import { createChoiceParser, parseWholeNumber } from './arguments';
@@ -15,6 +16,7 @@ import { dayArgument } from './moneyArguments';
 /** Stops without an error when the reader closes `stdout` early, as `export ledger | head` does. */
 async function exportToStdout(
   ctx: OperatorContext,
+  tx: Transaction,
   sheet: Sheet,
   span: Partial<DaySpan>,
   stdout: Writable,
@@ -23,7 +25,7 @@ async function exportToStdout(
   stdout.on('error', (error: NodeJS.ErrnoException) => {
     isPipeClosed = error.code === 'EPIPE';
   });
-  await exportSheet(ctx, sheet, span, stdout).catch(error => {
+  await exportSheet(ctx, tx, sheet, span, stdout).catch(error => {
     if (!isPipeClosed) {
       throw error;
     }
@@ -44,12 +46,12 @@ export function addRecordCommands(program: Command, actions: CommandActions): vo
     .option('--to <day>', 'the last; with none, open orders are listed too', dayArgument)
     .action(
       actions.stream(
-        async (ctx, sheet: Sheet, file: string | undefined, span: Partial<DaySpan>) => {
+        async (ctx, tx, sheet: Sheet, file: string | undefined, span: Partial<DaySpan>) => {
           if (span.from && span.to && span.from > span.to) {
             throw new OperatorError('--from is after --to.');
           }
           if (!file) {
-            return exportToStdout(ctx, sheet, span, actions.out);
+            return exportToStdout(ctx, tx, sheet, span, actions.out);
           }
           // npm runs scripts in the project root. INIT_CWD is the caller's working directory.
           const path = resolve(process.env.INIT_CWD ?? '', file);
@@ -57,7 +59,7 @@ export function addRecordCommands(program: Command, actions: CommandActions): vo
             throw new OperatorError(error.message);
           });
           const out = handle.createWriteStream();
-          await exportSheet(ctx, sheet, span, out).finally(() => finished(out.end()));
+          await exportSheet(ctx, tx, sheet, span, out).finally(() => finished(out.end()));
           actions.out.write(`Wrote ${path}\n`);
         },
       ),

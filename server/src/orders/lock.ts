@@ -1,6 +1,7 @@
 import type { AddressSnapshot, OrderStatus, PaymentMethod, Point } from '@huacal/contract';
 import type { Transaction } from '../core/database';
 import { requireFound } from '../core/errors';
+import { STORE_MEMBER_IDS } from '../stores/members';
 import type { Parties } from './read';
 
 /** What the rules need of an order, which nobody else can change until the transaction ends. */
@@ -36,7 +37,8 @@ export interface OrderFilter {
 
 export const lockOrderWhere = (tx: Transaction, { condition, values, skipLocked }: OrderFilter) =>
   tx.row<LockedOrder>(
-    `select o.id, o.code, o.status, o.customer_id, o.store_id, o.driver_id, s.owner_id,
+    `select o.id, o.code, o.status, o.customer_id, o.store_id, o.driver_id,
+       ${STORE_MEMBER_IDS} as store_member_ids,
        json_build_object('lat', s.lat, 'lng', s.lng) as store, o.address_snapshot,
        o.distance_meters, o.ride_seconds, o.payment_method, o.subtotal_cents, o.total_cents,
        o.driver_payout_cents, o.prep_minutes, o.answer_by, o.promised_at, o.door_deadline_at,

@@ -1,13 +1,11 @@
 import { roles } from '@huacal/contract';
 import type { OperatorContext } from '../core/context';
 import type { Transaction } from '../core/database';
-import { personIn, readOrder, toOrderResponse, type WholeOrder } from './read';
+import { getUserIdsInRole, readOrder, toOrderResponse, type WholeOrder } from './read';
 
 export function publishOrder(ctx: OperatorContext, order: WholeOrder): void {
-  for (const userId of new Set(roles.map(role => personIn(order, role)))) {
-    if (userId) {
-      ctx.events.publish([userId], 'order:changed', toOrderResponse(order, userId));
-    }
+  for (const userId of new Set(roles.flatMap(role => getUserIdsInRole(order, role)))) {
+    ctx.events.publish([userId], 'order:changed', toOrderResponse(order, userId));
   }
 }
 
@@ -16,7 +14,7 @@ export async function readAndPublishOrder(ctx: OperatorContext, orderId: string)
   publishOrder(ctx, await readOrder(ctx.db, orderId));
 }
 
-/** For a change made outside the order's moves: apps ignore it unless the version rises. */
+/** For a change made outside the order's transitions: apps ignore it unless the version rises. */
 export async function markOrderChanged(
   ctx: OperatorContext,
   tx: Transaction,

@@ -1,32 +1,39 @@
-import { isOpenOrder, roles, type Order, type Role } from '@huacal/contract';
+import { isOpenOrder, roles, statusesBeforePickup, type Order, type Role } from '@huacal/contract';
 import type { Sql } from '../core/database';
 import { DomainError, requireFound } from '../core/errors';
 import { serializeDates } from '../core/serializeDates';
+import { STORE_MEMBER_IDS } from '../stores/members';
 
 export interface Parties {
   customerId: string;
-  ownerId: string;
+  storeMemberIds: string[];
   driverId: string | null;
 }
 
 /** An order with nothing hidden. People get it through `toOrderResponse`. */
 export type WholeOrder = Omit<Order, 'roles'> & Parties;
 
-export const personIn = (order: Parties, role: Role): string | null =>
-  ({ customer: order.customerId, store: order.ownerId, driver: order.driverId })[role];
+export const getUserIdsInRole = (
+  { customerId, storeMemberIds, driverId }: Parties,
+  role: Role,
+): string[] =>
+  ({ customer: [customerId], store: storeMemberIds, driver: driverId ? [driverId] : [] })[role];
 
 export const rolesOf = (order: Parties, userId: string): Role[] =>
-  roles.filter(role => personIn(order, role) === userId);
+  roles.filter(role => getUserIdsInRole(order, role).includes(userId));
 
 export function toOrderResponse(whole: WholeOrder, userId: string): Order {
-  const { ownerId, addressSnapshot, ...order } = whole;
-  const held = rolesOf({ ...order, ownerId }, userId);
+  const { storeMemberIds, addressSnapshot, ...order } = whole;
+  const held = rolesOf({ ...order, storeMemberIds }, userId);
   if (held.length === 0) {
     throw new DomainError('not_found');
   }
   const seesAddress = held.includes('customer') || (held.includes('driver') && isOpenOrder(order));
   return { ...order, roles: held, addressSnapshot: seesAddress ? addressSnapshot : null };
 }
+
+/** An SQL condition over `orders o`: a driver may still claim or release the order. */
+export const IS_BEFORE_PICKUP = `o.status in ('${statusesBeforePickup.join("', '")}')`;
 
 /** What an offer shows too. It needs orders as `o` and stores as `s`. */
 export const OFFER_COLUMNS = `
@@ -40,7 +47,8 @@ export const OFFER_COLUMNS = `
 
 export const WHOLE_ORDERS = `
   select ${OFFER_COLUMNS},
-    o.version, o.customer_id, o.store_id, o.driver_id, s.owner_id, o.address_snapshot,
+    o.version, o.customer_id, o.store_id, o.driver_id, o.address_snapshot,
+    ${STORE_MEMBER_IDS} as store_member_ids,
     o.payment_status, o.subtotal_cents, o.commission_basis_points, o.commission_cents,
     o.subtotal_cents - o.commission_cents as store_net_cents, o.cash_collected_cents,
     o.refunded_cents, o.prep_minutes, o.answer_by, o.eta_at, o.door_deadline_at,

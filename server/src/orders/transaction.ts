@@ -6,7 +6,7 @@ import { queueNotification } from '../notifications/outbox';
 import { lockUser } from '../users/lockUser';
 import { lockOrder, lockOrderWhere, type LockedOrder, type OrderFilter } from './lock';
 import { publishOrder } from './publish';
-import { personIn, readOrder, rolesOf, toOrderResponse, type WholeOrder } from './read';
+import { getUserIdsInRole, readOrder, rolesOf, toOrderResponse, type WholeOrder } from './read';
 
 /** One order, locked in one transaction. */
 export interface OrderTransaction<Ctx extends OperatorContext = Context> {
@@ -67,20 +67,25 @@ export async function changeOrderWhere<Ctx extends OperatorContext>(
   }
 }
 
-export const changeOrderFor = (ctx: Context, { userId, orderId }: OrderCommand, work: Work) =>
-  ctx.db.transaction(async tx => {
-    await lockUser(tx, userId);
-    return changeOrder(ctx, tx, orderId, work);
-  });
+export async function changeOrderFor(
+  ctx: Context,
+  tx: Transaction,
+  { userId, orderId }: OrderCommand,
+  work: Work,
+) {
+  await lockUser(tx, userId);
+  return changeOrder(ctx, tx, orderId, work);
+}
 
 /** A stranger is told that there is no such order. */
 export async function changeOrderAs(
   ctx: Context,
+  tx: Transaction,
   role: Role | 'anyone',
   command: OrderCommand,
   work: Work,
 ): Promise<Order> {
-  const order = await changeOrderFor(ctx, command, orderTx => {
+  const order = await changeOrderFor(ctx, tx, command, orderTx => {
     const held = rolesOf(orderTx.order, command.userId);
     if (held.length === 0) {
       throw new DomainError('not_found');
@@ -98,16 +103,19 @@ export const isRepeat = ({ order }: OrderTransaction, wasDone: unknown): boolean
   Boolean(wasDone) && order.status !== 'cancelled';
 
 export function notify(
-  { ctx, tx, order }: OrderTransaction<OperatorContext>,
+  { ctx, tx, order }: { ctx: OperatorContext; tx: Transaction; order: LockedOrder | WholeOrder },
   kind: NoticeKind,
   to: readonly Role[] = roles,
   minutes?: number,
 ) {
-  const notifications = to.flatMap(role => {
-    const userId = personIn(order, role);
-    return userId
-      ? [{ userId, role, kind, order: { id: order.id, code: order.code }, minutes }]
-      : [];
-  });
+  const notifications = to.flatMap(role =>
+    getUserIdsInRole(order, role).map(userId => ({
+      userId,
+      role,
+      kind,
+      order: { id: order.id, code: order.code },
+      minutes,
+    })),
+  );
   return queueNotification(ctx, tx, ...notifications);
 }

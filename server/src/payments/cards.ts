@@ -136,16 +136,14 @@ export async function readWallet(ctx: Context, { userId, deviceHash }: Caller): 
   return { card: card ?? null, saving: isUnsaved ? latest : null };
 }
 
-export const removeCard = (ctx: Context, userId: string) =>
-  ctx.db.transaction(async tx => {
-    await lockUser(tx, userId);
-    await dropCard(ctx, tx, userId);
-    await tx.run(
-      `update card_pages set state = 'closed' where user_id = $1 and state = 'declined'`,
-      [userId],
-    );
-    tx.afterCommit(() => ctx.events.publish([userId], 'card:changed', {}));
-  });
+export async function removeCard(ctx: Context, tx: Transaction, userId: string) {
+  await lockUser(tx, userId);
+  await dropCard(ctx, tx, userId);
+  await tx.run(`update card_pages set state = 'closed' where user_id = $1 and state = 'declined'`, [
+    userId,
+  ]);
+  tx.afterCommit(() => ctx.events.publish([userId], 'card:changed', {}));
+}
 
 /** Takes a last look at old visits, in case a card was saved and nobody came back to say so. */
 export const oldCardPagesJob: Job = {

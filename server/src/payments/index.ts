@@ -1,3 +1,4 @@
+import { inTransaction } from '../core/inTransaction';
 import type { Module } from '../core/module';
 import { cardRemovalsJob } from './cardRemovals';
 import { oldCardPagesJob, openCardPage, readWallet, removeCard } from './cards';
@@ -10,7 +11,7 @@ export const payments = {
     openCardPage: async (ctx, { caller, language }) => ({
       url: await openCardPage(ctx, caller, language),
     }),
-    removeCard: (ctx, { caller }) => removeCard(ctx, caller.userId),
+    removeCard: inTransaction((ctx, tx, { caller }) => removeCard(ctx, tx, caller.userId)),
   },
   jobs: [paymentsJob, refundsJob, oldCardPagesJob, cardRemovalsJob],
 } satisfies Module;

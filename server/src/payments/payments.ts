@@ -46,6 +46,7 @@ function endingOf(due: DuePayment, { state }: GatewayPayment): Ending | undefine
 const problemWith = (due: DuePayment, answer?: GatewayPayment): NewProblem => ({
   kind: due.state === 'capturing' ? 'capture_failed' : 'void_failed',
   orderId: due.orderId,
+  paymentId: due.id,
   amountCents: due.amountCents,
   note: gatewayNote(due.providerRef, answer?.state ?? 'no answer'),
 });
@@ -78,13 +79,7 @@ const conclude = (ctx: Context, due: DuePayment, ending: Ending, answer: Gateway
     if (ending !== (due.state === 'capturing' ? 'captured' : 'voided')) {
       await openProblem(ctx, tx, problemWith(due, answer));
     } else if (due.isLate) {
-      await closeProblems(
-        ctx,
-        tx,
-        'gatewayReference',
-        due.providerRef,
-        `It was ${ending} at last.`,
-      );
+      await closeProblems(ctx, tx, 'payment', due.id, `It was ${ending} at last.`);
     }
     if (order && due.state === 'capturing' && ending === 'failed') {
       await bookUncollected(ctx, tx, order);

@@ -67,41 +67,44 @@ async function bookPaid(ctx: OperatorContext, tx: Transaction, order: OrderMoney
 }
 
 /** A card refund is booked once the gateway has paid it. A cash one is paid by hand, so at once. */
-export const refundOrder = (ctx: OperatorContext, request: RefundRequest) =>
-  ctx.db.transaction(async (tx): Promise<'paid' | 'pending'> => {
-    const { orderId, amountCents, bearer, reason } = request;
-    const order = await lockOrderMoney(tx, orderId);
-    if (!['captured', 'cash_collected', 'refunded'].includes(order.paymentStatus)) {
-      throw new DomainError('nothing_collected', { paymentStatus: order.paymentStatus });
-    }
-    // A bank may capture a hold that was to be voided, and then only the platform has the money.
-    const isEarned = order.status === 'delivered';
-    const share = {
-      store: isEarned ? order.subtotalCents : 0,
-      driver: isEarned ? order.driverPayoutCents : 0,
-      platform: order.paidCents,
-    }[bearer];
-    const { inAll, borne } = await refundedSoFar(tx, request, ['paid', 'pending']);
-    const limitCents = Math.min(order.paidCents - inAll, share - borne);
-    if (amountCents > limitCents) {
-      throw new DomainError('refund_too_large', { limitCents });
-    }
+export async function refundOrder(
+  ctx: OperatorContext,
+  tx: Transaction,
+  request: RefundRequest,
+): Promise<'paid' | 'pending'> {
+  const { orderId, amountCents, bearer, reason } = request;
+  const order = await lockOrderMoney(tx, orderId);
+  if (!['captured', 'cash_collected', 'refunded'].includes(order.paymentStatus)) {
+    throw new DomainError('nothing_collected', { paymentStatus: order.paymentStatus });
+  }
+  // A bank may capture a hold that was to be voided, and then only the platform has the money.
+  const isEarned = order.status === 'delivered';
+  const share = {
+    store: isEarned ? order.subtotalCents : 0,
+    driver: isEarned ? order.driverPayoutCents : 0,
+    platform: order.paidCents,
+  }[bearer];
+  const { inAll, borne } = await refundedSoFar(tx, request, ['paid', 'pending']);
+  const limitCents = Math.min(order.paidCents - inAll, share - borne);
+  if (amountCents > limitCents) {
+    throw new DomainError('refund_too_large', { limitCents });
+  }
 
-    const now = ctx.clock.now();
-    const { id } = await tx.one<{ id: string }>(
-      `insert into refunds
-         (provider_ref, order_id, amount_cents, bearer, reason, created_at, due_at, late_at)
-       values ($1, $2, $3, $4, $5, $6, $6, $7) returning id`,
-      // Banks often take hours over a refund.
-      [newReference('ref'), orderId, amountCents, bearer, reason, now, daysAfter(now, 1)],
-    );
-    if (order.paymentStatus === 'cash_collected') {
-      await bookPaid(ctx, tx, order, { ...request, id });
-      return 'paid';
-    }
-    tx.afterCommit(() => ctx.wake(REFUNDS_JOB));
-    return 'pending';
-  });
+  const now = ctx.clock.now();
+  const { id } = await tx.one<{ id: string }>(
+    `insert into refunds
+       (provider_ref, order_id, amount_cents, bearer, reason, created_at, due_at, late_at)
+     values ($1, $2, $3, $4, $5, $6, $6, $7) returning id`,
+    // Banks often take hours over a refund.
+    [newReference('ref'), orderId, amountCents, bearer, reason, now, daysAfter(now, 1)],
+  );
+  if (order.paymentStatus === 'cash_collected') {
+    await bookPaid(ctx, tx, order, { ...request, id });
+    return 'paid';
+  }
+  tx.afterCommit(() => ctx.wake(REFUNDS_JOB));
+  return 'pending';
+}
 
 async function payRefund(ctx: Context, gateway: CardGateway, refund: DueRefund): Promise<void> {
   const outcome = await gateway.refund(refund).catch(err => {
@@ -111,7 +114,7 @@ async function payRefund(ctx: Context, gateway: CardGateway, refund: DueRefund):
   await ctx.db.transaction(async tx => {
     const order = await lockOrderMoney(tx, refund.orderId);
     if (outcome === 'paid') {
-      await closeProblems(ctx, tx, 'gatewayReference', refund.reference, 'It was paid at last.');
+      await closeProblems(ctx, tx, 'refund', refund.id, 'It was paid at last.');
       return bookPaid(ctx, tx, order, refund);
     }
     const needsOperator = await (outcome === 'refused'
@@ -124,6 +127,7 @@ async function payRefund(ctx: Context, gateway: CardGateway, refund: DueRefund):
       await openProblem(ctx, tx, {
         kind: 'refund_failed',
         orderId: order.id,
+        refundId: refund.id,
         amountCents: refund.amountCents,
         note: gatewayNote(refund.reference, outcome),
       });

@@ -2,7 +2,7 @@ import type { OperatorContext } from '../core/context';
 import type { Transaction } from '../core/database';
 import { markOrderChanged } from '../orders/publish';
 
-/** A problem's note on a hold or refund. It is found again by the reference at its start. */
+/** A problem's note on a hold or refund. The operator looks `reference` up at the gateway. */
 export const gatewayNote = (reference: string, answer: string): string =>
   `${reference} at the gateway: ${answer}`;
 
@@ -10,7 +10,8 @@ const ABOUT = {
   handover: 'handover_id = $1',
   shortfall: `order_id = $1 and kind = 'cash_short'`,
   capture: `order_id = $1 and kind = 'capture_failed'`,
-  gatewayReference: 'reporter_id is null and starts_with(note, $1)',
+  payment: 'payment_id = $1',
+  refund: 'refund_id = $1',
 };
 
 /** Takes what has been put right off the operator's list, lest it be put right twice. */

@@ -25,6 +25,8 @@ export interface NewProblem {
   kind: ProblemKind;
   orderId?: string | null;
   handoverId?: string;
+  paymentId?: string;
+  refundId?: string;
   /** Whoever typed the note, so that it goes when their data is deleted. */
   reporterId?: string;
   reason?: ProblemReason;
@@ -36,19 +38,34 @@ export interface NewProblem {
 export async function openProblem(
   ctx: OperatorContext,
   tx: Transaction,
-  { kind, orderId, handoverId, reporterId, reason, note, amountCents }: NewProblem,
+  problem: NewProblem,
 ): Promise<boolean> {
+  const { kind, orderId, handoverId, paymentId, refundId, reporterId, reason, note, amountCents } =
+    problem;
   const opened = await tx.row<{ id: number; code: string | null }>(
     `insert into problems
-       (kind, order_id, handover_id, reporter_id, reason, note, amount_cents, opened_at)
-     select $1::text, $2::uuid, $3::uuid, $4::uuid, $5::text, $6::text, $7::int, $8
+       (kind, order_id, handover_id, reporter_id, reason, note, amount_cents, opened_at,
+        payment_id, refund_id)
+     select $1::text, $2::uuid, $3::uuid, $4::uuid, $5::text, $6::text, $7::int, $8,
+       $9::uuid, $10::uuid
      where not exists (
        select from problems where settled_at is null and kind = $1
-         and (order_id, handover_id, reporter_id, reason, note, amount_cents)
-           is not distinct from ($2, $3, $4, $5, $6, $7)
+         and (order_id, handover_id, reporter_id, reason, note, amount_cents, payment_id, refund_id)
+           is not distinct from ($2, $3, $4, $5, $6, $7, $9, $10)
      )
      returning id, (select code from orders where id = $2)`,
-    [kind, orderId, handoverId, reporterId, reason, note, amountCents, ctx.clock.now()],
+    [
+      kind,
+      orderId,
+      handoverId,
+      reporterId,
+      reason,
+      note,
+      amountCents,
+      ctx.clock.now(),
+      paymentId,
+      refundId,
+    ],
   );
   if (!opened) {
     return false;

@@ -53,8 +53,9 @@ async function notify(
 }
 
 /** Moves an amount from the bearer's balance to the recipient's. Null is the platform. */
-export const adjustBalance = (
+export async function adjustBalance(
   ctx: OperatorContext,
+  tx: Transaction,
   adjustment: {
     recipient: AccountHolder | null;
     bearer: AccountHolder | null;
@@ -62,106 +63,109 @@ export const adjustBalance = (
     order?: Entry['order'];
     reason: string;
   },
-) =>
-  ctx.db.transaction(async tx => {
-    const { recipient, bearer, amountCents, order, reason } = adjustment;
-    await notify(ctx, tx, recipient, 'balance_adjusted', amountCents);
-    await notify(ctx, tx, bearer, 'balance_adjusted', -amountCents);
-    await post(ctx, tx, {
-      kind: 'adjustment',
-      order,
-      ...idsOf(recipient, bearer),
-      note: reason,
-      lines: [
-        [recipient?.party ?? 'platform', 'adjustments', amountCents],
-        [bearer?.party ?? 'platform', 'adjustments', -amountCents],
-      ],
-    });
+) {
+  const { recipient, bearer, amountCents, order, reason } = adjustment;
+  await notify(ctx, tx, recipient, 'balance_adjusted', amountCents);
+  await notify(ctx, tx, bearer, 'balance_adjusted', -amountCents);
+  await post(ctx, tx, {
+    kind: 'adjustment',
+    order,
+    ...idsOf(recipient, bearer),
+    note: reason,
+    lines: [
+      [recipient?.party ?? 'platform', 'adjustments', amountCents],
+      [bearer?.party ?? 'platform', 'adjustments', -amountCents],
+    ],
   });
+}
 
 /** The platform makes up cash that a driver came short of: all that is left, unless told less. */
-export const allowShortfall = (
+export async function allowShortfall(
   ctx: OperatorContext,
+  tx: Transaction,
   { orderId, amountCents, reason }: { orderId: string; amountCents?: number; reason: string },
-) =>
-  ctx.db.transaction(async tx => {
-    const order = await lockOrderMoney(tx, orderId);
-    const allowed = await tx.one<{ cents: number }>(
-      `select coalesce(sum(cents), 0) as cents
-       from ledger_entries join ledger_lines on entry_id = id
-       where order_id = $1 and kind = 'shortfall_allowed' and party = 'driver'`,
-      [orderId],
-    );
-    const limitCents = order.totalCents - order.paidCents - allowed.cents;
-    const cents = amountCents ?? limitCents;
-    if (limitCents <= 0) {
-      throw new DomainError('no_shortfall');
-    }
-    if (cents > limitCents) {
-      throw new DomainError('more_than_owed', { limitCents });
-    }
-    const driver = await accountHolder(tx, order.driverId);
-    await closeProblems(ctx, tx, 'shortfall', orderId, reason);
-    await notify(ctx, tx, driver, 'balance_adjusted', cents);
-    await post(ctx, tx, {
-      kind: 'shortfall_allowed',
-      order,
-      driverId: driver.id,
-      note: reason,
-      lines: [
-        ['driver', 'shortfalls', cents],
-        ['platform', 'shortfalls', -cents],
-      ],
-    });
-    return { driverId: driver.id, allowedCents: cents };
+) {
+  const order = await lockOrderMoney(tx, orderId);
+  const allowed = await tx.one<{ cents: number }>(
+    `select coalesce(sum(cents), 0) as cents
+     from ledger_entries join ledger_lines on entry_id = id
+     where order_id = $1 and kind = 'shortfall_allowed' and party = 'driver'`,
+    [orderId],
+  );
+  const limitCents = order.totalCents - order.paidCents - allowed.cents;
+  const cents = amountCents ?? limitCents;
+  if (limitCents <= 0) {
+    throw new DomainError('no_shortfall');
+  }
+  if (cents > limitCents) {
+    throw new DomainError('more_than_owed', { limitCents });
+  }
+  const driver = await accountHolder(tx, order.driverId);
+  await closeProblems(ctx, tx, 'shortfall', orderId, reason);
+  await notify(ctx, tx, driver, 'balance_adjusted', cents);
+  await post(ctx, tx, {
+    kind: 'shortfall_allowed',
+    order,
+    driverId: driver.id,
+    note: reason,
+    lines: [
+      ['driver', 'shortfalls', cents],
+      ['platform', 'shortfalls', -cents],
+    ],
   });
+  return { driverId: driver.id, allowedCents: cents };
+}
 
 /** Money that changed hands outside Huacal. It cannot take a balance past zero. */
-export const recordTransfer = (
+export async function recordTransfer(
   ctx: OperatorContext,
+  tx: Transaction,
   kind: 'payout' | 'payment_received',
   { holderId, amountCents, note }: { holderId: string; amountCents: number; note?: string },
-) =>
-  ctx.db.transaction(async tx => {
-    await tx.run('select from balances where party_id = $1 for no key update', [holderId]);
-    const holder = await accountHolder(tx, holderId);
-    const towardHolder = kind === 'payout' ? 1 : -1;
-    const limitCents = Math.max(0, holder.balanceCents * towardHolder);
-    if (amountCents > limitCents) {
-      throw new DomainError(kind === 'payout' ? 'more_than_owed' : 'more_than_they_owe', {
-        limitCents,
-      });
-    }
-    await notify(ctx, tx, holder, 'payout_recorded', amountCents);
-    await post(ctx, tx, {
-      kind,
-      ...idsOf(holder),
-      note,
-      lines: [
-        [holder.party, 'transfers', -amountCents * towardHolder],
-        ['platform', 'transfers', amountCents * towardHolder],
-      ],
+) {
+  await tx.run('select from balances where party_id = $1 for no key update', [holderId]);
+  const holder = await accountHolder(tx, holderId);
+  const towardHolder = kind === 'payout' ? 1 : -1;
+  const limitCents = Math.max(0, holder.balanceCents * towardHolder);
+  if (amountCents > limitCents) {
+    throw new DomainError(kind === 'payout' ? 'more_than_owed' : 'more_than_they_owe', {
+      limitCents,
     });
+  }
+  await notify(ctx, tx, holder, 'payout_recorded', amountCents);
+  await post(ctx, tx, {
+    kind,
+    ...idsOf(holder),
+    note,
+    lines: [
+      [holder.party, 'transfers', -amountCents * towardHolder],
+      ['platform', 'transfers', amountCents * towardHolder],
+    ],
   });
+}
 
 /** The customer paid, by hand, the whole of a capture that had failed. Returns that amount. */
-export const recordCollection = (ctx: OperatorContext, orderId: string, note?: string) =>
-  ctx.db.transaction(async tx => {
-    const order = await lockOrderMoney(tx, orderId);
-    const { status, paymentStatus, totalCents } = order;
-    if (status !== 'delivered' || paymentStatus !== 'failed') {
-      throw new DomainError('nothing_uncollected', { status, paymentStatus });
-    }
-    await setPaymentStatus(ctx, tx, orderId, 'cash_collected');
-    await closeProblems(ctx, tx, 'capture', orderId, 'The customer paid it.');
-    await post(ctx, tx, {
-      kind: 'payment_received',
-      order,
-      note,
-      lines: [
-        ['platform', 'uncollected', totalCents],
-        ['platform', 'transfers', -totalCents],
-      ],
-    });
-    return totalCents;
+export async function recordCollection(
+  ctx: OperatorContext,
+  tx: Transaction,
+  orderId: string,
+  note?: string,
+) {
+  const order = await lockOrderMoney(tx, orderId);
+  const { status, paymentStatus, totalCents } = order;
+  if (status !== 'delivered' || paymentStatus !== 'failed') {
+    throw new DomainError('nothing_uncollected', { status, paymentStatus });
+  }
+  await setPaymentStatus(ctx, tx, orderId, 'cash_collected');
+  await closeProblems(ctx, tx, 'capture', orderId, 'The customer paid it.');
+  await post(ctx, tx, {
+    kind: 'payment_received',
+    order,
+    note,
+    lines: [
+      ['platform', 'uncollected', totalCents],
+      ['platform', 'transfers', -totalCents],
+    ],
   });
+  return totalCents;
+}

@@ -3,6 +3,7 @@ import { pipeline } from 'node:stream/promises';
 import { BUSINESS_DAY_STARTS_AT_HOUR, type DaySpan } from '@huacal/contract';
 import Papa from 'papaparse';
 import type { OperatorContext } from '../core/context';
+import type { Transaction } from '../core/database';
 
 const pesos = (cents: string) => `(${cents} / 100.0)::numeric(14, 2)::text`;
 const townTime = (moment: string) => `to_char(${moment} at time zone $3, 'YYYY-MM-DD HH24:MI:SS')`;
@@ -98,33 +99,32 @@ export const sheets = Object.keys(SHEETS) as Sheet[];
 const BYTE_ORDER_MARK = '\ufeff';
 
 /** Writes one consistent snapshot, a batch at a time, so that memory stays flat. */
-export function exportSheet(
+export async function exportSheet(
   ctx: OperatorContext,
+  tx: Transaction,
   sheet: Sheet,
   span: Partial<DaySpan>,
   out: Writable,
 ) {
   const { header, query, formatBatch } = SHEETS[sheet];
-  return ctx.db.transaction(async tx => {
-    await tx.run(`declare ${sheet}_sheet no scroll cursor for ${query}`, [
-      span.from ?? '-infinity',
-      span.to ?? 'infinity',
-      ctx.town.timeZone,
-    ]);
-    const fetchBatch = () => tx.rows<ExportRow>(`fetch 500 from ${sheet}_sheet`);
-    async function* readBatches() {
-      for (let batch = await fetchBatch(); batch.length > 0; batch = await fetchBatch()) {
-        yield batch;
-      }
+  await tx.run(`declare ${sheet}_sheet no scroll cursor for ${query}`, [
+    span.from ?? '-infinity',
+    span.to ?? 'infinity',
+    ctx.town.timeZone,
+  ]);
+  const fetchBatch = () => tx.rows<ExportRow>(`fetch 500 from ${sheet}_sheet`);
+  async function* readBatches() {
+    for (let batch = await fetchBatch(); batch.length > 0; batch = await fetchBatch()) {
+      yield batch;
     }
-    async function* formatBatches(batches: AsyncIterable<ExportRow[]>) {
-      yield BYTE_ORDER_MARK + formatCsv([header]);
-      for await (const batch of batches) {
-        yield formatBatch(batch);
-      }
+  }
+  async function* formatBatches(batches: AsyncIterable<ExportRow[]>) {
+    yield BYTE_ORDER_MARK + formatCsv([header]);
+    for await (const batch of batches) {
+      yield formatBatch(batch);
     }
-    // The stream reads ahead, so PostgreSQL produces one batch while Node formats the previous one.
-    const source = Readable.from(readBatches(), { highWaterMark: 2 });
-    await pipeline(source, formatBatches, out, { end: false });
-  });
+  }
+  // The stream reads ahead, so PostgreSQL produces one batch while Node formats the previous one.
+  const source = Readable.from(readBatches(), { highWaterMark: 2 });
+  await pipeline(source, formatBatches, out, { end: false });
 }

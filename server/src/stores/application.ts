@@ -12,48 +12,47 @@ export function publishApplication(ctx: OperatorContext, tx: Transaction, ownerI
   });
 }
 
-export function applyAsStore(
+export async function applyAsStore(
   ctx: Context,
+  tx: Transaction,
   ownerId: string,
   form: ParsedRequestOf<'applyAsStore'>['body'],
 ): Promise<void> {
   checkPin(ctx, form);
-  return ctx.db.transaction(async tx => {
-    await lockUser(tx, ownerId);
-    const tookRole = await tx.run(
-      `update users set roles = '{customer,store}' where id = $1 and 'driver' <> all (roles)`,
-      [ownerId],
-    );
-    if (!tookRole) {
-      throw new DomainError('driver_cannot_sell');
-    }
-    const wasSaved = await tx.run(
-      `insert into stores (owner_id, name, category, address_text, lat, lng, hours,
-         delivery_fee_cents, min_order_cents, accepts_card, is_open, created_at)
-       values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)
-       on conflict (owner_id) do update set
-         (name, category, address_text, lat, lng, hours, delivery_fee_cents, min_order_cents,
-           accepts_card, is_open, approval, approval_reason)
-         = ($2, $3, $4, $5, $6, $7, $8, $9, $10, $11, 'pending', null)
-       where stores.approval in ('pending', 'refused')`,
-      [
-        ownerId,
-        form.name,
-        form.category,
-        form.addressText,
-        form.lat,
-        form.lng,
-        form.hours,
-        form.deliveryFeeCents,
-        form.minOrderCents ?? 0,
-        form.acceptsCard ?? false,
-        form.isOpen ?? true,
-        ctx.clock.now(),
-      ],
-    );
-    if (!wasSaved) {
-      throw new DomainError('store_already_registered');
-    }
-    publishApplication(ctx, tx, ownerId);
-  });
+  await lockUser(tx, ownerId);
+  const tookRole = await tx.run(
+    `update users set roles = '{customer,store}' where id = $1 and 'driver' <> all (roles)`,
+    [ownerId],
+  );
+  if (!tookRole) {
+    throw new DomainError('driver_cannot_sell');
+  }
+  const wasSaved = await tx.run(
+    `insert into stores (owner_id, name, category, address_text, lat, lng, hours,
+       delivery_fee_cents, min_order_cents, accepts_card, is_open, created_at)
+     values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)
+     on conflict (owner_id) do update set
+       (name, category, address_text, lat, lng, hours, delivery_fee_cents, min_order_cents,
+         accepts_card, is_open, approval, approval_reason)
+       = ($2, $3, $4, $5, $6, $7, $8, $9, $10, $11, 'pending', null)
+     where stores.approval in ('pending', 'refused')`,
+    [
+      ownerId,
+      form.name,
+      form.category,
+      form.addressText,
+      form.lat,
+      form.lng,
+      form.hours,
+      form.deliveryFeeCents,
+      form.minOrderCents ?? 0,
+      form.acceptsCard ?? false,
+      form.isOpen ?? true,
+      ctx.clock.now(),
+    ],
+  );
+  if (!wasSaved) {
+    throw new DomainError('store_already_registered');
+  }
+  publishApplication(ctx, tx, ownerId);
 }

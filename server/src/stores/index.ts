@@ -1,26 +1,29 @@
+import { inTransaction } from '../core/inTransaction';
 import type { Module } from '../core/module';
 import { applyAsStore } from './application';
 import { removeOrphanedPhotos, servePhotos } from './photoFiles';
-import { uploadStorePicture } from './pictures';
 import { listRatings } from './ratings';
 import { ownStoreId, readOwnStore } from './read';
 import { updateStore } from './settings';
+import { uploadStorePicture } from './uploadHandler';
 
 export const stores = {
   handlers: {
     async applyAsStore(ctx, { caller, body }) {
-      await applyAsStore(ctx, caller.userId, body);
+      await ctx.db.transaction(tx => applyAsStore(ctx, tx, caller.userId, body));
       return readOwnStore(ctx, caller.userId);
     },
     getOwnStore: (ctx, { caller }) => readOwnStore(ctx, caller.userId),
     async updateStore(ctx, call) {
-      await updateStore(ctx, ownStoreId(call), call.body);
+      await ctx.db.transaction(tx => updateStore(ctx, tx, ownStoreId(call), call.body));
       return readOwnStore(ctx, call.caller.userId);
     },
     uploadStoreLogo: (ctx, call) => uploadStorePicture(ctx, ownStoreId(call), 'logo', call.file),
     uploadStoreCover: (ctx, call) => uploadStorePicture(ctx, ownStoreId(call), 'cover', call.file),
     listStoreRatings: (ctx, call) => listRatings(ctx, ownStoreId(call), call.query.cursor),
   },
-  jobs: [{ name: 'removeOrphanedPhotos', everySeconds: 600, run: removeOrphanedPhotos }],
+  jobs: [
+    { name: 'removeOrphanedPhotos', everySeconds: 600, run: inTransaction(removeOrphanedPhotos) },
+  ],
   pages: servePhotos,
 } satisfies Module;

@@ -99,21 +99,20 @@ export async function removePhotosAfterCommit(
  * Runs the cleanups that are due. It never scans `photoDir`, so a server that starts on an empty or
  * wrong database deletes nothing.
  */
-export const removeOrphanedPhotos = (ctx: Context): Promise<void> =>
-  ctx.db.transaction(async tx => {
-    const orphans = await tx.rows<{ url: string }>(
-      `with due as (delete from photo_cleanups where due_at <= $1 returning url)
-       select url from due
-       where not exists (select from products where photo_url = url)
-         and not exists (select from stores where url in (logo_url, cover_url))`,
-      [ctx.clock.now()],
-    );
-    // Before the commit, so that a failure leaves the rows for the next run.
-    await removePhotoFiles(
-      ctx,
-      orphans.map(({ url }) => url),
-    );
-  });
+export async function removeOrphanedPhotos(ctx: Context, tx: Transaction): Promise<void> {
+  const orphans = await tx.rows<{ url: string }>(
+    `with due as (delete from photo_cleanups where due_at <= $1 returning url)
+     select url from due
+     where not exists (select from products where photo_url = url)
+       and not exists (select from stores where url in (logo_url, cover_url))`,
+    [ctx.clock.now()],
+  );
+  // Before the commit, so that a failure leaves the rows for the next run.
+  await removePhotoFiles(
+    ctx,
+    orphans.map(({ url }) => url),
+  );
+}
 
 /** A new photo gets a new name, so phones may keep each for good. */
 export const servePhotos = (ctx: Context): Router =>

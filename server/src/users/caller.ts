@@ -9,10 +9,10 @@ export async function callerOf(ctx: Context, token: unknown): Promise<Caller> {
   const caller =
     signInId &&
     (await ctx.db.row<Caller>(
-      `select u.id as user_id, i.id as sign_in_id, i.device_hash, u.language, s.id as store_id
+      `select u.id as user_id, i.id as sign_in_id, i.device_hash, u.language, m.store_id
        from sign_ins i
        join users u on u.id = i.user_id
-       left join stores s on s.owner_id = u.id
+       left join store_members m on m.user_id = u.id
        where i.id = $1 and u.suspended_at is null and u.deletion_requested_at is null`,
       [signInId],
     ));

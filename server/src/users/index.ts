@@ -1,3 +1,4 @@
+import { inTransaction } from '../core/inTransaction';
 import type { Module } from '../core/module';
 import { addAddress, deleteAddress, listAddresses } from './addresses';
 import { forgetOldCodes, sendCode, spendCode } from './codes';
@@ -22,7 +23,9 @@ export const users = {
     listAddresses: async ({ db }, { caller }) => ({
       items: await listAddresses(db, caller.userId),
     }),
-    addAddress: (ctx, { caller, body }) => addAddress(ctx, caller.userId, body),
+    addAddress: inTransaction((ctx, tx, { caller, body }) =>
+      addAddress(ctx, tx, caller.userId, body),
+    ),
     deleteAddress: ({ db }, { caller, params }) => deleteAddress(db, caller.userId, params.id),
   },
   jobs: [

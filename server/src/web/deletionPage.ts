@@ -97,7 +97,7 @@ async function processSubmission(
     // A reload or a second tap submits `ticket` again.
     const isDeleted = await ctx.db.run('select from deletions where user_id = $1', [userId]);
     if (!isDeleted) {
-      await deleteAccount(ctx, userId, { acceptOpenBalance: true });
+      await ctx.db.transaction(tx => deleteAccount(ctx, tx, userId, { acceptOpenBalance: true }));
     }
     return html`<p role="status">${words.done}</p>`;
   }

@@ -1,4 +1,4 @@
-import { canMove, type Order } from '@huacal/contract';
+import { canTransition, type Order } from '@huacal/contract';
 import Check from 'lucide-react-native/icons/check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
@@ -18,7 +18,7 @@ export function PickUpButton({ order }: { order: Order }) {
       label={t('delivery.pickUp')}
       icon={ShoppingBag}
       busy={button.busy}
-      disabled={button.disabled || !canMove(order, 'driver', 'pickup')}
+      disabled={button.disabled || !canTransition(order, 'driver', 'pickup')}
       reason={t(button.disabled ? 'common:needsConnection' : 'delivery.notReady')}
       onPress={() => take()}
     />

@@ -1,4 +1,4 @@
-import { canMove, type Order } from '@huacal/contract';
+import { canTransition, type Order } from '@huacal/contract';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
@@ -89,8 +89,8 @@ export function DeliveryDetails({ order }: { order: Order }) {
       <Rule dashed />
       <AmountRow label={t('delivery.youEarn')} cents={order.driverPayoutCents} />
       {isCarrying ? store : door}
-      {canMove(order, 'driver', 'release') && <ReleaseOrder order={order} />}
-      {canMove(order, 'driver', 'reportNobody') && <NobodyAtDoor order={order} />}
+      {canTransition(order, 'driver', 'release') && <ReleaseOrder order={order} />}
+      {canTransition(order, 'driver', 'reportNobody') && <NobodyAtDoor order={order} />}
       <ReportProblem order={order} role="driver" />
     </>
   );

@@ -1,4 +1,4 @@
-import { canMove, type Order } from '@huacal/contract';
+import { canTransition, type Order } from '@huacal/contract';
 import { useIsFocused } from '@react-navigation/native';
 import Star from 'lucide-react-native/icons/star';
 import { useState } from 'react';
@@ -19,7 +19,7 @@ export function OrderRating({ order, prompts = false }: OrderRatingProps) {
   const [isRating, setRating] = useState(prompts);
   // The sheet must not rise over the chat that covers this screen.
   const isFocused = useIsFocused();
-  if (!canMove(order, 'customer', 'rate')) {
+  if (!canTransition(order, 'customer', 'rate')) {
     return null;
   }
   const { rating } = order;

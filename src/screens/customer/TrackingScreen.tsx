@@ -1,4 +1,4 @@
-import { canMove, isOpenOrder, type Order } from '@huacal/contract';
+import { canTransition, isOpenOrder, type Order } from '@huacal/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
@@ -60,7 +60,7 @@ export function TrackingScreen({ route, navigation }: ScreenProps<'Tracking'>) {
     if (order.doorDeadlineAt) {
       return <DoorAlert orderId={orderId} deadline={order.doorDeadlineAt} />;
     }
-    return canMove(order, 'customer', 'cancel') && <CancelOrder orderId={orderId} />;
+    return canTransition(order, 'customer', 'cancel') && <CancelOrder orderId={orderId} />;
   }
 
   return (

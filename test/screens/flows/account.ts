@@ -138,7 +138,7 @@ export async function captureApplications({ openPhone, server, language, t }) {
   await phone.tapControl(t('catalog:apply.store.buildMenu'));
   await phone.captureAfterText(t('catalog:menu.empty'), 'menu-empty');
   await phone.goBack();
-  await decideOnStore(ctx, store.id, { approval: 'approved' });
+  await ctx.db.transaction(tx => decideOnStore(ctx, tx, store.id, { approval: 'approved' }));
   await phone.captureAfterText(t('catalog:apply.approved'), 'store-approved');
   await phone.tapControl(t('catalog:apply.store.start'));
   await phone.openTab('Payouts');

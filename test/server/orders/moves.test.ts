@@ -1,4 +1,4 @@
-import { canMove, isLegalPath } from '@huacal/contract';
+import { canTransition, isLegalPath } from '@huacal/contract';
 import { cancelAsOperator, historyOf } from '@huacal/server/fulfillment/operator';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
@@ -188,7 +188,7 @@ test('in any sequence of calls, an order changes exactly when the table allows i
       await driver.moveTo();
       for (const [actor, move, route, body] of calls) {
         const { version } = order;
-        const isAllowed = canMove(order, actor, move);
+        const isAllowed = canTransition(order, actor, move);
         await act(people[actor], route, order, body).catch(refusal =>
           expect(refusal.status).toBeLessThan(500),
         );
@@ -197,7 +197,7 @@ test('in any sequence of calls, an order changes exactly when the table allows i
       }
       expect(isLegalPath(await pathOf(order))).toBe(true);
       ends.add(order.status);
-      if (canMove(order, 'admin', 'abort')) {
+      if (canTransition(order, 'admin', 'abort')) {
         await abort(order);
       }
     }),

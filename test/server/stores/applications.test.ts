@@ -26,13 +26,17 @@ test('customers see nothing of a store until it is approved, and its owner hears
   expect((await owner.call('getMenu', { params })).sections[0].products).toHaveLength(2);
 
   const phone = await owner.connect();
-  await decideOnStore(server.ctx, params.id, { approval: 'approved' });
+  await server.ctx.db.transaction(tx =>
+    decideOnStore(server.ctx, tx, params.id, { approval: 'approved' }),
+  );
   await phone.waitFor('account:changed');
   expect((await owner.call('getMe')).store).toMatchObject({ approval: 'approved' });
   expect(await listed()).toBe(true);
   await customer.call('getMenu', { params });
 
-  await decideOnStore(server.ctx, params.id, { approval: 'suspended', reason: 'Adeudo' });
+  await server.ctx.db.transaction(tx =>
+    decideOnStore(server.ctx, tx, params.id, { approval: 'suspended', reason: 'Adeudo' }),
+  );
   expect(await listed()).toBe(false);
   expect((await refusalOf(customer.call('getMenu', { params }))).status).toBe(404);
   expect((await refusalOf(apply(owner))).code).toBe('store_already_registered');
@@ -40,7 +44,9 @@ test('customers see nothing of a store until it is approved, and its owner hears
 
 test('a refused applicant reads why, and applies again with the menu intact', async () => {
   const { owner, params } = await openStore(server, { approved: false });
-  await decideOnStore(server.ctx, params.id, { approval: 'refused', reason: 'Falta el local' });
+  await server.ctx.db.transaction(tx =>
+    decideOnStore(server.ctx, tx, params.id, { approval: 'refused', reason: 'Falta el local' }),
+  );
   expect(await owner.call('getOwnStore')).toMatchObject({ approvalReason: 'Falta el local' });
 
   expect(await apply(owner, { addressText: ' Juárez 12 ' })).toMatchObject({

@@ -1,7 +1,7 @@
 import type { ImportReport, Language } from '@huacal/contract';
 import type { Context } from '../../core/context';
 import { DomainError } from '../../core/errors';
-import { editMenu, readSections } from '../menu';
+import { beginMenuEdit, readSections } from '../menu';
 import { appendProducts } from '../products';
 import { appendSections } from '../sections';
 import { planImport } from './plan';
@@ -19,7 +19,8 @@ export async function importMenu(
     return planImport(listing, await readSections(ctx.db, storeId), language).report;
   }
 
-  return editMenu(ctx, storeId, async tx => {
+  return ctx.db.transaction(async tx => {
+    await beginMenuEdit(ctx, tx, storeId);
     const menu = await readSections(tx, storeId);
     const { sections, additions, updates, report } = planImport(listing, menu, language);
     const { faults, faulty } = report;

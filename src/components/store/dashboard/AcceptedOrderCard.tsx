@@ -1,4 +1,4 @@
-import { canMove, formatPesos, type Order } from '@huacal/contract';
+import { canTransition, formatPesos, type Order } from '@huacal/contract';
 import Check from 'lucide-react-native/icons/check';
 import Motorbike from 'lucide-react-native/icons/motorbike';
 import { memo } from 'react';
@@ -54,9 +54,9 @@ export const AcceptedOrderCard = memo(function AcceptedOrderCardBody({ order }: 
           {t('cashLater', { amount: formatPesos(order.subtotalCents) })}
         </AppText>
       ) : null}
-      {canMove(order, 'store', 'ready') && (
+      {canTransition(order, 'store', 'ready') && (
         <Row top wrap>
-          {canMove(order, 'store', 'extend') && (
+          {canTransition(order, 'store', 'extend') && (
             <Button
               label={t('extend', { minutes })}
               variant="quiet"

@@ -1,4 +1,4 @@
-import { canMove, formatPesos, limits, type Order } from '@huacal/contract';
+import { canTransition, formatPesos, limits, type Order } from '@huacal/contract';
 import Check from 'lucide-react-native/icons/check';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -47,8 +47,8 @@ export const NewOrderCard = memo(function NewOrderCardBody({
       {!isShortWindow && <NetAmountRow order={order} />}
       <PrepMinutes minutes={minutes} onChange={setMinutes} />
       <Row top wrap>
-        {canMove(order, 'store', 'reject') && <RejectOrder order={order} />}
-        {canMove(order, 'store', 'accept') && (
+        {canTransition(order, 'store', 'reject') && <RejectOrder order={order} />}
+        {canTransition(order, 'store', 'accept') && (
           <Button
             label={t('accept', { minutes })}
             icon={isWideWindow ? Check : undefined}

@@ -1,0 +1,19 @@
+import type { Job } from '../core/module';
+import { openProblem } from '../problems/open';
+
+export const unansweredHandoversJob: Job = {
+  name: 'unanswered handovers',
+  everySeconds: 30,
+  run: ctx =>
+    ctx.db.transaction(async tx => {
+      const unanswered = await tx.rows<{ handoverId: string; amountCents: number }>(
+        `update handovers set due_at = null
+         where id = any (array(select id from handovers where due_at <= $1 for update skip locked))
+         returning id as handover_id, amount_cents`,
+        [ctx.clock.now()],
+      );
+      for (const handover of unanswered) {
+        await openProblem(ctx, tx, { kind: 'handover_unanswered', ...handover });
+      }
+    }),
+};
