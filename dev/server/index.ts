@@ -13,7 +13,7 @@ import { movableClock, type MovableClock } from './clock';
 import { devRoutes } from './devRoutes';
 import { pushInbox, smsInbox } from './inboxes';
 
-export interface DevOptions extends Partial<Pick<Environment, 'town' | 'log'>> {
+export interface DevOptions extends Partial<Pick<Environment, 'town' | 'log' | 'appUrls'>> {
   /** Already migrated. */
   databaseUrl: string;
   photoDir: string;
@@ -42,6 +42,7 @@ export function devEnvironment(options: DevOptions) {
       contact: 'hola@huacal.example',
       phone: '+529510000000',
     },
+    appUrls: options.appUrls,
     rules: { ...defaultRules, ...options.rules },
     town: options.town ?? demoTown(),
     gateways: {

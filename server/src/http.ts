@@ -1,8 +1,9 @@
-import { languageOf, routes, type Route, type RouteName } from '@huacal/contract';
+import { APP_BUILD_HEADER, languageOf, routes, type Route, type RouteName } from '@huacal/contract';
 import compression from 'compression';
 import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import { answerError } from './core/answerError';
+import { requireSupportedBuild } from './core/appBuild';
 import { getClientNetwork } from './core/clientNetwork';
 import type { Context } from './core/context';
 import { DomainError } from './core/errors';
@@ -27,6 +28,8 @@ function mountRoutes(app: Express, ctx: Context): void {
 
     app[route.method](route.path, async (req, res) => {
       res.locals.route = name;
+      // Before authentication, so that an outdated app is never signed out.
+      requireSupportedBuild(ctx, req.headers[APP_BUILD_HEADER]);
       const networkAddress = getClientNetwork(req);
       const token = req.headers.authorization?.replace(/^Bearer /i, '');
       const caller = route.isPublic ? undefined : await callerOf(ctx, token);

@@ -1,5 +1,6 @@
 import { clientEvents, limits, type ClientEvents } from '@huacal/contract';
 import { Server, type DefaultEventsMap } from 'socket.io';
+import { isBuildOutdated } from './core/appBuild';
 import type { Context } from './core/context';
 import { DomainError } from './core/errors';
 import { signInRoom, userRoom, type EventCommand } from './core/events';
@@ -38,12 +39,16 @@ export function serveSockets(io: SocketServer, ctx: Context): void {
   });
 
   io.use(async (socket, next) => {
+    if (isBuildOutdated(ctx, socket.handshake.auth.build)) {
+      next(new Error('update_required'));
+      return;
+    }
     try {
       socket.data = await callerOf(ctx, socket.handshake.auth.token);
       await limit(socket.data.userId);
       next();
     } catch (error) {
-      // Only `unauthorized` makes a phone refresh its token; after any other word it tries again.
+      // `unauthorized` makes a phone refresh its token; after `unavailable` it only retries.
       const isRefused = error instanceof DomainError && error.code !== 'too_many_requests';
       next(new Error(isRefused ? 'unauthorized' : 'unavailable'));
     }

@@ -29,6 +29,8 @@ export interface Environment {
   publicUrl: string;
   photoDir: string;
   operator: { name: string; contact: string; phone: string };
+  /** Where an outdated app sends its user for the update. */
+  appUrls?: { android?: string; ios?: string };
   rules: Rules;
   town: Town;
   clock: Clock;

@@ -13,6 +13,7 @@ export const defaultRules = {
   requestsPerPersonPerMinute: 1_200,
   requestsPerNetworkPerMinute: 6_000,
   socketMessagesPerMinute: 600,
+  minimumAppBuild: 1,
 
   commissionBasisPoints: 1_000,
   deliveryRadiusMeters: 8_000,

@@ -21,6 +21,7 @@ export async function loadProduction(env: NodeJS.ProcessEnv, logTo?: Destination
     secret: settings.SECRET,
     publicUrl: settings.PUBLIC_URL,
     photoDir: settings.PHOTO_DIR,
+    appUrls: { android: settings.ANDROID_APP_URL, ios: settings.IOS_APP_URL },
     operator: {
       name: settings.OPERATOR_NAME,
       contact: settings.OPERATOR_CONTACT,

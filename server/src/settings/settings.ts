@@ -18,6 +18,7 @@ import {
 
 const port = wholeNumber(0, 65_535);
 const gatewayUrl = serviceUrl('https', 'http');
+const downloadUrl = z.url({ protocol: /^https$/, error: 'must be an https:// address' });
 
 const settings = z.object({
   DATABASE_URL: postgresUrl,
@@ -49,6 +50,8 @@ const settings = z.object({
   HYPERSWITCH_URL: gatewayUrl.optional(),
   HYPERSWITCH_API_KEY: secret(16).optional(),
   REDIS_URL: serviceUrl('rediss', 'redis').optional(),
+  ANDROID_APP_URL: downloadUrl.optional(),
+  IOS_APP_URL: downloadUrl.optional(),
   LOG_LEVEL: z.enum(['info', 'warn', 'error'], 'must be info, warn or error').default('info'),
 });
 

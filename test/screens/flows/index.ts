@@ -1,4 +1,5 @@
 import { captureApplications, captureProfile, captureSignIn } from './account';
+import { captureAppUpdate } from './appUpdate';
 import { captureCheckout, captureShopping } from './customer';
 import { captureDelivery, captureEarnings } from './driver';
 import { captureDeliveryFailures, captureLoadFailures } from './failures';
@@ -20,5 +21,6 @@ export const flows = {
   earnings: captureEarnings,
   'load-failures': captureLoadFailures,
   'delivery-failures': captureDeliveryFailures,
+  'app-update': captureAppUpdate,
   'long-names': captureLongNames,
 };

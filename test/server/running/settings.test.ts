@@ -97,3 +97,12 @@ test('the manual gives every rule with its default', () => {
     );
   }
 });
+
+test('an update address keeps its query', () => {
+  const ANDROID_APP_URL = 'https://huacal.example/details?id=mx.huacal.app';
+  expect(readSettings({ ...complete, ANDROID_APP_URL })).toMatchObject({ ANDROID_APP_URL });
+});
+
+test('an update address must use https', () => {
+  expect(faultyIn({ ...complete, IOS_APP_URL: 'http://huacal.example' })).toEqual(['IOS_APP_URL']);
+});

@@ -1,0 +1,9 @@
+export async function captureAppUpdate({ openPhone, server, t }) {
+  server.ctx.rules.minimumAppBuild = 2;
+  let phone = await openPhone(null);
+  await phone.captureAfterText(t('update:noLink'), 'without-link');
+
+  server.ctx.appUrls = { android: 'https://huacal.example/app' };
+  phone = await openPhone(null);
+  await phone.captureAfterText(t('update:title'), 'with-link');
+}
