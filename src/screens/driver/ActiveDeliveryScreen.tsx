@@ -1,4 +1,4 @@
-import { canTransition, formatPesos, isOpenOrder, type Order } from '@huacal/contract';
+import { formatPesos, isOpenOrder, type Order } from '@huacal/contract';
 import Ban from 'lucide-react-native/icons/ban';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import Minimize2 from 'lucide-react-native/icons/minimize-2';
@@ -61,7 +61,7 @@ function UnderWay({ order }: { order: Order }) {
   const { t } = useTranslation('driver');
   const [isMapLarge, setMapLarge] = useState(false);
   useAndroidBack(isMapLarge, () => setMapLarge(false));
-  const isCarrying = canTransition(order, 'driver', 'deliver');
+  const isCarrying = order.pickedUpAt !== null;
   return (
     <Screen
       scroll={false}
