@@ -26,8 +26,20 @@ async function listMessageBodies(server) {
   return items.map(message => message.body);
 }
 
+const getMenu = server => requestAs(server, 'owner', `GET /stores/${stores.main.id}/menu`);
+
+async function updateProductPrice(server, productName, priceCents) {
+  const { sections } = await getMenu(server);
+  const { id } = sections
+    .flatMap(section => section.products)
+    .find(product => product.name === productName);
+  await requestAs(server, 'owner', `PATCH /stores/${stores.main.id}/products/${id}`, {
+    priceCents,
+  });
+}
+
 async function listMenuRows(server) {
-  const { sections } = await requestAs(server, 'owner', `GET /stores/${stores.main.id}/menu`);
+  const { sections } = await getMenu(server);
   return sections.flatMap(section =>
     section.products.map(({ name, priceCents, available, photoUrl }) => [
       section.name,
@@ -39,11 +51,15 @@ async function listMenuRows(server) {
   );
 }
 
+const CHAT_DRAFT = 'También serville';
 const EXPECTED_MESSAGES = ['¿Salsa roja o verde?', 'Verde, por favor', 'Y sin cebolla'];
 
-const EXPECTED_MENU_ROWS = [
+const QUEUED_PRICE_CENTS = 2250;
+const LATER_PRICE_CENTS = 2400;
+
+const getExpectedMenuRows = editedPriceCents => [
   ['Bebidas', 'Tejate', 3000, 'sold out', 'photo'],
-  ['Bebidas', 'Agua de jamaica', 2250, 'available', 'no photo'],
+  ['Bebidas', 'Agua de jamaica', editedPriceCents, 'available', 'no photo'],
   ['De la casa', 'Tacos al pastor', 5000, 'available', 'photo'],
   ['De la casa', 'Quesadilla', 3500, 'available', 'no photo'],
   ['De la casa', 'Flan', 3000, 'sold out', 'no photo'],
@@ -56,10 +72,11 @@ test('an upgrade loses nothing that the released app and server stored', async (
   const openStoredPhone = (name, controls) =>
     openPhone(null, { ...readFixture(`phones/${name}.json`), ...controls });
 
-  await test.step('the cart is intact, and queued chat arrives', async () => {
+  await test.step('the cart and the draft are intact, and queued chat arrives', async () => {
     const phone = await openStoredPhone('customerWithCart');
     await expect(getCartButton(phone)).toContainText('$90.50');
     await expect.poll(() => listMessageBodies(server)).toEqual(EXPECTED_MESSAGES);
+    expect(JSON.stringify(await phone.stored())).toContain(CHAT_DRAFT);
   });
 
   await test.step('an order whose response was lost is found, and empties the cart', async () => {
@@ -83,8 +100,11 @@ test('an upgrade loses nothing that the released app and server stored', async (
   });
 
   await test.step('queued menu edits arrive, with their photo', async () => {
-    await openStoredPhone('owner');
-    await expect.poll(() => listMenuRows(server)).toEqual(EXPECTED_MENU_ROWS);
+    const phone = await openStoredPhone('owner');
+    await expect.poll(() => listMenuRows(server)).toEqual(getExpectedMenuRows(QUEUED_PRICE_CENTS));
+    // A queue that is migrated again at the next start would overwrite this price.
+    await updateProductPrice(server, 'Agua de jamaica', LATER_PRICE_CENTS);
+    await phone.reload();
   });
 
   await test.step('the open orders finish with the released figures', async () => {
@@ -94,9 +114,9 @@ test('an upgrade loses nothing that the released app and server stored', async (
     }
   });
 
-  await test.step('nothing was stored twice while the phones stayed connected', async () => {
+  await test.step('nothing was applied twice while the phones stayed connected', async () => {
     expect(await listMessageBodies(server)).toEqual(EXPECTED_MESSAGES);
-    expect(await listMenuRows(server)).toEqual(EXPECTED_MENU_ROWS);
+    expect(await listMenuRows(server)).toEqual(getExpectedMenuRows(LATER_PRICE_CENTS));
     expect(await listOrderIds(server, 'customerWithLostResponse')).toEqual([
       orders.lostResponseCard.id,
     ]);
