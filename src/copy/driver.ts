@@ -66,6 +66,11 @@ export const driver = bilingual(
       deliver: 'Entregado',
       handedOver: '¿El cliente ya tiene su pedido?',
       confirm: 'Confirmar entrega',
+      rejected: {
+        title: 'No se registró la entrega #{{code}}',
+        cash: 'Los {{amount}} que cobraste no quedaron anotados. Guárdalos y reporta el problema.',
+        noCash: 'Si ya entregaste el pedido, reporta el problema.',
+      },
       unsent: {
         title: 'Entrega guardada en tu teléfono',
         message: 'Se enviará sola cuando vuelva la señal.',
@@ -166,6 +171,11 @@ export const driver = bilingual(
       deliver: 'Delivered',
       handedOver: 'Does the customer have the order?',
       confirm: 'Confirm delivery',
+      rejected: {
+        title: 'Delivery #{{code}} was not recorded',
+        cash: 'The {{amount}} you collected is not on record. Keep it safe and report the problem.',
+        noCash: 'If you already handed the order over, report the problem.',
+      },
       unsent: {
         title: 'Delivery saved on your phone',
         message: 'It will be sent when the signal is back.',

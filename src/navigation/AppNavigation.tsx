@@ -1,11 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { CallOverlay } from '../components/call';
-import { useAccountUpdates } from '../hooks/account/useAccountUpdates';
 import { ResidentContext } from '../hooks/account/useResident';
 import { useStartUp } from '../hooks/auth/useStartUp';
 import { useUpdateRequirement } from '../hooks/shared/useUpdateRequirement';
-import { useStoreSync } from '../hooks/store/useStoreSync';
 import { SplashScreen } from '../screens/auth/SplashScreen';
 import { UpdateRequiredScreen } from '../screens/common/UpdateRequiredScreen';
 import { meQuery } from '../services/auth/account.service';
@@ -19,8 +17,6 @@ function SignedIn() {
   const { data: me, error: meError, refetch: refetchMe } = useQuery(meQuery);
   const { data: town, error: townError, refetch: refetchTown } = useQuery(townQuery);
   const resident = useMemo(() => me && town && { me, town }, [me, town]);
-  useAccountUpdates(me?.id);
-  useStoreSync(me?.store);
 
   if (!resident) {
     const retry = () => Promise.all([refetchMe(), refetchTown()]);

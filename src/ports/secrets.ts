@@ -1,4 +1,4 @@
-type SecretName = 'tokens' | 'deviceKey';
+type SecretName = 'tokens' | 'deviceKey' | 'pendingSignOuts';
 
 /** The Keychain or Keystore. */
 export interface SecretVault {

@@ -1,8 +1,11 @@
-import { keptSlice } from '../services/core/kept';
+import { createPersistedSlice } from '../services/core/persisted';
 
-export const useAddressChoice = keptSlice<{ addressId: string | null }>('addressChoice', 1, () => ({
-  addressId: null,
-}));
+export const useAddressChoice = createPersistedSlice<{ addressId: string | null }>(
+  'addressChoice',
+  () => ({
+    addressId: null,
+  }),
+);
 
 export function chooseAddress(addressId: string): void {
   useAddressChoice.setState({ addressId });

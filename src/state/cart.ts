@@ -1,8 +1,10 @@
-import { keptSlice } from '../services/core/kept';
+import { createPersistedSlice } from '../services/core/persisted';
 import { countOf, withQuantity, type Cart } from '../services/customer/cart';
 
 // `basket` is the storage key and field name of the released format.
-const useCartSlice = keptSlice<{ basket: Cart | null }>('basket', 1, () => ({ basket: null }));
+export const useCartSlice = createPersistedSlice<{ basket: Cart | null }>('basket', () => ({
+  basket: null,
+}));
 
 const linesOf = (cart: Cart | null, productId: string) =>
   cart?.lines.filter(line => line.productId === productId) ?? [];

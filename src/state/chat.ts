@@ -1,22 +1,10 @@
 import { create } from 'zustand';
-import { keptSlice } from '../services/core/kept';
-
-export type NotSentReason = 'closed' | 'left' | 'full' | 'refused';
-
-export type UnsentMessage = { id: string; orderId: string; body: string } & (
-  { status: 'waiting' } | { status: 'failed'; reason: NotSentReason }
-);
-
-/** Oldest first. */
-export const useUnsentMessages = keptSlice<{ items: UnsentMessage[] }>('unsentMessages', 1, () => ({
-  items: [],
-}));
-
-export function dropUnsentMessage(id: string): void {
-  useUnsentMessages.setState(({ items }) => ({ items: items.filter(item => item.id !== id) }));
-}
+import { createPersistedSlice } from '../services/core/persisted';
 
 /** What is typed and not yet sent, by order. */
-export const useDrafts = keptSlice<Record<string, string | undefined>>('chatDrafts', 1, () => ({}));
+export const useDrafts = createPersistedSlice<Record<string, string | undefined>>(
+  'chatDrafts',
+  () => ({}),
+);
 
 export const useOpenThread = create<{ orderId: string | null }>(() => ({ orderId: null }));

@@ -1,16 +1,18 @@
 import type { RequestOf } from '@huacal/contract';
-import { keptSlice } from '../services/core/kept';
+import { createPersistedSlice } from '../services/core/persisted';
 
 export type Handoff = RequestOf<'deliverOrder'>['body'];
 
 interface DeliveryState {
   /** The order that the driver carries, or whose ending they have yet to read. */
   lastOrderId: string | null;
-  /** Made at the door, and not yet known to have reached the server. */
-  unsent: { orderId: string; handoff: Handoff } | null;
 }
 
-export const useDelivery = keptSlice<DeliveryState>('delivery', 1, () => ({
-  lastOrderId: null,
-  unsent: null,
-}));
+export const useDelivery = createPersistedSlice<DeliveryState>(
+  'delivery',
+  () => ({ lastOrderId: null }),
+  [
+    // Version 1 also held `unsent`, which `migrateQueuesToOutbox` has read by now.
+    ({ lastOrderId }: { lastOrderId: string | null }) => ({ lastOrderId }),
+  ],
+);

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { keptSlice } from '../services/core/kept';
+import { createPersistedSlice } from '../services/core/persisted';
 
 export interface Cancellation {
   orderId: string;
@@ -7,9 +7,12 @@ export interface Cancellation {
   body: string;
 }
 
-export const useCancellations = keptSlice<{ items: Cancellation[] }>('cancellations', 1, () => ({
-  items: [],
-}));
+export const useCancellations = createPersistedSlice<{ items: Cancellation[] }>(
+  'cancellations',
+  () => ({
+    items: [],
+  }),
+);
 
 const allBut = (orderId: string) =>
   useCancellations.getState().items.filter(item => item.orderId !== orderId);
@@ -24,3 +27,9 @@ export function dismissCancellation(orderId: string): void {
 
 /** Empty until the person has answered. */
 export const usePushPermission = create<{ isRefused?: boolean }>(() => ({}));
+
+/** A notification arrives by socket, by push and in the missed list, also after a restart. */
+export const useShownNotifications = createPersistedSlice<{ ids: string[] }>(
+  'shownNotices',
+  () => ({ ids: [] }),
+);

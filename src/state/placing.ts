@@ -1,5 +1,5 @@
 import type { OrderRequest } from '@huacal/contract';
-import { keptSlice } from '../services/core/kept';
+import { createPersistedSlice } from '../services/core/persisted';
 
 /** An order that was sent and has had no clear answer. The server may or may not have it. */
 export interface Attempt {
@@ -7,6 +7,6 @@ export interface Attempt {
   request: OrderRequest;
 }
 
-export const useAttempt = keptSlice<{ attempt: Attempt | null }>('placing', 1, () => ({
+export const useAttempt = createPersistedSlice<{ attempt: Attempt | null }>('placing', () => ({
   attempt: null,
 }));

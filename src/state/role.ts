@@ -1,12 +1,12 @@
 import type { Role, User } from '@huacal/contract';
-import { keptSlice } from '../services/core/kept';
+import { createPersistedSlice } from '../services/core/persisted';
 
 interface RoleState {
   active: Role;
   isSettled: boolean;
 }
 
-export const useRole = keptSlice<RoleState>('role', 1, () => ({
+export const useRole = createPersistedSlice<RoleState>('role', () => ({
   active: 'customer',
   isSettled: false,
 }));

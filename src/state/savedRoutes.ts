@@ -1,5 +1,6 @@
-import type { ReplyOf } from '@huacal/contract';
-import { keptSlice } from '../services/core/kept';
+import { routes as apiRoutes, type ReplyOf } from '@huacal/contract';
+import { migrateResponse } from '../services/core/migrateResponse';
+import { createPersistedSlice } from '../services/core/persisted';
 
 export type OrderRoute = ReplyOf<'getOrderRoute'>;
 
@@ -7,10 +8,14 @@ export type OrderRoute = ReplyOf<'getOrderRoute'>;
  * The last route of each open order, for a restart while offline. A route changes every 5 s, so it
  * has its own storage key: as a persisted query, it would rewrite all the others each time.
  */
-const useSavedRoutes = keptSlice<{ routes: OrderRoute[] }>('routes', 1, () => ({ routes: [] }));
+export const useSavedRoutes = createPersistedSlice<{ routes: OrderRoute[] }>('routes', () => ({
+  routes: [],
+}));
 
-export const getSavedRoute = (orderId: string): OrderRoute | undefined =>
-  useSavedRoutes.getState().routes.find(route => route.orderId === orderId);
+export function getSavedRoute(orderId: string): OrderRoute | undefined {
+  const saved = useSavedRoutes.getState().routes.find(route => route.orderId === orderId);
+  return saved && migrateResponse(apiRoutes.getOrderRoute.reply, saved);
+}
 
 export function saveRoute(route: OrderRoute): void {
   useSavedRoutes.setState(({ routes }) => ({

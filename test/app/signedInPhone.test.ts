@@ -1,44 +1,30 @@
-import { randomUUID } from 'node:crypto';
 import { getAdapter } from 'axios';
 import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 import { newPhone } from '../support/client';
 import { startTestServer } from '../support/server';
+import { launchApp } from './support/launchApp';
 
 let server, disk, calls, intercept, app;
 
 /** A new run of the app on the same phone. */
 async function launch() {
-  vi.resetModules();
+  app?.session.stop();
   // A copy, so that timers left from the last run can no longer write.
-  const own = (disk = new Map(disk));
-  const read = async key => own.get(key) ?? null;
-  const write = async (key, value) => own.set(key, value);
-  const remove = async key => own.delete(key);
-  const nothing = async () => {};
-  (await import('../../src/services/core/ports')).setPorts({
-    storage: { getItem: read, setItem: write, removeItem: remove },
-    secrets: { read, write, remove },
-    device: { randomId: randomUUID },
-    push: { unregister: nothing },
-    camera: { discardAll: nothing },
-    alarm: { silence: nothing },
-    network: {
-      apiUrl: server.url,
-      async httpAdapter(request) {
-        calls.push(request.url);
-        return intercept(request, await getAdapter('http')({ ...request, proxy: false }));
-      },
+  disk = new Map(disk);
+  app = await launchApp({
+    disk,
+    apiUrl: server.url,
+    async httpAdapter(request) {
+      calls.push(request.url);
+      return intercept(request, await getAdapter('http')({ ...request, proxy: false }));
     },
   });
-  app = {
-    ...(await import('../../src/services/auth/signIn.service')),
-    ...(await import('../../src/services/core/api')),
-    ...(await import('../../src/services/core/kept')),
-    ...(await import('../../src/services/core/queries')),
-    ...(await import('../../src/state/account')),
-    ...(await import('../../src/state/link')),
-  };
-  await app.resumeSignIn();
+}
+
+function restoreSlice(name, migrations) {
+  const slice = app.createPersistedSlice(name, () => ({ text: '' }), migrations);
+  slice.persist.rehydrate();
+  return slice;
 }
 
 async function signInAfresh() {
@@ -104,12 +90,11 @@ test('drawing the app anew keeps the sign-in that calls and the socket already h
 });
 
 test('what the last person’s unfinished work wrote does not reach the next', async () => {
-  const notes = app.keptSlice('notes', 1, () => ({ text: '' }));
   await app.signOut();
-  notes.setState({ text: 'portón verde' });
+  app.useDrafts.setState({ orderId: 'portón verde' });
   app.queryClient.setQueryData(['addresses'], ['Hidalgo 214']);
   await signInAfresh();
-  expect(notes.getState().text).toBe('');
+  expect(app.useDrafts.getState()).toEqual({});
   expect(app.queryClient.getQueryData(['addresses'])).toBeUndefined();
 });
 
@@ -127,19 +112,23 @@ test('the app keeps the server’s time', async () => {
   expect(Math.round((app.serverNow() - server.clock.now()) / 60_000)).toBeCloseTo(0);
 });
 
-test('a slice survives a restart, but not a change of format', async () => {
-  const notes = version => app.keptSlice('notes', version, () => ({ text: '' }));
-  await notes(1).setState({ text: 'sin cebolla' });
+test('a slice survives a restart', async () => {
+  await restoreSlice('notes').setState({ text: 'sin cebolla' });
   await launch();
-  expect(notes(1).getState()).toEqual({ text: 'sin cebolla' });
+  expect(restoreSlice('notes').getState()).toEqual({ text: 'sin cebolla' });
+});
+
+test('a slice runs the migrations after its stored version, in order', async () => {
+  const migrations = [2, 3, 4].map(version => state => ({ text: `${state.text} v${version}` }));
+  await restoreSlice('notes', migrations.slice(0, 1)).setState({ text: 'sin cebolla' });
   await launch();
-  expect(notes(2).getState()).toEqual({ text: '' });
+  expect(restoreSlice('notes', migrations).getState()).toEqual({ text: 'sin cebolla v3 v4' });
 });
 
 test('signing out wipes a slice whose module never ran, and nothing is written afterwards', async () => {
-  await app.keptSlice('notes', 1, () => ({ text: '' })).setState({ text: 'portón verde' });
+  await restoreSlice('notes').setState({ text: 'portón verde' });
   await launch();
-  const late = app.keptSlice('late', 1, () => ({ text: '' }));
+  const late = restoreSlice('late');
   await app.signOut();
   await late.setState({ text: 'portón verde' });
   expect([...disk.keys()]).toEqual(['deviceKey']);

@@ -1,6 +1,10 @@
 import { describe, expect, test } from 'vitest';
 import { editorRows, SOLD_OUT, WHOLE_MENU } from '../../src/services/store/editorRows';
-import { marksOf, nextToSend, outdatedBy } from '../../src/services/store/editQueue';
+import {
+  getEditMarks,
+  selectNextEdit,
+  findSupersededEdits,
+} from '../../src/services/store/editQueue';
 import { changedFields } from '../../src/services/store/storeEdit';
 
 const section = { edit: { kind: 'addSection', id: 'tacos', name: 'Tacos' } };
@@ -11,45 +15,49 @@ const soldOut = change('flan', { available: false });
 
 describe('the queue of edits', () => {
   test('nothing overtakes an edit that got no answer', () => {
-    expect(nextToSend([section, product, soldOut], 'text')).toBe(section);
-    expect(nextToSend([{ ...section, isStalled: true }, product, soldOut], 'text')).toBeUndefined();
+    expect(selectNextEdit([section, product, soldOut], 'text')).toBe(section);
+    expect(
+      selectNextEdit([{ ...section, isStalled: true }, product, soldOut], 'text'),
+    ).toBeUndefined();
   });
 
   test('a photo waits for its product, and nothing waits for a photo', () => {
     const [first, second] = [photoOf('pastor'), photoOf('flan')];
-    expect(nextToSend([product, first], 'photos')).toBeUndefined();
-    expect(nextToSend([second, soldOut], 'text')).toBe(soldOut);
-    expect(nextToSend([{ ...first, isStalled: true }, second], 'photos')).toBe(second);
+    expect(selectNextEdit([product, first], 'photos')).toBeUndefined();
+    expect(selectNextEdit([second, soldOut], 'text')).toBe(soldOut);
+    expect(selectNextEdit([{ ...first, isStalled: true }, second], 'photos')).toBe(second);
   });
 
   test('a refusal holds back only what builds on it', () => {
     const queue = [
-      { ...section, refusal: 'Full' },
+      { ...section, rejection: { message: 'Full' } },
       product,
       photoOf('pastor'),
       change('pastor', { priceCents: 1 }),
       soldOut,
     ];
-    expect(nextToSend(queue, 'text')).toBe(soldOut);
-    expect(nextToSend(queue, 'photos')).toBeUndefined();
+    expect(selectNextEdit(queue, 'text')).toBe(soldOut);
+    expect(selectNextEdit(queue, 'photos')).toBeUndefined();
   });
 
   test('a new photo, a further move and an archiving outdate what came before', () => {
     const [photo, move] = [photoOf('pastor'), change('pastor', { position: 2 })];
     const further = change('pastor', { position: 1 });
-    expect(outdatedBy([product, photo, move], photoOf('pastor'))).toEqual([photo]);
-    expect(outdatedBy([product, photo, move], further)).toEqual([move]);
-    expect(outdatedBy([move, change('flan', { position: 0 })], further)).toEqual([]);
+    expect(findSupersededEdits([product, photo, move], photoOf('pastor'))).toEqual([photo]);
+    expect(findSupersededEdits([product, photo, move], further)).toEqual([move]);
+    expect(findSupersededEdits([move, change('flan', { position: 0 })], further)).toEqual([]);
     expect(
-      outdatedBy([product, photo, soldOut], { edit: { kind: 'archiveProduct', id: 'pastor' } }),
+      findSupersededEdits([product, photo, soldOut], {
+        edit: { kind: 'archiveProduct', id: 'pastor' },
+      }),
     ).toEqual([product, photo]);
   });
 
   test('a photo offers its retry whenever it cannot be on its way', () => {
     const queue = [product, photoOf('pastor')];
-    expect(marksOf(queue, true).get('pastor')).toEqual({ text: 'pending', photo: 'sending' });
-    expect(marksOf(queue, false).get('pastor')).toEqual({ text: 'pending', photo: 'failed' });
-    expect(marksOf([{ ...queue[1], isStalled: true }], true).get('pastor')).toEqual({
+    expect(getEditMarks(queue, true).get('pastor')).toEqual({ text: 'pending', photo: 'sending' });
+    expect(getEditMarks(queue, false).get('pastor')).toEqual({ text: 'pending', photo: 'failed' });
+    expect(getEditMarks([{ ...queue[1], isStalled: true }], true).get('pastor')).toEqual({
       photo: 'failed',
     });
   });

@@ -1,7 +1,10 @@
 // Swiping the app away on Android unmounts the React tree while the foreground service keeps the process.
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '../../App';
+import { api } from '../../src/services/core/api';
 import { endSignIn } from '../../src/services/core/tokens';
+import { getEntries } from '../../src/services/outbox/entries';
+import { queueEdit } from '../../src/services/store/edits.service';
 import { openApp, sees, withServer } from './support/app';
 
 const town = withServer();
@@ -26,6 +29,22 @@ test('after an unmount, a new order still rings', async () => {
 
   expect(ports.alarm.ring.mock.lastCall[0].title).toBe('2 orders await your answer');
   expect(getKeepAliveNeeds(ports)).toEqual(['listening']);
+});
+
+test('after an unmount, an edit made offline is still sent', async () => {
+  const { network } = openApp(town, 'owner');
+  await screen.findByRole('tab', { name: 'Profile' });
+  const { httpAdapter } = network;
+  network.httpAdapter = () => Promise.reject(new Error('Network Error'));
+  const edit = { kind: 'updateStore', id: 'settings', changes: { minOrderCents: 1_000 } };
+  await act(async () => queueEdit({ edit, subject: 'Settings' }));
+  await waitFor(() => expect(getEntries()).toMatchObject([{ isStalled: true }]));
+
+  screen.unmount();
+  network.httpAdapter = httpAdapter;
+
+  await waitFor(() => expect(getEntries()).toEqual([]));
+  expect(await api('getOwnStore')).toMatchObject(edit.changes);
 });
 
 /** Returns the ports, and the set of location watchers that are currently active. */

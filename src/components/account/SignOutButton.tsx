@@ -5,14 +5,16 @@ import { useMe } from '../../hooks/account/useMe';
 import { useOpenOrders } from '../../hooks/orders/useOrders';
 import { useSignOut } from '../../hooks/auth/useSignOut';
 import { workRoleOf } from '../../state/role';
-import { useStoreEdits } from '../../state/storeEdits';
+import { useOutboxEntries } from '../../state/outbox';
 import { Banner, Button, Dialog } from '../shared';
 
 export function SignOutButton() {
   const { t } = useTranslation('account');
   const workRole = workRoleOf(useMe());
   const signOut = useSignOut();
-  const unsentEdits = useStoreEdits(edits => edits.queue.length);
+  const unsentEdits = useOutboxEntries('storeEdit').length;
+  const unsentMessages = useOutboxEntries('message').filter(entry => !entry.rejection).length;
+  const unsentDeliveries = useOutboxEntries('delivery');
   const openDelivery = useOpenOrders('driver').data?.[0];
   const [isAsking, setAsking] = useState(false);
 
@@ -35,6 +37,12 @@ export function SignOutButton() {
       >
         {openDelivery && (
           <Banner tone="red" message={t('signOut.openDelivery', { code: openDelivery.code })} />
+        )}
+        {unsentDeliveries.map(({ id, orderCode }) => (
+          <Banner key={id} tone="red" message={t('signOut.unsentDelivery', { code: orderCode })} />
+        ))}
+        {unsentMessages > 0 && (
+          <Banner tone="red" message={t('signOut.unsentMessages', { count: unsentMessages })} />
         )}
         {unsentEdits > 0 && (
           <Banner tone="red" message={t('signOut.unsent', { count: unsentEdits })} />

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ChatEntry } from '../../hooks/orders/useChat';
 import { useMe } from '../../hooks/account/useMe';
 import { useTownTime } from '../../hooks/shared/useTownTime';
-import { dropUnsentMessage } from '../../state/chat';
+import { discardMessage } from '../../services/chat/outgoingMessages';
 import { useIsOnline } from '../../state/link';
 import { palette, radius, size, space, tones } from '../../theme';
 import { MapMark } from '../map';
@@ -80,7 +80,7 @@ function Progress({ entry, isMine }: { entry: ChatEntry; isMine: boolean }) {
           compact
           style={styles.discard}
           label={t('discard')}
-          onPress={() => dropUnsentMessage(entry.id)}
+          onPress={() => discardMessage(entry.id)}
         />
       </Row>
     );

@@ -28,7 +28,7 @@ export function PickUpButton({ order }: { order: Order }) {
 /** It takes the place of Picked up, so even a card order asks: a double tap must not charge anyone. */
 export function DeliverButton({ order }: { order: Order }) {
   const { t } = useTranslation(['driver', 'common']);
-  const { finish, isPending, isUnsent, failure } = useFinishDelivery(order.id);
+  const { finish, isPending, isUnsent, failure } = useFinishDelivery(order);
   const isOnline = useIsOnline();
   const [isConfirming, setConfirming] = useState(false);
   const confirmation = {

@@ -6,7 +6,7 @@ import { Banner, Button, Row } from '../shared';
 
 /** What waits for signal, and what the server refused. */
 export function UnsentEdits({ onCorrect }: { onCorrect?: (productId: string) => void }) {
-  const { t } = useTranslation(['catalog', 'common']);
+  const { t } = useTranslation(['catalog', 'common', 'account']);
   const { heldUp, refused, retry, discard } = useEditQueue();
   return (
     <>
@@ -15,10 +15,10 @@ export function UnsentEdits({ onCorrect }: { onCorrect?: (productId: string) => 
         const correct = queued.draft && onCorrect;
         return (
           <Banner
-            key={queued.key}
+            key={queued.id}
             tone="red"
             title={t('queue.refused', { name: queued.subject })}
-            message={queued.refusal}
+            message={queued.rejection?.message ?? t('account:failure.unexpected')}
           >
             <Row>
               <Button

@@ -1,16 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { openNotice } from '../../navigation/openNotice';
-import { restoreLanguage } from '../../services/auth/language.service';
-import { resumeSignIn } from '../../services/auth/signIn.service';
-import { startBackgroundTasks } from '../../services/background/tasks';
+import { session } from '../../services/background/session';
 
-/** Starts the background tasks, then restores the stored language and sign-in. */
+/** Starts the session, which keeps running after an unmount. */
 export function useStartUp() {
   const { mutate, isSuccess, error } = useMutation({
-    mutationFn: () => restoreLanguage().then(resumeSignIn),
+    mutationFn: () => session.start(openNotice),
   });
-  useEffect(() => startBackgroundTasks(openNotice), []);
   useEffect(() => mutate(), [mutate]);
   return { isDone: isSuccess, error, retry: () => mutate() };
 }

@@ -1,8 +1,10 @@
+import type { Order } from '@huacal/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { getPorts } from '../../services/core/ports';
-import { finishDelivery } from '../../services/driver/finishDelivery';
+import { dismissRejectedDelivery, finishDelivery } from '../../services/driver/finishDelivery';
 import { useDelivery, type Handoff } from '../../state/delivery';
+import { useOutboxEntries } from '../../state/outbox';
 import { useOpenOrders } from '../orders/useOrders';
 
 export function useActiveDelivery() {
@@ -25,11 +27,21 @@ export function useActiveDelivery() {
   };
 }
 
-export function useFinishDelivery(orderId: string) {
-  const isKept = useDelivery(state => state.unsent?.orderId === orderId);
-  const { mutate, isPending, error } = useMutation({
-    mutationFn: (handoff: Handoff) => finishDelivery(orderId, handoff),
-    onSettled: (_, failure) => getPorts().device.haptic(failure ? 'error' : 'success'),
+export function useFinishDelivery(order: Order) {
+  const entry = useOutboxEntries('delivery').find(({ orderId }) => orderId === order.id);
+  const { mutate, isPending } = useMutation({
+    mutationFn: (handoff: Handoff) => finishDelivery(order, handoff),
+    onSuccess: isSaved => getPorts().device.haptic(isSaved ? 'success' : 'error'),
   });
-  return { finish: mutate, isPending, isUnsent: isKept && !isPending, failure: error?.message };
+  return {
+    finish: mutate,
+    isPending,
+    isUnsent: entry !== undefined && !entry.rejection && !isPending,
+    failure: entry?.rejection?.message,
+  };
+}
+
+export function useRejectedDeliveries() {
+  const entries = useOutboxEntries('delivery').filter(entry => entry.rejection);
+  return { entries, dismiss: dismissRejectedDelivery };
 }

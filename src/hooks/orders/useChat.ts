@@ -3,10 +3,15 @@ import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo } from 'react';
 import { markRead, threadQuery, unreadQuery } from '../../services/chat/chat.service';
-import { queueMessage } from '../../services/chat/sendQueue';
+import {
+  queueMessage,
+  toUnsentMessage,
+  type UnsentMessage,
+} from '../../services/chat/outgoingMessages';
 import { isInForeground } from '../../services/core/foreground';
-import { useDrafts, useOpenThread, useUnsentMessages, type UnsentMessage } from '../../state/chat';
+import { useDrafts, useOpenThread } from '../../state/chat';
 import { useIsOnline } from '../../state/link';
+import { useOutboxEntries } from '../../state/outbox';
 import { useForegroundCount } from '../shared/useForegroundCount';
 
 export type ChatEntry = (Message & { status: 'sent' }) | UnsentMessage;
@@ -40,7 +45,7 @@ function useReading(orderId: string, lastPosition: number | undefined) {
 /** An order's messages, followed by the person's own that have not gone out. */
 export function useThread(orderId: string, myId: string) {
   const query = useQuery(threadQuery(orderId));
-  const unsent = useUnsentMessages(state => state.items);
+  const unsent = useOutboxEntries('message');
   const messages = query.data;
 
   useReading(orderId, messages?.filter(message => message.senderId !== myId).pop()?.position);
@@ -48,7 +53,8 @@ export function useThread(orderId: string, myId: string) {
   const entries = useMemo((): ChatEntry[] => {
     const sent = (messages ?? []).map(message => ({ ...message, status: 'sent' as const }));
     const hasArrived = (id: string) => sent.some(message => message.id === id);
-    return [...sent, ...unsent.filter(item => item.orderId === orderId && !hasArrived(item.id))];
+    const pending = unsent.filter(item => item.orderId === orderId && !hasArrived(item.id));
+    return [...sent, ...pending.map(toUnsentMessage)];
   }, [messages, unsent, orderId]);
 
   return { query, entries };

@@ -1,23 +1,23 @@
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { discardEdit, retryEditsOf } from '../../services/store/edits.service';
+import { discardEdit, retryEdits } from '../../services/store/edits.service';
 import { useIsOnline } from '../../state/link';
-import { useStoreEdits } from '../../state/storeEdits';
+import { useOutboxEntries } from '../../state/outbox';
 import { showToast } from '../../state/toasts';
-import { marksOf } from '../../services/store/editQueue';
+import { getEditMarks, hasFailed } from '../../services/store/editQueue';
 
 /** How the owner's unsent edits stand. */
 export function useEditQueue() {
   const { t } = useTranslation('catalog');
-  const queue = useStoreEdits(state => state.queue);
+  const queue = useOutboxEntries('storeEdit');
   const isOnline = useIsOnline();
-  const marks = useMemo(() => marksOf(queue, isOnline), [queue, isOnline]);
-  const refused = queue.filter(({ refusal }) => refusal);
+  const marks = useMemo(() => getEditMarks(queue, isOnline), [queue, isOnline]);
+  const refused = queue.filter(hasFailed);
   const isHeldUp = !isOnline || queue.some(({ isStalled }) => isStalled);
 
   const retry = useCallback(
     (id: string) => {
-      retryEditsOf(id);
+      retryEdits(id);
       if (!isOnline) {
         showToast(t('queue.whenBack'), 'amber');
       }

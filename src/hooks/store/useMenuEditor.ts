@@ -1,8 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { changesAvailability } from '../../services/store/editQueue';
 import { ownMenuQuery } from '../../services/store/menu.service';
 import { changeSection, moveProduct, setAvailable } from '../../services/store/menuEditing.service';
-import { useStoreEdits } from '../../state/storeEdits';
+import { useOutboxEntries } from '../../state/outbox';
 import {
   editorRows,
   SOLD_OUT,
@@ -18,7 +19,7 @@ import type { ProductStart } from './useProductForm';
 export function useMenuEditor() {
   const storeId = useOwnStoreId();
   const query = useQuery(ownMenuQuery(storeId));
-  const queue = useStoreEdits(state => state.queue);
+  const queue = useOutboxEntries('storeEdit');
   const saved = query.data?.sections;
   const sections = useMemo(
     () => queue.reduce((menu, { edit }) => applyEdit(menu, edit, storeId), saved ?? []),
@@ -38,9 +39,14 @@ export function useMenuEditor() {
   /** Everything that the owner had entered for a product whose edit was refused. */
   function correctionOf(id: string): ProductStart {
     const start: ProductStart = { product: findProduct(saved ?? [], id), corrects: id };
-    for (const { edit, draft } of queue.filter(queued => queued.edit.id === id)) {
+    const entries = queue.filter(queued => queued.edit.id === id);
+    for (const { edit, draft } of entries) {
       start.values = draft ?? start.values;
       start.photo = 'file' in edit ? edit.file : start.photo;
+    }
+    if (start.product && !entries.some(changesAvailability)) {
+      // A later sold-out switch may have been saved since the draft was made.
+      start.values = { ...start.values, available: start.product.available };
     }
     return start;
   }

@@ -71,7 +71,9 @@ export function useProductForm(start: ProductStart, sections: MenuSection[], onD
 
   const submit = handleSubmit(values =>
     finish(() => {
-      withdrawEdits(({ edit }) => edit.id === corrects);
+      if (corrects) {
+        withdrawEdits(corrects);
+      }
       const draft = {
         ...values,
         sectionId: values.sectionId ?? addSection(FALLBACK_SECTION),

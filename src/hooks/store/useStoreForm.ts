@@ -9,7 +9,7 @@ import { messageOf } from '../../services/core/ApiError';
 import { queueEdit } from '../../services/store/edits.service';
 import { applyAsStore } from '../../services/store/store.service';
 import { useIsOnline } from '../../state/link';
-import { useStoreEdits } from '../../state/storeEdits';
+import { useOutboxEntries } from '../../state/outbox';
 import { showToast } from '../../state/toasts';
 import { changedFields, type StoreEdit } from '../../services/store/storeEdit';
 import { useLanguage } from '../shared/useLanguage';
@@ -66,7 +66,7 @@ function withEdit(store: OwnStore, edit: StoreEdit): OwnStore {
 export function useStoreSettings(saved: OwnStore) {
   const { t } = useTranslation('catalog');
   const isOnline = useIsOnline();
-  const queue = useStoreEdits(state => state.queue);
+  const queue = useOutboxEntries('storeEdit');
   const store = queue.map(({ edit }) => edit).reduce(withEdit, saved);
   const [lastSaved, setLastSaved] = useState(() => storeForm.parse(store));
   const { control, handleSubmit, formState, reset } = useStoreFields(lastSaved);

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PhoneField } from '../../components/auth/PhoneField';
 import { SignInFrame } from '../../components/auth/SignInFrame';
+import { SignOutStatus } from '../../components/auth/SignOutStatus';
 import { AppText, Button, Column, Row } from '../../components/shared';
 import { useCodeRequest } from '../../hooks/auth/useCodeRequest';
 import { useLanguage } from '../../hooks/shared/useLanguage';
@@ -60,6 +61,7 @@ export function PhoneNumberScreen({ navigation }: ScreenProps<'PhoneNumber'>) {
         </AppText>
         <AppText color="muted">{t('phone.lead')}</AppText>
       </Column>
+      <SignOutStatus />
       <PhoneField
         value={typed}
         error={error}

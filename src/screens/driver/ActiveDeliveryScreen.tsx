@@ -12,6 +12,7 @@ import { DeliveryDetails } from '../../components/delivery/DeliveryDetails';
 import { DeliveryMap } from '../../components/delivery/DeliveryMap';
 import { DoorWait } from '../../components/delivery/DeliverySetbacks';
 import { LocationBanner } from '../../components/delivery/LocationBanner';
+import { RejectedDeliveries } from '../../components/delivery/RejectedDeliveries';
 import { ReportProblem } from '../../components/problem/ReportProblem';
 import {
   CodeTicket,
@@ -44,6 +45,7 @@ export function ActiveDeliveryScreen() {
   };
   return (
     <Screen header={<GlassHeader title={t('account:tab.ActiveDelivery')} back={false} />}>
+      <RejectedDeliveries />
       <QueryView query={query}>
         {() =>
           endedOrderId ? (
@@ -92,6 +94,7 @@ function UnderWay({ order }: { order: Order }) {
           key={`${isCarrying} ${order.doorDeadlineAt}`}
           contentContainerStyle={styles.details}
         >
+          <RejectedDeliveries />
           <LocationBanner />
           {order.doorDeadlineAt ? <DoorWait until={order.doorDeadlineAt} /> : null}
           <DeliveryDetails order={order} />

@@ -5,6 +5,7 @@ import Route from 'lucide-react-native/icons/route';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LocationBanner } from '../../components/delivery/LocationBanner';
+import { RejectedDeliveries } from '../../components/delivery/RejectedDeliveries';
 import { OfferList } from '../../components/delivery/OfferList';
 import { getVehicleIcon } from '../../components/map';
 import { NotificationsOffBanner } from '../../components/order';
@@ -77,6 +78,7 @@ export function OffersScreen() {
       header={band}
       onRefresh={() => Promise.all([shift.query.refetch(), refreshOffers()])}
     >
+      <RejectedDeliveries />
       {failure ? <Banner tone="red" message={failure} /> : null}
       {(driver?.online || shift.obstacle === 'refused') && (
         <LocationBanner wasRefused={shift.obstacle === 'refused'} />

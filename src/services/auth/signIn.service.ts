@@ -1,12 +1,17 @@
 import { useAccount } from '../../state/account';
+import { restorePersistedSlices } from '../../state/persistedSlices';
 import { accountStorage } from '../core/accountStorage';
 import { api } from '../core/api';
-import { restoreKeptSlices } from '../core/kept';
-import { restoreKeptQueries } from '../core/keptQueries';
+import { restorePersistedQueries } from '../core/persistedQueries';
 import { getPorts } from '../core/ports';
 import { queryClient } from '../core/queries';
 import { beginSignIn, currentSignIn, endSignIn, loadTokens } from '../core/tokens';
 import { townQuery } from '../core/town.service';
+import { addEntry, removeEntries, waitForAttempt } from '../outbox/entries';
+import { clearLostEntries, restoreLostEntries } from '../outbox/lostEntries';
+import { migrateQueuesToOutbox } from '../outbox/migrateQueues';
+import type { EntryHandler } from '../outbox/OutboxWorker';
+import { flushPendingSignOuts, restorePendingSignOuts } from '../outbox/pendingSignOuts';
 import { meQuery } from './account.service';
 
 /** It belongs to the phone, not the account, so a saved card still works after signing in again. */
@@ -19,8 +24,9 @@ async function deviceKey(): Promise<string> {
 
 async function openAccountStorage() {
   await accountStorage.open();
-  restoreKeptSlices();
-  await restoreKeptQueries();
+  await restorePersistedQueries();
+  await migrateQueuesToOutbox();
+  restorePersistedSlices();
 }
 
 /** At start-up. It needs no connection. */
@@ -29,7 +35,11 @@ export async function resumeSignIn(): Promise<void> {
     // Android can draw the app anew in a process that never stopped.
     return;
   }
-  const isSignedIn = await loadTokens();
+  const [isSignedIn] = await Promise.all([
+    loadTokens(),
+    restorePendingSignOuts(),
+    restoreLostEntries(),
+  ]);
   // With no tokens, wiping finishes a sign-out that was cut short.
   await (isSignedIn ? openAccountStorage() : accountStorage.wipe());
   useAccount.setState({ isSignedIn });
@@ -43,16 +53,24 @@ export async function signInWithCode(phoneNumber: string, code: string): Promise
     body: { phone: phoneNumber, code, deviceKey: await deviceKey() },
   });
   await beginSignIn({ accessToken, refreshToken });
-  await openAccountStorage();
+  await Promise.all([openAccountStorage(), clearLostEntries()]);
   await Promise.all([queryClient.prefetchQuery(meQuery), queryClient.prefetchQuery(townQuery)]);
   useAccount.setState({ isSignedIn: true });
 }
 
-/** The phone forgets the account at once, whether or not the server can be told. */
+/** Deletes the account from the phone at once. The outbox tells the server, now or when it can. */
 export async function signOut(): Promise<void> {
   const refreshToken = currentSignIn()?.tokens.refreshToken;
-  await Promise.allSettled([
-    endSignIn(),
-    refreshToken && api('signOut', { body: { refreshToken } }),
-  ]);
+  const id = getPorts().device.randomId();
+  if (refreshToken) {
+    addEntry({ id, kind: 'signOut', refreshToken });
+  }
+  await Promise.all([endSignIn(), waitForAttempt(id)]);
+  await flushPendingSignOuts();
 }
+
+export const signOutHandler: EntryHandler<'signOut'> = {
+  send: ({ refreshToken }) => api('signOut', { body: { refreshToken } }),
+  // A token that the server rejects has no session to end.
+  onRejected: entry => removeEntries([entry]),
+};

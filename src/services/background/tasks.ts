@@ -1,27 +1,28 @@
 import type { Notice } from '@huacal/contract';
-import { useAccount } from '../../state/account';
 import { meQuery, refreshMe } from '../auth/account.service';
+import { tellServerMyLanguage } from '../auth/language.service';
 import { listenForCalls } from '../call/call.service';
 import { forgetEndedThreads } from '../chat/chat.service';
 import { followChat } from '../chat/followChat';
-import { onServerEvent, startConnection } from '../core/connection';
+import { onConnected, onServerEvent } from '../core/connection';
 import { getPorts } from '../core/ports';
 import { queryClient } from '../core/queries';
 import { townQuery } from '../core/town.service';
 import { driverQuery } from '../driver/driver.service';
-import { resendDelivery } from '../driver/finishDelivery';
 import { reportPosition } from '../driver/positionReports';
-import { ownStoreQuery } from '../store/store.service';
+import { clearStoreData } from '../store/clearStoreData';
+import { ownMenuQuery, refreshOwnMenuSoon } from '../store/menu.service';
+import { ownStoreQuery, refreshOwnStore } from '../store/store.service';
 import { followNotices } from '../notices/inbox';
 import { keepPushRegistered } from '../notices/registration';
 import { followOrders } from '../orders/followOrders';
 import { openOrdersQuery } from '../orders/orderCache';
 import { getActivity, getCachedUser, isApprovedDriver, isStoreOwner } from './activity';
-import { combineCleanups, keepQueryActive, watchCache, type Cleanup } from './cacheEffects';
+import { combineCleanups, keepQueryActive, watchCache } from './cacheEffects';
 import { startKeepAlive } from './keepAlive';
 import { startOrderAlarm } from './orderAlarm';
 
-type NoticeHandler = (notice: Notice) => void;
+export type NotificationHandler = (notice: Notice) => void;
 
 /** Undefined until the Name step is complete, so that no permission prompt interrupts it. */
 function getOnboardedUserId() {
@@ -29,6 +30,7 @@ function getOnboardedUserId() {
   return user?.name ? user.id : undefined;
 }
 
+const getUserId = () => getCachedUser()?.id;
 const getTimeZone = () => queryClient.getQueryData(townQuery.queryKey)?.timeZone;
 const getOpenOrders = () => queryClient.getQueryData(openOrdersQuery.queryKey);
 
@@ -41,9 +43,25 @@ const startOrderTasks = (userId: string) =>
     listenForCalls(),
   );
 
+/** Undefined until the user has loaded, and null if the user has no store. */
+function getOwnStoreId() {
+  const store = getCachedUser()?.store;
+  return store && store.id;
+}
+
+/** Keeps the store and its menu cached for offline use. */
+const startStoreSync = (storeId: string) =>
+  combineCleanups(
+    keepQueryActive(ownStoreQuery),
+    keepQueryActive(ownMenuQuery(storeId)),
+    onServerEvent('store:changed', refreshOwnStore),
+    onServerEvent('menu:changed', refreshOwnMenuSoon),
+  );
+
 const startStoreTasks = () =>
   combineCleanups(
-    watchCache(isStoreOwner, isOwner => (isOwner ? keepQueryActive(ownStoreQuery) : undefined)),
+    watchCache(getOwnStoreId, storeId => (storeId ? startStoreSync(storeId) : undefined)),
+    watchCache(getOwnStoreId, storeId => (storeId === null ? clearStoreData() : undefined)),
     watchCache(getTimeZone, timeZone => (timeZone ? startOrderAlarm(timeZone) : undefined)),
   );
 
@@ -53,49 +71,32 @@ const startDriverTasks = () =>
     watchCache(getActivity, activity =>
       activity === 'online' || activity === 'delivering' ? reportPosition(activity) : undefined,
     ),
-    resendDelivery(),
   );
 
-const startUserTasks = (userId: string, onNoticeOpen: NoticeHandler) =>
+const startUserTasks = (userId: string, onNotificationOpen: NotificationHandler) =>
   combineCleanups(
     startOrderTasks(userId),
     startStoreTasks(),
     startDriverTasks(),
     followNotices(),
     keepPushRegistered(),
-    getPorts().push.onOpen(onNoticeOpen),
+    getPorts().push.onOpen(onNotificationOpen),
     startKeepAlive(),
   );
 
-const startSessionTasks = (onNoticeOpen: NoticeHandler) =>
+function startLanguageSync() {
+  void tellServerMyLanguage();
+  return onConnected(tellServerMyLanguage);
+}
+
+/** Starts the tasks that run from sign-in to sign-out. */
+export const startAccountTasks = (onNotificationOpen: NotificationHandler) =>
   combineCleanups(
     keepQueryActive(meQuery),
     keepQueryActive(townQuery),
     onServerEvent('account:changed', refreshMe),
+    watchCache(getUserId, startLanguageSync),
     watchCache(getOnboardedUserId, userId =>
-      userId ? startUserTasks(userId, onNoticeOpen) : undefined,
+      userId ? startUserTasks(userId, onNotificationOpen) : undefined,
     ),
   );
-
-let isStarted = false;
-
-/**
- * Starts the connection, and the tasks that run from sign-in to sign-out. They last as long as the
- * process, because Android unmounts the React tree when the app is swiped away. Call it before the
- * sign-in is restored; later calls do nothing.
- */
-export function startBackgroundTasks(onNoticeOpen: NoticeHandler): void {
-  if (isStarted) {
-    return;
-  }
-  isStarted = true;
-  startConnection();
-
-  let stopSessionTasks: Cleanup | undefined;
-  useAccount.subscribe(({ isSignedIn }, previous) => {
-    if (isSignedIn !== previous.isSignedIn) {
-      stopSessionTasks?.();
-      stopSessionTasks = isSignedIn ? startSessionTasks(onNoticeOpen) : undefined;
-    }
-  });
-}

@@ -1,14 +1,16 @@
 import type { Message, Order } from '@huacal/contract';
 import { queryOptions } from '@tanstack/react-query';
-import { dropUnsentMessage, useDrafts } from '../../state/chat';
+import { useDrafts } from '../../state/chat';
 import { api } from '../core/api';
 import { isRefusal } from '../core/ApiError';
 import { queryClient } from '../core/queries';
+import { removeEntries } from '../outbox/entries';
 
 const threadKey = (orderId: string) => ['chat', orderId];
 
-// As a default, so that a message is kept even if its thread has never been opened.
-queryClient.setQueryDefaults(['chat'], { meta: { keepOffline: true } });
+/** Sets a query default, so that a message is persisted even if its thread was never opened. */
+export const enableThreadPersistence = (): void =>
+  queryClient.setQueryDefaults(['chat'], { meta: { keepOffline: true } });
 
 const cachedThread = (orderId: string) =>
   queryClient.getQueryData<Message[] | null>(threadKey(orderId)) ?? [];
@@ -39,7 +41,7 @@ export const threadQuery = (orderId: string) =>
 export function rememberMessage(message: Message): void {
   const { orderId } = message;
   queryClient.setQueryData(threadKey(orderId), merged(cachedThread(orderId), [message]));
-  dropUnsentMessage(message.id);
+  removeEntries([message]);
 }
 
 export function leaveThread(orderId: string): void {

@@ -6,14 +6,15 @@ import { onForeground } from './foreground';
 import { listeners } from './listeners';
 import { getPorts } from './ports';
 import { refetchEverything } from './queries';
-import { StubbornSocket } from './StubbornSocket';
+import { ReconnectingSocket } from './ReconnectingSocket';
 import { currentSignIn } from './tokens';
 import { callOutcomes } from './transport';
 
 const serverEvents = listeners<[name: keyof ServerEvents, payload: unknown]>();
 const connections = listeners();
+const networkRestorations = listeners();
 
-let socket: StubbornSocket | undefined;
+let socket: ReconnectingSocket | undefined;
 
 /** Returns the function that stops listening. */
 export const onServerEvent = <Name extends keyof ServerEvents>(
@@ -25,14 +26,17 @@ export const onServerEvent = <Name extends keyof ServerEvents>(
 /** Runs each time the socket opens. */
 export const onConnected = connections.add;
 
+/** Runs each time the phone regains its network, also while signed out. */
+export const onNetworkRestored = networkRestorations.add;
+
 /** False when there is no connection; nothing is queued. */
 export const sendToServer = <Name extends keyof ClientEvents>(
   name: Name,
   payload: ClientEvents[Name],
 ): boolean => socket?.send(name, payload) ?? false;
 
-/** Binds the single socket to the sign-in, network and app state. Call it once per process. */
-export function startConnection(): void {
+/** Binds the single socket to the account, network and app state, until the returned function is called. */
+export function startConnection(): () => void {
   let hasInternet = true;
   let isFailing = false;
 
@@ -42,13 +46,13 @@ export function startConnection(): void {
     useLink.setState({ status: isOffline ? 'noInternet' : isFailing ? 'unreachable' : 'online' });
   }
 
-  function followSignIn() {
+  function replaceSocket() {
     const signIn = useAccount.getState().isSignedIn && currentSignIn();
     socket?.stop();
-    socket = signIn ? new StubbornSocket(signIn, { onOpen, onFailure, onEvent }) : undefined;
+    socket = signIn ? new ReconnectingSocket(signIn, { onOpen, onFailure, onEvent }) : undefined;
     isFailing = false;
     showStatus();
-    socket?.tryNow();
+    socket?.connectNow();
   }
 
   function onOpen() {
@@ -65,12 +69,15 @@ export function startConnection(): void {
 
   const onEvent = sanitizeEvents(serverEvents.emit);
 
-  function followNetwork(isUp: boolean) {
+  function onNetworkChange(isUp: boolean) {
     if (isUp !== hasInternet) {
       hasInternet = isUp;
       // A socket outlives its network by a whole heartbeat unless it is replaced.
       socket?.reopen();
       showStatus();
+      if (isUp) {
+        networkRestorations.emit();
+      }
       // While signed out, there is no socket whose opening would trigger the refetch.
       if (isUp && !socket) {
         void refetchEverything();
@@ -78,13 +85,21 @@ export function startConnection(): void {
     }
   }
 
-  onForeground(() => socket?.tryNow());
-  onForeground(refetchEverything);
-  getPorts().network.watch(followNetwork);
-  useAccount.subscribe(
-    (state, previous) => state.isSignedIn !== previous.isSignedIn && followSignIn(),
-  );
-  callOutcomes.add(hasResponse => (hasResponse ? socket?.tryNow() : socket?.doubt()));
-  onServerEvent('resync', refetchEverything);
-  followSignIn();
+  const cleanups = [
+    onForeground(() => socket?.connectNow()),
+    onForeground(refetchEverything),
+    getPorts().network.watch(onNetworkChange),
+    useAccount.subscribe(
+      (state, previous) => state.isSignedIn !== previous.isSignedIn && replaceSocket(),
+    ),
+    callOutcomes.add(hasResponse => (hasResponse ? socket?.connectNow() : socket?.replaceIfOpen())),
+    onServerEvent('resync', refetchEverything),
+  ];
+  replaceSocket();
+
+  return () => {
+    cleanups.forEach(cleanup => cleanup());
+    socket?.stop();
+    socket = undefined;
+  };
 }

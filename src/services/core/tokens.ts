@@ -1,6 +1,8 @@
 import type { Tokens } from '@huacal/contract';
 import { useAccount } from '../../state/account';
+import { resetPersistedSlices } from '../../state/persistedSlices';
 import { showToast } from '../../state/toasts';
+import { recordLostEntries } from '../outbox/lostEntries';
 import { accountStorage } from './accountStorage';
 import { isRefusal } from './ApiError';
 import { getPorts } from './ports';
@@ -28,6 +30,7 @@ const storeTokens = (tokens: Tokens) => getPorts().secrets.write('tokens', JSON.
 
 function emptyMemory() {
   queryClient.clear();
+  resetPersistedSlices();
   return runSignOutTasks();
 }
 
@@ -57,7 +60,7 @@ export async function endIfTurnedAway(signIn: SignIn, error: unknown): Promise<v
   const isTurnedAway = isRefusal(error, 'unauthorized') || isRefusal(error, 'account_suspended');
   if (isTurnedAway && signIn === current) {
     showToast(error.message, 'red');
-    await endSignIn();
+    await Promise.allSettled([recordLostEntries(), endSignIn()]);
   }
 }
 

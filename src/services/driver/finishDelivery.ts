@@ -1,45 +1,31 @@
-import { useDelivery, type Handoff } from '../../state/delivery';
-import { useLink } from '../../state/link';
-import { ApiError, isOutcomeUnknown } from '../core/ApiError';
-import { onConnected } from '../core/connection';
+import type { Order } from '@huacal/contract';
+import { translator } from '../../copy';
+import type { Handoff } from '../../state/delivery';
 import { actOnOrder } from '../orders/orderActions';
-
-const RETRY_MS = 15_000;
-
-const isRetryable = (error: unknown) =>
-  isOutcomeUnknown(error) || (error instanceof ApiError && error.status === 429);
+import { alertUser } from '../outbox/alertUser';
+import { addEntry, findEntry, removeEntries, waitForAttempt } from '../outbox/entries';
+import type { EntryHandler } from '../outbox/OutboxWorker';
 
 /**
- * The food and the cash have changed hands whatever the signal does, so a delivery is kept on the
- * phone until the server answers it. Rejects only when the server refuses it.
+ * Queues Delivered, since the food and the cash have changed hands whatever the signal does.
+ * Resolves after the first attempt, with false if the server rejected it.
  */
-export async function finishDelivery(orderId: string, handoff: Handoff): Promise<void> {
-  useDelivery.setState({ unsent: { orderId, handoff } });
-  try {
-    await actOnOrder('deliverOrder', orderId, handoff);
-    useDelivery.setState({ unsent: null });
-  } catch (error) {
-    if (!isRetryable(error)) {
-      useDelivery.setState({ unsent: null });
-      throw error;
-    }
+export async function finishDelivery(
+  { id, code }: Pick<Order, 'id' | 'code'>,
+  body: Handoff,
+): Promise<boolean> {
+  // The entry takes the order's ID, so an order never has two.
+  const existing = findEntry(id);
+  if (!existing || existing.rejection) {
+    addEntry({ id, kind: 'delivery', orderId: id, orderCode: code, body }, existing && [existing]);
   }
+  return !(await waitForAttempt(id))?.rejection;
 }
 
-/** Sends a kept delivery whenever there is a connection, until the returned function is called. */
-export function resendDelivery(): () => void {
-  function resend() {
-    const { unsent } = useDelivery.getState();
-    if (unsent && useLink.getState().status !== 'noInternet') {
-      // A refusal means that the order moved on, which its own screen shows.
-      finishDelivery(unsent.orderId, unsent.handoff).catch(() => {});
-    }
-  }
-  resend();
-  const timer = setInterval(resend, RETRY_MS);
-  const stop = onConnected(resend);
-  return () => {
-    stop();
-    clearInterval(timer);
-  };
-}
+export const dismissRejectedDelivery = (id: string): void => removeEntries([{ id }]);
+
+export const deliveryHandler: EntryHandler<'delivery'> = {
+  send: ({ orderId, body }) => actOnOrder('deliverOrder', orderId, body),
+  onRejected: ({ orderCode }, { message }) =>
+    alertUser(translator.t('driver:delivery.rejected.title', { code: orderCode }), message),
+};

@@ -1,9 +1,9 @@
 import { NOTICE_BATCH, type Notice } from '@huacal/contract';
 import { useLink } from '../../state/link';
+import { useShownNotifications } from '../../state/notices';
 import { api } from '../core/api';
 import { onConnected, onServerEvent } from '../core/connection';
 import { onForeground } from '../core/foreground';
-import { keptSlice } from '../core/kept';
 import { getPorts } from '../core/ports';
 import { refreshOpenOrders } from '../orders/orderCache';
 import { showNotice } from './showNotice';
@@ -11,18 +11,18 @@ import { showNotice } from './showNotice';
 const REMEMBERED_IDS = 500;
 const SAFETY_NET_MS = 3 * 60_000;
 
-/** A notice comes by socket, by push and in the missed list, also after a restart. */
-const shown = keptSlice<{ ids: string[] }>('shownNotices', 1, () => ({ ids: [] }));
 const beingShown = new Set<string>();
 
-const wasShown = ({ id }: Notice) => shown.getState().ids.includes(id);
+const wasShown = ({ id }: Notice) => useShownNotifications.getState().ids.includes(id);
 const isNew = (notice: Notice) => !wasShown(notice) && !beingShown.has(notice.id);
 
 async function showOnce(notice: Notice) {
   if (isNew(notice)) {
     beingShown.add(notice.id);
     if (await showNotice(notice)) {
-      shown.setState(({ ids }) => ({ ids: [...ids, notice.id].slice(-REMEMBERED_IDS) }));
+      useShownNotifications.setState(({ ids }) => ({
+        ids: [...ids, notice.id].slice(-REMEMBERED_IDS),
+      }));
     }
     beingShown.delete(notice.id);
   }

@@ -3,7 +3,6 @@ import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 import { pruneSavedRoutes } from '../../state/savedRoutes';
 import { api } from '../core/api';
 import { queryClient } from '../core/queries';
-import { onSignOut } from '../core/signOutTasks';
 import { refreshRoute } from './liveRoute';
 import { newestFirst, OrderVersions } from './OrderVersions';
 
@@ -12,7 +11,8 @@ const PAST_KEY = ['orders', 'past'];
 const orderKey = (orderId: string) => ['orders', 'one', orderId];
 
 const versions = new OrderVersions();
-onSignOut(() => versions.clear());
+
+export const clearOrderVersions = (): void => versions.clear();
 
 export const cachedOpenOrders = (): Order[] => queryClient.getQueryData<Order[]>(OPEN_KEY) ?? [];
 

@@ -1,53 +1,71 @@
-import type { ProductValues, StoreEdit } from './storeEdit';
+import type { OutboxEntry } from '../../state/outbox';
 
-export interface QueuedEdit {
-  key: string;
-  edit: StoreEdit;
-  /** The name of what was edited. */
-  subject: string;
-  /** The whole product as the owner left it, from which a refused edit can be made again. */
-  draft?: ProductValues;
-  /** The last try got no answer. */
-  isStalled?: boolean;
-  /** The server's reason. The edit stays until the owner retries, corrects or discards it. */
-  refusal?: string;
-}
+export type QueuedEdit = OutboxEntry<'storeEdit'>;
 
-/** Photos travel apart, so that a slow upload never holds up a sold-out switch. */
-export type Lane = 'text' | 'photos';
+/** Photos have their own lane, so that a slow upload never delays a sold-out switch. */
+export const EDIT_LANES = ['text', 'photos'] as const;
+type EditLane = (typeof EDIT_LANES)[number];
 
-const laneOf = ({ edit }: QueuedEdit): Lane =>
+const FAILED_ERROR_COUNT = 5;
+
+/** The owner is offered a way to correct or discard it. Unless rejected, it is still retried. */
+export const hasFailed = ({ rejection, errorCount = 0 }: QueuedEdit): boolean =>
+  rejection !== undefined || errorCount >= FAILED_ERROR_COUNT;
+
+export const getEditLane = ({ edit }: QueuedEdit): EditLane =>
   'file' in edit || edit.kind === 'removePhoto' ? 'photos' : 'text';
 
-function idsNeededBy({ edit }: QueuedEdit): string[] {
+function getRequiredIds({ edit }: QueuedEdit): string[] {
   const sectionId = 'changes' in edit && 'sectionId' in edit.changes && edit.changes.sectionId;
   return sectionId ? [edit.id, sectionId] : [edit.id];
 }
 
-/** Edits go in order. One that was refused holds back only those that build on it. */
-export function nextToSend(queue: QueuedEdit[], lane: Lane): QueuedEdit | undefined {
-  const unsent = new Set<string>();
-  for (const queued of queue) {
-    const isFree = !queued.refusal && !idsNeededBy(queued).some(id => unsent.has(id));
-    if (isFree && laneOf(queued) === lane && (lane === 'text' || !queued.isStalled)) {
-      return queued.isStalled ? undefined : queued;
+const getChangedFields = ({ edit }: QueuedEdit) =>
+  'changes' in edit ? Object.keys(edit.changes) : [];
+
+export const changesAvailability = (entry: QueuedEdit): boolean =>
+  getChangedFields(entry).includes('available');
+
+const isSoldOutSwitch = (entry: QueuedEdit) =>
+  changesAvailability(entry) && getChangedFields(entry).length === 1;
+
+/** Whether `entry` must wait for `earlier`, an unsent edit in the text lane. */
+function isBlockedBy(entry: QueuedEdit, earlier: QueuedEdit): boolean {
+  if (isSoldOutSwitch(entry)) {
+    const isUnanswered = Boolean(earlier.isStalled) && !earlier.errorCount;
+    return isUnanswered || (earlier.edit.id === entry.edit.id && changesAvailability(earlier));
+  }
+  const keepsOrder = getEditLane(entry) === 'text' && Boolean(earlier.isStalled);
+  return keepsOrder || getRequiredIds(entry).includes(earlier.edit.id);
+}
+
+/**
+ * Edits go in order. A rejected edit blocks only those that depend on it, and a sold-out switch
+ * also passes an edit that fails with an internal error.
+ */
+export function selectNextEdit(queue: QueuedEdit[], lane: EditLane): QueuedEdit | undefined {
+  const earlierEdits: QueuedEdit[] = [];
+  for (const entry of queue) {
+    const isReady = getEditLane(entry) === lane && !entry.rejection && !entry.isStalled;
+    if (isReady && !earlierEdits.some(earlier => isBlockedBy(entry, earlier))) {
+      return entry;
     }
-    if (laneOf(queued) === 'text') {
-      unsent.add(queued.edit.id);
+    if (getEditLane(entry) === 'text') {
+      earlierEdits.push(entry);
     }
   }
 }
 
-const isMove = ({ edit }: QueuedEdit) => 'changes' in edit && 'position' in edit.changes;
+const isReorder = (entry: QueuedEdit) => getChangedFields(entry).includes('position');
 
-/** The waiting edits that `latest` makes pointless. */
-export const outdatedBy = (queue: QueuedEdit[], latest: QueuedEdit): QueuedEdit[] =>
+/** The queued edits that `latest` makes redundant. */
+export const findSupersededEdits = (queue: QueuedEdit[], latest: QueuedEdit): QueuedEdit[] =>
   queue.filter(
-    (queued, index) =>
-      queued.edit.id === latest.edit.id &&
+    (entry, index) =>
+      entry.edit.id === latest.edit.id &&
       (latest.edit.kind === 'archiveProduct' ||
-        (laneOf(queued) === 'photos' && laneOf(latest) === 'photos') ||
-        (index === queue.length - 1 && isMove(queued) && isMove(latest))),
+        (getEditLane(entry) === 'photos' && getEditLane(latest) === 'photos') ||
+        (index === queue.length - 1 && isReorder(entry) && isReorder(latest))),
   );
 
 export interface Marks {
@@ -55,18 +73,18 @@ export interface Marks {
   photo?: 'sending' | 'failed';
 }
 
-/** What each edited thing shows beside its name. */
-export function marksOf(queue: QueuedEdit[], isOnline: boolean): Map<string, Marks> {
+/** What each edited item shows beside its name, by its ID. */
+export function getEditMarks(queue: QueuedEdit[], isOnline: boolean): Map<string, Marks> {
   const marks = new Map<string, Marks>();
-  for (const { edit, refusal, isStalled } of queue) {
-    const mark = marks.get(edit.id) ?? {};
-    if ('file' in edit) {
-      mark.photo =
-        refusal || isStalled || !isOnline || mark.text === 'refused' ? 'failed' : 'sending';
+  for (const entry of queue) {
+    const mark = marks.get(entry.edit.id) ?? {};
+    if ('file' in entry.edit) {
+      const isBlocked = entry.isStalled || !isOnline || mark.text === 'refused';
+      mark.photo = hasFailed(entry) || isBlocked ? 'failed' : 'sending';
     } else {
-      mark.text = refusal ? 'refused' : (mark.text ?? 'pending');
+      mark.text = hasFailed(entry) ? 'refused' : (mark.text ?? 'pending');
     }
-    marks.set(edit.id, mark);
+    marks.set(entry.edit.id, mark);
   }
   return marks;
 }

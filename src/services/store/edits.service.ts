@@ -1,120 +1,84 @@
 import { translator } from '../../copy';
-import { useStoreEdits } from '../../state/storeEdits';
+import { filterByKind } from '../../state/outbox';
 import { showToast } from '../../state/toasts';
-import { nextToSend, outdatedBy, type Lane, type QueuedEdit } from './editQueue';
-import { ApiError, isRefusal, messageOf } from '../core/ApiError';
-import { onConnected } from '../core/connection';
+import { meQuery } from '../auth/account.service';
+import { isRefusal } from '../core/ApiError';
 import { getPorts } from '../core/ports';
+import { queryClient } from '../core/queries';
+import { alertUser } from '../outbox/alertUser';
+import {
+  addEntry,
+  getEntries,
+  removeEntries,
+  resumeStalledEntries,
+  retryEntries,
+} from '../outbox/entries';
+import type { EntryHandler } from '../outbox/OutboxWorker';
+import { findSupersededEdits, getEditLane, type QueuedEdit } from './editQueue';
 import { sendEdit } from './sendEdit';
 
-const FIRST_RETRY_MS = 3_000;
-const LONGEST_RETRY_MS = 300_000;
+const getQueuedEdits = () => filterByKind(getEntries(), 'storeEdit');
 
-let storeId: string | undefined;
-let retryMs = FIRST_RETRY_MS;
-let nextRetry: ReturnType<typeof setTimeout> | undefined;
-const busyLanes = new Set<Lane>();
+const getEditsByTarget = (targetId: string) =>
+  getQueuedEdits().filter(({ edit }) => edit.id === targetId);
 
-const waiting = () => useStoreEdits.getState().queue;
-
-type Which = (queued: QueuedEdit) => boolean;
-
-function mark(which: Which, outcome: Pick<QueuedEdit, 'isStalled' | 'refusal'>): void {
-  const queue = waiting().map(queued => (which(queued) ? { ...queued, ...outcome } : queued));
-  useStoreEdits.setState({ queue });
-}
-
-/** Takes edits out of the queue and hands their photos over to the caller. */
-export function withdrawEdits(which: Which): QueuedEdit[] {
-  const queue = waiting();
-  useStoreEdits.setState({ queue: queue.filter(queued => !which(queued)) });
-  return queue.filter(which);
-}
-
-function drop(which: Which): void {
-  const files = withdrawEdits(which).flatMap(({ edit }) => ('file' in edit ? edit.file : []));
+function deletePhotos(entries: QueuedEdit[]): void {
+  const files = entries.flatMap(({ edit }) => ('file' in edit ? edit.file : []));
   void Promise.allSettled(files.map(file => getPorts().camera.discard(file)));
 }
 
-const mayPassLater = (error: unknown) =>
-  error instanceof ApiError && (error.isUnreachable || error.code === 'too_many_requests');
+function deleteEdits(entries: QueuedEdit[]): void {
+  removeEntries(entries);
+  deletePhotos(entries);
+}
 
-function retryLater(): void {
-  if (!nextRetry) {
-    nextRetry = setTimeout(sendWaitingEdits, retryMs);
-    retryMs = Math.min(2 * retryMs, LONGEST_RETRY_MS);
+/** Removes the edits of `targetId` from the outbox. The caller takes over their photos. */
+export const withdrawEdits = (targetId: string): void => removeEntries(getEditsByTarget(targetId));
+
+/** The edit shows at once, and stays in the outbox until the server accepts it. */
+export function queueEdit(payload: Pick<QueuedEdit, 'edit' | 'subject' | 'draft'>): void {
+  const entry: QueuedEdit = { ...payload, id: getPorts().device.randomId(), kind: 'storeEdit' };
+  const superseded = findSupersededEdits(getQueuedEdits(), entry);
+  addEntry(entry, superseded);
+  deletePhotos(superseded);
+  resumeStalledEntries();
+}
+
+export function retryEdits(targetId: string): void {
+  retryEntries(getEditsByTarget(targetId));
+  resumeStalledEntries();
+}
+
+/** Discarding a new product or section discards its later edits too. */
+export function discardEdit(entry: QueuedEdit): void {
+  const { kind, id } = entry.edit;
+  deleteEdits(kind === 'addProduct' || kind === 'addSection' ? getEditsByTarget(id) : [entry]);
+}
+
+export function discardAllEdits(): void {
+  const entries = getQueuedEdits();
+  if (entries.length > 0) {
+    deleteEdits(entries);
+    showToast(translator.t('catalog:queue.discarded', { count: entries.length }), 'amber');
   }
 }
 
-async function sendOne(id: string, lane: Lane, { key, edit, subject }: QueuedEdit): Promise<void> {
-  const isThisOne: Which = queued => queued.key === key;
-  try {
-    await sendEdit(id, edit);
-    retryMs = FIRST_RETRY_MS;
-    drop(isThisOne);
-  } catch (error) {
-    if (mayPassLater(error)) {
-      mark(isThisOne, { isStalled: true });
-      retryLater();
-    } else if (lane === 'photos' && isRefusal(error, 'product_archived')) {
-      drop(isThisOne);
-    } else if (waiting().some(isThisOne)) {
-      mark(isThisOne, { refusal: messageOf(error) });
-      showToast(translator.t('catalog:queue.refused', { name: subject }), 'red');
+export const storeEditHandler: EntryHandler<'storeEdit'> = {
+  async send(entry) {
+    const { store } = await queryClient.ensureQueryData(meQuery);
+    if (!store) {
+      return discardAllEdits();
     }
-  }
-}
-
-function advance(): void {
-  for (const lane of ['text', 'photos'] as const) {
-    const next = nextToSend(waiting(), lane);
-    if (storeId && next && !busyLanes.has(lane)) {
-      busyLanes.add(lane);
-      void sendOne(storeId, lane, next).finally(() => {
-        busyLanes.delete(lane);
-        advance();
-      });
+    try {
+      await sendEdit(store.id, entry.edit);
+    } catch (error) {
+      // The owner has deleted the product, so its photo is no longer needed.
+      if (getEditLane(entry) !== 'photos' || !isRefusal(error, 'product_archived')) {
+        throw error;
+      }
     }
-  }
-}
-
-function sendWaitingEdits(): void {
-  clearTimeout(nextRetry);
-  nextRetry = undefined;
-  mark(queued => !!queued.isStalled, { isStalled: false });
-  advance();
-}
-
-/** The edit shows at once, and is kept on the phone until the server has taken it. */
-export function queueEdit(entry: Pick<QueuedEdit, 'edit' | 'subject' | 'draft'>): void {
-  const latest = { ...entry, key: getPorts().device.randomId() };
-  const outdated = outdatedBy(waiting(), latest);
-  useStoreEdits.setState({ queue: [...waiting(), latest] });
-  drop(queued => outdated.includes(queued));
-  sendWaitingEdits();
-}
-
-export function retryEditsOf(id: string): void {
-  mark(({ edit }) => edit.id === id, { refusal: undefined });
-  sendWaitingEdits();
-}
-
-export function discardEdit({ key, edit }: QueuedEdit): void {
-  const wasNew = edit.kind === 'addProduct' || edit.kind === 'addSection';
-  drop(queued => (wasNew ? queued.edit.id === edit.id : queued.key === key));
-  sendWaitingEdits();
-}
-
-export const discardAllEdits = (): void => drop(() => true);
-
-/** Sends the queue now and at each reconnection, until the returned function is called. */
-export function keepSendingEdits(ownStoreId: string): () => void {
-  storeId = ownStoreId;
-  sendWaitingEdits();
-  const stopListening = onConnected(sendWaitingEdits);
-  return () => {
-    storeId = undefined;
-    clearTimeout(nextRetry);
-    stopListening();
-  };
-}
+    deleteEdits(getQueuedEdits().filter(({ id }) => id === entry.id));
+  },
+  onRejected: ({ subject }, { message }) =>
+    alertUser(translator.t('catalog:queue.refused', { name: subject }), message),
+};

@@ -1,37 +1,33 @@
 import type { ClientEvents } from '@huacal/contract';
 import type { LiveSocket, SocketListeners } from '../../ports/socket';
 import { getPorts } from './ports';
+import { getBackoffDelay, scheduleTask, type Backoff, type CancelTask } from './scheduler';
 import { renewTokens, type SignIn } from './tokens';
 
-const FIRST_WAIT_MS = 500;
-const LONGEST_WAIT_MS = 15_000;
-const DOUBT_EVERY_MS = 20_000;
+const RECONNECT_BACKOFF: Backoff = { initialMs: 500, maxMs: 15_000 };
+const MIN_REPLACE_INTERVAL_MS = 20_000;
 
-/** Spread at random, so that a town's phones do not all return in the same second. */
-const waitAfter = (failures: number) =>
-  Math.min(FIRST_WAIT_MS * 2 ** failures, LONGEST_WAIT_MS) * (0.5 + Math.random() / 2);
-
-interface Owner extends Pick<SocketListeners, 'onOpen' | 'onEvent'> {
-  /** An attempt failed. A drop that the next attempt mends is not reported. */
+interface Callbacks extends Pick<SocketListeners, 'onOpen' | 'onEvent'> {
+  /** An attempt failed. A disconnection that the next attempt repairs is not reported. */
   onFailure(): void;
 }
 
 type Phase =
-  | { name: 'waiting'; timer?: ReturnType<typeof setTimeout> }
+  | { name: 'waiting'; cancelRetry?: CancelTask }
   | { name: 'opening' | 'open' | 'renewing' | 'stopped' };
 
-/** A socket for one sign-in that backs off, renews its token and never gives up. */
-export class StubbornSocket {
+/** A socket for one session that backs off, renews its token and never gives up. */
+export class ReconnectingSocket {
   private readonly signIn: SignIn;
-  private readonly owner: Owner;
+  private readonly callbacks: Callbacks;
   private phase: Phase = { name: 'waiting' };
   private socket?: LiveSocket;
-  private failures = 0;
-  private doubtedAt = -Infinity;
+  private failureCount = 0;
+  private replacedAt = -Infinity;
 
-  constructor(signIn: SignIn, owner: Owner) {
+  constructor(signIn: SignIn, callbacks: Callbacks) {
     this.signIn = signIn;
-    this.owner = owner;
+    this.callbacks = callbacks;
   }
 
   get isOpen(): boolean {
@@ -45,33 +41,33 @@ export class StubbornSocket {
     return this.isOpen;
   }
 
-  /** Cuts a wait short. */
-  tryNow(): void {
+  /** Skips the remaining backoff delay. */
+  connectNow(): void {
     if (this.phase.name === 'waiting') {
       this.open();
     }
   }
 
   reopen(): void {
-    this.failures = 0;
+    this.failureCount = 0;
     this.open();
   }
 
   /** A call went unanswered, so a socket that looks open may be dead too. */
-  doubt(): void {
-    if (this.isOpen && Date.now() - this.doubtedAt > DOUBT_EVERY_MS) {
-      this.doubtedAt = Date.now();
+  replaceIfOpen(): void {
+    if (this.isOpen && Date.now() - this.replacedAt > MIN_REPLACE_INTERVAL_MS) {
+      this.replacedAt = Date.now();
       this.open();
     }
   }
 
   stop(): void {
-    this.hangUp({ name: 'stopped' });
+    this.closeSocket({ name: 'stopped' });
   }
 
-  private hangUp(next: Phase) {
+  private closeSocket(next: Phase) {
     if (this.phase.name === 'waiting') {
-      clearTimeout(this.phase.timer);
+      this.phase.cancelRetry?.();
     }
     this.socket?.close();
     this.socket = undefined;
@@ -80,13 +76,13 @@ export class StubbornSocket {
 
   private open(hasJustRenewed = false) {
     const { tokens } = this.signIn;
-    this.hangUp({ name: 'opening' });
+    this.closeSocket({ name: 'opening' });
     this.socket = getPorts().openSocket(tokens.accessToken, {
-      onEvent: this.owner.onEvent,
+      onEvent: this.callbacks.onEvent,
       onOpen: () => {
         this.phase = { name: 'open' };
-        this.failures = 0;
-        this.owner.onOpen();
+        this.failureCount = 0;
+        this.callbacks.onOpen();
       },
       onClose: cause => {
         this.socket = undefined;
@@ -115,10 +111,11 @@ export class StubbornSocket {
 
   private backOff() {
     const wasOpen = this.isOpen;
-    const timer = setTimeout(() => this.open(), waitAfter(this.failures++));
-    this.phase = { name: 'waiting', timer };
+    const delayMs = getBackoffDelay(RECONNECT_BACKOFF, ++this.failureCount);
+    const cancelRetry = scheduleTask(() => this.open(), delayMs);
+    this.phase = { name: 'waiting', cancelRetry };
     if (!wasOpen) {
-      this.owner.onFailure();
+      this.callbacks.onFailure();
     }
   }
 }

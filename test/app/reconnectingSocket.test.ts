@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { setPorts } from '../../src/services/core/ports';
-import { StubbornSocket } from '../../src/services/core/StubbornSocket';
+import { ReconnectingSocket } from '../../src/services/core/ReconnectingSocket';
 
 let attempts, owner, socket;
 
@@ -14,8 +14,8 @@ beforeEach(() => {
     },
   });
   owner = { onOpen: vi.fn(), onFailure: vi.fn(), onEvent: vi.fn() };
-  socket = new StubbornSocket({ tokens: { accessToken: 'token' } }, owner);
-  socket.tryNow();
+  socket = new ReconnectingSocket({ tokens: { accessToken: 'token' } }, owner);
+  socket.connectNow();
 });
 afterEach(() => vi.useRealTimers());
 
@@ -43,17 +43,17 @@ test('a drop that the next attempt mends raises no banner', () => {
 
 test('unanswered calls replace a socket that only looks open, but not in a loop', () => {
   attempts[0].onOpen();
-  socket.doubt();
+  socket.replaceIfOpen();
   expect(attempts[0].close).toHaveBeenCalled();
   attempts[1].onOpen();
-  socket.doubt();
+  socket.replaceIfOpen();
   expect(attempts).toHaveLength(2);
 });
 
 test('once stopped, it makes no more attempts', () => {
   attempts[0].onClose('lost');
   socket.stop();
-  socket.tryNow();
+  socket.connectNow();
   vi.runAllTimers();
   expect(attempts).toHaveLength(1);
 });

@@ -1,0 +1,35 @@
+import type { StoreApi } from 'zustand';
+import { useAddressChoice } from './addressChoice';
+import { useCartSlice } from './cart';
+import { useDrafts } from './chat';
+import { useDelivery } from './delivery';
+import { useCancellations, useShownNotifications } from './notices';
+import { useOutbox } from './outbox';
+import { useAttempt } from './placing';
+import { useRole } from './role';
+import { useSavedRoutes } from './savedRoutes';
+
+/** Every store made by `createPersistedSlice`. A test fails if one is missing. */
+export const persistedSlices = [
+  useAddressChoice,
+  useAttempt,
+  useCancellations,
+  useCartSlice,
+  useDelivery,
+  useDrafts,
+  useOutbox,
+  useRole,
+  useSavedRoutes,
+  useShownNotifications,
+];
+
+/** Requires `accountStorage` to be open. */
+export function restorePersistedSlices(): void {
+  persistedSlices.forEach(slice => slice.persist.rehydrate());
+}
+
+export function resetPersistedSlices(): void {
+  for (const slice of persistedSlices as StoreApi<object>[]) {
+    slice.setState(slice.getInitialState(), true);
+  }
+}
