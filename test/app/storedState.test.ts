@@ -2,8 +2,11 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { z } from 'zod';
 import { migrateResponse } from '../../src/services/core/migrateResponse';
+import { migrateQueryData } from '../../src/services/core/persistedSchemas';
 import { persistedSlices } from '../../src/state/persistedSlices';
 import { launchApp } from './support/launchApp';
+
+const neverRespond = () => new Promise(() => {});
 
 test('every persisted slice is listed, so that it is restored and reset', () => {
   const declaredNames = readdirSync('src', { recursive: true })
@@ -45,6 +48,37 @@ describe('a response stored by an older build', () => {
   });
 });
 
+// A failure means that a response gained a required field. Give it a `.default()` in the contract.
+describe('the caches of storage format 1', () => {
+  const FIXTURE_DIRECTORY = 'test/upgrade/fixtures/v1/phones';
+
+  function readDisk(fileName) {
+    const { stored } = JSON.parse(readFileSync(`${FIXTURE_DIRECTORY}/${fileName}`, 'utf8'));
+    const removePrefix = key => key.replace(/^phone\/test\/\w+\//, '');
+    return new Map(Object.entries(stored).map(([key, value]) => [removePrefix(key), value]));
+  }
+
+  test.each(readdirSync(FIXTURE_DIRECTORY))('every query of %s opens whole', fileName => {
+    const { queries } = JSON.parse(readDisk(fileName).get('kept/queries')).clientState;
+    const migrated = queries.map(({ queryKey, state }) => [
+      queryKey,
+      migrateQueryData(queryKey, state.data),
+    ]);
+    expect(migrated).toMatchObject(queries.map(({ queryKey, state }) => [queryKey, state.data]));
+  });
+
+  test('the owner’s menu opens offline', async () => {
+    const app = await launchApp({ disk: readDisk('owner.json'), httpAdapter: neverRespond });
+    app.session.stop();
+
+    const [[, menu]] = app.queryClient.getQueriesData({ queryKey: ['ownMenu'] });
+    expect(menu.sections[0].products[0]).toMatchObject({
+      name: expect.any(String),
+      priceCents: expect.any(Number),
+    });
+  });
+});
+
 describe('the queues of storage format 1', () => {
   const edit = { kind: 'setPhoto', id: 'flan', file: { uri: 'file:///flan.jpg' } };
   const states = {
@@ -74,7 +108,7 @@ describe('the queues of storage format 1', () => {
     ]);
 
   async function readEntriesOffline(disk) {
-    const app = await launchApp({ disk, httpAdapter: () => new Promise(() => {}) });
+    const app = await launchApp({ disk, httpAdapter: neverRespond });
     app.session.stop();
     return app.getEntries();
   }
