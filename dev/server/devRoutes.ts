@@ -14,7 +14,7 @@ const latLng = z
 interface Steering {
   ctx: Context;
   sms: ReturnType<typeof smsInbox>;
-  advance(seconds: number): Promise<void>;
+  advance(seconds: number, options: { asOutage?: boolean }): Promise<void>;
 }
 
 export function devRoutes({ ctx, sms, advance }: Steering): Router {
@@ -27,11 +27,11 @@ export function devRoutes({ ctx, sms, advance }: Steering): Router {
     })
     .post('/dev/clock', express.json(), async (req, res) => {
       const body = validated(
-        z.object({ advanceSeconds: z.number().min(0).max(1e9) }),
+        z.object({ advanceSeconds: z.number().min(0).max(1e9), asOutage: z.boolean().optional() }),
         req.body,
         'en',
       );
-      await advance(body.advanceSeconds);
+      await advance(body.advanceSeconds, { asOutage: body.asOutage });
       res.json({ now: ctx.clock.now() });
     })
     .get('/dev/route', (req, res) => {

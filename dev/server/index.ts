@@ -12,6 +12,7 @@ import { demoTown } from '../town';
 import { movableClock, type MovableClock } from './clock';
 import { devRoutes } from './devRoutes';
 import { pushInbox, smsInbox } from './inboxes';
+import { simulateOutage } from './outage';
 
 export interface DevOptions extends Partial<Pick<Environment, 'town' | 'log' | 'appUrls'>> {
   /** Already migrated. */
@@ -68,9 +69,13 @@ export async function startDevServer(options: DevOptions) {
   });
   const { ctx, listener } = server;
 
-  /** Moves the clock and runs whatever fell due. */
-  async function advance(seconds: number): Promise<void> {
-    clock.advance(seconds);
+  /** Moves the clock and runs whatever fell due. The time counts as uptime unless `asOutage`. */
+  async function advance(seconds: number, { asOutage = false } = {}): Promise<void> {
+    if (asOutage) {
+      await simulateOutage(ctx.db, clock, seconds);
+    } else {
+      clock.advance(seconds);
+    }
     await server.runJobs();
     // Open apps read the new time from their next answers.
     server.resync();

@@ -1,6 +1,6 @@
 import type { RequestListener, Server as HttpServer } from 'node:http';
 import type { Context, Environment } from './core/context';
-import { openDatabase } from './core/database';
+import { databaseLimits, openDatabase } from './core/database';
 import { createEventPublisher, signInRoom } from './core/events';
 import { startJobs } from './core/jobs';
 import { keysFrom } from './core/keys';
@@ -8,6 +8,7 @@ import { createMetrics } from './core/metrics';
 import type { Job } from './core/module';
 import { listenToOperator, pruneRelayedEvents } from './core/operatorEvents';
 import { trustProxies } from './core/proxy';
+import { createHeartbeatJob } from './core/uptime';
 import { createHttpApp } from './http';
 import { modules } from './modules';
 import { publishSettings } from './operator/serverSettings';
@@ -55,18 +56,23 @@ export async function createServer(environment: Environment, hosting: Hosting) {
     command: command => carryOut(io.local, command),
     gap: resync,
   });
-  const jobs = startJobs(ctx, [
-    ...modules.flatMap(subject => subject.jobs ?? []),
+  const jobContext = { ...ctx, db: openDatabase(databaseUrl, ctx.log, databaseLimits.jobs) };
+  const heartbeatJob = createHeartbeatJob(modules.flatMap(module => module.onOutage ?? []));
+  const jobs = startJobs(jobContext, [
+    heartbeatJob,
+    ...modules.flatMap(module => module.jobs ?? []),
     closeEndedSockets(io),
     pruneRelayedEvents,
   ]);
+  // Before the first request, so that no response carries a deadline from before an outage.
+  await jobs.wake(heartbeatJob.name);
 
   const metrics = createMetrics();
   metrics.gauge('huacal_sockets', 'Open sockets on this server', () => io.sockets.sockets.size);
   metrics.gauge(
     'huacal_database_waiting',
     'Statements waiting for a connection',
-    () => ctx.db.pool.waitingCount,
+    ctx.db.getWaitingCount,
   );
 
   const listener = hosting.createListener(createHttpApp(ctx, metrics, proxies));
@@ -83,7 +89,7 @@ export async function createServer(environment: Environment, hosting: Hosting) {
     await jobs.stop();
     await leaveOperator();
     leaveRedis?.();
-    await ctx.db.pool.end();
+    await Promise.all([ctx.db.close(), jobContext.db.close()]);
   }
 
   return { ctx, listener, metrics, runJobs: jobs.runAll, resync, close };

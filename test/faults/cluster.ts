@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
-import { openDatabase } from '@huacal/server/core/database';
+import { databaseLimits, openDatabase } from '@huacal/server/core/database';
 import { createLog } from '@huacal/server/core/log';
 import { startCardStandIn } from '../../dev/cards';
 import { createTemporaryDatabase } from '../../dev/server/databases';
@@ -78,7 +78,7 @@ export async function startCluster(onCrash) {
   return {
     servers,
     cards,
-    db: openDatabase(database.url, createLog('silent')),
+    db: openDatabase(database.url, createLog('silent'), databaseLimits.operator),
     // The functions in test/support read `url`, `ctx.town` and `options` from their `server`.
     url: servers[0].url,
     ctx: { town: demoTown() },

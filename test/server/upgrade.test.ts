@@ -2,7 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import sharp from 'sharp';
-import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import {
+  afterAll,
+  afterEach,
+  beforeAll,
+  beforeEach,
+  describe,
+  expect,
+  onTestFinished,
+  test,
+} from 'vitest';
 import { finishOpenWork } from '../upgrade/finishOpenWork';
 import { getOrder, replayQuery, requestAs } from '../upgrade/requests';
 import {
@@ -109,4 +118,15 @@ describe('continuing from the released data', () => {
       expect.soft(order, name).toMatchObject({ status: 'cancelled', cancelCause });
     }
   });
+});
+
+test('two hours of downtime for the upgrade cancel no order that is under way', async () => {
+  const upgradedServer = await startRestoredServer({ downtimeSeconds: 2 * 3600 });
+  onTestFinished(() => upgradedServer.close());
+
+  for (const name of ['preparingCash', 'readyCard', 'atDoorCard']) {
+    expect
+      .soft((await getOrder(upgradedServer, manifest.orders[name])).cancelCause, name)
+      .toBeNull();
+  }
 });

@@ -34,7 +34,7 @@ async function restoreDatabase(databaseUrl) {
 }
 
 /** The current server on a migrated copy of the fixtures, after it has run their pending jobs. */
-export async function startRestoredServer() {
+export async function startRestoredServer({ downtimeSeconds = 0 } = {}) {
   const database = await createTemporaryDatabase({ isMigrated: false });
   await restoreDatabase(database.url).catch(async error => {
     await database.drop();
@@ -46,6 +46,7 @@ export async function startRestoredServer() {
   const cards = await startCardStandIn({ file: join(directory, 'cardGateway.json') });
   const clock = movableClock();
   clock.set(manifest.recordedAt);
+  clock.advance(downtimeSeconds);
   const options = {
     databaseUrl: database.url,
     photoDir: join(directory, 'photos'),

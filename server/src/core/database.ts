@@ -16,18 +16,70 @@ export interface Transaction extends Sql {
   afterCommit(effect: () => unknown): void;
 }
 
-export interface Database extends Sql {
-  /** `work` is run again after a deadlock, so its effects belong in `afterCommit`. */
-  transaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
-  pool: pg.Pool;
+interface TransactionOptions {
+  /** False fails at the first lock timeout, for a job that will run again anyway. Default: true. */
+  retryOnLock?: boolean;
 }
+
+export interface Database extends Sql {
+  /** `work` is run again after a lock timeout or deadlock, so its effects belong in `afterCommit`. */
+  transaction<Result>(
+    work: (tx: Transaction) => Promise<Result>,
+    options?: TransactionOptions,
+  ): Promise<Result>;
+  /** How many statements and transactions are waiting for a connection. */
+  getWaitingCount(): number;
+  close(): Promise<void>;
+}
+
+/** A timeout of 0 disables it. */
+export interface DatabaseLimits {
+  connections: number;
+  /** A separate pool for work that has met a lock, so that it cannot exhaust `connections`. */
+  retryConnections: number;
+  statementTimeoutMs: number;
+  idleTransactionTimeoutMs: number;
+}
+
+export const databaseLimits = {
+  requests: {
+    connections: 10,
+    retryConnections: 3,
+    statementTimeoutMs: 15_000,
+    idleTransactionTimeoutMs: 30_000,
+  },
+  jobs: {
+    connections: 4,
+    retryConnections: 1,
+    statementTimeoutMs: 60_000,
+    idleTransactionTimeoutMs: 30_000,
+  },
+  // An export scans all history, and keeps its cursor open for as long as its reader takes.
+  operator: {
+    connections: 4,
+    retryConnections: 1,
+    statementTimeoutMs: 0,
+    idleTransactionTimeoutMs: 0,
+  },
+} satisfies Record<string, DatabaseLimits>;
 
 export class DatabaseUnavailable extends Error {}
 
-const DEADLOCK = '40P01';
-const DEADLOCK_TRIES = 3;
-// Lost connection, no resources, shutting down.
-const OUTAGE_CLASSES = /^(08|53|57)/;
+/** Another transaction held a lock for too long. Nothing was changed, so the caller may retry. */
+export class LockTimeout extends DatabaseUnavailable {}
+
+// Short, because a statement that waits for a lock occupies a connection.
+const LOCK_TIMEOUT_MS = 100;
+// Work that meets a lock fails once no retry has succeeded for this long. A lock that is merely
+// contended keeps changing hands, so its waiters go on until `statementTimeoutMs`.
+const LOCK_RETRY_MS = 4_000;
+const MIN_LOCK_ATTEMPTS = 3;
+
+// Deadlock, lock timeout, query canceled. PostgreSQL reports a lock timeout as the last if it fires
+// between two lock waits of one statement.
+const LOCK_ERROR_CODES = /^(40P01|55P03|57014)$/;
+// Lost connection, no resources, shutting down, idle-transaction timeout.
+const OUTAGE_CODES = /^(08|53|57P|25P03)/;
 
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -41,17 +93,18 @@ const camelCase = (column: string) =>
   column.replace(/_(.)/g, (_, next: string) => next.toUpperCase());
 
 function rethrow(error: unknown): never {
-  const isOutage = !(error instanceof pg.DatabaseError) || OUTAGE_CLASSES.test(error.code ?? '');
+  const isOutage = !(error instanceof pg.DatabaseError) || OUTAGE_CODES.test(error.code ?? '');
   throw isOutage ? new DatabaseUnavailable('PostgreSQL is unavailable', { cause: error }) : error;
 }
 
-function sqlOn(client: pg.Pool | pg.PoolClient): Sql {
+const isLockError = (error: unknown) =>
+  error instanceof pg.DatabaseError && LOCK_ERROR_CODES.test(error.code ?? '');
+
+function createSql(runQuery: (query: pg.QueryArrayConfig) => Promise<pg.QueryArrayResult>): Sql {
   async function execute<Row>(text: string, values?: unknown[]) {
     const statement = statements.get(text) ?? { name: `s${statements.size}` };
     statements.set(text, statement);
-    const result = await client
-      .query({ name: statement.name, text, values, rowMode: 'array' })
-      .catch(rethrow);
+    const result = await runQuery({ name: statement.name, text, values, rowMode: 'array' });
     const keys = (statement.keys ??= result.fields.map(field => camelCase(field.name)));
     const rows = result.rows.map(cells => {
       const row: Record<string, unknown> = {};
@@ -75,13 +128,18 @@ function sqlOn(client: pg.Pool | pg.PoolClient): Sql {
   };
 }
 
-export function openDatabase(connectionString: string, log: Logger): Database {
+function createPool(connectionString: string, log: Logger, limits: DatabaseLimits, max: number) {
   const pool = new pg.Pool({
     connectionString,
     types,
+    max,
     keepAlive: true,
     connectionTimeoutMillis: 15_000,
-    query_timeout: 60_000,
+    lock_timeout: LOCK_TIMEOUT_MS,
+    statement_timeout: limits.statementTimeoutMs,
+    idle_in_transaction_session_timeout: limits.idleTransactionTimeoutMs,
+    // Enforced by the client, for a connection that has gone silent.
+    query_timeout: 2 * limits.statementTimeoutMs,
   });
   // Without listeners, a dropped connection would end the process. The statement in flight
   // fails by itself, and the pool replaces the connection.
@@ -89,35 +147,101 @@ export function openDatabase(connectionString: string, log: Logger): Database {
   pool.on('connect', client =>
     client.on('error', err => log.warn({ err }, 'lost a connection to PostgreSQL')),
   );
+  return pool;
+}
 
-  async function transaction<Result>(
-    work: (tx: Transaction) => Promise<Result>,
-    triesLeft = DEADLOCK_TRIES,
-  ): Promise<Result> {
-    const client = await pool.connect().catch(rethrow);
-    const effects: (() => unknown)[] = [];
-    let result: Result;
-    try {
-      await client.query('begin').catch(rethrow);
-      result = await work({ ...sqlOn(client), afterCommit: effect => effects.push(effect) });
-      await client.query('commit').catch(rethrow);
-      client.release();
-    } catch (error) {
-      await client.query('rollback').then(() => client.release(), client.release);
-      if (error instanceof pg.DatabaseError && error.code === DEADLOCK && triesLeft > 1) {
-        return transaction(work, triesLeft - 1);
-      }
-      throw error;
-    }
-    for (const effect of effects) {
-      try {
-        await effect();
-      } catch (err) {
-        log.error({ err }, 'an effect failed after its commit');
-      }
-    }
+/** Unlike `pool.query`, it keeps the connection after a lock timeout. */
+async function runStatement(pool: pg.Pool, query: pg.QueryArrayConfig) {
+  const client = await pool.connect().catch(rethrow);
+  try {
+    const result = await client.query(query);
+    client.release();
     return result;
+  } catch (error) {
+    client.release(!isLockError(error));
+    return rethrow(error);
+  }
+}
+
+async function runTransaction<Result>(pool: pg.Pool, work: (tx: Transaction) => Promise<Result>) {
+  const client = await pool.connect().catch(rethrow);
+  const effects: (() => unknown)[] = [];
+  try {
+    await client.query('begin').catch(rethrow);
+    const result = await work({
+      ...createSql(query => client.query(query).catch(rethrow)),
+      afterCommit: effect => effects.push(effect),
+    });
+    await client.query('commit').catch(rethrow);
+    client.release();
+    return { result, effects };
+  } catch (error) {
+    await client.query('rollback').then(() => client.release(), client.release);
+    throw error;
+  }
+}
+
+export function openDatabase(
+  connectionString: string,
+  log: Logger,
+  limits: DatabaseLimits = databaseLimits.requests,
+): Database {
+  const mainPool = createPool(connectionString, log, limits, limits.connections);
+  const retryPool = createPool(connectionString, log, limits, limits.retryConnections);
+  let lastRetrySuccessTime = 0;
+
+  /**
+   * Blocked operations take turns on `retryPool`, `LOCK_TIMEOUT_MS` at a time, so one that met a
+   * brief lock does not wait until those behind a long one have failed.
+   */
+  async function runWithLockRetry<Result>(
+    operation: (pool: pg.Pool) => Promise<Result>,
+    { retryOnLock = true }: TransactionOptions = {},
+  ): Promise<Result> {
+    const startTime = performance.now();
+    for (let attempt = 1; ; attempt++) {
+      try {
+        if (attempt === 1) {
+          return await operation(mainPool);
+        }
+        const result = await operation(retryPool);
+        lastRetrySuccessTime = performance.now();
+        return result;
+      } catch (error) {
+        if (!isLockError(error)) {
+          throw error;
+        }
+        const elapsedMs = performance.now() - startTime;
+        if (limits.statementTimeoutMs > 0 && elapsedMs >= limits.statementTimeoutMs) {
+          throw new DatabaseUnavailable('statementTimeoutMs was exceeded', { cause: error });
+        }
+        const stalledMs = performance.now() - Math.max(startTime, lastRetrySuccessTime);
+        if (!retryOnLock || (attempt >= MIN_LOCK_ATTEMPTS && stalledMs >= LOCK_RETRY_MS)) {
+          throw new LockTimeout('Timed out waiting for a lock', { cause: error });
+        }
+      }
+    }
   }
 
-  return { ...sqlOn(pool), transaction, pool };
+  return {
+    ...createSql(query => runWithLockRetry(pool => runStatement(pool, query))),
+    async transaction(work, options) {
+      const { result, effects } = await runWithLockRetry(
+        pool => runTransaction(pool, work),
+        options,
+      );
+      for (const effect of effects) {
+        try {
+          await effect();
+        } catch (err) {
+          log.error({ err }, 'an effect failed after its commit');
+        }
+      }
+      return result;
+    },
+    getWaitingCount: () => mainPool.waitingCount + retryPool.waitingCount,
+    async close() {
+      await Promise.all([mainPool.end(), retryPool.end()]);
+    },
+  };
 }

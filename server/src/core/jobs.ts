@@ -44,8 +44,9 @@ function scheduleJob(ctx: Context, job: Job) {
 export function startJobs(ctx: Context, jobs: Job[]) {
   const scheduled = new Map(jobs.map(job => [job.name, scheduleJob(ctx, job)]));
   return {
-    wake(name: string): void {
-      void scheduled.get(name)?.queueRun();
+    /** Runs the job now. It never rejects: a failure is logged. */
+    async wake(name: string): Promise<void> {
+      await scheduled.get(name)?.queueRun();
     },
     /** In the order given, so that a later job carries out what an earlier one queued. */
     async runAll(): Promise<void> {

@@ -8,6 +8,7 @@ import type {
 } from '@huacal/contract';
 import type { Router } from 'express';
 import type { Context } from './context';
+import type { Transaction } from './database';
 import type { PreparedReply } from './preparedReply';
 
 /** A signed-in account that is neither suspended nor deleted. */
@@ -53,10 +54,20 @@ export interface Job {
   run(ctx: Context): Promise<unknown>;
 }
 
+/** A period in which no server could reach the database. */
+interface Outage {
+  startedAt: Date;
+  endedAt: Date;
+}
+
+/** Runs once per outage, in the transaction that records it. */
+export type OutageHandler = (ctx: Context, tx: Transaction, outage: Outage) => Promise<unknown>;
+
 export interface Module {
   handlers: Partial<Handlers>;
   listeners?: Listeners;
   jobs?: Job[];
+  onOutage?: OutageHandler;
   /** Public pages and files, outside the JSON API. */
   pages?(ctx: Context): Router;
 }

@@ -1,35 +1,15 @@
 import type { CancelCause } from '@huacal/contract';
 import type { Context } from '../core/context';
-import { DatabaseUnavailable } from '../core/database';
+import { DatabaseUnavailable, LockTimeout } from '../core/database';
 import type { Job } from '../core/module';
 import type { Rules } from '../core/rules';
-import { minutesAfter } from '../core/time';
-import { queueNotification } from '../notifications/outbox';
+import { getUptimeCutoff } from '../core/uptime';
 import { IS_BEFORE_PICKUP } from '../orders/read';
 import { changeOrderWhere, notify, type OrderTransaction } from '../orders/transaction';
 import { openProblem, type ProblemKind } from '../problems/open';
 import { unassignDriver } from './claims';
 import { applyTransition } from './transitions';
-
-async function timeOut(orderTx: OrderTransaction) {
-  const { ctx, tx, order } = orderTx;
-  await applyTransition(orderTx, 'system', 'timeOut', { cancel_cause: 'timeout' });
-  await notify(orderTx, 'order_timed_out', ['customer', 'store']);
-  const store = await tx.row<{ isOpen: boolean }>(
-    `update stores set timeouts_in_a_row = timeouts_in_a_row + 1, is_open = timeouts_in_a_row + 1 < $2
-     where id = $1 and is_open returning is_open`,
-    [order.storeId, ctx.rules.timeoutsToClose],
-  );
-  if (store && !store.isOpen) {
-    const notification = { role: 'store', kind: 'store_closed' } as const;
-    await queueNotification(
-      ctx,
-      tx,
-      ...order.storeMemberIds.map(userId => ({ ...notification, userId })),
-    );
-    tx.afterCommit(() => ctx.events.publish(order.storeMemberIds, 'store:changed', {}));
-  }
-}
+import { cancelUnansweredOrder } from './unansweredOrder';
 
 const cancelFor = (cause: CancelCause & ProblemKind) => async (orderTx: OrderTransaction) => {
   await applyTransition(orderTx, 'admin', 'abort', { cancel_cause: cause, note: cause });
@@ -39,9 +19,11 @@ const cancelFor = (cause: CancelCause & ProblemKind) => async (orderTx: OrderTra
 
 interface Deadline {
   name: string;
-  /** Over orders as `o`. `$1` is the present, less the rule's minutes. */
+  /** Over orders as `o`. `$1` is the moment since which `minutes` of uptime have passed. */
   isDue: string;
   minutes?: (rules: Rules) => number;
+  /** `$1` is the current time instead, whatever the uptime. */
+  countsOutages?: true;
   enforce(orderTx: OrderTransaction): Promise<unknown>;
 }
 
@@ -50,7 +32,8 @@ const deadlines: Deadline[] = [
   {
     name: 'unanswered orders',
     isDue: `o.status = 'placed' and o.answer_by <= $1`,
-    enforce: timeOut,
+    countsOutages: true,
+    enforce: cancelUnansweredOrder,
   },
   {
     name: 'silent drivers',
@@ -98,19 +81,24 @@ const deadlines: Deadline[] = [
   },
 ];
 
-async function enforceDeadline(ctx: Context, { name, isDue, minutes, enforce }: Deadline) {
-  const cutoff = minutesAfter(ctx.clock.now(), -(minutes?.(ctx.rules) ?? 0));
+async function enforceDeadline(ctx: Context, deadline: Deadline) {
+  const { name, isDue, minutes, countsOutages, enforce } = deadline;
+  const cutoff = countsOutages
+    ? ctx.clock.now()
+    : await getUptimeCutoff(ctx, ctx.db, minutes?.(ctx.rules) ?? 0);
   const due = await ctx.db.rows<{ id: string }>(`select id from orders o where ${isDue}`, [cutoff]);
   for (const { id } of due) {
     // `isDue` is evaluated again under the row lock: a request or another server may have won.
     const filter = { condition: `o.id = $2 and ${isDue}`, values: [cutoff, id], skipLocked: true };
     try {
-      await ctx.db.transaction(tx => changeOrderWhere(ctx, tx, filter, enforce));
+      await ctx.db.transaction(tx => changeOrderWhere(ctx, tx, filter, enforce), {
+        retryOnLock: false,
+      });
     } catch (err) {
-      if (err instanceof DatabaseUnavailable) {
+      if (err instanceof DatabaseUnavailable && !(err instanceof LockTimeout)) {
         throw err;
       }
-      // An error in one order must not block the remaining due orders.
+      // An error or a lock in one order must not block the others. The next run retries it.
       ctx.log.error({ err, job: name, orderId: id }, 'a deadline could not be enforced');
     }
   }

@@ -6,6 +6,7 @@ import { cancelOrder, rateOrder } from './customer';
 import { deadlineJobs } from './deadlines';
 import { deliverOrder, pickUpOrder } from './delivery';
 import { answerDoor, reportNobodyAtDoor } from './door';
+import { postponeDeadlines } from './postponeDeadlines';
 import { acceptOrder, extendOrder, readyOrder, rejectOrder } from './store';
 
 export const fulfillment = {
@@ -38,4 +39,5 @@ export const fulfillment = {
     ),
   },
   jobs: deadlineJobs,
+  onOutage: postponeDeadlines,
 } satisfies Module;

@@ -5,12 +5,12 @@ import type { Job } from '../core/module';
 import { daysAfter } from '../core/time';
 import { textOperator } from './outbox';
 import { policyOf } from './policy';
-import { BATCH, inBatches } from './retries';
 import { queueText } from './texts';
-import { wordNotice, type StoredNotice } from './wording';
+import { formatSmsBody, type StoredNotice } from './wording';
 
 /** So that one silent phone cannot spend the whole town's budget. */
 const TEXTS_PER_PERSON_PER_DAY = 200;
+const BATCH_SIZE = 50;
 
 interface Unanswered extends StoredNotice {
   userId: string;
@@ -37,8 +37,7 @@ async function textWithinBudget(ctx: Context, tx: Transaction, notices: Unanswer
     const { userId, expiresAt } = notice;
     const spent = spentOn.get(userId) ?? 0;
     if (left > 0 && spent < TEXTS_PER_PERSON_PER_DAY) {
-      const { title, body } = wordNotice(notice);
-      await queueText(ctx, tx, { userId, body: `Huacal: ${title}. ${body}`, expiresAt });
+      await queueText(ctx, tx, { userId, body: formatSmsBody(notice), expiresAt });
       spentOn.set(userId, spent + 1);
       if (--left === 0) {
         await warnOperator(ctx, tx);
@@ -71,7 +70,7 @@ async function textBatch(ctx: Context, tx: Transaction): Promise<number> {
      returning id, user_id, role, kind, order_id, facts, expires_at,
        (select language from users where users.id = user_id),
        (select status from orders where orders.id = order_id)`,
-    [now, BATCH],
+    [now, BATCH_SIZE],
   );
   const worthTexting = batch.filter(notice => isStillTrue(notice, now));
   if (worthTexting.length > 0) {
@@ -83,5 +82,10 @@ async function textBatch(ctx: Context, tx: Transaction): Promise<number> {
 /** A suspended iPhone hears no push, so what matters and went unacknowledged becomes an SMS. */
 export const fallBackToTexts: Job = {
   name: 'fallbackTexts',
-  run: ctx => inBatches(() => ctx.db.transaction(tx => textBatch(ctx, tx))),
+  async run(ctx) {
+    let rowCount: number;
+    do {
+      rowCount = await ctx.db.transaction(tx => textBatch(ctx, tx));
+    } while (rowCount === BATCH_SIZE);
+  },
 };

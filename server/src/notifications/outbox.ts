@@ -5,7 +5,7 @@ import { daysAfter, minutesAfter, secondsAfter } from '../core/time';
 import { policyOf } from './policy';
 import { sendPushes } from './pushes';
 import { queueText } from './texts';
-import { wordNotice, type StoredNotice } from './wording';
+import { formatSmsBody, wordNotice, type StoredNotice } from './wording';
 
 export interface NewNotification {
   userId: string;
@@ -65,6 +65,16 @@ export async function queueNotification(
        (select language from users where users.id = user_id)`,
     [JSON.stringify(wanted), now],
   );
+  for (const notification of queued) {
+    const { alwaysSms, lifeMinutes } = policyOf(notification);
+    if (alwaysSms) {
+      await queueText(ctx, tx, {
+        userId: notification.userId,
+        body: formatSmsBody(notification),
+        expiresAt: minutesAfter(now, lifeMinutes),
+      });
+    }
+  }
   tx.afterCommit(() => {
     queued.forEach(notice => ctx.events.publish([notice.userId], 'notice', wordNotice(notice)));
     if (queued.some(notice => notice.hasPush)) {

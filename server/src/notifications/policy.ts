@@ -7,6 +7,8 @@ interface Policy {
   lifeMinutes: number;
   /** It goes out as an SMS when no phone acknowledges it. */
   matters?: true;
+  /** It goes out as an SMS at once, acknowledged or not, and no budget holds it back. */
+  alwaysSms?: true;
   /** The SMS is dropped once the order has left this status. */
   whileStatus?: OrderStatus;
 }
@@ -44,7 +46,7 @@ const POLICIES: Record<NoticeKind, Policy & Partial<Record<Role, Policy>>> = {
   store_approved: standing,
   store_refused: standing,
   store_suspended: standing,
-  store_closed: standing,
+  store_closed: { ...standing, alwaysSms: true },
   driver_approved: standing,
   driver_refused: standing,
   driver_suspended: standing,

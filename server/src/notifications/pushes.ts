@@ -1,20 +1,21 @@
 import type { Context } from '../core/context';
-import type { Job } from '../core/module';
+import { createLeasedJob, type AttemptResult } from '../core/leasedJob';
 import type { PushMessage } from '../gateways/push';
+import { notificationLeasePolicy } from './leasePolicy';
 import { policyOf } from './policy';
-import { BATCH, inBatches, leaseEnd, nextTry } from './retries';
 import { wordNotice, type StoredNotice } from './wording';
 
 interface DuePush extends StoredNotice {
   userId: string;
   expiresAt: Date;
-  pushAttempts: number;
+  attempts: number;
   phones: { signInId: string; token: string }[];
+  /** Shared by the rows of one claim, so that a hung gateway costs one timeout per phone. */
+  failedSignInIds: Set<string>;
 }
 
-function claimDue(ctx: Context) {
-  const now = ctx.clock.now();
-  return ctx.db.rows<DuePush>(
+async function claimPushes(ctx: Context, values: unknown[]): Promise<DuePush[]> {
+  const rows = await ctx.db.rows<Omit<DuePush, 'failedSignInIds'>>(
     `with claimed as (
        update notices set push_due_at = $2, push_attempts = push_attempts + 1
        where id = any (array(
@@ -22,15 +23,17 @@ function claimDue(ctx: Context) {
          order by push_due_at, serial limit $3 for update skip locked))
        returning *
      )
-     select n.id, n.user_id, n.role, n.kind, n.order_id, n.facts, n.expires_at, n.push_attempts,
-       (select language from users where id = n.user_id),
+     select n.id, n.user_id, n.role, n.kind, n.order_id, n.facts, n.expires_at,
+       n.push_attempts as attempts, (select language from users where id = n.user_id),
        array(
          select jsonb_build_object('signInId', sign_in_id, 'token', token) from push_tokens
          where sign_in_id = any (n.push_to) and sign_in_id = any (n.unseen_by) and n.expires_at > $1
        ) as phones
      from claimed n order by n.serial`,
-    [now, leaseEnd(now), BATCH],
+    values,
   );
+  const failedSignInIds = new Set<string>();
+  return rows.map(row => ({ ...row, failedSignInIds }));
 }
 
 function asPush(due: DuePush, token: string, now: Date): PushMessage {
@@ -45,47 +48,36 @@ function asPush(due: DuePush, token: string, now: Date): PushMessage {
   };
 }
 
-/**
- * Answers the sign-ins that did not get it. One that has failed in this batch is not tried again,
- * so that a hung gateway costs one timeout and not one for each notice.
- */
-async function pushToPhones(ctx: Context, due: DuePush, failed: Set<string>): Promise<string[]> {
-  const sending = due.phones
-    .filter(({ signInId }) => !failed.has(signInId))
+const finishPush = (ctx: Context, { id }: DuePush) =>
+  ctx.db.run(`update notices set push_to = '{}', push_due_at = null where id = $1`, [id]);
+
+async function pushToPhones(ctx: Context, due: DuePush): Promise<AttemptResult> {
+  const { phones, failedSignInIds } = due;
+  const requests = phones
+    .filter(({ signInId }) => !failedSignInIds.has(signInId))
     .map(({ signInId, token }) =>
       ctx.gateways.push.send(asPush(due, token, ctx.clock.now())).catch(err => {
         ctx.log.warn({ err, noticeId: due.id }, 'a push failed and will be retried');
-        failed.add(signInId);
+        failedSignInIds.add(signInId);
       }),
     );
-  await Promise.all(sending);
-  return due.phones.map(({ signInId }) => signInId).filter(signInId => failed.has(signInId));
-}
-
-async function sendBatch(ctx: Context): Promise<number> {
-  const batch = await claimDue(ctx);
-  if (batch.length === 0) {
-    return 0;
+  await Promise.all(requests);
+  const remainingIds = phones.map(phone => phone.signInId).filter(id => failedSignInIds.has(id));
+  if (remainingIds.length === 0) {
+    await finishPush(ctx, due);
+    return 'done';
   }
-  const failed = new Set<string>();
-  // People are served side by side, and each one's notices in order.
-  const turns = new Map<string, Promise<unknown>>();
-  const outcomes = batch.map(due => {
-    const turn = Promise.resolve(turns.get(due.userId)).then(async () => {
-      const left = await pushToPhones(ctx, due, failed);
-      const retryAt = left.length > 0 ? nextTry(ctx.clock.now(), due.pushAttempts) : null;
-      return { id: due.id, push_to: left, push_due_at: retryAt };
-    });
-    turns.set(due.userId, turn);
-    return turn;
-  });
-  await ctx.db.run(
-    `update notices n set push_to = o.push_to, push_due_at = o.push_due_at
-     from jsonb_to_recordset($1) as o (id uuid, push_to uuid[], push_due_at timestamptz)
-     where n.id = o.id and n.id = any ($2)`,
-    [JSON.stringify(await Promise.all(outcomes)), batch.map(due => due.id)],
-  );
-  return batch.length;
+  await ctx.db.run('update notices set push_to = $2 where id = $1', [due.id, remainingIds]);
+  return 'retry';
 }
 
-export const sendPushes: Job = { name: 'pushes', run: ctx => inBatches(() => sendBatch(ctx)) };
+export const sendPushes = createLeasedJob<DuePush>({
+  name: 'pushes',
+  policy: notificationLeasePolicy,
+  claimRows: claimPushes,
+  processRow: pushToPhones,
+  rescheduleRow: (ctx, { id }, dueAt) =>
+    ctx.db.run('update notices set push_due_at = $2 where id = $1', [id, dueAt]),
+  abandonRow: finishPush,
+  getSequenceKey: due => due.userId,
+});

@@ -1,7 +1,7 @@
 import type { Context, OperatorContext } from '../core/context';
 import type { Transaction } from '../core/database';
-import type { Job } from '../core/module';
-import { BATCH, inBatches, leaseEnd, nextTry } from './retries';
+import { createLeasedJob, type AttemptResult } from '../core/leasedJob';
+import { notificationLeasePolicy } from './leasePolicy';
 
 interface NewText {
   /** Null for the operator. */
@@ -28,37 +28,34 @@ export async function queueText(
   tx.afterCommit(() => ctx.wake(sendTexts.name));
 }
 
-async function send(ctx: Context, { id, userId, phone, body, expiresAt, attempts }: DueText) {
+const finishSms = (ctx: Context, { id }: DueText) =>
+  ctx.db.run('update texts set due_at = null, body = null where id = $1', [id]);
+
+async function sendSms(ctx: Context, message: DueText): Promise<AttemptResult> {
+  const { userId, phone, body, expiresAt } = message;
   const to = userId ? phone : ctx.operator.phone;
   const validMinutes = Math.ceil((expiresAt.getTime() - ctx.clock.now().getTime()) / 60_000);
-  try {
-    if (to && validMinutes > 0) {
-      await ctx.gateways.sms.send({ to, text: body, validMinutes });
-    }
-  } catch (err) {
-    ctx.log.warn({ err, textId: id }, 'an SMS failed and will be retried');
-    const retryAt = nextTry(ctx.clock.now(), attempts);
-    await ctx.db.run('update texts set due_at = $2 where id = $1 and body is not null', [
-      id,
-      retryAt,
-    ]);
-    return;
+  if (to && validMinutes > 0) {
+    await ctx.gateways.sms.send({ to, text: body, validMinutes });
   }
-  await ctx.db.run('update texts set due_at = null, body = null where id = $1', [id]);
+  await finishSms(ctx, message);
+  return 'done';
 }
 
-async function sendBatch(ctx: Context): Promise<number> {
-  const now = ctx.clock.now();
-  const batch = await ctx.db.rows<DueText>(
-    `update texts set due_at = $2, attempts = attempts + 1
-     where id = any (array(
-       select id from texts where due_at <= $1 order by due_at limit $3 for update skip locked))
-     returning id, user_id, body, expires_at, attempts,
-       (select phone from users where users.id = user_id)`,
-    [now, leaseEnd(now), BATCH],
-  );
-  await Promise.all(batch.map(text => send(ctx, text)));
-  return batch.length;
-}
-
-export const sendTexts: Job = { name: 'texts', run: ctx => inBatches(() => sendBatch(ctx)) };
+export const sendTexts = createLeasedJob<DueText>({
+  name: 'texts',
+  policy: notificationLeasePolicy,
+  claimRows: (ctx, values) =>
+    ctx.db.rows(
+      `update texts set due_at = $2, attempts = attempts + 1
+       where id = any (array(
+         select id from texts where due_at <= $1 order by due_at limit $3 for update skip locked))
+       returning id, user_id, body, expires_at, attempts,
+         (select phone from users where users.id = user_id)`,
+      values,
+    ),
+  processRow: sendSms,
+  rescheduleRow: (ctx, { id }, dueAt) =>
+    ctx.db.run('update texts set due_at = $2 where id = $1 and body is not null', [id, dueAt]),
+  abandonRow: finishSms,
+});

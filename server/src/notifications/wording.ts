@@ -187,3 +187,8 @@ export function wordNotice({ id, kind, role, orderId, facts, language }: StoredN
       .replace('{amount}', () => formatPesos(facts.amountCents ?? 0)),
   };
 }
+
+export function formatSmsBody(notification: StoredNotice): string {
+  const { title, body } = wordNotice(notification);
+  return `Huacal: ${title}. ${body}`;
+}

@@ -1,6 +1,6 @@
 import type { Command } from 'commander';
 import type { Environment, OperatorContext } from '../core/context';
-import { openDatabase, type Transaction } from '../core/database';
+import { databaseLimits, openDatabase, type Transaction } from '../core/database';
 import { createEventPublisher, type EventCommand } from '../core/events';
 import { createLog } from '../core/log';
 import { relayToServers } from '../core/operatorEvents';
@@ -28,7 +28,7 @@ export function createCommandActions(loadEnvironment: LoadEnvironment, streams: 
       ...(await readServerSettings(databaseUrl)),
       clock,
       log,
-      db: openDatabase(databaseUrl, log),
+      db: openDatabase(databaseUrl, log, databaseLimits.operator),
       events: createEventPublisher(command => forOpenApps.push(command)),
       // The servers' own sweeps find new work within a second.
       wake: () => undefined,
@@ -39,7 +39,7 @@ export function createCommandActions(loadEnvironment: LoadEnvironment, streams: 
         await relayToServers(ctx, command);
       }
     } finally {
-      await ctx.db.pool.end();
+      await ctx.db.close();
     }
   }
 

@@ -1,9 +1,10 @@
 import type { Context } from '../core/context';
 import type { Transaction } from '../core/database';
-import { createGatewaySweep } from './sweep';
+import type { LeasedRow } from '../core/leasedJob';
+import { createGatewayJob } from './gatewayJob';
 import { CARD_REMOVALS_JOB } from './timing';
 
-interface Removal {
+interface Removal extends LeasedRow {
   kind: 'card' | 'customer';
   token: string;
 }
@@ -36,14 +37,18 @@ export async function forgetCards(ctx: Context, tx: Transaction, userId: string)
   }
 }
 
-export const cardRemovalsJob = createGatewaySweep<Removal>(
-  CARD_REMOVALS_JOB,
-  `with due as materialized (
-     select kind, token from card_removals where due_at <= $1
-     order by due_at limit $3 for update skip locked)
-   update card_removals set due_at = $2 where (kind, token) in (table due) returning kind, token`,
-  async (ctx, gateway, { kind, token }) => {
+export const cardRemovalsJob = createGatewayJob<Removal>({
+  name: CARD_REMOVALS_JOB,
+  claimQuery: `
+    update card_removals set due_at = $2, attempts = attempts + 1
+    where id = any (array(
+      select id from card_removals where due_at <= $1
+      order by due_at limit $3 for update skip locked))
+    returning id, kind, token, attempts`,
+  rescheduleQuery: 'update card_removals set due_at = $2 where id = $1',
+  async processRow(ctx, gateway, { id, kind, token }) {
     await (kind === 'card' ? gateway.forgetCard(token) : gateway.forgetCustomer(token));
-    await ctx.db.run('delete from card_removals where kind = $1 and token = $2', [kind, token]);
+    await ctx.db.run('delete from card_removals where id = $1', [id]);
+    return 'done';
   },
-);
+});

@@ -1,6 +1,6 @@
 import type { Context } from '../core/context';
 import type { Transaction } from '../core/database';
-import { secondsAfter } from '../core/time';
+import type { AttemptResult } from '../core/leasedJob';
 import type { CardGateway, GatewayPayment } from '../gateways/cards';
 import { post } from '../ledger/entries';
 import { uncollectedLines } from '../ledger/postings';
@@ -8,8 +8,8 @@ import { queueNotification } from '../notifications/outbox';
 import { lockOrderMoney, setPaymentStatus, type OrderMoney } from '../orders/money';
 import { closeProblems, gatewayNote } from '../problems/close';
 import { openProblem, type NewProblem } from '../problems/open';
-import { createGatewaySweep } from './sweep';
-import { LEASE_SECONDS, PAYMENTS_JOB } from './timing';
+import { createGatewayJob } from './gatewayJob';
+import { PAYMENTS_JOB } from './timing';
 
 interface DuePayment {
   id: string;
@@ -17,13 +17,13 @@ interface DuePayment {
   orderId: string | null;
   amountCents: number;
   state: 'capturing' | 'voiding';
-  tries: number;
+  attempts: number;
   isLate: boolean;
 }
 
 type Ending = 'captured' | 'voided' | 'failed';
 
-const CAPTURE_TRIES = 3;
+const MAX_CAPTURE_ATTEMPTS = 3;
 
 /** How the gateway's answer ends a payment, if it does. */
 function endingOf(due: DuePayment, { state }: GatewayPayment): Ending | undefined {
@@ -33,7 +33,7 @@ function endingOf(due: DuePayment, { state }: GatewayPayment): Ending | undefine
   }
   if (due.state === 'capturing') {
     const isRefused = state === 'declined' || state === 'absent';
-    return isReleased || (isRefused && due.tries >= CAPTURE_TRIES) ? 'failed' : undefined;
+    return isReleased || (isRefused && due.attempts >= MAX_CAPTURE_ATTEMPTS) ? 'failed' : undefined;
   }
   if (state === 'declined') {
     // With an order, it was the void that the bank refused. Without one, it was the hold.
@@ -86,12 +86,7 @@ const conclude = (ctx: Context, due: DuePayment, ending: Ending, answer: Gateway
     }
   });
 
-async function retryLater(ctx: Context, due: DuePayment, answer?: GatewayPayment): Promise<void> {
-  await ctx.db.run('update payment_records set due_at = $3 where id = $1 and state = $2', [
-    due.id,
-    due.state,
-    secondsAfter(ctx.clock.now(), Math.min(2 ** due.tries, LEASE_SECONDS)),
-  ]);
+async function reportIfLate(ctx: Context, due: DuePayment, answer?: GatewayPayment): Promise<void> {
   if (!due.isLate && answer?.state !== 'stuck') {
     return;
   }
@@ -109,29 +104,36 @@ async function retryLater(ctx: Context, due: DuePayment, answer?: GatewayPayment
   });
 }
 
-async function settleHold(ctx: Context, gateway: CardGateway, due: DuePayment): Promise<void> {
+async function settleHold(
+  ctx: Context,
+  gateway: CardGateway,
+  due: DuePayment,
+): Promise<AttemptResult> {
   const call =
     due.state === 'capturing'
       ? gateway.capture(due.providerRef, due.amountCents)
       : gateway.release(due.providerRef);
   const answer = await call.catch(async error => {
-    await retryLater(ctx, due);
+    await reportIfLate(ctx, due);
     throw error;
   });
   const ending = endingOf(due, answer);
-  await (ending ? conclude(ctx, due, ending, answer) : retryLater(ctx, due, answer));
+  await (ending ? conclude(ctx, due, ending, answer) : reportIfLate(ctx, due, answer));
+  return ending ? 'done' : 'retry';
 }
 
 /** Captures and voids. An attempt that is due while still authorizing has lost its checkout. */
-export const paymentsJob = createGatewaySweep<DuePayment>(
-  PAYMENTS_JOB,
-  `update payment_records
-   set state = case state when 'authorizing' then 'voiding' else state end,
-     due_at = $2, tries = tries + 1
-   where id = any (array(
-     select id from payment_records where due_at <= $1
-     order by due_at limit $3 for update skip locked))
-   returning id, provider_ref, order_id, amount_cents, state, tries,
-     coalesce(late_at <= $1, true) as is_late`,
-  settleHold,
-);
+export const paymentsJob = createGatewayJob<DuePayment>({
+  name: PAYMENTS_JOB,
+  claimQuery: `
+    update payment_records
+    set state = case state when 'authorizing' then 'voiding' else state end,
+      due_at = $2, tries = tries + 1
+    where id = any (array(
+      select id from payment_records where due_at <= $1
+      order by due_at limit $3 for update skip locked))
+    returning id, provider_ref, order_id, amount_cents, state, tries as attempts,
+      coalesce(late_at <= $1, true) as is_late`,
+  rescheduleQuery: 'update payment_records set due_at = $2 where id = $1 and due_at is not null',
+  processRow: settleHold,
+});

@@ -1,6 +1,7 @@
 import type { Context, OperatorContext } from '../core/context';
 import type { Transaction } from '../core/database';
 import { DomainError } from '../core/errors';
+import type { AttemptResult, LeasedRow } from '../core/leasedJob';
 import { daysAfter } from '../core/time';
 import type { CardGateway } from '../gateways/cards';
 import { post, type Party } from '../ledger/entries';
@@ -9,8 +10,8 @@ import { queueNotification } from '../notifications/outbox';
 import { lockOrderMoney, setPaymentStatus, type OrderMoney } from '../orders/money';
 import { closeProblems, gatewayNote } from '../problems/close';
 import { openProblem } from '../problems/open';
+import { createGatewayJob } from './gatewayJob';
 import { newReference } from './reference';
-import { createGatewaySweep } from './sweep';
 import { REFUNDS_JOB } from './timing';
 
 interface RefundRequest {
@@ -20,7 +21,7 @@ interface RefundRequest {
   reason: string | null;
 }
 type Refund = RefundRequest & { id: string };
-type DueRefund = Refund & { reference: string; paymentReference: string };
+type DueRefund = Refund & LeasedRow & { reference: string; paymentReference: string };
 
 /** What the order's refunds in these states add up to, in all and for one bearer. */
 const refundedSoFar = (tx: Transaction, { orderId, bearer }: RefundRequest, states: string[]) =>
@@ -106,7 +107,11 @@ export async function refundOrder(
   return 'pending';
 }
 
-async function payRefund(ctx: Context, gateway: CardGateway, refund: DueRefund): Promise<void> {
+async function payRefund(
+  ctx: Context,
+  gateway: CardGateway,
+  refund: DueRefund,
+): Promise<AttemptResult> {
   const outcome = await gateway.refund(refund).catch(err => {
     ctx.log.warn({ err }, 'the card gateway did not answer a refund');
     return 'pending' as const;
@@ -133,14 +138,19 @@ async function payRefund(ctx: Context, gateway: CardGateway, refund: DueRefund):
       });
     }
   });
+  return outcome === 'pending' ? 'retry' : 'done';
 }
 
-export const refundsJob = createGatewaySweep<DueRefund>(
-  REFUNDS_JOB,
-  `update refunds r set due_at = $2
-   where id = any (array(
-     select id from refunds where due_at <= $1 order by due_at limit $3 for update skip locked))
-   returning id, provider_ref as reference, order_id, amount_cents, bearer, reason,
-     (select provider_ref from payment_records where order_id = r.order_id) as payment_reference`,
-  payRefund,
-);
+export const refundsJob = createGatewayJob<DueRefund>({
+  name: REFUNDS_JOB,
+  claimQuery: `
+    update refunds r set due_at = $2, attempts = attempts + 1
+    where id = any (array(
+      select id from refunds where due_at <= $1 order by due_at limit $3 for update skip locked))
+    returning id, provider_ref as reference, order_id, amount_cents, bearer, reason, attempts,
+      (select provider_ref from payment_records where order_id = r.order_id) as payment_reference`,
+  rescheduleQuery: `update refunds set due_at = $2 where id = $1 and state = 'pending'`,
+  processRow: payRefund,
+  // A pending refund is waiting for the bank, which a quick retry does not hurry.
+  policyOverrides: { minBackoffSeconds: 10 },
+});

@@ -5,8 +5,5 @@ export const CARD_REMOVALS_JOB = 'card removals';
 /** A hold that no order has taken by then is voided. Longer than the gateway's slowest answer. */
 export const CHECKOUT_SECONDS = 50;
 
-/** How long a claimed row is left to its server. A killed server delays it by no more. */
-export const LEASE_SECONDS = 20;
-
 /** Card work that has not settled by then is put before the operator, and still retried. */
 export const LATE_MINUTES = 10;
