@@ -42,6 +42,22 @@ describe('reading the released data', () => {
     },
   );
 
+  test('each gateway problem refers to the payment or refund that its note names', async () => {
+    const problems = await server.ctx.db.rows(
+      `select distinct kind, starts_with(note, coalesce(p.provider_ref, r.provider_ref)) as is_linked
+       from problems
+       left join payment_records p on p.id = payment_id
+       left join refunds r on r.id = refund_id
+       where kind like '%failed' order by kind`,
+    );
+
+    expect(problems).toEqual([
+      { kind: 'capture_failed', isLinked: true },
+      { kind: 'refund_failed', isLinked: true },
+      { kind: 'void_failed', isLinked: true },
+    ]);
+  });
+
   test('the door timer is extended by no more than the time that the upgrade took', async () => {
     const { doorDeadlineAt } = await getOrder(server, manifest.orders.atDoorCard);
 

@@ -48,6 +48,7 @@ test('an offer shows method, amount and change, and no address or name', async (
     metersToStore: 600,
   });
   expect(JSON.stringify(offer)).not.toMatch(/Hidalgo 214|Portón|Mariana/);
+  expect(offer).not.toHaveProperty('customerId');
 });
 
 test('an order is offered from its acceptance, within 5 km, with an event and a notice', async () => {
