@@ -3,7 +3,7 @@ import { operator } from '../support/operator';
 import { manifest } from './restoredServer';
 
 /** `route` is a method and a path, such as `GET /me`. Rejects on an error status. */
-export async function sendRequest(server, route, body, headers) {
+async function sendRequest(server, route, body, headers) {
   const [method, path] = route.split(' ');
   const response = await fetch(server.url + path, {
     method,
