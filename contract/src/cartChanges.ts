@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { Bilingual, Language } from './language';
 import { optionFault, type OptionFault } from './linePrice';
 import { formatPesos } from './money';
+import { formatGrams } from './weight';
 
 /** `line` is the position in the `items` that were sent. */
 const onLine = { line: z.int(), productId: z.string() };
@@ -12,6 +13,13 @@ export const cartChange = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('unavailable'), ...onLine, name: z.string().nullable() }),
   z.object({ kind: z.literal('price'), ...onLine, name: z.string(), ...amounts }),
   z.object({ kind: z.literal('options'), ...onLine, name: z.string(), fault: optionFault }),
+  // `stepGrams` is null when the product is sold by the unit.
+  z.object({
+    kind: z.literal('measure'),
+    ...onLine,
+    name: z.string(),
+    stepGrams: z.int().nullable(),
+  }),
   z.object({ kind: z.literal('fee'), ...amounts }),
   z.object({ kind: z.literal('total'), ...amounts }),
   z.object({ kind: z.literal('minimum'), minOrderCents: z.int(), shortCents: z.int() }),
@@ -39,6 +47,17 @@ function wordFault(fault: OptionFault): Bilingual {
   }
 }
 
+function wordMeasure(name: string, stepGrams: number | null): Bilingual {
+  if (stepGrams === null) {
+    return { es: `${name} se vende por pieza.`, en: `${name} is sold by the piece.` };
+  }
+  const step = formatGrams(stepGrams);
+  return {
+    es: `${name} se vende por kilo, de ${step} en ${step}.`,
+    en: `${name} is sold by the kilo, in steps of ${step}.`,
+  };
+}
+
 function wordAmount(what: Bilingual, change: { fromCents: number; toCents: number }): Bilingual {
   const [from, to] = [formatPesos(change.fromCents), formatPesos(change.toCents)];
   return {
@@ -60,6 +79,8 @@ function wordChange(change: CartChange): Bilingual {
       const { es, en } = wordFault(change.fault);
       return { es: `${change.name}: ${es}.`, en: `${change.name}: ${en}.` };
     }
+    case 'measure':
+      return wordMeasure(change.name, change.stepGrams);
     case 'fee':
       return wordAmount({ es: 'El envío', en: 'The delivery fee' }, change);
     case 'total':

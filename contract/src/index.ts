@@ -31,3 +31,4 @@ export * from './search';
 export * from './text';
 export * from './townTime';
 export * from './unknownValues';
+export * from './weight';

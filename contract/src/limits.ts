@@ -26,6 +26,8 @@ export const limits = {
   linesPerOrder: 60,
   openOrdersPerCustomer: 10,
   quantity: { min: 1, max: 20 },
+  stepGrams: { min: 10, max: 5_000 },
+  lineGrams: 20_000,
   lineNote: 140,
   prepMinutes: { min: 5, max: 90 },
   reason: 200,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { priceWeight } from './weight';
 
 /** As much of a product as its price depends on. */
 export interface Priced {
@@ -41,7 +42,12 @@ export interface LinePrice {
   faults: OptionFault[];
 }
 
-export function priceLine(product: Priced, optionIds: readonly string[] = []): LinePrice {
+/** With `grams`, the product's price is for a kilo, and each option is added once. */
+export function priceLine(
+  product: Priced,
+  optionIds: readonly string[] = [],
+  grams?: number | null,
+): LinePrice {
   const unmatched = new Set(optionIds);
   const options: ChosenOption[] = [];
   const faults: OptionFault[] = [];
@@ -56,5 +62,6 @@ export function priceLine(product: Priced, optionIds: readonly string[] = []): L
   unmatched.forEach(optionId => faults.push({ kind: 'gone', optionId }));
 
   const extrasCents = options.reduce((sum, option) => sum + option.priceCents, 0);
-  return { unitPriceCents: product.priceCents + extrasCents, options, faults };
+  const baseCents = grams ? priceWeight(product.priceCents, grams) : product.priceCents;
+  return { unitPriceCents: baseCents + extrasCents, options, faults };
 }

@@ -46,14 +46,19 @@ const orderItem = z.object({
   orderId: id,
   productId: id,
   nameSnapshot: z.string(),
-  /** Includes the options. */
+  sectionName: z.string().default(''),
+  /** Includes the options. With `grams`, it is the price of that weight. */
   unitPriceCents: cents,
   qty: z.int(),
+  /** Both are null unless the product is sold by weight. */
+  grams: z.int().nullable(),
+  kiloPriceCents: cents.nullable(),
   note: z.string().nullable(),
   options: z.array(chosenOption),
 });
 export type OrderItem = z.infer<typeof orderItem>;
 
+/** The name and address are those at placing. The point follows the store while the order is open. */
 const orderStore = z.object({
   id,
   name: z.string(),

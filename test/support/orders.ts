@@ -46,13 +46,13 @@ export async function onlineDriver(server, { at, vehicle = 'motorbike', ...perso
   return { ...driver, moveTo };
 }
 
-/** The body of a quote or an order. `lines` are `{product, qty, optionIds, note}`. */
+/** The body of a quote or an order. `lines` are `{product, qty, grams, optionIds, note}`. */
 export function cartOf(customer, shop, { lines, tipCents = 0, ...overrides } = {}) {
   const items = (lines ?? [{ product: shop.products[0], qty: 2 }]).map(
     ({ product, qty = 1, ...line }) => ({
       productId: product.id,
       qty,
-      unitPriceCents: priceLine(product, line.optionIds).unitPriceCents,
+      unitPriceCents: priceLine(product, line.optionIds, line.grams).unitPriceCents,
       ...line,
     }),
   );
@@ -77,7 +77,7 @@ export const placeOrder = (customer, shop, { key = randomUUID(), ...cart } = {})
 export const act = (person, route, order, body) =>
   person.call(route, { params: { id: order.id }, body });
 
-const addProduct = (shop, product) =>
+export const addProduct = (shop, product) =>
   shop.owner.call('addProduct', {
     params: { id: shop.store.id },
     body: { sectionId: shop.products[0].sectionId, name: `Platillo ${randomUUID()}`, ...product },

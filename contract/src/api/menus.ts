@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { cents, explained, id, lineOfText, optionalText } from '../fields';
 import { limits } from '../limits';
+import { DEFAULT_STEP_GRAMS, soldBy, stepGrams } from '../weight';
 import { route, type EventTable, type RefusalTable } from './route';
 import { photoUpload } from './stores';
 
@@ -52,6 +53,9 @@ export const productForm = z.object({
   name: lineOfText(limits.productName),
   description: optionalText(limits.productDescription),
   priceCents: cents,
+  soldBy: soldBy.optional(),
+  /** A weight is ordered in multiples of this. */
+  stepGrams: stepGrams.optional(),
   available: z.boolean(),
   optionGroups: z.array(optionGroupForm).max(limits.optionGroups).refine(hasDistinctIds),
 });
@@ -70,6 +74,8 @@ const product = productForm
     storeId: id,
     description: z.string().nullable(),
     photoUrl: z.string().nullable(),
+    soldBy: soldBy.default('unit'),
+    stepGrams: stepGrams.default(DEFAULT_STEP_GRAMS),
     position,
     optionGroups: z.array(optionGroup),
   })

@@ -5,6 +5,7 @@ import { point } from '../geo';
 import { limits } from '../limits';
 import { order, paymentMethod, problemReasons } from '../order';
 import { encodedLine } from '../routeLine';
+import { lineGrams } from '../weight';
 import { listOf, route, type EventTable, type RefusalTable } from './route';
 
 const idempotencyKey = z.string().regex(/^[ -~]{1,100}$/);
@@ -12,6 +13,8 @@ const idempotencyKey = z.string().regex(/^[ -~]{1,100}$/);
 const cartLine = z.object({
   productId: id,
   qty: z.int().min(limits.quantity.min).max(limits.quantity.max),
+  /** Required for a product sold by weight, whose `qty` is 1. */
+  grams: lineGrams.nullish(),
   /** As the customer saw it, options included. */
   unitPriceCents: cents,
   note: optionalText(limits.lineNote),

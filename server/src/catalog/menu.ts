@@ -7,7 +7,7 @@ import { PreparedReply } from '../core/preparedReply';
 import { publishToStore, STORE_MEMBER_IDS } from '../stores/members';
 
 export const PRODUCT_COLUMNS = `id, store_id, section_id, name, description, price_cents,
-  photo_url, available, position, option_groups`;
+  photo_url, available, position, option_groups, sold_by, step_grams`;
 
 export async function readSections(sql: Sql, storeId: string): Promise<MenuSection[]> {
   const headings = await sql.rows<SectionHeading>(

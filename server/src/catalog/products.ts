@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { limits, withOptionIds, type ParsedRequestOf, type Product } from '@huacal/contract';
+import {
+  DEFAULT_STEP_GRAMS,
+  limits,
+  withOptionIds,
+  type ParsedRequestOf,
+  type Product,
+} from '@huacal/contract';
 import type { Context } from '../core/context';
 import type { Transaction } from '../core/database';
 import { DomainError, requireFound } from '../core/errors';
@@ -66,12 +72,15 @@ export const appendProducts = (
        where store_id = $1 and not archived group by section_id
      )
      insert into products
-       (id, store_id, section_id, name, description, price_cents, available, option_groups, position)
+       (id, store_id, section_id, name, description, price_cents, available, option_groups, position,
+        sold_by, step_grams)
      select coalesce(n.id, gen_random_uuid()), $1, "sectionId", name, description, "priceCents",
        coalesce(available, true), "optionGroups",
-       coalesce(ends.position, -1) + row_number() over (partition by "sectionId" order by place)
+       coalesce(ends.position, -1) + row_number() over (partition by "sectionId" order by place),
+       coalesce("soldBy", 'unit'), coalesce("stepGrams", ${DEFAULT_STEP_GRAMS})
      from jsonb_to_recordset($2) as n (place int, id uuid, "sectionId" uuid, name text,
-       description text, "priceCents" int, available boolean, "optionGroups" jsonb)
+       description text, "priceCents" int, available boolean, "optionGroups" jsonb,
+       "soldBy" text, "stepGrams" int)
      left join ends on ends.section_id = "sectionId"
      on conflict (id) do nothing`,
     [
@@ -120,8 +129,9 @@ export async function updateProduct(
     await checkSection(tx, storeId, after.sectionId);
   }
   await tx.run(
-    `update products set (section_id, name, description, price_cents, available, option_groups)
-       = ($2, $3, $4, $5, $6, $7)
+    `update products
+     set (section_id, name, description, price_cents, available, option_groups, sold_by, step_grams)
+       = ($2, $3, $4, $5, $6, $7, $8, $9)
      where id = $1`,
     [
       id,
@@ -131,6 +141,8 @@ export async function updateProduct(
       after.priceCents,
       after.available,
       JSON.stringify(withOptionIds(after.optionGroups, randomUUID)),
+      after.soldBy,
+      after.stepGrams,
     ],
   );
   await moveProduct(tx, after, position ?? (changesSection ? Infinity : undefined));

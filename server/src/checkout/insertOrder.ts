@@ -38,7 +38,6 @@ export async function insertOrder(ctx: Context, tx: Transaction, order: NewOrder
     customer_id: order.customerId,
     idempotency_key: order.idempotencyKey,
     request_hash: order.requestHash,
-    store_id: order.storeId,
     address_snapshot: address,
     area: ctx.town.areaName(address),
     distance_meters: order.distanceMeters,
@@ -59,16 +58,20 @@ export async function insertOrder(ctx: Context, tx: Transaction, order: NewOrder
   const columnNames = Object.keys(columns);
   const inserted = await tx.row<{ id: string }>(
     `with placed as (
-       insert into orders (${columnNames.join()})
-       values (${columnNames.map((_, index) => `$${index + 2}`).join()})
+       insert into orders
+         (store_id, store_name, store_address_text, store_lat, store_lng, ${columnNames.join()})
+       select id, name, address_text, lat, lng,
+         ${columnNames.map((_, index) => `$${index + 3}`).join()}
+       from stores where id = $2
        on conflict (code) do nothing
        returning id, created_at
      ), items as (
        insert into order_items
-         (order_id, position, product_id, name_snapshot, unit_price_cents, qty, note, options)
+         (order_id, position, product_id, name_snapshot, unit_price_cents, qty, note, options,
+          section_name, grams, kilo_price_cents)
        select id, line.* from placed, jsonb_to_recordset($1) as line (
          position int, "productId" uuid, name text, "unitPriceCents" int, qty int, note text,
-         options jsonb
+         options jsonb, "sectionName" text, grams int, "kiloPriceCents" int
        )
      ), recorded as (
        insert into order_history (order_id, at, move, status, actor)
@@ -77,6 +80,7 @@ export async function insertOrder(ctx: Context, tx: Transaction, order: NewOrder
      select id from placed`,
     [
       JSON.stringify(lines.map((line, position) => ({ ...line, position }))),
+      order.storeId,
       ...Object.values(columns),
     ],
   );

@@ -2,6 +2,7 @@ import {
   billOf,
   findPaymentChanges,
   findShortfall,
+  isValidMeasure,
   openingOf,
   priceLine,
   type AddressSnapshot,
@@ -10,6 +11,7 @@ import {
   type ParsedRequestOf,
   type Point,
   type Priced,
+  type Product,
   type Quote,
   type Schedule,
 } from '@huacal/contract';
@@ -19,6 +21,15 @@ import { DomainError, requireFound } from '../core/errors';
 
 type Cart = ParsedRequestOf<'quoteOrder'>['body'];
 
+type OrderableProduct = Priced &
+  Pick<Product, 'id' | 'name' | 'available' | 'soldBy' | 'stepGrams'> & { sectionName: string };
+
+/** An `OrderableProduct` from `products p`. */
+const ORDERABLE_PRODUCT = `json_build_object(
+  'id', p.id, 'name', p.name, 'priceCents', price_cents, 'optionGroups', option_groups,
+  'available', available and not archived, 'soldBy', sold_by, 'stepGrams', step_grams,
+  'sectionName', (select name from menu_sections where id = p.section_id))`;
+
 /** All that a cart is checked against. The point is the store's. */
 export interface CheckoutData extends Schedule, Point {
   approved: boolean;
@@ -26,7 +37,7 @@ export interface CheckoutData extends Schedule, Point {
   minOrderCents: number;
   acceptsCard: boolean;
   address: AddressSnapshot | null;
-  products: (Priced & { id: string; name: string; available: boolean })[] | null;
+  products: OrderableProduct[] | null;
   openOrders: number;
   /** The order that this key has placed already. */
   placed: { id: string; requestHash: string } | null;
@@ -39,10 +50,7 @@ const CHECKOUT_DATA = `
     (select json_build_object(
        'label', label, 'text', text, 'reference', reference, 'lat', a.lat, 'lng', a.lng
      ) from addresses a where a.id = $3 and user_id = $2) as address,
-    (select json_agg(json_build_object(
-       'id', p.id, 'name', p.name, 'priceCents', price_cents, 'optionGroups', option_groups,
-       'available', available and not archived
-     )) filter (where store_id = $1)
+    (select json_agg(${ORDERABLE_PRODUCT}) filter (where store_id = $1)
      from products p where p.id = any (array(select unnest($4::uuid[])))) as products,
     (select count(*) from orders where customer_id = $2 and closed_at is null) as open_orders,
     (select json_build_object('id', o.id, 'requestHash', request_hash)
@@ -83,8 +91,11 @@ export function roadMetersOf({ town, rules }: Context, checkoutData: CheckoutDat
 export interface Line {
   productId: string;
   name: string;
+  sectionName: string;
   unitPriceCents: number;
   qty: number;
+  grams?: number | null;
+  kiloPriceCents: number | null;
   note?: string | null;
   options: ChosenOption[];
 }
@@ -92,15 +103,33 @@ export interface Line {
 function checkLines(cart: Cart, checkoutData: CheckoutData) {
   const lines: Line[] = [];
   const changes: CartChange[] = [];
-  cart.items.forEach(({ productId, optionIds, qty, note, unitPriceCents: fromCents }, line) => {
+  cart.items.forEach((item, line) => {
+    const { productId, optionIds, qty, grams, note, unitPriceCents: fromCents } = item;
     const product = checkoutData.products?.find(({ id }) => id === productId);
     if (!product?.available) {
       changes.push({ kind: 'unavailable', line, productId, name: product?.name ?? null });
       return;
     }
-    const { name } = product;
-    const { unitPriceCents, options, faults } = priceLine(product, optionIds);
-    lines.push({ productId, name, unitPriceCents, qty, note, options });
+    const { name, sectionName } = product;
+    const isWeighed = product.soldBy === 'weight';
+    if (!isValidMeasure(product, item)) {
+      const stepGrams = isWeighed ? product.stepGrams : null;
+      changes.push({ kind: 'measure', line, productId, name, stepGrams });
+      return;
+    }
+    const { unitPriceCents, options, faults } = priceLine(product, optionIds, grams);
+    const kiloPriceCents = isWeighed ? product.priceCents : null;
+    lines.push({
+      productId,
+      name,
+      sectionName,
+      unitPriceCents,
+      qty,
+      grams,
+      kiloPriceCents,
+      note,
+      options,
+    });
     // One fault is enough to send the customer back to the item, where all of them show.
     const [fault] = faults;
     if (fault) {

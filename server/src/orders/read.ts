@@ -41,8 +41,10 @@ export const OFFER_COLUMNS = `
   o.delivery_fee_cents, o.tip_cents, o.total_cents, o.driver_payout_cents, o.cash_pay_with_cents,
   o.cash_pay_with_cents - o.total_cents as change_cents,
   json_build_object(
-    'id', s.id, 'name', s.name, 'category', s.category, 'logoUrl', s.logo_url,
-    'addressText', s.address_text, 'lat', s.lat, 'lng', s.lng
+    'id', s.id, 'name', o.store_name, 'category', s.category, 'logoUrl', s.logo_url,
+    'addressText', o.store_address_text,
+    'lat', case when o.closed_at is null then s.lat else o.store_lat end,
+    'lng', case when o.closed_at is null then s.lng else o.store_lng end
   ) as store`;
 
 export const WHOLE_ORDERS = `
@@ -60,7 +62,8 @@ export const WHOLE_ORDERS = `
      from drivers d join users u on u.id = d.user_id where d.user_id = o.driver_id) as driver,
     (select json_agg(json_build_object(
        'id', id, 'orderId', order_id, 'productId', product_id, 'nameSnapshot', name_snapshot,
-       'unitPriceCents', unit_price_cents, 'qty', qty, 'note', note, 'options', options
+       'unitPriceCents', unit_price_cents, 'qty', qty, 'note', note, 'options', options,
+       'sectionName', section_name, 'grams', grams, 'kiloPriceCents', kilo_price_cents
      ) order by position) from order_items where order_id = o.id) as items,
     (select json_build_object('stars', stars, 'comment', comment)
      from ratings where order_id = o.id) as rating,

@@ -102,7 +102,14 @@ export function shortfallOf({ store: { minOrderCents }, lines }: Cart): CartChan
   return findShortfall(billOf(lines, 0, 0).subtotalCents, minOrderCents)[0];
 }
 
-const TAKEABLE: CartChange['kind'][] = ['unavailable', 'options', 'price', 'fee', 'total'];
+const TAKEABLE: CartChange['kind'][] = [
+  'unavailable',
+  'options',
+  'measure',
+  'price',
+  'fee',
+  'total',
+];
 
 /** The customer can accept these. The rest need another address, method or hour. */
 export const canBeTaken = (change: CartChange): boolean => TAKEABLE.includes(change.kind);

@@ -1,8 +1,21 @@
-import type { MenuSection, Product, StoreForm } from '@huacal/contract';
+import {
+  DEFAULT_STEP_GRAMS,
+  type MenuSection,
+  type Product,
+  type StoreForm,
+} from '@huacal/contract';
 import { hashKey } from '@tanstack/react-query';
 import type { LocalFile } from '../../ports/files';
 
-export type ProductValues = Omit<Product, 'id' | 'storeId' | 'photoUrl' | 'position'>;
+type Measure = Pick<Product, 'soldBy' | 'stepGrams'>;
+
+const DEFAULT_MEASURE: Measure = { soldBy: 'unit', stepGrams: DEFAULT_STEP_GRAMS };
+
+export type ProductValues = Omit<
+  Product,
+  'id' | 'storeId' | 'photoUrl' | 'position' | keyof Measure
+> &
+  Partial<Measure>;
 
 /** One change by an owner. Each is safe to send twice, and `id` names what it changes. */
 export type StoreEdit =
@@ -70,6 +83,7 @@ export function applyEdit(
     case 'addProduct':
       return sections.map(each => {
         const product = {
+          ...DEFAULT_MEASURE,
           ...edit.changes,
           id,
           storeId,
