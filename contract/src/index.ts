@@ -1,5 +1,6 @@
 export * from './api/accounts';
 export * from './api/calls';
+export * from './api/cardVerification';
 export * from './api/contact';
 export * from './api/drivers';
 export * from './api/general';

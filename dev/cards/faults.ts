@@ -1,15 +1,29 @@
 import { z } from 'zod';
 
-const operation = z.enum(['hold', 'find', 'capture', 'void', 'refund', 'forget']);
+const operation = z.enum(['link', 'hold', 'find', 'capture', 'void', 'refund', 'forget']);
 export type Operation = z.infer<typeof operation>;
 
 const fault = z.enum([
   /** The bank refuses. */
   'decline',
-  /** The bank wants the cardholder present. */
+  /** The bank requires 3-D Secure, so Stripe fails the off-session payment. */
   'challenge',
-  /** The switch answers `processing`, and the bank approves a few seconds later. */
+  /** The bank requires 3-D Secure, and the processor keeps the payment open for it. */
+  'redirect',
+  /** The switch answers `processing`, and a sync finds the work done a few seconds later. */
   'answer_late',
+  /** The processor does the work but times out. Only its webhook ends `processing`. */
+  'processor_timeout',
+  /** The processor does the work, and the switch fails before recording it: 500. */
+  'unrecorded',
+  /** The processor's response has another amount than the request: `conflicted`. */
+  'integrity_failure',
+  /** The card is on the merchant's blocklist: an error body with 200. */
+  'blocked',
+  /** No processor account of the switch takes cards: 400. */
+  'no_connector',
+  /** The processor rejects the switch's API key. */
+  'processor_key_invalid',
   /** The work is done and the connection is cut. */
   'lose_answer',
   /** The work is done and no answer ever comes. */

@@ -1,15 +1,17 @@
-import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import express from 'express';
-import { findPayment } from './bank';
-import { cardPage } from './cardPage';
+import { insertCard, listCards } from './customers';
 import { createFaultPlan, plannedFault } from './faults';
-import { caughtUp, loadRecords, saveRecords } from './records';
-import { switchApi } from './switchApi';
+import { createHostedPages } from './hostedPages';
+import { getPayment } from './payments';
+import { applyWebhook } from './processor';
+import { loadRecords, saveRecords } from './records';
+import { applyRefundWebhook } from './refunds';
+import { createSwitchApi } from './switchApi';
 import { testCards } from './testCards';
 
-export { submitCardPage, testCards } from './testCards';
+export { submitCardPage, submitChallenge, testCards } from './testCards';
 
 const API_KEY = 'dev_card_gateway_key';
 
@@ -24,26 +26,35 @@ export async function startCardStandIn({ port = 0, file }: { port?: number; file
   const records = loadRecords(file);
   const plan = createFaultPlan();
 
-  const payments = () =>
-    Object.values(records.payments)
-      .filter(payment => payment.amount > 0)
-      .map(caughtUp);
+  const payments = () => Object.values(records.payments).filter(payment => payment.amount > 0);
   const refunds = () => Object.values(records.refunds);
 
+  /** Stripe cancels an authorization that is not captured in time. The switch learns of it later. */
   function expireHold(paymentId: string): void {
-    const payment = findPayment(records, paymentId);
+    const payment = getPayment(records, paymentId);
     if (payment.status === 'requires_capture') {
-      payment.status = 'expired';
+      payment.unsynced = { result: { status: 'cancelled' }, readableAt: 0 };
     }
   }
 
-  /** Without the card page, for filling a town. Returns the card's token. */
-  function saveCard(customerId: string): string {
-    const token = `pm_${randomUUID()}`;
-    records.customers[customerId] = { createdAt: new Date().toISOString() };
-    records.cards[token] = { customerId, number: testCards.approves.number };
-    return token;
+  /** The processor loses the customer's saved cards, while the switch keeps them. */
+  function revokeMandates(customerId: string): void {
+    for (const { id, ...card } of listCards(records, customerId)) {
+      records.cards[id] = { ...card, isMandateRevoked: true };
+    }
   }
+
+  /** Delivers the processor's webhooks for the payment `paymentId` and its refunds to the switch. */
+  function deliverWebhooks(paymentId: string): void {
+    applyWebhook(getPayment(records, paymentId));
+    refunds()
+      .filter(refund => refund.paymentId === paymentId)
+      .forEach(applyRefundWebhook);
+  }
+
+  /** Without the card page, for filling a town. Returns the card's token. */
+  const saveCard = (customerId: string) =>
+    insertCard(records, customerId, testCards.approves.number);
 
   const app = express().set('etag', false).use(express.json());
   if (file) {
@@ -52,7 +63,7 @@ export async function startCardStandIn({ port = 0, file }: { port?: number; file
       next();
     });
   }
-  app.use(switchApi(records, plan, API_KEY), cardPage(records));
+  app.use(createSwitchApi(records, plan, API_KEY), createHostedPages(records));
   app.get('/control/records', (_request, response) => {
     response.json({ payments: payments(), refunds: refunds() });
   });
@@ -82,6 +93,8 @@ export async function startCardStandIn({ port = 0, file }: { port?: number; file
     planFault: plan.add,
     clearFaults: plan.clear,
     expireHold,
+    revokeMandates,
+    deliverWebhooks,
     saveCard,
     async close(): Promise<void> {
       server.close().closeAllConnections();

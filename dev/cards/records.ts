@@ -1,29 +1,43 @@
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 import type { Language } from '@huacal/contract';
+import type { PaymentError } from './errors';
 
-export interface PaymentRecord {
+export type PaymentStatus =
+  | 'requires_payment_method'
+  | 'requires_customer_action'
+  | 'processing'
+  | 'requires_capture'
+  | 'succeeded'
+  | 'partially_captured'
+  | 'cancelled'
+  | 'conflicted'
+  | 'failed';
+
+export interface PaymentResult {
+  status: PaymentStatus;
+  capturedAmount?: number;
+  error?: PaymentError;
+}
+
+export interface PaymentRecord extends PaymentResult {
   id: string;
   customerId: string;
   /** Zero for the payment by which a card is saved. */
   amount: number;
-  status:
-    | 'requires_payment_method'
-    | 'requires_customer_action'
-    | 'processing'
-    | 'requires_capture'
-    | 'succeeded'
-    | 'partially_captured'
-    | 'cancelled'
-    | 'expired'
-    | 'failed';
   capturedAmount: number;
   cardId?: string;
   cardNumber?: string;
-  declineCode?: string;
-  /** When a `processing` payment becomes a hold, in epoch milliseconds. */
-  approvesAt?: number;
-  page?: { returnUrl: string; language: Language };
+  returnUrl?: string;
+  language: Language;
+  /** Set for a payment link, in epoch milliseconds. */
+  linkExpiresAt?: number;
+  /** A change at the processor that the switch has not recorded. */
+  unsynced?: {
+    result: PaymentResult;
+    /** When `force_sync` finds it, in epoch milliseconds. Null if only a webhook delivers it. */
+    readableAt: number | null;
+  };
 }
 
 export interface RefundRecord {
@@ -31,11 +45,19 @@ export interface RefundRecord {
   paymentId: string;
   amount: number;
   status: 'succeeded' | 'pending' | 'failed';
+  /** The processor timed out, so the switch has no id by which to ask about it. */
+  lacksProcessorId?: boolean;
+}
+
+export interface CardRecord {
+  customerId: string;
+  number: string;
+  isMandateRevoked?: boolean;
 }
 
 export interface Records {
-  customers: Record<string, { createdAt: string }>;
-  cards: Record<string, { customerId: string; number: string }>;
+  customers: Record<string, { createdAt: string; isRedacted?: boolean }>;
+  cards: Record<string, CardRecord>;
   payments: Record<string, PaymentRecord>;
   refunds: Record<string, RefundRecord>;
 }
@@ -48,12 +70,4 @@ export const loadRecords = (file?: string): Records =>
 export function saveRecords(file: string, records: Records): void {
   mkdirSync(dirname(file), { recursive: true });
   writeFileSync(file, JSON.stringify(records));
-}
-
-/** Brings a payment up to the present: a late bank has answered by now. */
-export function caughtUp(payment: PaymentRecord): PaymentRecord {
-  if (payment.status === 'processing' && (payment.approvesAt ?? 0) <= Date.now()) {
-    payment.status = 'requires_capture';
-  }
-  return payment;
 }

@@ -2,53 +2,61 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { languageOf } from '@huacal/contract';
 import { Router, type Request, type RequestHandler } from 'express';
 import { z } from 'zod';
-import { cardListAnswer, paymentAnswer, refundAnswer } from './answers';
-import * as bank from './bank';
+import { createCustomer, deleteCard, deleteCustomer } from './customers';
+import { SwitchError } from './errors';
 import type { Fault, FaultPlan, Operation } from './faults';
-import type { Records } from './records';
+import {
+  cancelPayment,
+  capturePayment,
+  createOffSessionPayment,
+  createPaymentLink,
+  getPayment,
+} from './payments';
+import { syncPayment } from './processor';
+import type { PaymentRecord, Records } from './records';
+import { createRefund, getRefund, syncRefund } from './refunds';
+import { captureRequest, customerRequest, paymentRequest, refundRequest } from './requests';
+import { toCardListResponse, toPaymentResponse, toRefundResponse } from './responses';
 import { testCardNumbered } from './testCards';
 
-type Call = Request<{ id: string }>;
-type Work = (request: Call, fault?: Fault) => unknown;
+type ApiRequest = Request<{ id: string }>;
+type Handler<Result = unknown> = (request: ApiRequest, fault?: Fault) => Result;
 
-const subject = z.looseObject({
+const identifiersSchema = z.looseObject({
   payment_id: z.string().optional(),
+  customer: z.object({ id: z.string() }).optional(),
   recurring_details: z.object({ data: z.string() }).optional(),
 });
 
-const FAULT_ERRORS: Partial<Record<Fault, bank.SwitchRefusal>> = {
-  locked: new bank.SwitchRefusal(422, 'HE_00', 'Resource is busy'),
-  processor_missing: new bank.SwitchRefusal(
+const FAULT_ERRORS: Partial<Record<Fault, SwitchError>> = {
+  locked: new SwitchError(422, 'HE_00', 'There was an issue processing the webhook body'),
+  processor_missing: new SwitchError(
     404,
     'HE_02',
-    'Merchant connector account does not exist',
+    'Merchant connector account does not exist in our records',
   ),
-  unavailable: new bank.SwitchRefusal(500, 'HE_00', 'Something went wrong'),
+  unavailable: new SwitchError(500, 'HE_00', 'Something went wrong'),
 };
 
-function outcomeOf(work: () => unknown): { status: number; body: unknown } {
+function runHandler(handler: () => unknown): { status: number; body: unknown } {
   try {
-    return { status: 200, body: work() };
+    return { status: 200, body: handler() };
   } catch (error) {
     const { status, code, message } =
-      error instanceof bank.SwitchRefusal
-        ? error
-        : { status: 400, code: 'IR_06', message: String(error) };
+      error instanceof SwitchError ? error : { status: 400, code: 'IR_06', message: String(error) };
     return { status, body: { error: { type: 'invalid_request', message, code } } };
   }
 }
 
-/** The part of Hyperswitch's v1 API that Huacal calls. */
-export function switchApi(records: Records, plan: FaultPlan, apiKey: string): Router {
-  /** A fault planned for this call wins over the test card's own habit. */
-  async function faultFor(operation: Operation, request: Call): Promise<Fault | undefined> {
-    const body = subject.safeParse(request.body).data;
+/** The part of Hyperswitch's v1 API that concerns Huacal, with Stripe as its processor. */
+export function createSwitchApi(records: Records, plan: FaultPlan, apiKey: string): Router {
+  /** A fault planned for this call takes precedence over the test card's own. */
+  async function takeFault(operation: Operation, request: ApiRequest): Promise<Fault | undefined> {
+    const body = identifiersSchema.safeParse(request.body).data;
     const payment = records.payments[body?.payment_id ?? request.params.id];
     const card = records.cards[body?.recurring_details?.data ?? request.params.id];
-    if (operation === 'hold' && !card) {
-      return undefined;
-    }
-    const planned = plan.take(operation, (card ?? payment)?.customerId ?? request.params.id);
+    const customerId = body?.customer?.id ?? (card ?? payment)?.customerId ?? request.params.id;
+    const planned = plan.take(operation, customerId);
     await planned?.before?.();
     if (planned?.delayMs) {
       await sleep(planned.delayMs, undefined, { ref: false });
@@ -58,18 +66,18 @@ export function switchApi(records: Records, plan: FaultPlan, apiKey: string): Ro
   }
 
   const serve =
-    (operation: Operation | null, work: Work): RequestHandler<{ id: string }> =>
+    (operation: Operation | null, handler: Handler): RequestHandler<{ id: string }> =>
     async (request, response) => {
-      const fault = operation ? await faultFor(operation, request) : undefined;
-      const { status, body } = outcomeOf(() => {
+      const fault = operation ? await takeFault(operation, request) : undefined;
+      const { status, body } = runHandler(() => {
         if (request.get('api-key') !== apiKey) {
-          throw new bank.SwitchRefusal(401, 'IR_01', 'API key not provided or invalid');
+          throw new SwitchError(401, 'IR_01', 'API key not provided or invalid API key used');
         }
         const error = fault && FAULT_ERRORS[fault];
         if (error) {
           throw error;
         }
-        return work(request, fault);
+        return handler(request, fault);
       });
       if (fault === 'lose_answer') {
         request.socket.destroy();
@@ -78,79 +86,69 @@ export function switchApi(records: Records, plan: FaultPlan, apiKey: string): Ro
       }
     };
 
-  const servePayment = (
-    operation: Operation,
-    work: (request: Call, fault?: Fault) => ReturnType<typeof bank.findPayment>,
-  ) =>
+  const servePayment = (operation: Operation, handler: Handler<PaymentRecord>) =>
     serve(operation, (request, fault) =>
-      paymentAnswer(work(request, fault), `http://${request.get('host')}`),
+      toPaymentResponse(records, handler(request, fault), `http://${request.get('host')}`),
     );
-  const paymentIn = (request: Call) => bank.findPayment(records, request.params.id);
 
-  const createCustomer: Work = request => {
-    const { customer_id } = z.strictObject({ customer_id: z.string() }).parse(request.body);
-    if (records.customers[customer_id]) {
-      throw new bank.SwitchRefusal(400, 'IR_12', 'Customer already exists');
-    }
-    const createdAt = new Date().toISOString();
-    records.customers[customer_id] = { createdAt };
-    return { customer_id, created_at: createdAt };
-  };
+  const serveCreation = (operation: Operation, create: typeof createPaymentLink) =>
+    servePayment(operation, (request, fault) => {
+      const language = languageOf(request.get('Accept-Language'));
+      return create(records, paymentRequest.parse(request.body), language, fault);
+    });
+  const postLink = serveCreation('link', createPaymentLink);
+  const postOffSession = serveCreation('hold', createOffSessionPayment);
+  const postPayment: RequestHandler<{ id: string }> = (request, response, next) =>
+    (request.body?.payment_link ? postLink : postOffSession)(request, response, next);
 
-  const deleteCustomer: Work = ({ params: { id } }) => {
-    bank.known(records.customers[id], 'Customer');
-    delete records.customers[id];
-    for (const method of cardListAnswer(records, id).customer_payment_methods) {
-      delete records.cards[method.payment_method_id];
-    }
+  const readPayment = servePayment('find', ({ params, query }) => {
+    const payment = getPayment(records, params.id);
+    return query.force_sync === 'true' ? syncPayment(payment) : payment;
+  });
+  const postCapture = servePayment('capture', ({ params, body }, fault) => {
+    const amount = captureRequest.parse(body).amount_to_capture;
+    return capturePayment(getPayment(records, params.id), amount, fault);
+  });
+  const postCancel = servePayment('void', ({ params }, fault) =>
+    cancelPayment(getPayment(records, params.id), fault),
+  );
+
+  const postRefund = serve('refund', ({ body }, fault) =>
+    toRefundResponse(createRefund(records, refundRequest.parse(body), fault)),
+  );
+  const readRefund = serve(null, ({ params, query }) => {
+    const refund = getRefund(records, params.id);
+    return toRefundResponse(query.force_sync === 'true' ? syncRefund(refund) : refund);
+  });
+
+  const postCustomer = serve(null, ({ body }) => {
+    const { customer_id } = customerRequest.parse(body);
+    return { customer_id, created_at: createCustomer(records, customer_id).createdAt };
+  });
+  const removeCustomer = serve('forget', ({ params }) => {
+    deleteCustomer(records, params.id);
     return {
-      customer_id: id,
+      customer_id: params.id,
       customer_deleted: true,
       address_deleted: true,
       payment_methods_deleted: true,
     };
-  };
-
-  const listCards: Work = ({ params }) => cardListAnswer(records, params.id);
-
-  const deleteCard: Work = ({ params: { id } }) => {
-    bank.known(records.cards[id], 'Payment method');
-    delete records.cards[id];
-    return { payment_method_id: id, deleted: true };
-  };
-
-  const createRefund: Work = ({ body }, fault) =>
-    refundAnswer(bank.createRefund(records, bank.refundRequest.parse(body), fault));
-
-  const readRefund: Work = ({ params, query }) => {
-    const refund = bank.known(records.refunds[params.id], 'Refund');
-    if (refund.status === 'pending' && query.force_sync === 'true') {
-      refund.status = 'succeeded';
-    }
-    return refundAnswer(refund);
-  };
-
-  const createPayment = servePayment('hold', (request, fault) => {
-    const language = languageOf(request.get('Accept-Language'));
-    return bank.createPayment(records, bank.paymentRequest.parse(request.body), language, fault);
   });
-  const capture = servePayment('capture', (request, fault) => {
-    const amount = bank.captureRequest.parse(request.body).amount_to_capture;
-    return bank.capturePayment(paymentIn(request), amount, fault);
+  const readCards = serve(null, ({ params }) => toCardListResponse(records, params.id));
+  const removeCard = serve('forget', ({ params }) => {
+    deleteCard(records, params.id);
+    return { payment_method_id: params.id, deleted: true };
   });
-  const cancel = servePayment('void', (request, fault) =>
-    bank.cancelPayment(paymentIn(request), fault),
-  );
 
   return Router()
-    .post('/payments', createPayment)
-    .get('/payments/:id', servePayment('find', paymentIn))
-    .post('/payments/:id/capture', capture)
-    .post('/payments/:id/cancel', cancel)
-    .post('/refunds', serve('refund', createRefund))
-    .get('/refunds/:id', serve(null, readRefund))
-    .post('/customers', serve(null, createCustomer))
-    .delete('/customers/:id', serve('forget', deleteCustomer))
-    .get('/customers/:id/payment_methods', serve(null, listCards))
-    .delete('/payment_methods/:id', serve('forget', deleteCard));
+    .post('/payments', postPayment)
+    .get('/payments/:id', readPayment)
+    .post('/payments/:id/capture', postCapture)
+    .post('/payments/:id/cancel', postCancel)
+    .post('/refunds', postRefund)
+    .get('/refunds/:id', readRefund)
+    .post('/customers', postCustomer)
+    .delete('/customers/:id', removeCustomer)
+    .get('/customers/:id/payment_methods', readCards)
+    .delete('/payment_methods/:id', removeCard);
 }

@@ -62,15 +62,30 @@ type TestCardName = keyof typeof testCards;
 export const testCardNumbered = (typed: string): TestCard | undefined =>
   Object.values(testCards).find(card => card.number === typed.replace(/\D/g, ''));
 
-/** Fills in and sends the card page, as a customer would in the browser. */
-export async function submitCardPage(pageUrl: string, card: TestCardName = 'approves') {
+/** Submits a hosted page's form, and returns the URL to which it redirects. */
+async function submitForm(pageUrl: string, fields: Record<string, string>): Promise<string> {
   const response = await fetch(pageUrl, {
     method: 'POST',
-    body: new URLSearchParams({ number: testCards[card].number }),
+    body: new URLSearchParams(fields),
     redirect: 'manual',
   });
   await response.arrayBuffer();
-  if (response.status !== 303) {
-    throw new Error(`The card page answered ${response.status}.`);
+  const location = response.headers.get('location');
+  if (!location) {
+    throw new Error(`The hosted page answered ${response.status} with no redirect.`);
   }
+  return new URL(location, pageUrl).href;
+}
+
+export const submitChallenge = (challengeUrl: string, decision: 'approve' | 'reject') =>
+  submitForm(challengeUrl, { decision });
+
+/** Submits `card`, and `decision` if its bank asks for 3-D Secure. Returns the return URL, unvisited. */
+export async function submitCardPage(
+  pageUrl: string,
+  card: TestCardName = 'approves',
+  decision: 'approve' | 'reject' = 'approve',
+): Promise<string> {
+  const nextUrl = await submitForm(pageUrl, { number: testCards[card].number });
+  return nextUrl.includes('/payments/redirect/') ? submitChallenge(nextUrl, decision) : nextUrl;
 }

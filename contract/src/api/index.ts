@@ -3,6 +3,7 @@ import type { Language } from '../language';
 import { formatPesos } from '../money';
 import { accountRefusals, accountRoutes, accountServerEvents } from './accounts';
 import { callClientEvents, callRefusals, callRoutes, callServerEvents } from './calls';
+import { cardVerificationRoutes } from './cardVerification';
 import { contactRefusals, contactRoutes, contactServerEvents } from './contact';
 import { driverClientEvents, driverRefusals, driverRoutes, driverServerEvents } from './drivers';
 import { generalRefusals, generalRoutes, generalServerEvents } from './general';
@@ -20,6 +21,7 @@ export const routes = {
   ...orderRoutes,
   ...driverRoutes,
   ...moneyRoutes,
+  ...cardVerificationRoutes,
   ...contactRoutes,
   ...callRoutes,
 };

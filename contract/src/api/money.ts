@@ -204,8 +204,28 @@ export const moneyRefusals = {
   },
   card_save_again: {
     status: 402,
-    es: 'Tu banco pide verificar la tarjeta. Agrégala de nuevo o paga en efectivo.',
-    en: 'Your bank wants to verify the card. Add it again, or pay in cash.',
+    es: 'Ya no podemos usar tu tarjeta guardada. Agrégala de nuevo o paga en efectivo.',
+    en: 'We can no longer use your saved card. Add it again, or pay in cash.',
+  },
+  card_verification_required: {
+    status: 402,
+    es: 'Tu banco pide confirmar este pago. Si no ves cómo, actualiza la app o paga en efectivo.',
+    en: "Your bank wants you to confirm this payment. If you can't see how, update the app or pay in cash.",
+  },
+  card_not_verified: {
+    status: 402,
+    es: 'Tu banco no confirmó el pago y no se te cobrará. Intenta de nuevo o paga en efectivo.',
+    en: "Your bank didn't confirm the payment, and you won't be charged. Try again, or pay in cash.",
+  },
+  card_verification_ended: {
+    status: 402,
+    es: 'Este pago venció o se canceló, y no se te cobrará.',
+    en: "This payment expired or was cancelled, and you won't be charged.",
+  },
+  card_unavailable: {
+    status: 402,
+    es: 'Nuestro cobro con tarjeta falló y no se te cobrará. Paga en efectivo o intenta más tarde.',
+    en: "Our card service failed, and you won't be charged. Pay in cash, or try again later.",
   },
   card_bank_down: {
     status: 402,
@@ -256,6 +276,21 @@ export const moneyRefusals = {
     status: 409,
     es: 'A cargo de esa parte solo quedan {limitCents} por reembolsar.',
     en: 'Only {limitCents} is left to refund at that party’s cost.',
+  },
+  no_unresolved_payment: {
+    status: 409,
+    es: 'Ningún pago sin resolver tiene la referencia {reference}.',
+    en: 'No unresolved payment has the reference {reference}.',
+  },
+  no_unresolved_refund: {
+    status: 409,
+    es: 'Ningún reembolso sin resolver tiene la referencia {reference}.',
+    en: 'No unresolved refund has the reference {reference}.',
+  },
+  payment_has_no_order: {
+    status: 409,
+    es: 'Ese pago no tiene pedido. Reembólsalo en el panel del procesador y ciérralo como «voided».',
+    en: 'That payment has no order. Refund it in the processor’s dashboard, and close it as voided.',
   },
   no_shortfall: {
     status: 409,

@@ -1,11 +1,21 @@
 import type { Module } from '../core/module';
+import { authorizeCard } from '../payments/authorizations';
 import { placeOrder } from './place';
 import { quoteOrder } from './quote';
+import { cancelVerification, getOwnVerification, syncVerification } from './verification';
 
 export const checkout = {
   handlers: {
     quoteOrder: (ctx, { caller, body }) => quoteOrder(ctx, caller.userId, body),
-    placeOrder: (ctx, { caller, language, headers, body }) =>
-      placeOrder(ctx, { caller, language, key: headers['idempotency-key'], cart: body }),
+    placeOrder(ctx, { caller, language, headers, body: cart }) {
+      const key = headers['idempotency-key'];
+      const authorize = () =>
+        authorizeCard(ctx, caller, { idempotencyKey: key, orderRequest: cart, language });
+      return placeOrder(ctx, { customerId: caller.userId, language, key, cart, authorize });
+    },
+    getCardVerification: async (ctx, { caller, language, params }) =>
+      syncVerification(ctx, await getOwnVerification(ctx, caller.userId, params.id), language),
+    cancelCardVerification: async (ctx, { caller, language, params }) =>
+      cancelVerification(ctx, await getOwnVerification(ctx, caller.userId, params.id), language),
   },
 } satisfies Module;

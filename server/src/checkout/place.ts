@@ -10,20 +10,25 @@ import {
 import type { Context } from '../core/context';
 import type { Sql } from '../core/database';
 import { DomainError } from '../core/errors';
-import type { Caller } from '../core/module';
 import { publishOrder } from '../orders/publish';
 import { readOrder, toOrderResponse } from '../orders/read';
 import { notify } from '../orders/transaction';
-import { abandonHold, attachHold, holdOnCard } from '../payments/holds';
+import {
+  abandonAuthorization,
+  attachAuthorization,
+  type Authorization,
+} from '../payments/authorizations';
 import { lockUser } from '../users/lockUser';
 import { insertOrder } from './insertOrder';
 import { addressOf, checkCart, readCheckoutData, roadMetersOf, type CheckoutData } from './quote';
 
 interface Attempt {
-  caller: Caller;
+  customerId: string;
   language: Language;
   key: string;
   cart: ParsedRequestOf<'placeOrder'>['body'];
+  /** Called for a card order, once the cart has passed its first check. */
+  authorize(): Promise<Authorization>;
 }
 
 const hashRequest = ({ cart }: Attempt) => hash('sha256', JSON.stringify(cart), 'base64url');
@@ -64,17 +69,13 @@ function requirePlaceable(
  * the store may close or change a price while the gateway is answering.
  */
 export async function placeOrder(ctx: Context, attempt: Attempt): Promise<Order> {
-  const { caller, key, cart } = attempt;
-  const { userId } = caller;
+  const { customerId: userId, key, cart } = attempt;
   const before = await readCheckoutData(ctx.db, userId, cart, { key });
   if (before.placed) {
     return toOrderResponse(await readPlaced(ctx.db, attempt, before.placed), userId);
   }
   const first = requirePlaceable(ctx, attempt, before, roadMetersOf(ctx, before));
-  const hold =
-    cart.paymentMethod === 'card'
-      ? await holdOnCard(ctx, caller, { idempotencyKey: key, amountCents: cart.totalCents })
-      : null;
+  const authorization = cart.paymentMethod === 'card' ? await attempt.authorize() : null;
 
   let isInserted = false;
   try {
@@ -96,8 +97,8 @@ export async function placeOrder(ctx: Context, attempt: Attempt): Promise<Order>
         idempotencyKey: key,
         requestHash: hashRequest(attempt),
       });
-      if (hold) {
-        await attachHold(ctx, tx, hold, id);
+      if (authorization) {
+        await attachAuthorization(tx, authorization, id);
       }
       const order = await readOrder(tx, id);
       tx.afterCommit(() => {
@@ -109,8 +110,8 @@ export async function placeOrder(ctx: Context, attempt: Attempt): Promise<Order>
     });
     return toOrderResponse(placed, userId);
   } finally {
-    if (hold && !isInserted) {
-      await abandonHold(ctx, hold);
+    if (authorization && !isInserted) {
+      await abandonAuthorization(ctx, authorization.id);
     }
   }
 }

@@ -1,217 +1,183 @@
-import { request } from 'undici';
-import type { CardGateway, GatewayPayment } from './cards';
+import type { AuthorizationRequest, CardGateway, GatewayPayment, HostedPageRequest } from './cards';
 import {
-  cardListAnswer,
-  cardPageAnswer,
-  cardSavingAnswer,
-  declineReasonOf,
-  errorAnswer,
-  paymentOf,
-  refundAnswer,
-} from './hyperswitchAnswers';
+  createHyperswitchClient,
+  errorCodes,
+  hasErrorCode,
+  isMissing,
+  isRejection,
+  type HyperswitchSettings,
+} from './hyperswitchClient';
+import { toCardSetup, toGatewayPayment, toRefundState } from './hyperswitchResponses';
 
-export interface HyperswitchSettings {
-  url: string;
-  apiKey: string;
-  /** The longest wait for a hold. The switch itself gives the processor 30 s. */
-  timeoutMs?: number;
-}
-
-/** Covers a whole capture, void or refund, including its follow-up read. A sweep retries them. */
+/** Covers a whole capture, void or refund, including its reads. A job retries them. */
 const SHORT_TIMEOUT_MS = 8_000;
 
-const RESOURCE_BUSY = 'HE_00';
-const DUPLICATE = 'HE_01';
-const NOT_FOUND = 'HE_02';
-const CUSTOMER_DELETED = 'IR_11';
-const CUSTOMER_EXISTS = 'IR_12';
-const WRONG_STATE = 'IR_14';
+const VOIDABLE_STATES: GatewayPayment['state'][] = ['authorized', 'challenged', 'incomplete'];
 
-class SwitchError extends Error {
-  constructor(
-    readonly status: number,
-    readonly code: string | undefined,
-    readonly detail = '',
-  ) {
-    super(`Hyperswitch answered ${status} ${code ?? 'with no code'}`);
-  }
-}
-
-const hasCode = (error: unknown, ...codes: string[]): boolean =>
-  error instanceof SwitchError && codes.includes(error.code ?? '');
-
-/** True when the switch rejected the request itself, so that a retry would get the same error. */
-const isRejection = (error: unknown): boolean =>
-  error instanceof SwitchError &&
-  [400, 404, 422].includes(error.status) &&
-  error.code !== RESOURCE_BUSY;
-
-/** `HE_02` also reports a missing processor account or profile; only the message says which. */
-const isMissing = (error: unknown, resource: 'Payment' | 'Refund'): boolean =>
-  error instanceof SwitchError &&
-  error.code === NOT_FOUND &&
-  error.detail.startsWith(`${resource} does not exist`);
-
-/** A `catch` handler for the codes that a call expects; any other failure is thrown on. */
-const on =
-  <Result>(codes: string[], instead: () => Result) =>
-  (error: unknown): Result => {
-    if (!hasCode(error, ...codes)) {
+const ignoreErrorCodes =
+  (...codes: string[]) =>
+  (error: unknown): void => {
+    if (!hasErrorCode(error, ...codes)) {
       throw error;
     }
-    return instead();
   };
 
+const toPaymentFields = (request: HostedPageRequest, amount: number) => ({
+  payment_id: request.reference,
+  amount,
+  currency: 'MXN',
+  customer: { id: request.customerId },
+  return_url: request.returnUrl,
+});
+
+const toHostedPageFields = ({ validSeconds }: HostedPageRequest) => ({
+  confirm: false,
+  payment_link: true,
+  authentication_type: 'three_ds',
+  // Otherwise the page also offers wallets and bank transfers, which cannot be charged later.
+  allowed_payment_method_types: ['credit', 'debit'],
+  session_expiry: validSeconds,
+});
+
+const toSavedCardFields = (cardToken: string) => ({
+  confirm: true,
+  off_session: true,
+  authentication_type: 'no_three_ds',
+  recurring_details: { type: 'payment_method_id', data: cardToken },
+});
+
+const toAuthorizationBody = (request: AuthorizationRequest) => ({
+  ...toPaymentFields(request, request.amountCents),
+  ...(request.cardToken ? toSavedCardFields(request.cardToken) : toHostedPageFields(request)),
+  capture_method: 'manual',
+});
+
 export function createHyperswitch(settings: HyperswitchSettings): CardGateway {
-  const { apiKey, timeoutMs = 35_000 } = settings;
-  const base = settings.url.replace(/\/+$/, '');
+  const { timeoutMs = 35_000 } = settings;
+  const sendRequest = createHyperswitchClient(settings);
   const createShortTimeout = () => AbortSignal.timeout(Math.min(timeoutMs, SHORT_TIMEOUT_MS));
 
-  async function call(
-    method: 'GET' | 'POST' | 'DELETE',
-    path: string,
-    body?: object,
-    options: { signal?: AbortSignal; headers?: Record<string, string> } = {},
-  ): Promise<unknown> {
-    const response = await request(base + path, {
-      method,
-      headers: { 'api-key': apiKey, 'Content-Type': 'application/json', ...options.headers },
-      body: body && JSON.stringify(body),
-      signal: options.signal ?? createShortTimeout(),
-    });
-    if (response.statusCode < 300) {
-      return response.body.json();
+  const syncPayment = (reference: string, signal = createShortTimeout()) =>
+    sendRequest('GET', `/payments/${reference}?force_sync=true`, { signal });
+
+  const getPayment = (reference: string, signal?: AbortSignal): Promise<GatewayPayment> =>
+    syncPayment(reference, signal).then(toGatewayPayment, error =>
+      isMissing(error, 'Payment') ? { state: 'absent', raw: null } : Promise.reject(error),
+    );
+
+  /**
+   * Posts `action` only if a sync finds the payment in one of `fromStates`. Acting on a stale record
+   * is final: the switch fails a payment that the processor has already captured or cancelled, and
+   * marks a conflicted or partly captured one as cancelled without telling the processor.
+   */
+  async function updatePayment(
+    reference: string,
+    fromStates: GatewayPayment['state'][],
+    action: 'capture' | 'cancel',
+    body: object,
+  ): Promise<GatewayPayment> {
+    const signal = createShortTimeout();
+    const payment = await getPayment(reference, signal);
+    if (!fromStates.includes(payment.state)) {
+      return payment;
     }
-    const { data } = errorAnswer.safeParse(await response.body.json().catch(() => undefined));
-    throw new SwitchError(response.statusCode, data?.error.code, data?.error.message);
+    try {
+      const path = `/payments/${reference}/${action}`;
+      return toGatewayPayment(await sendRequest('POST', path, { body, signal }));
+    } catch (error) {
+      // A concurrent request came first: `IR_14` for a capture and `IR_16` for a void.
+      const current = isRejection(error) ? await getPayment(reference, signal) : payment;
+      return current.state === payment.state ? Promise.reject(error) : current;
+    }
   }
 
-  const findPayment = (reference: string, signal?: AbortSignal): Promise<GatewayPayment> =>
-    call('GET', `/payments/${reference}?force_sync=true`, undefined, { signal }).then(
-      paymentOf,
-      error =>
-        isMissing(error, 'Payment') ? { state: 'absent', raw: null } : Promise.reject(error),
-    );
+  async function authorizePayment(request: AuthorizationRequest): Promise<GatewayPayment> {
+    const signal = AbortSignal.timeout(timeoutMs);
+    const body = toAuthorizationBody(request);
+    const headers = { 'Accept-Language': request.language };
 
-  /** The switch rejects a repeated `action` without replaying its response, so the payment is read. */
-  function updatePayment(reference: string, action: 'capture' | 'cancel', body: object) {
-    const signal = createShortTimeout();
-    return call('POST', `/payments/${reference}/${action}`, body, { signal }).then(
-      paymentOf,
-      on([WRONG_STATE, NOT_FOUND], () => findPayment(reference, signal)),
-    );
+    async function createPayment({ canRetry }: { canRetry: boolean }): Promise<GatewayPayment> {
+      try {
+        return toGatewayPayment(await sendRequest('POST', '/payments', { body, headers, signal }));
+      } catch (error) {
+        // The switch answers a repeated request with an error, and not with its first response.
+        const payment = await getPayment(request.reference);
+        if (payment.state !== 'absent' && payment.state !== 'incomplete') {
+          return payment;
+        }
+        if (isMissing(error, 'Payment method')) {
+          return { state: 'declined', reason: 'save_again', raw: null };
+        }
+        if (!canRetry || isRejection(error) || signal.aborted) {
+          throw error;
+        }
+        return createPayment({ canRetry: false });
+      }
+    }
+    return createPayment({ canRetry: true });
   }
 
   return {
-    async openCardPage({ reference, customerId, returnUrl, language, validSeconds }) {
-      await call('POST', '/customers', { customer_id: customerId }).catch(
-        on([CUSTOMER_EXISTS], () => {}),
-      );
-      const setup = {
-        payment_id: reference,
-        amount: 0,
-        currency: 'MXN',
-        customer: { id: customerId },
-        confirm: false,
-        payment_link: true,
-        setup_future_usage: 'off_session',
-        payment_type: 'setup_mandate',
-        authentication_type: 'three_ds',
-        return_url: returnUrl,
-        session_expiry: validSeconds,
-      };
-      const headers = { 'Accept-Language': language };
-      const answer = await call('POST', '/payments', setup, { headers });
-      return cardPageAnswer.parse(answer).payment_link.link;
-    },
-
-    async readCardPage(reference, customerId) {
-      const setup = cardSavingAnswer.parse(
-        await call('GET', `/payments/${reference}?force_sync=true`).catch(
-          on([NOT_FOUND], () => ({ status: 'expired' })),
-        ),
-      );
-      if (['failed', 'cancelled', 'expired'].includes(setup.status)) {
-        return { state: 'declined', reason: declineReasonOf(setup) };
+    async openCardPage(request) {
+      await sendRequest('POST', '/customers', {
+        body: { customer_id: request.customerId },
+        signal: createShortTimeout(),
+      }).catch(ignoreErrorCodes(errorCodes.customerExists));
+      const response = await sendRequest('POST', '/payments', {
+        body: {
+          ...toPaymentFields(request, 0),
+          ...toHostedPageFields(request),
+          setup_future_usage: 'off_session',
+          payment_type: 'setup_mandate',
+        },
+        headers: { 'Accept-Language': request.language },
+        signal: createShortTimeout(),
+      });
+      const payment = toGatewayPayment(response);
+      if (payment.state !== 'challenged') {
+        throw new Error(`Hyperswitch returned no payment link for ${request.reference}.`);
       }
-      const token = setup.payment_method_id;
-      if (setup.status !== 'succeeded' || !token) {
-        return { state: 'waiting' };
-      }
-      const method = cardListAnswer
-        .parse(await call('GET', `/customers/${customerId}/payment_methods`))
-        .customer_payment_methods.find(each => each.payment_method_id === token);
-      // Without `recurring_enabled` the card cannot be charged while its holder is away.
-      if (!method?.recurring_enabled || !method.card?.last4_digits) {
-        return { state: 'declined', reason: 'declined' };
-      }
-      const brand = method.card.card_network ?? method.card.scheme ?? null;
-      return { state: 'saved', card: { token, brand, lastFour: method.card.last4_digits } };
+      return payment.url;
     },
 
-    async forgetCard(token) {
-      await call('DELETE', `/payment_methods/${encodeURIComponent(token)}`).catch(
-        on([NOT_FOUND], () => {}),
-      );
+    readCardPage: reference =>
+      syncPayment(reference).then(toCardSetup, error =>
+        isMissing(error, 'Payment') ? { state: 'declined' } : Promise.reject(error),
+      ),
+
+    async deleteCard(token) {
+      await sendRequest('DELETE', `/payment_methods/${encodeURIComponent(token)}`, {
+        signal: createShortTimeout(),
+      }).catch(ignoreErrorCodes(errorCodes.notFound));
     },
 
-    async forgetCustomer(customerId) {
-      await call('DELETE', `/customers/${customerId}`).catch(
-        on([NOT_FOUND, CUSTOMER_DELETED], () => {}),
-      );
+    async deleteCustomer(customerId) {
+      await sendRequest('DELETE', `/customers/${customerId}`, {
+        signal: createShortTimeout(),
+      }).catch(ignoreErrorCodes(errorCodes.notFound, errorCodes.customerDeleted));
     },
 
-    async hold({ reference, customerId, cardToken, amountCents }) {
-      const payment = {
-        payment_id: reference,
-        amount: amountCents,
-        currency: 'MXN',
-        customer: { id: customerId },
-        confirm: true,
-        off_session: true,
-        capture_method: 'manual',
-        authentication_type: 'no_three_ds',
-        recurring_details: { type: 'payment_method_id', data: cardToken },
-      };
-      const signal = AbortSignal.timeout(timeoutMs);
-      const send = () => call('POST', '/payments', payment, { signal }).then(paymentOf);
-      try {
-        return await send();
-      } catch (error) {
-        const requireFound = await findPayment(reference);
-        if (requireFound.state !== 'absent' || signal.aborted) {
-          return requireFound;
-        }
-        if (hasCode(error, NOT_FOUND)) {
-          return { state: 'declined', reason: 'save_again', raw: null };
-        }
-        return send().catch(on([DUPLICATE], () => findPayment(reference)));
-      }
-    },
-
-    capture: (reference, cents) =>
-      updatePayment(reference, 'capture', { amount_to_capture: cents }),
+    authorizePayment,
+    getPayment,
+    capturePayment: (reference, amountCents) =>
+      updatePayment(reference, ['authorized'], 'capture', { amount_to_capture: amountCents }),
     // No reason is sent: it is passed on, and some processors take only fixed words.
-    release: reference => updatePayment(reference, 'cancel', {}),
+    voidPayment: reference => updatePayment(reference, VOIDABLE_STATES, 'cancel', {}),
 
-    async refund({ reference, paymentReference, amountCents }) {
-      const refund = { payment_id: paymentReference, refund_id: reference, amount: amountCents };
+    async refundPayment({ reference, paymentReference, amountCents }) {
+      const body = { payment_id: paymentReference, refund_id: reference, amount: amountCents };
       const signal = createShortTimeout();
       // Without `force_sync`, the switch does not ask the processor about a pending refund.
-      const findRefund = () =>
-        call('GET', `/refunds/${reference}?force_sync=true`, undefined, { signal }).catch(error =>
-          isMissing(error, 'Refund') ? { status: 'failed' } : Promise.reject(error),
+      const getRefundState = () =>
+        sendRequest('GET', `/refunds/${reference}?force_sync=true`, { signal }).then(
+          toRefundState,
+          error => (isMissing(error, 'Refund') ? 'refused' : Promise.reject(error)),
         );
       // The switch validates age (422), amount and count (400) before `refund_id`, so a retry of a
       // paid refund can be rejected for any of them. Only reading the refund tells the two apart.
-      const response = await call('POST', '/refunds', refund, { signal }).catch(error =>
-        isRejection(error) ? findRefund() : Promise.reject(error),
+      return sendRequest('POST', '/refunds', { body, signal }).then(toRefundState, error =>
+        isRejection(error) ? getRefundState() : Promise.reject(error),
       );
-      const { status } = refundAnswer.parse(response);
-      if (status === 'succeeded') {
-        return 'paid';
-      }
-      return status === 'failed' ? 'refused' : 'pending';
     },
   };
 }

@@ -1,6 +1,7 @@
 import { Command, CommanderError } from 'commander';
 import { DomainError } from '../core/errors';
 import { createCommandActions, type LoadEnvironment } from './actions';
+import { addCardCommands } from './cardCommands';
 import type { Streams } from './confirmation';
 import { formatDomainError, OperatorError } from './errors';
 import { addMoneyCommands } from './moneyCommands';
@@ -33,6 +34,7 @@ export async function runOperator(
   addPeopleCommands(program.commandsGroup('People:'), actions);
   addOrderCommands(program.commandsGroup('Orders:'), actions);
   addMoneyCommands(program.commandsGroup('Money:'), actions);
+  addCardCommands(program.commandsGroup('Cards:'), actions);
   addRecordCommands(program.commandsGroup('Records:'), actions);
   program.commandsGroup('Help:').helpCommand('help [command]', "show a command's arguments");
 

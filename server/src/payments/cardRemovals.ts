@@ -3,6 +3,7 @@ import type { Transaction } from '../core/database';
 import type { LeasedRow } from '../core/leasedJob';
 import { createGatewayJob } from './gatewayJob';
 import { CARD_REMOVALS_JOB } from './timing';
+import { deleteVerifications } from './verifications';
 
 interface Removal extends LeasedRow {
   kind: 'card' | 'customer';
@@ -32,6 +33,7 @@ export async function forgetCards(ctx: Context, tx: Transaction, userId: string)
      update payment_records set raw = null where customer_id = $1 and order_id is not null`,
     [userId],
   );
+  await deleteVerifications(tx, userId);
   if (ctx.gateways.cards) {
     await forgetAtGateway(ctx, tx, 'customer', userId);
   }
@@ -47,7 +49,7 @@ export const cardRemovalsJob = createGatewayJob<Removal>({
     returning id, kind, token, attempts`,
   rescheduleQuery: 'update card_removals set due_at = $2 where id = $1',
   async processRow(ctx, gateway, { id, kind, token }) {
-    await (kind === 'card' ? gateway.forgetCard(token) : gateway.forgetCustomer(token));
+    await (kind === 'card' ? gateway.deleteCard(token) : gateway.deleteCustomer(token));
     await ctx.db.run('delete from card_removals where id = $1', [id]);
     return 'done';
   },

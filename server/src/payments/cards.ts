@@ -30,6 +30,13 @@ export function cardGatewayOf(ctx: Context): CardGateway {
   return ctx.gateways.cards;
 }
 
+export function logProcessorError(ctx: Context, reference: string, response: unknown): void {
+  ctx.log.error(
+    { reference, response },
+    "the card gateway could not process a payment: check its processor's account",
+  );
+}
+
 export async function openCardPage(ctx: Context, caller: Caller, language: Language) {
   const gateway = cardGatewayOf(ctx);
   const reference = newReference('pay');
@@ -64,7 +71,7 @@ export async function openCardPage(ctx: Context, caller: Caller, language: Langu
       validSeconds: PAGE_MINUTES * 60,
     });
   } catch (err) {
-    ctx.log.warn({ err }, 'the card gateway did not open its page');
+    ctx.log.error({ err }, 'the card gateway did not open its page');
     await ctx.db.run('delete from card_pages where id = $1', [page.id]);
     throw new DomainError('card_page_unavailable');
   }
@@ -91,31 +98,41 @@ async function dropCard(ctx: Context, tx: Transaction, userId: string): Promise<
   }
 }
 
+/** Until the gateway deletes the card with `token`, saving it again would keep its dead mandate. */
+export const removeUnusableCard = (ctx: Context, userId: string, token: string) =>
+  ctx.db.transaction(async tx => {
+    if (await tx.run('delete from cards where user_id = $1 and token = $2', [userId, token])) {
+      await forgetAtGateway(ctx, tx, 'card', token);
+    }
+  });
+
 /** Asks the gateway how a visit ended. Nothing that the browser brings back is believed. */
 export async function checkCardPage(ctx: Context, page: CardPage): Promise<CardPage['state']> {
   if (page.state !== 'waiting') {
     return page.state;
   }
-  const saving = await ctx.gateways.cards
-    ?.readCardPage(page.providerRef, page.userId)
-    .catch(err => {
-      ctx.log.warn({ err }, 'the card gateway did not say whether a card was saved');
-    });
+  const saving = await ctx.gateways.cards?.readCardPage(page.providerRef).catch(err => {
+    ctx.log.warn({ err }, 'the card gateway did not say whether a card was saved');
+  });
   if (!saving || saving.state === 'waiting') {
     return 'waiting';
   }
+  if (saving.state === 'errored') {
+    logProcessorError(ctx, page.providerRef, saving.raw);
+  }
+  const state = saving.state === 'saved' ? 'saved' : 'declined';
   await ctx.db.transaction(async tx => {
     await lockUser(tx, page.userId);
     const isFirstToKnow = await tx.run(
       `update card_pages set state = $2 where id = $1 and state = 'waiting'`,
-      [page.id, saving.state],
+      [page.id, state],
     );
     if (isFirstToKnow && saving.state === 'saved') {
       await keepCard(ctx, tx, page, saving.card);
     }
     tx.afterCommit(() => ctx.events.publish([page.userId], 'card:changed', {}));
   });
-  return saving.state;
+  return state;
 }
 
 export async function readWallet(ctx: Context, { userId, deviceHash }: Caller): Promise<Wallet> {

@@ -4,6 +4,7 @@ import { cardRemovalsJob } from './cardRemovals';
 import { oldCardPagesJob, openCardPage, readWallet, removeCard } from './cards';
 import { paymentsJob } from './payments';
 import { refundsJob } from './refunds';
+import { oldVerificationsJob } from './verifications';
 
 export const payments = {
   handlers: {
@@ -13,5 +14,5 @@ export const payments = {
     }),
     removeCard: inTransaction((ctx, tx, { caller }) => removeCard(ctx, tx, caller.userId)),
   },
-  jobs: [paymentsJob, refundsJob, oldCardPagesJob, cardRemovalsJob],
+  jobs: [paymentsJob, refundsJob, oldCardPagesJob, oldVerificationsJob, cardRemovalsJob],
 } satisfies Module;

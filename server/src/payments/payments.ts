@@ -1,4 +1,4 @@
-import type { Context } from '../core/context';
+import type { Context, OperatorContext } from '../core/context';
 import type { Transaction } from '../core/database';
 import type { AttemptResult } from '../core/leasedJob';
 import type { CardGateway, GatewayPayment } from '../gateways/cards';
@@ -11,12 +11,15 @@ import { openProblem, type NewProblem } from '../problems/open';
 import { createGatewayJob } from './gatewayJob';
 import { PAYMENTS_JOB } from './timing';
 
-interface DuePayment {
+export interface UnfinishedPayment {
   id: string;
   providerRef: string;
   orderId: string | null;
   amountCents: number;
   state: 'capturing' | 'voiding';
+}
+
+interface DuePayment extends UnfinishedPayment {
   attempts: number;
   isLate: boolean;
 }
@@ -39,11 +42,14 @@ function endingOf(due: DuePayment, { state }: GatewayPayment): Ending | undefine
     // With an order, it was the void that the bank refused. Without one, it was the hold.
     return due.orderId ? 'failed' : 'voided';
   }
+  if (state === 'errored' && !due.orderId) {
+    return 'voided';
+  }
   // A request that the gateway has not seen may yet arrive, so it is watched for a while.
   return isReleased || (state === 'absent' && due.isLate) ? 'voided' : undefined;
 }
 
-const problemWith = (due: DuePayment, answer?: GatewayPayment): NewProblem => ({
+const problemWith = (due: UnfinishedPayment, answer?: GatewayPayment): NewProblem => ({
   kind: due.state === 'capturing' ? 'capture_failed' : 'void_failed',
   orderId: due.orderId,
   paymentId: due.id,
@@ -51,7 +57,11 @@ const problemWith = (due: DuePayment, answer?: GatewayPayment): NewProblem => ({
   note: gatewayNote(due.providerRef, answer?.state ?? 'no answer'),
 });
 
-async function bookUncollected(ctx: Context, tx: Transaction, order: OrderMoney): Promise<void> {
+async function bookUncollected(
+  ctx: OperatorContext,
+  tx: Transaction,
+  order: OrderMoney,
+): Promise<void> {
   await queueNotification(ctx, tx, {
     userId: order.customerId,
     role: 'customer',
@@ -61,33 +71,40 @@ async function bookUncollected(ctx: Context, tx: Transaction, order: OrderMoney)
   await post(ctx, tx, { kind: 'capture_failed', order, lines: uncollectedLines(order.totalCents) });
 }
 
-const conclude = (ctx: Context, due: DuePayment, ending: Ending, answer: GatewayPayment) =>
-  ctx.db.transaction(async tx => {
-    const order = due.orderId ? await lockOrderMoney(tx, due.orderId) : undefined;
-    const isFirstToFinish = await tx.run(
-      `update payment_records set state = $3, due_at = null,
-         raw = (select $4::jsonb from users where id = customer_id and deletion_requested_at is null)
-       where id = $1 and state = $2`,
-      [due.id, due.state, ending, answer.raw],
-    );
-    if (!isFirstToFinish) {
-      return;
-    }
-    if (order) {
-      await setPaymentStatus(ctx, tx, order.id, ending);
-    }
-    if (ending !== (due.state === 'capturing' ? 'captured' : 'voided')) {
-      await openProblem(ctx, tx, problemWith(due, answer));
-    } else if (due.isLate) {
-      await closeProblems(ctx, tx, 'payment', due.id, `It was ${ending} at last.`);
-    }
-    if (order && due.state === 'capturing' && ending === 'failed') {
-      await bookUncollected(ctx, tx, order);
-    }
-  });
+/** Returns false if `payment` was already finished. */
+export async function finishPayment(
+  ctx: OperatorContext,
+  tx: Transaction,
+  payment: UnfinishedPayment & { isLate?: boolean },
+  ending: Ending,
+  answer: GatewayPayment,
+): Promise<boolean> {
+  const order = payment.orderId ? await lockOrderMoney(tx, payment.orderId) : undefined;
+  const isFirstToFinish = await tx.run(
+    `update payment_records set state = $3, due_at = null,
+       raw = (select $4::jsonb from users where id = customer_id and deletion_requested_at is null)
+     where id = $1 and state = $2`,
+    [payment.id, payment.state, ending, answer.raw],
+  );
+  if (!isFirstToFinish) {
+    return false;
+  }
+  if (order) {
+    await setPaymentStatus(ctx, tx, order.id, ending);
+  }
+  if (ending !== (payment.state === 'capturing' ? 'captured' : 'voided')) {
+    await openProblem(ctx, tx, problemWith(payment, answer));
+  } else if (payment.isLate) {
+    await closeProblems(ctx, tx, 'payment', payment.id, `It was ${ending} at last.`);
+  }
+  if (order && payment.state === 'capturing' && ending === 'failed') {
+    await bookUncollected(ctx, tx, order);
+  }
+  return true;
+}
 
 async function reportIfLate(ctx: Context, due: DuePayment, answer?: GatewayPayment): Promise<void> {
-  if (!due.isLate && answer?.state !== 'stuck') {
+  if (!due.isLate && answer?.state !== 'stuck' && answer?.state !== 'errored') {
     return;
   }
   await ctx.db.transaction(async tx => {
@@ -100,6 +117,8 @@ async function reportIfLate(ctx: Context, due: DuePayment, answer?: GatewayPayme
     );
     if (isUntold) {
       await openProblem(ctx, tx, problemWith(due, answer));
+      const logFields = { reference: due.providerRef, response: answer?.raw };
+      tx.afterCommit(() => ctx.log.error(logFields, 'the card gateway left a payment unresolved'));
     }
   });
 }
@@ -111,15 +130,19 @@ async function settleHold(
 ): Promise<AttemptResult> {
   const call =
     due.state === 'capturing'
-      ? gateway.capture(due.providerRef, due.amountCents)
-      : gateway.release(due.providerRef);
+      ? gateway.capturePayment(due.providerRef, due.amountCents)
+      : gateway.voidPayment(due.providerRef);
   const answer = await call.catch(async error => {
     await reportIfLate(ctx, due);
     throw error;
   });
   const ending = endingOf(due, answer);
-  await (ending ? conclude(ctx, due, ending, answer) : reportIfLate(ctx, due, answer));
-  return ending ? 'done' : 'retry';
+  if (!ending) {
+    await reportIfLate(ctx, due, answer);
+    return 'retry';
+  }
+  await ctx.db.transaction(tx => finishPayment(ctx, tx, due, ending, answer));
+  return 'done';
 }
 
 /** Captures and voids. An attempt that is due while still authorizing has lost its checkout. */

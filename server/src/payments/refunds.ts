@@ -20,7 +20,7 @@ interface RefundRequest {
   bearer: Party;
   reason: string | null;
 }
-type Refund = RefundRequest & { id: string };
+export type Refund = RefundRequest & { id: string };
 type DueRefund = Refund & LeasedRow & { reference: string; paymentReference: string };
 
 /** What the order's refunds in these states add up to, in all and for one bearer. */
@@ -32,16 +32,21 @@ const refundedSoFar = (tx: Transaction, { orderId, bearer }: RefundRequest, stat
     [orderId, bearer, states],
   );
 
-const close = (tx: Transaction, refund: Refund, state: 'paid' | 'refused') =>
+export const closeRefund = (tx: Transaction, refund: Refund, state: 'paid' | 'refused') =>
   tx.run(`update refunds set state = $2, due_at = null where id = $1 and state = 'pending'`, [
     refund.id,
     state,
   ]);
 
-async function bookPaid(ctx: OperatorContext, tx: Transaction, order: OrderMoney, refund: Refund) {
+export async function bookPaid(
+  ctx: OperatorContext,
+  tx: Transaction,
+  order: OrderMoney,
+  refund: Refund,
+) {
   const { amountCents, bearer } = refund;
   const before = await refundedSoFar(tx, refund, ['paid']);
-  if (!(await close(tx, refund, 'paid'))) {
+  if (!(await closeRefund(tx, refund, 'paid'))) {
     return;
   }
   const refundedCents = before.inAll + amountCents;
@@ -112,7 +117,7 @@ async function payRefund(
   gateway: CardGateway,
   refund: DueRefund,
 ): Promise<AttemptResult> {
-  const outcome = await gateway.refund(refund).catch(err => {
+  const outcome = await gateway.refundPayment(refund).catch(err => {
     ctx.log.warn({ err }, 'the card gateway did not answer a refund');
     return 'pending' as const;
   });
@@ -123,7 +128,7 @@ async function payRefund(
       return bookPaid(ctx, tx, order, refund);
     }
     const needsOperator = await (outcome === 'refused'
-      ? close(tx, refund, 'refused')
+      ? closeRefund(tx, refund, 'refused')
       : tx.run(
           `update refunds set late_at = null where id = $1 and state = 'pending' and late_at <= $2`,
           [refund.id, ctx.clock.now()],

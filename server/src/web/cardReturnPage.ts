@@ -1,5 +1,5 @@
-import { id, languageOf, type Bilingual } from '@huacal/contract';
-import { Router } from 'express';
+import { id, languageOf, type Bilingual, type Language } from '@huacal/contract';
+import { Router, type Response } from 'express';
 import { getClientNetwork } from '../core/clientNetwork';
 import type { Context } from '../core/context';
 import { perMinute } from '../core/rateLimit';
@@ -27,6 +27,16 @@ const WORDS: Record<CardPage['state'], Bilingual<[title: string, detail: string]
 };
 const BACK: Bilingual = { es: 'Volver a Huacal', en: 'Return to Huacal' };
 
+export function sendReturnPage(
+  res: Response,
+  language: Language,
+  [title, detail]: [string, string],
+) {
+  const body = html`<p>${detail}</p>
+    <a class="button" href="${APP_LINK}">${BACK[language]}</a>`;
+  sendPage(res, language, title, body);
+}
+
 /** Where the gateway sends the browser once the customer has typed a card. */
 export function cardReturnPage(ctx: Context): Router {
   const limitNetwork = perMinute(ctx.rules.requestsPerNetworkPerMinute);
@@ -36,9 +46,7 @@ export function cardReturnPage(ctx: Context): Router {
       id.safeParse(req.params.id).data,
     ]);
     const language = page?.language ?? languageOf(req.get('Accept-Language'));
-    const [title, detail] = WORDS[page ? await checkCardPage(ctx, page) : 'closed'][language];
-    const body = html`<p>${detail}</p>
-      <a class="button" href="${APP_LINK}">${BACK[language]}</a>`;
-    sendPage(res, language, title, body);
+    const state = page ? await checkCardPage(ctx, page) : 'closed';
+    sendReturnPage(res, language, WORDS[state][language]);
   });
 }

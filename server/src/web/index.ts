@@ -6,6 +6,7 @@ import { cardReturnPage } from './cardReturnPage';
 import { deletionPage } from './deletionPage';
 import { describeApi } from './openApi';
 import { privacyPage } from './privacyPage';
+import { verificationReturnPage } from './verificationReturnPage';
 
 function serveOpenApi(ctx: Context): Router {
   let description: PreparedReply<object> | undefined;
@@ -18,5 +19,11 @@ function serveOpenApi(ctx: Context): Router {
 export const web = {
   handlers: {},
   pages: ctx =>
-    Router().use(serveOpenApi(ctx), privacyPage(ctx), deletionPage(ctx), cardReturnPage(ctx)),
+    Router().use(
+      serveOpenApi(ctx),
+      privacyPage(ctx),
+      deletionPage(ctx),
+      cardReturnPage(ctx),
+      verificationReturnPage(ctx),
+    ),
 } satisfies Module;

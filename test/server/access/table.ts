@@ -1,5 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { act, cartOf } from '../../support/orders';
+import { act, cartOf, placeOrder, saveCard } from '../../support/orders';
 import { plainPicture, storeApplication } from '../../support/stores';
 
 const jpeg = await plainPicture().jpeg().toBuffer();
@@ -55,6 +55,16 @@ const onCall = who => ({
     scene.call ??= await act(scene.people.driver, 'startCall', scene.order, { to: 'customer' });
   },
 });
+const onVerification = {
+  ...only(['customer'], 'placed', ({ verificationId }) => ({ params: { id: verificationId } })),
+  async prepare(scene) {
+    const { customer } = scene.people;
+    await saveCard(customer, 'challenged');
+    scene.verificationId = await placeOrder(customer, scene.shop, { paymentMethod: 'card' }).catch(
+      error => error.details.verificationId,
+    );
+  },
+};
 
 export const access = {
   health: everyone,
@@ -130,6 +140,8 @@ export const access = {
   getCard: signedIn(),
   openCardPage: signedIn(),
   removeCard: signedIn(),
+  getCardVerification: onVerification,
+  cancelCardVerification: onVerification,
 
   setPushToken: signedIn(() => ({ body: { token: `up${randomBytes(16).toString('hex')}` } })),
   listMissedNotices: signedIn(),
