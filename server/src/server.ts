@@ -44,7 +44,8 @@ export async function createServer(environment: Environment, hosting: Hosting) {
     db: openDatabase(databaseUrl, shared.log),
     keys: keysFrom(secret),
     events: createEventPublisher(command => carryOut(io, command)),
-    wake: name => jobs.wake(name),
+    // Not returned, since `afterCommit` would make its request wait for the whole job.
+    wake: name => void jobs.wake(name),
   };
   await publishSettings(ctx);
   const resync = () => io.local.emit('resync', {});
