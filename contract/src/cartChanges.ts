@@ -11,7 +11,14 @@ const amounts = { fromCents: z.int(), toCents: z.int() };
 /** One way in which a cart differs from what the store can sell now. Any of them blocks placing. */
 export const cartChange = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('unavailable'), ...onLine, name: z.string().nullable() }),
-  z.object({ kind: z.literal('price'), ...onLine, name: z.string(), ...amounts }),
+  z.object({
+    kind: z.literal('price'),
+    ...onLine,
+    name: z.string(),
+    ...amounts,
+    /** The new price of a kilo, for a line sold by weight. */
+    kiloPriceCents: z.int().optional(),
+  }),
   z.object({ kind: z.literal('options'), ...onLine, name: z.string(), fault: optionFault }),
   // `stepGrams` is null when the product is sold by the unit.
   z.object({

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { limits } from './limits';
+import { formatPesosShort } from './money';
 
-export const GRAMS_PER_KILO = 1000;
+const GRAMS_PER_KILO = 1000;
 
 /** For a product whose store has set no step. */
 export const DEFAULT_STEP_GRAMS = 50;
@@ -21,6 +22,14 @@ export const priceWeight = (kiloPriceCents: number, grams: number): number =>
 /** `750 g` or `1.25 kg`, in both languages. */
 export const formatGrams = (grams: number): string =>
   grams < GRAMS_PER_KILO ? `${grams} g` : `${grams / GRAMS_PER_KILO} kg`;
+
+/** `2×`, or the weight of a line that is sold by weight. */
+export const formatMeasure = ({ qty, grams }: { qty: number; grams?: number | null }): string =>
+  grams ? formatGrams(grams) : `${qty}×`;
+
+/** `$68`, or `$185.50/kg`. */
+export const formatProductPrice = (product: { priceCents: number; soldBy: SoldBy }): string =>
+  formatPesosShort(product.priceCents) + (product.soldBy === 'weight' ? '/kg' : '');
 
 /** A line sold by weight has `qty` 1 and a whole number of steps. Any other has no `grams`. */
 export function isValidMeasure(

@@ -17,6 +17,7 @@ import { shopping } from './shopping';
 import { signIn } from './signIn';
 import { tracking } from './tracking';
 import { update } from './update';
+import { weight } from './weight';
 
 const topics = {
   account,
@@ -35,6 +36,7 @@ const topics = {
   signIn,
   tracking,
   update,
+  weight,
 };
 
 declare module 'i18next' {

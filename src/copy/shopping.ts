@@ -83,6 +83,7 @@ export const shopping = bilingual(
     },
     tooMany: {
       quantity: 'Puedes pedir hasta {{quantity}} de cada producto.',
+      weight: 'Puedes pedir hasta {{weight}} de cada producto.',
       lines: 'Un pedido lleva hasta {{lines}} productos distintos.',
     },
     clear: {
@@ -219,6 +220,7 @@ export const shopping = bilingual(
     },
     tooMany: {
       quantity: 'You can order up to {{quantity}} of each item.',
+      weight: 'You can order up to {{weight}} of each item.',
       lines: 'An order holds up to {{lines}} different items.',
     },
     clear: {

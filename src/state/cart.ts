@@ -1,5 +1,5 @@
 import { createPersistedSlice } from '../services/core/persisted';
-import { countOf, withQuantity, type Cart } from '../services/customer/cart';
+import { getQuantity, withQuantity, type Cart } from '../services/customer/cart';
 
 // `basket` is the storage key and field name of the released format.
 export const useCartSlice = createPersistedSlice<{ basket: Cart | null }>('basket', () => ({
@@ -12,7 +12,9 @@ const linesOf = (cart: Cart | null, productId: string) =>
 export const useCart = () => useCartSlice(slice => slice.basket);
 
 export const useQuantityInCart = (productId: string) =>
-  useCartSlice(slice => countOf(linesOf(slice.basket, productId)));
+  useCartSlice(slice =>
+    linesOf(slice.basket, productId).reduce((sum, line) => sum + getQuantity(line), 0),
+  );
 
 export const currentCart = () => useCartSlice.getState().basket;
 
@@ -26,10 +28,10 @@ export function setLineQuantity(key: string, qty: number): void {
   setCart(cart && { ...cart, lines: withQuantity(cart.lines, key, qty) });
 }
 
-/** Of several lines of one product, the newest gives one up. */
+/** Of several lines of one product, the newest gives up one piece or step. */
 export function takeOneOut(productId: string): void {
   const newest = linesOf(currentCart(), productId).pop();
   if (newest) {
-    setLineQuantity(newest.key, newest.qty - 1);
+    setLineQuantity(newest.key, getQuantity(newest) - (newest.weight?.stepGrams ?? 1));
   }
 }

@@ -3,6 +3,7 @@ import { approval, cents, id, lineOfText, optionalText, timestamp, type Approval
 import { point } from '../geo';
 import { opening, weekHours } from '../hours';
 import { limits } from '../limits';
+import { soldBy } from '../weight';
 import { listOf, route, type EventTable, type RefusalTable } from './route';
 
 export const storeCategories = ['restaurant', 'grocery', 'pharmacy', 'other'] as const;
@@ -52,7 +53,9 @@ const nearbyStore = storeFields
     distanceMeters: z.int(),
     etaMinutes: z.int(),
     /** The first few products that the search found. */
-    matches: z.array(z.object({ id, name: z.string(), priceCents: cents })),
+    matches: z.array(
+      z.object({ id, name: z.string(), priceCents: cents, soldBy: soldBy.default('unit') }),
+    ),
   })
   .meta({ id: 'NearbyStore' });
 export type NearbyStore = z.infer<typeof nearbyStore>;

@@ -39,21 +39,24 @@ async function findProducts(ctx: Context, terms: string[]): Promise<Map<string, 
   const patterns = terms.map(term => `%${term}%`).sort((one, other) => other.length - one.length);
   const rows = await ctx.db.rows<{ storeId: string; matches: Matches }>(
     `with candidates as (
-       select store_id, section_id, id, name, price_cents, position, search_text, false as by_section
+       select store_id, section_id, id, name, price_cents, sold_by, position, search_text,
+         false as by_section
        from products where not archived and available and search_text like $1
        union all
-       select p.store_id, p.section_id, p.id, p.name, p.price_cents, p.position, p.search_text, true
+       select p.store_id, p.section_id, p.id, p.name, p.price_cents, p.sold_by, p.position,
+         p.search_text, true
        from menu_sections s
        join products p on p.store_id = s.store_id and p.section_id = s.id
        where s.search_text like $1 and not p.archived and p.available and p.search_text not like $1
      ), ranked as (
-       select c.store_id, c.id, c.name, c.price_cents,
+       select c.store_id, c.id, c.name, c.price_cents, c.sold_by,
          row_number() over (partition by c.store_id order by by_section, s.position, c.position) as place
        from candidates c join menu_sections s on s.id = c.section_id
        where s.search_text || c.search_text like all ($2)
      )
      select store_id, json_agg(
-       json_build_object('id', id, 'name', name, 'priceCents', price_cents) order by place) as matches
+       json_build_object('id', id, 'name', name, 'priceCents', price_cents, 'soldBy', sold_by)
+       order by place) as matches
      from ranked where place <= $3 group by store_id`,
     [patterns[0], patterns, MATCHES_PER_STORE],
   );

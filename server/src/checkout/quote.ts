@@ -135,7 +135,15 @@ function checkLines(cart: Cart, checkoutData: CheckoutData) {
     if (fault) {
       changes.push({ kind: 'options', line, productId, name, fault });
     } else if (unitPriceCents !== fromCents) {
-      changes.push({ kind: 'price', line, productId, name, fromCents, toCents: unitPriceCents });
+      changes.push({
+        kind: 'price',
+        line,
+        productId,
+        name,
+        fromCents,
+        toCents: unitPriceCents,
+        ...(kiloPriceCents !== null && { kiloPriceCents }),
+      });
     }
   });
   return { lines, changes };

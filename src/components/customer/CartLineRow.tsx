@@ -2,7 +2,8 @@ import { formatPesos, limits, type StoreCategory } from '@huacal/contract';
 import { StyleSheet } from 'react-native';
 import { setLineQuantity } from '../../state/cart';
 import { space } from '../../theme';
-import type { CartLine } from '../../services/customer/cart';
+import { getQuantity, type CartLine } from '../../services/customer/cart';
+import { getWeightStepperProps } from '../../services/customer/weights';
 import { AppText, Column, Picture, Row, Stepper } from '../shared';
 
 export function CartLineRow({ line, category }: { line: CartLine; category: StoreCategory }) {
@@ -30,9 +31,10 @@ export function CartLineRow({ line, category }: { line: CartLine; category: Stor
       <Stepper
         compact
         label={label}
-        value={line.qty}
+        value={getQuantity(line)}
         min={0}
         max={limits.quantity.max}
+        {...(line.weight && getWeightStepperProps(line.weight.stepGrams))}
         onChange={qty => setLineQuantity(line.key, qty)}
       />
     </Row>

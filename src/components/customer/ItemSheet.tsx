@@ -1,4 +1,10 @@
-import { formatPesosShort, limits, priceLine, type Product } from '@huacal/contract';
+import {
+  formatPesosShort,
+  formatProductPrice,
+  limits,
+  priceLine,
+  type Product,
+} from '@huacal/contract';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ScrollView } from 'react-native';
@@ -6,9 +12,11 @@ import { useCartFiller } from '../../hooks/customer/useCartFiller';
 import { getPorts } from '../../services/core/ports';
 import { radius, size } from '../../theme';
 import { lineOf, type CartStore } from '../../services/customer/cart';
+import { getWeightStepperProps, roundToStep } from '../../services/customer/weights';
 import { AppText, Banner, Button, Column, Field, Picture, Row, Sheet, Stepper } from '../shared';
 import { ClearCartDialog } from './ClearCartDialog';
 import { OptionGroupChoice } from './OptionGroupChoice';
+import { WeightChoice } from './WeightChoice';
 
 /** A longer amount fits beside the stepper only in the compact button. */
 const MAX_FULL_SIZE_AMOUNT_LENGTH = 7;
@@ -22,17 +30,20 @@ interface ItemSheetProps {
 
 /** One product with its options, note and quantity. */
 export function ItemSheet({ store, product, visible, onClose }: ItemSheetProps) {
-  const { t } = useTranslation('shopping');
+  const { t } = useTranslation(['shopping', 'weight']);
   const { fill, question } = useCartFiller();
   const [qty, setQty] = useState(1);
   const [note, setNote] = useState('');
   const [optionIds, setOptionIds] = useState<string[]>([]);
   const [insists, setInsists] = useState(false);
+  const [chosenGrams, setGrams] = useState<number>();
+  const { stepGrams } = product;
+  const grams = product.soldBy === 'weight' ? roundToStep(stepGrams, chosenGrams) : undefined;
   const [tooMany, setTooMany] = useState<string>();
   const scroll = useRef<ScrollView>(null);
   const groupTops = useRef<Record<string, number>>({});
-  const { unitPriceCents, faults } = priceLine(product, optionIds);
-  const amount = formatPesosShort(unitPriceCents * qty);
+  const { unitPriceCents, faults } = priceLine(product, optionIds, grams);
+  const amount = formatPesosShort(unitPriceCents * (grams ? 1 : qty));
 
   function add() {
     const unmet = faults.find(fault => fault.kind !== 'gone');
@@ -44,7 +55,7 @@ export function ItemSheet({ store, product, visible, onClose }: ItemSheetProps) 
       // A second tap while the sheet slides away must not add the line again.
       fill({
         store,
-        lines: [lineOf(product, { qty, optionIds, note })],
+        lines: [lineOf(product, { qty, grams, optionIds, note })],
         onDone: onClose,
         onTooMany: setTooMany,
       });
@@ -71,13 +82,24 @@ export function ItemSheet({ store, product, visible, onClose }: ItemSheetProps) 
       footer={
         <>
           {tooMany ? <Banner message={tooMany} /> : null}
-          <Row>
+          {grams !== undefined && (
             <Stepper
-              label={t('product.quantity')}
-              value={qty}
-              {...limits.quantity}
-              onChange={setQty}
+              label={t('weight:weight')}
+              value={grams}
+              min={stepGrams}
+              {...getWeightStepperProps(stepGrams)}
+              onChange={setGrams}
             />
+          )}
+          <Row>
+            {grams === undefined && (
+              <Stepper
+                label={t('product.quantity')}
+                value={qty}
+                {...limits.quantity}
+                onChange={setQty}
+              />
+            )}
             <Button
               variant="green"
               label={t(product.available ? 'product.addToCart' : 'product.soldOut')}
@@ -94,9 +116,12 @@ export function ItemSheet({ store, product, visible, onClose }: ItemSheetProps) 
       <Column gap="xs">
         {product.description ? <AppText color="muted">{product.description}</AppText> : null}
         <AppText variant="title" color="brandText">
-          {formatPesosShort(product.priceCents)}
+          {formatProductPrice(product)}
         </AppText>
       </Column>
+      {grams !== undefined && (
+        <WeightChoice stepGrams={stepGrams} grams={grams} onChange={setGrams} />
+      )}
       {product.optionGroups.map(group => (
         <OptionGroupChoice
           key={group.id}

@@ -1,7 +1,8 @@
-import { formatPesosShort, limits, type Product, type StoreCategory } from '@huacal/contract';
+import { formatProductPrice, limits, type Product, type StoreCategory } from '@huacal/contract';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { getWeightStepperProps } from '../../services/customer/weights';
 import { takeOneOut, useQuantityInCart } from '../../state/cart';
 import { size, space } from '../../theme';
 import { AddControl, AppText, Card, Column, Picture, Row, Tag, Tappable } from '../shared';
@@ -25,7 +26,7 @@ export const ProductTile = memo(function ProductTileBody({
   const { t } = useTranslation('shopping');
   const { id, name, description, available } = product;
   const quantity = useQuantityInCart(id);
-  const price = formatPesosShort(product.priceCents);
+  const price = formatProductPrice(product);
   const color = available ? 'ink' : 'muted';
 
   return (
@@ -82,6 +83,7 @@ export const ProductTile = memo(function ProductTileBody({
             addLabel={t('product.add')}
             value={quantity}
             max={Math.max(quantity, limits.quantity.max)}
+            {...(product.soldBy === 'weight' && getWeightStepperProps(product.stepGrams))}
             onChange={next => (next > quantity ? onAddOne(product) : takeOneOut(id))}
           />
         ) : (

@@ -1,4 +1,4 @@
-import { formatPesosShort, type NearbyStore } from '@huacal/contract';
+import { formatProductPrice, type NearbyStore } from '@huacal/contract';
 import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import { memo } from 'react';
@@ -85,7 +85,7 @@ export const StoreCard = memo(function StoreCardBody({ store, showsCover }: Stor
           <Rule dashed />
           <ListRow
             label={product.name}
-            value={formatPesosShort(product.priceCents)}
+            value={formatProductPrice(product)}
             onPress={() => navigation.navigate('StoreMenu', { storeId, productId: product.id })}
           />
         </Column>

@@ -21,6 +21,8 @@ interface StepperProps {
   format?: (value: number) => string;
   /** The small box of a product tile or a cart line. */
   compact?: boolean;
+  /** Widens the compact box for a value of several characters. */
+  wide?: boolean;
 }
 
 /** Minus, a number, plus. */
@@ -33,6 +35,7 @@ export const Stepper = memo(function StepperBody({
   onChange,
   format = String,
   compact,
+  wide,
 }: StepperProps) {
   const { t } = useTranslation();
 
@@ -54,10 +57,10 @@ export const Stepper = memo(function StepperBody({
   );
 
   return (
-    <Row gap="none" spread style={compact ? styles.compact : styles.full}>
+    <Row gap="none" spread style={compact ? [styles.compact, wide && styles.wide] : styles.full}>
       {compact && <View style={styles.box} />}
       {stepButton(Minus, t('less', { label }), Math.max(min, value - step))}
-      <View style={compact ? styles.compactValue : styles.value}>
+      <View style={compact && !wide ? styles.compactValue : styles.value}>
         <AppText
           variant={compact ? 'body' : 'title'}
           weight="bold"
@@ -73,18 +76,15 @@ export const Stepper = memo(function StepperBody({
   );
 });
 
-interface AddControlProps {
+interface AddControlProps extends Omit<StepperProps, 'label' | 'min' | 'compact'> {
   name: string;
   addLabel: string;
-  value: number;
-  max: number;
-  onChange: (value: number) => void;
 }
 
 /** An add button that becomes a stepper in the same box. */
-export function AddControl({ name, addLabel, value, max, onChange }: AddControlProps) {
+export function AddControl({ name, addLabel, value, onChange, ...stepper }: AddControlProps) {
   if (value > 0) {
-    return <Stepper compact label={name} value={value} min={0} max={max} onChange={onChange} />;
+    return <Stepper compact label={name} value={value} min={0} onChange={onChange} {...stepper} />;
   }
   return (
     <Tappable
@@ -108,6 +108,7 @@ const styles = StyleSheet.create({
   full: { ...tinted, minHeight: size.button, borderRadius: radius.card },
   // The box is drawn smaller than the two touch targets that lie over it.
   compact: { width: size.touch * 2, marginHorizontal: -space.xs },
+  wide: { width: 'auto' },
   box: {
     ...tinted,
     position: 'absolute',

@@ -1,4 +1,4 @@
-import { limits } from '@huacal/contract';
+import { formatGrams, limits } from '@huacal/contract';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { currentCart, setCart } from '../../state/cart';
@@ -38,7 +38,11 @@ export function useCartFiller() {
       const limit = limitPassedBy(lines);
       if (limit) {
         onTooMany(
-          t(`tooMany.${limit}`, { quantity: limits.quantity.max, lines: limits.linesPerOrder }),
+          t(`tooMany.${limit}`, {
+            quantity: limits.quantity.max,
+            weight: formatGrams(limits.lineGrams),
+            lines: limits.linesPerOrder,
+          }),
         );
         return;
       }

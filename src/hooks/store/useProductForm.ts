@@ -20,7 +20,7 @@ import {
   valuesOf,
 } from '../../services/store/menuEditing.service';
 import { showToast } from '../../state/toasts';
-import type { ProductValues } from '../../services/store/storeEdit';
+import { DEFAULT_MEASURE, type ProductValues } from '../../services/store/storeEdit';
 import { useLanguage } from '../shared/useLanguage';
 
 export interface ProductStart {
@@ -46,6 +46,7 @@ export function useProductForm(start: ProductStart, sections: MenuSection[], onD
       name: '',
       available: true,
       optionGroups: [],
+      ...DEFAULT_MEASURE,
       ...given,
       sectionId: section?.id,
     },

@@ -9,6 +9,7 @@ import { useCartFiller } from '../../hooks/customer/useCartFiller';
 import { useStorefront } from '../../hooks/customer/useStorefront';
 import type { ScreenProps } from '../../navigation/routes';
 import { lineOf } from '../../services/customer/cart';
+import { currentCart } from '../../state/cart';
 
 export function StoreMenuScreen({ route: { params } }: ScreenProps<'StoreMenu'>) {
   const { t } = useTranslation('shopping');
@@ -54,10 +55,13 @@ function Storefront({ initialProductId, ...storefront }: StorefrontProps) {
     [],
   );
   const addProduct = useCallback(
-    (product: Product) =>
-      product.optionGroups.some(group => group.min > 0)
+    (product: Product) => {
+      const line = lineOf(product, { grams: product.stepGrams });
+      const needsWeight = line.weight && !currentCart()?.lines.some(({ key }) => key === line.key);
+      return needsWeight || product.optionGroups.some(group => group.min > 0)
         ? openSheet(product)
-        : fill({ store, lines: [lineOf(product)] }),
+        : fill({ store, lines: [line] });
+    },
     [store, openSheet, fill],
   );
 

@@ -3,6 +3,7 @@ import {
   findShortfall,
   limits,
   priceLine,
+  priceWeight,
   type CartChange,
   type ChosenOption,
   type OrderItem,
@@ -10,6 +11,7 @@ import {
   type Quote,
   type Store,
 } from '@huacal/contract';
+import { roundToStep } from './weights';
 
 /** The store's terms as the customer last saw them. */
 export type CartStore = Pick<
@@ -18,7 +20,7 @@ export type CartStore = Pick<
 >;
 
 export interface CartLine {
-  /** The same for two lines only when product, options and note are all the same. */
+  /** The same for two lines only when product, options, note and measure are all the same. */
   key: string;
   productId: string;
   name: string;
@@ -27,6 +29,8 @@ export interface CartLine {
   note: string;
   unitPriceCents: number;
   qty: number;
+  /** Only on a line sold by weight, whose `qty` is 1. */
+  weight?: { grams: number; stepGrams: number; kiloPriceCents: number };
 }
 
 export interface Cart {
@@ -36,21 +40,60 @@ export interface Cart {
 
 interface Choice {
   qty?: number;
+  grams?: number;
   optionIds?: string[];
   note?: string;
 }
 
-export function lineOf(product: Product, { qty = 1, optionIds, note = '' }: Choice = {}): CartLine {
-  const { unitPriceCents, options } = priceLine(product, optionIds);
+export function lineOf(
+  product: Product,
+  { qty = 1, grams, optionIds, note = '' }: Choice = {},
+): CartLine {
+  const { stepGrams, priceCents: kiloPriceCents } = product;
+  const weight =
+    product.soldBy === 'weight'
+      ? { grams: roundToStep(stepGrams, grams), stepGrams, kiloPriceCents }
+      : undefined;
+  const { unitPriceCents, options } = priceLine(product, optionIds, weight?.grams);
+  const keyParts = [product.id, options.map(option => option.id).sort(), note.trim()];
   return {
-    key: JSON.stringify([product.id, options.map(option => option.id).sort(), note.trim()]),
+    key: JSON.stringify(weight ? [...keyParts, 'weight'] : keyParts),
     productId: product.id,
     name: product.name,
     photoUrl: product.photoUrl,
     options,
     note: note.trim(),
     unitPriceCents,
-    qty,
+    qty: weight ? 1 : qty,
+    weight,
+  };
+}
+
+/** In grams for a line sold by weight, and in pieces for any other. */
+export const getQuantity = (line: CartLine): number => line.weight?.grams ?? line.qty;
+
+function setQuantity(line: CartLine, quantity: number): CartLine {
+  if (!line.weight) {
+    return { ...line, qty: quantity };
+  }
+  const { grams, kiloPriceCents } = line.weight;
+  const extrasCents = line.unitPriceCents - priceWeight(kiloPriceCents, grams);
+  return {
+    ...line,
+    weight: { ...line.weight, grams: quantity },
+    unitPriceCents: priceWeight(kiloPriceCents, quantity) + extrasCents,
+  };
+}
+
+function applyPriceChange(line: CartLine, change?: Extract<CartChange, { kind: 'price' }>) {
+  const { weight } = line;
+  return {
+    ...line,
+    unitPriceCents: change?.toCents ?? line.unitPriceCents,
+    weight: weight && {
+      ...weight,
+      kiloPriceCents: change?.kiloPriceCents ?? weight.kiloPriceCents,
+    },
   };
 }
 
@@ -60,14 +103,21 @@ export const countOf = (lines: readonly CartLine[]): number =>
 /** A line that joins its twin brings its price along, since that is the one last seen. */
 export function withLine(lines: CartLine[], added: CartLine): CartLine[] {
   return lines.some(line => line.key === added.key)
-    ? lines.map(line => (line.key === added.key ? { ...added, qty: line.qty + added.qty } : line))
+    ? lines.map(line =>
+        line.key === added.key ? setQuantity(added, getQuantity(line) + getQuantity(added)) : line,
+      )
     : [...lines, added];
 }
 
-export const withQuantity = (lines: CartLine[], key: string, qty: number): CartLine[] =>
-  lines.map(line => (line.key === key ? { ...line, qty } : line)).filter(line => line.qty > 0);
+export const withQuantity = (lines: CartLine[], key: string, quantity: number): CartLine[] =>
+  lines
+    .map(line => (line.key === key ? setQuantity(line, quantity) : line))
+    .filter(line => getQuantity(line) > 0);
 
-export function limitPassedBy(lines: CartLine[]): 'quantity' | 'lines' | undefined {
+export function limitPassedBy(lines: CartLine[]): 'quantity' | 'weight' | 'lines' | undefined {
+  if (lines.some(({ weight }) => weight && weight.grams > limits.lineGrams)) {
+    return 'weight';
+  }
   if (lines.some(line => line.qty > limits.quantity.max)) {
     return 'quantity';
   }
@@ -75,9 +125,10 @@ export function limitPassedBy(lines: CartLine[]): 'quantity' | 'lines' | undefin
 }
 
 export const itemsOf = (lines: CartLine[]) =>
-  lines.map(({ productId, qty, unitPriceCents, note, options }) => ({
+  lines.map(({ productId, qty, unitPriceCents, note, options, weight }) => ({
     productId,
     qty,
+    grams: weight?.grams,
     unitPriceCents,
     note,
     optionIds: options.map(option => option.id),
@@ -125,7 +176,7 @@ export function withChangesTaken({ store, lines }: Cart, quote: Quote): Cart {
         return [];
       }
       const repriced = changes.find(change => change.kind === 'price');
-      return { ...line, unitPriceCents: repriced?.toCents ?? line.unitPriceCents };
+      return applyPriceChange(line, repriced);
     }),
   };
 }
@@ -134,11 +185,14 @@ export function withChangesTaken({ store, lines }: Cart, quote: Quote): Cart {
 export function linesToRepeat(items: OrderItem[], products: Product[]) {
   let lines: CartLine[] = [];
   const missing: string[] = [];
-  for (const { productId, nameSnapshot, qty, note, options } of items) {
+  for (const { productId, nameSnapshot, qty, grams, note, options } of items) {
     const product = products.find(({ id }) => id === productId);
     const optionIds = options.map(option => option.id);
     if (product?.available && priceLine(product, optionIds).faults.length === 0) {
-      lines = withLine(lines, lineOf(product, { qty, optionIds, note: note ?? '' }));
+      lines = withLine(
+        lines,
+        lineOf(product, { qty, grams: grams ?? undefined, optionIds, note: note ?? '' }),
+      );
     } else {
       missing.push(nameSnapshot);
     }

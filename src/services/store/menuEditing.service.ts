@@ -9,6 +9,8 @@ export const valuesOf = (product: Product): ProductValues => ({
   name: product.name,
   description: product.description,
   priceCents: product.priceCents,
+  soldBy: product.soldBy,
+  stepGrams: product.stepGrams,
   available: product.available,
   optionGroups: product.optionGroups,
 });

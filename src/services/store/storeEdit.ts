@@ -9,7 +9,7 @@ import type { LocalFile } from '../../ports/files';
 
 type Measure = Pick<Product, 'soldBy' | 'stepGrams'>;
 
-const DEFAULT_MEASURE: Measure = { soldBy: 'unit', stepGrams: DEFAULT_STEP_GRAMS };
+export const DEFAULT_MEASURE: Measure = { soldBy: 'unit', stepGrams: DEFAULT_STEP_GRAMS };
 
 export type ProductValues = Omit<
   Product,

@@ -1,4 +1,4 @@
-import { formatPesosShort, type Product, type StoreCategory } from '@huacal/contract';
+import { formatProductPrice, type Product, type StoreCategory } from '@huacal/contract';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -26,7 +26,7 @@ export const ProductRow = memo(function ProductRowContent(props: ProductRowProps
   const { product, category, marks, rank, onOpen, onSwitch, onMove, onRetry } = props;
   const { t } = useTranslation('catalog');
   const { name, available, optionGroups } = product;
-  const price = formatPesosShort(product.priceCents);
+  const price = formatProductPrice(product);
   const optionsNote = available && optionGroups.length > 0 && t('menu.withOptions');
   const soldOut = !available && t('menu.soldOutTag');
   const spoken = [name, price, optionsNote, soldOut, marks?.text && t(`queue.mark.${marks.text}`)];

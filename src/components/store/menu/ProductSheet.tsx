@@ -13,7 +13,6 @@ import {
   ChipRow,
   Column,
   FormField,
-  FormPesoField,
   IconButton,
   IconDisc,
   Picture,
@@ -24,6 +23,7 @@ import {
 import { DashedWell } from '../DashedWell';
 import { PhotoButtons } from '../PhotoButtons';
 import { OptionGroupsEditor } from './OptionGroupsEditor';
+import { PriceFields } from './PriceFields';
 import { RemoveButton } from './RemoveButton';
 
 interface ProductSheetProps {
@@ -75,7 +75,7 @@ export function ProductSheet({ visible, start, sections, onClose }: ProductSheet
         label={t('product.name')}
         maxLength={limits.productName}
       />
-      <FormPesoField control={control} name="priceCents" label={t('product.price')} />
+      <PriceFields control={control} />
       <FormField
         control={control}
         name="description"
