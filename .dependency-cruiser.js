@@ -28,7 +28,7 @@ const SERVER_LAYERS = [
   ['calls', 'chat', 'checkout', 'settlement'],
   ['fulfillment'],
   // Rules over records
-  ['cash', 'dispatch', 'payments'],
+  ['cash', 'dispatch', 'payments', 'returns'],
   // Records
   ['catalog', 'ledger', 'problems'],
   ['orders'],

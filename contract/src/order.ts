@@ -23,14 +23,21 @@ const paymentStatus = openEnum([
 ]);
 export type PaymentStatus = z.infer<typeof paymentStatus>;
 
-/** The last three are the standing rules. */
 const cancelCause = z.enum([
   'customer',
   'timeout',
   'operator',
+  'delivery_reversed',
+  // The standing rules, by timer.
   'preparing_too_long',
   'no_driver',
   'nobody_at_door',
+  // The standing rules, on request. Both `gave_up` causes are for lack of a driver.
+  'cannot_prepare',
+  'customer_gave_up',
+  'store_gave_up',
+  'customer_withdrew',
+  'refused_to_pay',
 ]);
 export type CancelCause = z.infer<typeof cancelCause>;
 
@@ -75,6 +82,21 @@ const addressSnapshot = z.object({
   ...point.shape,
 });
 export type AddressSnapshot = z.infer<typeof addressSnapshot>;
+
+const orderReturn = z.object({
+  /** `reported_delivered`: the driver says that the customer has the goods. */
+  status: z.enum([
+    'returning',
+    'handed_back',
+    'disputed',
+    'reported_delivered',
+    'received',
+    'lost',
+  ]),
+  /** What the platform owes the driver once `status` is `received`. */
+  feeCents: cents,
+});
+export type OrderReturn = z.infer<typeof orderReturn>;
 
 const maybeTime = timestamp.nullable();
 
@@ -123,8 +145,10 @@ export const order = z
     /** When the store said that it would be ready. */
     promisedAt: maybeTime,
     etaAt: maybeTime,
-    /** Set while the driver waits at an unanswered door; the order is cancelled when it passes. */
+    /** Set while the driver waits at an unanswered door. Once it passes, they may give up. */
     doorDeadlineAt: maybeTime,
+    /** How often the driver has reported nobody at the door. An answer stops only the first timer. */
+    doorReportCount: z.int().default(0),
 
     createdAt: timestamp,
     placedAt: timestamp,
@@ -137,10 +161,19 @@ export const order = z
     rejectedAt: maybeTime,
     cancelledAt: maybeTime,
 
+    /** The store's own words, also when it could not prepare an accepted order. */
     rejectReason: z.string().nullable(),
     cancelCause: cancelCause.nullable(),
     /** The operator's own words. */
     cancelReason: z.string().nullable(),
+    /** Present on an order that was cancelled after pickup. */
+    return: orderReturn.nullable(),
+    /** Who bears the food of a cancelled order, and what the store is paid for it. */
+    foodDecision: z
+      .object({ bearer: z.enum(['platform', 'store', 'driver']), paidCents: cents })
+      .nullable(),
+    /** Delivered arrived after the cancellation, and the operator has yet to rule on it. */
+    isDeliveryUnderReview: z.boolean(),
     rating: z.object({ stars: z.int(), comment: z.string().nullable() }).nullable(),
     hasOpenProblem: z.boolean(),
   })

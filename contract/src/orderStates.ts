@@ -15,6 +15,8 @@ interface Transition {
   to: readonly OrderStatus[];
   /** Whether the order must have a driver, or must not. Left out when either will do. */
   withDriver?: boolean;
+  /** The operator replaces the ending of a closed order. */
+  isCorrection?: true;
 }
 
 /** While a driver may take the order, or give it back. */
@@ -37,6 +39,9 @@ export const orderTransitions = {
   rate: { by: ['customer'], from: ['delivered'], to: [] },
   reassign: { by: ['admin'], from: [...statusesBeforePickup, 'picked_up'], to: [] },
   abort: { by: ['admin'], from: openStatuses, to: ['cancelled'] },
+  reportLateDelivery: { by: ['driver'], from: ['cancelled'], to: [], withDriver: true },
+  bookDelivery: { by: ['admin'], from: ['cancelled'], to: ['delivered'], isCorrection: true },
+  reverseDelivery: { by: ['admin'], from: ['delivered'], to: ['cancelled'], isCorrection: true },
 } as const satisfies Record<string, Transition>;
 export type OrderTransition = keyof typeof orderTransitions;
 
@@ -62,9 +67,11 @@ export function canTransition(
 export const isOpenOrder = ({ status }: Pick<OrderState, 'status'>): boolean =>
   !(closedStatuses as readonly OrderStatus[]).includes(status);
 
-/** Whether statuses, as recorded from the first, follow transitions of the table. */
+/** Whether statuses, as recorded from the first, follow the table with no correction. */
 export function isLegalPath(path: readonly OrderStatus[]): boolean {
-  const transitions: Transition[] = Object.values(orderTransitions);
+  const transitions = Object.values<Transition>(orderTransitions).filter(
+    transition => !transition.isCorrection,
+  );
   const follows = (status: OrderStatus, previous: OrderStatus) =>
     transitions.some(({ from, to }) => {
       const step = to.indexOf(status);

@@ -13,6 +13,7 @@ import { notifications } from './notifications';
 import { orders } from './orders';
 import { payments } from './payments';
 import { problems } from './problems';
+import { returns } from './returns';
 import { settlement } from './settlement';
 import { stores } from './stores';
 import { users } from './users';
@@ -32,6 +33,7 @@ export const modules: Module[] = [
   dispatch,
   drivers,
   problems,
+  returns,
   chat,
   calls,
   payments,
@@ -53,6 +55,7 @@ export const handlers: Handlers = {
   ...dispatch.handlers,
   ...drivers.handlers,
   ...problems.handlers,
+  ...returns.handlers,
   ...chat.handlers,
   ...calls.handlers,
   ...payments.handlers,

@@ -42,7 +42,7 @@ test.each([
   expect(isLegalPath(path)).toBe(false);
 });
 
-test('whatever anyone tries, an order only goes forward and ends once', () => {
+test('an order only goes forward, and only a correction changes its ending', () => {
   const HAPPY_PATH = ['placed', 'accepted', 'preparing', 'ready', 'picked_up', 'delivered'];
   const ends = new Set();
   fc.assert(
@@ -54,7 +54,13 @@ test('whatever anyone tries, an order only goes forward and ends once', () => {
           actors.some(actor => canTransition(order, actor, move)),
         );
         if (!isOpenOrder(order)) {
-          expect(legal).toEqual(order.status === 'delivered' ? ['rate'] : []);
+          expect(legal).toEqual(
+            {
+              delivered: ['rate', 'reverseDelivery'],
+              cancelled: order.driverId ? ['reportLateDelivery', 'bookDelivery'] : ['bookDelivery'],
+              rejected: [],
+            }[order.status],
+          );
           break;
         }
         const move = legal[choice % legal.length];

@@ -50,7 +50,7 @@ test('a customer is texted a rejection, a timeout, the pickup and the knock, eac
     `Huacal: Pedido rechazado #${rejected.order.code}. No se te cobrará nada.`,
     `Huacal: Pedido cancelado #${ignored.order.code}. La tienda no respondió. Sin cargo.`,
     `Huacal: Pedido en camino #${order.code}. El repartidor ya lo recogió.`,
-    `Huacal: Tu repartidor llegó #${order.code}. Responde en 10 min o se cancela.`,
+    `Huacal: Tu repartidor llegó #${order.code}. Te espera 10 min en la puerta.`,
   ]);
   expect(texts.filter(text => text.length > 70)).toEqual([]);
   expect(textsTo(server, owner.phone)).toEqual([]);

@@ -16,6 +16,8 @@ const townFacts = z
     driverRadiusMeters: z.int(),
     extraPrepMinutes: z.int(),
     doorWaitMinutes: z.int(),
+    noDriverGiveUpMinutes: z.int().default(15),
+    returnFeeLimitCents: cents.default(5_000),
     pauseMinutes: z.int(),
     deletionDays: z.int(),
     operator: z.object({ name: z.string(), contact: z.string() }),

@@ -6,6 +6,7 @@ import { callClientEvents, callRefusals, callRoutes, callServerEvents } from './
 import { cardVerificationRoutes } from './cardVerification';
 import { contactRefusals, contactRoutes, contactServerEvents } from './contact';
 import { driverClientEvents, driverRefusals, driverRoutes, driverServerEvents } from './drivers';
+import { endingErrors, endingRoutes } from './endings';
 import { generalRefusals, generalRoutes, generalServerEvents } from './general';
 import { menuRefusals, menuRoutes, menuServerEvents } from './menus';
 import { moneyRefusals, moneyRoutes, moneyServerEvents } from './money';
@@ -20,6 +21,7 @@ export const routes = {
   ...menuRoutes,
   ...orderRoutes,
   ...driverRoutes,
+  ...endingRoutes,
   ...moneyRoutes,
   ...cardVerificationRoutes,
   ...contactRoutes,
@@ -33,6 +35,7 @@ export const refusals = {
   ...menuRefusals,
   ...orderRefusals,
   ...driverRefusals,
+  ...endingErrors,
   ...moneyRefusals,
   ...contactRefusals,
   ...callRefusals,

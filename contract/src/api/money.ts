@@ -49,7 +49,16 @@ export type Holding = z.infer<typeof holding>;
 const movement = z
   .object({
     id: z.string(),
-    kind: openEnum(['refund', 'adjustment', 'shortfall_allowed', 'payout', 'payment_received']),
+    kind: openEnum([
+      'refund',
+      'adjustment',
+      'shortfall_allowed',
+      'payout',
+      'payment_received',
+      'return_fee',
+      'food_paid',
+      'reversal',
+    ]),
     /** Its effect on the balance. */
     amountCents: z.int(),
     orderCode: z.string().nullable(),

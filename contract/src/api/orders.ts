@@ -114,7 +114,8 @@ export const orderRoutes = {
     query: z.object({
       /** With none, the orders of every role that the caller holds. */
       role: role.optional(),
-      state: z.enum(['open', 'past']).optional(),
+      /** `active` adds to `open` the cancelled orders whose return waits for the caller. */
+      state: z.enum(['open', 'active', 'past']).optional(),
       cursor: id.optional(),
       /** Only the order that this key placed, if it did: for a phone that lost the answer. */
       idempotencyKey: idempotencyKey.optional(),

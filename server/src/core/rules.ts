@@ -27,8 +27,12 @@ export const defaultRules = {
   silentDriverMinutes: 10,
   latePreparingMinutes: 60,
   noDriverMinutes: 45,
+  noDriverGiveUpMinutes: 15,
   doorMeters: 150,
   doorWaitMinutes: 10,
+  doorCancelMinutes: 60,
+  returnAnswerMinutes: 60,
+  returnFeeLimitCents: 5_000,
   lateDeliveryMinutes: 60,
   handoverAnswerHours: 24,
 

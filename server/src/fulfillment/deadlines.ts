@@ -1,21 +1,14 @@
-import type { CancelCause } from '@huacal/contract';
 import type { Context } from '../core/context';
 import { DatabaseUnavailable, LockTimeout } from '../core/database';
 import type { Job } from '../core/module';
 import type { Rules } from '../core/rules';
 import { getUptimeCutoff } from '../core/uptime';
 import { IS_BEFORE_PICKUP } from '../orders/read';
-import { changeOrderWhere, notify, type OrderTransaction } from '../orders/transaction';
-import { openProblem, type ProblemKind } from '../problems/open';
+import { changeOrderWhere, type OrderTransaction } from '../orders/transaction';
+import { openProblem } from '../problems/open';
+import { cancelWithCause } from './cancellation';
 import { unassignDriver } from './claims';
-import { applyTransition } from './transitions';
 import { cancelUnansweredOrder } from './unansweredOrder';
-
-const cancelFor = (cause: CancelCause & ProblemKind) => async (orderTx: OrderTransaction) => {
-  await applyTransition(orderTx, 'admin', 'abort', { cancel_cause: cause, note: cause });
-  await notify(orderTx, 'order_cancelled');
-  await openProblem(orderTx.ctx, orderTx.tx, { kind: cause, orderId: orderTx.order.id });
-};
 
 interface Deadline {
   name: string;
@@ -46,7 +39,7 @@ const deadlines: Deadline[] = [
     name: 'orders never ready',
     isDue: `o.status = 'preparing' and o.promised_at <= $1`,
     minutes: rules => rules.latePreparingMinutes,
-    enforce: cancelFor('preparing_too_long'),
+    enforce: orderTx => cancelWithCause(orderTx, 'preparing_too_long'),
   },
   {
     name: 'orders with no driver',
@@ -56,7 +49,7 @@ const deadlines: Deadline[] = [
         select from order_history h where h.order_id = o.id and h.move = 'release' and h.at > $1
       )`,
     minutes: rules => rules.noDriverMinutes,
-    enforce: cancelFor('no_driver'),
+    enforce: orderTx => cancelWithCause(orderTx, 'no_driver'),
   },
   {
     name: 'orders not picked up',
@@ -69,7 +62,8 @@ const deadlines: Deadline[] = [
   {
     name: 'unanswered doors',
     isDue: `o.status = 'picked_up' and o.door_deadline_at <= $1`,
-    enforce: cancelFor('nobody_at_door'),
+    minutes: rules => Math.max(0, rules.doorCancelMinutes - rules.doorWaitMinutes),
+    enforce: orderTx => cancelWithCause(orderTx, 'nobody_at_door'),
   },
   {
     name: 'late deliveries',
@@ -78,6 +72,16 @@ const deadlines: Deadline[] = [
     minutes: rules => rules.lateDeliveryMinutes,
     enforce: ({ ctx, tx, order }) =>
       openProblem(ctx, tx, { kind: 'late_on_road', orderId: order.id }),
+  },
+  {
+    name: 'unanswered returns',
+    isDue: `o.id = any (array(
+        select order_id from order_returns
+        where is_open and status in ('returning', 'handed_back') and started_at <= $1
+      )) and not exists (select from problems where order_id = o.id and kind = 'return_unanswered')`,
+    minutes: rules => rules.returnAnswerMinutes,
+    enforce: ({ ctx, tx, order }) =>
+      openProblem(ctx, tx, { kind: 'return_unanswered', orderId: order.id }),
   },
 ];
 

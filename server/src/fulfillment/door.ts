@@ -1,4 +1,4 @@
-import { straightMeters } from '@huacal/contract';
+import { straightMeters, type OrderTransition } from '@huacal/contract';
 import type { Context } from '../core/context';
 import type { Transaction } from '../core/database';
 import { DomainError, requireFound } from '../core/errors';
@@ -13,6 +13,15 @@ import {
 } from '../orders/transaction';
 import { applyTransition, requireTransition } from './transitions';
 
+/** Throws unless the order's driver has a fresh position within `doorMeters` of its pin. */
+export async function requireDriverAtDoor({ ctx, tx, order }: OrderTransaction): Promise<void> {
+  const { doorMeters } = ctx.rules;
+  const position = freshPositionOf(ctx, await readDriver(tx, requireFound(order.driverId)));
+  if (!position || straightMeters(position, requireFound(order.addressSnapshot)) > doorMeters) {
+    throw new DomainError('not_at_door', { meters: doorMeters });
+  }
+}
+
 export const reportNobodyAtDoor = (ctx: Context, tx: Transaction, command: OrderCommand) =>
   changeOrderAs(ctx, tx, 'driver', command, async orderTx => {
     const { order } = orderTx;
@@ -20,20 +29,31 @@ export const reportNobodyAtDoor = (ctx: Context, tx: Transaction, command: Order
       return;
     }
     requireTransition(order, 'driver', 'reportNobody');
-    const { doorMeters, doorWaitMinutes } = ctx.rules;
-    const position = freshPositionOf(ctx, await readDriver(tx, command.userId));
-    if (!position || straightMeters(position, requireFound(order.addressSnapshot)) > doorMeters) {
-      throw new DomainError('not_at_door', { meters: doorMeters });
-    }
+    await requireDriverAtDoor(orderTx);
+    const { doorWaitMinutes } = ctx.rules;
     await applyTransition(orderTx, 'driver', 'reportNobody', {
       door_deadline_at: minutesAfter(ctx.clock.now(), doorWaitMinutes),
+      door_report_count: order.doorReportCount + 1,
     });
     await notify(orderTx, 'nobody_at_door', ['customer'], doorWaitMinutes);
   });
 
-async function clearDoorDeadline(orderTx: OrderTransaction) {
-  if (orderTx.order.doorDeadlineAt) {
-    await applyTransition(orderTx, 'customer', 'answerDoor', { door_deadline_at: null });
+async function isLastReportAnswered({ tx, order }: OrderTransaction): Promise<boolean> {
+  const latest = await tx.row<{ move: OrderTransition }>(
+    `select move from order_history where order_id = $1 and move in ('reportNobody', 'answerDoor')
+     order by id desc limit 1`,
+    [order.id],
+  );
+  return latest?.move === 'answerDoor';
+}
+
+/** Only the first timer stops, or a customer who never comes out could hold the driver for ever. */
+async function recordDoorAnswer(orderTx: OrderTransaction) {
+  const { doorDeadlineAt, doorReportCount } = orderTx.order;
+  if (doorDeadlineAt && !(await isLastReportAnswered(orderTx))) {
+    await applyTransition(orderTx, 'customer', 'answerDoor', {
+      door_deadline_at: doorReportCount > 1 ? doorDeadlineAt : null,
+    });
     await notify(orderTx, 'customer_answered', ['driver']);
   }
 }
@@ -41,7 +61,7 @@ async function clearDoorDeadline(orderTx: OrderTransaction) {
 export const answerDoor = (ctx: Context, tx: Transaction, command: OrderCommand) =>
   changeOrderAs(ctx, tx, 'customer', command, orderTx => {
     requireTransition(orderTx.order, 'customer', 'answerDoor');
-    return clearDoorDeadline(orderTx);
+    return recordDoorAnswer(orderTx);
   });
 
 /** Any sign of the customer, such as a message or a call, counts as their answer. */
@@ -52,5 +72,5 @@ export async function stopDoorTimer(
   userId: string,
 ): Promise<void> {
   const condition = 'o.id = $1 and o.customer_id = $2 and o.door_deadline_at is not null';
-  await changeOrderWhere(ctx, tx, { condition, values: [orderId, userId] }, clearDoorDeadline);
+  await changeOrderWhere(ctx, tx, { condition, values: [orderId, userId] }, recordDoorAnswer);
 }

@@ -1,6 +1,12 @@
 import { inTransaction } from '../core/inTransaction';
 import type { Module } from '../core/module';
 import { toOrderCommand } from '../orders/transaction';
+import {
+  giveUpAtDoor,
+  reportCannotPrepare,
+  reportRefusalToPay,
+  stopWaitingForDriver,
+} from './cancelRequests';
 import { claimOrder, releaseOrder } from './claims';
 import { cancelOrder, rateOrder } from './customer';
 import { deadlineJobs } from './deadlines';
@@ -31,6 +37,17 @@ export const fulfillment = {
     reportNobodyAtDoor: inTransaction((ctx, tx, call) =>
       reportNobodyAtDoor(ctx, tx, toOrderCommand(call)),
     ),
+
+    reportCannotPrepare: inTransaction((ctx, tx, call) =>
+      reportCannotPrepare(ctx, tx, toOrderCommand(call), call.body.reason),
+    ),
+    stopWaitingForDriver: inTransaction((ctx, tx, call) =>
+      stopWaitingForDriver(ctx, tx, toOrderCommand(call)),
+    ),
+    reportRefusalToPay: inTransaction((ctx, tx, call) =>
+      reportRefusalToPay(ctx, tx, toOrderCommand(call)),
+    ),
+    giveUpAtDoor: inTransaction((ctx, tx, call) => giveUpAtDoor(ctx, tx, toOrderCommand(call))),
 
     answerDoor: inTransaction((ctx, tx, call) => answerDoor(ctx, tx, toOrderCommand(call))),
     cancelOrder: inTransaction((ctx, tx, call) => cancelOrder(ctx, tx, toOrderCommand(call))),

@@ -2,9 +2,10 @@ import type { OrderActor, OrderTransition, OrderStatus } from '@huacal/contract'
 import type { OperatorContext } from '../core/context';
 import type { Sql, Transaction } from '../core/database';
 import { lockDriver } from '../drivers/record';
-import { changeOrder, notify } from '../orders/transaction';
+import { changeOrder } from '../orders/transaction';
+import { cancelWithCause } from './cancellation';
 import { assignDriver, unassignDriver } from './claims';
-import { applyTransition, requireTransition } from './transitions';
+import { requireTransition } from './transitions';
 
 /** In any open state. A delivered order is put right by a refund. */
 export const cancelAsOperator = (
@@ -12,16 +13,7 @@ export const cancelAsOperator = (
   tx: Transaction,
   orderId: string,
   reason: string,
-) =>
-  changeOrder(ctx, tx, orderId, async orderTx => {
-    if (orderTx.order.status !== 'cancelled') {
-      await applyTransition(orderTx, 'admin', 'abort', {
-        cancel_cause: 'operator',
-        cancel_reason: reason,
-      });
-      await notify(orderTx, 'order_cancelled');
-    }
-  });
+) => changeOrder(ctx, tx, orderId, orderTx => cancelWithCause(orderTx, 'operator', reason));
 
 /** To any approved, free driver, however far or loaded with cash. With none, back on offer. */
 export async function reassignOrder(

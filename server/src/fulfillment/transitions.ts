@@ -28,6 +28,7 @@ interface TransitionColumns {
   reject_reason?: string;
   cancel_cause?: CancelCause;
   cancel_reason?: string;
+  door_report_count?: number;
 }
 
 function createTransitionError(order: LockedOrder, transition: OrderTransition): DomainError {

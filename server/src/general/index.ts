@@ -19,6 +19,8 @@ export const general = {
       driverRadiusMeters: rules.driverRadiusMeters,
       extraPrepMinutes: rules.extraPrepMinutes,
       doorWaitMinutes: rules.doorWaitMinutes,
+      noDriverGiveUpMinutes: rules.noDriverGiveUpMinutes,
+      returnFeeLimitCents: rules.returnFeeLimitCents,
       pauseMinutes: rules.pauseMinutes,
       deletionDays: rules.deletionDays,
       operator: { name: operator.name, contact: operator.contact },

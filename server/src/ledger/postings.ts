@@ -36,6 +36,11 @@ export const handoverLines = (cents: number): Line[] => [
   ['store', 'cash_kept', -cents],
 ];
 
+export const compensationLines = (recipient: Party, bearer: Party, cents: number): Line[] => [
+  [recipient, 'adjustments', cents],
+  [bearer, 'adjustments', -cents],
+];
+
 /** `borneBeforeCents` is what the same party bore in the order's earlier refunds. */
 export function refundLines(
   order: OrderMoney,

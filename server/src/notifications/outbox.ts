@@ -2,12 +2,13 @@ import type { NoticeKind, Role } from '@huacal/contract';
 import type { OperatorContext } from '../core/context';
 import type { Transaction } from '../core/database';
 import { daysAfter, minutesAfter, secondsAfter } from '../core/time';
+import type { CauseData } from './causeWording';
 import { policyOf } from './policy';
 import { sendPushes } from './pushes';
 import { queueText } from './texts';
 import { formatSmsBody, wordNotice, type StoredNotice } from './wording';
 
-export interface NewNotification {
+export interface NewNotification extends CauseData {
   userId: string;
   role: Role;
   kind: NoticeKind;
@@ -26,7 +27,7 @@ export async function queueNotification(
     return;
   }
   const now = ctx.clock.now();
-  const wanted = notifications.map(({ userId, role, kind, order, minutes, amountCents }, place) => {
+  const wanted = notifications.map(({ userId, role, kind, order, ...data }, place) => {
     const { setting, lifeMinutes, matters } = policyOf({ kind, role });
     return {
       place,
@@ -35,7 +36,7 @@ export async function queueNotification(
       kind,
       setting,
       order_id: order?.id,
-      facts: { code: order?.code, minutes, amountCents },
+      facts: { code: order?.code, ...data },
       expires_at: minutesAfter(now, lifeMinutes),
       text_due_at: matters && secondsAfter(now, ctx.rules.smsFallbackSeconds),
     };

@@ -5,10 +5,11 @@ import {
   type Notice,
   type NoticeKind,
 } from '@huacal/contract';
+import { addCause, type CauseData } from './causeWording';
 
 export interface StoredNotice extends Omit<Notice, 'title' | 'body'> {
   /** A notice shows on a locked phone, so it holds no name, address or typed text. */
-  facts: { code?: string; minutes?: number; amountCents?: number };
+  facts: { code?: string; minutes?: number; amountCents?: number } & CauseData;
   language: Language;
 }
 
@@ -89,12 +90,44 @@ const WORDING: Record<NoticeKind, Words & Partial<Record<Notice['role'], Words>>
     },
   },
   nobody_at_door: {
-    es: ['Tu repartidor llegó', 'Responde en {minutes} min o se cancela.'],
-    en: ['Your driver is here', 'Answer in {minutes} min to keep it.'],
+    es: ['Tu repartidor llegó', 'Te espera {minutes} min en la puerta.'],
+    en: ['Your driver is here', 'They will wait {minutes} min.'],
   },
   customer_answered: {
     es: ['El cliente respondió', 'Sigue con la entrega.'],
     en: ['The customer answered', 'Carry on with the delivery.'],
+  },
+  return_handed_back: {
+    es: ['Pedido devuelto', '¿Ya lo tienes? Confírmalo en Pedidos.'],
+    en: ['Order handed back', 'Do you have it? Confirm it in Orders.'],
+  },
+  return_received: {
+    es: ['Devolución confirmada', 'Quedó anotado que el pedido volvió a la tienda.'],
+    en: ['Return confirmed', 'The order is on record as back at the store.'],
+    driver: {
+      es: ['Devolución confirmada', 'Huacal te debe {amount} por el viaje.'],
+      en: ['Return confirmed', 'Huacal owes you {amount} for the trip.'],
+    },
+  },
+  return_disputed: {
+    es: ['Devolución en revisión', 'La tienda dice que no recibió todo. Huacal lo revisará.'],
+    en: ['Return disputed', 'The store says it did not get it all back. Huacal will look into it.'],
+  },
+  return_lost: {
+    es: ['Devolución cerrada', 'Huacal resolvió que el pedido no volvió a la tienda.'],
+    en: ['Return closed', 'Huacal ruled that the order did not get back to the store.'],
+  },
+  food_settled: {
+    es: ['Decisión sobre la comida', 'Abre el pedido para ver quién la paga.'],
+    en: ['Decision on the food', 'Open the order to see who pays for it.'],
+  },
+  delivery_under_review: {
+    es: ['Entrega en revisión', 'El repartidor dice que sí lo entregó. Huacal lo revisará.'],
+    en: ['Delivery under review', 'The driver says it was delivered. Huacal will look into it.'],
+  },
+  delivery_booked: {
+    es: ['Entrega confirmada', 'Huacal quitó la cancelación: cuenta como entregado.'],
+    en: ['Delivery confirmed', 'Huacal lifted the cancellation: it counts as delivered.'],
   },
   offer_nearby: {
     es: ['Pedido cerca de ti', 'Ganas {amount} por entregarlo.'],
@@ -182,7 +215,7 @@ export function wordNotice({ id, kind, role, orderId, facts, language }: StoredN
     role,
     orderId,
     title: facts.code ? `${title} #${facts.code}` : title,
-    body: body
+    body: addCause(body, { role, language, ...facts })
       .replace('{minutes}', String(facts.minutes))
       .replace('{amount}', () => formatPesos(facts.amountCents ?? 0)),
   };

@@ -1,12 +1,25 @@
-import { limits, type ParsedRequestOf, type Role } from '@huacal/contract';
+import { limits, returnStatusesAwaiting, type ParsedRequestOf, type Role } from '@huacal/contract';
 import type { Sql } from '../core/database';
 import type { Caller } from '../core/module';
 import { serializeDates } from '../core/serializeDates';
 import { toOrderResponse, WHOLE_ORDERS, type WholeOrder } from './read';
 
 const OPEN_PAGE_SIZE = 500;
-const STATE_CONDITIONS = { open: 'closed_at is null', past: 'closed_at is not null', any: 'true' };
+const STATE_CONDITIONS = {
+  open: 'closed_at is null',
+  active: 'closed_at is null',
+  past: 'closed_at is not null',
+  any: 'true',
+};
 const ROLE_CONDITIONS = ['customer_id = $1', 'store_id = $2', 'driver_id = $3'];
+
+const selectReturns = (role: Role, roleCondition: string) => `
+  select order_id, started_at from order_returns
+  where is_open and ${roleCondition} and status in ('${returnStatusesAwaiting[role].join("', '")}')`;
+const AWAITED_RETURNS = [
+  selectReturns('store', 'store_id = $2'),
+  selectReturns('driver', 'driver_id = $3'),
+];
 
 // One ordered index scan per role: an OR across the three would sort all of a store's orders.
 function buildPageQuery(state: keyof typeof STATE_CONDITIONS): string {
@@ -18,9 +31,12 @@ function buildPageQuery(state: keyof typeof STATE_CONDITIONS): string {
     )
     order by created_at desc, id desc limit $5
   )`;
+  const sources = ROLE_CONDITIONS.map(selectNewest).concat(
+    state === 'active' ? AWAITED_RETURNS : [],
+  );
   return `${WHOLE_ORDERS}
     where o.id = any (array(
-      select id from (${ROLE_CONDITIONS.map(selectNewest).join(' union ')}) own
+      select id from (${sources.join(' union ')}) own
       order by created_at desc, id desc limit $5
     ))
     order by o.created_at desc, o.id desc`;
@@ -39,7 +55,8 @@ export async function listOrders(
     );
     return { items: placed.map(toResponse) };
   }
-  const pageSize = query.state === 'open' ? OPEN_PAGE_SIZE : limits.pageSize;
+  const pageSize =
+    query.state === 'open' || query.state === 'active' ? OPEN_PAGE_SIZE : limits.pageSize;
   const includesRole = (role: Role) => query.role === undefined || query.role === role;
   const rows = await sql.rows<WholeOrder>(buildPageQuery(query.state ?? 'any'), [
     includesRole('customer') ? userId : null,

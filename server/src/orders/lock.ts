@@ -1,4 +1,10 @@
-import type { AddressSnapshot, OrderStatus, PaymentMethod, Point } from '@huacal/contract';
+import type {
+  AddressSnapshot,
+  CancelCause,
+  OrderStatus,
+  PaymentMethod,
+  Point,
+} from '@huacal/contract';
 import type { Transaction } from '../core/database';
 import { requireFound } from '../core/errors';
 import { STORE_MEMBER_IDS } from '../stores/members';
@@ -9,6 +15,8 @@ export interface LockedOrder extends Parties {
   id: string;
   code: string;
   status: OrderStatus;
+  cancelCause: CancelCause | null;
+  doorReportCount: number;
   storeId: string;
   store: Point;
   addressSnapshot: AddressSnapshot | null;
@@ -38,6 +46,7 @@ export interface OrderFilter {
 export const lockOrderWhere = (tx: Transaction, { condition, values, skipLocked }: OrderFilter) =>
   tx.row<LockedOrder>(
     `select o.id, o.code, o.status, o.customer_id, o.store_id, o.driver_id,
+       o.cancel_cause, o.door_report_count,
        ${STORE_MEMBER_IDS} as store_member_ids,
        json_build_object('lat', s.lat, 'lng', s.lng) as store, o.address_snapshot,
        o.distance_meters, o.ride_seconds, o.payment_method, o.subtotal_cents, o.total_cents,

@@ -47,6 +47,20 @@ export const OFFER_COLUMNS = `
     'lng', case when o.closed_at is null then s.lng else o.store_lng end
   ) as store`;
 
+// Each subquery runs only for a cancelled order.
+const CANCELLATION_COLUMNS = `
+  case o.status when 'cancelled' then (
+    select json_build_object('status', r.status, 'feeCents', r.fee_cents)
+    from order_returns r where r.order_id = o.id
+  ) end as "return",
+  case when o.food_bearer is not null then
+    json_build_object('bearer', o.food_bearer, 'paidCents', o.food_paid_cents)
+  end as food_decision,
+  case o.status when 'cancelled' then (
+    select count(*) > 0 from problems
+    where order_id = o.id and kind = 'late_delivery' and settled_at is null
+  ) else false end as is_delivery_under_review`;
+
 export const WHOLE_ORDERS = `
   select ${OFFER_COLUMNS},
     o.version, o.customer_id, o.store_id, o.driver_id, o.address_snapshot,
@@ -56,7 +70,7 @@ export const WHOLE_ORDERS = `
     o.refunded_cents, o.prep_minutes, o.answer_by, o.eta_at, o.door_deadline_at,
     o.created_at, o.created_at as placed_at, o.accepted_at, o.preparing_at, o.ready_at,
     o.claimed_at, o.picked_up_at, o.delivered_at, o.rejected_at, o.cancelled_at,
-    o.reject_reason, o.cancel_cause, o.cancel_reason,
+    o.reject_reason, o.cancel_cause, o.cancel_reason, o.door_report_count, ${CANCELLATION_COLUMNS},
     (select json_build_object('name', name) from users where id = o.customer_id) as customer,
     (select json_build_object('name', u.name, 'vehicle', d.vehicle)
      from drivers d join users u on u.id = d.user_id where d.user_id = o.driver_id) as driver,

@@ -2,7 +2,7 @@ import { roles, type NoticeKind, type Order, type Role } from '@huacal/contract'
 import type { Context, OperatorContext } from '../core/context';
 import type { Transaction } from '../core/database';
 import { DomainError } from '../core/errors';
-import { queueNotification } from '../notifications/outbox';
+import { queueNotification, type NewNotification } from '../notifications/outbox';
 import { lockUser } from '../users/lockUser';
 import { lockOrder, lockOrderWhere, type LockedOrder, type OrderFilter } from './lock';
 import { publishOrder } from './publish';
@@ -102,20 +102,27 @@ export async function changeOrderAs(
 export const isRepeat = ({ order }: OrderTransaction, wasDone: unknown): boolean =>
   Boolean(wasDone) && order.status !== 'cancelled';
 
-export function notify(
-  { ctx, tx, order }: { ctx: OperatorContext; tx: Transaction; order: LockedOrder | WholeOrder },
-  kind: NoticeKind,
-  to: readonly Role[] = roles,
-  minutes?: number,
+type NotifyTarget = { ctx: OperatorContext; tx: Transaction; order: LockedOrder | WholeOrder };
+
+export function notifyRoles(
+  { ctx, tx, order }: NotifyTarget,
+  to: readonly Role[],
+  content: Omit<NewNotification, 'userId' | 'role' | 'order'>,
 ) {
   const notifications = to.flatMap(role =>
     getUserIdsInRole(order, role).map(userId => ({
+      ...content,
       userId,
       role,
-      kind,
       order: { id: order.id, code: order.code },
-      minutes,
     })),
   );
   return queueNotification(ctx, tx, ...notifications);
 }
+
+export const notify = (
+  target: NotifyTarget,
+  kind: NoticeKind,
+  to: readonly Role[] = roles,
+  minutes?: number,
+) => notifyRoles(target, to, { kind, minutes });

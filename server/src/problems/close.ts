@@ -12,6 +12,10 @@ const ABOUT = {
   capture: `order_id = $1 and kind = 'capture_failed'`,
   payment: 'payment_id = $1',
   refund: 'refund_id = $1',
+  door: `order_id = $1 and kind in ('nobody_at_door', 'refused_to_pay')`,
+  return: `order_id = $1 and kind in ('return_disputed', 'return_unanswered')`,
+  food: `order_id = $1 and kind = 'food_undecided'`,
+  lateDelivery: `order_id = $1 and kind = 'late_delivery'`,
 };
 
 /** Takes what has been put right off the operator's list, lest it be put right twice. */

@@ -36,6 +36,7 @@ export const STAGES = [
   'delivered',
   'rejected',
   'cancelled',
+  'returning',
 ];
 
 /** What only the order's own people may read. */
@@ -66,10 +67,14 @@ export async function sceneAt(server, stage) {
   const endings = {
     rejected: [() => act(owner, 'rejectOrder', order, { reason: 'Sin gas' })],
     cancelled: [() => act(customer, 'cancelOrder', order)],
+    returning: [
+      ...Object.values(path).slice(0, -1),
+      () => act(driver, 'reportRefusalToPay', order),
+    ],
   };
   for (const step of endings[stage] ?? Object.values(path).slice(0, STAGES.indexOf(stage))) {
     await step();
   }
-  const hasDriver = ['claimed', 'picked_up', 'delivered'].includes(stage);
+  const hasDriver = ['claimed', 'picked_up', 'delivered', 'returning'].includes(stage);
   return { order, shop, hasDriver, people: { customer, owner, driver, releasedDriver } };
 }

@@ -125,6 +125,14 @@ export const access = {
   })),
   cancelOrder: onOrder(['customer'], 'placed'),
   answerDoor: onOrder(['customer'], 'picked_up'),
+  reportCannotPrepare: onOrder(['owner'], 'preparing', {}),
+  reportRefusalToPay: onOrder(['driver'], 'picked_up'),
+  // These two wait for a timer, but a repeat on a cancelled order succeeds at once.
+  stopWaitingForDriver: onOrder(['customer', 'owner'], 'cancelled'),
+  giveUpAtDoor: onOrder(['driver'], 'returning'),
+  handBackReturn: onOrder(['driver'], 'returning'),
+  confirmReturn: onOrder(['owner'], 'returning'),
+  disputeReturn: onOrder(['owner'], 'returning', {}),
   rateOrder: onOrder(['customer'], 'delivered', { stars: 1 }),
   reportProblem: onOrder(PARTIES, 'claimed', { reason: 'other', note: 'Algo pasó' }),
 

@@ -90,7 +90,9 @@ test('the door countdown resumes where the outage stopped it, on open apps too',
 
   const { doorDeadlineAt } = await app.waitFor('order:changed');
   expect(getMinutesLeft(doorDeadlineAt)).toBeCloseTo(6, 0);
-  await serveMinutes(6);
+  await serveMinutes(55);
+  expect((await getOrder(door)).cancelCause).toBeNull();
+  await serveMinutes(1);
   expect((await getOrder(door)).cancelCause).toBe('nobody_at_door');
 });
 
