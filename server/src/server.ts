@@ -59,14 +59,16 @@ export async function createServer(environment: Environment, hosting: Hosting) {
   });
   const jobContext = { ...ctx, db: openDatabase(databaseUrl, ctx.log, databaseLimits.jobs) };
   const heartbeatJob = createHeartbeatJob(modules.flatMap(module => module.onOutage ?? []));
+  const moduleJobs = modules.flatMap(module => module.jobs ?? []);
   const jobs = startJobs(jobContext, [
     heartbeatJob,
-    ...modules.flatMap(module => module.jobs ?? []),
+    ...moduleJobs,
     closeEndedSockets(io),
     pruneRelayedEvents,
   ]);
   // Before the first request, so that no response carries a deadline from before an outage.
   await jobs.wake(heartbeatJob.name);
+  await Promise.all(moduleJobs.filter(job => job.runsAtStartup).map(job => jobs.wake(job.name)));
 
   const metrics = createMetrics();
   metrics.gauge('huacal_sockets', 'Open sockets on this server', () => io.sockets.sockets.size);

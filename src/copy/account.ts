@@ -101,6 +101,9 @@ export const account = bilingual(
       blocked: 'Podrás eliminar tus datos en cuanto termine.',
       moneyOwed:
         'Solo el operador conservará tu nombre y número hasta saldarlo, {{days}} días como máximo.',
+      debt: 'Debes {{amount}}.',
+      credit: 'Te deben {{amount}}.',
+      unconfirmed: 'No pudimos confirmar si se eliminaron. Revisa tu señal e intenta de nuevo.',
       confirmAnyway: 'Eliminar igual',
       done: 'Eliminamos tus datos',
     },
@@ -200,6 +203,9 @@ export const account = bilingual(
       blocked: 'You can delete your data as soon as it ends.',
       moneyOwed:
         'Only the operator keeps your name and number until it is settled, {{days}} days at most.',
+      debt: 'You owe {{amount}}.',
+      credit: 'You are owed {{amount}}.',
+      unconfirmed: 'We could not confirm whether it was deleted. Check your signal and try again.',
       confirmAnyway: 'Delete anyway',
       done: 'Your data was deleted',
     },

@@ -1,5 +1,7 @@
+import { formatPhone } from '@huacal/contract';
 import { refusalOf, signIn } from '../support/client';
 import { orderAt } from '../support/orders';
+import { openStore } from '../support/stores';
 import { expect, sizes, test } from './support/fixtures';
 
 test.use({ viewport: sizes.small });
@@ -10,6 +12,7 @@ async function proveNumber(page, server, person) {
   await page.goto(`${server.url}/delete-account`);
   await page.getByLabel('Your mobile number').fill(person.phone.slice(3));
   await page.getByRole('button', { name: 'Send code' }).click();
+  await expect(page.getByText(`We texted a code to ${formatPhone(person.phone)}`)).toBeVisible();
   await page.getByLabel('6-digit code').fill('12');
   await page.getByRole('button', { name: 'Continue' }).click();
   await expect(page.getByRole('alert')).toHaveText('That code is not right.');
@@ -21,9 +24,9 @@ test('a driver who owes cash is told so, then deletes their data without the app
   page,
   server,
 }) => {
-  const { driver } = await orderAt(server, 'delivered');
+  const { driver } = await orderAt(server, 'delivered', { subtotalCents: 20_000 });
   await proveNumber(page, server, driver);
-  await expect(page.getByRole('alert')).toContainText('Money is still owed');
+  await expect(page.getByRole('alert')).toContainText('You owe $200.00. Money is still owed');
   await page.getByRole('button', { name: 'Delete my data' }).click();
 
   await expect(page.getByRole('status')).toHaveText('Done: your data is deleted.');
@@ -31,12 +34,19 @@ test('a driver who owes cash is told so, then deletes their data without the app
 });
 
 test('an active order blocks it', async ({ page, server }) => {
-  const { customer } = await orderAt(server, 'preparing');
+  const { customer, order } = await orderAt(server, 'preparing');
   await proveNumber(page, server, customer);
-  await page.getByRole('button', { name: 'Delete my data' }).click();
 
   await expect(page.getByRole('alert')).toContainText('You have an active order');
+  await expect(page.getByRole('alert')).toContainText(`#${order.code}`);
+  await expect(page.getByRole('button')).toBeHidden();
   expect((await customer.call('getMe')).id).toBe(customer.id);
+});
+
+test('an owner is told that their store will be unlisted', async ({ page, server }) => {
+  const { owner, store } = await openStore(server);
+  await proveNumber(page, server, owner);
+  await expect(page.getByRole('alert')).toContainText(`${store.name}, will no longer be listed`);
 });
 
 test('a confirmation left open runs out', async ({ page, server }) => {

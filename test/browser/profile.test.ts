@@ -52,14 +52,33 @@ test('an active order blocks deletion, even one placed while the question is ope
 });
 
 test('someone who owes money is told before deleting', async ({ server, openPhone }) => {
-  const { driver } = await orderAt(server, 'delivered');
+  const { driver } = await orderAt(server, 'delivered', { subtotalCents: 20_000 });
   const phone = await openProfile(openPhone, driver);
   await button(phone, 'Request data deletion').click();
   await expect(dialog(phone)).toContainText('Money is still owed');
+  await expect(dialog(phone)).toContainText('You owe $200.00');
   await expect(dialog(phone)).toContainText('30 days at most');
   await button(dialog(phone), 'Delete anyway').click();
   await expect(phone.getByRole('textbox', { name: 'Phone number' })).toBeVisible();
   await expect(driver.call('getMe')).rejects.toMatchObject({ status: 401 });
+});
+
+test('a deletion cannot be cancelled once sent, and a lost response still reports it', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openProfile(openPhone, await signIn(server));
+  await button(phone, 'Request data deletion').click();
+  await expect(dialog(phone)).toContainText('Delete your data?');
+  const pendingRoutes = [];
+  await phone.route('**/me/deletion', route => pendingRoutes.push(route));
+  await button(dialog(phone), 'Delete').click();
+  await expect(button(dialog(phone), 'Cancel')).toBeDisabled();
+
+  await expect.poll(() => pendingRoutes.length).toBe(1);
+  await pendingRoutes[0].fetch();
+  await pendingRoutes[0].fulfill({ status: 502 });
+  await expect(phone.getByText('Your data was deleted')).toBeVisible();
 });
 
 test.describe('with DELETION_DAYS at 7', () => {

@@ -143,18 +143,18 @@ test('a message has 1 to 500 characters, and one chatty person cannot fill the t
   expect((await write(owner, order, 'Entendido')).position).toBe(501);
 });
 
-test("a customer's deletion empties their threads, and a driver's only their own messages", async () => {
+test("a deletion erases that person's messages, and their full name in the others", async () => {
   const { customer, owner, driver, order } = await orderAt(server, 'claimed');
   await write(customer, order, 'Soy Mariana');
-  await write(owner, order, 'Mariana, va a Hidalgo 214');
+  await write(owner, order, 'Ya va, Mariana Ortiz');
   await write(driver, order, 'Soy Beto');
   await act(driver, 'pickUpOrder', order);
   await act(driver, 'deliverOrder', order, { cashCollectedCents: order.totalCents });
   const bodies = async () => (await thread(owner, order)).map(message => message.body);
 
   await driver.call('deleteMe', { body: { acceptOpenBalance: true } });
-  expect(await bodies()).toEqual(['Soy Mariana', 'Mariana, va a Hidalgo 214', null]);
+  expect(await bodies()).toEqual(['Soy Mariana', 'Ya va, Mariana Ortiz', null]);
   await customer.call('deleteMe', { body: {} });
-  expect(await bodies()).toEqual([null, null, null]);
+  expect(await bodies()).toEqual([null, 'Ya va, …', null]);
   expect(JSON.stringify(await thread(owner, order))).not.toMatch(/Mariana|Beto/);
 });

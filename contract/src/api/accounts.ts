@@ -111,7 +111,17 @@ export const accountRoutes = {
     method: 'get',
     path: '/me/deletion',
     summary: 'See what stands in the way of deletion',
-    reply: z.object({ hasActiveOrder: z.boolean(), hasOpenBalance: z.boolean() }),
+    reply: z.object({
+      hasActiveOrder: z.boolean(),
+      activeOrderCodes: z.array(z.string()),
+      hasOpenBalance: z.boolean(),
+      /** What the person owes. */
+      debtCents: z.int(),
+      /** What the person is owed. */
+      creditCents: z.int(),
+      /** The store that would be unlisted. */
+      storeName: z.string().nullable(),
+    }),
   }),
   deleteMe: route({
     method: 'post',
@@ -168,6 +178,11 @@ export const accountRefusals = {
     status: 403,
     es: 'Tu cuenta está suspendida. Escribe a {contact}.',
     en: 'Your account is suspended. Contact {contact}.',
+  },
+  cash_off: {
+    status: 409,
+    es: 'Por ahora no puedes pagar en efectivo. Para aclararlo, escribe a {contact}.',
+    en: 'You cannot pay in cash for now. To clear it up, contact {contact}.',
   },
   too_many_addresses: {
     status: 409,

@@ -1,56 +1,73 @@
-import type { User } from '@huacal/contract';
+import type { ReplyOf, User } from '@huacal/contract';
 import { unlistStoreOf } from '../catalog/archive';
-import { forgetMessages } from '../chat/forget';
 import type { Context } from '../core/context';
 import type { Sql, Transaction } from '../core/database';
 import { DomainError } from '../core/errors';
-import { hasOpenBalance } from '../ledger/balances';
+import { getOpenBalance } from '../ledger/balances';
 import { forgetNotices } from '../notifications/forget';
 import { forgetCards } from '../payments/cardRemovals';
 import { lockUser } from '../users/lockUser';
 import { readUser } from '../users/profile';
 import { endAllSignIns } from '../users/sessions';
-import { eraseOperatorText, findRelatedRecords, redactMentions } from './thirdPartyText';
+import { writeDeletionLogJob } from './deletionLog';
+import { buildMentionPattern } from './mentionPattern';
+import { findDeletionScope, scrubPersonalData } from './scrub';
 
-export async function previewDeletion(sql: Sql, userId: string) {
-  const activeOrders = await sql.run(
-    `select from orders
-     where closed_at is null and (
-       customer_id = $1 or driver_id = $1 or store_id = (select id from stores where owner_id = $1)
-     )`,
+export async function previewDeletion(
+  sql: Sql,
+  userId: string,
+): Promise<ReplyOf<'previewDeletion'>> {
+  const { activeOrderCodes, storeName } = await sql.one<{
+    activeOrderCodes: string[];
+    storeName: string | null;
+  }>(
+    `with own_store as (select id, name from stores where owner_id = $1)
+     select (select name from own_store) as store_name, array(
+       select code from orders
+       where closed_at is null
+         and (customer_id = $1 or driver_id = $1 or store_id = (select id from own_store))
+       union all
+       select (select code from orders where id = order_id) from order_returns
+       where is_open and (driver_id = $1 or store_id = (select id from own_store))
+     ) as active_order_codes`,
     [userId],
   );
-  return { hasActiveOrder: activeOrders > 0, hasOpenBalance: await hasOpenBalance(sql, userId) };
+  const { isOpen, debtCents, creditCents } = await getOpenBalance(sql, userId);
+  return {
+    hasActiveOrder: activeOrderCodes.length > 0,
+    activeOrderCodes,
+    hasOpenBalance: isOpen,
+    debtCents,
+    creditCents,
+    storeName,
+  };
 }
 
-// Erases the text that `userId` wrote, and all text on their orders as a customer, which can
-// describe their address. A problem with no reporter holds only a gateway reference, which stays.
-const scrubOrders = (tx: Transaction, userId: string) =>
-  tx.run(
-    `with own as (
-       update orders set address_snapshot = null, area = null, request_hash = null,
-         idempotency_key = id::text, reject_reason = null, cancel_reason = null, version = version + 1
-       where customer_id = $1 returning id
-     ), items as (
-       update order_items set note = null where order_id = any (array(table own)) and note is not null
-     ), history as (
-       update order_history set note = null where order_id = any (array(table own)) and note is not null
-     ), comments as (
-       update ratings set comment = null where order_id = any (array(table own))
-     ), rejections as (
-       update orders set reject_reason = null, version = version + 1
-       where store_id = (select id from stores where owner_id = $1)
-         and customer_id <> $1 and reject_reason is not null
-     ), disputes as (
-       update handovers set note = null
-       where store_id = (select id from stores where owner_id = $1) and note is not null
-     )
-     update problems set note = null
-     where reporter_id = $1 or (reporter_id is not null and order_id = any (array(table own)))`,
-    [userId],
+/** Reads the sessions and the suspension, so it must run before the account is scrubbed. */
+async function insertDeletion(ctx: Context, tx: Transaction, user: User, requestedAt: Date) {
+  const { isOpen, debtCents } = await getOpenBalance(tx, user.id);
+  const retained = isOpen ? user : undefined;
+  await tx.run(
+    `insert into deletions (user_id, requested_at, kept_name, kept_phone, phone_hash, debt_cents,
+       was_suspended, blocks_cash, sign_in_ids)
+     select id, $2, $3, $4, $5, $6, was_suspended, was_suspended,
+       array(select id from sign_ins where user_id = $1)
+     from users, lateral (select suspended_at is not null or $7 as was_suspended) as suspension
+     where id = $1`,
+    [
+      user.id,
+      requestedAt,
+      retained?.name,
+      retained?.phone,
+      ctx.keys.hash('phone', user.phone),
+      debtCents,
+      (user.store ?? user.driver)?.approval === 'suspended',
+    ],
   );
+  tx.afterCommit(() => ctx.wake(writeDeletionLogJob.name));
+}
 
-const scrubAccount = (tx: Transaction, userId: string, now: Date) =>
+const scrubAccount = (tx: Transaction, userId: string, requestedAt: Date) =>
   tx.run(
     `with deleted_addresses as (
        delete from addresses where user_id = $1
@@ -63,10 +80,36 @@ const scrubAccount = (tx: Transaction, userId: string, now: Date) =>
      )
      update users set phone = null, name = null, email = null, deletion_requested_at = $2
      where id = $1`,
-    [userId, now],
+    [userId, requestedAt],
   );
 
-/** Returns the account as it last stood. */
+/** Deletes the account of `userId`, which the caller has locked, and returns it as it last stood. */
+export async function applyDeletion(
+  ctx: Context,
+  tx: Transaction,
+  userId: string,
+  requestedAt: Date,
+): Promise<User> {
+  const user = await readUser(tx, userId);
+  await insertDeletion(ctx, tx, user, requestedAt);
+  await endAllSignIns(ctx, tx, userId);
+  await unlistStoreOf(ctx, tx, userId);
+  await forgetNotices(tx, userId);
+  await forgetCards(ctx, tx, userId);
+  await scrubAccount(tx, userId, requestedAt);
+
+  const scope = await findDeletionScope(tx, userId);
+  const pattern = buildMentionPattern(user);
+  await scrubPersonalData(ctx, tx, scope, pattern);
+  if (scope.openOrderIds.length > 0) {
+    await tx.run(
+      'update deletions set open_order_ids = $2, mention_pattern = $3 where user_id = $1',
+      [userId, scope.openOrderIds, pattern],
+    );
+  }
+  return { ...user, deletionRequestedAt: requestedAt.toISOString() };
+}
+
 export async function deleteAccount(
   ctx: Context,
   tx: Transaction,
@@ -78,33 +121,15 @@ export async function deleteAccount(
   await tx.run('select from stores where owner_id = $1 for no key update', [userId]);
   await tx.run('select from drivers where user_id = $1 for no key update', [userId]);
 
-  const preview = await previewDeletion(tx, userId);
-  if (preview.hasActiveOrder) {
+  const { hasActiveOrder, hasOpenBalance, debtCents, creditCents } = await previewDeletion(
+    tx,
+    userId,
+  );
+  if (hasActiveOrder) {
     throw new DomainError('active_order');
   }
-  if (preview.hasOpenBalance && !acceptOpenBalance) {
-    throw new DomainError('open_balance', { days: ctx.rules.deletionDays });
+  if (hasOpenBalance && !acceptOpenBalance) {
+    throw new DomainError('open_balance', { days: ctx.rules.deletionDays, debtCents, creditCents });
   }
-
-  const now = ctx.clock.now();
-  const user = await readUser(tx, userId);
-  const retained = preview.hasOpenBalance ? user : undefined;
-  await tx.run(
-    'insert into deletions (user_id, requested_at, kept_name, kept_phone) values ($1, $2, $3, $4)',
-    [userId, now, retained?.name, retained?.phone],
-  );
-  await endAllSignIns(ctx, tx, userId);
-  await unlistStoreOf(ctx, tx, userId);
-  await scrubOrders(tx, userId);
-  await forgetMessages(tx, userId);
-  await forgetNotices(tx, userId);
-  await forgetCards(ctx, tx, userId);
-  await scrubAccount(tx, userId, now);
-  const related = await findRelatedRecords(tx, userId);
-  await redactMentions(tx, related, user);
-  // The operator needs their own notes to settle an open balance.
-  if (!preview.hasOpenBalance) {
-    await eraseOperatorText(tx, related);
-  }
-  return { ...user, deletionRequestedAt: now.toISOString() };
+  return applyDeletion(ctx, tx, userId, ctx.clock.now());
 }

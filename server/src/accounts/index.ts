@@ -1,7 +1,8 @@
 import { inTransaction } from '../core/inTransaction';
 import type { Module } from '../core/module';
 import { deleteAccount, previewDeletion } from './deletion';
-import { finishDeletions } from './deletionJob';
+import { finishDeletionsJob, replayDeletionsJob } from './deletionJobs';
+import { writeDeletionLogJob } from './deletionLog';
 import { withdrawApplication } from './withdrawal';
 
 export const accounts = {
@@ -14,5 +15,5 @@ export const accounts = {
       withdrawApplication(ctx, tx, caller.userId),
     ),
   },
-  jobs: [{ name: 'finishDeletions', everySeconds: 60, run: finishDeletions }],
+  jobs: [replayDeletionsJob, writeDeletionLogJob, finishDeletionsJob],
 } satisfies Module;

@@ -25,4 +25,5 @@ export async function suspendAccount(
 
 export async function restoreAccount(tx: Transaction, userId: string): Promise<void> {
   await tx.run('update users set suspended_at = null where id = $1', [userId]);
+  await tx.run('update deletions set blocks_cash = false where successor_id = $1', [userId]);
 }

@@ -51,6 +51,9 @@ function requirePlaceable(
   if (checkoutData.openOrders >= limits.openOrdersPerCustomer) {
     throw new DomainError('too_many_open_orders', { limit: limits.openOrdersPerCustomer });
   }
+  if (cart.paymentMethod === 'cash' && checkoutData.isCashBlocked) {
+    throw new DomainError('cash_off', { contact: ctx.operator.contact });
+  }
   const { lines, bill, changes } = checkCart(ctx, cart, checkoutData, distanceMeters);
   if (changes.length > 0) {
     const summary = changes.map(change => describeChange(change, language)).join(' ');

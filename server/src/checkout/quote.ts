@@ -18,6 +18,7 @@ import {
 import type { Context } from '../core/context';
 import type { Sql } from '../core/database';
 import { DomainError, requireFound } from '../core/errors';
+import { buildCashBlockedSql } from '../users/carryOver';
 
 type Cart = ParsedRequestOf<'quoteOrder'>['body'];
 
@@ -39,6 +40,7 @@ export interface CheckoutData extends Schedule, Point {
   address: AddressSnapshot | null;
   products: OrderableProduct[] | null;
   openOrders: number;
+  isCashBlocked: boolean;
   /** The order that this key has placed already. */
   placed: { id: string; requestHash: string } | null;
 }
@@ -53,6 +55,7 @@ const CHECKOUT_DATA = `
     (select json_agg(${ORDERABLE_PRODUCT}) filter (where store_id = $1)
      from products p where p.id = any (array(select unnest($4::uuid[])))) as products,
     (select count(*) from orders where customer_id = $2 and closed_at is null) as open_orders,
+    ${buildCashBlockedSql('$2')} as is_cash_blocked,
     (select json_build_object('id', o.id, 'requestHash', request_hash)
      from orders o where customer_id = $2 and idempotency_key = $5) as placed
   from stores s where id = $1`;

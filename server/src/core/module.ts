@@ -51,6 +51,8 @@ export interface Job {
   name: string;
   /** One second unless given. */
   everySeconds?: number;
+  /** Also runs once before the server takes its first request. */
+  runsAtStartup?: boolean;
   run(ctx: Context): Promise<unknown>;
 }
 

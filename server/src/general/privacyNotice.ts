@@ -39,11 +39,11 @@ export function buildPrivacyNotice({ operator, rules, publicUrl }: Context, lang
       ],
       [
         'Eliminar tus datos',
-        `Pídelo en Perfil o en ${publicUrl}/delete-account, sin pedidos en curso. Borramos al momento tu número, nombre, correo, direcciones, ubicación, notas, mensajes, comentarios, fotos y tarjeta. Si hay dinero pendiente, solo el operador conserva tu nombre y número hasta saldarlo, ${rules.deletionDays} días como máximo. Sus notas sobre ti se borran en ese mismo plazo.`,
+        `Pídelo en Perfil o en ${publicUrl}/delete-account, sin pedidos en curso. Borramos al momento tu número, nombre, correo, direcciones, ubicación, notas, mensajes, comentarios, fotos y tarjeta. Si hay dinero pendiente, solo el operador conserva tu nombre y número hasta saldarlo, ${rules.deletionDays} días como máximo. En lo que otros escribieron tachamos tu nombre completo, número y correo; si el pedido de otra persona sigue en curso, en cuanto termine. A los ${rules.deletionDays} días borramos todo el chat de tus pedidos.`,
       ],
       [
         'Qué queda después',
-        'Por contabilidad y sin tus datos: fechas, productos, distancias, importes y estrellas de los pedidos; nombre, lugar, horario y menú de una tienda; el tipo de vehículo de un repartidor. Una huella ilegible de tu número y de tu red dura un día, para limitar el envío de códigos. Los respaldos del operador duran hasta 30 días.',
+        `Por contabilidad y sin tus datos: fechas, productos, distancias, importes y estrellas de los pedidos; nombre, lugar, horario y menú de una tienda; el tipo de vehículo de un repartidor. Una huella ilegible de tu número y de tu red dura un día, para limitar el envío de códigos. La de tu número dura ${rules.deletionDays} días, para que una cuenta nueva no borre una suspensión, una deuda o pedidos en efectivo sin pagar. Los respaldos del operador duran hasta 30 días.`,
       ],
       [
         'Tus derechos',
@@ -85,11 +85,11 @@ export function buildPrivacyNotice({ operator, rules, publicUrl }: Context, lang
       ],
       [
         'Deleting your data',
-        `Ask in Profile or at ${publicUrl}/delete-account, with no active order. We erase your number, name, e-mail, addresses, position, notes, messages, comments, photos and card at once. If money is still owed, only the operator keeps your name and number until it is settled, ${rules.deletionDays} days at most. Their notes on you are erased within that same limit.`,
+        `Ask in Profile or at ${publicUrl}/delete-account, with no active order. We erase your number, name, e-mail, addresses, position, notes, messages, comments, photos and card at once. If money is still owed, only the operator keeps your name and number until it is settled, ${rules.deletionDays} days at most. In what others wrote we strike out your full name, number and e-mail; on someone else’s active order, as soon as it ends. After ${rules.deletionDays} days we erase the whole chat of your orders.`,
       ],
       [
         'What stays afterwards',
-        'For accounting, and without your details: orders’ dates, products, distances, amounts and stars; a store’s name, place, hours and menu; a driver’s kind of vehicle. An unreadable fingerprint of your number and network lasts a day, to limit how many codes are sent. The operator’s backups last up to 30 days.',
+        `For accounting, and without your details: orders’ dates, products, distances, amounts and stars; a store’s name, place, hours and menu; a driver’s kind of vehicle. An unreadable fingerprint of your number and network lasts a day, to limit how many codes are sent. That of your number lasts ${rules.deletionDays} days, so that a new account does not clear a suspension, a debt or unpaid cash orders. The operator’s backups last up to 30 days.`,
       ],
       [
         'Your rights',

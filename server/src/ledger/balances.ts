@@ -13,24 +13,25 @@ export async function cashHeldBy(
   return new Map(rows.map(row => [row.driverId, row.cents]));
 }
 
-/** Whether money is owed to or by this person, as a driver, a store's owner or a customer. */
-export async function hasOpenBalance(sql: Sql, userId: string): Promise<boolean> {
-  const { isOpen } = await sql.one<{ isOpen: boolean }>(
-    `with own as (select id from stores where owner_id = $1)
-     select exists (select from balances where party_id in ($1, (table own)) and cents <> 0)
-       or exists (
-         select from cash_holdings where (driver_id = $1 or store_id = (table own)) and cents <> 0)
-       or exists (
-         select from orders
-         where customer_id = $1 and status = 'delivered' and payment_status = 'failed')
-       or exists (
-         select from refunds r
+/** What `userId` owes and is owed, as a driver, a store's owner or a customer. */
+export const getOpenBalance = (sql: Sql, userId: string) =>
+  sql.one<{ isOpen: boolean; debtCents: number; creditCents: number }>(
+    `with own as (select id from stores where owner_id = $1),
+     credits (cents) as (
+       select cents from balances where party_id in ($1, (table own))
+       union all select -cents from cash_holdings where driver_id = $1
+       union all select cents from cash_holdings where store_id = (table own)
+       union all select -total_cents from orders
+         where customer_id = $1 and status = 'delivered' and payment_status = 'failed'
+       union all select amount_cents from refunds r
          where due_at is not null and $1 = (select customer_id from orders where id = r.order_id)
-       ) as is_open`,
+     )
+     select count(*) > 0 as is_open,
+       coalesce(-sum(cents) filter (where cents < 0), 0) as debt_cents,
+       coalesce(sum(cents) filter (where cents > 0), 0) as credit_cents
+     from credits where cents <> 0`,
     [userId],
   );
-  return isOpen;
-}
 
 /** Everyone with whom money is open, and the platform's own accounts. */
 export async function listBalances(sql: Sql) {

@@ -1,13 +1,17 @@
 import { id, readPhone } from '@huacal/contract';
 import type { OperatorContext } from '../core/context';
 import type { Sql } from '../core/database';
+import { buildCarryOverWarningSql } from '../users/carryOver';
+
+const WARNING = `${buildCarryOverWarningSql('u.id')} as warning`;
 
 const PEOPLE = `
   select u.id as user_id, u.name, u.phone, s.id as store_id, s.name as store, d.vehicle,
     coalesce(s.approval, d.approval) as approval, u.suspended_at as account_suspended_at,
     (select string_agg(code, ' ' order by created_at) from orders
      where closed_at is null and (u.id in (customer_id, driver_id) or store_id = s.id))
-      as orders_under_way
+      as orders_under_way,
+    ${WARNING}
   from users u
   left join stores s on s.owner_id = u.id
   left join drivers d on d.user_id = u.id
@@ -26,12 +30,12 @@ export const findPeople = (sql: Sql, typed: string) =>
 export const listApplications = async (sql: Sql) => ({
   stores: await sql.rows<object>(
     `select s.id as store_id, s.name as store, s.category, s.address_text as address,
-       u.name as owner, u.phone, s.created_at as applied_at
+       u.name as owner, u.phone, s.created_at as applied_at, ${WARNING}
      from stores s join users u on u.id = s.owner_id
      where s.approval = 'pending' order by s.created_at`,
   ),
   drivers: await sql.rows<object>(
-    `select d.user_id, u.name, u.phone, d.vehicle, d.created_at as applied_at
+    `select d.user_id, u.name, u.phone, d.vehicle, d.created_at as applied_at, ${WARNING}
      from drivers d join users u on u.id = d.user_id
      where d.approval = 'pending' order by d.created_at`,
   ),

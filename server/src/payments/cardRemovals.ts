@@ -26,11 +26,9 @@ export async function forgetAtGateway(
 /** For a deletion: the card and the gateway's answers go, here and at the gateway. Amounts stay. */
 export async function forgetCards(ctx: Context, tx: Transaction, userId: string): Promise<void> {
   await tx.run(
-    // Two updates, because attempts with and without an order have an index each.
     `with pages as (delete from card_pages where user_id = $1),
-     card as (delete from cards where user_id = $1),
-     attempts as (update payment_records set raw = null where customer_id = $1 and order_id is null)
-     update payment_records set raw = null where customer_id = $1 and order_id is not null`,
+     card as (delete from cards where user_id = $1)
+     update payment_records set raw = null where customer_id = $1 and order_id is null`,
     [userId],
   );
   await deleteVerifications(tx, userId);

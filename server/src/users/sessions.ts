@@ -27,6 +27,8 @@ export async function startSignIn(
        insert into users (phone, language, created_at) values ($1, $2, $3)
        on conflict (phone) do update set phone = excluded.phone
        returning id, name, suspended_at
+     ), carried_over as (
+       update deletions set successor_id = (select id from account) where phone_hash = $5
      )
      insert into sign_ins (user_id, device_hash, refreshed_at)
      select id, $4, $3 from account where suspended_at is null
@@ -36,6 +38,7 @@ export async function startSignIn(
       person.language,
       ctx.clock.now(),
       ctx.keys.hash('device', person.deviceKey ?? randomUUID()),
+      ctx.keys.hash('phone', person.phone),
     ],
   );
   if (!signIn) {
@@ -55,7 +58,12 @@ export async function refreshSignIn(ctx: Context, refreshToken: string): Promise
   if (!isCurrent) {
     // A token that returns after its successor was used has been copied.
     await endSignIn(ctx, refreshToken);
-    throw new DomainError('unauthorized');
+    // The phone that asked for the deletion may never have received the response.
+    const isDeleted = await ctx.db.run(
+      'select from deletions where not is_complete and $1 = any (sign_in_ids)',
+      [token?.signInId],
+    );
+    throw new DomainError('unauthorized', isDeleted ? { isDeleted: true } : undefined);
   }
   return tokensOf(ctx, token.signInId, token.generation + 1);
 }

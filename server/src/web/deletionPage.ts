@@ -1,4 +1,11 @@
-import { languageOf, refusalMessage, refusals, type Language } from '@huacal/contract';
+import {
+  formatPesos,
+  formatPhone,
+  languageOf,
+  refusalMessage,
+  refusals,
+  type Language,
+} from '@huacal/contract';
 import express, { type Response, type Router } from 'express';
 import { z } from 'zod';
 import { deleteAccount, previewDeletion } from '../accounts/deletion';
@@ -19,6 +26,11 @@ const WORDS = {
     sendCode: 'Enviar código',
     code: 'Código de 6 dígitos',
     goOn: 'Continuar',
+    codeSent: (phone: string) => `Enviamos un código por SMS al ${phone}.`,
+    openOrders: (codes: string) => `En curso: ${codes}.`,
+    store: (name: string) => `Tu tienda, ${name}, dejará de aparecer, y borraremos sus fotos.`,
+    debt: (amount: string) => `Debes ${amount}.`,
+    credit: (amount: string) => `Te deben ${amount}.`,
     warning:
       'Borraremos tu cuenta, direcciones, mensajes y tarjeta. Los importes de tus pedidos se conservan sin tus datos. No se puede deshacer.',
     done: 'Listo: eliminamos tus datos.',
@@ -33,6 +45,12 @@ const WORDS = {
     sendCode: 'Send code',
     code: '6-digit code',
     goOn: 'Continue',
+    codeSent: (phone: string) => `We texted a code to ${phone}.`,
+    openOrders: (codes: string) => `Active: ${codes}.`,
+    store: (name: string) =>
+      `Your store, ${name}, will no longer be listed, and we will erase its photos.`,
+    debt: (amount: string) => `You owe ${amount}.`,
+    credit: (amount: string) => `You are owed ${amount}.`,
     warning:
       'We will erase your account, addresses, messages and card. The amounts of your orders are kept without your details. This cannot be undone.',
     done: 'Done: your data is deleted.',
@@ -62,7 +80,8 @@ function formFor({ phone, code, ticket }: Submission, language: Language): Marku
   }
   if (code !== undefined) {
     return form(
-      html`<input type="hidden" name="phone" value="${phone}" />
+      html`<p>${phone && words.codeSent(formatPhone(phone))}</p>
+        <input type="hidden" name="phone" value="${phone}" />
         <label
           >${words.code}<input
             name="code"
@@ -80,6 +99,27 @@ function formFor({ phone, code, ticket }: Submission, language: Language): Marku
       /></label>`,
     words.sendCode,
   );
+}
+
+/** What the deletion would mean for `userId`, with the button unless an open order blocks it. */
+async function renderConfirmation(ctx: Context, userId: string, language: Language) {
+  const words = WORDS[language];
+  const { activeOrderCodes, hasOpenBalance, debtCents, creditCents, storeName } =
+    await previewDeletion(ctx.db, userId);
+  if (activeOrderCodes.length > 0) {
+    const openOrders = words.openOrders(activeOrderCodes.map(code => `#${code}`).join(', '));
+    return html`<p role="alert">${refusalMessage('active_order', language)} ${openOrders}</p>`;
+  }
+  const warnings = [
+    storeName && words.store(storeName),
+    debtCents > 0 && words.debt(formatPesos(debtCents)),
+    creditCents > 0 && words.credit(formatPesos(creditCents)),
+    hasOpenBalance && refusalMessage('open_balance', language, { days: ctx.rules.deletionDays }),
+  ].filter(Boolean);
+  const expiresAt = minutesAfter(ctx.clock.now(), ctx.rules.codeMinutes).getTime();
+  const ticket = ctx.keys.seal('deletion', `${userId}.${expiresAt}`);
+  return html`${warnings.length > 0 && html`<p role="alert">${warnings.join(' ')}</p>`}
+  ${formFor({ ticket }, language)}`;
 }
 
 async function processSubmission(
@@ -102,8 +142,8 @@ async function processSubmission(
     return html`<p role="status">${words.done}</p>`;
   }
   if (code === undefined) {
-    await sendCode(ctx, { phone, networkAddress, language });
-    return formFor({ phone, code: '' }, language);
+    const sent = await sendCode(ctx, { phone, networkAddress, language });
+    return formFor({ phone: sent.phone, code: '' }, language);
   }
 
   const user = await ctx.db.row<{ id: string }>('select id from users where phone = $1', [
@@ -112,14 +152,7 @@ async function processSubmission(
   if (!user) {
     return html`<p role="status">${words.noAccount}</p>`;
   }
-  const { hasOpenBalance } = await previewDeletion(ctx.db, user.id);
-  const balanceWarning = refusalMessage('open_balance', language, { days: ctx.rules.deletionDays });
-  const expiresAt = minutesAfter(ctx.clock.now(), ctx.rules.codeMinutes).getTime();
-  const confirmation = formFor(
-    { ticket: ctx.keys.seal('deletion', `${user.id}.${expiresAt}`) },
-    language,
-  );
-  return html`${hasOpenBalance && html`<p role="alert">${balanceWarning}</p>`}${confirmation}`;
+  return renderConfirmation(ctx, user.id, language);
 }
 
 function sendStep(res: Response, language: Language, step: Markup): void {

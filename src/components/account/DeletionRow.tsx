@@ -1,3 +1,4 @@
+import { formatPesos } from '@huacal/contract';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Trash from 'lucide-react-native/icons/trash';
@@ -11,11 +12,15 @@ import { Banner, Dialog, ListRow } from '../shared';
 const ICONS = { plain: Trash, blocked: Hourglass, moneyOwed: HandCoins };
 
 export function DeletionRow() {
-  const { t } = useTranslation('account');
-  const { me, town } = useResident();
+  const { t } = useTranslation(['account', 'common']);
+  const { town } = useResident();
   const deletion = useDeletion();
-  const { question } = deletion;
+  const { question, debtCents, creditCents, storeName } = deletion;
   const isBlocked = question === 'blocked';
+  const amounts = [
+    debtCents > 0 && t('deletion.debt', { amount: formatPesos(debtCents) }),
+    creditCents > 0 && t('deletion.credit', { amount: formatPesos(creditCents) }),
+  ].filter(Boolean);
 
   return (
     <>
@@ -34,15 +39,19 @@ export function DeletionRow() {
         title={t(`deletion.title.${question}`)}
         message={t(isBlocked ? 'deletion.blocked' : 'deletion.message')}
         confirmLabel={t(question === 'moneyOwed' ? 'deletion.confirmAnyway' : 'deletion.confirm')}
+        cancelLabel={deletion.error ? t('common:close') : undefined}
         onConfirm={isBlocked ? undefined : deletion.confirm}
         onClose={deletion.close}
         busy={deletion.isDeleting}
         error={deletion.error}
       >
         {question === 'moneyOwed' && (
-          <Banner message={t('deletion.moneyOwed', { days: town.deletionDays })} />
+          <Banner
+            title={amounts.join(' ')}
+            message={t('deletion.moneyOwed', { days: town.deletionDays })}
+          />
         )}
-        {!isBlocked && me.store && <Banner message={t('deletion.store')} />}
+        {!isBlocked && storeName !== null && <Banner message={t('deletion.store')} />}
       </Dialog>
     </>
   );

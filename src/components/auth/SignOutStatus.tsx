@@ -1,11 +1,13 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../state/account';
 import { useLostEntries, usePendingSignOuts } from '../../state/outbox';
 import { Banner } from '../shared';
 
-/** What the last session left unsent: entries that were lost with it, or the sign-out itself. */
+/** How the last session ended: by a deletion, with lost entries, or with its sign-out unsent. */
 export function SignOutStatus() {
   const { t } = useTranslation('account');
+  const wasDeleted = useAccount(state => state.wasDeleted);
   const lostKinds = useLostEntries(state => state.kinds);
   // `errorCount` is set by the first failed attempt and, unlike `isStalled`, stays during a retry.
   const isPending = usePendingSignOuts(({ entries }) =>
@@ -16,6 +18,7 @@ export function SignOutStatus() {
   );
   return (
     <>
+      {wasDeleted && <Banner tone="green" message={t('deletion.done')} />}
       {items.length > 0 && (
         <Banner tone="red" message={t('signOut.lost.summary', { items: items.join(', ') })} />
       )}

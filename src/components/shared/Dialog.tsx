@@ -22,6 +22,7 @@ interface DialogProps {
   /** Without it the dialog only informs, and has one button. */
   onConfirm?: () => void;
   onClose: () => void;
+  /** A request is in flight. Closing would not stop it, so the dialog cannot be closed. */
   busy?: boolean;
   error?: string;
   children?: ReactNode;
@@ -44,7 +45,7 @@ export function Dialog({
 }: DialogProps) {
   const { t } = useTranslation();
   return (
-    <Overlay visible={visible} label={title} place="centre" onClose={onClose}>
+    <Overlay visible={visible} label={title} place="centre" onClose={() => !busy && onClose()}>
       <View style={styles.dialog}>
         <ScrollView
           tabIndex={0}
@@ -80,6 +81,7 @@ export function Dialog({
           <Button
             label={cancelLabel ?? t(onConfirm ? 'cancel' : 'close')}
             variant="quiet"
+            disabled={busy}
             onPress={onClose}
           />
         </Column>

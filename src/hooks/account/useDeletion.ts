@@ -1,24 +1,31 @@
+import type { ReplyOf } from '@huacal/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deleteAccount, previewDeletion } from '../../services/auth/account.service';
-import { isRefusal, messageOf } from '../../services/core/ApiError';
+import { isOutcomeUnknown, isRefusal, messageOf } from '../../services/core/ApiError';
 import { showFailure } from '../../services/core/showFailure';
-import { showToast } from '../../state/toasts';
 
-type Question = 'plain' | 'blocked' | 'moneyOwed';
+type DeletionPreview = ReplyOf<'previewDeletion'>;
+
+function selectQuestion(preview?: DeletionPreview): 'plain' | 'blocked' | 'moneyOwed' {
+  if (preview?.hasActiveOrder) {
+    return 'blocked';
+  }
+  return preview?.hasOpenBalance ? 'moneyOwed' : 'plain';
+}
 
 /** Finds what stands in the way of deletion, so that the person is asked the right question. */
 export function useDeletion() {
   const { t } = useTranslation('account');
   const [isAsking, setAsking] = useState(false);
-  const [question, setQuestion] = useState<Question>('plain');
+  const [preview, setPreview] = useState<DeletionPreview>();
   const [error, setError] = useState<string>();
 
   const check = useMutation({
     mutationFn: previewDeletion,
-    onSuccess({ hasActiveOrder, hasOpenBalance }) {
-      setQuestion(hasActiveOrder ? 'blocked' : hasOpenBalance ? 'moneyOwed' : 'plain');
+    onSuccess(reply) {
+      setPreview(reply);
       setError(undefined);
       setAsking(true);
     },
@@ -26,23 +33,23 @@ export function useDeletion() {
   });
 
   const deletion = useMutation({
-    mutationFn: () => deleteAccount(question === 'moneyOwed'),
-    onSuccess: () => showToast(t('deletion.done')),
-    // An order or a debt can appear while the dialog is open.
-    onError(failure) {
-      if (isRefusal(failure, 'active_order')) {
-        setQuestion('blocked');
-      } else if (isRefusal(failure, 'open_balance')) {
-        setQuestion('moneyOwed');
+    mutationFn: () => deleteAccount(preview?.hasOpenBalance ?? false),
+    async onError(failure) {
+      // An order or a debt can appear while the dialog is open.
+      if (isRefusal(failure, 'active_order') || isRefusal(failure, 'open_balance')) {
+        await previewDeletion().then(setPreview, () => setError(failure.message));
       } else {
-        setError(messageOf(failure));
+        setError(isOutcomeUnknown(failure) ? t('deletion.unconfirmed') : messageOf(failure));
       }
     },
   });
 
   return {
     isAsking,
-    question,
+    question: selectQuestion(preview),
+    debtCents: preview?.debtCents ?? 0,
+    creditCents: preview?.creditCents ?? 0,
+    storeName: preview?.storeName ?? null,
     error,
     isChecking: check.isPending,
     isDeleting: deletion.isPending,

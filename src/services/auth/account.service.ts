@@ -2,6 +2,7 @@ import type { RequestOf, User } from '@huacal/contract';
 import { queryOptions } from '@tanstack/react-query';
 import { settleRole } from '../../state/role';
 import { api } from '../core/api';
+import { isOutcomeUnknown } from '../core/ApiError';
 import { queryClient } from '../core/queries';
 import { endSignIn } from '../core/tokens';
 
@@ -35,6 +36,14 @@ export const privacyNoticeQuery = (language: string) =>
 export const previewDeletion = () => api('previewDeletion');
 
 export async function deleteAccount(acceptOpenBalance: boolean): Promise<void> {
-  await api('deleteMe', { body: { acceptOpenBalance } });
-  await endSignIn();
+  try {
+    await api('deleteMe', { body: { acceptOpenBalance } });
+  } catch (error) {
+    if (isOutcomeUnknown(error)) {
+      // If only the response was lost, the next request learns of the deletion and signs out.
+      await api('getMe');
+    }
+    throw error;
+  }
+  await endSignIn({ wasDeleted: true });
 }

@@ -41,10 +41,10 @@ export async function beginSignIn(tokens: Tokens): Promise<void> {
 }
 
 /** Removes every trace of the account from the phone. It needs no connection. */
-export async function endSignIn(): Promise<void> {
+export async function endSignIn({ wasDeleted = false } = {}): Promise<void> {
   const { secrets, push, camera, alarm } = getPorts();
   current = null;
-  useAccount.setState({ isSignedIn: false });
+  useAccount.setState({ isSignedIn: false, wasDeleted });
   await Promise.allSettled([
     secrets.remove('tokens'),
     accountStorage.wipe(),
@@ -58,7 +58,12 @@ export async function endSignIn(): Promise<void> {
 /** Only the server's own word signs a person out: never a network error, a 429 or a 5xx. */
 export async function endIfTurnedAway(signIn: SignIn, error: unknown): Promise<void> {
   const isTurnedAway = isRefusal(error, 'unauthorized') || isRefusal(error, 'account_suspended');
-  if (isTurnedAway && signIn === current) {
+  if (!isTurnedAway || signIn !== current) {
+    return;
+  }
+  if (error.details.isDeleted) {
+    await endSignIn({ wasDeleted: true });
+  } else {
     showToast(error.message, 'red');
     await Promise.allSettled([recordLostEntries(), endSignIn()]);
   }

@@ -41,11 +41,14 @@ test('nothing of a deleted customer is left in any table, and the books still ba
   });
   await say(customer, order, 'Toque el timbre descompuesto');
   await say(driver, order, 'Ya llegué a Colibrí, Xóchitl');
-  await act(driver, 'reportProblem', order, { reason: 'wrong_address', note: 'No hallo Colibrí' });
+  await act(driver, 'reportProblem', order, {
+    reason: 'wrong_address',
+    note: 'No hallo a Xóchitl Quiñones',
+  });
   await act(driver, 'deliverOrder', order);
   await act(customer, 'rateOrder', order, { stars: 4, comment: 'Riquísimo todo' });
   const rejected = await orderAt(server, 'placed', { shop, customer });
-  await act(shop.owner, 'rejectOrder', rejected.order, { reason: 'Perdón, Xóchitl' });
+  await act(shop.owner, 'rejectOrder', rejected.order, { reason: 'Perdón, Xochitl Quiñones' });
   await server.runJobs();
 
   const traces = [
@@ -68,6 +71,9 @@ test('nothing of a deleted customer is left in any table, and the books still ba
   await customer.call('deleteMe');
   await server.runJobs();
 
+  // The driver's message names her street, and stays for 30 days.
+  expect(await tablesHolding(server, ...traces)).toEqual(['messages']);
+  await server.advance(30 * DAY);
   expect(await tablesHolding(server, ...traces)).toEqual([]);
   expect(
     await server.ctx.db.run(
@@ -163,4 +169,27 @@ test("an owner's store is unlisted, and they are forgotten as soon as they are p
   await operator(server, 'record-payout', shop.store.id, '180');
   await server.runJobs();
   expect(await tablesHolding(server, 'Yescas', owner.phone.slice(3))).toEqual([]);
+});
+
+test('the preview gives what a driver owes', async () => {
+  const { driver } = await orderAt(server, 'delivered', { subtotalCents: 20_000 });
+  expect(await driver.call('previewDeletion')).toMatchObject({ debtCents: 20_000, creditCents: 0 });
+});
+
+test('the preview gives what an owner owes and is owed', async () => {
+  const { owner } = await orderAt(server, 'delivered', { subtotalCents: 20_000 });
+  expect(await owner.call('previewDeletion')).toMatchObject({
+    debtCents: 2_000,
+    creditCents: 20_000,
+  });
+});
+
+test('a session that a deletion ended is told so when it refreshes', async () => {
+  const person = await signIn(server);
+  const { refreshToken } = person.connection.tokens;
+  await person.call('deleteMe');
+  expect(await refusalOf(person.call('refreshTokens', { body: { refreshToken } }))).toMatchObject({
+    status: 401,
+    details: { isDeleted: true },
+  });
 });
