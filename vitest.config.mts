@@ -9,8 +9,14 @@ export default defineConfig({
     projects: [
       {
         extends: true,
-        test: { name: 'unit', include: ['test/{contract,town,server,app,dev}/**/*.test.ts'] },
+        test: {
+          name: 'unit',
+          include: ['test/{contract,town,server,dev}/**/*.test.ts'],
+          // Importing the server takes longer than most files' tests, and it has no global state.
+          isolate: false,
+        },
       },
+      { extends: true, test: { name: 'unit-app', include: ['test/app/**/*.test.ts'] } },
       {
         extends: true,
         test: {

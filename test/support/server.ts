@@ -12,7 +12,8 @@ import { createTemporaryDatabase } from '../../dev/server/databases';
  * Takes `startDevServer`'s options, and `cardTimeoutMs`.
  */
 export async function startTestServer({ cardTimeoutMs, ...overrides } = {}) {
-  const database = await createTemporaryDatabase();
+  const copyOf = process.env.HUACAL_TEMPLATE_DATABASE_URL;
+  const database = await createTemporaryDatabase({ copyOf, isMigrated: !copyOf });
   const photoDir = await mkdtemp(join(tmpdir(), 'huacal-photos-'));
   const cards = await startCardStandIn();
   const options = {

@@ -2,15 +2,18 @@ import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { chromium } from '@playwright/test';
 
+// The headless shell opens a context with less than half the CPU time of the full browser.
+const HEADLESS_SHELL = 'chromium-headless-shell';
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-const onPath = () =>
-  NAMES.flatMap(name => process.env.PATH.split(delimiter).map(dir => join(dir, name))).find(
-    existsSync,
-  );
+const findOnPath = names =>
+  names
+    .flatMap(name => process.env.PATH.split(delimiter).map(dir => join(dir, name)))
+    .find(existsSync);
 
 export function launchChromium({ headless = true } = {}) {
-  const executablePath = process.env.CHROMIUM_PATH ?? onPath();
+  const executablePath =
+    process.env.CHROMIUM_PATH ?? findOnPath(headless ? [HEADLESS_SHELL, ...NAMES] : NAMES);
   if (!executablePath) {
     throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its program.');
   }
@@ -22,6 +25,8 @@ export function launchChromium({ headless = true } = {}) {
       '--use-fake-device-for-media-stream',
       '--use-fake-ui-for-media-stream',
       '--allow-loopback-in-peer-connection',
+      // Software compositing is cheaper than an emulated GPU.
+      ...(headless ? ['--disable-gpu'] : []),
     ],
   });
 }
