@@ -31,6 +31,7 @@ export * from './orderStates';
 export * from './phoneNumber';
 export * from './routeLine';
 export * from './search';
+export * from './stops';
 export * from './text';
 export * from './townTime';
 export * from './unknownValues';

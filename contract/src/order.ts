@@ -8,6 +8,10 @@ import { openEnum } from './unknownValues';
 export const vehicles = ['bike', 'motorbike', 'car'] as const;
 export type Vehicle = (typeof vehicles)[number];
 
+/** Of the online drivers in reach of a store: one is free or nearly so, all are busy, or none. */
+export const driverAvailability = z.enum(['available', 'busy', 'none']);
+export type DriverAvailability = z.infer<typeof driverAvailability>;
+
 export const paymentMethod = z.enum(['cash', 'card']);
 export type PaymentMethod = z.infer<typeof paymentMethod>;
 
@@ -145,6 +149,13 @@ export const order = z
     /** When the store said that it would be ready. */
     promisedAt: maybeTime,
     etaAt: maybeTime,
+    /** No driver is in reach, so `etaAt` is only a lower bound. */
+    isEtaEarliest: z.boolean(),
+    /** The arrival time that was promised at accept. Past it, the order is late. */
+    etaAtAccept: maybeTime,
+    /** These two sort the stops of one driver's orders; see `listStops`. */
+    pickupRank: z.number().default(0),
+    dropoffRank: z.number().default(1),
     /** Set while the driver waits at an unanswered door. Once it passes, they may give up. */
     doorDeadlineAt: maybeTime,
     /** How often the driver has reported nobody at the door. An answer stops only the first timer. */

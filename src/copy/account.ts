@@ -55,6 +55,7 @@ export const account = bilingual(
       orderUpdates: { label: 'Avance de mis pedidos', detail: 'Aceptado, en camino y entregado' },
       chat: { label: 'Mensajes', detail: 'Lo que te escriben en un pedido' },
       offers: { label: 'Pedidos disponibles', detail: 'Mientras estás en línea' },
+      waitingOrders: { label: 'Faltan repartidores', detail: 'Aunque estés fuera de línea' },
       always: 'Siempre te avisamos si el repartidor está en tu puerta.',
       alwaysForStore:
         'Siempre te avisamos de un pedido nuevo en tu tienda, y si el repartidor está en tu puerta.',
@@ -158,6 +159,7 @@ export const account = bilingual(
       orderUpdates: { label: 'My orders’ progress', detail: 'Accepted, on the way, delivered' },
       chat: { label: 'Messages', detail: 'What people write on an order' },
       offers: { label: 'Available orders', detail: 'While you are online' },
+      waitingOrders: { label: 'Drivers needed', detail: 'Even while you are offline' },
       always: 'We always tell you when the driver is at your door.',
       alwaysForStore:
         'We always tell you of a new order at your store, and when the driver is at your door.',

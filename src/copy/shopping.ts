@@ -107,6 +107,19 @@ export const shopping = bilingual(
       missing: 'Ya no hay: {{names}}',
       nothingLeft: 'Nada de ese pedido está disponible hoy.',
     },
+    drivers: {
+      busy: {
+        label: 'Repartidores ocupados',
+        title: 'Los repartidores están ocupados',
+        message: 'Puedes pedir, pero quizá tarde más de lo normal.',
+      },
+      none: {
+        label: 'Sin repartidores',
+        title: 'No hay repartidores en línea',
+        message:
+          'Puedes pedir, pero no sabemos cuándo llegará. Si nadie lo recoge, se cancela sin costo.',
+      },
+    },
     checkout: {
       title: 'Confirmar pedido',
       method: '¿Cómo vas a pagar?',
@@ -243,6 +256,19 @@ export const shopping = bilingual(
       label: 'Order again',
       missing: 'No longer available: {{names}}',
       nothingLeft: 'Nothing from that order is available today.',
+    },
+    drivers: {
+      busy: {
+        label: 'Drivers busy',
+        title: 'The drivers are busy',
+        message: 'You can order, but it may take longer than usual.',
+      },
+      none: {
+        label: 'No drivers',
+        title: 'No driver is online',
+        message:
+          'You can order, but we cannot say when it will arrive. If nobody picks it up, it is cancelled at no cost.',
+      },
     },
     checkout: {
       title: 'Checkout',

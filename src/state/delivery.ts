@@ -4,15 +4,35 @@ import { createPersistedSlice } from '../services/core/persisted';
 export type Handoff = RequestOf<'deliverOrder'>['body'];
 
 interface DeliveryState {
-  /** The order that the driver carries, or whose ending they have yet to read. */
-  lastOrderId: string | null;
+  /** The orders whose ending the driver has yet to read, earliest first, then those in hand. */
+  orderIds: string[];
 }
 
 export const useDelivery = createPersistedSlice<DeliveryState>(
   'delivery',
-  () => ({ lastOrderId: null }),
+  () => ({ orderIds: [] }),
   [
     // Version 1 also held `unsent`, which `migrateQueuesToOutbox` has read by now.
     ({ lastOrderId }: { lastOrderId: string | null }) => ({ lastOrderId }),
+    ({ lastOrderId }: { lastOrderId: string | null }) => ({
+      orderIds: lastOrderId ? [lastOrderId] : [],
+    }),
   ],
 );
+
+/** Orders that share no trip with the recorded ones replace them. */
+export function recordOpenOrders(openIds: string[]): void {
+  const { orderIds } = useDelivery.getState();
+  const endedIds = orderIds.filter(id => !openIds.includes(id));
+  const isNewTrip = openIds.length > 0 && endedIds.length === orderIds.length;
+  const nextIds = isNewTrip ? openIds : [...endedIds, ...openIds];
+  if (nextIds.join() !== orderIds.join()) {
+    useDelivery.setState({ orderIds: nextIds });
+  }
+}
+
+export function dismissEndedOrders(endedIds: string[]): void {
+  useDelivery.setState(({ orderIds }) => ({
+    orderIds: orderIds.filter(id => !endedIds.includes(id)),
+  }));
+}

@@ -202,6 +202,8 @@ test("a driver's position goes every 10 s online and 5 s on a delivery, in any r
   await expectReportsIn20Seconds(4, beside(server.ctx.town.center, 400));
 
   await act(driver, 'releaseOrder', order);
+  await orderAt(server, 'ready');
+  await server.runJobs();
   await tap(phone, 'offer_nearby');
   await phone.getByRole('switch', { name: 'You are online' }).click();
   await state(phone, 'locationWatchers').toBe(0);

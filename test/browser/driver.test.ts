@@ -87,8 +87,7 @@ test('the driver sees cash, 430 and change 70, also after a restart with no sign
 }) => {
   await orderAt(server, 'ready', { subtotalCents: 40_000, cashPayWithCents: 50_000 });
   const phone = await openPhone(await onlineDriver(server), LOCATED);
-  await expect(phone.getByText('Collect $430.00')).toBeVisible();
-  await expect(phone.getByText('Pays $500 cash · bring $70 change')).toBeVisible();
+  await expect(phone.getByText('Collect $430.00 cash · change $70')).toBeVisible();
   await button(phone, 'Accept').click();
   await expect(button(phone, 'Picked up')).toBeEnabled();
   expect(await phone.accessFaults()).toEqual([]);

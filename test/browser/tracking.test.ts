@@ -54,6 +54,7 @@ test('accepting takes Cancel away, fills the timeline and gives an ETA that foll
   await expect(step(phone, /^Preparing, \d/)).toBeVisible();
   await expect(phone.getByRole('button', { name: /cancel/i })).toHaveCount(0);
   await expect(arrival(phone).getByText(/^2\d min$/)).toBeVisible();
+  await expect(arrival(phone)).toContainText(/at the earliest.*Finding a driver/);
 
   await act(owner, 'extendOrder', order, {});
   await expect(arrival(phone).getByText(/^3\d min$/)).toBeVisible();
@@ -73,6 +74,7 @@ test('the distance follows the driver, and a silent driver’s marker shows its 
 
   await server.advance(180);
   await expect(arrival(phone)).toContainText('3 min ago');
+  await expect(arrival(phone)).toContainText('No signal from the driverNo estimate');
 
   const routeLine = phone.getByTestId('map-line-route');
   const drawnBefore = await routeLine.getAttribute('d');

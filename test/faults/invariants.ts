@@ -61,8 +61,8 @@ function checkDriverAssignments({ orders }) {
       if (driverIdByOrderId.has(orderId)) {
         violations.push(`order ${orderId} was assigned a second driver, ${driverId}`);
       }
-      if ([...driverIdByOrderId.values()].includes(driverId)) {
-        violations.push(`driver ${driverId} was assigned a second order, ${orderId}`);
+      if ([...driverIdByOrderId.values()].filter(id => id === driverId).length >= 3) {
+        violations.push(`driver ${driverId} was assigned a fourth order, ${orderId}`);
       }
       driverIdByOrderId.set(orderId, driverId);
     } else if (['release', 'deliver', 'abort'].includes(move)) {
@@ -212,7 +212,7 @@ export async function checkInvariants(state) {
   const snapshot = { ...state, orders };
   return {
     'Every acknowledged order exists once, with a legal history': checkOrderUniqueness(snapshot),
-    'No order has two drivers, and no driver two orders': checkDriverAssignments(snapshot),
+    'No order has two drivers, and no driver four orders': checkDriverAssignments(snapshot),
     'The ledger sums to zero and matches the orders': await checkLedger(snapshot),
     'Every hold was captured once, voided or escalated': await checkHolds(snapshot),
     'No order outlived its deadline': orders.flatMap(checkDeadline),

@@ -10,6 +10,8 @@ const notificationSettings = z.object({
   orderUpdates: z.boolean(),
   chat: z.boolean(),
   offers: z.boolean(),
+  /** For a driver who is offline: orders are waiting for lack of drivers. */
+  waitingOrders: z.boolean(),
 });
 export type NotificationSettings = z.infer<typeof notificationSettings>;
 

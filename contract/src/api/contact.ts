@@ -26,6 +26,7 @@ export const noticeKinds = [
   'delivery_under_review',
   'delivery_booked',
   'offer_nearby',
+  'orders_waiting',
   'problem_reported',
   'problem_resolved',
   'payment_failed',

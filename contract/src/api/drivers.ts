@@ -12,7 +12,7 @@ const driver = z
     userId: id,
     approved: z.boolean(),
     online: z.boolean(),
-    /** Has an open order. */
+    /** Has an order in hand. */
     isBusy: z.boolean(),
     vehicle,
     lat: z.number().nullable(),
@@ -44,12 +44,21 @@ const offer = order
   .extend({
     /** From the driver, in a straight line. */
     metersToStore: z.int(),
+    itemCount: z.int(),
+    /** At most three, and none for a pharmacy. */
+    largestLines: z.array(z.object({ name: z.string(), qty: z.int(), grams: z.int().nullable() })),
+    /** What it adds to the route of a driver who has orders in hand. */
+    addedMinutes: z.int().nullable(),
+    /** The planner's cost for this driver. Lower comes first. */
+    rank: z.int(),
+    /** True for at most one offer, which comes before all others. */
+    isRecommended: z.boolean(),
   })
   .meta({ id: 'Offer' });
 export type Offer = z.infer<typeof offer>;
 
 const offerList = listOf(offer).extend({
-  /** Why there can be no offers at all. */
+  /** Why there can be no offers at all. `on_delivery`: the driver has no room for another order. */
   paused: z.enum(['not_approved', 'offline', 'no_position', 'on_delivery']).nullable(),
   /** Cash orders that are left out because they would take the driver past the limit. */
   heldBack: z.object({ count: z.int(), cashHeldCents: z.int(), limitCents: cents }).nullable(),
@@ -84,7 +93,7 @@ export const driverRoutes = {
   listOffers: route({
     method: 'get',
     path: '/drivers/me/offers',
-    summary: 'List the orders that the driver may take, nearest first',
+    summary: 'List the orders that the driver may take, best first',
     reply: offerList,
   }),
 };
@@ -108,8 +117,13 @@ export const driverRefusals = {
   },
   driver_busy: {
     status: 409,
-    es: 'Termina la entrega en curso antes de tomar otra.',
-    en: 'Finish the active delivery before taking another.',
+    es: 'No caben más pedidos en ese vehículo. Termina una entrega primero.',
+    en: 'That vehicle has no room for more orders. Finish a delivery first.',
+  },
+  order_off_route: {
+    status: 409,
+    es: 'Ya no te queda de paso: un pedido llegaría más de {minutes} min tarde.',
+    en: 'It no longer fits your route: an order would arrive more than {minutes} min late.',
   },
   own_order: {
     status: 403,
@@ -129,7 +143,12 @@ export const driverRefusals = {
 } satisfies RefusalTable;
 
 export const driverServerEvents = {
-  'offers:changed': z.object({}).describe('An order near the driver came or went: list them again'),
+  'offers:changed': z
+    .object({ offer: offer.optional(), removedId: id.optional() })
+    .describe('An offer came, changed or went. With neither field, list the offers again'),
+  'offer:recommended': z
+    .object({ orderId: id })
+    .describe('The planner recommends this offer to the driver'),
 } satisfies EventTable;
 
 export const driverClientEvents = {

@@ -3,7 +3,7 @@ import { cartChange } from '../cartChanges';
 import { cents, explained, freeText, id, optionalText, role, timestamp } from '../fields';
 import { point } from '../geo';
 import { limits } from '../limits';
-import { order, paymentMethod, problemReasons } from '../order';
+import { driverAvailability, order, paymentMethod, problemReasons } from '../order';
 import { encodedLine } from '../routeLine';
 import { lineGrams } from '../weight';
 import { listOf, route, type EventTable, type RefusalTable } from './route';
@@ -49,6 +49,8 @@ const quote = z
     /** Both the store and the town take cards. */
     acceptsCard: z.boolean(),
     distanceMeters: z.int().nullable(),
+    /** It never prevents the order. */
+    driverAvailability: driverAvailability.nullable(),
     /** Empty when the order can be placed as it is. */
     changes: z.array(cartChange),
   })
@@ -57,16 +59,21 @@ export type Quote = z.infer<typeof quote>;
 
 const liveRoute = z.object({
   orderId: id,
-  /** Null until a driver has the order and has reported a position. */
+  /** Null until a driver has the order and has reported a position, and near another customer. */
   driver: point.nullable(),
   seenAt: timestamp.nullable(),
   /** Where the line ends. With no driver, it runs from the store to the customer. */
   nextStop: z.enum(['store', 'customer']),
+  /** Empty, with zero `meters` and `seconds`, while it could locate another customer. */
   line: encodedLine,
   meters: z.int(),
   seconds: z.int(),
-  /** At the customer's door. */
+  /** At the customer's door. Null while the driver's position is stale or the driver is stopped. */
   etaAt: timestamp.nullable(),
+  /** For the customer: how many stops for others come before their door, if any. */
+  stopsBefore: z.int().optional(),
+  /** Present once the driver has stood still for several minutes. */
+  stoppedSince: timestamp.optional(),
 });
 export type LiveRoute = z.infer<typeof liveRoute>;
 

@@ -4,6 +4,7 @@ import { point } from '../geo';
 import { opening, weekHours } from '../hours';
 import { limits } from '../limits';
 import { soldBy } from '../weight';
+import { driverAvailability } from '../order';
 import { listOf, route, type EventTable, type RefusalTable } from './route';
 
 export const storeCategories = ['restaurant', 'grocery', 'pharmacy', 'other'] as const;
@@ -51,7 +52,9 @@ export type OwnStore = z.infer<typeof ownStore>;
 const nearbyStore = storeFields
   .extend({
     distanceMeters: z.int(),
+    /** Includes the wait for a driver. With none in reach, it is a lower bound. */
     etaMinutes: z.int(),
+    driverAvailability: driverAvailability.nullable(),
     /** The first few products that the search found. */
     matches: z.array(
       z.object({ id, name: z.string(), priceCents: cents, soldBy: soldBy.default('unit') }),
@@ -62,7 +65,11 @@ export type NearbyStore = z.infer<typeof nearbyStore>;
 
 /** Distance and time are null when no point was given, or the store does not deliver there. */
 const storeDetail = storeFields
-  .extend({ distanceMeters: z.int().nullable(), etaMinutes: z.int().nullable() })
+  .extend({
+    distanceMeters: z.int().nullable(),
+    etaMinutes: z.int().nullable(),
+    driverAvailability: driverAvailability.nullable(),
+  })
   .meta({ id: 'Store' });
 export type StoreDetail = z.infer<typeof storeDetail>;
 

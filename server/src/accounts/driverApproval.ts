@@ -2,13 +2,14 @@ import type { Approval } from '@huacal/contract';
 import type { OperatorContext } from '../core/context';
 import type { Transaction } from '../core/database';
 import { requireFound } from '../core/errors';
+import { readDispatchDriver } from '../dispatch/records';
 import { lockDriver } from '../drivers/record';
 import { unassignDriver } from '../fulfillment/claims';
 import { queueNotification } from '../notifications/outbox';
 import { IS_BEFORE_PICKUP } from '../orders/read';
 import { changeOrderWhere } from '../orders/transaction';
 
-/** A driver who loses approval goes offline and gives up an order that is still at the store. */
+/** A driver who loses approval goes offline and gives up each order that is still at the store. */
 export async function decideOnDriver(
   ctx: OperatorContext,
   tx: Transaction,
@@ -26,10 +27,12 @@ export async function decideOnDriver(
     ),
   );
   if (!approved) {
-    const condition = `o.driver_id = $1 and o.closed_at is null and ${IS_BEFORE_PICKUP}`;
-    await changeOrderWhere(ctx, tx, { condition, values: [userId] }, orderTx =>
-      unassignDriver(orderTx, 'admin', `driver_${approval}`),
-    );
+    const condition = `o.id = $2 and o.driver_id = $1 and ${IS_BEFORE_PICKUP}`;
+    for (const { id } of (await readDispatchDriver(tx, userId)).orders) {
+      await changeOrderWhere(ctx, tx, { condition, values: [userId, id] }, orderTx =>
+        unassignDriver(orderTx, 'admin', `driver_${approval}`),
+      );
+    }
   }
   await queueNotification(ctx, tx, { userId, role: 'driver', kind: `driver_${approval}` });
   tx.afterCommit(() => ctx.events.publish([userId], 'account:changed', {}));

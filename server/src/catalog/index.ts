@@ -3,7 +3,6 @@ import type { Module } from '../core/module';
 import { ownStoreId } from '../stores/read';
 import { archiveProduct, archiveSection } from './archive';
 import { serveMenu } from './menu';
-import { listNearbyStores, readStore } from './nearby';
 import { setProductPhoto } from './photos';
 import { addProduct, updateProduct } from './products';
 import { addSection, updateSection } from './sections';
@@ -13,8 +12,6 @@ import { uploadProductPhoto } from './uploadHandler';
 
 export const catalog = {
   handlers: {
-    listStores: async (ctx, { query }) => ({ items: await listNearbyStores(ctx, query) }),
-    getStore: (ctx, { caller, params, query }) => readStore(ctx, params.id, caller.userId, query),
     getMenu: (ctx, { caller, params }) => serveMenu(ctx, params.id, caller.userId),
 
     addSection: inTransaction((ctx, tx, call) => addSection(ctx, tx, ownStoreId(call), call.body)),

@@ -2,6 +2,7 @@ import {
   holdsTerms,
   searchable,
   searchTerms,
+  type DriverAvailability,
   type NearbyStore,
   type ParsedRequestOf,
   type Point,
@@ -23,10 +24,24 @@ const USUAL_PREP_MINUTES: Record<StoreCategory, number> = {
 const RIDE_METERS_PER_MINUTE = 350;
 const MATCHES_PER_STORE = 3;
 
+interface DriverForecast {
+  getCoverage(store: Point): { driverAvailability: DriverAvailability; waitSeconds: number };
+}
+
 /** Before there is an order, the time is a guess, so it is rounded up to five minutes. */
-function reachOf({ category }: StoreRow, meters: number) {
-  const minutes = USUAL_PREP_MINUTES[category] + meters / RIDE_METERS_PER_MINUTE;
-  return { distanceMeters: Math.round(meters), etaMinutes: Math.ceil(minutes / 5) * 5 };
+function estimateDelivery(
+  { rules }: Context,
+  store: StoreRow,
+  meters: number,
+  forecast: DriverForecast,
+) {
+  const { driverAvailability, waitSeconds } = forecast.getCoverage(store);
+  const minutes =
+    Math.max(USUAL_PREP_MINUTES[store.category], waitSeconds / 60) +
+    rules.stopMinutes +
+    meters / RIDE_METERS_PER_MINUTE;
+  const etaMinutes = Math.ceil(minutes / 5) * 5;
+  return { distanceMeters: Math.round(meters), etaMinutes, driverAvailability };
 }
 
 type Matches = NearbyStore['matches'];
@@ -66,6 +81,7 @@ async function findProducts(ctx: Context, terms: string[]): Promise<Map<string, 
 export async function listNearbyStores(
   ctx: Context,
   { category, q = '', ...address }: ParsedRequestOf<'listStores'>['query'],
+  forecast: DriverForecast,
 ): Promise<NearbyStore[]> {
   const terms = searchTerms(q);
   const [listed, matches] = await Promise.all([listedStores(ctx.db), findProducts(ctx, terms)]);
@@ -80,7 +96,9 @@ export async function listNearbyStores(
       const meters = distances[index] ?? null;
       return meters === null
         ? []
-        : Object.assign(storeOf(row), reachOf(row, meters), { matches: matches.get(row.id) ?? [] });
+        : Object.assign(storeOf(row), estimateDelivery(ctx, row, meters, forecast), {
+            matches: matches.get(row.id) ?? [],
+          });
     })
     .sort(
       (one, other) =>
@@ -95,6 +113,7 @@ export async function readStore(
   storeId: string,
   readerId: string,
   { lat, lng }: Partial<Point>,
+  forecast: DriverForecast,
 ): Promise<StoreDetail> {
   const row = requireFound(
     await ctx.db.row<StoreRow>(
@@ -107,6 +126,9 @@ export async function readStore(
     lat === undefined || lng === undefined
       ? []
       : ctx.town.roadMeters([row], { lat, lng }, ctx.rules.deliveryRadiusMeters);
-  const reach = meters === null ? { distanceMeters: null, etaMinutes: null } : reachOf(row, meters);
+  const reach =
+    meters === null
+      ? { distanceMeters: null, etaMinutes: null, driverAvailability: null }
+      : estimateDelivery(ctx, row, meters, forecast);
   return { ...storesNow(ctx)(row), ...reach };
 }

@@ -19,6 +19,7 @@ import type { Context } from '../core/context';
 import type { Sql } from '../core/database';
 import { DomainError, requireFound } from '../core/errors';
 import { buildCashBlockedSql } from '../users/carryOver';
+import { getRecentForecast } from '../dispatch/forecasts';
 
 type Cart = ParsedRequestOf<'quoteOrder'>['body'];
 
@@ -202,11 +203,13 @@ export async function quoteOrder(ctx: Context, userId: string, cart: Cart): Prom
   const checkoutData = await readCheckoutData(ctx.db, userId, cart);
   const distanceMeters = roadMetersOf(ctx, checkoutData);
   const { bill, acceptsCard, changes } = checkCart(ctx, cart, checkoutData, distanceMeters);
+  const { driverAvailability } = (await getRecentForecast(ctx)).getCoverage(checkoutData);
   return {
     ...bill,
     minOrderCents: checkoutData.minOrderCents,
     acceptsCard,
     distanceMeters,
+    driverAvailability,
     changes,
   };
 }

@@ -1,68 +1,106 @@
-import {
-  straightMeters,
-  type Driver,
-  type OfferList,
-  type PaymentMethod,
-  type Point,
-} from '@huacal/contract';
+import { listStops, straightMeters, type OfferList, type Point } from '@huacal/contract';
 import type { OperatorContext } from '../core/context';
 import { DomainError } from '../core/errors';
-import { freshPositionOf } from '../drivers/record';
-
-export interface OfferTerms {
-  store: Point;
-  customerId: string;
-  paymentMethod: PaymentMethod;
-  subtotalCents: number;
-}
+import { isPositionFresh } from '../drivers/record';
+import { createPlannerModel, fromEpochSeconds, getCapacity, toEpochSeconds } from './model';
+import { findInsertion, type Insertion } from './planner/insertion';
+import type { Fleet, PlannerDriver } from './planner/types';
+import type { DispatchDriver, DriverState, OfferTerms, OrderInHand } from './records';
 
 type PauseReason = NonNullable<OfferList['paused']>;
-type Availability = { status: PauseReason } | { status: 'available'; position: Point };
 type Eligibility =
-  | { status: PauseReason | 'own_order' | 'out_of_reach' }
-  | { status: 'eligible' | 'over_cash_limit'; metersToStore: number };
+  | { status: PauseReason | 'own_order' | 'out_of_reach' | 'off_route' | 'over_cash_limit' }
+  | { status: 'eligible'; metersToStore: number; insertion: Insertion };
 
-/** Whether `driver` can be offered any order now. */
-export function checkAvailability(ctx: OperatorContext, driver: Driver): Availability {
+export type FleetDriver = PlannerDriver & { record: DispatchDriver };
+
+export const getFreshPosition = (ctx: OperatorContext, driver: DriverState): Point | null =>
+  isPositionFresh(ctx, fromEpochSeconds(driver.lastSeenAt ?? 0)) ? driver.position : null;
+
+export const toPlannerDriver = (
+  { rules, clock }: OperatorContext,
+  { id, vehicle, orders }: DriverState & { orders: OrderInHand[] },
+  position: Point,
+): PlannerDriver => ({
+  id,
+  vehicle,
+  capacity: getCapacity(rules, vehicle),
+  position,
+  startAt: toEpochSeconds(clock.now()),
+  stops: listStops(orders),
+});
+
+/** Why `driver` can be offered no order now, if so. */
+export function getPauseReason(ctx: OperatorContext, driver: DispatchDriver): PauseReason | null {
   if (!driver.approved) {
-    return { status: 'not_approved' };
+    return 'not_approved';
   }
-  if (driver.isBusy) {
-    return { status: 'on_delivery' };
+  if (driver.orders.length >= getCapacity(ctx.rules, driver.vehicle)) {
+    return 'on_delivery';
   }
   if (!driver.online) {
-    return { status: 'offline' };
+    return 'offline';
   }
-  const position = freshPositionOf(ctx, driver);
-  return position ? { status: 'available', position } : { status: 'no_position' };
+  return getFreshPosition(ctx, driver) ? null : 'no_position';
 }
 
-/** Whether `driver` may take `order`. Offer lists, notifications and claims all use this rule. */
+/** The part of eligibility that depends on neither position nor route. */
+function checkTerms({ rules }: OperatorContext, driver: DispatchDriver, order: OfferTerms) {
+  if (driver.id === order.customerId) {
+    return 'own_order';
+  }
+  if (order.paymentMethod !== 'cash') {
+    return 'allowed';
+  }
+  // The driver keeps fee and tip, so the subtotal is what a cash order adds to what they hold.
+  const cashCents = driver.orders
+    .filter(held => held.paymentMethod === 'cash' && held.status !== 'cancelled')
+    .reduce((sum, held) => sum + held.subtotalCents, driver.cashHeldCents + order.subtotalCents);
+  return cashCents > rules.cashLimitCents ? 'over_cash_limit' : 'allowed';
+}
+
+/** Whether `driver` may take `order`. Offer lists, events and claims all use this rule. */
 export function checkEligibility(
   ctx: OperatorContext,
-  driver: Driver,
+  driver: DispatchDriver,
   order: OfferTerms,
-  cashHeldCents = 0,
 ): Eligibility {
-  const availability = checkAvailability(ctx, driver);
-  if (driver.approved && driver.userId === order.customerId) {
-    return { status: 'own_order' };
+  const terms = checkTerms(ctx, driver, order);
+  const pauseReason = getPauseReason(ctx, driver);
+  if (terms === 'own_order') {
+    return { status: terms };
   }
-  if (availability.status !== 'available') {
-    return availability;
+  if (pauseReason || !driver.position) {
+    return { status: pauseReason ?? 'no_position' };
   }
-  const metersToStore = straightMeters(availability.position, order.store);
+  const metersToStore = straightMeters(driver.position, order.store);
   if (metersToStore > ctx.rules.driverRadiusMeters) {
     return { status: 'out_of_reach' };
   }
-  // The driver keeps fee and tip, so the subtotal is what a cash order adds to what they hold.
-  const isOverCashLimit =
-    order.paymentMethod === 'cash' &&
-    cashHeldCents + order.subtotalCents > ctx.rules.cashLimitCents;
-  return { status: isOverCashLimit ? 'over_cash_limit' : 'eligible', metersToStore };
+  const plannerDriver = toPlannerDriver(ctx, driver, driver.position);
+  const insertion = findInsertion(createPlannerModel(ctx.rules), plannerDriver, order);
+  if (!insertion) {
+    return { status: 'off_route' };
+  }
+  return terms === 'allowed' ? { status: 'eligible', metersToStore, insertion } : { status: terms };
 }
 
-export function createIneligibleError(
+/** The planner's input. It includes the drivers at capacity, since they will be free again. */
+export const toFleet = <Order extends OfferTerms>(
+  ctx: OperatorContext,
+  onlineDrivers: DispatchDriver[],
+  orders: Order[],
+): Fleet<FleetDriver, Order> => ({
+  now: toEpochSeconds(ctx.clock.now()),
+  orders,
+  drivers: onlineDrivers.flatMap(record => {
+    const position = record.approved && getFreshPosition(ctx, record);
+    return position ? { ...toPlannerDriver(ctx, record, position), record } : [];
+  }),
+  isAllowed: ({ record }, order) => checkTerms(ctx, record, order) === 'allowed',
+});
+
+function createIneligibleError(
   { rules }: OperatorContext,
   status: Exclude<Eligibility['status'], 'eligible'>,
 ): DomainError {
@@ -78,17 +116,37 @@ export function createIneligibleError(
       return new DomainError('driver_offline');
     case 'out_of_reach':
       return new DomainError('store_out_of_reach', { km: rules.driverRadiusMeters / 1000 });
+    case 'off_route':
+      return new DomainError('order_off_route', { minutes: rules.sharedDelayMinutes });
     case 'over_cash_limit':
       return new DomainError('cash_limit_reached', { limitCents: rules.cashLimitCents });
   }
 }
 
+/** The route of `driver` with `order` in it. Throws unless `order` is on offer to them. */
+export function requireEligible(
+  ctx: OperatorContext,
+  driver: DispatchDriver,
+  order: OfferTerms,
+): Insertion {
+  const eligibility = checkEligibility(ctx, driver, order);
+  if (eligibility.status !== 'eligible') {
+    throw createIneligibleError(ctx, eligibility.status);
+  }
+  return eligibility.insertion;
+}
+
 /**
  * The part of eligibility that binds the operator too. The caller must have locked the user of
- * `driver`, or `isBusy` could be stale.
+ * `driver`, or `driver.orders` could be stale.
  */
-export function requireAssignable(ctx: OperatorContext, driver: Driver, order: OfferTerms): void {
-  const { status } = checkEligibility(ctx, driver, order);
+export function requireAssignable(
+  ctx: OperatorContext,
+  driver: DispatchDriver,
+  { customerId }: Pick<OfferTerms, 'customerId'>,
+): void {
+  const isOwnOrder = driver.approved && driver.id === customerId;
+  const status = isOwnOrder ? 'own_order' : getPauseReason(ctx, driver);
   if (status === 'not_approved' || status === 'own_order' || status === 'on_delivery') {
     throw createIneligibleError(ctx, status);
   }

@@ -1,103 +1,86 @@
-import { straightMeters, type OrderStatus, type Point, type Vehicle } from '@huacal/contract';
-import type { Town, Trip } from '@huacal/town';
-import type { Context } from '../core/context';
-import { requireFound } from '../core/errors';
-import { secondsAfter } from '../core/time';
+import { straightMeters, type Point } from '@huacal/contract';
+import type { Trip } from '@huacal/town';
+import type { Context, OperatorContext } from '../core/context';
+import type { LockedOrder } from '../orders/lock';
 import type { OrderTransaction } from '../orders/transaction';
+import { toPlannerDriver } from './eligibility';
+import { forecastNewOrder } from './forecasts';
+import { createPlannerModel, fromEpochSeconds, getRideSeconds, toEpochSeconds } from './model';
+import { getEarliestDelivery, getStopPoint, scheduleStops } from './planner/schedule';
+import type { PlannerDriver } from './planner/types';
+import { readDispatchDriver, toOfferTerms, type DriverState } from './records';
 
-const BIKE_METERS_PER_SECOND = 15 / 3.6;
 // More than the diagonal of the largest town box, which is 60 km a side.
 const MAX_DRIVER_DISTANCE_METERS = 100_000;
 
-export interface Journey {
-  status: OrderStatus;
-  store: Point;
-  addressSnapshot: Point | null;
-  promisedAt: Date | null;
-  distanceMeters: number;
-  rideSeconds: number | null;
-}
+/** Null for a position too far from `store` to be real, such as the 0, 0 of a failed GPS fix. */
+export const getValidPosition = ({ position }: DriverState, store: Point): Point | null =>
+  position && straightMeters(position, store) <= MAX_DRIVER_DISTANCE_METERS ? position : null;
 
-export interface DriverState {
-  vehicle: Vehicle;
-  position: Point | null;
-}
-
-/** An SQL expression over `drivers d` that yields a `DriverState`. */
-export const DRIVER_STATE_JSON = `json_build_object(
-  'vehicle', d.vehicle,
-  'position', case when d.lat is not null then json_build_object('lat', d.lat, 'lng', d.lng) end
-)`;
-
-export interface EtaEstimate {
-  nextStop: 'store' | 'customer';
-  /** From the driver to the next stop, or from store to customer when no driver is in sight. */
-  leg: Trip;
-  etaAt: Date;
-}
-
-const secondsOn = (driver: DriverState | null, { meters, seconds }: Omit<Trip, 'line'>) =>
-  Math.round(
-    driver?.vehicle === 'bike' ? Math.max(seconds, meters / BIKE_METERS_PER_SECOND) : seconds,
+/** The delivery time of each order of `driver`, by id. `driver.stops` must not be empty. */
+export function estimateDeliveries(ctx: Context, driver: PlannerDriver) {
+  const model = createPlannerModel(ctx.rules);
+  const firstLeg: Trip = ctx.town.quickestTrip(driver.position, getStopPoint(driver.stops[0]!));
+  const times = scheduleStops(
+    {
+      ...model,
+      getTravelSeconds: (from, to, vehicle) =>
+        from === driver.position
+          ? getRideSeconds(firstLeg, vehicle)
+          : model.getTravelSeconds(from, to, vehicle),
+    },
+    driver,
   );
-
-/** Null for a position too far from the store to be real, such as the 0, 0 of a failed GPS fix. */
-export function getValidPosition(order: Journey, driver: DriverState | null): Point | null {
-  const position = driver?.position;
-  const isValid = position && straightMeters(position, order.store) <= MAX_DRIVER_DISTANCE_METERS;
-  return isValid ? position : null;
+  // An order's last stop overwrites its pickup.
+  const etas = new Map(
+    driver.stops.map(({ order }, index) => [order.id, fromEpochSeconds(times[index]!)]),
+  );
+  return { firstLeg, etas };
 }
 
-export const rideOf = (town: Town, order: Journey): Trip =>
-  town.quickestTrip(order.store, requireFound(order.addressSnapshot));
-
-function cookingSeconds(now: Date, { status, promisedAt }: Journey): number {
-  const isCooking = status === 'accepted' || status === 'preparing';
-  return isCooking && promisedAt ? Math.max(0, promisedAt.getTime() - now.getTime()) / 1000 : 0;
+/** The ETA columns of the locked order, which its store is accepting for `promisedAt`. */
+export async function estimateAtAccept({ ctx, tx, order }: OrderTransaction, promisedAt: Date) {
+  const terms = toOfferTerms({ ...order, promisedAt });
+  const { seconds } = ctx.town.quickestTrip(terms.store, terms.customer);
+  const eta = await forecastNewOrder(ctx, tx, { ...terms, ride: { ...terms.ride, seconds } });
+  const etaAt = fromEpochSeconds(eta.etaAt);
+  return {
+    ride_seconds: seconds,
+    eta_at: etaAt,
+    eta_at_accept: etaAt,
+    is_eta_earliest: eta.isEarliest,
+  };
 }
 
-/** For an accepted order, until a driver's next position says better. */
-export const estimateEtaWithoutDriver = (now: Date, order: Journey): Date =>
-  secondsAfter(now, cookingSeconds(now, order) + (order.rideSeconds ?? 0));
-
-/** The later of food ready and driver at the store, plus the ride. */
-export function estimateEta(
-  { town, clock }: Pick<Context, 'town' | 'clock'>,
-  order: Journey,
-  driver: DriverState | null,
-): EtaEstimate {
-  const now = clock.now();
-  const position = getValidPosition(order, driver);
-  const nextStop = position && order.status !== 'picked_up' ? 'store' : 'customer';
-  const trip = town.quickestTrip(
-    position ?? order.store,
-    nextStop === 'store' ? order.store : requireFound(order.addressSnapshot),
+/** The ETA of `order` with `change` applied. It keeps the wait for a driver that was last forecast. */
+export function estimateEtaWithoutDriver(
+  { rules, clock }: OperatorContext,
+  order: LockedOrder,
+  change: Partial<LockedOrder> = {},
+): Date {
+  const model = createPlannerModel(rules);
+  const now = toEpochSeconds(clock.now());
+  const earliestAt = getEarliestDelivery(model, toOfferTerms(order), now);
+  const waitSeconds = order.etaAt ? Math.max(0, toEpochSeconds(order.etaAt) - earliestAt) : 0;
+  return fromEpochSeconds(
+    getEarliestDelivery(model, toOfferTerms({ ...order, ...change }), now) + waitSeconds,
   );
-  const leg = { ...trip, seconds: secondsOn(driver, trip) };
-
-  const [toStoreSeconds, rideSeconds] =
-    nextStop === 'store'
-      ? [
-          leg.seconds,
-          secondsOn(driver, { meters: order.distanceMeters, seconds: order.rideSeconds ?? 0 }),
-        ]
-      : [0, leg.seconds];
-  const etaAt = secondsAfter(
-    now,
-    Math.max(cookingSeconds(now, order), toStoreSeconds) + rideSeconds,
-  );
-  return { nextStop, leg, etaAt };
 }
 
 /** The ETA of the locked order with `change` applied, from its driver's last position. */
 export async function estimateArrival(
   { ctx, tx, order }: OrderTransaction,
-  change: Partial<Journey & { driverId: string | null }>,
+  change: Partial<Pick<LockedOrder, 'status' | 'promisedAt' | 'readyAt'>>,
 ): Promise<Date> {
+  if (!order.driverId) {
+    return estimateEtaWithoutDriver(ctx, order, change);
+  }
   const changed = { ...order, ...change };
-  const row = await tx.row<{ driver: DriverState }>(
-    `select ${DRIVER_STATE_JSON} as driver from drivers d where user_id = $1`,
-    [changed.driverId],
+  const driver = await readDispatchDriver(tx, order.driverId);
+  const orders = driver.orders.map(held =>
+    held.id === order.id ? { ...held, ...toOfferTerms(changed), status: changed.status } : held,
   );
-  return estimateEta(ctx, changed, row?.driver ?? null).etaAt;
+  const position = getValidPosition(driver, order.store) ?? { ...order.store };
+  const { etas } = estimateDeliveries(ctx, toPlannerDriver(ctx, { ...driver, orders }, position));
+  return etas.get(order.id)!;
 }

@@ -1,40 +1,24 @@
 import {
   encodeLine,
-  isOpenOrder,
+  listStops,
   type LiveRoute,
   type Point,
   type ReplyOf,
+  type Vehicle,
 } from '@huacal/contract';
+import type { Trip } from '@huacal/town';
 import simplify from 'simplify-js';
 import type { Context } from '../core/context';
-import { DomainError, requireFound } from '../core/errors';
-import {
-  DRIVER_STATE_JSON,
-  estimateEta,
-  getValidPosition,
-  rideOf,
-  type DriverState,
-  type Journey,
-} from './eta';
+import { requireFound } from '../core/errors';
+import { getFreshPosition, toPlannerDriver } from './eligibility';
+import { estimateDeliveries, getValidPosition } from './eta';
+import { fromEpochSeconds, getRideSeconds } from './model';
+import { getStopPoint, isSamePoint } from './planner/schedule';
+import { getStoppedSince, toCustomerRoute, TRACKED_DRIVER, type TrackedDriver } from './tracking';
 
 // About 3 m, which is less than the drawn line's width.
 const LINE_TOLERANCE_DEGREES = 0.00003;
-const ETA_DRIFT_MS = 60_000;
-
-export interface TrackedOrder extends Journey {
-  id: string;
-  version: number;
-  customerId: string;
-  etaAt: Date | null;
-  driver: DriverState | null;
-  lastSeenAt: Date | null;
-}
-
-/** The columns of a `TrackedOrder`, over `orders o`, `stores s` and `drivers d`. */
-export const TRACKED_ORDER_COLUMNS = `
-  o.id, o.version, o.status, o.customer_id, o.address_snapshot, o.promised_at, o.eta_at,
-  o.distance_meters, o.ride_seconds, json_build_object('lat', s.lat, 'lng', s.lng) as store,
-  case when o.driver_id is not null then ${DRIVER_STATE_JSON} end as driver, d.last_seen_at`;
+const ETA_DRIFT_SECONDS = 60;
 
 function compressLine(line: Point[]) {
   const simplified = simplify(
@@ -44,21 +28,46 @@ function compressLine(line: Point[]) {
   return encodeLine(simplified.map(({ x, y }) => ({ lat: y, lng: x })));
 }
 
-const roundDegrees = (degrees: number) => Number(degrees.toFixed(6));
+const describeLeg = (trip: Trip, vehicle: Vehicle = 'motorbike') => ({
+  line: compressLine(trip.line),
+  meters: Math.round(trip.meters),
+  seconds: Math.round(getRideSeconds(trip, vehicle)),
+});
 
-function buildLiveRoute(ctx: Context, order: TrackedOrder): LiveRoute {
-  const { nextStop, leg, etaAt } = estimateEta(ctx, order, order.driver);
-  const position = getValidPosition(order, order.driver);
-  return {
-    orderId: order.id,
-    driver: position && { lat: roundDegrees(position.lat), lng: roundDegrees(position.lng) },
-    seenAt: (position && order.lastSeenAt?.toISOString()) ?? null,
-    nextStop,
-    line: compressLine(leg.line),
-    meters: Math.round(leg.meters),
-    seconds: leg.seconds,
-    etaAt: order.etaAt && etaAt.toISOString(),
-  };
+const roundDegrees = (degrees: number) => Number(degrees.toFixed(6));
+const toTimestamp = (epochSeconds: number) => fromEpochSeconds(epochSeconds).toISOString();
+
+/** For each open order of `driver`, the way to that order's next stop. */
+function buildLiveRoutes(ctx: Context, driver: TrackedDriver) {
+  const stops = listStops(driver.orders);
+  const [firstStop] = stops;
+  if (!firstStop) {
+    return [];
+  }
+  const position = getValidPosition(driver, firstStop.order.store);
+  const origin = position ?? { ...firstStop.order.store };
+  const { firstLeg, etas } = estimateDeliveries(ctx, toPlannerDriver(ctx, driver, origin));
+  const isFresh = getFreshPosition(ctx, driver) !== null;
+  const stoppedSince = isFresh && getStoppedSince(ctx, driver, firstStop);
+
+  return driver.orders
+    .filter(order => order.status !== 'cancelled')
+    .map(order => {
+      const nextStop = position && order.status !== 'picked_up' ? 'store' : 'customer';
+      const leg = isSamePoint(order[nextStop], getStopPoint(firstStop))
+        ? firstLeg
+        : ctx.town.quickestTrip(position ?? order.store, order[nextStop]);
+      const driverRoute: LiveRoute = {
+        orderId: order.id,
+        driver: position && { lat: roundDegrees(position.lat), lng: roundDegrees(position.lng) },
+        seenAt: position && driver.lastSeenAt ? toTimestamp(driver.lastSeenAt) : null,
+        nextStop,
+        ...describeLeg(leg, driver.vehicle),
+        etaAt: isFresh && !stoppedSince ? etas.get(order.id)!.toISOString() : null,
+        ...(stoppedSince && { stoppedSince: toTimestamp(stoppedSince) }),
+      };
+      return { order, driverRoute, customerRoute: toCustomerRoute(ctx, driverRoute, order, stops) };
+    });
 }
 
 export async function readLiveRoute(
@@ -66,33 +75,58 @@ export async function readLiveRoute(
   userId: string,
   orderId: string,
 ): Promise<ReplyOf<'getOrderRoute'>> {
-  const order = requireFound(
-    await ctx.db.row<TrackedOrder>(
-      `select ${TRACKED_ORDER_COLUMNS}
-       from orders o join stores s on s.id = o.store_id left join drivers d on d.user_id = o.driver_id
-       where o.id = $1 and $2 in (o.customer_id, o.driver_id)`,
+  const { store, address, etaAt, driver } = requireFound(
+    await ctx.db.row<{
+      store: Point;
+      address: Point | null;
+      etaAt: Date | null;
+      driver: TrackedDriver | null;
+    }>(
+      `select json_build_object('lat', lat, 'lng', lng) as store, address_snapshot as address, eta_at,
+         (select ${TRACKED_DRIVER} from drivers d where d.user_id = orders.driver_id) as driver
+       from orders join stores on stores.id = store_id
+       where orders.id = $1 and $2 in (customer_id, driver_id) and closed_at is null`,
       [orderId, userId],
     ),
   );
-  if (!isOpenOrder(order)) {
-    throw new DomainError('not_found');
-  }
-  const route = buildLiveRoute(ctx, order);
-  const storeToCustomer = route.driver ? compressLine(rideOf(ctx.town, order).line) : route.line;
-  return { ...route, storeToCustomer };
+  const ride = describeLeg(ctx.town.quickestTrip(store, requireFound(address)));
+  const routes = driver && buildLiveRoutes(ctx, driver).find(({ order }) => order.id === orderId);
+  const route: LiveRoute = routes?.[userId === driver?.id ? 'driverRoute' : 'customerRoute'] ?? {
+    orderId,
+    driver: null,
+    seenAt: null,
+    nextStop: 'customer',
+    ...ride,
+    etaAt: etaAt && etaAt.toISOString(),
+  };
+  return { ...route, storeToCustomer: ride.line };
 }
 
-/** Sends the route to the order's customer and to `driverId` only, and stores an ETA that drifted. */
-export async function publishLiveRoute(ctx: Context, order: TrackedOrder, driverId: string) {
-  const route = buildLiveRoute(ctx, order);
-  ctx.events.publish([order.customerId, driverId], 'order:position', route);
-
-  // `version` is not incremented: the apps already have this ETA from `order:position`.
-  if (Math.abs(Date.parse(route.etaAt ?? '') - Number(order.etaAt)) >= ETA_DRIFT_MS) {
-    await ctx.db.run('update orders set eta_at = $3 where id = $1 and version = $2', [
-      order.id,
-      order.version,
-      route.etaAt,
-    ]);
+/** Sends each route to its customer and to `driver` only, and stores each ETA that drifted. */
+export async function publishLiveRoutes(ctx: Context, driver: TrackedDriver) {
+  const routes = buildLiveRoutes(ctx, driver);
+  for (const { order, driverRoute, customerRoute } of routes) {
+    ctx.events.publish([order.customerId], 'order:position', customerRoute);
+    ctx.events.publish([driver.id], 'order:position', driverRoute);
   }
+  for (const { order, driverRoute } of routes) {
+    const { etaAt } = driverRoute;
+    // `version` is not incremented: the apps already have this ETA from `order:position`.
+    if (etaAt && Math.abs(Date.parse(etaAt) / 1000 - order.etaAt) >= ETA_DRIFT_SECONDS) {
+      await ctx.db.run('update orders set eta_at = $3 where id = $1 and version = $2', [
+        order.id,
+        order.version,
+        etaAt,
+      ]);
+    }
+  }
+}
+
+/** For when the stops of the driver have changed between two positions. */
+export async function readAndPublishLiveRoutes(ctx: Context, driverId: string) {
+  const { driver } = await ctx.db.one<{ driver: TrackedDriver }>(
+    `select ${TRACKED_DRIVER} as driver from drivers d where user_id = $1`,
+    [driverId],
+  );
+  await publishLiveRoutes(ctx, driver);
 }

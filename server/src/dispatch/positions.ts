@@ -1,22 +1,26 @@
 import type { Point } from '@huacal/contract';
 import type { Context } from '../core/context';
-import { publishLiveRoute, TRACKED_ORDER_COLUMNS, type TrackedOrder } from './liveRoute';
+import { publishLiveRoutes } from './liveRoute';
+import { TRACKED_DRIVER, type TrackedDriver } from './tracking';
 
-/** Stores the position only while the driver is online or has an open order. */
+// About 55 m, which is more than GPS noise.
+const MOVED_DEGREES = 0.0005;
+
+/** Stores the position only while the driver is online or has an order in hand. */
 export async function reportPosition(ctx: Context, driverId: string, { lat, lng }: Point) {
-  const order = await ctx.db.row<TrackedOrder>(
-    `with moved as (
-       update drivers set lat = $2, lng = $3, last_seen_at = $4
-       where user_id = $1
-         and (online or exists (select from orders where driver_id = $1 and closed_at is null))
-       returning *
-     )
-     select ${TRACKED_ORDER_COLUMNS}
-     from orders o join stores s on s.id = o.store_id join moved d on d.user_id = o.driver_id
-     where o.driver_id = $1 and o.closed_at is null`,
+  const row = await ctx.db.row<{ driver: TrackedDriver }>(
+    `update drivers d set lat = $2, lng = $3, last_seen_at = $4,
+       (drift, moved_at) = (
+         select case when is_still then total else point(0, 0) end,
+           case when is_still then coalesce(moved_at, $4) else $4 end
+         from (select drift + point($3 - lng, $2 - lat) as total) as displacement,
+           lateral (select total <-> point(0, 0) < ${MOVED_DEGREES} as is_still) as test
+       )
+     where user_id = $1 and (online or exists (select from orders_in_hand where driver_id = $1))
+     returning ${TRACKED_DRIVER} as driver`,
     [driverId, lat, lng, ctx.clock.now()],
   );
-  if (order) {
-    await publishLiveRoute(ctx, order, driverId);
+  if (row) {
+    await publishLiveRoutes(ctx, row.driver);
   }
 }

@@ -1,4 +1,5 @@
 import type { Driver, ParsedRequestOf, Vehicle } from '@huacal/contract';
+import pg from 'pg';
 import type { Context } from '../core/context';
 import type { Transaction } from '../core/database';
 import { DomainError } from '../core/errors';
@@ -30,21 +31,29 @@ export async function applyAsDriver(
   return readDriver(tx, userId);
 }
 
+function rethrowCapacityError(error: unknown): never {
+  const isOverCapacity =
+    error instanceof pg.DatabaseError && error.constraint === 'driver_capacity';
+  throw isOverCapacity ? new DomainError('driver_busy') : error;
+}
+
 export async function updateDriver(
   ctx: Context,
   userId: string,
   { online, vehicle }: ParsedRequestOf<'updateDriver'>['body'],
 ): Promise<void> {
   // Where a driver stops work is often their home, so that position is not kept.
-  const isAllowed = await ctx.db.run(
-    `update drivers set online = coalesce($2, online), vehicle = coalesce($3, vehicle),
+  const isAllowed = await ctx.db
+    .run(
+      `update drivers set online = coalesce($2, online), vehicle = coalesce($3, vehicle),
        (lat, lng) = (
          select lat, lng where $2 is not false
-           or exists (select from orders where driver_id = $1 and closed_at is null)
+           or exists (select from orders_in_hand where driver_id = $1)
        )
      where user_id = $1 and (approved or $2 is not true)`,
-    [userId, online, vehicle],
-  );
+      [userId, online, vehicle],
+    )
+    .catch(rethrowCapacityError);
   if (!isAllowed) {
     throw new DomainError('driver_not_approved');
   }

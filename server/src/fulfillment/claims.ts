@@ -1,12 +1,13 @@
-import type { Driver, Order } from '@huacal/contract';
+import type { Order } from '@huacal/contract';
 import type { Context, OperatorContext } from '../core/context';
 import type { Transaction } from '../core/database';
 import { DomainError } from '../core/errors';
+import { planAssignment, planClaim } from '../dispatch/assignment';
 import { requireAssignable } from '../dispatch/eligibility';
-import { estimateArrival, estimateEtaWithoutDriver } from '../dispatch/eta';
-import { requireOffered } from '../dispatch/offers';
-import { readDriver } from '../drivers/record';
-import { toOrderResponse } from '../orders/read';
+import { estimateEtaWithoutDriver } from '../dispatch/eta';
+import { readAndPublishLiveRoutes } from '../dispatch/liveRoute';
+import { readDispatchDriver } from '../dispatch/records';
+import { getUserIdsInRole, toOrderResponse } from '../orders/read';
 import {
   changeOrderFor,
   isRepeat,
@@ -25,32 +26,34 @@ export async function claimOrder(
     if (isRepeat(orderTx, orderTx.order.driverId === command.userId)) {
       return;
     }
-    const driver = await readDriver(tx, command.userId);
+    const driver = await readDispatchDriver(tx, command.userId);
     requireAssignable(orderTx.ctx, driver, orderTx.order);
     requireTransition(orderTx.order, 'driver', 'claim');
-    await requireOffered(ctx, tx, orderTx.order, driver);
     await applyTransition(orderTx, 'driver', 'claim', {
-      driver_id: driver.userId,
+      driver_id: driver.id,
       claimed_at: ctx.clock.now(),
-      eta_at: await estimateArrival(orderTx, { driverId: driver.userId }),
+      ...planClaim(ctx, driver, orderTx.order),
     });
+    if (driver.orders.length > 0) {
+      tx.afterCommit(() => readAndPublishLiveRoutes(ctx, driver.id));
+    }
     await notify(orderTx, 'driver_assigned', ['customer', 'store']);
   });
   return toOrderResponse(order, command.userId);
 }
 
-/** The operator's assignment. Unlike a claim, it ignores the radius and the cash limit. */
+/** The operator's assignment. Unlike a claim, it ignores the radius, the route and the cash limit. */
 export async function assignDriver(
   orderTx: OrderTransaction<OperatorContext>,
-  driver: Driver,
+  driverId: string,
 ): Promise<void> {
-  const now = orderTx.ctx.clock.now();
+  const driver = await readDispatchDriver(orderTx.tx, driverId);
   requireAssignable(orderTx.ctx, driver, orderTx.order);
   const reassigned = await applyTransition(orderTx, 'admin', 'reassign', {
-    driver_id: driver.userId,
-    claimed_at: now,
+    driver_id: driver.id,
+    claimed_at: orderTx.ctx.clock.now(),
     door_deadline_at: null,
-    eta_at: estimateEtaWithoutDriver(now, orderTx.order),
+    ...planAssignment(orderTx.ctx, driver, orderTx.order),
   });
   await notify(orderTx, 'driver_released', ['driver']);
   await notify({ ...orderTx, order: reassigned }, 'driver_assigned');
@@ -64,7 +67,11 @@ export async function unassignDriver(
   await applyTransition(orderTx, actor, 'release', {
     driver_id: null,
     claimed_at: null,
-    eta_at: estimateEtaWithoutDriver(orderTx.ctx.clock.now(), orderTx.order),
+    eta_at: estimateEtaWithoutDriver(orderTx.ctx, orderTx.order),
+    planned_at: null,
+    // The driver who had the order is not notified of it again.
+    asked_driver_ids: getUserIdsInRole(orderTx.order, 'driver'),
+    recommended_at: null,
     note,
   });
   await notify(orderTx, 'driver_released', actor === 'driver' ? ['customer', 'store'] : undefined);

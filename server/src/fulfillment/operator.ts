@@ -15,18 +15,20 @@ export const cancelAsOperator = (
   reason: string,
 ) => changeOrder(ctx, tx, orderId, orderTx => cancelWithCause(orderTx, 'operator', reason));
 
-/** To any approved, free driver, however far or loaded with cash. With none, back on offer. */
+/** To any approved driver with room, however far or loaded with cash. With none, back on offer. */
 export async function reassignOrder(
   ctx: OperatorContext,
   tx: Transaction,
   orderId: string,
   driverId: string | null,
 ) {
-  const driver = driverId ? await lockDriver(tx, driverId) : null;
+  if (driverId) {
+    await lockDriver(tx, driverId);
+  }
   return changeOrder(ctx, tx, orderId, async orderTx => {
     requireTransition(orderTx.order, 'admin', 'reassign');
     if (orderTx.order.driverId !== driverId) {
-      await (driver ? assignDriver(orderTx, driver) : unassignDriver(orderTx, 'admin'));
+      await (driverId ? assignDriver(orderTx, driverId) : unassignDriver(orderTx, 'admin'));
     }
   });
 }

@@ -3,7 +3,7 @@ import type { Context } from '../core/context';
 import type { Transaction } from '../core/database';
 import { DomainError } from '../core/errors';
 import { minutesAfter } from '../core/time';
-import { estimateArrival, estimateEta } from '../dispatch/eta';
+import { estimateArrival, estimateAtAccept } from '../dispatch/eta';
 import {
   changeOrderAs,
   isRepeat,
@@ -40,12 +40,10 @@ export const acceptOrder = (
       throw new DomainError('order_cancelled');
     }
     const promisedAt = minutesAfter(now, prepMinutes);
-    const { leg, etaAt } = estimateEta(ctx, { ...order, status: 'preparing', promisedAt }, null);
     await applyTransition(orderTx, 'store', 'accept', {
       prep_minutes: prepMinutes,
       promised_at: promisedAt,
-      ride_seconds: leg.seconds,
-      eta_at: etaAt,
+      ...(await estimateAtAccept(orderTx, promisedAt)),
     });
     await endRunOfTimeouts(orderTx);
     await notify(orderTx, 'order_accepted', ['customer'], prepMinutes);
@@ -92,7 +90,7 @@ export const readyOrder = (ctx: Context, tx: Transaction, command: OrderCommand)
     if (!isRepeat(orderTx, orderTx.order.readyAt)) {
       requireTransition(orderTx.order, 'store', 'ready');
       await applyTransition(orderTx, 'store', 'ready', {
-        eta_at: await estimateArrival(orderTx, { status: 'ready' }),
+        eta_at: await estimateArrival(orderTx, { status: 'ready', readyAt: ctx.clock.now() }),
       });
       await notify(orderTx, 'order_ready', ['customer', 'driver']);
     }

@@ -9,7 +9,7 @@ import {
 } from '@huacal/contract';
 import type { OperatorContext } from '../core/context';
 import { DomainError } from '../core/errors';
-import { publishOffer } from '../dispatch/offers';
+import { publishOffer, withdrawOffer } from '../dispatch/offers';
 import type { LockedOrder } from '../orders/lock';
 import type { OrderTransaction } from '../orders/transaction';
 import { settleOrder } from '../payments/settle';
@@ -22,7 +22,14 @@ interface TransitionColumns {
   prep_minutes?: number;
   promised_at?: Date;
   eta_at?: Date | null;
+  eta_at_accept?: Date;
   eta_at_pickup?: Date;
+  is_eta_earliest?: boolean;
+  planned_at?: Date | null;
+  pickup_rank?: number;
+  dropoff_rank?: number;
+  asked_driver_ids?: string[];
+  recommended_at?: null;
   door_deadline_at?: Date | null;
   cash_collected_cents?: number;
   reject_reason?: string;
@@ -111,8 +118,10 @@ export async function applyTransition(
       ctx.events.publish([formerDriverId], 'order:gone', { orderId: order.id, version }),
     );
   }
-  if (isOnOffer(order) || isOnOffer(updated)) {
-    await publishOffer(ctx, tx, order, { isNew: !isOnOffer(order) });
+  if (isOnOffer(updated)) {
+    await publishOffer(ctx, tx, order.id);
+  } else if (isOnOffer(order)) {
+    await withdrawOffer(ctx, tx, order);
   }
   return updated;
 }

@@ -44,6 +44,7 @@ const POLICIES: Record<NoticeKind, Policy & Partial<Record<Role, Policy>>> = {
   delivery_under_review: standing,
   delivery_booked: standing,
   offer_nearby: { setting: 'offers', lifeMinutes: 5 },
+  orders_waiting: { lifeMinutes: 15 },
   problem_reported: progress,
   problem_resolved: standing,
   payment_failed: standing,

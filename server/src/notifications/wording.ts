@@ -133,6 +133,10 @@ const WORDING: Record<NoticeKind, Words & Partial<Record<Notice['role'], Words>>
     es: ['Pedido cerca de ti', 'Ganas {amount} por entregarlo.'],
     en: ['Order near you', 'Earn {amount} for delivering it.'],
   },
+  orders_waiting: {
+    es: ['Hay pedidos esperando', 'Faltan repartidores. Ponte en línea si puedes salir.'],
+    en: ['Orders are waiting', 'Drivers are short. Go online if you can deliver.'],
+  },
   problem_reported: {
     es: ['Problema reportado', 'Huacal ya está avisado.'],
     en: ['Problem reported', 'Huacal has been told.'],

@@ -8,7 +8,7 @@ export class OperatorError extends Error {}
 const OPERATOR_MESSAGES: Partial<
   Record<RefusalCode, (details?: Record<string, unknown>) => string>
 > = {
-  driver_busy: () => 'That driver is carrying another order.',
+  driver_busy: () => 'That driver has no room for another order.',
   order_moved_on(details) {
     switch (details?.status) {
       case 'placed':

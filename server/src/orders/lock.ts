@@ -29,6 +29,7 @@ export interface LockedOrder extends Parties {
   prepMinutes: number | null;
   answerBy: Date;
   promisedAt: Date | null;
+  etaAt: Date | null;
   doorDeadlineAt: Date | null;
   acceptedAt: Date | null;
   readyAt: Date | null;
@@ -51,7 +52,7 @@ export const lockOrderWhere = (tx: Transaction, { condition, values, skipLocked 
        json_build_object('lat', s.lat, 'lng', s.lng) as store, o.address_snapshot,
        o.distance_meters, o.ride_seconds, o.payment_method, o.subtotal_cents, o.total_cents,
        o.driver_payout_cents, o.prep_minutes, o.answer_by, o.promised_at, o.door_deadline_at,
-       o.accepted_at, o.ready_at, o.picked_up_at
+       o.eta_at, o.accepted_at, o.ready_at, o.picked_up_at
      from orders o join stores s on s.id = o.store_id
      where ${condition}
      limit 1 for no key update of o ${skipLocked ? 'skip locked' : ''}`,

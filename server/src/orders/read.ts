@@ -68,6 +68,7 @@ export const WHOLE_ORDERS = `
     o.payment_status, o.subtotal_cents, o.commission_basis_points, o.commission_cents,
     o.subtotal_cents - o.commission_cents as store_net_cents, o.cash_collected_cents,
     o.refunded_cents, o.prep_minutes, o.answer_by, o.eta_at, o.door_deadline_at,
+    o.is_eta_earliest, o.eta_at_accept, o.pickup_rank, o.dropoff_rank,
     o.created_at, o.created_at as placed_at, o.accepted_at, o.preparing_at, o.ready_at,
     o.claimed_at, o.picked_up_at, o.delivered_at, o.rejected_at, o.cancelled_at,
     o.reject_reason, o.cancel_cause, o.cancel_reason, o.door_report_count, ${CANCELLATION_COLUMNS},

@@ -9,7 +9,7 @@ export async function readUser(sql: Sql, userId: string): Promise<User> {
     await sql.row<UserRow>(
       `select id, phone, name, email, roles, language, created_at,
        json_build_object('orderUpdates', notify_order_updates, 'chat', notify_chat,
-                         'offers', notify_offers) as notifications,
+                         'offers', notify_offers, 'waitingOrders', notify_waiting_orders) as notifications,
        (select json_build_object('id', id, 'approval', approval, 'reason', approval_reason)
         from stores where owner_id = u.id) as store,
        (select json_build_object('approval', approval, 'reason', approval_reason)
@@ -33,7 +33,8 @@ export async function updateUser(
        language = coalesce($5, language),
        notify_order_updates = coalesce($6, notify_order_updates),
        notify_chat = coalesce($7, notify_chat),
-       notify_offers = coalesce($8, notify_offers)
+       notify_offers = coalesce($8, notify_offers),
+       notify_waiting_orders = coalesce($9, notify_waiting_orders)
      where id = $1 and deletion_requested_at is null`,
     [
       userId,
@@ -44,6 +45,7 @@ export async function updateUser(
       notifications?.orderUpdates,
       notifications?.chat,
       notifications?.offers,
+      notifications?.waitingOrders,
     ],
   );
 }

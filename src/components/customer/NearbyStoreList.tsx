@@ -21,12 +21,18 @@ import {
 } from '../shared';
 import { CAPSULE_CLEARANCE } from './CartPill';
 import { CategoryTiles } from './CategoryTiles';
+import { DriverAvailabilityBanner } from './DriverAvailabilityBanner';
 import { NoLocation } from './NoLocation';
 import { StoreCard } from './StoreCard';
 
 const renderStore: ListRenderItem<NearbyStore> = ({ item, index }) => (
   <StoreCard store={item} showsCover={index === 0} />
 );
+
+const getBestAvailability = (stores: NearbyStore[]) =>
+  (['available', 'busy', 'none'] as const).find(availability =>
+    stores.some(store => store.openNow && store.driverAvailability === availability),
+  );
 
 interface NearbyStoreListProps extends Pick<ScrollViewProps, 'onScroll'> {
   listRef: Ref<FlashListRef<NearbyStore>>;
@@ -94,6 +100,9 @@ export const NearbyStoreList = memo(function NearbyStoreListBody({
       ListHeaderComponent={
         <Column gap="md" style={[styles.header, { paddingTop: bandHeight + space.lg }]}>
           {showsCategories && <CategoryTiles chosen={category} onChange={onChangeCategory} />}
+          {isOnline && (
+            <DriverAvailabilityBanner availability={getBestAvailability(listedStores)} />
+          )}
           {hasList && <RuledHeading title={t(isSearching ? 'home.results' : 'home.nearby')} />}
         </Column>
       }

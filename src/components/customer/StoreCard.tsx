@@ -8,7 +8,14 @@ import { useOpeningWords } from '../../hooks/shared/useOpeningWords';
 import { palette, radius, size, space } from '../../theme';
 import { formatDistance } from '../../utils/distance';
 import { AppText, Card, Column, ListRow, Picture, Row, Rule, Tappable } from '../shared';
-import { DeliveryFacts, OpenTag, RatingFact, spokenRating, useFeeWords } from './StoreFacts';
+import {
+  DeliveryFacts,
+  OpenTag,
+  RatingFact,
+  spokenRating,
+  useDriverShortageLabel,
+  useFeeWords,
+} from './StoreFacts';
 
 interface StoreCardProps {
   store: NearbyStore;
@@ -24,14 +31,15 @@ export const StoreCard = memo(function StoreCardBody({ store, showsCover }: Stor
   const { id: storeId, name, category, openNow } = store;
   const kindAndDistance = `${t(`common:category.${category}`)} · ${formatDistance(store.distanceMeters)}`;
   const fee = useFeeWords(store.deliveryFeeCents);
+  const shortage = useDriverShortageLabel(store.driverAvailability);
+  const minutes =
+    store.driverAvailability !== 'none' && t('store.minutes', { minutes: store.etaMinutes });
   const spoken = [
     name,
     spokenRating(store),
     kindAndDistance,
     t(openNow ? 'store.open' : 'store.closed'),
-    openNow
-      ? `${t('store.minutes', { minutes: store.etaMinutes })}, ${t('store.fee')} ${fee}`
-      : openingWords,
+    ...(openNow ? [minutes, `${t('store.fee')} ${fee}`, shortage] : [openingWords]),
   ];
 
   return (

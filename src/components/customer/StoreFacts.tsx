@@ -1,4 +1,4 @@
-import { formatPesosShort, type Store } from '@huacal/contract';
+import { formatPesosShort, type DriverAvailability, type Store } from '@huacal/contract';
 import type { LucideIcon } from 'lucide-react-native';
 import Clock from 'lucide-react-native/icons/clock';
 import Motorbike from 'lucide-react-native/icons/motorbike';
@@ -34,21 +34,36 @@ export function useFeeWords(deliveryFeeCents: number): string {
   return deliveryFeeCents === 0 ? t('store.free') : formatPesosShort(deliveryFeeCents);
 }
 
+export function useDriverShortageLabel(availability: DriverAvailability | null): string | null {
+  const { t } = useTranslation('shopping');
+  return availability === 'busy' || availability === 'none'
+    ? t(`drivers.${availability}.label`)
+    : null;
+}
+
 export function DeliveryFacts({
   etaMinutes,
+  driverAvailability,
   deliveryFeeCents,
 }: {
+  driverAvailability: DriverAvailability | null;
   etaMinutes: number | null;
   deliveryFeeCents: number;
 }) {
   const { t } = useTranslation('shopping');
   const fee = useFeeWords(deliveryFeeCents);
+  const shortage = useDriverShortageLabel(driverAvailability);
   return (
     <>
-      {etaMinutes !== null && (
+      {etaMinutes !== null && driverAvailability !== 'none' && (
         <Fact icon={Clock} value={t('store.minutes', { minutes: etaMinutes })} />
       )}
       <Fact icon={Motorbike} label={t('store.fee')} value={fee} />
+      {shortage && (
+        <AppText variant="caption" weight="medium" color="amber">
+          {shortage}
+        </AppText>
+      )}
     </>
   );
 }

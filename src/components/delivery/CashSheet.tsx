@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../hooks/shared/useLanguage';
 import type { Handoff } from '../../state/delivery';
 import { CashWell } from '../order';
-import { Banner, Button, Field, PesoField, Sheet } from '../shared';
+import { AppText, Banner, Button, CodeTicket, Field, PesoField, Row, Sheet } from '../shared';
 
 interface CashSheetProps {
   order: Order;
@@ -46,6 +46,12 @@ export function CashSheet({ order, visible, busy, error, onConfirm, onClose }: C
         </>
       }
     >
+      <Row>
+        <CodeTicket code={order.code} />
+        <AppText weight="bold" grow numberOfLines={1}>
+          {order.customer.name}
+        </AppText>
+      </Row>
       <CashWell totalCents={order.totalCents} payWithCents={order.cashPayWithCents} />
       <PesoField
         label={t('cash.kept')}

@@ -64,7 +64,7 @@ export function DeliverButton({ order }: { order: Order }) {
           {...confirmation}
           tone="green"
           title={t('delivery.handedOver')}
-          message={t('delivery.paidByCard')}
+          message={`#${order.code} · ${order.customer.name ?? t('customer')}\n${t('delivery.paidByCard')}`}
           confirmLabel={t('delivery.confirm')}
           onConfirm={() => finish({})}
         />

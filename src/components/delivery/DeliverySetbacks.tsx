@@ -4,6 +4,7 @@ import DoorClosed from 'lucide-react-native/icons/door-closed';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOpenOrders } from '../../hooks/orders/useOrders';
 import { useOrderStep } from '../../hooks/orders/useOrderStep';
 import { useTown } from '../../hooks/shared/useTown';
 import { useTownTime } from '../../hooks/shared/useTownTime';
@@ -52,6 +53,7 @@ function ConfirmedStep({ action, orderId, label, onDone, ...question }: Confirme
 
 export function ReleaseOrder({ order }: { order: Order }) {
   const { t } = useTranslation('driver');
+  const isOnlyOrder = useOpenOrders('driver').data?.length === 1;
   return (
     <ConfirmedStep
       action="releaseOrder"
@@ -59,10 +61,10 @@ export function ReleaseOrder({ order }: { order: Order }) {
       icon={Undo2}
       label={t('release.action')}
       title={t('release.title')}
-      message={t('release.message')}
+      message={t('release.message', { code: order.code })}
       confirmLabel={t('release.action')}
       cancelLabel={t('release.keep')}
-      onDone={() => openTab('Offers')}
+      onDone={isOnlyOrder ? () => openTab('Offers') : undefined}
     />
   );
 }

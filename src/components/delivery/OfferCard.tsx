@@ -1,115 +1,93 @@
-import { formatPesos, formatPesosShort, type Offer } from '@huacal/contract';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import { formatMeasure, formatPesos, formatPesosShort, type Offer } from '@huacal/contract';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { refreshOffers } from '../../hooks/driver/useOffers';
+import { StyleSheet } from 'react-native';
 import { useOrderStep } from '../../hooks/orders/useOrderStep';
 import { openTab } from '../../navigation/shortcuts';
-import { palette, radius, size, space } from '../../theme';
+import { refreshOffers } from '../../services/driver/offers.service';
+import { palette, size, space } from '../../theme';
 import { formatDistance } from '../../utils/distance';
-import { MapMark } from '../map';
-import { OrderCard, PaymentTag } from '../order';
-import { AppText, Button, Column, Row, Well } from '../shared';
+import { methodIcons } from '../order/OrderTags';
+import { AppText, Button, Card, Column, Row } from '../shared';
 import { Readiness } from './Readiness';
 
-export function OfferCard({ offer }: { offer: Offer }) {
-  const { t } = useTranslation('driver');
+/** Compact, so that three fit on a small phone. */
+export const OfferCard = memo(function OfferCardBody({ offer }: { offer: Offer }) {
+  const { t } = useTranslation(['driver', 'order']);
   const claim = useOrderStep('claimOrder', offer.id, { onDone: () => openTab('ActiveDelivery') });
-  const { cashPayWithCents, changeCents } = offer;
+  const { addedMinutes, largestLines } = offer;
+  const loadSummary = largestLines.map(line => `${formatMeasure(line)} ${line.name}`).join(', ');
+  const approach =
+    addedMinutes === null
+      ? t('away', { distance: formatDistance(offer.metersToStore) })
+      : t('addedMinutes', { minutes: addedMinutes });
+  const itemCount = t('itemCount', { count: offer.itemCount });
 
   return (
-    <OrderCard
-      code={offer.code}
-      tags={<PaymentTag method={offer.paymentMethod} collectCents={offer.totalCents} />}
+    <Card
+      role="group"
+      aria-label={t('order:named', { code: offer.code })}
+      style={[styles.card, offer.isRecommended && styles.recommended]}
     >
-      <Stops offer={offer} />
-      {cashPayWithCents !== null && (
-        <AppText variant="caption" color="amber">
-          {changeCents
-            ? t('bringChange', {
-                payWith: formatPesosShort(cashPayWithCents),
-                change: formatPesosShort(changeCents),
-              })
-            : t('exactCash')}
+      {offer.isRecommended && (
+        <AppText variant="tag" color="brandText" caps>
+          {t('recommended')}
         </AppText>
       )}
+      <Row>
+        <AppText weight="bold" grow numberOfLines={2}>
+          {offer.store.name}
+        </AppText>
+        <AppText variant="title" color="green">
+          {formatPesos(offer.driverPayoutCents)}
+        </AppText>
+      </Row>
       <Row wrap>
-        <Column style={styles.payout}>
-          <AppText variant="amount" color="green">
-            {formatPesos(offer.driverPayoutCents)}
-          </AppText>
+        <Column style={styles.trip}>
           <AppText variant="caption" color="muted">
-            {t(offer.tipCents > 0 ? 'feeAndTip' : 'fee', {
-              fee: formatPesosShort(offer.deliveryFeeCents),
-              tip: formatPesosShort(offer.tipCents),
+            {`${approach} · `}
+            <Readiness status={offer.status} promisedAt={offer.promisedAt} />
+          </AppText>
+          <AppText variant="caption" weight="medium" numberOfLines={2}>
+            {t('destination', {
+              distance: formatDistance(offer.distanceMeters),
+              area: offer.area ?? t('customer'),
             })}
+          </AppText>
+          <AppText variant="caption" color="muted" numberOfLines={1}>
+            {loadSummary ? `${itemCount}: ${loadSummary}` : itemCount}
           </AppText>
         </Column>
         <Button
+          compact
           label={t('accept')}
-          trailingIcon={ArrowRight}
           onPress={() => claim.take().then(refreshOffers)}
-          style={styles.accept}
           {...claim.button}
         />
       </Row>
-    </OrderCard>
+      <PaymentLine offer={offer} />
+    </Card>
   );
-}
+});
 
-function Stops({ offer }: { offer: Offer }) {
+function PaymentLine({ offer: { paymentMethod, totalCents, changeCents } }: { offer: Offer }) {
   const { t } = useTranslation('driver');
+  const isCash = paymentMethod === 'cash';
+  const Icon = isCash ? methodIcons.cash : methodIcons.card;
+  const color = isCash ? 'amber' : 'green';
+  const amounts = { total: formatPesos(totalCents), change: formatPesosShort(changeCents ?? 0) };
   return (
-    <Well style={styles.stops}>
-      <Row top>
-        <View style={styles.trail}>
-          <MapMark kind="store" size={size.tabIcon} />
-          <View style={styles.dots}>
-            <View style={styles.dot} />
-            <View style={styles.dot} />
-            <View style={styles.dot} />
-          </View>
-        </View>
-        <Column grow style={styles.store}>
-          <AppText weight="bold" numberOfLines={2}>
-            {offer.store.name}
-          </AppText>
-          <Readiness status={offer.status} promisedAt={offer.promisedAt} />
-        </Column>
-        <AppText
-          variant="caption"
-          color="muted"
-          maxFontSizeMultiplier={1.2}
-          style={styles.distance}
-        >
-          {t('away', { distance: formatDistance(offer.metersToStore) })}
-        </AppText>
-      </Row>
-      <Row>
-        <MapMark kind="customer" size={size.tabIcon} />
-        <AppText weight="medium" grow numberOfLines={2}>
-          {offer.area ?? t('customer')}
-        </AppText>
-        <AppText variant="caption" color="muted" maxFontSizeMultiplier={1.2}>
-          {`+${formatDistance(offer.distanceMeters)}`}
-        </AppText>
-      </Row>
-    </Well>
+    <Row gap="xs">
+      <Icon size={size.inlineIcon} color={palette[color]} />
+      <AppText variant="caption" weight="medium" color={color} grow>
+        {isCash ? t(changeCents ? 'bringChange' : 'exactCash', amounts) : t('delivery.paidByCard')}
+      </AppText>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  payout: { flexGrow: 3, maxWidth: '100%' },
-  accept: { flexGrow: 1 },
-  stops: { gap: space.none },
-  trail: { alignSelf: 'stretch', alignItems: 'center' },
-  dots: { flexGrow: 1, justifyContent: 'space-evenly' },
-  dot: {
-    width: space.xxs,
-    height: space.xxs,
-    borderRadius: radius.round,
-    backgroundColor: palette.muted,
-  },
-  store: { paddingTop: space.xxs, paddingBottom: space.xs },
-  distance: { paddingTop: space.xs },
+  card: { gap: space.xxs, paddingVertical: space.sm },
+  recommended: { borderColor: palette.brand },
+  trip: { flexGrow: 1, flexShrink: 1, flexBasis: 170, minWidth: 0 },
 });

@@ -6,10 +6,17 @@ import { useTranslation } from 'react-i18next';
 import { useOffers } from '../../hooks/driver/useOffers';
 import { useTabBadge } from '../../hooks/shared/useTabBadge';
 import { openTab } from '../../navigation/shortcuts';
-import { Banner, EmptyState, QueryView, RuledHeading } from '../shared';
+import { Banner, EmptyState, QueryView, RuledHeading, TapGuard } from '../shared';
 import { OfferCard } from './OfferCard';
 
-export function OfferList() {
+const PAUSED_STATES = {
+  no_position: 'lost',
+  on_delivery: 'full',
+  offline: null,
+  not_approved: null,
+} as const;
+
+export function OfferList({ hasOrders }: { hasOrders: boolean }) {
   const { t } = useTranslation('driver');
   const offers = useOffers();
   useTabBadge(offers.data?.items.length ?? 0);
@@ -17,7 +24,8 @@ export function OfferList() {
   return (
     <QueryView query={offers}>
       {({ items, paused, heldBack }) => {
-        const emptiness = paused === 'no_position' ? 'lost' : 'waiting';
+        const emptiness =
+          (paused && PAUSED_STATES[paused]) ?? (hasOrders ? 'noneOnRoute' : 'waiting');
         return (
           <>
             {heldBack && (
@@ -40,8 +48,11 @@ export function OfferList() {
                 message={t(`${emptiness}.message`)}
               />
             )}
-            {items.map(offer => (
-              <OfferCard key={offer.id} offer={offer} />
+            {items.map((offer, index) => (
+              // A card guards itself when it moves, and when it appears above others.
+              <TapGuard key={offer.id} target={index} isGuardedAtFirst={index < items.length - 1}>
+                <OfferCard offer={offer} />
+              </TapGuard>
             ))}
           </>
         );

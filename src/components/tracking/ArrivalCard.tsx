@@ -6,7 +6,13 @@ import { useNow } from '../../hooks/shared/useNow';
 import { useTownTime } from '../../hooks/shared/useTownTime';
 import { useIsOnline } from '../../state/link';
 import { space } from '../../theme';
-import { atTime, estimateEta, stalenessOf, type EtaEstimate } from '../../services/orders/eta';
+import {
+  atTime,
+  estimateEta,
+  isOrderLate,
+  stalenessOf,
+  type EtaEstimate,
+} from '../../services/orders/eta';
 import { formatDistance } from '../../utils/distance';
 import { AppText, Card, Column, Row, Tag } from '../shared';
 
@@ -16,12 +22,12 @@ export function ArrivalCard({ order }: { order: Order }) {
   const { t } = useTranslation('tracking');
   const route = useLiveRoute(order.id);
   const now = useNow(5_000);
-  const outlook = estimateEta(order, route, now);
+  const estimate = estimateEta(order, route, now);
 
   return (
     <Card role="group" aria-label={t('eta.label')} style={styles.card}>
       <Row gap="md">
-        {outlook && <Countdown outlook={outlook} />}
+        {estimate && <Countdown estimate={estimate} isLate={isOrderLate(order, now)} />}
         <Column grow gap="sm" style={styles.driver}>
           {order.driver && route?.seenAt && <Freshness seenAt={route.seenAt} now={now} />}
           <AppText variant="caption" color="muted" align="right">
@@ -33,23 +39,27 @@ export function ArrivalCard({ order }: { order: Order }) {
   );
 }
 
-function Countdown({ outlook }: { outlook: EtaEstimate }) {
+function Countdown({ estimate, isLate }: { estimate: EtaEstimate; isLate: boolean }) {
   const { t } = useTranslation('tracking');
   const townTime = useTownTime();
+  const isUnknown = !isLate && (estimate.kind === 'noSignal' || estimate.kind === 'stopped');
   return (
     <Column style={styles.countdown}>
       <AppText variant="caption" color="muted">
-        {outlook.kind === 'kitchenLate'
-          ? t('eta.kitchenLate')
-          : t(`eta.${outlook.kind}`, atTime(townTime(outlook.etaAt)))}
+        {'etaAt' in estimate
+          ? t(`eta.${estimate.kind}`, atTime(townTime(estimate.etaAt)))
+          : t(`eta.${estimate.kind}`)}
       </AppText>
-      {outlook.kind === 'expected' ? (
-        <AppText variant="display" color="brand">
-          {t('eta.minutes', { minutes: outlook.minutes })}
-        </AppText>
+      {'minutes' in estimate ? (
+        <>
+          <AppText variant="display" color="brand">
+            {t('eta.minutes', { minutes: estimate.minutes })}
+          </AppText>
+          {isLate && <Tag tone="amber" label={t('eta.late')} />}
+        </>
       ) : (
         <AppText variant="heading" color="amber">
-          {t('eta.late')}
+          {t(isUnknown ? 'eta.noEstimate' : 'eta.late')}
         </AppText>
       )}
     </Column>
@@ -71,8 +81,12 @@ function Whereabouts({ order, route }: { order: Order; route?: LiveRoute }) {
   if (!order.driver) {
     return t('eta.noDriver');
   }
+  if (route?.stopsBefore) {
+    return t('eta.stopsBefore', { count: route.stopsBefore });
+  }
   if (!route?.driver) {
-    return t('eta.noPosition');
+    // With `seenAt`, the position is known but withheld, because it is near another customer.
+    return t(route?.seenAt ? 'eta.withheld' : 'eta.noPosition');
   }
   if (route.nextStop === 'store') {
     return t('eta.toStore');

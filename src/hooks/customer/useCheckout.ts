@@ -94,6 +94,7 @@ export function useCheckout(cart: Cart) {
     choices,
     bill,
     acceptsCard,
+    driverAvailability: quote?.driverAvailability,
     changes,
     obstacles: [...cartObstacles, ...paymentObstacles],
     placing,

@@ -3,28 +3,23 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { getPorts } from '../../services/core/ports';
 import { dismissRejectedDelivery, finishDelivery } from '../../services/driver/finishDelivery';
-import { useDelivery, type Handoff } from '../../state/delivery';
+import { recordOpenOrders, useDelivery, type Handoff } from '../../state/delivery';
 import { useOutboxEntries } from '../../state/outbox';
 import { useOpenOrders } from '../orders/useOrders';
 
 export function useActiveDelivery() {
   const query = useOpenOrders('driver');
-  const order = query.data?.[0];
-  const orderId = order?.id;
-  const lastOrderId = useDelivery(state => state.lastOrderId);
+  const orders = query.data ?? [];
+  const orderIds = useDelivery(state => state.orderIds);
 
   useEffect(() => {
-    if (orderId) {
-      useDelivery.setState({ lastOrderId: orderId });
+    if (query.data) {
+      recordOpenOrders(query.data.map(({ id }) => id));
     }
-  }, [orderId]);
+  }, [query.data]);
 
-  return {
-    query,
-    order,
-    endedOrderId: order ? null : lastOrderId,
-    dismissEnding: () => useDelivery.setState({ lastOrderId: null }),
-  };
+  const endedOrderIds = orderIds.filter(orderId => !orders.some(({ id }) => id === orderId));
+  return { query, orders, endedOrderIds };
 }
 
 export function useFinishDelivery(order: Order) {

@@ -1,3 +1,4 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Package from 'lucide-react-native/icons/package';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
@@ -17,7 +18,11 @@ import { space } from '../../theme';
 const TOPICS = [
   { topic: 'orderUpdates', icon: ShoppingBag },
   { topic: 'chat', icon: MessageCircle },
+] as const;
+const DRIVER_TOPICS = [
+  ...TOPICS,
   { topic: 'offers', icon: Package },
+  { topic: 'waitingOrders', icon: BellRing },
 ] as const;
 
 export function NoticeSettingsScreen() {
@@ -30,7 +35,7 @@ export function NoticeSettingsScreen() {
     <Screen header={<GlassHeader title={t('notices.title')} />}>
       <NotificationsOffBanner />
       <RowGroup>
-        {TOPICS.filter(({ topic }) => topic !== 'offers' || me.driver).map(({ topic, icon }) => (
+        {(me.driver ? DRIVER_TOPICS : TOPICS).map(({ topic, icon }) => (
           <ToggleRow
             key={topic}
             icon={icon}

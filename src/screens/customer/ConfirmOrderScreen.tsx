@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 import { CashPayment } from '../../components/customer/CashPayment';
 import { CheckoutFooter } from '../../components/customer/CheckoutFooter';
+import { DriverAvailabilityBanner } from '../../components/customer/DriverAvailabilityBanner';
 import { EmptyCart } from '../../components/customer/EmptyCart';
 import { PaymentMethods } from '../../components/customer/PaymentMethods';
 import { TipChoice } from '../../components/customer/TipChoice';
@@ -39,6 +40,7 @@ function OrderForm({ cart }: { cart: Cart }) {
       footer={<CheckoutFooter checkout={checkout} onPlace={place} />}
       contentStyle={styles.form}
     >
+      <DriverAvailabilityBanner availability={checkout.driverAvailability} />
       <PaymentMethods
         method={choices.method}
         acceptsCard={acceptsCard}

@@ -1,19 +1,16 @@
-import { formatPesos, isOpenOrder, type Order } from '@huacal/contract';
-import Ban from 'lucide-react-native/icons/ban';
+import type { Order } from '@huacal/contract';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import Minimize2 from 'lucide-react-native/icons/minimize-2';
-import PackageCheck from 'lucide-react-native/icons/package-check';
 import Route from 'lucide-react-native/icons/route';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { DeliverButton, PickUpButton } from '../../components/delivery/DeliveryButtons';
-import { DeliveryDetails } from '../../components/delivery/DeliveryDetails';
 import { DeliveryMap } from '../../components/delivery/DeliveryMap';
-import { DoorWait } from '../../components/delivery/DeliverySetbacks';
+import { DeliveryOutcome, DeliveryOutcomeBanner } from '../../components/delivery/DeliveryOutcome';
 import { LocationBanner } from '../../components/delivery/LocationBanner';
 import { RejectedDeliveries } from '../../components/delivery/RejectedDeliveries';
-import { ReportProblem } from '../../components/problem/ReportProblem';
+import { StopActions } from '../../components/delivery/StopActions';
+import { StopList } from '../../components/delivery/StopList';
 import {
   CodeTicket,
   EmptyState,
@@ -22,48 +19,70 @@ import {
   QueryView,
   Screen,
   SheetHandle,
+  TapGuard,
 } from '../../components/shared';
 import { useActiveDelivery } from '../../hooks/driver/useActiveDelivery';
+import { getStopKey, useStops } from '../../hooks/driver/useStops';
 import { useAndroidBack } from '../../hooks/shared/useAndroidBack';
-import { useOrder } from '../../hooks/orders/useOrders';
 import { openTab } from '../../navigation/shortcuts';
+import { dismissEndedOrders } from '../../state/delivery';
 import { depth, palette, radius, size, space } from '../../theme';
 
 export function ActiveDeliveryScreen() {
   const { t } = useTranslation(['driver', 'account']);
-  const { query, order, endedOrderId, dismissEnding } = useActiveDelivery();
-  if (order) {
-    return <UnderWay key={order.id} order={order} />;
+  const { query, orders, endedOrderIds } = useActiveDelivery();
+  if (orders.length > 0) {
+    return <UnderWay orders={orders} endedOrderIds={endedOrderIds} />;
   }
 
+  const lastOrderId = endedOrderIds.at(-1);
   const action = {
     label: t('delivery.seeOffers'),
     onPress() {
-      dismissEnding();
+      dismissEndedOrders(endedOrderIds);
       openTab('Offers');
     },
   };
+  const idle = (
+    <EmptyState
+      icon={Route}
+      title={t('delivery.none.title')}
+      message={t('delivery.none.message')}
+      action={action}
+    />
+  );
   return (
     <Screen header={<GlassHeader title={t('account:tab.ActiveDelivery')} back={false} />}>
       <RejectedDeliveries />
       <QueryView query={query}>
         {() =>
-          endedOrderId ? (
-            <Ending orderId={endedOrderId} action={action} />
+          lastOrderId ? (
+            <DeliveryOutcome orderId={lastOrderId} action={action} fallback={idle} />
           ) : (
-            <Idle action={action} />
+            idle
           )
         }
       </QueryView>
+      {endedOrderIds.slice(0, -1).map(orderId => (
+        <DeliveryOutcomeBanner key={orderId} orderId={orderId} />
+      ))}
     </Screen>
   );
 }
 
-function UnderWay({ order }: { order: Order }) {
+function UnderWay({ orders, endedOrderIds }: { orders: Order[]; endedOrderIds: string[] }) {
   const { t } = useTranslation('driver');
   const [isMapLarge, setMapLarge] = useState(false);
   useAndroidBack(isMapLarge, () => setMapLarge(false));
-  const isCarrying = order.pickedUpAt !== null;
+  const route = useStops(orders);
+  const { currentStop } = route;
+  const { order } = currentStop;
+  const stopKey = getStopKey(currentStop);
+  const subtitle =
+    orders.length > 1
+      ? t('delivery.summary', { orders: orders.length, stops: route.stops.length })
+      : t(currentStop.kind === 'dropoff' ? 'delivery.next.customer' : 'delivery.next.store');
+  const sheetStyle = orders.length > 1 ? styles.tall : styles.half;
   return (
     <Screen
       scroll={false}
@@ -71,12 +90,16 @@ function UnderWay({ order }: { order: Order }) {
       header={
         <GlassHeader
           title={t('delivery.title')}
-          subtitle={t(isCarrying ? 'delivery.next.customer' : 'delivery.next.store')}
+          subtitle={subtitle}
           trailing={<CodeTicket code={order.code} />}
           back={false}
         />
       }
-      footer={isCarrying ? <DeliverButton order={order} /> : <PickUpButton order={order} />}
+      footer={
+        <TapGuard target={order.id}>
+          <StopActions key={stopKey} stop={currentStop} />
+        </TapGuard>
+      }
     >
       <View style={styles.half}>
         <DeliveryMap order={order} />
@@ -87,84 +110,28 @@ function UnderWay({ order }: { order: Order }) {
           onPress={() => setMapLarge(!isMapLarge)}
         />
       </View>
-      <View style={[styles.sheet, isMapLarge ? styles.folded : styles.half]}>
+      <View style={[styles.sheet, isMapLarge ? styles.folded : sheetStyle]}>
         <SheetHandle />
         {/* The key returns it to the top, where each new stage's news is. */}
         <ScrollView
-          key={`${isCarrying} ${order.doorDeadlineAt}`}
+          key={`${stopKey} ${order.doorDeadlineAt} ${endedOrderIds.length}`}
           contentContainerStyle={styles.details}
         >
           <RejectedDeliveries />
           <LocationBanner />
-          {order.doorDeadlineAt ? <DoorWait until={order.doorDeadlineAt} /> : null}
-          <DeliveryDetails order={order} />
+          {endedOrderIds.map(orderId => (
+            <DeliveryOutcomeBanner key={orderId} orderId={orderId} hidesDelivered />
+          ))}
+          <StopList {...route} />
         </ScrollView>
       </View>
     </Screen>
   );
 }
 
-interface WayOn {
-  action: { label: string; onPress: () => void };
-}
-
-function Idle({ action }: WayOn) {
-  const { t } = useTranslation('driver');
-  return (
-    <EmptyState
-      icon={Route}
-      title={t('delivery.none.title')}
-      message={t('delivery.none.message')}
-      action={action}
-    />
-  );
-}
-
-function Ending({ orderId, action }: WayOn & { orderId: string }) {
-  const { data: order } = useOrder(orderId);
-  if (!order || isOpenOrder(order)) {
-    return <Idle action={action} />;
-  }
-  return (
-    <>
-      <Outcome order={order} action={action} />
-      <ReportProblem order={order} role="driver" />
-    </>
-  );
-}
-
-function Outcome({ order, action }: WayOn & { order: Order }) {
-  const { t } = useTranslation('driver');
-  const { code, cancelReason } = order;
-  const store = order.store.name;
-
-  if (order.status !== 'delivered') {
-    const next = order.pickedUpAt ? t('outcome.takeItBack', { store }) : t('outcome.leaveIt');
-    return (
-      <EmptyState
-        icon={Ban}
-        tone="red"
-        title={t('outcome.cancelled', { code })}
-        message={cancelReason ? `“${cancelReason}”\n${next}` : next}
-        action={action}
-      />
-    );
-  }
-  const earned = t('outcome.earned', { amount: formatPesos(order.driverPayoutCents) });
-  const owed = t('outcome.owed', { store, amount: formatPesos(order.subtotalCents) });
-  return (
-    <EmptyState
-      icon={PackageCheck}
-      tone="green"
-      title={t('outcome.delivered', { code })}
-      message={order.paymentMethod === 'cash' ? `${earned} ${owed}` : earned}
-      action={action}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   half: { flex: 1 },
+  tall: { flex: 1.7 },
   folded: { height: 2 * size.touch },
   resize: { position: 'absolute', top: space.sm, right: space.md },
   sheet: {

@@ -13,6 +13,7 @@ import {
   AppText,
   Band,
   Banner,
+  Button,
   Dialog,
   EmptyState,
   FigureTile,
@@ -25,10 +26,11 @@ import {
 import { useActiveDelivery } from '../../hooks/driver/useActiveDelivery';
 import { useEarnings } from '../../hooks/driver/useEarnings';
 import { useMe } from '../../hooks/account/useMe';
-import { refreshOffers } from '../../hooks/driver/useOffers';
+import { useIsShortWindow } from '../../hooks/shared/useIsShortWindow';
 import { useShift } from '../../hooks/driver/useShift';
 import { useTown } from '../../hooks/shared/useTown';
 import { openTab } from '../../navigation/shortcuts';
+import { refreshOffers } from '../../services/driver/offers.service';
 import { useIsOnline } from '../../state/link';
 import { palette, radius, size, space } from '../../theme';
 
@@ -42,7 +44,9 @@ export function OffersScreen() {
   const km = useTown().driverRadiusMeters / 1000;
   const shift = useShift();
   const driver = shift.query.data;
-  const { order } = useActiveDelivery();
+  const hasOrders = useActiveDelivery().orders.length > 0;
+  // On a small phone the figures yield their space to a third offer.
+  const isShortWindow = useIsShortWindow();
   const isConnected = useIsOnline();
   const failure = shift.obstacle === 'notFound' ? t('location.notFound') : shift.failure;
 
@@ -84,35 +88,36 @@ export function OffersScreen() {
         <LocationBanner wasRefused={shift.obstacle === 'refused'} />
       )}
       <NotificationsOffBanner />
-      <DayFigures />
-      {order ? (
-        <EmptyState
+      {hasOrders && (
+        <Button
+          compact
+          variant="soft"
           icon={Route}
-          title={t('busy.title')}
-          message={t('busy.message')}
-          action={{ label: t('busy.action'), onPress: () => openTab('ActiveDelivery') }}
+          label={t('seeDelivery')}
+          onPress={() => openTab('ActiveDelivery')}
         />
-      ) : (
-        <QueryView query={shift.query}>
-          {({ online }) =>
-            online ? (
-              <OfferList />
-            ) : (
-              <EmptyState
-                icon={Navigation}
-                title={t('resting.title')}
-                message={t('resting.message')}
-                action={{
-                  label: t('resting.action'),
-                  busy: shift.isChanging,
-                  disabled: !isConnected,
-                  onPress: () => shift.setOnline(true),
-                }}
-              />
-            )
-          }
-        </QueryView>
       )}
+      {!isShortWindow && <DayFigures />}
+      <QueryView query={shift.query}>
+        {({ online }) =>
+          online ? (
+            <OfferList hasOrders={hasOrders} />
+          ) : (
+            <EmptyState
+              icon={Navigation}
+              title={t('resting.title')}
+              message={t('resting.message')}
+              action={{
+                label: t('resting.action'),
+                busy: shift.isChanging,
+                disabled: !isConnected,
+                onPress: () => shift.setOnline(true),
+              }}
+            />
+          )
+        }
+      </QueryView>
+      {isShortWindow && <DayFigures />}
       <Dialog
         visible={shift.obstacle === 'unexplained'}
         icon={MapPin}

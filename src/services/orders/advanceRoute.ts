@@ -9,7 +9,7 @@ export function advanceRoute(
   order: Order,
 ): ReplyOf<'getOrderRoute'> {
   const { pickedUpAt, etaAt } = order;
-  if (route.nextStop === 'customer' || !pickedUpAt || !etaAt) {
+  if (route.nextStop === 'customer' || route.stopsBefore || !pickedUpAt || !etaAt) {
     return route;
   }
   return {

@@ -4,11 +4,18 @@ const MINUTE_MS = 60_000;
 
 /** Six missed reports in a row. */
 const STALE_AFTER_MS = 30_000;
+const NO_COUNTDOWN_AFTER_MS = 2 * MINUTE_MS;
 
 export type EtaEstimate =
-  | { kind: 'expected'; etaAt: string; minutes: number }
+  | { kind: 'expected' | 'earliest'; etaAt: string; minutes: number }
   | { kind: 'overdue'; etaAt: string }
-  | { kind: 'kitchenLate' };
+  | { kind: 'kitchenLate' | 'noSignal' | 'stopped' };
+
+const hasPassed = (moment: string, now: number) => now - Date.parse(moment) > MINUTE_MS;
+
+/** Whether the time that was promised at accept has passed. */
+export const isOrderLate = ({ etaAtAccept }: Order, now: number): boolean =>
+  etaAtAccept !== null && hasPassed(etaAtAccept, now);
 
 /**
  * What to tell a waiting customer. The live estimate assumes that the food is ready when promised
@@ -19,16 +26,22 @@ export function estimateEta(
   route: LiveRoute | undefined,
   now: number,
 ): EtaEstimate | null {
-  const hasPassed = (moment: string) => now - Date.parse(moment) > MINUTE_MS;
-  if (order.status === 'preparing' && order.promisedAt && hasPassed(order.promisedAt)) {
+  if (order.status === 'preparing' && order.promisedAt && hasPassed(order.promisedAt, now)) {
     return { kind: 'kitchenLate' };
+  }
+  if (order.driver && route?.seenAt) {
+    // The server withholds `etaAt` for a stale position, but sends no event when one goes stale.
+    if (!route.etaAt || now - Date.parse(route.seenAt) >= NO_COUNTDOWN_AFTER_MS) {
+      return { kind: route.stoppedSince ? 'stopped' : 'noSignal' };
+    }
   }
   const etaAt = (order.driver && route?.etaAt) ?? order.etaAt;
   if (!etaAt) {
     return null;
   }
   const minutes = Math.max(1, Math.round((Date.parse(etaAt) - now) / MINUTE_MS));
-  return hasPassed(etaAt) ? { kind: 'overdue', etaAt } : { kind: 'expected', etaAt, minutes };
+  const kind = order.isEtaEarliest ? 'earliest' : 'expected';
+  return hasPassed(etaAt, now) ? { kind: 'overdue', etaAt } : { kind, etaAt, minutes };
 }
 
 /** How old the driver's marker is. Null while it is fresh enough to be called live. */

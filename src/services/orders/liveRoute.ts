@@ -24,7 +24,9 @@ export const liveRouteQuery = (orderId: string) =>
 
 export function moveDriver(position: LiveRoute): void {
   queryClient.setQueryData<OrderRoute>(routeKey(position.orderId), shown =>
-    shown && !isOlder(position, shown) ? { ...shown, ...position } : undefined,
+    shown && !isOlder(position, shown)
+      ? { ...position, storeToCustomer: shown.storeToCustomer }
+      : undefined,
   );
 }
 

@@ -38,9 +38,9 @@ export async function captureDelivery({
   await phone.captureAfterText(PHARMACY, 'offers');
   await phone.runOffline(() => phone.captureScreen('offers-offline'));
   await act(driver, 'claimOrder', order);
-  await phone.captureAfterText(t('driver:busy.title'), 'offers-busy');
+  await phone.captureAfterText(t('driver:seeDelivery'), 'offers-busy');
 
-  await phone.tapControl(t('driver:busy.action'));
+  await phone.tapControl(t('driver:seeDelivery'));
   await phone.captureAfterText(t('driver:delivery.notReady'), 'to-store');
   await phone.scrollToControl(t('driver:release.action'));
   await phone.captureScreen('details');

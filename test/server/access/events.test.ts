@@ -20,6 +20,7 @@ const HEARD_BY = {
   'order:gone': ['driver'],
   'order:position': ['customer', 'driver'],
   'offers:changed': ['driver', 'freeDriver', 'releasedDriver'],
+  'offer:recommended': ['driver', 'freeDriver', 'releasedDriver'],
   'money:changed': ['owner', 'driver'],
   'card:changed': ['customer'],
   notice: PARTIES,

@@ -20,7 +20,7 @@ test('a profile is tidied, and changes only in the fields that are sent', async 
   expect(await update({ notifications: { chat: false } })).toMatchObject({
     name: 'Ana María 🌮',
     email: 'ana@correo.mx',
-    notifications: { orderUpdates: true, chat: false, offers: true },
+    notifications: { orderUpdates: true, chat: false, offers: true, waitingOrders: false },
   });
   expect((await update({ email: ' ' })).email).toBeNull();
 });

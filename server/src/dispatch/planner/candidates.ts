@@ -4,6 +4,8 @@ import type { PlannerDriver, PlannerModel } from './types';
 // Of each kind, free and busy. It bounds the insertions that are tried for one order.
 const MAX_CANDIDATE_COUNT = 12;
 
+export const getPointKey = ({ lat, lng }: Point): string => `${lat},${lng}`;
+
 /** Returns a function that lists the `drivers` in reach of a store, nearest first, memoized. */
 export function indexByStore<Driver>(
   model: PlannerModel,
@@ -12,7 +14,7 @@ export function indexByStore<Driver>(
 ): (store: Point) => Driver[] {
   const driversByStore = new Map<string, Driver[]>();
   return store => {
-    const key = `${store.lat},${store.lng}`;
+    const key = getPointKey(store);
     const inReach =
       driversByStore.get(key) ??
       drivers

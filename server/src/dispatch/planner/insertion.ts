@@ -13,6 +13,8 @@ export interface Insertion {
   stops: PlannerStop[];
   pickupAt: number;
   deliveryAt: number;
+  /** How much later the driver finishes. */
+  addedSeconds: number;
   /** In seconds. Only differences between costs have meaning, and lower is better. */
   cost: number;
 }
@@ -57,7 +59,8 @@ export function findInsertion(
   // The ride is unavoidable, so a long one does not count as delay.
   const baseCost =
     sumDeliveryCosts(model, driver.stops, currentTimes) + order.ride.seconds + model.stopSeconds;
-  const workStartAt = Math.max(currentTimes.at(-1) ?? driver.startAt, order.readyAt);
+  const currentEndAt = currentTimes.at(-1) ?? driver.startAt;
+  const workStartAt = Math.max(currentEndAt, order.readyAt);
   const maxRideSeconds =
     model.stopSeconds + model.getRideSeconds(order.ride, driver.vehicle) + model.maxDelaySeconds;
   // A driver who is heading for a door is not diverted.
@@ -80,7 +83,7 @@ export function findInsertion(
         deliveryAt - pickupAt <= maxRideSeconds &&
         !exceedsPlan(model, stops, times)
       ) {
-        best = { stops, pickupAt, deliveryAt, cost };
+        best = { stops, pickupAt, deliveryAt, addedSeconds: times.at(-1)! - currentEndAt, cost };
       }
     }
   }

@@ -54,9 +54,7 @@ export function recommendOffers<Driver extends PlannerDriver, Order extends Plan
     const options = selectCandidates(listInReach(order.store), driver => isAllowed(driver, order))
       .flatMap(driver => {
         const insertion = findInsertion(model, driver, order);
-        return insertion
-          ? { driver, order, insertion, cost: insertion.cost }
-          : [];
+        return insertion ? { driver, order, insertion, cost: insertion.cost } : [];
       })
       .sort(compareCosts);
     const [best, second] = options;

@@ -39,5 +39,8 @@ export function scheduleStops(
 }
 
 /** The delivery time of `order` if a driver were waiting at its store from `fromTime` on. */
-export const getEarliestDelivery = (model: PlannerModel, order: PlannerOrder, fromTime = 0): number =>
-  Math.max(fromTime, order.readyAt) + model.stopSeconds + order.ride.seconds;
+export const getEarliestDelivery = (
+  model: PlannerModel,
+  order: PlannerOrder,
+  fromTime = 0,
+): number => Math.max(fromTime, order.readyAt) + model.stopSeconds + order.ride.seconds;

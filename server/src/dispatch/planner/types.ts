@@ -1,4 +1,4 @@
-import type { Point, Vehicle } from '@huacal/contract';
+import type { Point, Stop, Vehicle } from '@huacal/contract';
 
 // In this folder, a time is in seconds since the epoch and a duration is in seconds.
 
@@ -14,11 +14,7 @@ export interface PlannerOrder {
   plannedAt: number | null;
 }
 
-export interface PlannerStop {
-  /** A `return` takes a cancelled order back to its store. */
-  kind: 'pickup' | 'dropoff' | 'return';
-  order: PlannerOrder;
-}
+export type PlannerStop = Omit<Stop<PlannerOrder>, 'rank'>;
 
 export interface PlannerDriver {
   id: string;

@@ -1,0 +1,130 @@
+import type { Order, Stop } from '@huacal/contract';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useLiveRoute } from '../../hooks/orders/useLiveRoute';
+import { NARROW_MAX_FONT_SCALE, palette } from '../../theme';
+import { CallButton } from '../call';
+import { MapMark } from '../map';
+import { CashWell, ChatButton, OrderLines } from '../order';
+import { AmountRow, AppText, Banner, Button, CodeTicket, Row, Rule, Well } from '../shared';
+import { DoorWait } from './DeliverySetbacks';
+import { Readiness } from './Readiness';
+
+interface StopCardProps {
+  stop: Stop;
+  /** Its position in the route, from 1. Omitted for a single order. */
+  number?: number;
+  isCurrent: boolean;
+  /** Its Delivered is saved on the phone, and waits for a connection. */
+  isUnsent: boolean;
+  /** Omitted for a stop that cannot be made the current one. */
+  onSelect?: () => void;
+}
+
+/** One stop of one order. Every card repeats the order's code, so that bags are not mixed up. */
+export function StopCard({ stop, number, isCurrent, isUnsent, onSelect }: StopCardProps) {
+  const { t } = useTranslation('driver');
+  const { kind, order } = stop;
+  const party = kind === 'dropoff' ? 'customer' : 'store';
+  const name = order[party].name ?? t('customer');
+  const errand = t(`stop.${kind}`);
+
+  return (
+    <Well
+      role="group"
+      aria-label={t('stop.label', { errand, name, code: order.code })}
+      style={isCurrent && styles.current}
+    >
+      <Row spread wrap>
+        <AppText variant="tag" color={isCurrent ? 'brandText' : 'muted'} caps>
+          {number ? `${number} · ${errand}` : errand}
+        </AppText>
+        {number ? <CodeTicket code={order.code} /> : null}
+      </Row>
+      <Row>
+        <MapMark kind={party} />
+        <AppText weight="bold" grow maxFontSizeMultiplier={NARROW_MAX_FONT_SCALE}>
+          {name}
+        </AppText>
+        <Row gap="xs">
+          {(isCurrent || onSelect) && <ChatButton orderId={order.id} round />}
+          <CallButton order={order} to={party} name={name} />
+        </Row>
+      </Row>
+      {party === 'store' ? <StoreDetails order={order} /> : <DoorDetails order={order} />}
+      {isCurrent && <BagDetails stop={stop} />}
+      {isUnsent && !isCurrent && (
+        <Banner tone="green" icon={CloudUpload} message={t('delivery.unsent.title')} />
+      )}
+      {onSelect && <SelectButton order={order} onPress={onSelect} />}
+    </Well>
+  );
+}
+
+function StoreDetails({ order: { store, status, promisedAt } }: { order: Order }) {
+  return (
+    <>
+      {store.addressText ? <AppText selectable>{store.addressText}</AppText> : null}
+      <Readiness status={status} promisedAt={promisedAt} />
+    </>
+  );
+}
+
+function DoorDetails({ order }: { order: Order }) {
+  const { t } = useTranslation('driver');
+  const address = order.addressSnapshot;
+  return (
+    <>
+      {order.doorDeadlineAt ? <DoorWait until={order.doorDeadlineAt} /> : null}
+      {address ? <AppText selectable>{address.text}</AppText> : null}
+      {address?.reference ? <Banner icon={MapPin} message={address.reference} /> : null}
+      {order.paymentMethod === 'cash' ? (
+        <CashWell totalCents={order.totalCents} payWithCents={order.cashPayWithCents} />
+      ) : (
+        <Banner tone="green" icon={CreditCard} message={t('delivery.paidByCard')} />
+      )}
+    </>
+  );
+}
+
+function BagDetails({ stop: { kind, order } }: { stop: Stop }) {
+  const { t } = useTranslation('driver');
+  const store = order.store.name;
+  return (
+    <>
+      <Rule dashed />
+      <OrderLines items={order.items} prices={false} />
+      {kind === 'dropoff' && (
+        <Row>
+          <AppText variant="caption" color="muted" grow>
+            {t('stop.pickedUpAt', { store })}
+          </AppText>
+          <CallButton order={order} to="store" name={store} />
+        </Row>
+      )}
+      <AmountRow label={t('delivery.youEarn')} cents={order.driverPayoutCents} />
+    </>
+  );
+}
+
+function SelectButton({ order, onPress }: { order: Order; onPress: () => void }) {
+  const { t } = useTranslation('driver');
+  // Keeps this order's route saved, so that the stop can be selected with no signal.
+  useLiveRoute(order.id);
+  return (
+    <Button
+      compact
+      variant="quiet"
+      label={t('stop.select')}
+      spokenLabel={`${t('stop.select')}: #${order.code}`}
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  current: { borderColor: palette.brand, backgroundColor: palette.white },
+});
