@@ -25,6 +25,7 @@ const SERVER_LAYERS = [
   ['operator', 'web'],
   // Workflows
   ['accounts'],
+  ['staff'],
   ['calls', 'chat', 'checkout', 'settlement'],
   ['fulfillment'],
   // Rules over records

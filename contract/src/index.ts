@@ -10,6 +10,7 @@ export * from './api/menus';
 export * from './api/money';
 export * from './api/orders';
 export * from './api/route';
+export * from './api/staff';
 export * from './api/stores';
 export * from './appBuild';
 export * from './businessDays';

@@ -15,6 +15,7 @@ import { payments } from './payments';
 import { problems } from './problems';
 import { returns } from './returns';
 import { settlement } from './settlement';
+import { staff } from './staff';
 import { stores } from './stores';
 import { users } from './users';
 import { web } from './web';
@@ -26,6 +27,7 @@ export const modules: Module[] = [
   users,
   accounts,
   stores,
+  staff,
   catalog,
   orders,
   checkout,
@@ -48,6 +50,7 @@ export const handlers: Handlers = {
   ...users.handlers,
   ...accounts.handlers,
   ...stores.handlers,
+  ...staff.handlers,
   ...catalog.handlers,
   ...orders.handlers,
   ...checkout.handlers,

@@ -15,6 +15,7 @@ import { order } from './order';
 import { problem } from './problem';
 import { shopping } from './shopping';
 import { signIn } from './signIn';
+import { staff } from './staff';
 import { tracking } from './tracking';
 import { update } from './update';
 import { weight } from './weight';
@@ -34,6 +35,7 @@ const topics = {
   problem,
   shopping,
   signIn,
+  staff,
   tracking,
   update,
   weight,

@@ -25,7 +25,7 @@ function SignedIn() {
   const isNamed = resident.me.name !== null;
   return (
     <ResidentContext value={resident}>
-      <StageStack stage={isNamed ? role : 'unnamed'} />
+      <StageStack stage={isNamed ? role : 'unnamed'} isStaff={Boolean(resident.me.workplace)} />
       {isNamed && <CallOverlay />}
     </ResidentContext>
   );

@@ -9,7 +9,9 @@ import User from 'lucide-react-native/icons/user';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import { TabBar, tabIcon } from '../components/shared';
+import { useMe } from '../hooks/account/useMe';
 import { useOpenOrders } from '../hooks/orders/useOrders';
+import { useIsStaff } from '../hooks/store/useStaff';
 import { AccountScreen } from '../screens/common/AccountScreen';
 import { NearbyStoresScreen } from '../screens/customer/NearbyStoresScreen';
 import { CustomerOrdersScreen } from '../screens/customer/CustomerOrdersScreen';
@@ -19,6 +21,8 @@ import { OffersScreen } from '../screens/driver/OffersScreen';
 import { StoreDashboardScreen } from '../screens/store/StoreDashboardScreen';
 import { MenuEditorScreen } from '../screens/store/MenuEditorScreen';
 import { PayoutsScreen } from '../screens/store/PayoutsScreen';
+import { StaffCashScreen } from '../screens/store/StaffCashScreen';
+import { StaffMenuScreen } from '../screens/store/StaffMenuScreen';
 import { useRole } from '../state/role';
 import type { TabParams } from './routes';
 
@@ -42,8 +46,10 @@ const withBadge = { lazy: false };
 const drawTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export function RoleTabs() {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation(['account', 'staff']);
   const role = useRole(state => state.active);
+  const isStaff = useIsStaff();
+  const invitationCount = useMe().invitations.length;
   const ordersUnderWay = useOpenOrders('customer').data?.length;
 
   return (
@@ -65,9 +71,19 @@ export function RoleTabs() {
           />
         </>
       )}
-      {role === 'store' && (
+      {role === 'store' && <Tab.Screen name="StoreDashboard" component={StoreDashboardScreen} />}
+      {role === 'store' && isStaff && (
         <>
-          <Tab.Screen name="StoreDashboard" component={StoreDashboardScreen} />
+          <Tab.Screen name="MenuEditor" component={StaffMenuScreen} />
+          <Tab.Screen
+            name="Payouts"
+            component={StaffCashScreen}
+            options={{ ...withBadge, title: t('staff:cash.title') }}
+          />
+        </>
+      )}
+      {role === 'store' && !isStaff && (
+        <>
           <Tab.Screen name="MenuEditor" component={MenuEditorScreen} />
           <Tab.Screen name="Payouts" component={PayoutsScreen} options={withBadge} />
         </>
@@ -79,7 +95,11 @@ export function RoleTabs() {
           <Tab.Screen name="Earnings" component={EarningsScreen} />
         </>
       )}
-      <Tab.Screen name="Account" component={AccountScreen} />
+      <Tab.Screen
+        name="Account"
+        component={AccountScreen}
+        options={{ tabBarBadge: invitationCount || undefined }}
+      />
     </Tab.Navigator>
   );
 }

@@ -21,6 +21,7 @@ import { StoreMenuScreen } from '../screens/customer/StoreMenuScreen';
 import { TrackingScreen } from '../screens/customer/TrackingScreen';
 import { MenuEditorScreen } from '../screens/store/MenuEditorScreen';
 import { MenuImportScreen } from '../screens/store/MenuImportScreen';
+import { StaffScreen } from '../screens/store/StaffScreen';
 import { StoreRatingsScreen } from '../screens/store/StoreRatingsScreen';
 import { StoreSettingsScreen } from '../screens/store/StoreSettingsScreen';
 import { palette } from '../theme';
@@ -40,8 +41,14 @@ const untitled = { enabled: false };
 /** Another order gets a screen of its own, with none of the first one's state. */
 const byOrder = ({ params }: { params: { orderId: string } }) => params.orderId;
 
+interface StageStackProps {
+  stage: 'signedOut' | 'unnamed' | Role;
+  /** Leaves out the owner's screens. */
+  isStaff?: boolean;
+}
+
 /** The app's one stack. Each stage starts afresh, with only the screens that belong to it. */
-export function StageStack({ stage }: { stage: 'signedOut' | 'unnamed' | Role }) {
+export function StageStack({ stage, isStaff }: StageStackProps) {
   const animation = useReducedMotion() ? 'fade' : 'slide_from_right';
   const hasRole = stage !== 'signedOut' && stage !== 'unnamed';
 
@@ -84,12 +91,13 @@ export function StageStack({ stage }: { stage: 'signedOut' | 'unnamed' | Role })
           </>
         )}
         {/* An owner who awaits approval is still a customer, and builds the menu from there. */}
-        {(stage === 'store' || stage === 'customer') && (
+        {(stage === 'store' || stage === 'customer') && !isStaff && (
           <>
             <Stack.Screen name="MenuDraft" component={MenuEditorScreen} />
             <Stack.Screen name="MenuImport" component={MenuImportScreen} />
             <Stack.Screen name="StoreSettings" component={StoreSettingsScreen} />
             <Stack.Screen name="StoreRatings" component={StoreRatingsScreen} />
+            <Stack.Screen name="Staff" component={StaffScreen} />
           </>
         )}
         <Stack.Screen name="Privacy" component={PrivacyScreen} />

@@ -39,6 +39,7 @@ export type StackParams = {
   MenuImport: undefined;
   StoreSettings: undefined;
   StoreRatings: undefined;
+  Staff: undefined;
 
   Chat: { orderId: string };
   SavedCard: undefined;

@@ -11,9 +11,11 @@ export const useRole = createPersistedSlice<RoleState>('role', () => ({
   isSettled: false,
 }));
 
-/** The one role beside customer that the operator has approved, if any. */
+/** The one role beside customer that the person may work in, if any. */
 export const workRoleOf = (me: User) =>
-  (['store', 'driver'] as const).find(role => me[role]?.approval === 'approved');
+  me.workplace
+    ? 'store'
+    : (['store', 'driver'] as const).find(role => me[role]?.approval === 'approved');
 
 export function switchRole(active: Role): void {
   useRole.setState({ active, isSettled: true });

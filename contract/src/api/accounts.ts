@@ -28,7 +28,12 @@ const user = z
     roles: z.array(role),
     language: z.enum(languages),
     notifications: notificationSettings,
+    /** The store that they own. */
     store: application.extend({ id }).nullable(),
+    /** The store on whose staff they are. */
+    workplace: z.object({ id, name: z.string(), approval }).nullable(),
+    /** Unanswered invitations to a store's staff. */
+    invitations: z.array(z.object({ id, storeName: z.string() })),
     driver: application.nullable(),
     createdAt: timestamp,
     deletionRequestedAt: timestamp.nullable(),

@@ -37,6 +37,7 @@ export const noticeKinds = [
   'store_refused',
   'store_suspended',
   'store_closed',
+  'staff_removed',
   'driver_approved',
   'driver_refused',
   'driver_suspended',

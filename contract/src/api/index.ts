@@ -12,12 +12,14 @@ import { menuRefusals, menuRoutes, menuServerEvents } from './menus';
 import { moneyRefusals, moneyRoutes, moneyServerEvents } from './money';
 import { orderRefusals, orderRoutes, orderServerEvents } from './orders';
 import type { PathParams } from './route';
+import { staffRefusals, staffRoutes, staffServerEvents } from './staff';
 import { storeRefusals, storeRoutes, storeServerEvents } from './stores';
 
 export const routes = {
   ...generalRoutes,
   ...accountRoutes,
   ...storeRoutes,
+  ...staffRoutes,
   ...menuRoutes,
   ...orderRoutes,
   ...driverRoutes,
@@ -32,6 +34,7 @@ export const refusals = {
   ...generalRefusals,
   ...accountRefusals,
   ...storeRefusals,
+  ...staffRefusals,
   ...menuRefusals,
   ...orderRefusals,
   ...driverRefusals,
@@ -45,6 +48,7 @@ export const serverEvents = {
   ...generalServerEvents,
   ...accountServerEvents,
   ...storeServerEvents,
+  ...staffServerEvents,
   ...menuServerEvents,
   ...orderServerEvents,
   ...driverServerEvents,

@@ -3,7 +3,7 @@ import { periods } from '../businessDays';
 import { cents, id, optionalText, timestamp } from '../fields';
 import { limits } from '../limits';
 import { openEnum } from '../unknownValues';
-import { route, type EventTable, type RefusalTable } from './route';
+import { listOf, route, type EventTable, type RefusalTable } from './route';
 
 const day = z.iso.date();
 const periodsAgo = z.coerce.number<number | string>().int().min(0).max(600).default(0);
@@ -35,6 +35,8 @@ const handover = z
     /** `settled` is the operator's word on one that was disputed or never answered. */
     status: z.enum(['pending', 'confirmed', 'disputed', 'settled']),
     note: z.string().nullable(),
+    /** The member of staff who confirmed or disputed it. Null if the owner did. */
+    staffName: z.string().nullable(),
     createdAt: timestamp,
   })
   .meta({ id: 'Handover' });
@@ -169,6 +171,12 @@ export const moneyRoutes = {
     summary: 'Record cash handed to a store. The phone makes the id, so it is safe to repeat',
     body: handoverForm.extend({ storeId: id }),
     reply: handover,
+  }),
+  listStoreHandovers: route({
+    method: 'get',
+    path: '/stores/:id/open-handovers',
+    summary: "List a store's pending and disputed handovers, for its owner or staff",
+    reply: listOf(handover),
   }),
   confirmHandover: route({
     method: 'post',

@@ -6,6 +6,7 @@ import { DomainError } from '../core/errors';
 import { getOpenBalance } from '../ledger/balances';
 import { forgetNotices } from '../notifications/forget';
 import { forgetCards } from '../payments/cardRemovals';
+import { deleteStaffRecords } from '../staff/removal';
 import { lockUser } from '../users/lockUser';
 import { readUser } from '../users/profile';
 import { endAllSignIns } from '../users/sessions';
@@ -93,6 +94,7 @@ export async function applyDeletion(
   const user = await readUser(tx, userId);
   await insertDeletion(ctx, tx, user, requestedAt);
   await endAllSignIns(ctx, tx, userId);
+  await deleteStaffRecords(ctx, tx, user);
   await unlistStoreOf(ctx, tx, userId);
   await forgetNotices(tx, userId);
   await forgetCards(ctx, tx, userId);

@@ -33,7 +33,7 @@ export async function decideOnStore(
       role: 'store',
       kind: `store_${approval}`,
     });
-    publishApplication(ctx, tx, store.ownerId);
+    await publishApplication(ctx, tx, storeId);
   }
   return store;
 }

@@ -1,5 +1,6 @@
 import type { OperatorContext } from '../core/context';
 import type { Transaction } from '../core/database';
+import { leaveWorkplace } from '../staff/removal';
 import { readUser } from '../users/profile';
 import { endAllSignIns } from '../users/sessions';
 import { decideOnDriver } from './driverApproval';
@@ -20,6 +21,7 @@ export async function suspendAccount(
   if (driver) {
     await decideOnDriver(ctx, tx, userId, 'suspended', reason);
   }
+  await leaveWorkplace(ctx, tx, userId);
   await endAllSignIns(ctx, tx, userId);
 }
 

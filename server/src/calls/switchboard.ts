@@ -5,7 +5,7 @@ import {
   type Role,
   type VoiceCall,
 } from '@huacal/contract';
-import type { Context } from '../core/context';
+import type { Context, OperatorContext } from '../core/context';
 import type { Transaction } from '../core/database';
 import { DomainError, requireFound } from '../core/errors';
 import type { Caller } from '../core/module';
@@ -22,6 +22,7 @@ import {
   markAnswered,
   otherSignIns,
   partiesOf,
+  removeCallee,
   takeDialingTurn,
   type CallRow,
   type OrderParties,
@@ -35,7 +36,16 @@ type Phone = Pick<Caller, 'userId' | 'signInId'>;
 const holds = (phone: Phone, call: CallRow) =>
   phone.signInId === call.fromSignInId || phone.signInId === call.toSignInId;
 
-const isRungBy = (phone: Phone, call: CallRow) => phone.userId === call.toId && !call.toSignInId;
+const isRungBy = (phone: Phone, call: CallRow) =>
+  call.calleeIds.includes(phone.userId) && !call.toSignInId;
+
+/** A member of staff who holds the call is named beside the store. */
+function getPartyName(call: CallRow, order: OrderParties, role: Role): string {
+  const name = order.names[role] ?? '';
+  const userId = role === call.fromRole ? call.fromId : call.toSignInId && call.calleeIds[0];
+  const staffName = role === 'store' && userId && order.staffNames?.[userId];
+  return staffName ? `${staffName} · ${name}` : name;
+}
 
 function toCallResponse(
   ctx: Context,
@@ -52,27 +62,58 @@ function toCallResponse(
     direction: isOutgoing ? 'outgoing' : 'incoming',
     status: call.toSignInId ? 'answered' : 'ringing',
     ownRole: isOutgoing ? call.fromRole : call.toRole,
-    other: { role: otherRole, name: order.names[otherRole] ?? '' },
+    other: { role: otherRole, name: getPartyName(call, order, otherRole) },
     relay: ctx.gateways.relay.accessUntil(minutesAfter(ctx.clock.now(), RELAY_ACCESS_MINUTES)),
   };
 }
 
-export async function finishCall(ctx: Context, tx: Transaction, call: CallRow, ending: CallEnding) {
+export async function finishCall(
+  ctx: OperatorContext,
+  tx: Transaction,
+  call: CallRow,
+  ending: CallEnding,
+) {
   if (!(await deleteUnchanged(tx, call))) {
     return;
   }
   tx.afterCommit(() =>
-    ctx.events.publish([call.fromId, call.toId], 'call:ended', { callId: call.id, ending }),
+    ctx.events.publish([call.fromId, ...call.calleeIds], 'call:ended', { callId: call.id, ending }),
   );
   if (!call.toSignInId && (ending === 'no_answer' || ending === 'hung_up')) {
     const { code } = requireFound(await partiesOf(tx, call.orderId));
     const order = { id: call.orderId, code };
-    await queueNotification(ctx, tx, {
-      userId: call.toId,
-      role: call.toRole,
-      kind: 'missed_call',
-      order,
-    });
+    const notification = { role: call.toRole, kind: 'missed_call', order } as const;
+    await queueNotification(
+      ctx,
+      tx,
+      ...call.calleeIds.map(userId => ({ ...notification, userId })),
+    );
+  }
+}
+
+/** Ends `call` for `userId`. It goes on ringing for the store's other members. */
+async function leaveCall(
+  ctx: OperatorContext,
+  tx: Transaction,
+  call: CallRow,
+  userId: string,
+  ending: CallEnding,
+) {
+  if (userId === call.fromId || call.calleeIds.length === 1) {
+    return finishCall(ctx, tx, call, ending);
+  }
+  await removeCallee(tx, call.id, userId);
+  tx.afterCommit(() => ctx.events.publish([userId], 'call:ended', { callId: call.id, ending }));
+}
+
+/** For someone who has left a store's staff. */
+export async function leaveStoreCalls(ctx: OperatorContext, tx: Transaction, userId: string) {
+  for (const { id } of await callsOf(tx, [userId])) {
+    const call = await lockCall(tx, id);
+    const calleeRole = call?.calleeIds.includes(userId) && call.toRole;
+    if (call && (call.fromId === userId ? call.fromRole : calleeRole) === 'store') {
+      await leaveCall(ctx, tx, call, userId, 'dropped');
+    }
   }
 }
 
@@ -84,30 +125,41 @@ export async function dial(
   toRole: Role,
 ) {
   const order = requireFound(await partiesOf(tx, orderId));
-  const fromRole = requireFound(roles.find(role => order.ids[role] === phone.userId));
-  const toId = order.ids[toRole];
-  if (!order.isOpen || !toId || (fromRole === 'driver') === (toRole === 'driver')) {
+  const fromRole = requireFound(roles.find(role => order.ids[role].includes(phone.userId)));
+  const toIds = order.ids[toRole];
+  const isUnderWay = order.isOpen || (order.hasOpenReturn && [fromRole, toRole].includes('store'));
+  if (!isUnderWay || toIds.length === 0 || (fromRole === 'driver') === (toRole === 'driver')) {
     throw new DomainError('call_not_possible');
   }
 
   await stopDoorTimer(ctx, tx, orderId, phone.userId);
   await takeDialingTurn(tx);
-  for (const earlier of await callsOf(tx, [phone.userId, toId])) {
-    if (!holds(phone, earlier)) {
-      const isOwn = [earlier.fromId, earlier.toId].includes(phone.userId);
-      throw new DomainError(isOwn ? 'already_on_call' : 'line_busy');
+  const busyIds: string[] = [];
+  for (const earlier of await callsOf(tx, [phone.userId, ...toIds])) {
+    if (holds(phone, earlier)) {
+      // A phone that dials has left its last call, though its hang-up never arrived.
+      await finishCall(ctx, tx, earlier, 'dropped');
+    } else {
+      busyIds.push(earlier.fromId, ...earlier.calleeIds);
     }
-    // A phone that dials has left its last call, though its hang-up never arrived.
-    await finishCall(ctx, tx, earlier, 'dropped');
+  }
+  if (busyIds.includes(phone.userId)) {
+    throw new DomainError('already_on_call');
+  }
+  const calleeIds = toIds.filter(id => !busyIds.includes(id));
+  if (calleeIds.length === 0) {
+    throw new DomainError('line_busy');
   }
 
   const call = await insertCall(
     tx,
-    { orderId, fromId: phone.userId, fromRole, fromSignInId: phone.signInId, toId, toRole },
+    { orderId, fromId: phone.userId, fromRole, fromSignInId: phone.signInId, calleeIds, toRole },
     secondsAfter(ctx.clock.now(), ctx.rules.ringSeconds),
   );
   tx.afterCommit(() =>
-    ctx.events.publish([toId], 'call:changed', toCallResponse(ctx, toId, call, order)),
+    calleeIds.forEach(id =>
+      ctx.events.publish([id], 'call:changed', toCallResponse(ctx, id, call, order)),
+    ),
   );
   return toCallResponse(ctx, phone.userId, call, order);
 }
@@ -122,9 +174,10 @@ export async function callsOn(ctx: Context, phone: Phone): Promise<VoiceCall[]> 
 
 export async function answer(ctx: Context, tx: Transaction, phone: Phone, callId: string) {
   const { userId, signInId } = phone;
+  const { calleeIds } = requireFound(await lockCall(tx, callId));
   const call = requireFound(await markAnswered(tx, callId, userId, signInId, ctx.clock.now()));
   const order = requireFound(await partiesOf(tx, call.orderId));
-  const otherSessions = await otherSignIns(tx, userId, signInId);
+  const otherSessions = await otherSignIns(tx, calleeIds, signInId);
   tx.afterCommit(() => {
     const response = toCallResponse(ctx, call.fromId, call, order);
     ctx.events.publishToSession(call.fromSignInId, 'call:changed', response);
@@ -147,7 +200,7 @@ export async function hangUp(
     throw new DomainError('not_found');
   }
   const chosenEnding = holds(phone, call) ? 'hung_up' : 'declined';
-  await finishCall(ctx, tx, call, hasDropped ? 'dropped' : chosenEnding);
+  await leaveCall(ctx, tx, call, phone.userId, hasDropped ? 'dropped' : chosenEnding);
 }
 
 export async function passSignal(ctx: Context, phone: Phone, callId: string, sent: CallSignal) {

@@ -84,15 +84,17 @@ async function saveAnswer(
   ctx: OperatorContext,
   tx: Transaction,
   answered: Handover,
+  memberId?: string,
 ): Promise<Handover> {
   const { id, status, note, driverId, storeId } = answered;
-  await tx.run('update handovers set status = $2, note = $3, due_at = null where id = $1', [
-    id,
-    status,
-    note,
-  ]);
+  const row = await tx.one<HandoverRow>(
+    `update handovers h
+     set status = $2, note = $3, due_at = null, answered_by = coalesce($4, answered_by)
+     where id = $1 returning ${HANDOVER_COLUMNS}`,
+    [id, status, note, memberId],
+  );
   publishMoneyChange(ctx, tx, [driverId, ...(await listStoreMemberIds(tx, storeId))]);
-  return answered;
+  return asHandover(row);
 }
 
 async function bookReceived(
@@ -127,7 +129,7 @@ export async function answerHandover(
   if (status === 'disputed' && amountCents > heldCents) {
     throw new DomainError('handover_recorded_again');
   }
-  const answered = await saveAnswer(ctx, tx, { ...handover, ...answer });
+  const answered = await saveAnswer(ctx, tx, { ...handover, ...answer }, caller.userId);
   if (answer.status === 'confirmed') {
     await closeProblems(ctx, tx, 'handover', id, 'The store confirmed it.');
     await bookReceived(ctx, tx, handover, amountCents);

@@ -1,6 +1,8 @@
 import { inTransaction } from '../core/inTransaction';
 import type { Module } from '../core/module';
+import { requireMemberStoreId } from '../stores/read';
 import { answerHandover, recordHandover } from './handovers';
+import { readOpenHandovers } from './read';
 import { unansweredHandoversJob } from './unansweredHandoversJob';
 
 export const cash = {
@@ -8,6 +10,9 @@ export const cash = {
     recordHandover: inTransaction((ctx, tx, { caller, params, body }) =>
       recordHandover(ctx, tx, { ...body, id: params.id, driverId: caller.userId }),
     ),
+    listStoreHandovers: async ({ db }, call) => ({
+      items: await readOpenHandovers(db, 'store', requireMemberStoreId(call)),
+    }),
     confirmHandover: inTransaction((ctx, tx, { caller, params }) =>
       answerHandover(ctx, tx, caller, params.id, { status: 'confirmed' }),
     ),

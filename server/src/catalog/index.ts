@@ -4,6 +4,7 @@ import { ownStoreId } from '../stores/read';
 import { archiveProduct, archiveSection } from './archive';
 import { serveMenu } from './menu';
 import { setProductPhoto } from './photos';
+import { authorizeProductUpdate } from './productAccess';
 import { addProduct, updateProduct } from './products';
 import { addSection, updateSection } from './sections';
 import { exportMenu } from './spreadsheet/export';
@@ -22,8 +23,8 @@ export const catalog = {
       archiveSection(ctx, tx, ownStoreId(call), call.params.sid),
     ),
     addProduct: inTransaction((ctx, tx, call) => addProduct(ctx, tx, ownStoreId(call), call.body)),
-    updateProduct: inTransaction((ctx, tx, call) =>
-      updateProduct(ctx, tx, ownStoreId(call), call.params.pid, call.body),
+    updateProduct: inTransaction(async (ctx, tx, call) =>
+      updateProduct(ctx, tx, await authorizeProductUpdate(tx, call), call.params.pid, call.body),
     ),
     archiveProduct: inTransaction((ctx, tx, call) =>
       archiveProduct(ctx, tx, ownStoreId(call), call.params.pid),

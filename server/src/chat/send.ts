@@ -49,7 +49,7 @@ export async function sendMessage(
   const message = await messageAt(thread.length + 1);
   const userIds = members.map(member => member.userId);
   tx.afterCommit(() => ctx.events.publish(userIds, 'chat:message', message));
-  const others = members.filter(member => member !== me);
+  const others = members.filter(member => member.role !== me.role);
   await queueNotification(
     ctx,
     tx,

@@ -39,14 +39,16 @@ export async function enterThread(sql: Sql, orderId: string, userId: string) {
   return { order, members, me: requireFound(members.find(member => member.userId === userId)) };
 }
 
-/** The store writes under its own name, not its owner's. */
+/** An owner writes under the store's name, and staff under their own. */
 export const messagesFrom = (sql: Sql, orderId: string, firstPosition = 1) =>
   sql.rows<Message>(
     `select m.id, m.order_id, m.position, m.sender_id, m.sender_role, m.body,
        to_char(m.sent_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as sent_at,
-       case m.sender_role
-         when 'store' then (select name from stores where owner_id = m.sender_id)
-         else (select name from users where id = m.sender_id) end as sender_name
+       coalesce(
+         (select s.name from orders o join stores s on s.id = o.store_id
+          where o.id = $1 and m.sender_role = 'store' and s.owner_id = m.sender_id),
+         (select name from users where id = m.sender_id)
+       ) as sender_name
      from messages m where m.order_id = $1 and m.position >= $2 order by m.position`,
     [orderId, firstPosition],
   );

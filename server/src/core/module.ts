@@ -18,8 +18,9 @@ export interface Caller {
   /** The same for every sign-in from one phone. */
   deviceHash: string;
   language: Language;
-  /** The store that they own, approved or not. */
+  /** The store that they own, approved or not, or on whose staff they are. */
   storeId: string | null;
+  isStoreOwner: boolean;
 }
 
 type Definition<Name extends RouteName> = (typeof routes)[Name];

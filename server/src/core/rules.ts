@@ -31,6 +31,8 @@ export const defaultRules = {
   extraPrepMinutes: 10,
   timeoutsToClose: 2,
   pauseMinutes: 30,
+  staffPerStore: 10,
+  invitationDays: 7,
   stalePositionMinutes: 2,
   silentDriverMinutes: 10,
   latePreparingMinutes: 60,

@@ -4,6 +4,7 @@ import type { Context } from '../core/context';
 import type { Transaction } from '../core/database';
 import { DomainError } from '../core/errors';
 import { lockUser } from '../users/lockUser';
+import { requireNotStaff } from '../users/requireNotStaff';
 import { readDriver } from './record';
 
 export async function applyAsDriver(
@@ -13,6 +14,7 @@ export async function applyAsDriver(
   vehicle: Vehicle,
 ): Promise<Driver> {
   await lockUser(tx, userId);
+  await requireNotStaff(tx, userId);
   const mayDrive = await tx.run(
     `update users set roles = array_append(array_remove(roles, 'driver'), 'driver')
      where id = $1 and not 'store' = any (roles)`,

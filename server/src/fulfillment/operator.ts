@@ -38,13 +38,16 @@ interface HistoryEntry {
   move: OrderTransition | 'place';
   status: OrderStatus | null;
   actor: OrderActor;
+  /** Who acted for the store. */
+  member: string | null;
   driverId: string | null;
   note: string | null;
 }
 
 export const historyOf = (sql: Sql, orderId: string) =>
   sql.rows<HistoryEntry>(
-    `select at, move, status, actor, driver_id, note from order_history
-     where order_id = $1 order by id`,
+    `select at, move, status, actor, (select name from users where id = member_id) as member,
+       driver_id, note
+     from order_history where order_id = $1 order by id`,
     [orderId],
   );

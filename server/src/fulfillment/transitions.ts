@@ -71,7 +71,7 @@ const isOnOffer = (order: LockedOrder) => canTransition(order, 'driver', 'claim'
  * order that closes, and tells drivers when their offers change. The caller publishes the order.
  */
 export async function applyTransition(
-  { ctx, tx, order }: OrderTransaction<OperatorContext>,
+  { ctx, tx, order, userId }: OrderTransaction<OperatorContext>,
   actor: OrderActor,
   transition: OrderTransition,
   { note, ...columns }: TransitionColumns & { note?: string } = {},
@@ -91,6 +91,7 @@ export async function applyTransition(
     ...(closes && { closed_at: now, door_deadline_at: null }),
     status: updated.status,
   };
+  const memberId = actor === 'store' ? userId : null;
   const columnNames = Object.keys(change).join();
 
   const { version } = await tx.one<{ version: number }>(
@@ -100,13 +101,24 @@ export async function applyTransition(
        where id = $1 and status = $2 and driver_id is not distinct from $3
        returning id, version, driver_id
      ), recorded as (
-       insert into order_history (order_id, at, move, status, actor, driver_id, note)
-       select id, $5, $6, step.status, $7, coalesce(driver_id, $3), $8
+       insert into order_history (order_id, at, move, status, actor, driver_id, note, member_id)
+       select id, $5, $6, step.status, $7, coalesce(driver_id, $3), $8, $10
        from moved left join unnest($9::text[]) with ordinality as step (status, place) on true
        order by place
      )
      select version from moved`,
-    [order.id, order.status, order.driverId, change, now, transition, actor, note, statuses],
+    [
+      order.id,
+      order.status,
+      order.driverId,
+      change,
+      now,
+      transition,
+      actor,
+      note,
+      statuses,
+      memberId,
+    ],
   );
 
   if (closes) {

@@ -20,18 +20,18 @@ async function isStoreUnresponsive({ tx, order }: OrderTransaction): Promise<boo
 }
 
 async function countStoreTimeout({ ctx, tx, order }: OrderTransaction): Promise<void> {
-  const store = await tx.row<{ isOpen: boolean }>(
+  const store = await tx.row<{ isOpen: boolean; ownerId: string }>(
     `update stores set timeouts_in_a_row = timeouts_in_a_row + 1, is_open = timeouts_in_a_row + 1 < $2
-     where id = $1 and is_open returning is_open`,
+     where id = $1 and is_open returning is_open, owner_id`,
     [order.storeId, ctx.rules.timeoutsToClose],
   );
   if (store && !store.isOpen) {
-    const notification = { role: 'store', kind: 'store_closed' } as const;
-    await queueNotification(
-      ctx,
-      tx,
-      ...order.storeMemberIds.map(userId => ({ ...notification, userId })),
-    );
+    // Only the owner can open it again.
+    await queueNotification(ctx, tx, {
+      userId: store.ownerId,
+      role: 'store',
+      kind: 'store_closed',
+    });
     tx.afterCommit(() => ctx.events.publish(order.storeMemberIds, 'store:changed', {}));
   }
 }

@@ -15,7 +15,7 @@ export function buildPrivacyNotice({ operator, rules, publicUrl }: Context, lang
       ],
       [
         'Si vendes o repartes',
-        'De una tienda guardamos su nombre, dirección, ubicación, horario, menú, fotos y ventas. De un repartidor, su vehículo, última ubicación, ganancias y efectivo.',
+        'De una tienda guardamos su nombre, dirección, ubicación, horario, menú, fotos y ventas. De un repartidor, su vehículo, última ubicación, ganancias y efectivo. Si una tienda te invita a su personal, guardamos el número que escribió. Si aceptas, la tienda ve tu nombre y número, y sus clientes y repartidores, tu nombre.',
       ],
       [
         'Para qué',
@@ -61,7 +61,7 @@ export function buildPrivacyNotice({ operator, rules, publicUrl }: Context, lang
       ],
       [
         'If you sell or deliver',
-        'For a store we keep its name, address, location, hours, menu, photos and sales. For a driver, their vehicle, last position, earnings and cash.',
+        'For a store we keep its name, address, location, hours, menu, photos and sales. For a driver, their vehicle, last position, earnings and cash. If a store invites you to its staff, we keep the number that it typed. If you accept, the store sees your name and number, and its customers and drivers your name.',
       ],
       [
         'What for',

@@ -16,6 +16,8 @@ interface Unanswered extends StoredNotice {
   userId: string;
   expiresAt: Date;
   status: OrderStatus | null;
+  /** Another member of the same store has acknowledged the same notification. */
+  isSeenAtStore: boolean;
 }
 
 function isStillTrue(notice: Unanswered, now: Date): boolean {
@@ -69,10 +71,18 @@ async function textBatch(ctx: Context, tx: Transaction): Promise<number> {
        order by text_due_at limit $2 for update skip locked))
      returning id, user_id, role, kind, order_id, facts, expires_at,
        (select language from users where users.id = user_id),
-       (select status from orders where orders.id = order_id)`,
+       (select status from orders where orders.id = order_id),
+       role = 'store' and exists (
+         select from store_members own
+         join store_members colleague using (store_id)
+         join notices seen on seen.user_id = colleague.user_id
+         where own.user_id = notices.user_id and seen.acknowledged_at is not null
+           and (seen.order_id, seen.kind, seen.role, seen.expires_at)
+             = (notices.order_id, notices.kind, notices.role, notices.expires_at)
+       ) as is_seen_at_store`,
     [now, BATCH_SIZE],
   );
-  const worthTexting = batch.filter(notice => isStillTrue(notice, now));
+  const worthTexting = batch.filter(notice => isStillTrue(notice, now) && !notice.isSeenAtStore);
   if (worthTexting.length > 0) {
     await textWithinBudget(ctx, tx, worthTexting);
   }

@@ -55,6 +55,7 @@ const POLICIES: Record<NoticeKind, Policy & Partial<Record<Role, Policy>>> = {
   store_refused: standing,
   store_suspended: standing,
   store_closed: { ...standing, alwaysSms: true },
+  staff_removed: standing,
   driver_approved: standing,
   driver_refused: standing,
   driver_suspended: standing,

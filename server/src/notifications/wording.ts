@@ -177,6 +177,10 @@ const WORDING: Record<NoticeKind, Words & Partial<Record<Notice['role'], Words>>
     es: ['Cerramos tu tienda', 'Hubo pedidos sin respuesta. Ábrela cuando puedas atender.'],
     en: ['We closed your store', 'Orders went unanswered. Open it when you are ready.'],
   },
+  staff_removed: {
+    es: ['Ya no estás en el personal', 'Los pedidos de la tienda ya no llegarán a este teléfono.'],
+    en: ['You are no longer on the staff', "The store's orders will no longer reach this phone."],
+  },
   driver_approved: {
     es: ['Ya puedes repartir', 'Ponte en línea para ver pedidos.'],
     en: ['You can start delivering', 'Go online to see orders.'],

@@ -7,6 +7,8 @@ const WARNING = `${buildCarryOverWarningSql('u.id')} as warning`;
 
 const PEOPLE = `
   select u.id as user_id, u.name, u.phone, s.id as store_id, s.name as store, d.vehicle,
+    (select w.name from store_staff m join stores w on w.id = m.store_id where m.user_id = u.id)
+      as works_at,
     coalesce(s.approval, d.approval) as approval, u.suspended_at as account_suspended_at,
     (select string_agg(code, ' ' order by created_at) from orders
      where closed_at is null and (u.id in (customer_id, driver_id) or store_id = s.id))

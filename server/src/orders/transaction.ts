@@ -13,6 +13,8 @@ export interface OrderTransaction<Ctx extends OperatorContext = Context> {
   ctx: Ctx;
   tx: Transaction;
   order: LockedOrder;
+  /** The caller. Undefined for a job or the operator. */
+  userId?: string;
 }
 
 /** Who is acting, and on which order. */
@@ -93,7 +95,7 @@ export async function changeOrderAs(
     if (role !== 'anyone' && !held.includes(role)) {
       throw new DomainError('forbidden');
     }
-    return work(orderTx);
+    return work({ ...orderTx, userId: command.userId });
   });
   return toOrderResponse(order, command.userId);
 }

@@ -1,5 +1,5 @@
 import type { BusinessDay, DaySpan, Holding, Movement, Standing } from '@huacal/contract';
-import { asHandover, HANDOVER_COLUMNS, PARTY_NAME_COLUMNS, type HandoverRow } from '../cash/read';
+import { PARTY_NAME_COLUMNS, readOpenHandovers } from '../cash/read';
 import type { Sql } from '../core/database';
 
 export type Holder = 'driver' | 'store';
@@ -19,12 +19,7 @@ export async function readBalanceSummary(
        where h.${holder}_id = $1 and held_cents > 0 order by held_cents desc, 1, 3`,
       [id],
     ),
-    sql.rows<HandoverRow>(
-      `select ${HANDOVER_COLUMNS} from handovers h
-       where h.${holder}_id = $1 and status in ('pending', 'disputed')
-       order by status = 'disputed', created_at`,
-      [id],
-    ),
+    readOpenHandovers(sql, holder, id),
     sql.rows<Omit<Movement, 'at'> & { at: Date }>(
       `select e.id::text, kind, note, at,
          (select sum(cents) from ledger_lines where entry_id = e.id and party = '${holder}')
@@ -43,7 +38,7 @@ export async function readBalanceSummary(
     balanceCents: balance?.cents ?? 0,
     cashHeldCents: holdings.reduce((sum, holding) => sum + holding.heldCents, 0),
     holdings,
-    handovers: handovers.map(asHandover),
+    handovers,
     movements: movements.map(movement => ({ ...movement, at: movement.at.toISOString() })),
   };
 }

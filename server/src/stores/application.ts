@@ -3,13 +3,13 @@ import type { Context, OperatorContext } from '../core/context';
 import type { Transaction } from '../core/database';
 import { DomainError } from '../core/errors';
 import { lockUser } from '../users/lockUser';
+import { requireNotStaff } from '../users/requireNotStaff';
+import { publishToStore } from './members';
 import { checkPin } from './settings';
 
-export function publishApplication(ctx: OperatorContext, tx: Transaction, ownerId: string): void {
-  tx.afterCommit(() => {
-    ctx.events.publish([ownerId], 'account:changed', {});
-    ctx.events.publish([ownerId], 'store:changed', {});
-  });
+export async function publishApplication(ctx: OperatorContext, tx: Transaction, storeId: string) {
+  await publishToStore(ctx, tx, storeId, 'account:changed');
+  await publishToStore(ctx, tx, storeId, 'store:changed');
 }
 
 export async function applyAsStore(
@@ -20,6 +20,7 @@ export async function applyAsStore(
 ): Promise<void> {
   checkPin(ctx, form);
   await lockUser(tx, ownerId);
+  await requireNotStaff(tx, ownerId);
   const tookRole = await tx.run(
     `update users set roles = '{customer,store}' where id = $1 and 'driver' <> all (roles)`,
     [ownerId],
@@ -27,7 +28,7 @@ export async function applyAsStore(
   if (!tookRole) {
     throw new DomainError('driver_cannot_sell');
   }
-  const wasSaved = await tx.run(
+  const store = await tx.row<{ id: string }>(
     `insert into stores (owner_id, name, category, address_text, lat, lng, hours,
        delivery_fee_cents, min_order_cents, accepts_card, is_open, created_at)
      values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)
@@ -35,7 +36,8 @@ export async function applyAsStore(
        (name, category, address_text, lat, lng, hours, delivery_fee_cents, min_order_cents,
          accepts_card, is_open, approval, approval_reason)
        = ($2, $3, $4, $5, $6, $7, $8, $9, $10, $11, 'pending', null)
-     where stores.approval in ('pending', 'refused')`,
+     where stores.approval in ('pending', 'refused')
+     returning id`,
     [
       ownerId,
       form.name,
@@ -51,8 +53,8 @@ export async function applyAsStore(
       ctx.clock.now(),
     ],
   );
-  if (!wasSaved) {
+  if (!store) {
     throw new DomainError('store_already_registered');
   }
-  publishApplication(ctx, tx, ownerId);
+  await publishApplication(ctx, tx, store.id);
 }

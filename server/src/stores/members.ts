@@ -17,7 +17,7 @@ export async function publishToStore(
   ctx: OperatorContext,
   tx: Transaction,
   storeId: string,
-  eventName: 'store:changed' | 'menu:changed',
+  eventName: 'account:changed' | 'store:changed' | 'menu:changed',
 ): Promise<void> {
   const memberIds = await listStoreMemberIds(tx, storeId);
   tx.afterCommit(() => ctx.events.publish(memberIds, eventName, {}));

@@ -57,22 +57,37 @@ interface OwnStoreRow extends StoreRow {
   closedByTimeouts: boolean;
 }
 
+/** The store that `userId` owns or works at. Only its owner reads the operator's reason. */
 export async function readOwnStore(ctx: Context, userId: string): Promise<OwnStore> {
   const { ownerId, approval, approvalReason, closedByTimeouts, ...row } = requireFound(
     await ctx.db.row<OwnStoreRow>(
-      `select ${STORE_COLUMNS}, owner_id, approval, approval_reason,
+      `select ${STORE_COLUMNS}, owner_id, approval,
+         case when owner_id = $1 then approval_reason end as approval_reason,
          not is_open and timeouts_in_a_row >= $2 as closed_by_timeouts
-       from stores where owner_id = $1`,
+       from stores where id = (select store_id from store_members where user_id = $1)`,
       [userId, ctx.rules.timeoutsToClose],
     ),
   );
   return { ...storesNow(ctx)(row), ownerId, approval, approvalReason, closedByTimeouts };
 }
 
-/** The store in the path, provided that it is the caller's. */
-export function ownStoreId({ caller, params }: { caller: Caller; params: { id: string } }): string {
+interface StoreCall {
+  caller: Caller;
+  params: { id: string };
+}
+
+/** The store in the path, provided that the caller owns it or is on its staff. */
+export function requireMemberStoreId({ caller, params }: StoreCall): string {
   if (caller.storeId !== params.id) {
     throw new DomainError('forbidden');
   }
   return params.id;
+}
+
+/** The store in the path, provided that the caller owns it. The default guard for a store's routes. */
+export function ownStoreId(call: StoreCall): string {
+  if (!call.caller.isStoreOwner) {
+    throw new DomainError('forbidden');
+  }
+  return requireMemberStoreId(call);
 }

@@ -9,10 +9,11 @@ export async function callerOf(ctx: Context, token: unknown): Promise<Caller> {
   const caller =
     signInId &&
     (await ctx.db.row<Caller>(
-      `select u.id as user_id, i.id as sign_in_id, i.device_hash, u.language, m.store_id
+      `select u.id as user_id, i.id as sign_in_id, i.device_hash, u.language, m.store_id,
+         m.is_owner is true as is_store_owner
        from sign_ins i
        join users u on u.id = i.user_id
-       left join store_members m on m.user_id = u.id
+       left join lateral (select * from store_members where user_id = u.id limit 1) m on true
        where i.id = $1 and u.suspended_at is null and u.deletion_requested_at is null`,
       [signInId],
     ));

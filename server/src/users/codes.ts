@@ -11,7 +11,7 @@ const CODE_TEXT = {
   en: (code: string) => `${code} is your Huacal code. Do not share it.`,
 };
 
-function servedPhone(ctx: Context, typed: string): string {
+export function requireServedPhone(ctx: Context, typed: string): string {
   const phone = readPhone(typed);
   if (!phone) {
     throw new DomainError('invalid_phone');
@@ -61,7 +61,7 @@ export async function sendCode(
   ctx: Context,
   request: { phone: string; networkAddress: string; language: Language },
 ) {
-  const phone = servedPhone(ctx, request.phone);
+  const phone = requireServedPhone(ctx, request.phone);
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const phoneHash = ctx.keys.hash('phone', phone);
   const networkHash = ctx.keys.hash('network', request.networkAddress);
@@ -102,7 +102,7 @@ export async function spendCode(
   ctx: Context,
   typed: { phone: string; code: string },
 ): Promise<string> {
-  const phone = servedPhone(ctx, typed.phone);
+  const phone = requireServedPhone(ctx, typed.phone);
   const guess = await ctx.db.row<{ isRight: boolean }>(
     `update sign_in_codes set guesses = guesses + 1, code_hash = nullif(code_hash, $2)
      where id = (select max(id) from sign_in_codes where phone_hash = $1)

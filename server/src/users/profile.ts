@@ -12,6 +12,14 @@ export async function readUser(sql: Sql, userId: string): Promise<User> {
                          'offers', notify_offers, 'waitingOrders', notify_waiting_orders) as notifications,
        (select json_build_object('id', id, 'approval', approval, 'reason', approval_reason)
         from stores where owner_id = u.id) as store,
+       (select json_build_object('id', s.id, 'name', s.name, 'approval', s.approval)
+        from store_staff m join stores s on s.id = m.store_id where m.user_id = u.id) as workplace,
+       array(
+         select json_build_object('id', i.id, 'storeName', s.name)
+         from store_staff i join stores s on s.id = i.store_id
+         where i.phone = u.phone and i.user_id is null and not i.is_declined and s.approved
+         order by i.invited_at
+       ) as invitations,
        (select json_build_object('approval', approval, 'reason', approval_reason)
         from drivers where user_id = u.id) as driver
      from users u where id = $1 and deletion_requested_at is null`,

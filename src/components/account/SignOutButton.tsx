@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { useMe } from '../../hooks/account/useMe';
 import { useOpenOrders } from '../../hooks/orders/useOrders';
 import { useSignOut } from '../../hooks/auth/useSignOut';
+import { useIsStaff } from '../../hooks/store/useStaff';
 import { workRoleOf } from '../../state/role';
 import { useOutboxEntries } from '../../state/outbox';
 import { Banner, Button, Dialog } from '../shared';
 
 export function SignOutButton() {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation(['account', 'staff']);
+  const isStaff = useIsStaff();
   const workRole = workRoleOf(useMe());
   const signOut = useSignOut();
   const unsentEdits = useOutboxEntries('storeEdit').length;
@@ -30,7 +32,7 @@ export function SignOutButton() {
         visible={isAsking}
         icon={LogOut}
         title={t('signOut.title')}
-        message={t(`signOut.${workRole ?? 'message'}`)}
+        message={isStaff ? t('staff:signOut') : t(`signOut.${workRole ?? 'message'}`)}
         confirmLabel={t('signOut.confirm')}
         onConfirm={() => signOut.mutate()}
         onClose={() => setAsking(false)}

@@ -20,9 +20,9 @@ import {
 } from '../shared';
 import { AmberCard } from './CashCard';
 
-/** Cash that a driver says they left at the store, for its owner to confirm or dispute. */
+/** Cash that a driver says they left at the store, for a member to confirm or dispute. */
 export function HandoverToAnswer({ handover }: { handover: Handover }) {
-  const { t } = useTranslation(['money', 'common', 'order']);
+  const { t } = useTranslation(['money', 'common', 'order', 'staff']);
   const townTime = useTownTime();
   const isOnline = useIsOnline();
   const [isDisputing, setDisputing] = useState(false);
@@ -63,6 +63,11 @@ export function HandoverToAnswer({ handover }: { handover: Handover }) {
               {t('cash.underReview')}
             </AppText>
           </Row>
+          {handover.staffName && (
+            <AppText variant="caption" color="muted">
+              {t('staff:cash.answeredBy', { name: handover.staffName })}
+            </AppText>
+          )}
           <Button variant="quiet" compact label={t('handover.confirmAfterAll')} {...confirming} />
         </>
       ) : (

@@ -15,13 +15,16 @@ function untilItOpensOrCloses(store?: OwnStore): number | false {
 export function useOwnStore() {
   return useQuery({
     ...ownStoreQuery,
-    enabled: useMe().store !== null,
+    enabled: useOwnStoreId() !== '',
     refetchInterval: ({ state }) => untilItOpensOrCloses(state.data),
   });
 }
 
-/** For the store role's screens, which only an owner can open. */
-export const useOwnStoreId = (): string => useMe().store?.id ?? '';
+/** The store that the user owns or works at, or else an empty string. */
+export function useOwnStoreId(): string {
+  const { store, workplace } = useMe();
+  return (store ?? workplace)?.id ?? '';
+}
 
 export function useStoreSwitch() {
   const storeId = useOwnStoreId();

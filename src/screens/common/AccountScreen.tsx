@@ -12,6 +12,9 @@ import { RowGroup } from '../../components/account/RowGroup';
 import { SignOutButton } from '../../components/account/SignOutButton';
 import { AccountBand } from '../../components/account/AccountBand';
 import { ListRow, RuledHeading, Screen, Wordmark } from '../../components/shared';
+import { InvitationCard } from '../../components/staff/InvitationCard';
+import { LeaveWorkplaceRow } from '../../components/staff/LeaveWorkplaceRow';
+import { StaffLink } from '../../components/staff/StaffLink';
 import { useResident } from '../../hooks/account/useResident';
 import type { ScreenProps } from '../../navigation/routes';
 import { refreshMe } from '../../services/auth/account.service';
@@ -23,6 +26,9 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
   return (
     <Screen header={<AccountBand />} statusBar="light" onRefresh={refreshMe}>
       <RoleSwitcher />
+      {me.invitations.map(invitation => (
+        <InvitationCard key={invitation.id} invitation={invitation} />
+      ))}
       <RowGroup>
         <ListRow
           icon={User}
@@ -49,7 +55,8 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
         />
         <LanguageRow />
       </RowGroup>
-      <Applications />
+      {me.workplace ? <LeaveWorkplaceRow storeName={me.workplace.name} /> : <Applications />}
+      <StaffLink />
       <RuledHeading title={t('heading.privacy')} />
       <RowGroup>
         <ListRow

@@ -18,6 +18,7 @@ import {
 } from '../../components/shared';
 import { dashboardStages, useStoreDashboard } from '../../hooks/store/useStoreDashboard';
 import { useOwnStore } from '../../hooks/store/useOwnStore';
+import { useIsStaff } from '../../hooks/store/useStaff';
 import { useTabBadge } from '../../hooks/shared/useTabBadge';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -26,7 +27,8 @@ const EMPTY_ICONS = { new: BellRing, closed: Moon, preparing: CookingPot, ready:
 const isInStore = (order: Order) => order.pickedUpAt === null;
 
 export function StoreDashboardScreen({ route }: ScreenProps<'StoreDashboard'>) {
-  const { t } = useTranslation('kitchen');
+  const { t } = useTranslation(['kitchen', 'staff']);
+  const isStaff = useIsStaff();
   const { data: store, refetch: refetchStore } = useOwnStore();
   const { query, board, stage, setStage } = useStoreDashboard(route.params);
   const emptyState = stage === 'new' && store?.openNow === false ? 'closed' : stage;
@@ -40,7 +42,10 @@ export function StoreDashboardScreen({ route }: ScreenProps<'StoreDashboard'>) {
     >
       <StoreCancellations />
       {store?.closedByTimeouts && (
-        <Banner title={t('closedByTimeouts.title')} message={t('closedByTimeouts.message')} />
+        <Banner
+          title={t('closedByTimeouts.title')}
+          message={t(isStaff ? 'staff:closedByTimeouts' : 'closedByTimeouts.message')}
+        />
       )}
       <NotificationsOffBanner />
       <Segments

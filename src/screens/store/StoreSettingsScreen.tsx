@@ -2,6 +2,7 @@ import type { OwnStore } from '@huacal/contract';
 import { useNavigation } from '@react-navigation/native';
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
+import { StaffLink } from '../../components/staff/StaffLink';
 import { OpenControls } from '../../components/store/settings/OpenControls';
 import { StoreFields } from '../../components/store/settings/StoreFields';
 import { StorePictures } from '../../components/store/settings/StorePictures';
@@ -39,6 +40,7 @@ function SettingsForm({ saved }: { saved: OwnStore }) {
       <UnsentEdits />
       <StorePictures store={store} onPicked={setPicture} />
       {store.approved && <OpenControls store={store} />}
+      <StaffLink />
       <RuledHeading title={t('settings.details')} />
       <StoreFields control={control} />
       <DiscardGuard when={isUnsaved} />

@@ -10,7 +10,13 @@ export const getCachedUser = () => queryClient.getQueryData(meQuery.queryKey);
 
 export const isApprovedDriver = (): boolean => getCachedUser()?.driver?.approval === 'approved';
 
-export const isStoreOwner = (): boolean => Boolean(getCachedUser()?.store);
+/** The store that the user owns or works at: null with none, and undefined until the user loads. */
+export function getOwnStoreId() {
+  const user = getCachedUser();
+  return user && ((user.store ?? user.workplace)?.id ?? null);
+}
+
+export const isStoreMember = (): boolean => Boolean(getOwnStoreId());
 
 /** The user's highest-priority activity across all of their roles, or null when idle. */
 export function getActivity(): Activity | null {

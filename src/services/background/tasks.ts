@@ -17,10 +17,17 @@ import { followNotices } from '../notices/inbox';
 import { keepPushRegistered } from '../notices/registration';
 import { followOrders } from '../orders/followOrders';
 import { openOrdersQuery } from '../orders/orderCache';
-import { getActivity, getCachedUser, isApprovedDriver, isStoreOwner } from './activity';
+import {
+  getActivity,
+  getCachedUser,
+  getOwnStoreId,
+  isApprovedDriver,
+  isStoreMember,
+} from './activity';
 import { combineCleanups, keepQueryActive, watchCache } from './cacheEffects';
 import { startKeepAlive } from './keepAlive';
 import { startOrderAlarm } from './orderAlarm';
+import { startWorkplaceSync } from './workplace';
 
 export type NotificationHandler = (notice: Notice) => void;
 
@@ -37,17 +44,11 @@ const getOpenOrders = () => queryClient.getQueryData(openOrdersQuery.queryKey);
 const startOrderTasks = (userId: string) =>
   combineCleanups(
     keepQueryActive(openOrdersQuery),
-    watchCache(isStoreOwner, hasStore => followOrders({ hasStore })),
+    watchCache(isStoreMember, hasStore => followOrders({ hasStore })),
     followChat(userId),
     watchCache(getOpenOrders, orders => orders && forgetEndedThreads(orders)),
     listenForCalls(),
   );
-
-/** Undefined until the user has loaded, and null if the user has no store. */
-function getOwnStoreId() {
-  const store = getCachedUser()?.store;
-  return store && store.id;
-}
 
 /** Keeps the store and its menu cached for offline use. */
 const startStoreSync = (storeId: string) =>
@@ -60,6 +61,7 @@ const startStoreSync = (storeId: string) =>
 
 const startStoreTasks = () =>
   combineCleanups(
+    startWorkplaceSync(),
     watchCache(getOwnStoreId, storeId => (storeId ? startStoreSync(storeId) : undefined)),
     watchCache(getOwnStoreId, storeId => (storeId === null ? clearStoreData() : undefined)),
     watchCache(getTimeZone, timeZone => (timeZone ? startOrderAlarm(timeZone) : undefined)),

@@ -23,6 +23,13 @@ export const payoutsQuery = (storeId: string, period: Period, ago: number) =>
     meta: { keepOffline: ago === 0 },
   });
 
+export const storeHandoversQuery = (id: string) =>
+  queryOptions({
+    queryKey: ['money', 'handovers', id],
+    queryFn: async ({ signal }) =>
+      (await api('listStoreHandovers', { params: { id }, signal })).items,
+  });
+
 export async function refreshMoney(): Promise<void> {
   // Invalidating alone would let a first fetch finish with figures from before the change.
   await queryClient.cancelQueries({ queryKey: ['money'] });

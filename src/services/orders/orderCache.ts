@@ -63,6 +63,23 @@ export function forgetOrder(orderId: string, version: number): void {
 export const refreshOpenOrders = (): Promise<void> =>
   queryClient.invalidateQueries({ queryKey: OPEN_KEY });
 
+/** For someone who joined or left a store's staff. Only their orders as a customer stay cached. */
+export function resetStoreOrders(): void {
+  versions.clear();
+  queryClient.setQueryData<Order[]>(OPEN_KEY, cached =>
+    cached
+      ?.filter(order => order.roles.includes('customer'))
+      .map(order => ({ ...order, roles: ['customer'] })),
+  );
+  queryClient.removeQueries({ queryKey: [...PAST_KEY, 'store'] });
+  queryClient.removeQueries({
+    queryKey: ['orders', 'one'],
+    predicate: ({ state }) =>
+      (state.data as Order | undefined)?.roles.includes('customer') === false,
+  });
+  void refreshOpenOrders();
+}
+
 export const refreshOrder = (orderId: string): Promise<void> =>
   queryClient.invalidateQueries({ queryKey: orderKey(orderId) });
 

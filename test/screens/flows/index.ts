@@ -4,6 +4,7 @@ import { captureCheckout, captureShopping } from './customer';
 import { captureDelivery, captureEarnings } from './driver';
 import { captureDeliveryFailures, captureLoadFailures } from './failures';
 import { captureLongNames } from './longNames';
+import { captureStaff } from './staff';
 import { captureKitchen, captureMenu, captureStoreManagement } from './store';
 import { captureTracking } from './tracking';
 
@@ -17,6 +18,7 @@ export const flows = {
   kitchen: captureKitchen,
   menu: captureMenu,
   management: captureStoreManagement,
+  staff: captureStaff,
   delivery: captureDelivery,
   earnings: captureEarnings,
   'load-failures': captureLoadFailures,

@@ -3,6 +3,7 @@ import { apiClient } from '../../../dev/server/apiClient';
 import { signIn } from '../../support/client';
 import { operator } from '../../support/operator';
 import { act, customerWithAddress, onlineDriver, orderAt } from '../../support/orders';
+import { addStaff, inviteStaff, removeStaff } from '../../support/staff';
 import { openStore } from '../../support/stores';
 
 export const SIGNED_OUT = ['noToken', 'signedOut', 'suspendedAccount', 'deletedAccount'];
@@ -77,4 +78,12 @@ export async function sceneAt(server, stage) {
   }
   const hasDriver = ['claimed', 'picked_up', 'delivered', 'returning'].includes(stage);
   return { order, shop, hasDriver, people: { customer, owner, driver, releasedDriver } };
+}
+
+/** Adds to `people` a member of staff, a former one and someone who is only invited. */
+export async function addStaffCallers({ server, shop, people }) {
+  people.staff ??= await addStaff(server, shop);
+  people.invitee ??= await inviteStaff(shop, await signIn(server));
+  people.removedStaff ??= await addStaff(server, shop);
+  await removeStaff(shop, people.removedStaff);
 }

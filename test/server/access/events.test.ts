@@ -5,17 +5,18 @@ import { connectSocket, eventually } from '../../support/client';
 import { operator } from '../../support/operator';
 import { act, beside, saveCard } from '../../support/orders';
 import { startTestServer } from '../../support/server';
-import { outsiders, sceneAt, SIGNED_OUT, STAGES } from './cast';
+import { addStaffCallers, outsiders, sceneAt, SIGNED_OUT, STAGES } from './cast';
 
-const PARTIES = ['customer', 'owner', 'driver'];
+const PARTIES = ['customer', 'owner', 'staff', 'driver'];
 const ON_THE_CALL = ['customer', 'driver'];
 
 /** Who may hear each event that the scene's order, store or customer gives rise to. */
 const HEARD_BY = {
   resync: 'anyone',
   'account:changed': PARTIES,
-  'store:changed': ['owner'],
-  'menu:changed': ['owner'],
+  'store:changed': ['owner', 'staff'],
+  'staff:changed': ['owner'],
+  'menu:changed': ['owner', 'staff'],
   'order:changed': PARTIES,
   'order:gone': ['driver'],
   'order:position': ['customer', 'driver'],
@@ -69,12 +70,12 @@ test.each(SIGNED_OUT)('%s opens no socket', async kind => {
 test.each(STAGES)('with an order %s, events reach only their own people', async stage => {
   const scene = await sceneAt(server, stage);
   const { order, shop } = scene;
-  const { customer, owner, driver, releasedDriver } = scene.people;
+  await addStaffCallers({ ...scene, server });
+  const { driver, ...people } = scene.people;
+  const { customer, owner } = people;
   const callers = Object.entries({
     ...others,
-    customer,
-    owner,
-    releasedDriver,
+    ...people,
     [scene.hasDriver ? 'driver' : 'freeDriver']: driver,
   }).filter(([kind]) => !SIGNED_OUT.includes(kind));
   await server.runJobs();

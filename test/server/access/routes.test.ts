@@ -3,7 +3,8 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { signIn } from '../../support/client';
 import { act } from '../../support/orders';
 import { startTestServer } from '../../support/server';
-import { outsiders, PRIVATE_WORDS, sceneAt, SIGNED_OUT, STAGES } from './cast';
+import { addStaff } from '../../support/staff';
+import { addStaffCallers, outsiders, PRIVATE_WORDS, sceneAt, SIGNED_OUT, STAGES } from './cast';
 import { access } from './table';
 
 let server, others;
@@ -41,9 +42,20 @@ test.each(guarded)('%s works for someone who may call it', async (name, row) => 
   expect(await outcomeOf(caller.call(name, row.request(scene)))).toMatchObject({ status: 200 });
 });
 
+test.each(guarded.filter(([, row]) => row.who.includes('staff')))(
+  '%s works for staff',
+  async (name, row) => {
+    const scene = { ...(await sceneAt(server, row.stage)), server };
+    await row.prepare?.(scene);
+    const staff = await addStaff(server, scene.shop);
+    expect(await outcomeOf(staff.call(name, row.request(scene)))).toMatchObject({ status: 200 });
+  },
+);
+
 test.each(STAGES)('with an order %s, nobody else reads or changes anything', async stage => {
   const scene = { ...(await sceneAt(server, stage)), server };
   const { customer, owner, driver } = scene.people;
+  await addStaffCallers(scene);
   const callers = callersIn(scene);
   const rows = guarded.filter(([, row]) => !row.prepare || row.stage === stage);
   for (const [, row] of rows) {
@@ -77,11 +89,15 @@ test.each(STAGES)('with an order %s, nobody else reads or changes anything', asy
         faults.push(`${name} answered ${kind} with ${outcome.status}`);
       }
       const hidden = [
-        ...Object.values(callers).flatMap(
-          other => (other !== caller && other.phone?.slice(3)) || [],
-        ),
-        ...({ customer: [], driver: [], owner: [PRIVATE_WORDS.address] }[kind] ??
-          Object.values(PRIVATE_WORDS)),
+        ...Object.entries(callers)
+          .filter(([otherKind]) => !(may && row.showsPhonesOf?.includes(otherKind)))
+          .flatMap(([, other]) => (other !== caller && other.phone?.slice(3)) || []),
+        ...({
+          customer: [],
+          driver: [],
+          owner: [PRIVATE_WORDS.address],
+          staff: [PRIVATE_WORDS.address],
+        }[kind] ?? Object.values(PRIVATE_WORDS)),
       ];
       const shown = hidden.filter(words => JSON.stringify(outcome).includes(words));
       faults.push(...shown.map(words => `${name} showed "${words}" to ${kind}`));

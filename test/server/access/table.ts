@@ -1,6 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { act, cartOf, placeOrder, saveCard } from '../../support/orders';
 import { plainPicture, storeApplication } from '../../support/stores';
+import { addStaffCallers } from './cast';
 
 const jpeg = await plainPicture().jpeg().toBuffer();
 
@@ -13,8 +14,11 @@ const everyone = { who: 'everyone' };
 /** It concerns only the caller's own account, or what any customer may see. */
 const signedIn = (request = () => ({})) => ({ who: 'signedIn', stage: 'placed', request });
 
+/** On an order, staff may do whatever the owner may. */
+const withStaff = who => (who.includes('owner') ? [...who, 'staff'] : who);
+
 const onOrder = (who, stage, body) =>
-  only(who, stage, ({ order }) => ({
+  only(withStaff(who), stage, ({ order }) => ({
     params: { id: order.id },
     body: typeof body === 'function' ? body(order) : body,
   }));
@@ -46,7 +50,7 @@ const handover = ({ shop }) => ({
 });
 /** These need something that exists at only one stage, which `prepare` makes. */
 const onHandover = {
-  ...only(['owner'], 'delivered', handover),
+  ...only(['owner', 'staff'], 'delivered', handover),
   prepare: scene => scene.people.driver.call('recordHandover', handover(scene)),
 };
 const onCall = who => ({
@@ -65,6 +69,11 @@ const onVerification = {
     );
   },
 };
+
+const onStaff = (kind, getParams) => ({
+  ...only([kind], 'placed', scene => ({ params: getParams(scene) })),
+  prepare: addStaffCallers,
+});
 
 export const access = {
   health: everyone,
@@ -89,7 +98,7 @@ export const access = {
   getMenu: signedIn(({ shop }) => ({ params: shop.params })),
   applyAsStore: signedIn(({ server }) => ({ body: storeApplication(server) })),
   withdrawApplication: signedIn(),
-  getOwnStore: only(['owner', 'otherStore'], 'placed', () => ({})),
+  getOwnStore: only(['owner', 'staff', 'otherStore'], 'placed', () => ({})),
   updateStore: onStore({ body: { isOpen: false } }),
   uploadStoreLogo: onStore({ file: jpeg }),
   uploadStoreCover: onStore({ file: jpeg }),
@@ -105,6 +114,18 @@ export const access = {
   importMenu: onStore({ file: Buffer.from('nombre,precio\nFlan,30\n') }),
   exportMenu: onStore(),
   getPayouts: onStore(),
+  listStoreHandovers: { ...onStore(), who: ['owner', 'staff'] },
+
+  // The owner typed these numbers.
+  listStaff: { ...onStore(), showsPhonesOf: ['staff', 'invitee'] },
+  inviteStaff: onStore({ body: { phone: '951 100 0000' } }),
+  removeStaff: onStaff('owner', ({ shop, people }) => ({
+    id: shop.store.id,
+    sid: people.staff.staffId,
+  })),
+  acceptInvitation: onStaff('invitee', ({ people }) => ({ id: people.invitee.staffId })),
+  declineInvitation: signedIn(() => ({ params: { id: randomUUID() } })),
+  leaveWorkplace: signedIn(),
 
   quoteOrder: checkout,
   placeOrder: checkout,

@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import { useIsShortWindow } from '../../../hooks/shared/useIsShortWindow';
 import { useOpeningWords } from '../../../hooks/shared/useOpeningWords';
 import { useStoreSwitch } from '../../../hooks/store/useOwnStore';
+import { useIsStaff } from '../../../hooks/store/useStaff';
 import { showFailure } from '../../../services/core/showFailure';
 import { useIsOnline } from '../../../state/link';
 import { palette, radius, size } from '../../../theme';
@@ -18,6 +19,7 @@ export const DashboardHeader = memo(function DashboardHeaderBody({ store }: { st
   const { t } = useTranslation('kitchen');
   const navigation = useNavigation();
   const isShortWindow = useIsShortWindow();
+  const isStaff = useIsStaff();
   const logo = (
     <Picture
       path={store?.logoUrl}
@@ -27,7 +29,7 @@ export const DashboardHeader = memo(function DashboardHeaderBody({ store }: { st
       style={styles.logo}
     />
   );
-  const settingsButton = (
+  const settingsButton = !isStaff && (
     <IconButton
       icon={Settings}
       variant="brand"
@@ -66,6 +68,7 @@ function OpenSwitch({ store }: { store: OwnStore }) {
   const { t } = useTranslation('kitchen');
   const change = useStoreSwitch();
   const isOnline = useIsOnline();
+  const isStaff = useIsStaff();
   const openingLine = useOpeningWords(store);
   return (
     <ToggleRow
@@ -73,7 +76,7 @@ function OpenSwitch({ store }: { store: OwnStore }) {
       label={t(standingOf(store))}
       detail={store.isOpen ? openingLine : t('notTaking')}
       value={store.isOpen}
-      disabled={!isOnline || change.isPending}
+      disabled={isStaff || !isOnline || change.isPending}
       onChange={isOpen => change.mutate({ isOpen }, { onError: showFailure })}
     />
   );

@@ -21,8 +21,9 @@ import { SectionRow } from './SectionRow';
 
 interface MenuListProps {
   editor: MenuEditor;
-  onProduct: (start: ProductStart) => void;
-  onSection: (start: { section?: MenuSection }) => void;
+  /** Without these two, the list has only its sold-out switches. */
+  onProduct?: (start: ProductStart) => void;
+  onSection?: (start: { section?: MenuSection }) => void;
 }
 
 // Left on, the list would scroll after a row that is moved.
@@ -66,7 +67,7 @@ export function MenuList({ editor, onProduct, onSection }: MenuListProps) {
           />
         );
       case 'add':
-        return <AddProductRow section={row.section} onOpen={onProduct} />;
+        return onProduct && <AddProductRow section={row.section} onOpen={onProduct} />;
     }
   }
 
@@ -87,7 +88,7 @@ export function MenuList({ editor, onProduct, onSection }: MenuListProps) {
         contentContainerStyle={{ paddingBottom }}
         ListHeaderComponent={
           <Column gap="sm" style={[styles.gutter, styles.notices]}>
-            <UnsentEdits onCorrect={id => onProduct(editor.correctionOf(id))} />
+            <UnsentEdits onCorrect={onProduct && (id => onProduct(editor.correctionOf(id)))} />
           </Column>
         }
         ListEmptyComponent={
@@ -107,7 +108,7 @@ export function MenuList({ editor, onProduct, onSection }: MenuListProps) {
           )
         }
         ListFooterComponent={
-          editor.rows.at(-1)?.kind === 'add' ? (
+          onSection && editor.rows.at(-1)?.kind === 'add' ? (
             <View style={styles.gutter}>
               <Button
                 variant="quiet"

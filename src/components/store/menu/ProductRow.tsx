@@ -16,7 +16,7 @@ interface ProductRowProps {
   marks?: Marks;
   /** Given while sorting. */
   rank?: Rank;
-  onOpen: (start: { product: Product }) => void;
+  onOpen?: (start: { product: Product }) => void;
   onSwitch: (product: Product, available: boolean) => void;
   onMove: (product: Product, position: number) => void;
   onRetry: (productId: string) => void;
@@ -31,46 +31,58 @@ export const ProductRow = memo(function ProductRowContent(props: ProductRowProps
   const soldOut = !available && t('menu.soldOutTag');
   const spoken = [name, price, optionsNote, soldOut, marks?.text && t(`queue.mark.${marks.text}`)];
 
+  const summary = (
+    <>
+      <Picture
+        path={product.photoUrl}
+        category={category}
+        size={size.logo}
+        thumbnail
+        faded={!available}
+      />
+      <Column grow gap="xs">
+        <AppText
+          weight="bold"
+          color={available ? 'ink' : 'muted'}
+          numberOfLines={3}
+          {...(rank && { maxFontSizeMultiplier: NARROW_MAX_FONT_SCALE })}
+        >
+          {name}
+        </AppText>
+        <Row wrap style={styles.facts}>
+          <AppText weight="medium" color={available ? 'ink' : 'muted'}>
+            {price}
+          </AppText>
+          {optionsNote && (
+            <AppText variant="caption" color="muted">
+              {optionsNote}
+            </AppText>
+          )}
+          {soldOut && <Tag label={soldOut} />}
+          {marks?.text && <EditMark mark={marks.text} />}
+        </Row>
+      </Column>
+    </>
+  );
+
   return (
     <Card style={styles.card}>
       <Row>
-        <Tappable
-          label={spoken.filter(Boolean).join(', ')}
-          accessibilityHint={t('product.edit')}
-          feedback="dim"
-          onPress={() => onOpen({ product })}
-          style={styles.body}
-        >
-          <Picture
-            path={product.photoUrl}
-            category={category}
-            size={size.logo}
-            thumbnail
-            faded={!available}
-          />
-          <Column grow gap="xs">
-            <AppText
-              weight="bold"
-              color={available ? 'ink' : 'muted'}
-              numberOfLines={3}
-              {...(rank && { maxFontSizeMultiplier: NARROW_MAX_FONT_SCALE })}
-            >
-              {name}
-            </AppText>
-            <Row wrap style={styles.facts}>
-              <AppText weight="medium" color={available ? 'ink' : 'muted'}>
-                {price}
-              </AppText>
-              {optionsNote && (
-                <AppText variant="caption" color="muted">
-                  {optionsNote}
-                </AppText>
-              )}
-              {soldOut && <Tag label={soldOut} />}
-              {marks?.text && <EditMark mark={marks.text} />}
-            </Row>
-          </Column>
-        </Tappable>
+        {onOpen ? (
+          <Tappable
+            label={spoken.filter(Boolean).join(', ')}
+            accessibilityHint={t('product.edit')}
+            feedback="dim"
+            onPress={() => onOpen({ product })}
+            style={styles.body}
+          >
+            {summary}
+          </Tappable>
+        ) : (
+          <Row accessible style={styles.body}>
+            {summary}
+          </Row>
+        )}
         {rank ? (
           <MoveButtons name={name} {...rank} onMove={position => onMove(product, position)} />
         ) : (

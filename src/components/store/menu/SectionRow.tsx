@@ -15,7 +15,7 @@ interface SectionRowProps {
   marks?: Marks;
   /** Given while sorting sections. */
   rank?: Rank;
-  onOpen: (start: { section: MenuSection }) => void;
+  onOpen?: (start: { section: MenuSection }) => void;
   onMove: (section: MenuSection, changes: { position: number }) => void;
 }
 
@@ -50,12 +50,14 @@ export const SectionRow = memo(function SectionRowBody({
   ) : (
     <Row style={styles.heading}>
       {title}
-      <IconButton
-        icon={Pencil}
-        variant="plain"
-        label={t('section.edit', { name })}
-        onPress={() => onOpen({ section })}
-      />
+      {onOpen && (
+        <IconButton
+          icon={Pencil}
+          variant="plain"
+          label={t('section.edit', { name })}
+          onPress={() => onOpen({ section })}
+        />
+      )}
     </Row>
   );
 });
