@@ -9,6 +9,7 @@ import type { Job } from './core/module';
 import { listenToOperator, pruneRelayedEvents } from './core/operatorEvents';
 import { trustProxies } from './core/proxy';
 import { createHeartbeatJob } from './core/uptime';
+import { monitorSms } from './gateways/monitoredSms';
 import { createHttpApp } from './http';
 import { modules } from './modules';
 import { publishSettings } from './operator/serverSettings';
@@ -39,13 +40,18 @@ export async function createServer(environment: Environment, hosting: Hosting) {
   const { databaseUrl, secret, ...shared } = environment;
   const proxies = trustProxies(hosting.trustedProxies ?? []);
   const io = createSocketServer(proxies);
+  const metrics = createMetrics();
+  const sms = monitorSms(shared.gateways.sms, shared.log, metrics.registry);
   const ctx: Context = {
     ...shared,
+    gateways: { ...shared.gateways, sms },
     db: openDatabase(databaseUrl, shared.log),
     keys: keysFrom(secret),
     events: createEventPublisher(command => carryOut(io, command)),
     // Not returned, since `afterCommit` would make its request wait for the whole job.
-    wake: name => void jobs.wake(name),
+    wake(name) {
+      void jobs.wake(name);
+    },
   };
   await publishSettings(ctx);
   const resync = () => io.local.emit('resync', {});
@@ -70,7 +76,6 @@ export async function createServer(environment: Environment, hosting: Hosting) {
   await jobs.wake(heartbeatJob.name);
   await Promise.all(moduleJobs.filter(job => job.runsAtStartup).map(job => jobs.wake(job.name)));
 
-  const metrics = createMetrics();
   metrics.gauge('huacal_sockets', 'Open sockets on this server', () => io.sockets.sockets.size);
   metrics.gauge(
     'huacal_database_waiting',

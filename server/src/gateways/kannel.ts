@@ -1,15 +1,15 @@
 import { createHash } from 'node:crypto';
 import { request } from 'undici';
-import type { SmsGateway } from './sms';
+import type { SmsGateway, SmsOutcome } from './sms';
 
 export interface KannelSettings {
   /** Where smsbox listens, such as `http://127.0.0.1:13013`. */
   url: string;
   username: string;
   password: string;
+  timeoutMs?: number;
 }
 
-const TIMEOUT_MS = 10_000;
 const E164 = /^\+[1-9]\d{7,14}$/;
 // Sizes in UTF-16 units. The header that joins the parts takes three from each.
 const WHOLE_SIZE = 70;
@@ -42,8 +42,38 @@ const joiningHeader = (reference: number, count: number, position: number): stri
 const getConcatenationReference = (text: string): number =>
   createHash('sha256').update(text).digest().readUInt8();
 
-export function createKannel({ url, username, password }: KannelSettings): SmsGateway {
+const NO_RESPONSE_CODES: unknown[] = ['UND_ERR_SOCKET', 'ECONNRESET'];
+
+/** True when smsbox may have the request: it timed out, or closed the connection without responding. */
+const isResponseMissing = (error: unknown): boolean =>
+  error instanceof Error &&
+  (error.name === 'TimeoutError' || ('code' in error && NO_RESPONSE_CODES.includes(error.code)));
+
+export function createKannel(settings: KannelSettings): SmsGateway {
+  const { url, username, password, timeoutMs = 10_000 } = settings;
   const endpoint = `${url.replace(/\/+$/, '')}/cgi-bin/sendsms`;
+
+  async function sendPart(body: string, headers: Record<string, string>): Promise<SmsOutcome> {
+    const response = await request(endpoint, {
+      method: 'POST',
+      headers: {
+        'Content-Type': 'text/plain; charset=UTF-8',
+        'X-Kannel-Username': username,
+        'X-Kannel-Password': password,
+        // UCS-2. The default alphabet turns á, í, ó and ú into question marks.
+        'X-Kannel-Coding': '2',
+        ...headers,
+      },
+      body,
+      signal: AbortSignal.timeout(timeoutMs),
+    });
+    const responseBody = await response.body.text();
+    if (response.statusCode !== 202) {
+      throw new Error(`Kannel returned HTTP ${response.statusCode}: ${responseBody}`);
+    }
+    return responseBody.startsWith('3: Queued') ? 'queued' : 'accepted';
+  }
+
   return {
     async send({ to, text, validMinutes }) {
       // Kannel reads a space as the start of a second recipient.
@@ -52,29 +82,24 @@ export function createKannel({ url, username, password }: KannelSettings): SmsGa
       }
       const parts = partsOf(text);
       const reference = getConcatenationReference(text);
-      for (const [index, part] of parts.entries()) {
-        const response = await request(endpoint, {
-          method: 'POST',
-          headers: {
-            'Content-Type': 'text/plain; charset=UTF-8',
-            'X-Kannel-Username': username,
-            'X-Kannel-Password': password,
+      // Concurrently, so that a slow Kannel gets every part within one timeout.
+      const outcomes = await Promise.all(
+        parts.map((part, index) =>
+          sendPart(part, {
             'X-Kannel-To': to,
-            // UCS-2. The default alphabet turns á, í, ó and ú into question marks.
-            'X-Kannel-Coding': '2',
             'X-Kannel-Validity': String(Math.ceil(validMinutes)),
             ...(parts.length > 1 && {
               'X-Kannel-UDH': joiningHeader(reference, parts.length, index + 1),
             }),
-          },
-          body: part,
-          signal: AbortSignal.timeout(TIMEOUT_MS),
-        });
-        const responseBody = await response.body.text();
-        if (response.statusCode !== 202) {
-          throw new Error(`Kannel returned HTTP ${response.statusCode}: ${responseBody}`);
-        }
+          }).catch<SmsOutcome>(error =>
+            isResponseMissing(error) ? 'unconfirmed' : Promise.reject(error),
+          ),
+        ),
+      );
+      if (outcomes.includes('unconfirmed')) {
+        return 'unconfirmed';
       }
+      return outcomes.includes('queued') ? 'queued' : 'accepted';
     },
   };
 }

@@ -3,6 +3,9 @@ import type { Transaction } from '../core/database';
 import { createLeasedJob, type AttemptResult } from '../core/leasedJob';
 import { notificationLeasePolicy } from './leasePolicy';
 
+// Each unconfirmed attempt may be delivered, and paid for: Kannel has no idempotency key.
+const MAX_UNCONFIRMED_ATTEMPTS = 2;
+
 interface NewText {
   /** Null for the operator. */
   userId: string | null;
@@ -36,7 +39,10 @@ async function sendSms(ctx: Context, message: DueText): Promise<AttemptResult> {
   const to = userId ? phone : ctx.operator.phone;
   const validMinutes = Math.ceil((expiresAt.getTime() - ctx.clock.now().getTime()) / 60_000);
   if (to && validMinutes > 0) {
-    await ctx.gateways.sms.send({ to, text: body, validMinutes });
+    const outcome = await ctx.gateways.sms.send({ to, text: body, validMinutes });
+    if (outcome === 'unconfirmed' && message.attempts < MAX_UNCONFIRMED_ATTEMPTS) {
+      return 'retry';
+    }
   }
   await finishSms(ctx, message);
   return 'done';
