@@ -22,7 +22,7 @@ const PHONE_ONLY = [
 // The folders of server/src. Each imports only from the rows below its own, so no cycle can form.
 const SERVER_LAYERS = [
   // Entries
-  ['operator', 'web'],
+  ['deployment', 'operator', 'web'],
   // Workflows
   ['accounts'],
   ['staff'],

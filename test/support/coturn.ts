@@ -6,7 +6,7 @@ import { eventually } from './client';
 import { freePorts, startProgram } from './programs';
 
 /** Real coturn on loopback, relaying to nothing but itself. */
-export async function startCoturn() {
+export async function startCoturn({ allowedPeerIp = '127.0.0.1' } = {}) {
   const [port] = await freePorts(1);
   const folder = await mkdtemp(join(tmpdir(), 'huacal-coturn-'));
   const secret = randomUUID();
@@ -14,7 +14,7 @@ export async function startCoturn() {
     `listening-ip=127.0.0.1 relay-ip=127.0.0.1 listening-port=${port} realm=calls.test
     use-auth-secret static-auth-secret=${secret} fingerprint relay-threads=1 log-file=stdout
     no-tls no-dtls no-cli no-tcp-relay no-rfc5780 no-multicast-peers
-    allow-loopback-peers denied-peer-ip=0.0.0.0-255.255.255.255 allowed-peer-ip=127.0.0.1`
+    allow-loopback-peers denied-peer-ip=0.0.0.0-255.255.255.255 allowed-peer-ip=${allowedPeerIp}`
       .split(/\s+/)
       .concat(`pidfile=${join(folder, 'pid')}`, `userdb=${join(folder, 'users')}`);
   const program = await startProgram('turnserver', [

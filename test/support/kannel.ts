@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -14,7 +15,11 @@ export async function startKannel() {
   const [admin, box, carrier, sendsms] = await freePorts(4);
   const folder = await mkdtemp(join(tmpdir(), 'huacal-kannel-'));
   const config = join(folder, 'kannel.conf');
-  const settings = { url: `http://127.0.0.1:${sendsms}`, username: 'huacal', password: 'secret' };
+  const settings = {
+    url: `http://127.0.0.1:${sendsms}`,
+    username: 'huacal',
+    password: randomUUID(),
+  };
   await writeFile(
     config,
     `group = core
@@ -68,6 +73,10 @@ password = ${settings.password}
           header: [...bytesOf(header)],
           text: bytesOf(text).swap16().toString('utf16le'),
         })),
+    async disconnectCarrier() {
+      await phones.stop();
+      await statusShows(/\((re-)?connecting/);
+    },
     async stop() {
       await Promise.all([phones, smsbox, bearerbox].map(program => program.stop()));
       await rm(folder, { recursive: true });

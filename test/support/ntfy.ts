@@ -24,6 +24,9 @@ visitor-request-limit-exempt-hosts: 127.0.0.1
 visitor-subscription-limit: 5000
 visitor-request-limit-burst: 5000
 visitor-request-limit-replenish: 50ms
+visitor-topic-creation-limit-burst: 5000
+visitor-topic-creation-limit-replenish: 1s
+global-topic-limit: 200000
 `,
   );
 

@@ -17,7 +17,7 @@ export async function connectOrExplain(databaseUrl: string): Promise<pg.Client> 
 }
 
 // A cluster made with no locale defaults to SQL_ASCII. Migrations pass there, but menus cannot be saved.
-async function requireUtf8(client: pg.Client): Promise<void> {
+export async function requireUtf8(client: pg.Client): Promise<void> {
   const { rowCount } = await client.query(`select where getdatabaseencoding() = 'UTF8'`);
   if (!rowCount) {
     throw new StartupError(
