@@ -1,3 +1,4 @@
+export * from './amendments';
 export * from './api/accounts';
 export * from './api/calls';
 export * from './api/cardVerification';
@@ -28,6 +29,7 @@ export * from './money';
 export * from './moneySums';
 export * from './order';
 export * from './orderEndings';
+export * from './orderItem';
 export * from './orderStates';
 export * from './phoneNumber';
 export * from './routeLine';

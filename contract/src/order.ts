@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { cents, id, role, timestamp, type Role } from './fields';
 import { point } from './geo';
-import { chosenOption } from './linePrice';
+import { orderItem } from './orderItem';
 import { orderStatuses } from './orderStates';
 import { openEnum } from './unknownValues';
 
@@ -51,23 +51,6 @@ export const problemReasons = {
   driver: ['store_closed', 'long_wait', 'wrong_address', 'refuses_to_pay', 'breakdown', 'other'],
 } as const satisfies Record<Role, readonly string[]>;
 export type ProblemReason = (typeof problemReasons)[Role][number];
-
-const orderItem = z.object({
-  id,
-  orderId: id,
-  productId: id,
-  nameSnapshot: z.string(),
-  sectionName: z.string().default(''),
-  /** Includes the options. With `grams`, it is the price of that weight. */
-  unitPriceCents: cents,
-  qty: z.int(),
-  /** Both are null unless the product is sold by weight. */
-  grams: z.int().nullable(),
-  kiloPriceCents: cents.nullable(),
-  note: z.string().nullable(),
-  options: z.array(chosenOption),
-});
-export type OrderItem = z.infer<typeof orderItem>;
 
 /** The name and address are those at placing. The point follows the store while the order is open. */
 const orderStore = z.object({
@@ -126,7 +109,12 @@ export const order = z
     /** The neighbourhood, which everyone on the order sees. */
     area: z.string().nullable(),
     distanceMeters: z.int(),
+    /** Includes the lines that the store removed, with `qty` 0. */
     items: z.array(orderItem),
+    /** A line has a pending proposal, so Ready and pickup must wait. */
+    awaitsReplacement: z.boolean(),
+    /** Until then the customer may withdraw, as amendments removed over half of the subtotal. */
+    withdrawalDeadlineAt: maybeTime,
 
     paymentMethod,
     paymentStatus,

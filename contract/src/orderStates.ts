@@ -15,6 +15,8 @@ interface Transition {
   to: readonly OrderStatus[];
   /** Whether the order must have a driver, or must not. Left out when either will do. */
   withDriver?: boolean;
+  /** Not while the customer has a replacement to answer. */
+  needsFinalLines?: true;
   /** The operator replaces the ending of a closed order. */
   isCorrection?: true;
 }
@@ -29,10 +31,12 @@ export const orderTransitions = {
   cancel: { by: ['customer'], from: ['placed'], to: ['cancelled'] },
   timeOut: { by: ['system'], from: ['placed'], to: ['cancelled'] },
   extend: { by: ['store'], from: ['preparing'], to: [] },
-  ready: { by: ['store'], from: ['preparing'], to: ['ready'] },
+  ready: { by: ['store'], from: ['preparing'], to: ['ready'], needsFinalLines: true },
+  amend: { by: ['store'], from: statusesBeforePickup, to: [] },
+  answerReplacement: { by: ['customer', 'admin'], from: statusesBeforePickup, to: [] },
   claim: { by: ['driver'], from: statusesBeforePickup, to: [], withDriver: false },
   release: { by: ['driver', 'admin'], from: statusesBeforePickup, to: [], withDriver: true },
-  pickup: { by: ['driver'], from: ['ready'], to: ['picked_up'], withDriver: true },
+  pickup: { by: ['driver'], from: ['ready'], to: ['picked_up'], withDriver: true, needsFinalLines: true },
   reportNobody: { by: ['driver'], from: ['picked_up'], to: [], withDriver: true },
   answerDoor: { by: ['customer'], from: ['picked_up'], to: [] },
   deliver: { by: ['driver'], from: ['picked_up'], to: ['delivered'], withDriver: true },
@@ -48,6 +52,7 @@ export type OrderTransition = keyof typeof orderTransitions;
 export interface OrderState {
   status: OrderStatus;
   driverId: string | null;
+  awaitsReplacement?: boolean;
 }
 
 export function canTransition(
@@ -55,10 +60,11 @@ export function canTransition(
   actor: OrderActor,
   name: OrderTransition,
 ): boolean {
-  const { by, from, withDriver }: Transition = orderTransitions[name];
+  const { by, from, needsFinalLines, withDriver }: Transition = orderTransitions[name];
   return (
     by.includes(actor) &&
     from.includes(order.status) &&
+    !(needsFinalLines && order.awaitsReplacement) &&
     (withDriver === undefined || withDriver === (order.driverId !== null))
   );
 }

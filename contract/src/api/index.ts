@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import type { Language } from '../language';
 import { formatPesos } from '../money';
 import { accountRefusals, accountRoutes, accountServerEvents } from './accounts';
+import { amendmentErrors, amendmentRoutes } from './amendments';
 import { callClientEvents, callRefusals, callRoutes, callServerEvents } from './calls';
 import { cardVerificationRoutes } from './cardVerification';
 import { contactRefusals, contactRoutes, contactServerEvents } from './contact';
@@ -22,6 +23,7 @@ export const routes = {
   ...staffRoutes,
   ...menuRoutes,
   ...orderRoutes,
+  ...amendmentRoutes,
   ...driverRoutes,
   ...endingRoutes,
   ...moneyRoutes,
@@ -37,6 +39,7 @@ export const refusals = {
   ...staffRefusals,
   ...menuRefusals,
   ...orderRefusals,
+  ...amendmentErrors,
   ...driverRefusals,
   ...endingErrors,
   ...moneyRefusals,

@@ -10,11 +10,10 @@ import {
   type ChosenOption,
   type ParsedRequestOf,
   type Point,
-  type Priced,
-  type Product,
   type Quote,
   type Schedule,
 } from '@huacal/contract';
+import { ORDERABLE_PRODUCT, type OrderableProduct } from '../catalog/orderableProduct';
 import type { Context } from '../core/context';
 import type { Sql } from '../core/database';
 import { DomainError, requireFound } from '../core/errors';
@@ -22,15 +21,6 @@ import { buildCashBlockedSql } from '../users/carryOver';
 import { getRecentForecast } from '../dispatch/forecasts';
 
 type Cart = ParsedRequestOf<'quoteOrder'>['body'];
-
-type OrderableProduct = Priced &
-  Pick<Product, 'id' | 'name' | 'available' | 'soldBy' | 'stepGrams'> & { sectionName: string };
-
-/** An `OrderableProduct` from `products p`. */
-const ORDERABLE_PRODUCT = `json_build_object(
-  'id', p.id, 'name', p.name, 'priceCents', price_cents, 'optionGroups', option_groups,
-  'available', available and not archived, 'soldBy', sold_by, 'stepGrams', step_grams,
-  'sectionName', (select name from menu_sections where id = p.section_id))`;
 
 /** All that a cart is checked against. The point is the store's. */
 export interface CheckoutData extends Schedule, Point {

@@ -29,6 +29,8 @@ export const defaultRules = {
   cashLimitCents: 300_000,
   storeAnswerMinutes: 10,
   extraPrepMinutes: 10,
+  replacementMinutes: 5,
+  withdrawalMinutes: 5,
   timeoutsToClose: 2,
   pauseMinutes: 30,
   staffPerStore: 10,

@@ -6,6 +6,7 @@ import { getUptimeCutoff } from '../core/uptime';
 import { IS_BEFORE_PICKUP } from '../orders/read';
 import { changeOrderWhere, type OrderTransaction } from '../orders/transaction';
 import { openProblem } from '../problems/open';
+import { expireProposals } from './amendments/replacements';
 import { cancelWithCause } from './cancellation';
 import { unassignDriver } from './claims';
 import { cancelUnansweredOrder } from './unansweredOrder';
@@ -27,6 +28,12 @@ const deadlines: Deadline[] = [
     isDue: `o.status = 'placed' and o.answer_by <= $1`,
     countsOutages: true,
     enforce: cancelUnansweredOrder,
+  },
+  {
+    name: 'unanswered replacements',
+    isDue: `${IS_BEFORE_PICKUP} and o.awaits_replacement and (
+      select min(proposal_deadline_at) from order_items where order_id = o.id) <= $1`,
+    enforce: expireProposals,
   },
   {
     name: 'silent drivers',

@@ -7,6 +7,8 @@ import {
   reportRefusalToPay,
   stopWaitingForDriver,
 } from './cancelRequests';
+import { amendOrder, withdrawOrder } from './amendments/amend';
+import { answerReplacement, proposeReplacement } from './amendments/replacements';
 import { claimOrder, releaseOrder } from './claims';
 import { cancelOrder, rateOrder } from './customer';
 import { deadlineJobs } from './deadlines';
@@ -27,6 +29,12 @@ export const fulfillment = {
       extendOrder(ctx, tx, toOrderCommand(call), call.body.fromPrepMinutes),
     ),
     readyOrder: inTransaction((ctx, tx, call) => readyOrder(ctx, tx, toOrderCommand(call))),
+
+    amendOrder: inTransaction((ctx, tx, call) => amendOrder(ctx, tx, toOrderCommand(call), call.body.items)),
+    proposeReplacement: inTransaction((ctx, tx, call) =>
+      proposeReplacement(ctx, tx, toOrderCommand(call), { ...call.body, language: call.language })),
+    answerReplacement: inTransaction((ctx, tx, call) => answerReplacement(ctx, tx, toOrderCommand(call), call.body)),
+    withdrawOrder: inTransaction((ctx, tx, call) => withdrawOrder(ctx, tx, toOrderCommand(call))),
 
     claimOrder: inTransaction((ctx, tx, call) => claimOrder(ctx, tx, toOrderCommand(call))),
     releaseOrder: inTransaction((ctx, tx, call) => releaseOrder(ctx, tx, toOrderCommand(call))),

@@ -31,6 +31,11 @@ interface TransitionColumns {
   asked_driver_ids?: string[];
   recommended_at?: null;
   door_deadline_at?: Date | null;
+  subtotal_cents?: number;
+  total_cents?: number;
+  commission_cents?: number;
+  awaits_replacement?: boolean;
+  withdrawal_deadline_at?: Date | null;
   cash_collected_cents?: number;
   reject_reason?: string;
   cancel_cause?: CancelCause;
@@ -50,6 +55,9 @@ function createTransitionError(order: LockedOrder, transition: OrderTransition):
   }
   if (transition === 'pickup' && !order.readyAt) {
     return new DomainError('not_ready_yet');
+  }
+  if (order.awaitsReplacement && 'needsFinalLines' in orderTransitions[transition]) {
+    return new DomainError('replacement_pending');
   }
   return new DomainError('order_moved_on', { status: order.status });
 }

@@ -23,6 +23,11 @@ const POLICIES: Record<NoticeKind, Policy & Partial<Record<Role, Policy>>> = {
   order_placed: { lifeMinutes: 30, matters: true, whileStatus: 'placed' },
   order_accepted: progress,
   order_delayed: progress,
+  order_amended: progress,
+  order_mostly_removed: { lifeMinutes: 30 },
+  replacement_proposed: { lifeMinutes: 5 },
+  replacement_accepted: { lifeMinutes: 120 },
+  replacement_declined: { lifeMinutes: 120 },
   order_ready: progress,
   order_picked_up: {
     ...progress,

@@ -29,6 +29,26 @@ const WORDING: Record<NoticeKind, Words & Partial<Record<Notice['role'], Words>>
     es: ['Pedido con retraso', 'La tienda necesita {minutes} min más.'],
     en: ['Order running late', 'The store needs {minutes} more min.'],
   },
+  order_amended: {
+    es: ['Pedido modificado', 'El nuevo total es {amount}.'],
+    en: ['Order changed', 'The new total is {amount}.'],
+  },
+  order_mostly_removed: {
+    es: ['Falta más de la mitad', 'Nuevo total: {amount}. Tienes {minutes} min para cancelar.'],
+    en: ['Over half is missing', 'New total: {amount}. You have {minutes} min to cancel.'],
+  },
+  replacement_proposed: {
+    es: ['Se acabó un producto', 'La tienda propone otro. Responde en {minutes} min.'],
+    en: ['An item ran out', 'The store offers another. Answer in {minutes} min.'],
+  },
+  replacement_accepted: {
+    es: ['Cambio aceptado', 'Prepara el producto que propusiste.'],
+    en: ['Replacement accepted', 'Prepare the item that you offered.'],
+  },
+  replacement_declined: {
+    es: ['Cambio no aceptado', 'El pedido sigue sin ese producto.'],
+    en: ['Replacement not accepted', 'The order goes on without that item.'],
+  },
   order_ready: {
     es: ['Pedido listo', 'Solo falta que lo recoja un repartidor.'],
     en: ['Order ready', 'It is waiting for a driver to pick it up.'],

@@ -1,3 +1,4 @@
+import { formatLine } from '@huacal/contract';
 import type { Command } from 'commander';
 import type { Sql } from '../core/database';
 import { cancelAsOperator, historyOf, reassignOrder } from '../fulfillment/operator';
@@ -64,11 +65,13 @@ async function storyOf(sql: Sql, orderId: string) {
        order by role`,
       [order.customerId, order.driverId, order.storeMemberIds],
     ),
-    items: order.items.map(({ qty, nameSnapshot, unitPriceCents, note }) => ({
-      qty,
-      name: nameSnapshot,
-      unitPriceCents,
-      note,
+    items: order.items.map(item => ({
+      qty: item.qty,
+      name: item.grams ? formatLine(item) : item.nameSnapshot,
+      section: item.sectionName,
+      unitPriceCents: item.unitPriceCents,
+      note: item.note,
+      orderedAs: item.original && formatLine(item.original),
     })),
     history: await historyOf(sql, orderId),
     payments: await sql.rows<object>(

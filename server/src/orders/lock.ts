@@ -26,6 +26,8 @@ export interface LockedOrder extends Parties {
   subtotalCents: number;
   totalCents: number;
   driverPayoutCents: number;
+  awaitsReplacement: boolean;
+  withdrawalDeadlineAt: Date | null;
   prepMinutes: number | null;
   answerBy: Date;
   promisedAt: Date | null;
@@ -48,7 +50,7 @@ export const lockOrderWhere = (tx: Transaction, { condition, values, skipLocked 
   tx.row<LockedOrder>(
     `select o.id, o.code, o.status, o.customer_id, o.store_id, o.driver_id,
        o.cancel_cause, o.door_report_count,
-       ${STORE_MEMBER_IDS} as store_member_ids,
+       ${STORE_MEMBER_IDS} as store_member_ids, o.awaits_replacement, o.withdrawal_deadline_at,
        json_build_object('lat', s.lat, 'lng', s.lng) as store, o.address_snapshot,
        o.distance_meters, o.ride_seconds, o.payment_method, o.subtotal_cents, o.total_cents,
        o.driver_payout_cents, o.prep_minutes, o.answer_by, o.promised_at, o.door_deadline_at,

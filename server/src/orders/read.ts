@@ -3,6 +3,7 @@ import type { Sql } from '../core/database';
 import { DomainError, requireFound } from '../core/errors';
 import { serializeDates } from '../core/serializeDates';
 import { STORE_MEMBER_IDS } from '../stores/members';
+import { ORDER_ITEMS } from './items';
 
 export interface Parties {
   customerId: string;
@@ -75,11 +76,8 @@ export const WHOLE_ORDERS = `
     (select json_build_object('name', name) from users where id = o.customer_id) as customer,
     (select json_build_object('name', u.name, 'vehicle', d.vehicle)
      from drivers d join users u on u.id = d.user_id where d.user_id = o.driver_id) as driver,
-    (select json_agg(json_build_object(
-       'id', id, 'orderId', order_id, 'productId', product_id, 'nameSnapshot', name_snapshot,
-       'unitPriceCents', unit_price_cents, 'qty', qty, 'note', note, 'options', options,
-       'sectionName', section_name, 'grams', grams, 'kiloPriceCents', kilo_price_cents
-     ) order by position) from order_items where order_id = o.id) as items,
+    ${ORDER_ITEMS} as items,
+    o.awaits_replacement and o.closed_at is null as awaits_replacement, o.withdrawal_deadline_at,
     (select json_build_object('stars', stars, 'comment', comment)
      from ratings where order_id = o.id) as rating,
     (select count(*) > 0 from problems where order_id = o.id and settled_at is null)

@@ -22,10 +22,13 @@ export async function settleOrder(
     ]);
   } else {
     const now = ctx.clock.now();
+    // Amendments may have lowered the total below the authorized amount, even to 0.
+    const captureCents = isDelivered && order.totalCents > 0 ? order.totalCents : null;
     await tx.run(
-      `update payment_records set state = $2, due_at = $3, late_at = $4
+      `update payment_records
+       set state = $2, due_at = $3, late_at = $4, amount_cents = coalesce($5, amount_cents)
        where order_id = $1 and state = 'authorized'`,
-      [orderId, isDelivered ? 'capturing' : 'voiding', now, minutesAfter(now, LATE_MINUTES)],
+      [orderId, captureCents ? 'capturing' : 'voiding', now, minutesAfter(now, LATE_MINUTES), captureCents],
     );
     tx.afterCommit(() => ctx.wake(PAYMENTS_JOB));
   }

@@ -1,5 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { act, cartOf, placeOrder, saveCard } from '../../support/orders';
+import { act, addProduct, cartOf, placeOrder, saveCard } from '../../support/orders';
 import { plainPicture, storeApplication } from '../../support/stores';
 import { addStaffCallers } from './cast';
 
@@ -23,6 +23,15 @@ const onOrder = (who, stage, body) =>
     body: typeof body === 'function' ? body(order) : body,
   }));
 const PARTIES = ['customer', 'owner', 'driver'];
+
+/** Proposes the first line's own product, under the order's id. */
+const createProposal = ({ id, items: [item] }) => ({ id, itemId: item.id, productId: item.productId });
+
+async function removeMostOfOrder({ people, shop, order }) {
+  const { id: productId } = await addProduct(shop, { priceCents: 100 });
+  await act(people.owner, 'proposeReplacement', order, { ...createProposal(order), productId });
+  await act(people.customer, 'answerReplacement', order, { proposalId: order.id, accept: true });
+}
 
 const onStore = (parts = {}) =>
   only(['owner'], 'placed', ({ shop }) => ({
@@ -136,6 +145,13 @@ export const access = {
   rejectOrder: onOrder(['owner'], 'placed', { reason: 'Sin gas' }),
   extendOrder: onOrder(['owner'], 'preparing', { fromPrepMinutes: 20 }),
   readyOrder: onOrder(['owner'], 'preparing'),
+  amendOrder: onOrder(['owner'], 'preparing', order => ({ items: [{ id: order.items[0].id, qty: 1 }] })),
+  proposeReplacement: onOrder(['owner'], 'preparing', createProposal),
+  answerReplacement: {
+    ...onOrder(['customer'], 'preparing', order => ({ proposalId: order.id, accept: true })),
+    prepare: ({ people, order }) => act(people.owner, 'proposeReplacement', order, createProposal(order)),
+  },
+  withdrawOrder: { ...onOrder(['customer'], 'preparing'), prepare: removeMostOfOrder },
   claimOrder: onOrder(APPROVED, 'ready'),
   // A release is safe to repeat, and its answer is empty.
   releaseOrder: onOrder(['driver', 'releasedDriver'], 'claimed'),
