@@ -67,7 +67,11 @@ export function priceReplacement(
     ? Math.min(product.priceCents, original.kiloPriceCents ?? product.priceCents)
     : null;
   const priceCents = kiloPriceCents ?? product.priceCents;
-  const { unitPriceCents, options } = priceLine({ ...product, priceCents }, choice.optionIds, grams);
+  const { unitPriceCents, options } = priceLine(
+    { ...product, priceCents },
+    choice.optionIds,
+    grams,
+  );
   const limitCents = isWeighed ? getLineTotal(original) : original.unitPriceCents;
   return {
     productId: product.id,

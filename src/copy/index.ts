@@ -2,6 +2,7 @@ import { languages, type Language } from '@huacal/contract';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { account } from './account';
+import { amend } from './amend';
 import { call } from './call';
 import { catalog } from './catalog';
 import { chat } from './chat';
@@ -22,6 +23,7 @@ import { weight } from './weight';
 
 const topics = {
   account,
+  amend,
   call,
   catalog,
   chat,

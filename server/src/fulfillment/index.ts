@@ -30,10 +30,15 @@ export const fulfillment = {
     ),
     readyOrder: inTransaction((ctx, tx, call) => readyOrder(ctx, tx, toOrderCommand(call))),
 
-    amendOrder: inTransaction((ctx, tx, call) => amendOrder(ctx, tx, toOrderCommand(call), call.body.items)),
+    amendOrder: inTransaction((ctx, tx, call) =>
+      amendOrder(ctx, tx, toOrderCommand(call), call.body.items),
+    ),
     proposeReplacement: inTransaction((ctx, tx, call) =>
-      proposeReplacement(ctx, tx, toOrderCommand(call), { ...call.body, language: call.language })),
-    answerReplacement: inTransaction((ctx, tx, call) => answerReplacement(ctx, tx, toOrderCommand(call), call.body)),
+      proposeReplacement(ctx, tx, toOrderCommand(call), { ...call.body, language: call.language }),
+    ),
+    answerReplacement: inTransaction((ctx, tx, call) =>
+      answerReplacement(ctx, tx, toOrderCommand(call), call.body),
+    ),
     withdrawOrder: inTransaction((ctx, tx, call) => withdrawOrder(ctx, tx, toOrderCommand(call))),
 
     claimOrder: inTransaction((ctx, tx, call) => claimOrder(ctx, tx, toOrderCommand(call))),

@@ -28,7 +28,13 @@ export async function settleOrder(
       `update payment_records
        set state = $2, due_at = $3, late_at = $4, amount_cents = coalesce($5, amount_cents)
        where order_id = $1 and state = 'authorized'`,
-      [orderId, captureCents ? 'capturing' : 'voiding', now, minutesAfter(now, LATE_MINUTES), captureCents],
+      [
+        orderId,
+        captureCents ? 'capturing' : 'voiding',
+        now,
+        minutesAfter(now, LATE_MINUTES),
+        captureCents,
+      ],
     );
     tx.afterCommit(() => ctx.wake(PAYMENTS_JOB));
   }

@@ -1,41 +1,101 @@
-import { formatPesos, type OrderItem } from '@huacal/contract';
+import {
+  formatMeasure,
+  formatPesos,
+  formatProductPrice,
+  getAgreedValues,
+  getLineTotal,
+  type OrderItem,
+} from '@huacal/contract';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { palette, radius, size, space, tones } from '../../theme';
-import { AppText, Column, Row } from '../shared';
+import { AppText, Column, IconButton, Row } from '../shared';
+import { LineChange } from './LineChange';
+
+interface OrderLinesProps {
+  items: OrderItem[];
+  prices?: boolean;
+  /** Gives each line an edit button. */
+  onEdit?: (itemId: string) => void;
+}
 
 export const OrderLines = memo(function OrderLinesBody({
   items,
   prices = true,
-}: {
-  items: OrderItem[];
-  prices?: boolean;
-}) {
+  onEdit,
+}: OrderLinesProps) {
   return (
     <Column role="list" gap="sm">
       {items.map(item => (
-        <Line key={item.id} item={item} prices={prices} />
+        <Row key={item.id} role="listitem" top>
+          <Line item={item} prices={prices} />
+          {onEdit && <EditButton item={item} onEdit={onEdit} />}
+        </Row>
       ))}
     </Column>
   );
 });
 
+function EditButton({ item, onEdit }: { item: OrderItem; onEdit: (itemId: string) => void }) {
+  const { t } = useTranslation('amend');
+  return (
+    <IconButton
+      icon={Pencil}
+      variant="tint"
+      label={t('line.edit', { name: `${item.nameSnapshot}, ${item.sectionName}` })}
+      onPress={() => onEdit(item.id)}
+    />
+  );
+}
+
 function Line({ item, prices }: { item: OrderItem; prices: boolean }) {
   const { t } = useTranslation('order');
+  const isRemoved = item.qty === 0;
+  // A removed line shows what it held, struck out.
+  const values = isRemoved ? getAgreedValues(item) : item;
+  const struck = isRemoved && styles.struck;
+  const { kiloPriceCents: priceCents } = item;
+  const kiloPrice =
+    prices && priceCents !== null && formatProductPrice({ priceCents, soldBy: 'weight' });
+  const caption = [item.sectionName, kiloPrice].filter(Boolean).join(' · ');
+
   return (
-    <Row role="listitem" accessible top>
-      <View style={styles.quantity}>
-        <AppText variant="caption" weight="bold" color="brandText">{`${item.qty}×`}</AppText>
+    <Row accessible top style={styles.line}>
+      <View style={[styles.quantity, isRemoved && styles.removedQuantity]}>
+        <AppText
+          variant="caption"
+          weight="bold"
+          color={isRemoved ? 'muted' : 'brandText'}
+          style={struck}
+        >
+          {formatMeasure(values)}
+        </AppText>
       </View>
       <Column grow gap="xs" style={styles.words}>
-        <Row top wrap style={styles.summary}>
-          <AppText weight="medium" style={styles.name}>
-            {item.nameSnapshot}
-          </AppText>
-          {prices && <AppText color="muted">{formatPesos(item.unitPriceCents * item.qty)}</AppText>}
-        </Row>
+        <Column>
+          <Row top wrap style={styles.summary}>
+            <AppText
+              weight="medium"
+              color={isRemoved ? 'muted' : 'ink'}
+              style={[styles.name, struck]}
+            >
+              {item.nameSnapshot}
+            </AppText>
+            {prices && (
+              <AppText color="muted" style={struck}>
+                {formatPesos(getLineTotal(values))}
+              </AppText>
+            )}
+          </Row>
+          {caption ? (
+            <AppText variant="caption" color="muted">
+              {caption}
+            </AppText>
+          ) : null}
+        </Column>
         {item.options.length > 0 && (
           <AppText variant="caption" color="muted">
             {choicesByGroup(item)}
@@ -49,6 +109,7 @@ function Line({ item, prices }: { item: OrderItem; prices: boolean }) {
             </AppText>
           </Row>
         ) : null}
+        <LineChange item={item} />
       </Column>
     </Row>
   );
@@ -69,6 +130,9 @@ const styles = StyleSheet.create({
     borderRadius: radius.tag,
     backgroundColor: palette.brandTint,
   },
+  removedQuantity: { backgroundColor: palette.chip },
+  struck: { textDecorationLine: 'line-through' },
+  line: { flex: 1 },
   summary: { rowGap: space.none },
   name: { flexGrow: 1, flexBasis: '60%' },
   words: { paddingTop: space.xxs },

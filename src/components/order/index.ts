@@ -1,3 +1,4 @@
+export { AmendmentBanner } from './AmendmentBanner';
 export { BillWell } from './BillWell';
 export { CashWell } from './CashWell';
 export { ChatButton } from './ChatButton';

@@ -4,10 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { useOrderStep } from '../../hooks/orders/useOrderStep';
 import { Button, Dialog } from '../shared';
 
-export function CancelOrder({ orderId }: { orderId: string }) {
+interface CancelOrderProps {
+  orderId: string;
+  action?: 'cancelOrder' | 'withdrawOrder';
+  message?: string;
+}
+
+export function CancelOrder({ orderId, action = 'cancelOrder', message }: CancelOrderProps) {
   const { t } = useTranslation('tracking');
   const [isAsking, setAsking] = useState(false);
-  const cancel = useOrderStep('cancelOrder', orderId);
+  const cancel = useOrderStep(action, orderId);
 
   async function confirm() {
     await cancel.take();
@@ -27,7 +33,7 @@ export function CancelOrder({ orderId }: { orderId: string }) {
         icon={CircleX}
         tone="red"
         title={t('cancel.title')}
-        message={t('cancel.message')}
+        message={message ?? t('cancel.message')}
         confirmLabel={t('cancel.confirm')}
         cancelLabel={t('cancel.keep')}
         busy={cancel.button.busy}

@@ -1,4 +1,4 @@
-import { formatPesosShort, isOpenOrder, type Order } from '@huacal/contract';
+import { formatPesosShort, isOpenOrder, summarizeItems, type Order } from '@huacal/contract';
 import { useNavigation } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { memo } from 'react';
@@ -33,7 +33,7 @@ export const HistoryCard = memo(({ order }: { order: Order }) => {
             {store.name}
           </AppText>
           <AppText variant="caption" color="muted" numberOfLines={2}>
-            {items.map(item => `${item.qty}×\u00A0${item.nameSnapshot}`).join(', ')}
+            {summarizeItems(items)}
           </AppText>
         </Column>
         <AppText variant="title">{formatPesosShort(order.totalCents)}</AppText>

@@ -2,7 +2,14 @@ import type { Order } from '@huacal/contract';
 import Share from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
 import { OrderAgainButton } from '../../components/customer/OrderAgainButton';
-import { BillWell, OrderCard, OrderLines, PaymentStrip, PaymentTag } from '../../components/order';
+import {
+  AmendmentBanner,
+  BillWell,
+  OrderCard,
+  OrderLines,
+  PaymentStrip,
+  PaymentTag,
+} from '../../components/order';
 import { ReportProblem } from '../../components/problem/ReportProblem';
 import { GlassHeader, IconButton, QueryView, Screen } from '../../components/shared';
 import { OrderContact } from '../../components/tracking/OrderContact';
@@ -37,6 +44,7 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {
             <OutcomeCard order={order} />
             <OrderRating order={order} />
             <OrderStops order={order} />
+            <AmendmentBanner order={order} />
             <OrderCard code={order.code} tags={<PaymentTag method={order.paymentMethod} />}>
               <OrderLines items={order.items} />
             </OrderCard>

@@ -2,6 +2,7 @@ import { canTransition, isOpenOrder, type Order } from '@huacal/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
+  AmendmentBanner,
   BillWell,
   NotificationsOffBanner,
   OrderLines,
@@ -27,7 +28,9 @@ import { DoorAlert } from '../../components/tracking/DoorAlert';
 import { OrderContact } from '../../components/tracking/OrderContact';
 import { OrderRating } from '../../components/tracking/OrderRating';
 import { OrderStops } from '../../components/tracking/OrderStops';
+import { ReplacementPrompt } from '../../components/tracking/ReplacementPrompt';
 import { TrackingMap } from '../../components/tracking/TrackingMap';
+import { WithdrawalPrompt } from '../../components/tracking/WithdrawalPrompt';
 import { useOrder } from '../../hooks/orders/useOrders';
 import type { ScreenProps } from '../../navigation/routes';
 import { openTab } from '../../navigation/shortcuts';
@@ -56,6 +59,9 @@ export function TrackingScreen({ route, navigation }: ScreenProps<'Tracking'>) {
           />
         </Row>
       );
+    }
+    if (order.awaitsReplacement) {
+      return <ReplacementPrompt order={order} />;
     }
     if (order.doorDeadlineAt) {
       return <DoorAlert orderId={orderId} deadline={order.doorDeadlineAt} />;
@@ -89,6 +95,10 @@ export function TrackingScreen({ route, navigation }: ScreenProps<'Tracking'>) {
             </Column>
             <Column gap="md" style={styles.panel}>
               <OrderRating order={order} prompts />
+              {isOpenOrder(order) && order.withdrawalDeadlineAt ? (
+                <WithdrawalPrompt orderId={orderId} deadlineAt={order.withdrawalDeadlineAt} />
+              ) : null}
+              <AmendmentBanner order={order} />
               <OrderContact order={order} />
               <OrderTimeline order={order} />
               <PaymentStrip order={order} />

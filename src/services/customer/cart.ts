@@ -185,7 +185,9 @@ export function withChangesTaken({ store, lines }: Cart, quote: Quote): Cart {
 export function linesToRepeat(items: OrderItem[], products: Product[]) {
   let lines: CartLine[] = [];
   const missing: string[] = [];
-  for (const { productId, nameSnapshot, qty, grams, note, options } of items) {
+  for (const item of items) {
+    // As the customer ordered it, whatever the store amended.
+    const { productId, nameSnapshot, qty, grams, note, options } = { ...item, ...item.original };
     const product = products.find(({ id }) => id === productId);
     const optionIds = options.map(option => option.id);
     if (product?.available && priceLine(product, optionIds).faults.length === 0) {

@@ -57,6 +57,10 @@ export function saveProduct(
 export const setAvailable = (product: Product, available: boolean): void =>
   saveProduct(product, { ...valuesOf(product), available });
 
+export function markSoldOut(id: string, name: string): void {
+  queueEdit({ edit: { kind: 'updateProduct', id, changes: { available: false } }, subject: name });
+}
+
 export function moveProduct({ id, name }: Product, position: number): void {
   queueEdit({ edit: { kind: 'updateProduct', id, changes: { position } }, subject: name });
 }

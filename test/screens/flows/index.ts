@@ -1,4 +1,5 @@
 import { captureApplications, captureProfile, captureSignIn } from './account';
+import { captureAmendments, captureWeight } from './amendments';
 import { captureAppUpdate } from './appUpdate';
 import { captureCheckout, captureShopping } from './customer';
 import { captureDelivery, captureEarnings } from './driver';
@@ -16,7 +17,9 @@ export const flows = {
   profile: captureProfile,
   applications: captureApplications,
   kitchen: captureKitchen,
+  amendments: captureAmendments,
   menu: captureMenu,
+  weight: captureWeight,
   management: captureStoreManagement,
   staff: captureStaff,
   delivery: captureDelivery,

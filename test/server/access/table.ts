@@ -25,7 +25,11 @@ const onOrder = (who, stage, body) =>
 const PARTIES = ['customer', 'owner', 'driver'];
 
 /** Proposes the first line's own product, under the order's id. */
-const createProposal = ({ id, items: [item] }) => ({ id, itemId: item.id, productId: item.productId });
+const createProposal = ({ id, items: [item] }) => ({
+  id,
+  itemId: item.id,
+  productId: item.productId,
+});
 
 async function removeMostOfOrder({ people, shop, order }) {
   const { id: productId } = await addProduct(shop, { priceCents: 100 });
@@ -145,11 +149,14 @@ export const access = {
   rejectOrder: onOrder(['owner'], 'placed', { reason: 'Sin gas' }),
   extendOrder: onOrder(['owner'], 'preparing', { fromPrepMinutes: 20 }),
   readyOrder: onOrder(['owner'], 'preparing'),
-  amendOrder: onOrder(['owner'], 'preparing', order => ({ items: [{ id: order.items[0].id, qty: 1 }] })),
+  amendOrder: onOrder(['owner'], 'preparing', order => ({
+    items: [{ id: order.items[0].id, qty: 1 }],
+  })),
   proposeReplacement: onOrder(['owner'], 'preparing', createProposal),
   answerReplacement: {
     ...onOrder(['customer'], 'preparing', order => ({ proposalId: order.id, accept: true })),
-    prepare: ({ people, order }) => act(people.owner, 'proposeReplacement', order, createProposal(order)),
+    prepare: ({ people, order }) =>
+      act(people.owner, 'proposeReplacement', order, createProposal(order)),
   },
   withdrawOrder: { ...onOrder(['customer'], 'preparing'), prepare: removeMostOfOrder },
   claimOrder: onOrder(APPROVED, 'ready'),

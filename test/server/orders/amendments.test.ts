@@ -12,7 +12,7 @@ afterAll(() => server.close());
 const MINUTE = 60;
 
 /** Tacos 2 × $50, a soda of $40 and 500 g of cheese at $120 a kilo: $200, and $240 in all. */
-async function createOrder(stage, options = {}) {
+async function createCart() {
   const shop = await openStore(server);
   const lines = [
     { product: shop.products[0], qty: 2 },
@@ -22,8 +22,14 @@ async function createOrder(stage, options = {}) {
       grams: 500,
     },
   ];
-  const fixture = await orderAt(server, stage, { shop, lines, tipCents: 1_000, ...options });
-  const { order, owner, customer } = fixture;
+  return { shop, lines, tipCents: 1_000 };
+}
+
+const sharedCart = await createCart();
+
+async function createOrder(stage, options = {}) {
+  const fixture = await orderAt(server, stage, { ...sharedCart, ...options });
+  const { order, shop, owner, customer } = fixture;
   const [tacos, soda, cheese] = order.items.map(item => item.id);
 
   async function propose(itemId, product, choice) {
@@ -41,16 +47,18 @@ async function createOrder(stage, options = {}) {
     answer: ({ body }, accept) =>
       act(customer, 'answerReplacement', order, { proposalId: body.id, accept }),
     withdraw: () => act(customer, 'withdrawOrder', order),
+    readNotifications: async (person, kind) =>
+      (await person.call('listMissedNotices')).items.filter(
+        each => each.kind === kind && each.orderId === order.id,
+      ),
     readOrder: () => act(customer, 'getOrder', order),
   };
 }
 
-const readNotifications = async (person, kind) =>
-  (await person.call('listMissedNotices')).items.filter(notification => notification.kind === kind);
-
 describe('amending', () => {
   test('$240 is held, a line of $40 is removed: $200 is captured, with a commission of $16', async () => {
     const { amend, soda, order, driver, customer, shop } = await createOrder('claimed', {
+      ...(await createCart()),
       paymentMethod: 'card',
     });
 
@@ -76,7 +84,7 @@ describe('amending', () => {
   });
 
   test('customer and driver are told the new total once, also when the request is repeated', async () => {
-    const { amend, soda, customer, driver } = await createOrder('claimed');
+    const { amend, soda, customer, driver, readNotifications } = await createOrder('claimed');
 
     await Promise.all([amend({ id: soda, qty: 0 }), amend({ id: soda, qty: 0 })]);
 
@@ -172,7 +180,12 @@ describe('a replacement', () => {
       { priceCents: 20_000, soldBy: 'weight' },
       { grams: 500, kiloPriceCents: 12_000, unitPriceCents: 6_000 },
     ],
-    ['a piece for a weight', 'cheese', { priceCents: 9_000 }, { grams: null, unitPriceCents: 6_000 }],
+    [
+      'a piece for a weight',
+      'cheese',
+      { priceCents: 9_000 },
+      { grams: null, unitPriceCents: 6_000 },
+    ],
   ])('with %s is charged at the lower price', async (_name, line, product, expected) => {
     const fixture = await createOrder('preparing');
     const proposed = await fixture.propose(fixture[line], { name: 'Otro', ...product });
@@ -199,7 +212,7 @@ describe('a replacement', () => {
   });
 
   test('that is declined removes the line and tells the store', async () => {
-    const { propose, answer, soda, owner } = await createOrder('preparing');
+    const { propose, answer, soda, owner, readNotifications } = await createOrder('preparing');
 
     const declined = await answer(await propose(soda, { priceCents: 3_000 }), false);
 
@@ -217,7 +230,11 @@ describe('a replacement', () => {
 
     expect(await readOrder()).toMatchObject({
       awaitsReplacement: true,
-      items: [{ qty: 2, proposal: { status: 'pending' } }, { qty: 0, proposal: { status: 'expired' } }, {}],
+      items: [
+        { qty: 2, proposal: { status: 'pending' } },
+        { qty: 0, proposal: { status: 'expired' } },
+        {},
+      ],
     });
     expect(await refusalOf(answer(first, true))).toMatchObject({ code: 'replacement_gone' });
   });
@@ -288,11 +305,14 @@ describe("the customer's withdrawal", () => {
   }
 
   test('cancels after amendments that together removed more than half', async () => {
-    const { withdraw, customer } = await createMostlyRemovedOrder();
+    const { withdraw, customer, readNotifications } = await createMostlyRemovedOrder();
     await server.advance(4 * MINUTE);
 
     expect(await readNotifications(customer, 'order_mostly_removed')).toHaveLength(1);
-    expect(await withdraw()).toMatchObject({ status: 'cancelled', cancelCause: 'customer_withdrew' });
+    expect(await withdraw()).toMatchObject({
+      status: 'cancelled',
+      cancelCause: 'customer_withdrew',
+    });
   });
 
   test('is refused when exactly half was removed', async () => {

@@ -95,9 +95,20 @@ function resolveProposal(
   const original = item.original ?? pickLineValues(item);
   if (outcome === 'accepted') {
     const values = pickLineValues(proposal);
-    return { ...item, ...values, original, replacement: { ...values, id: proposal.id }, proposal: null };
+    return {
+      ...item,
+      ...values,
+      original,
+      replacement: { ...values, id: proposal.id },
+      proposal: null,
+    };
   }
-  return { ...item, qty: 0, original, proposal: { ...proposal, status: outcome, deadlineAt: null } };
+  return {
+    ...item,
+    qty: 0,
+    original,
+    proposal: { ...proposal, status: outcome, deadlineAt: null },
+  };
 }
 
 export const answerReplacement = (
@@ -140,7 +151,7 @@ export async function expireProposals(orderTx: OrderTransaction): Promise<void> 
       : item,
   );
   const hasExpired = items.some(item => !previousItems.includes(item));
-  if (hasExpired && await saveAmendment(orderTx, 'admin', previousItems, items)) {
+  if (hasExpired && (await saveAmendment(orderTx, 'admin', previousItems, items))) {
     await notify(orderTx, 'replacement_declined', ['store']);
   }
 }

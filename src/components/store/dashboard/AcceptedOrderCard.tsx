@@ -9,9 +9,10 @@ import { useTown } from '../../../hooks/shared/useTown';
 import { useTownTime } from '../../../hooks/shared/useTownTime';
 import { size } from '../../../theme';
 import { CallButton } from '../../call';
-import { ChatButton, OrderCard, OrderLines, PaymentTag, PersonWell } from '../../order';
+import { ChatButton, OrderCard, PaymentTag, PersonWell } from '../../order';
 import { ReportProblem } from '../../problem/ReportProblem';
-import { AppText, Button, IconDisc, Row, Rule, Well } from '../../shared';
+import { AppText, Banner, Button, IconDisc, Row, Rule, Well } from '../../shared';
+import { AmendableLines } from '../amend/AmendableLines';
 import { CountdownRing } from './CountdownRing';
 
 function useMilestone({ pickedUpAt, readyAt, promisedAt }: Order): string | undefined {
@@ -28,7 +29,7 @@ function useMilestone({ pickedUpAt, readyAt, promisedAt }: Order): string | unde
 
 /** An order from the stove until it reaches the customer. */
 export const AcceptedOrderCard = memo(function AcceptedOrderCardBody({ order }: { order: Order }) {
-  const { t } = useTranslation('kitchen');
+  const { t } = useTranslation(['kitchen', 'amend']);
   const { code, acceptedAt, promisedAt, readyAt, prepMinutes } = order;
   const minutes = useTown().extraPrepMinutes;
   const extend = useOrderStep('extendOrder', order.id, { done: t('extended') });
@@ -47,14 +48,15 @@ export const AcceptedOrderCard = memo(function AcceptedOrderCardBody({ order }: 
       }
     >
       <Rule dashed />
-      <OrderLines items={order.items} prices={false} />
+      <AmendableLines order={order} />
+      {order.awaitsReplacement && <Banner message={t('amend:waiting')} />}
       <DriverWell order={order} />
       {readyAt && order.paymentMethod === 'cash' ? (
         <AppText variant="caption" color="amber">
           {t('cashLater', { amount: formatPesos(order.subtotalCents) })}
         </AppText>
       ) : null}
-      {canTransition(order, 'store', 'ready') && (
+      {canTransition({ ...order, awaitsReplacement: false }, 'store', 'ready') && (
         <Row top wrap>
           {canTransition(order, 'store', 'extend') && (
             <Button
@@ -70,6 +72,7 @@ export const AcceptedOrderCard = memo(function AcceptedOrderCardBody({ order }: 
             style={styles.main}
             onPress={() => ready.take()}
             {...ready.button}
+            disabled={ready.button.disabled || order.awaitsReplacement}
           />
         </Row>
       )}
