@@ -15,7 +15,7 @@ import { asHandover, HANDOVER_COLUMNS, type HandoverRow } from './read';
 type Pair = Pick<Handover, 'driverId' | 'storeId'>;
 
 /** Every change to a handover takes this lock first, so the same cash is never handed over twice. */
-async function lockHeldCash(tx: Transaction, { driverId, storeId }: Pair): Promise<number> {
+export async function lockHeldCash(tx: Transaction, { driverId, storeId }: Pair): Promise<number> {
   const pair = [driverId, storeId];
   await tx.run(
     'select from cash_holdings where driver_id = $1 and store_id = $2 for no key update',

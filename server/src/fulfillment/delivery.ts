@@ -1,10 +1,10 @@
-import { cashFaultOf, type ParsedRequestOf } from '@huacal/contract';
+import type { ParsedRequestOf } from '@huacal/contract';
 import type { Context } from '../core/context';
 import type { Transaction } from '../core/database';
-import { DomainError } from '../core/errors';
 import { estimateArrival } from '../dispatch/eta';
 import { changeOrderAs, isRepeat, notify, type OrderCommand } from '../orders/transaction';
-import { openProblem } from '../problems/open';
+import { openShortfall, parseCashReport } from './cashReport';
+import { recordLateDelivery } from './lateDelivery';
 import { applyTransition, requireTransition } from './transitions';
 
 export const pickUpOrder = (ctx: Context, tx: Transaction, command: OrderCommand) =>
@@ -27,26 +27,16 @@ export const deliverOrder = (
 ) =>
   changeOrderAs(ctx, tx, 'driver', command, async orderTx => {
     const { order } = orderTx;
-    if (order.status === 'delivered') {
+    // A reversed delivery was recorded once, so another Delivered for it is a repeat too.
+    if (order.status === 'delivered' || order.cancelCause === 'delivery_reversed') {
       return;
     }
+    if (order.status === 'cancelled' && order.pickedUpAt) {
+      return recordLateDelivery(orderTx, parseCashReport(order, handoff));
+    }
     requireTransition(order, 'driver', 'deliver');
-    const isCash = order.paymentMethod === 'cash';
-    const fault = isCash && cashFaultOf(order.totalCents, handoff);
-    if (fault) {
-      throw new DomainError(fault.code, fault.details);
-    }
-    const keptCents = isCash ? handoff.cashCollectedCents : undefined;
-    await applyTransition(orderTx, 'driver', 'deliver', { cash_collected_cents: keptCents });
+    const report = parseCashReport(order, handoff);
+    await applyTransition(orderTx, 'driver', 'deliver', { cash_collected_cents: report.keptCents });
     await notify(orderTx, 'order_delivered', ['customer', 'store']);
-    const shortCents = order.totalCents - (keptCents ?? order.totalCents);
-    if (shortCents > 0) {
-      await openProblem(ctx, tx, {
-        kind: 'cash_short',
-        orderId: order.id,
-        reporterId: command.userId,
-        note: handoff.shortfallReason,
-        amountCents: shortCents,
-      });
-    }
+    await openShortfall(orderTx, report);
   });

@@ -7,7 +7,7 @@ import { cancelWithCause } from './cancellation';
 import { assignDriver, unassignDriver } from './claims';
 import { requireTransition } from './transitions';
 
-/** In any open state. A delivered order is put right by a refund. */
+/** In any open state. A delivered order takes `reverseDelivery`. */
 export const cancelAsOperator = (
   ctx: OperatorContext,
   tx: Transaction,

@@ -36,10 +36,14 @@ interface TransitionColumns {
   commission_cents?: number;
   awaits_replacement?: boolean;
   withdrawal_deadline_at?: Date | null;
-  cash_collected_cents?: number;
+  cash_collected_cents?: number | null;
   reject_reason?: string;
-  cancel_cause?: CancelCause;
-  cancel_reason?: string;
+  cancel_cause?: CancelCause | null;
+  cancel_reason?: string | null;
+  // Only a correction sets these three.
+  delivered_at?: Date | null;
+  cancelled_at?: null;
+  closed_at?: Date;
   door_report_count?: number;
 }
 
@@ -94,8 +98,8 @@ export async function applyTransition(
   };
   const closes = isOpenOrder(order) && !isOpenOrder(updated);
   const change = {
-    ...columns,
     ...Object.fromEntries(statuses.map(status => [`${status}_at`, now])),
+    ...columns,
     ...(closes && { closed_at: now, door_deadline_at: null }),
     status: updated.status,
   };

@@ -41,6 +41,31 @@ export const compensationLines = (recipient: Party, bearer: Party, cents: number
   [bearer, 'adjustments', -cents],
 ];
 
+/** Money that really moved, which no ledger entry can move back. */
+const isRealMoney = ([, account]: Line) => account === 'gateway' || account === 'transfers';
+
+/**
+ * Undoes the `booked` lines of one order. Real money stays where it is, against the platform's
+ * `refunds`, from which the customer is then repaid. `handedOverCents` is the part of the store's
+ * cash that the driver no longer holds: the store owes it back, through both balances.
+ */
+export function reversalLines(booked: Line[], handedOverCents = 0): Line[] {
+  const lines: Line[] = [
+    ...booked.map((line): Line => {
+      const [party, account, cents] = line;
+      return [party, isRealMoney(line) ? 'refunds' : account, -cents];
+    }),
+    ['store', 'cash_with_driver', -handedOverCents],
+    ['driver', 'cash_kept', handedOverCents],
+  ];
+  const linesByAccount = new Map<string, Line>();
+  for (const [party, account, cents] of lines) {
+    const key = `${party} ${account}`;
+    linesByAccount.set(key, [party, account, cents + (linesByAccount.get(key)?.[2] ?? 0)]);
+  }
+  return [...linesByAccount.values()].filter(([, account, cents]) => cents !== 0 || account === 'sales');
+}
+
 /** `borneBeforeCents` is what the same party bore in the order's earlier refunds. */
 export function refundLines(
   order: OrderMoney,

@@ -5,7 +5,7 @@ import { createEventPublisher, type EventCommand } from '../core/events';
 import { createLog } from '../core/log';
 import { relayToServers } from '../core/operatorEvents';
 import { runWithAudit } from './audit';
-import { confirmAmount, type Streams } from './confirmation';
+import { askToConfirm, confirmAmount, type Streams } from './confirmation';
 import { readServerSettings } from './serverSettings';
 import { asTable, type Outcome } from './table';
 
@@ -52,6 +52,7 @@ export function createCommandActions(loadEnvironment: LoadEnvironment, streams: 
 
   return {
     out,
+    confirm: (question: string) => askToConfirm(streams, question),
     /** Reads, and prints what it returns. */
     report: <Args extends unknown[]>(work: Work<Args, Outcome>) =>
       function (this: Command, ...args: Args) {

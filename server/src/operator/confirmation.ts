@@ -24,17 +24,26 @@ async function readLine(input: Readable): Promise<string> {
   return value;
 }
 
+/** Asks a yes-or-no `question` if `stdin` is a terminal. A script is not asked, and counts as yes. */
+export async function askToConfirm({ stdin, stderr }: Streams, question: string): Promise<boolean> {
+  if (!stdin?.isTTY) {
+    return true;
+  }
+  stderr.write(`${question} (y/n) `);
+  return /^\s*(y|yes|s|s[ií])\s*$/i.test(await readLine(stdin));
+}
+
 /**
  * When `stdin` is a terminal, shows the parsed amount and throws unless the operator confirms it.
  * A shell expands `$150` to `50`, which no parser can detect, and a ledger entry is permanent.
  */
-export async function confirmAmount(command: Command, { stdin, stderr }: Streams): Promise<void> {
+export async function confirmAmount(command: Command, streams: Streams): Promise<void> {
   const amountCents = findAmountCents(command);
-  if (amountCents === undefined || !stdin?.isTTY) {
+  if (amountCents === undefined) {
     return;
   }
-  stderr.write(`${command.name()}: is ${formatPesos(amountCents)} the right amount? (y/n) `);
-  if (!/^\s*(y|yes|s|s[ií])\s*$/i.test(await readLine(stdin))) {
+  const question = `${command.name()}: is ${formatPesos(amountCents)} the right amount?`;
+  if (!(await askToConfirm(streams, question))) {
     throw new OperatorError('Nothing was changed. Write the amount with no $.');
   }
 }

@@ -1,7 +1,8 @@
-import { formatLine } from '@huacal/contract';
+import { formatLine, isOpenReturn } from '@huacal/contract';
 import type { Command } from 'commander';
 import type { Sql } from '../core/database';
 import { cancelAsOperator, historyOf, reassignOrder } from '../fulfillment/operator';
+import { reverseDelivery } from '../fulfillment/reversal';
 import { readOrder } from '../orders/read';
 import {
   findProblem,
@@ -10,6 +11,7 @@ import {
   settleProblem,
   type Problem,
 } from '../problems/settle';
+import { findReturn } from '../returns/returns';
 import type { CommandActions } from './actions';
 import { idArgument, orderCodeArgument, parseWholeNumber, reasonArgument } from './arguments';
 import { OperatorError } from './errors';
@@ -95,6 +97,22 @@ async function storyOf(sql: Sql, orderId: string) {
   };
 }
 
+const RETURN_PROBLEM_KINDS: Problem['kind'][] = ['return_disputed', 'return_unanswered', 'late_delivery'];
+
+/** Closing such a problem alone would leave a store or driver waiting for ever. */
+async function requireNoPendingRuling(sql: Sql, { kind, orderId, orderCode }: Problem) {
+  if (kind === 'food_undecided') {
+    throw new OperatorError(`Say who bears the food: settle-food ${orderCode} --bearer PARTY --reason TEXT`);
+  }
+  const orderReturn = orderId && RETURN_PROBLEM_KINDS.includes(kind) && (await findReturn(sql, orderId));
+  if (orderReturn && isOpenReturn(orderReturn)) {
+    const alternative = kind === 'late_delivery' ? `, or book-delivery ${orderCode} --reason TEXT` : '';
+    throw new OperatorError(
+      `Say where the goods are: settle-return ${orderCode} --outcome received|lost --reason TEXT${alternative}`,
+    );
+  }
+}
+
 async function requireSettleable(sql: Sql, number: number): Promise<void> {
   const problem = await findProblem(sql, number);
   if (!problem) {
@@ -103,6 +121,7 @@ async function requireSettleable(sql: Sql, number: number): Promise<void> {
   if (problem.settledAt) {
     throw new OperatorError(`Problem ${number} is settled already: ${problem.resolution}`);
   }
+  await requireNoPendingRuling(sql, problem);
   // Closing the problem alone would leave the cash in doubt, with nothing to recall it.
   if (problem.handoverId) {
     throw new OperatorError(
@@ -131,12 +150,20 @@ export function addOrderCommands(program: Command, actions: CommandActions): voi
     actions.report(async ({ db }, code: string) => storyOf(db, await findOrderId(db, code))),
   );
 
-  onOrder('cancel', 'cancel an order at any step; a delivered one takes `refund`')
+  onOrder('cancel', 'cancel an order at any step, or reverse a false Delivered')
     .requiredOption('--reason <text>', 'why; everyone on the order reads it', reasonArgument)
     .action(
       actions.change(async (ctx, tx, code: string, { reason }: { reason: string }) => {
         const orderId = await findOrderId(tx, code);
-        await cancelAsOperator(ctx, tx, orderId, reason);
+        const question = `${code} is marked delivered. Reverse the delivery and its money for good?`;
+        // An order that is delivered after this read is refused, and so never reversed unasked.
+        if ((await readOrder(tx, orderId)).status !== 'delivered') {
+          await cancelAsOperator(ctx, tx, orderId, reason);
+        } else if (await actions.confirm(question)) {
+          await reverseDelivery(ctx, tx, orderId, reason);
+        } else {
+          throw new OperatorError('Nothing was changed. A real delivery is put right with `refund`.');
+        }
         return summaryOf(tx, orderId);
       }),
     );

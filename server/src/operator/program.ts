@@ -8,6 +8,7 @@ import { addMoneyCommands } from './moneyCommands';
 import { addOrderCommands } from './orderCommands';
 import { addPeopleCommands } from './peopleCommands';
 import { addRecordCommands } from './recordCommands';
+import { addReturnCommands } from './returnCommands';
 
 // The errors that result when a shell takes `#K7M4QD` for the start of a comment.
 const MISSING_INPUT_CODES = [
@@ -33,6 +34,7 @@ export async function runOperator(
   const actions = createCommandActions(loadEnvironment, streams);
   addPeopleCommands(program.commandsGroup('People:'), actions);
   addOrderCommands(program.commandsGroup('Orders:'), actions);
+  addReturnCommands(program, actions);
   addMoneyCommands(program.commandsGroup('Money:'), actions);
   addCardCommands(program.commandsGroup('Cards:'), actions);
   addRecordCommands(program.commandsGroup('Records:'), actions);

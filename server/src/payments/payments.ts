@@ -57,7 +57,7 @@ const problemWith = (due: UnfinishedPayment, answer?: GatewayPayment): NewProble
   note: gatewayNote(due.providerRef, answer?.state ?? 'no answer'),
 });
 
-async function bookUncollected(
+export async function bookUncollected(
   ctx: OperatorContext,
   tx: Transaction,
   order: OrderMoney,

@@ -22,8 +22,8 @@ export async function readBalanceSummary(
     readOpenHandovers(sql, holder, id),
     sql.rows<Omit<Movement, 'at'> & { at: Date }>(
       `select e.id::text, kind, note, at,
-         (select sum(cents) from ledger_lines where entry_id = e.id and party = '${holder}')
-           as amount_cents,
+         (select coalesce(sum(cents), 0) from ledger_lines
+          where entry_id = e.id and party = '${holder}') as amount_cents,
          (select code from orders where id = e.order_id) as order_code
        from ledger_entries e
        where ${holder}_id = $1 and day between $2 and $3

@@ -18,7 +18,7 @@ async function deliveriesOf(ctx: Context, driverId: string, span: DaySpan): Prom
      lateral (
        select code,
          greatest(0, round(extract(epoch from delivered_at - claimed_at)))::int as worked_seconds
-       from orders where id = e.order_id limit 1) o,
+       from orders where id = e.order_id and status = 'delivered' limit 1) o,
      lateral (
        select coalesce(sum(cents) filter (where account = 'fees'), 0) as delivery_fee_cents,
          coalesce(sum(cents) filter (where account = 'tips'), 0) as tip_cents,

@@ -34,8 +34,27 @@ async function openBooks() {
   return { stores, drivers, customer: await customerWithAddress(server), paid: [], atGateway: 0 };
 }
 
+/** Ends the return of a cancelled order, and returns what that owes its store and its driver. */
+async function settleReturn({ order, store, subtotal }, { returnOutcome, foodBearer }) {
+  const owed = { store: 0, driver: 0, platform: 0 };
+  if (returnOutcome === 'confirmed') {
+    await act(store.shop.owner, 'confirmReturn', order);
+  } else {
+    await operator(server, 'settle-return', order.code, '--outcome', returnOutcome, ...why);
+  }
+  if (returnOutcome !== 'lost') {
+    owed.driver += Math.min(store.shop.store.deliveryFeeCents, 5_000);
+  }
+  if (foodBearer) {
+    await operator(server, 'settle-food', order.code, '--bearer', foodBearer, ...why);
+    owed.store += subtotal - tenth(subtotal);
+    owed[foodBearer] -= subtotal - tenth(subtotal);
+  }
+  return owed;
+}
+
 const STEPS = {
-  async order(books, { s, d, method, subtotal, tip, ending, percent }) {
+  async order(books, { s, d, method, subtotal, tip, ending, percent, ...step }) {
     const [store, driver] = [books.stores[s], books.drivers[d]];
     const { order } = await orderAt(server, ending === 'rejected' ? 'placed' : 'picked_up', {
       shop: store.shop,
@@ -48,31 +67,44 @@ const STEPS = {
     if (ending === 'rejected') {
       return act(store.shop.owner, 'rejectOrder', order, { reason: 'Sin gas' });
     }
-    if (ending === 'cancelled') {
-      return operator(server, 'cancel', order.code, ...why);
+    if (ending === 'cancelled' || ending === 'booked') {
+      await operator(server, 'cancel', order.code, ...why);
+      const owed = await settleReturn({ order, store, subtotal }, step);
+      // Booking the delivery takes back whatever the return paid.
+      if (ending === 'cancelled') {
+        store.owed += owed.store;
+        driver.owed += owed.driver;
+        return;
+      }
+    }
+    async function deliver(body) {
+      await act(driver.person, 'deliverOrder', order, body);
+      if (ending === 'booked') {
+        await server.advance(0);
+        await operator(server, 'book-delivery', order.code, ...why);
+      }
     }
     const payout = store.shop.store.deliveryFeeCents + tip;
     const total = subtotal + payout;
     let collected = total;
+    let allowed = 0;
     if (method === 'card') {
       if (ending === 'unpaid') {
         server.cards.expireHold(holdsOf(server, books.customer).at(-1).id);
-        collected = 0;
       }
-      await act(driver.person, 'deliverOrder', order, {});
+      collected = ending === 'paid' ? total : 0;
+      await deliver({});
       store.owed += subtotal;
       driver.owed += payout;
       books.atGateway += collected;
     } else {
       collected -= ending === 'unpaid' ? part(total, percent) : 0;
-      await act(driver.person, 'deliverOrder', order, {
-        cashCollectedCents: collected,
-        shortfallReason: 'No completó',
-      });
+      await deliver({ cashCollectedCents: collected, shortfallReason: 'No completó' });
       driver.holds[s] += subtotal;
       if (collected < total && percent % 2 === 0) {
         await operator(server, 'allow-shortfall', order.code, ...why);
-        driver.owed += total - collected;
+        allowed = total - collected;
+        driver.owed += allowed;
       }
     }
     driver.earned += payout;
@@ -81,7 +113,33 @@ const STEPS = {
     store[method].salesCents += subtotal;
     store[method].commissionCents += tenth(subtotal);
     const left = { all: collected, platform: collected, store: subtotal, driver: payout };
-    books.paid.push({ code: order.code, method, store, driver, left });
+    books.paid.push({ code: order.code, method, s, store, driver, subtotal, payout, allowed, left });
+  },
+
+  async reversal(books, { which }) {
+    const [sale] = books.paid.splice(which % books.paid.length, 1);
+    if (!sale) {
+      return;
+    }
+    const { code, method, s, store, driver, subtotal, payout, allowed, left } = sale;
+    await operator(server, 'cancel', code, ...why);
+    store[method].orders -= 1;
+    store[method].salesCents -= subtotal;
+    store[method].refundsCents -= subtotal - left.store;
+    store[method].commissionCents -= tenth(left.store);
+    store.owed += subtotal - left.store + tenth(left.store);
+    driver.owed += payout - left.driver - allowed;
+    driver.earned -= payout;
+    if (method === 'card') {
+      store.owed -= subtotal;
+      driver.owed -= payout;
+      books.atGateway -= left.all;
+    } else {
+      const handedOver = Math.max(0, subtotal - driver.holds[s]);
+      driver.holds[s] -= subtotal - handedOver;
+      store.owed -= handedOver;
+      driver.owed += handedOver;
+    }
   },
 
   async refund(books, { which, bearer, percent }) {
@@ -187,8 +245,11 @@ const anyStep = fc.oneof(
     method: fc.constantFrom('card', 'cash'),
     subtotal: fc.integer({ min: 1, max: 99_999 }),
     tip: fc.nat(5000),
-    ending: fc.constantFrom('paid', 'paid', 'paid', 'unpaid', 'rejected', 'cancelled'),
+    ending: fc.constantFrom('paid', 'paid', 'paid', 'unpaid', 'rejected', 'cancelled', 'booked'),
+    returnOutcome: fc.constantFrom('confirmed', 'received', 'lost'),
+    foodBearer: fc.constantFrom('platform', 'store', 'driver', null),
   }),
+  stepOf('reversal', 1),
   stepOf('refund', 2, { bearer: fc.constantFrom('store', 'driver', 'platform') }),
   stepOf('handover', 2, { answer: fc.constantFrom('confirmed', 'none', 'disputed', 'settled') }),
   stepOf('adjustment', 1, {
@@ -252,7 +313,7 @@ async function expectAgreement(books, from) {
   expect(booked(line => line.account === 'gateway') + books.atGateway).toBe(0);
 }
 
-test('any mix of orders, refunds, handovers and payouts agrees with books kept apart', async () => {
+test('any mix of orders, returns, refunds, reversals and payouts agrees with books kept apart', async () => {
   // Each mix gets a week of its own, from a Monday noon.
   let monday = Date.parse('2031-03-03T18:00:00Z');
   const mixes = fc.asyncProperty(
