@@ -1,6 +1,6 @@
 import type { Role } from './fields';
 import type { Order, OrderReturn } from './order';
-import { canTransition, isOpenOrder, type OrderState } from './orderStates';
+import { canTransition, isOpenOrder, statusesBeforePickup, type OrderState } from './orderStates';
 
 /** The statuses in which a return waits for an action of each role. */
 export const returnStatusesAwaiting: Record<Role, readonly OrderReturn['status'][]> = {
@@ -35,3 +35,10 @@ export function getGiveUpTime(
     ? new Date(order.promisedAt).getTime() + noDriverGiveUpMinutes * 60_000
     : null;
 }
+
+export const canReportCannotPrepare = ({ status }: OrderState): boolean =>
+  statusesBeforePickup.some(each => each === status);
+
+/** The driver must also be at the door. */
+export const canReportRefusal = (order: OrderState & Pick<Order, 'paymentMethod'>): boolean =>
+  order.paymentMethod === 'cash' && canTransition(order, 'driver', 'deliver');

@@ -4,10 +4,12 @@ import { initReactI18next } from 'react-i18next';
 import { account } from './account';
 import { amend } from './amend';
 import { call } from './call';
+import { cancellation } from './cancellation';
 import { catalog } from './catalog';
 import { chat } from './chat';
 import { common } from './common';
 import { driver } from './driver';
+import { ending } from './ending';
 import { kitchen } from './kitchen';
 import { map } from './map';
 import { money } from './money';
@@ -25,10 +27,12 @@ const topics = {
   account,
   amend,
   call,
+  cancellation,
   catalog,
   chat,
   common,
   driver,
+  ending,
   kitchen,
   map,
   money,

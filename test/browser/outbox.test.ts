@@ -1,5 +1,5 @@
 import { operator } from '../support/operator';
-import { orderAt } from '../support/orders';
+import { act, onlineDriver, orderAt } from '../support/orders';
 import { openDelivery } from './support/delivery';
 import { expect, test } from './support/fixtures';
 import { button } from './support/locators';
@@ -20,7 +20,9 @@ test('a Delivered that the server rejects stays on screen with its cash', async 
   openPhone,
 }) => {
   const { phone, order } = await deliverOffline(server, openPhone);
-  await operator(server, 'cancel', order.code, '--reason', 'The customer called');
+  const otherDriver = await onlineDriver(server);
+  await operator(server, 'reassign', order.code, otherDriver.id);
+  await act(otherDriver, 'deliverOrder', order, { cashCollectedCents: order.totalCents });
 
   await phone.set({ airplane: false });
 

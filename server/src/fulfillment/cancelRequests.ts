@@ -1,4 +1,4 @@
-import { getGiveUpTime } from '@huacal/contract';
+import { canReportCannotPrepare, canReportRefusal, getGiveUpTime } from '@huacal/contract';
 import type { Context } from '../core/context';
 import type { Transaction } from '../core/database';
 import { DomainError } from '../core/errors';
@@ -25,8 +25,8 @@ export const reportCannotPrepare = (
   reason?: string | null,
 ) =>
   changeOrderAs(ctx, tx, 'store', command, async orderTx => {
-    const { status, acceptedAt, pickedUpAt } = orderTx.order;
-    if (status !== 'cancelled' && (!acceptedAt || pickedUpAt)) {
+    const { status } = orderTx.order;
+    if (status !== 'cancelled' && !canReportCannotPrepare(orderTx.order)) {
       throw new DomainError('order_moved_on', { status });
     }
     await cancelWithCause(orderTx, 'cannot_prepare', reason ?? undefined);
@@ -60,7 +60,7 @@ export const reportRefusalToPay = (ctx: Context, tx: Transaction, command: Order
       return;
     }
     requireTransition(order, 'driver', 'deliver');
-    if (order.paymentMethod !== 'cash') {
+    if (!canReportRefusal(order)) {
       throw new DomainError('nothing_to_collect');
     }
     await requireDriverAtDoor(orderTx);

@@ -12,7 +12,10 @@ export interface CashReport {
   shortfallReason: string | null;
 }
 
-export function parseCashReport(order: LockedOrder, body: ParsedRequestOf<'deliverOrder'>['body']): CashReport {
+export function parseCashReport(
+  order: LockedOrder,
+  body: ParsedRequestOf<'deliverOrder'>['body'],
+): CashReport {
   if (order.paymentMethod !== 'cash') {
     return { keptCents: null, shortfallReason: null };
   }
@@ -20,7 +23,10 @@ export function parseCashReport(order: LockedOrder, body: ParsedRequestOf<'deliv
   if (error) {
     throw new DomainError(error.code, error.details);
   }
-  return { keptCents: body.cashCollectedCents ?? null, shortfallReason: body.shortfallReason ?? null };
+  return {
+    keptCents: body.cashCollectedCents ?? null,
+    shortfallReason: body.shortfallReason ?? null,
+  };
 }
 
 /** Opens a problem if the driver kept less than the order's total. */

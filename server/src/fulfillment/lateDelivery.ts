@@ -23,12 +23,17 @@ const findLateDelivery = (sql: Sql, orderId: string) =>
   );
 
 /** Keeps a Delivered that arrives after the order's cancellation, for the operator to rule on. */
-export async function recordLateDelivery(orderTx: OrderTransaction, report: CashReport): Promise<void> {
+export async function recordLateDelivery(
+  orderTx: OrderTransaction,
+  report: CashReport,
+): Promise<void> {
   const { ctx, tx, order } = orderTx;
   if (await findLateDelivery(tx, order.id)) {
     return;
   }
-  await applyTransition(orderTx, 'driver', 'reportLateDelivery', { cash_collected_cents: report.keptCents });
+  await applyTransition(orderTx, 'driver', 'reportLateDelivery', {
+    cash_collected_cents: report.keptCents,
+  });
   await setReturnStatus(orderTx, 'reported_delivered');
   await notify(orderTx, 'delivery_under_review', ['customer', 'store']);
   await openProblem(ctx, tx, {
@@ -62,7 +67,12 @@ async function undoReturn(ctx: OperatorContext, tx: Transaction, order: OrderMon
 }
 
 /** Books the delivery. A hold that the bank refused to void is captured; a voided one is uncollected. */
-async function settleBookedOrder(ctx: OperatorContext, tx: Transaction, order: OrderMoney, reason: string) {
+async function settleBookedOrder(
+  ctx: OperatorContext,
+  tx: Transaction,
+  order: OrderMoney,
+  reason: string,
+) {
   const { id: orderId, paymentMethod, paymentStatus, totalCents } = order;
   if (paymentStatus === 'failed') {
     const payment = await tx.one<{ id: string }>(
@@ -81,7 +91,12 @@ async function settleBookedOrder(ctx: OperatorContext, tx: Transaction, order: O
 }
 
 /** The operator accepts a Delivered that arrived after the cancellation. */
-export const bookLateDelivery = (ctx: OperatorContext, tx: Transaction, orderId: string, reason: string) =>
+export const bookLateDelivery = (
+  ctx: OperatorContext,
+  tx: Transaction,
+  orderId: string,
+  reason: string,
+) =>
   changeOrder(ctx, tx, orderId, async orderTx => {
     const report = await findLateDelivery(tx, orderId);
     if (!report || orderTx.order.cancelCause === 'delivery_reversed') {

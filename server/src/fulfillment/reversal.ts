@@ -31,7 +31,12 @@ async function getHandedOverCents(tx: Transaction, order: OrderMoney): Promise<n
   return Math.max(0, order.subtotalCents - heldCents);
 }
 
-async function postReversal(ctx: OperatorContext, tx: Transaction, order: OrderMoney, note: string) {
+async function postReversal(
+  ctx: OperatorContext,
+  tx: Transaction,
+  order: OrderMoney,
+  note: string,
+) {
   const { driverId, storeId } = order;
   await lockBalances(tx, order);
   const lines = reversalLines(
@@ -41,7 +46,12 @@ async function postReversal(ctx: OperatorContext, tx: Transaction, order: OrderM
   await post(ctx, tx, { kind: 'reversal', order, driverId, storeId, note, lines });
 }
 
-async function repayCustomer(ctx: OperatorContext, tx: Transaction, order: OrderMoney, reason: string) {
+async function repayCustomer(
+  ctx: OperatorContext,
+  tx: Transaction,
+  order: OrderMoney,
+  reason: string,
+) {
   const orderId = order.id;
   // No cash changed hands at a delivery that never happened.
   if (order.paymentMethod === 'cash' || order.paymentStatus === 'failed') {
@@ -62,7 +72,12 @@ async function repayCustomer(ctx: OperatorContext, tx: Transaction, order: Order
 }
 
 /** Cancels an order that was falsely marked delivered. It starts no return: it may come days later. */
-export const reverseDelivery = (ctx: OperatorContext, tx: Transaction, orderId: string, reason: string) =>
+export const reverseDelivery = (
+  ctx: OperatorContext,
+  tx: Transaction,
+  orderId: string,
+  reason: string,
+) =>
   changeOrder(ctx, tx, orderId, async orderTx => {
     const order = await lockOrderMoney(tx, orderId);
     await applyTransition(orderTx, 'admin', 'reverseDelivery', {

@@ -2,7 +2,11 @@ import type { Sql, Transaction } from '../core/database';
 import type { Entry, Line } from './entries';
 
 /** The lines of the order's entries of these `kinds`. */
-export async function listOrderLines(sql: Sql, orderId: string, kinds: Entry['kind'][]): Promise<Line[]> {
+export async function listOrderLines(
+  sql: Sql,
+  orderId: string,
+  kinds: Entry['kind'][],
+): Promise<Line[]> {
   const rows = await sql.rows<{ line: Line }>(
     // Two halves, because deliveries and the other entries have an index each.
     `select json_build_array(party, account, cents) as line from (
@@ -21,7 +25,10 @@ export async function listOrderLines(sql: Sql, orderId: string, kinds: Entry['ki
  * Takes the first locks of a posting, in its order. A transaction calls it before it posts several
  * entries or locks a cash holding, either of which could otherwise deadlock with another posting.
  */
-export const lockBalances = (tx: Transaction, { driverId, storeId }: Pick<Entry, 'driverId' | 'storeId'>) =>
+export const lockBalances = (
+  tx: Transaction,
+  { driverId, storeId }: Pick<Entry, 'driverId' | 'storeId'>,
+) =>
   tx.run('select from balances where party_id in ($1, $2) order by party_id for no key update', [
     driverId,
     storeId,

@@ -63,7 +63,9 @@ export function reversalLines(booked: Line[], handedOverCents = 0): Line[] {
     const key = `${party} ${account}`;
     linesByAccount.set(key, [party, account, cents + (linesByAccount.get(key)?.[2] ?? 0)]);
   }
-  return [...linesByAccount.values()].filter(([, account, cents]) => cents !== 0 || account === 'sales');
+  return [...linesByAccount.values()].filter(
+    ([, account, cents]) => cents !== 0 || account === 'sales',
+  );
 }
 
 /** `borneBeforeCents` is what the same party bore in the order's earlier refunds. */

@@ -97,16 +97,24 @@ async function storyOf(sql: Sql, orderId: string) {
   };
 }
 
-const RETURN_PROBLEM_KINDS: Problem['kind'][] = ['return_disputed', 'return_unanswered', 'late_delivery'];
+const RETURN_PROBLEM_KINDS: Problem['kind'][] = [
+  'return_disputed',
+  'return_unanswered',
+  'late_delivery',
+];
 
 /** Closing such a problem alone would leave a store or driver waiting for ever. */
 async function requireNoPendingRuling(sql: Sql, { kind, orderId, orderCode }: Problem) {
   if (kind === 'food_undecided') {
-    throw new OperatorError(`Say who bears the food: settle-food ${orderCode} --bearer PARTY --reason TEXT`);
+    throw new OperatorError(
+      `Say who bears the food: settle-food ${orderCode} --bearer PARTY --reason TEXT`,
+    );
   }
-  const orderReturn = orderId && RETURN_PROBLEM_KINDS.includes(kind) && (await findReturn(sql, orderId));
+  const orderReturn =
+    orderId && RETURN_PROBLEM_KINDS.includes(kind) && (await findReturn(sql, orderId));
   if (orderReturn && isOpenReturn(orderReturn)) {
-    const alternative = kind === 'late_delivery' ? `, or book-delivery ${orderCode} --reason TEXT` : '';
+    const alternative =
+      kind === 'late_delivery' ? `, or book-delivery ${orderCode} --reason TEXT` : '';
     throw new OperatorError(
       `Say where the goods are: settle-return ${orderCode} --outcome received|lost --reason TEXT${alternative}`,
     );
@@ -162,7 +170,9 @@ export function addOrderCommands(program: Command, actions: CommandActions): voi
         } else if (await actions.confirm(question)) {
           await reverseDelivery(ctx, tx, orderId, reason);
         } else {
-          throw new OperatorError('Nothing was changed. A real delivery is put right with `refund`.');
+          throw new OperatorError(
+            'Nothing was changed. A real delivery is put right with `refund`.',
+          );
         }
         return summaryOf(tx, orderId);
       }),

@@ -24,7 +24,10 @@ export function addReturnCommands(program: Command, actions: CommandActions): vo
     .description('list the orders cancelled after pickup whose goods the store has not confirmed')
     .action(actions.report(ctx => listOpenReturns(ctx.db)));
 
-  addRuling('settle-return', 'rule on a return; only one that was received earns the driver its fee')
+  addRuling(
+    'settle-return',
+    'rule on a return; only one that was received earns the driver its fee',
+  )
     .addOption(
       new Option('--outcome <outcome>', 'whether the goods got back to the store')
         .choices(OUTCOMES)
@@ -33,7 +36,12 @@ export function addReturnCommands(program: Command, actions: CommandActions): vo
     )
     .action(
       actions.change(
-        async (ctx, tx, code: string, ruling: { outcome: (typeof OUTCOMES)[number]; reason: string }) => {
+        async (
+          ctx,
+          tx,
+          code: string,
+          ruling: { outcome: (typeof OUTCOMES)[number]; reason: string },
+        ) => {
           const order = await settleReturn(ctx, tx, await findOrderId(tx, code), ruling);
           const { outcome } = ruling;
           return { code, outcome, feeCents: outcome === 'received' ? order.return?.feeCents : 0 };
@@ -46,11 +54,22 @@ export function addReturnCommands(program: Command, actions: CommandActions): vo
     .addOption(partyOption('--bearer <party>', 'who pays the store, or `store` for nobody'))
     .action(
       actions.change(
-        async (ctx, tx, code: string, amountCents: number | undefined, ruling: { bearer: Party; reason: string }) => {
+        async (
+          ctx,
+          tx,
+          code: string,
+          amountCents: number | undefined,
+          ruling: { bearer: Party; reason: string },
+        ) => {
           if (ruling.bearer === 'store' && amountCents) {
-            throw new OperatorError('The amount is what the store is paid, so name who pays it as --bearer.');
+            throw new OperatorError(
+              'The amount is what the store is paid, so name who pays it as --bearer.',
+            );
           }
-          const order = await settleFood(ctx, tx, await findOrderId(tx, code), { ...ruling, amountCents });
+          const order = await settleFood(ctx, tx, await findOrderId(tx, code), {
+            ...ruling,
+            amountCents,
+          });
           return { code, ...order.foodDecision };
         },
       ),

@@ -1,7 +1,9 @@
+import { isActiveOrder } from '@huacal/contract';
 import Ban from 'lucide-react-native/icons/ban';
 import { useOrder } from '../../hooks/orders/useOrders';
 import { dismissCancellation, useCancellations, type Cancellation } from '../../state/notices';
 import { AppText, Banner, Column } from '../shared';
+import { OrderEnding } from './OrderEnding';
 
 /** Each cancelled order stays before the kitchen until someone dismisses it. */
 export function StoreCancellations() {
@@ -20,16 +22,18 @@ export function StoreCancellations() {
 
 function CancelledOrder({ orderId, title, body }: Cancellation) {
   const { data: order } = useOrder(orderId);
+  // The notification's own text stands in until the ending has loaded, and while a return's card shows it.
+  const endedOrder = order && !isActiveOrder(order, ['store']) ? order : undefined;
   // A cook knows an order by its dishes and its customer, not by its code.
   const dishes = order?.items.map(item => `${item.qty}×\u00A0${item.nameSnapshot}`).join(', ');
   return (
     <Banner
-      tone="red"
-      icon={Ban}
+      {...(order?.deliveredAt ? { tone: 'green' } : { tone: 'red', icon: Ban })}
       title={title}
-      message={order?.cancelReason ? `${body}\n“${order.cancelReason}”` : body}
+      message={endedOrder ? undefined : body}
       onDismiss={() => dismissCancellation(orderId)}
     >
+      {endedOrder && <OrderEnding order={endedOrder} role="store" />}
       {order && (
         <AppText variant="caption" weight="medium" numberOfLines={3}>
           {[order.customer.name, dishes].filter(Boolean).join(' · ')}

@@ -13,6 +13,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../hooks/shared/useLanguage';
 import { useOrderStep } from '../../hooks/orders/useOrderStep';
+import { CancelInsteadOfReport } from '../cancellation/CancelInsteadOfReport';
 import { AppText, Banner, Button, Chip, ChipRow, FieldError, FormField, Sheet } from '../shared';
 
 /** The way to put an order before the operator, and the sign that someone has. */
@@ -81,6 +82,7 @@ export const ReportProblem = memo(function ReportProblemBody({
           ))}
         </ChipRow>
         {chosen.fieldState.error && <FieldError message={t('chooseOne')} />}
+        <CancelInsteadOfReport order={order} reason={chosen.field.value} onDone={close} />
         <FormField
           control={control}
           name="note"

@@ -1,21 +1,21 @@
 import type { Order } from '@huacal/contract';
 import { useTranslation } from 'react-i18next';
+import { useEnding } from '../orders/useEnding';
 import { useTownTime } from '../shared/useTownTime';
 
 /** How a closed order ended, in words for its customer. */
 export function useOutcome(order: Order): { title: string; detail: string } {
   const { t } = useTranslation('tracking');
   const townTime = useTownTime();
+  const { cause, goods, money } = useEnding(order, 'customer');
   if (order.deliveredAt) {
-    return { title: t('outcome.delivered'), detail: townTime(order.deliveredAt, 'full') };
+    return {
+      title: t('outcome.delivered'),
+      detail: `${townTime(order.deliveredAt, 'full')}\n${money}`,
+    };
   }
-  const ownWords = order.rejectReason ?? order.cancelReason;
-  const reasons = [
-    order.cancelCause && t(`cause.${order.cancelCause}`),
-    ownWords && `“${ownWords}”`,
-  ];
   return {
     title: t(order.status === 'rejected' ? 'outcome.rejected' : 'outcome.cancelled'),
-    detail: reasons.filter(Boolean).join(' '),
+    detail: `${cause}\n${goods} ${money}`,
   };
 }

@@ -19,7 +19,7 @@ const urgentFrom = (order: Order) =>
 function byStage(orders: Order[] = []): Record<DashboardStage, Order[]> {
   const inStage = (stage: DashboardStage) =>
     orders
-      .filter(order => getStage(order) === stage)
+      .filter(order => !order.return && getStage(order) === stage)
       .sort((one, other) => urgentFrom(one) - urgentFrom(other));
   return { new: inStage('new'), preparing: inStage('preparing'), ready: inStage('ready') };
 }
@@ -49,5 +49,6 @@ export function useStoreDashboard(sought?: { orderId: string }) {
     setStage(soughtStage);
   }
 
-  return { query, board, stage, setStage };
+  const returns = query.data?.filter(order => order.return) ?? [];
+  return { query, board, returns, stage, setStage };
 }

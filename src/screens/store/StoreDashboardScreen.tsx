@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { AcceptedOrderCard } from '../../components/store/dashboard/AcceptedOrderCard';
 import { DashboardHeader } from '../../components/store/dashboard/DashboardHeader';
 import { NewOrderCard } from '../../components/store/dashboard/NewOrderCard';
+import { ReturnCard } from '../../components/store/dashboard/ReturnCard';
 import { StoreCancellations, NotificationsOffBanner } from '../../components/order';
 import {
   Banner,
@@ -30,7 +31,7 @@ export function StoreDashboardScreen({ route }: ScreenProps<'StoreDashboard'>) {
   const { t } = useTranslation(['kitchen', 'staff']);
   const isStaff = useIsStaff();
   const { data: store, refetch: refetchStore } = useOwnStore();
-  const { query, board, stage, setStage } = useStoreDashboard(route.params);
+  const { query, board, returns, stage, setStage } = useStoreDashboard(route.params);
   const emptyState = stage === 'new' && store?.openNow === false ? 'closed' : stage;
   useTabBadge(board.new.length);
 
@@ -60,8 +61,13 @@ export function StoreDashboardScreen({ route }: ScreenProps<'StoreDashboard'>) {
       />
       <QueryView query={query}>
         {() =>
-          board[stage].length > 0 ? (
-            <Cards orders={board[stage]} />
+          board[stage].length + returns.length > 0 ? (
+            <>
+              <Cards orders={board[stage]} />
+              {returns.map(order => (
+                <ReturnCard key={order.id} order={order} />
+              ))}
+            </>
           ) : (
             <EmptyState
               icon={EMPTY_ICONS[emptyState]}

@@ -5,11 +5,22 @@ import { showToast } from '../../state/toasts';
 import { isInForeground } from '../core/foreground';
 import { getPorts } from '../core/ports';
 
+/** An order's ending, or a change to it, which stays on the store's dashboard until dismissed. */
+const PINNED_KINDS: Notice['kind'][] = [
+  'order_cancelled',
+  'order_timed_out',
+  'return_handed_back',
+  'return_lost',
+  'food_settled',
+  'delivery_under_review',
+  'delivery_booked',
+];
+
 function warnKitchen({ role, kind, orderId, title, body }: Notice) {
   if (role !== 'store' || !orderId) {
     return;
   }
-  if (kind === 'order_cancelled' || kind === 'order_timed_out') {
+  if (PINNED_KINDS.includes(kind)) {
     pinCancellation({ orderId, title, body });
   }
   // Nobody is cooking an order that timed out, so the end of its alarm says enough.

@@ -1,6 +1,12 @@
 import { afterAll, describe, expect, test } from 'vitest';
 import { refusalOf } from '../../support/client';
-import { handOver, holdsOf, openProblemsWith, paymentBecomes, payoutsOf } from '../../support/money';
+import {
+  handOver,
+  holdsOf,
+  openProblemsWith,
+  paymentBecomes,
+  payoutsOf,
+} from '../../support/money';
 import { operator } from '../../support/operator';
 import { act } from '../../support/orders';
 import { startTestServer } from '../../support/server';
@@ -9,8 +15,10 @@ import { createOrder, createReturn, getBalances, getOrder, REASON, ZERO_BALANCES
 const server = await startTestServer();
 afterAll(() => server.close());
 
-const runOn = ({ order }, command, ...args) => operator(server, command, order.code, ...args, ...REASON);
-const deliver = ({ driver, order }, body = { cashCollectedCents: 24_000 }) => act(driver, 'deliverOrder', order, body);
+const runOn = ({ order }, command, ...args) =>
+  operator(server, command, order.code, ...args, ...REASON);
+const deliver = ({ driver, order }, body = { cashCollectedCents: 24_000 }) =>
+  act(driver, 'deliverOrder', order, body);
 
 describe('a Delivered that arrives after the cancellation', () => {
   const CASH_DELIVERY_BALANCES = { store: -20, driver: 0, earned: 40, held: 200 };
@@ -26,7 +34,10 @@ describe('a Delivered that arrives after the cancellation', () => {
       isDeliveryUnderReview: true,
       return: { status: 'reported_delivered' },
     });
-    expect(await openProblemsWith(server, fixture.order)).toEqual(['food_undecided', 'late_delivery']);
+    expect(await openProblemsWith(server, fixture.order)).toEqual([
+      'food_undecided',
+      'late_delivery',
+    ]);
   });
 
   test('is refused for an order that was never picked up', async () => {
@@ -83,7 +94,9 @@ describe('a Delivered that arrives after the cancellation', () => {
   });
 
   test('cannot be booked unless the driver reported it', async () => {
-    await expect(runOn(await createReturn(server), 'book-delivery')).rejects.toThrow('was not marked delivered');
+    await expect(runOn(await createReturn(server), 'book-delivery')).rejects.toThrow(
+      'was not marked delivered',
+    );
   });
 });
 
@@ -104,7 +117,11 @@ describe('cancelling a false Delivered', () => {
 
   test('makes the store owe back the cash that it was handed', async () => {
     const fixture = await createOrder(server, 'delivered');
-    await act(fixture.owner, 'confirmHandover', await handOver(fixture.driver, fixture.shop, 15_000));
+    await act(
+      fixture.owner,
+      'confirmHandover',
+      await handOver(fixture.driver, fixture.shop, 15_000),
+    );
     await runOn(fixture, 'cancel');
 
     expect(await getBalances(fixture)).toEqual({ ...ZERO_BALANCES, store: -150, driver: 150 });
@@ -130,7 +147,10 @@ describe('cancelling a false Delivered', () => {
     await runOn(fixture, 'cancel');
     await runOn(fixture, 'cancel');
 
-    expect(await deliver(fixture)).toMatchObject({ status: 'cancelled', isDeliveryUnderReview: false });
+    expect(await deliver(fixture)).toMatchObject({
+      status: 'cancelled',
+      isDeliveryUnderReview: false,
+    });
     expect(await getBalances(fixture)).toEqual(ZERO_BALANCES);
   });
 });

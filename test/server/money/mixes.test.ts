@@ -113,7 +113,17 @@ const STEPS = {
     store[method].salesCents += subtotal;
     store[method].commissionCents += tenth(subtotal);
     const left = { all: collected, platform: collected, store: subtotal, driver: payout };
-    books.paid.push({ code: order.code, method, s, store, driver, subtotal, payout, allowed, left });
+    books.paid.push({
+      code: order.code,
+      method,
+      s,
+      store,
+      driver,
+      subtotal,
+      payout,
+      allowed,
+      left,
+    });
   },
 
   async reversal(books, { which }) {

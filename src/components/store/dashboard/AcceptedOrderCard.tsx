@@ -1,4 +1,4 @@
-import { canTransition, formatPesos, type Order } from '@huacal/contract';
+import { canReportCannotPrepare, canTransition, formatPesos, type Order } from '@huacal/contract';
 import Check from 'lucide-react-native/icons/check';
 import Motorbike from 'lucide-react-native/icons/motorbike';
 import { memo } from 'react';
@@ -9,11 +9,13 @@ import { useTown } from '../../../hooks/shared/useTown';
 import { useTownTime } from '../../../hooks/shared/useTownTime';
 import { size } from '../../../theme';
 import { CallButton } from '../../call';
+import { StopWaitingForDriver } from '../../cancellation/StopWaitingForDriver';
 import { ChatButton, OrderCard, PaymentTag, PersonWell } from '../../order';
 import { ReportProblem } from '../../problem/ReportProblem';
 import { AppText, Banner, Button, IconDisc, Row, Rule, Well } from '../../shared';
 import { AmendableLines } from '../amend/AmendableLines';
 import { CountdownRing } from './CountdownRing';
+import { RejectOrder } from './RejectOrder';
 
 function useMilestone({ pickedUpAt, readyAt, promisedAt }: Order): string | undefined {
   const { t } = useTranslation('kitchen');
@@ -51,6 +53,7 @@ export const AcceptedOrderCard = memo(function AcceptedOrderCardBody({ order }: 
       <AmendableLines order={order} />
       {order.awaitsReplacement && <Banner message={t('amend:waiting')} />}
       <DriverWell order={order} />
+      <StopWaitingForDriver order={order} role="store" />
       {readyAt && order.paymentMethod === 'cash' ? (
         <AppText variant="caption" color="amber">
           {t('cashLater', { amount: formatPesos(order.subtotalCents) })}
@@ -76,6 +79,7 @@ export const AcceptedOrderCard = memo(function AcceptedOrderCardBody({ order }: 
           />
         </Row>
       )}
+      {canReportCannotPrepare(order) && <RejectOrder order={order} />}
       <ReportProblem order={order} role="store" />
     </OrderCard>
   );

@@ -8,10 +8,14 @@ import { Banner, Button, Chip, ChipRow, FormField, Sheet } from '../../shared';
 
 const USUAL_REASONS = ['soldOut', 'busy', 'closing'] as const;
 
+/** The store ends an order with a reason: it rejects a new one, or cannot prepare an accepted one. */
 export const RejectOrder = memo(function RejectOrderBody({ order }: { order: Order }) {
-  const { t } = useTranslation(['kitchen', 'common']);
+  const { t } = useTranslation(['kitchen', 'common', 'cancellation']);
   const [isOpen, setOpen] = useState(false);
-  const reject = useOrderStep('rejectOrder', order.id, { inModal: true });
+  const isAccepted = order.acceptedAt !== null;
+  const action = isAccepted ? 'reportCannotPrepare' : 'rejectOrder';
+  const copyGroup = isAccepted ? 'cancellation:cannotPrepare' : 'rejection';
+  const reject = useOrderStep(action, order.id, { inModal: true });
   const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(rejectionForm),
     defaultValues: { reason: '' },
@@ -21,20 +25,21 @@ export const RejectOrder = memo(function RejectOrderBody({ order }: { order: Ord
   return (
     <>
       <Button
-        label={t('reject')}
+        label={t(isAccepted ? 'cancellation:cannotPrepare.action' : 'reject')}
+        compact={isAccepted}
         variant="quietDanger"
         disabled={reject.button.disabled}
         onPress={() => setOpen(true)}
       />
       <Sheet
         visible={isOpen}
-        title={t('rejection.title', { code: order.code })}
+        title={t(`${copyGroup}.title`, { code: order.code })}
         onClose={() => setOpen(false)}
         footer={
           <>
             {reject.failure ? <Banner tone="red" message={reject.failure} /> : null}
             <Button
-              label={t('rejection.confirm')}
+              label={t(`${copyGroup}.confirm`)}
               variant="danger"
               reason={t('common:needsConnection')}
               onPress={() => handleSubmit(reject.take)()}

@@ -1,0 +1,39 @@
+import type { Order, Role } from '@huacal/contract';
+import type { LucideIcon } from 'lucide-react-native';
+import Info from 'lucide-react-native/icons/info';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { useEnding } from '../../hooks/orders/useEnding';
+import { palette, size } from '../../theme';
+import { AppText, Column, Row } from '../shared';
+
+/** For a closed order: its cause, what `role` does with the goods, and what they pay or get. */
+export function OrderEnding({ order, role }: { order: Order; role: Role }) {
+  const { cause, goods, money } = useEnding(order, role);
+  return (
+    <Column gap="sm">
+      <Statement icon={Info} text={cause} />
+      {goods ? <Statement icon={ShoppingBag} text={goods} weight="bold" /> : null}
+      <Statement icon={Wallet} text={money} />
+    </Column>
+  );
+}
+
+function Statement({
+  icon: Icon,
+  text,
+  weight,
+}: {
+  icon: LucideIcon;
+  text: string;
+  weight?: 'bold';
+}) {
+  return (
+    <Row top>
+      <Icon size={size.smallIcon} color={palette.muted} />
+      <AppText variant="caption" weight={weight} grow>
+        {text}
+      </AppText>
+    </Row>
+  );
+}
