@@ -3,8 +3,7 @@ const SERVER_ENTRY_POINTS = [
   '{core,web}/**',
   'operator/{actions,audit}.ts',
   '**/{index,*Handler,*Job,*Jobs}.ts',
-  // Handlers that call a gateway or parse a file outside their transaction.
-  'catalog/spreadsheet/import.ts',
+  // Handlers that call a gateway outside their transaction.
   'checkout/place.ts',
   'payments/cards.ts',
   'users/codes.ts',

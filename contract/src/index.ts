@@ -7,6 +7,7 @@ export * from './api/drivers';
 export * from './api/endings';
 export * from './api/general';
 export * from './api/index';
+export * from './api/menuImport';
 export * from './api/menus';
 export * from './api/money';
 export * from './api/orders';

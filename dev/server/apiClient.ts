@@ -43,12 +43,15 @@ function send({ url, language, tokens }: Connection, route: Route, request: AnyR
   if (route.upload && request.file) {
     form.append(route.upload.field, new Blob([request.file]), 'upload');
   }
+  if (route.upload?.bodyField && request.body) {
+    form.append(route.upload.bodyField, JSON.stringify(request.body));
+  }
   return fetch(`${url}${fillPath(route.path, request.params)}?${new URLSearchParams(query)}`, {
     method: route.method.toUpperCase(),
     headers: {
       ...(language && { 'accept-language': language }),
       ...(tokens && { authorization: `Bearer ${tokens.accessToken}` }),
-      ...(route.body && { 'content-type': 'application/json' }),
+      ...(route.body && !route.upload && { 'content-type': 'application/json' }),
       ...request.headers,
     },
     body: route.upload ? form : JSON.stringify(request.body),

@@ -42,3 +42,40 @@ test('an owner previews a file, imports it, and exports what imports back unchan
   await chooseMenuFile(phone, (await phone.read()).shared[0].text);
   await expect(phone.getByText('Your menu already matches this file.')).toBeVisible();
 });
+
+const TILL_EXPORT = `Clave,Descripción,Pasillo,Precio local,Precio domicilio,Existencia
+A1,Arroz 1 kg,Granos,30,33,4
+A2,Lenteja 500 g,Granos,22,24,0
+A3,Bolsa,Otros,variable,variable,9
+`;
+
+test("an owner corrects the columns of a till's export, and need not do it again", async ({
+  server,
+  openPhone,
+}) => {
+  const shop = await openStore(server);
+  const phone = await openPhone(shop.owner);
+  await openMenuTab(phone);
+  await openTool(phone, 'Import and export');
+
+  await chooseMenuFile(phone, TILL_EXPORT);
+  await phone.getByRole('radio', { name: 'Precio domicilio, 33 · 24' }).click();
+  await button(phone, 'Read more columns').click();
+  await button(phone, 'Section: None').click();
+  await phone.getByRole('radio', { name: 'Pasillo' }).click();
+  await phone.getByRole('switch', { name: 'Follow stock' }).click();
+  await expect(phone.getByText('3 rows: 2 products, 1 with a problem.')).toBeVisible();
+  await phone.getByRole('switch', { name: 'Skip the row with a problem' }).click();
+  expect(await phone.accessFaults()).toEqual([]);
+  await button(phone, 'Import').click();
+  await expect(productRow(phone, 'Arroz 1 kg')).toBeVisible();
+  expect((await menuRows(shop)).slice(2)).toEqual([
+    ['Granos', 'Arroz 1 kg', null, 3300, true],
+    ['Granos', 'Lenteja 500 g', null, 2400, false],
+  ]);
+
+  await openTool(phone, 'Import and export');
+  await chooseMenuFile(phone, TILL_EXPORT);
+  await expect(phone.getByText('The same as last time.')).toBeVisible();
+  await expect(phone.getByRole('group', { name: 'Unchanged: 2' })).toBeVisible();
+});

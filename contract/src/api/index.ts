@@ -9,6 +9,7 @@ import { contactRefusals, contactRoutes, contactServerEvents } from './contact';
 import { driverClientEvents, driverRefusals, driverRoutes, driverServerEvents } from './drivers';
 import { endingErrors, endingRoutes } from './endings';
 import { generalRefusals, generalRoutes, generalServerEvents } from './general';
+import { menuImportRefusals, menuImportRoutes } from './menuImport';
 import { menuRefusals, menuRoutes, menuServerEvents } from './menus';
 import { moneyRefusals, moneyRoutes, moneyServerEvents } from './money';
 import { orderRefusals, orderRoutes, orderServerEvents } from './orders';
@@ -22,6 +23,7 @@ export const routes = {
   ...storeRoutes,
   ...staffRoutes,
   ...menuRoutes,
+  ...menuImportRoutes,
   ...orderRoutes,
   ...amendmentRoutes,
   ...driverRoutes,
@@ -38,6 +40,7 @@ export const refusals = {
   ...storeRefusals,
   ...staffRefusals,
   ...menuRefusals,
+  ...menuImportRefusals,
   ...orderRefusals,
   ...amendmentErrors,
   ...driverRefusals,

@@ -5,7 +5,12 @@ import { DEFAULT_STEP_GRAMS, soldBy, stepGrams } from '../weight';
 import { route, type EventTable, type RefusalTable } from './route';
 import { photoUpload } from './stores';
 
-const productOption = z.object({ id, name: lineOfText(limits.optionName), priceCents: cents });
+const productOption = z.object({
+  id,
+  name: lineOfText(limits.optionName),
+  priceCents: cents,
+  available: z.boolean().optional(),
+});
 
 const optionGroup = z.object({
   id,
@@ -93,35 +98,6 @@ export type MenuSection = z.infer<typeof menuSection>;
 const menu = z.object({ version: z.int(), sections: z.array(menuSection) });
 export type Menu = z.infer<typeof menu>;
 
-const importedValues = product.pick({ description: true, priceCents: true, available: true });
-
-const importChange = importedValues.extend({
-  name: z.string(),
-  section: z.string(),
-  /** Null for a new product. */
-  before: importedValues.nullable(),
-});
-export type ImportChange = z.infer<typeof importChange>;
-
-const importFault = z.object({ row: z.int(), message: z.string() });
-export type ImportFault = z.infer<typeof importFault>;
-
-const importReport = z
-  .object({
-    added: z.int(),
-    changed: z.int(),
-    unchanged: z.int(),
-    faulty: z.int(),
-    newSections: z.array(z.string()),
-    /** Columns and sheets that were not read. */
-    ignored: z.array(z.string()),
-    changes: z.array(importChange),
-    /** The first hundred. While there are any, nothing can be saved. */
-    faults: z.array(importFault),
-  })
-  .meta({ id: 'ImportReport' });
-export type ImportReport = z.infer<typeof importReport>;
-
 export const menuRoutes = {
   getMenu: route({
     method: 'get',
@@ -181,20 +157,6 @@ export const menuRoutes = {
     path: '/stores/:id/products/:pid/photo',
     summary: "Remove a product's photo",
   }),
-  importMenu: route({
-    method: 'post',
-    path: '/stores/:id/menu/import',
-    summary: 'Add and change products from a CSV or XLSX, all or nothing; a preview saves nothing',
-    query: z.object({ preview: z.stringbool().optional() }),
-    upload: { field: 'file', maxBytes: limits.menuFile.bytes },
-    reply: importReport,
-  }),
-  exportMenu: route({
-    method: 'get',
-    path: '/stores/:id/menu/export',
-    summary: 'Read the menu as CSV text that the import takes back',
-    reply: z.object({ fileName: z.string(), csv: z.string() }),
-  }),
 };
 
 export const menuRefusals = {
@@ -218,45 +180,10 @@ export const menuRefusals = {
     es: 'Un menú puede tener hasta {limit} productos.',
     en: 'A menu can have up to {limit} products.',
   },
-  import_not_utf8: {
-    status: 422,
-    es: 'No pudimos leer el texto del archivo. Guárdalo como XLSX o como "CSV UTF-8".',
-    en: 'We couldn\'t read the text in the file. Save it as XLSX or "CSV UTF-8".',
-  },
-  import_unreadable: {
-    status: 422,
-    es: 'El archivo está dañado o no es un libro de Excel. Guárdalo como XLSX o como "CSV UTF-8".',
-    en: 'The file is damaged or is not an Excel workbook. Save it as XLSX or "CSV UTF-8".',
-  },
-  import_too_large: {
-    status: 413,
-    es: 'El libro es demasiado grande al abrirlo. Copia solo los productos a un libro nuevo.',
-    en: 'The workbook is too large once opened. Copy only the products into a new workbook.',
-  },
-  import_too_many_rows: {
-    status: 413,
-    es: 'El archivo tiene más de {limit} filas.',
-    en: 'The file has more than {limit} rows.',
-  },
-  import_no_header: {
-    status: 422,
-    es: 'Falta la fila de encabezados con las columnas "Nombre" y "Precio".',
-    en: 'There is no header row with the columns "Name" and "Price".',
-  },
-  import_repeated_column: {
-    status: 422,
-    es: 'Fila {row}: las columnas "{first}" y "{second}" significan lo mismo. Deja solo una.',
-    en: 'Row {row}: the columns "{first}" and "{second}" mean the same. Keep only one.',
-  },
-  import_empty: {
-    status: 422,
-    es: 'El archivo no tiene productos.',
-    en: 'The file has no products.',
-  },
-  import_faulty: {
-    status: 422,
-    es: 'No se importó nada. {first}',
-    en: 'Nothing was imported. {first}',
+  menu_too_large: {
+    status: 409,
+    es: 'Un menú puede ocupar hasta {limit}, sin contar fotos. Quita productos u opciones, o acorta las descripciones.',
+    en: 'A menu can take up to {limit}, not counting photos. Remove products or options, or shorten descriptions.',
   },
 } satisfies RefusalTable;
 

@@ -11,8 +11,8 @@ export interface Route {
   /** Keyed by lower-case header name. */
   headers?: z.ZodObject;
   body?: z.ZodType;
-  /** One multipart file in place of a JSON body. */
-  upload?: { field: string; maxBytes: number };
+  /** One multipart file. `body`, if any, is then sent as JSON text in the part `bodyField`. */
+  upload?: { field: string; maxBytes: number; bodyField?: string };
   /** With none, the answer is 204. */
   reply?: z.ZodType;
   status?: 201;

@@ -1,8 +1,39 @@
+import { limits } from '@huacal/contract';
 import type { Context } from '../core/context';
 import type { Transaction } from '../core/database';
 import { removePhotosAfterCommit } from '../stores/photoFiles';
 import { setStorePictures } from '../stores/pictures';
 import { beginMenuEdit } from './menu';
+
+const MAX_ARCHIVED_BYTES = 2 ** 19;
+
+/**
+ * Archived rows let an old cart name what was removed, and stop a repeated request from adding it
+ * again. Past an allowance, those that no order references are deleted. This runs before archiving,
+ * because a checkout in flight can still reference a product that is being archived.
+ */
+async function deleteExcessArchivedRows(tx: Transaction, storeId: string): Promise<void> {
+  await tx.run(
+    `with unreferenced as materialized (
+       select id, size_bytes from products p
+       where store_id = $1 and archived
+         and not exists (select from order_items where product_id = p.id)
+     )
+     delete from products
+     where id in (select id from unreferenced) and (select sum(size_bytes) from unreferenced) > $2`,
+    [storeId, MAX_ARCHIVED_BYTES],
+  );
+  await tx.run(
+    `with unreferenced as materialized (
+       select id from menu_sections s
+       where store_id = $1 and archived
+         and not exists (select from products where store_id = $1 and section_id = s.id)
+     )
+     delete from menu_sections
+     where id in (select id from unreferenced) and (select count(*) from unreferenced) > $2`,
+    [storeId, limits.sectionsPerStore],
+  );
+}
 
 /** The rows stay, because orders refer to them. The photos go. */
 async function archiveProducts(
@@ -29,6 +60,7 @@ export async function archiveProduct(
   productId: string,
 ): Promise<void> {
   await beginMenuEdit(ctx, tx, storeId);
+  await deleteExcessArchivedRows(tx, storeId);
   await archiveProducts(ctx, tx, storeId, { productId });
 }
 
@@ -39,6 +71,7 @@ export async function archiveSection(
   sectionId: string,
 ): Promise<void> {
   await beginMenuEdit(ctx, tx, storeId);
+  await deleteExcessArchivedRows(tx, storeId);
   await tx.run('update menu_sections set archived = true where store_id = $1 and id = $2', [
     storeId,
     sectionId,

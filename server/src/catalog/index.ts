@@ -8,7 +8,7 @@ import { authorizeProductUpdate } from './productAccess';
 import { addProduct, updateProduct } from './products';
 import { addSection, updateSection } from './sections';
 import { exportMenu } from './spreadsheet/export';
-import { importMenu } from './spreadsheet/import';
+import { importMenu } from './spreadsheet/importHandler';
 import { uploadProductPhoto } from './uploadHandler';
 
 export const catalog = {
@@ -35,7 +35,12 @@ export const catalog = {
       setProductPhoto(ctx, tx, ownStoreId(call), call.params.pid, null),
     ),
     importMenu: (ctx, call) =>
-      importMenu(ctx, ownStoreId(call), call.file, { language: call.language, ...call.query }),
+      importMenu(ctx, ownStoreId(call), {
+        file: call.file,
+        options: call.body ?? {},
+        language: call.language,
+        isPreview: call.query.preview ?? false,
+      }),
     exportMenu: (ctx, call) => exportMenu(ctx, ownStoreId(call), call.language),
   },
 } satisfies Module;

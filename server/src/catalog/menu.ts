@@ -1,31 +1,11 @@
-import type { Menu, MenuSection, Product, SectionHeading } from '@huacal/contract';
+import type { Menu } from '@huacal/contract';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../core/context';
 import type { Sql, Transaction } from '../core/database';
 import { requireFound } from '../core/errors';
 import { PreparedReply } from '../core/preparedReply';
 import { publishToStore, STORE_MEMBER_IDS } from '../stores/members';
-
-export const PRODUCT_COLUMNS = `id, store_id, section_id, name, description, price_cents,
-  photo_url, available, position, option_groups, sold_by, step_grams`;
-
-export async function readSections(sql: Sql, storeId: string): Promise<MenuSection[]> {
-  const headings = await sql.rows<SectionHeading>(
-    `select id, store_id, name, position from menu_sections
-     where store_id = $1 and not archived order by position, id`,
-    [storeId],
-  );
-  const products = await sql.rows<Product>(
-    `select ${PRODUCT_COLUMNS} from products
-     where store_id = $1 and not archived order by position, id`,
-    [storeId],
-  );
-  const sections = new Map<string, MenuSection>(
-    headings.map(heading => [heading.id, { ...heading, products: [] }]),
-  );
-  products.forEach(product => sections.get(product.sectionId)?.products.push(product));
-  return [...sections.values()];
-}
+import { readMenuJson } from './menuJson';
 
 const KEPT_MENU_BYTES = 32 * 2 ** 20;
 
@@ -41,7 +21,7 @@ const newShelf = () =>
     sizeCalculation: reply => reply.json.length,
     ignoreFetchAbort: true,
     fetchMethod: async (_key, _stale, { context: { sql, storeId, version } }) =>
-      new PreparedReply({ version, sections: await readSections(sql, storeId) }),
+      PreparedReply.fromJson(await readMenuJson(sql, storeId, version)),
   });
 
 const shelves = new WeakMap<Sql, ReturnType<typeof newShelf>>();

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
   DEFAULT_STEP_GRAMS,
-  limits,
   withOptionIds,
   type ParsedRequestOf,
   type Product,
@@ -9,10 +8,12 @@ import {
 import type { Context } from '../core/context';
 import type { Transaction } from '../core/database';
 import { DomainError, requireFound } from '../core/errors';
-import { beginMenuEdit, idsWithOneMoved, PRODUCT_COLUMNS } from './menu';
+import { beginMenuEdit, idsWithOneMoved } from './menu';
+import { PRODUCT_COLUMNS } from './menuJson';
+import { checkMenuSize, checkProductCount, readMenuBytes } from './menuLimits';
 import { checkSection } from './sections';
 
-export type NewProduct = ParsedRequestOf<'addProduct'>['body'];
+type NewProduct = ParsedRequestOf<'addProduct'>['body'];
 
 const readProduct = (tx: Transaction, storeId: string, id: string) =>
   tx
@@ -31,12 +32,6 @@ export async function productOnMenu(tx: Transaction, storeId: string, id: string
     throw new DomainError('product_archived');
   }
   return product;
-}
-
-export function checkProductCount(count: number): void {
-  if (count > limits.productsPerStore) {
-    throw new DomainError('too_many_products', { limit: limits.productsPerStore });
-  }
 }
 
 async function moveProduct(
@@ -64,7 +59,7 @@ async function moveProduct(
 export const appendProducts = (
   tx: Transaction,
   storeId: string,
-  products: NewProduct[],
+  products: (NewProduct & { code?: string | null; originalSection?: string })[],
 ): Promise<number> =>
   tx.run(
     `with ends as materialized (
@@ -73,14 +68,15 @@ export const appendProducts = (
      )
      insert into products
        (id, store_id, section_id, name, description, price_cents, available, option_groups, position,
-        sold_by, step_grams)
+        sold_by, step_grams, code, original_name, original_section)
      select coalesce(n.id, gen_random_uuid()), $1, "sectionId", name, description, "priceCents",
        coalesce(available, true), "optionGroups",
        coalesce(ends.position, -1) + row_number() over (partition by "sectionId" order by place),
-       coalesce("soldBy", 'unit'), coalesce("stepGrams", ${DEFAULT_STEP_GRAMS})
+       coalesce("soldBy", 'unit'), coalesce("stepGrams", ${DEFAULT_STEP_GRAMS}), code, name,
+       coalesce("originalSection", (select s.name from menu_sections s where s.id = "sectionId"))
      from jsonb_to_recordset($2) as n (place int, id uuid, "sectionId" uuid, name text,
        description text, "priceCents" int, available boolean, "optionGroups" jsonb,
-       "soldBy" text, "stepGrams" int)
+       "soldBy" text, "stepGrams" int, code text, "originalSection" text)
      left join ends on ends.section_id = "sectionId"
      on conflict (id) do nothing`,
     [
@@ -109,6 +105,7 @@ export async function addProduct(
       [storeId],
     );
     checkProductCount(count);
+    await checkMenuSize(tx, storeId);
     await moveProduct(tx, { id, storeId, sectionId: form.sectionId }, position);
   }
   return readProduct(tx, storeId, id);
@@ -128,6 +125,7 @@ export async function updateProduct(
   if (changesSection) {
     await checkSection(tx, storeId, after.sectionId);
   }
+  const bytesBefore = await readMenuBytes(tx, storeId);
   await tx.run(
     `update products
      set (section_id, name, description, price_cents, available, option_groups, sold_by, step_grams)
@@ -145,6 +143,7 @@ export async function updateProduct(
       after.stepGrams,
     ],
   );
+  await checkMenuSize(tx, storeId, bytesBefore);
   await moveProduct(tx, after, position ?? (changesSection ? Infinity : undefined));
   return readProduct(tx, storeId, id);
 }

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { limits, type ParsedRequestOf, type SectionHeading } from '@huacal/contract';
+import type { ParsedRequestOf, SectionHeading } from '@huacal/contract';
 import type { Context } from '../core/context';
 import type { Transaction } from '../core/database';
 import { DomainError, requireFound } from '../core/errors';
 import { beginMenuEdit, idsWithOneMoved } from './menu';
+import { checkSectionCount } from './menuLimits';
 
 const readHeading = (tx: Transaction, storeId: string, id: string) =>
   tx
@@ -20,12 +21,6 @@ export async function checkSection(tx: Transaction, storeId: string, id: string)
   );
   if (!isOnMenu) {
     throw new DomainError('section_archived');
-  }
-}
-
-export function checkSectionCount(count: number): void {
-  if (count > limits.sectionsPerStore) {
-    throw new DomainError('too_many_sections', { limit: limits.sectionsPerStore });
   }
 }
 

@@ -1,17 +1,28 @@
 import { hash } from 'node:crypto';
-import { gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
 import type { Request, Response } from 'express';
 
 /** An answer serialized and compressed once, to be sent many times. */
 export class PreparedReply<Reply> {
-  readonly json: Buffer;
-  private readonly gzipped: Buffer;
+  /** Ties the instance to its route's reply type. It has no value at run time. */
+  declare readonly replyType?: Reply;
   private readonly etag: string;
 
-  constructor(reply: Reply) {
-    this.json = Buffer.from(JSON.stringify(reply));
-    this.gzipped = gzipSync(this.json);
-    this.etag = `W/"${hash('sha1', this.json, 'base64url')}"`;
+  private constructor(
+    readonly json: Buffer,
+    private readonly gzipped: Buffer,
+  ) {
+    this.etag = `W/"${hash('sha1', gzipped, 'base64url')}"`;
+  }
+
+  /** `json` must be a serialized `Reply`. It is compressed off the main thread. */
+  static async fromJson<Reply>(json: Buffer): Promise<PreparedReply<Reply>> {
+    return new PreparedReply(json, await promisify(gzip)(json));
+  }
+
+  static fromValue<Reply>(reply: Reply): Promise<PreparedReply<Reply>> {
+    return PreparedReply.fromJson(Buffer.from(JSON.stringify(reply)));
   }
 
   send(req: Request, res: Response): void {

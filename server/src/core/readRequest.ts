@@ -42,6 +42,17 @@ function bodyReader({ upload }: Route) {
     });
 }
 
+function getJsonBody(req: Request, { upload }: Route): unknown {
+  if (!upload?.bodyField) {
+    return req.body ?? {};
+  }
+  try {
+    return JSON.parse(req.body?.[upload.bodyField] || '{}');
+  } catch {
+    throw new DomainError('unreadable_request');
+  }
+}
+
 /** Reads and validates every part of a request that its route declares. */
 export function requestReader(route: Route) {
   const { body, query, headers, upload } = route;
@@ -60,7 +71,7 @@ export function requestReader(route: Route) {
       params: Object.fromEntries(ids),
       query: query && validated(query, req.query, language),
       headers: headers && validated(headers, req.headers, language),
-      body: body && validated(body, req.body ?? {}, language),
+      body: body && validated(body, getJsonBody(req, route), language),
       file:
         uploaded &&
         validated(uploaded, { [upload.field]: req.file?.buffer }, language)[upload.field],

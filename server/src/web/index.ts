@@ -9,10 +9,10 @@ import { privacyPage } from './privacyPage';
 import { verificationReturnPage } from './verificationReturnPage';
 
 function serveOpenApi(ctx: Context): Router {
-  let description: PreparedReply<object> | undefined;
-  return Router().get('/openapi.json', (req, res) => {
-    description ??= new PreparedReply(describeApi(ctx.publicUrl));
-    description.send(req, res);
+  let description: Promise<PreparedReply<object>> | undefined;
+  return Router().get('/openapi.json', async (req, res) => {
+    description ??= PreparedReply.fromValue(describeApi(ctx.publicUrl));
+    (await description).send(req, res);
   });
 }
 

@@ -17,7 +17,12 @@ const asJson = (schema: z.ZodType) => ({ 'application/json': { schema } });
 function describeRoute([operationId, route]: [string, Route]): RouteConfig {
   const { method, summary, query, headers, body, upload, reply } = route;
   const params = [...route.path.matchAll(/:(\w+)/g)].map(([, name]) => [name, id]);
-  const form = upload && z.object({ [upload.field]: z.string().meta({ format: 'binary' }) });
+  const form =
+    upload &&
+    z.object({
+      [upload.field]: z.string().meta({ format: 'binary' }),
+      ...(upload.bodyField && { [upload.bodyField]: body }),
+    });
   const content = form ? { 'multipart/form-data': { schema: form } } : body && asJson(body);
   return {
     operationId,

@@ -1,41 +1,67 @@
+import type { ImportChange, ImportRowNote } from '@huacal/contract';
 import { FlashList } from '@shopify/flash-list';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { DashedWell } from '../../components/store/DashedWell';
-import { ImportChangeRow } from '../../components/store/menu/ImportChangeRow';
-import { ImportGuide } from '../../components/store/menu/ImportGuide';
-import { ImportSummary } from '../../components/store/menu/ImportSummary';
 import {
-  AppText,
   Banner,
   Button,
   Column,
   GlassHeader,
-  IconDisc,
-  Row,
+  RuledHeading,
   Screen,
+  Segments,
   SkeletonList,
+  ToggleRow,
   useBottomInset,
 } from '../../components/shared';
+import { ImportChangeRow } from '../../components/store/menu/ImportChangeRow';
+import { ImportColumnQuestion } from '../../components/store/menu/ImportColumnQuestion';
+import { ImportColumnsCard } from '../../components/store/menu/ImportColumnsCard';
+import { ImportFilePicker } from '../../components/store/menu/ImportFilePicker';
+import { ImportGuide } from '../../components/store/menu/ImportGuide';
+import { ImportNoteRow } from '../../components/store/menu/ImportNoteRow';
+import { ImportSummary } from '../../components/store/menu/ImportSummary';
 import { useMenuImport } from '../../hooks/store/useMenuImport';
 import type { ScreenProps } from '../../navigation/routes';
 import { useIsOnline } from '../../state/link';
 import { space } from '../../theme';
 
+const LIST_NAMES = ['faults', 'changes', 'omitted'] as const;
+
 export function MenuImportScreen({ navigation }: ScreenProps<'MenuImport'>) {
   const { t } = useTranslation(['catalog', 'common']);
-  const { file, report, readFailure, readAgain, ...job } = useMenuImport(() => navigation.goBack());
+  const { layout, question, report, readFailure, readAgain, ...job } = useMenuImport(() =>
+    navigation.goBack(),
+  );
+  const [chosenList, setChosenList] = useState<(typeof LIST_NAMES)[number]>();
   const isOnline = useIsOnline();
   const paddingBottom = useBottomInset();
 
-  const footer = report && report.changes.length + report.faulty > 0 && (
+  const isLocked = !isOnline || job.isReading || job.isSaving;
+  const lists = LIST_NAMES.map(value => ({
+    value,
+    label: t(`import.lists.${value}`),
+    items: report?.[value] ?? [],
+  })).filter(({ items }) => items.length > 0);
+  const list = lists.find(({ value }) => value === chosenList) ?? lists[0];
+
+  const footer = report && report.changes.length > 0 && (
     <>
       {job.saveFailure ? <Banner tone="red" message={job.saveFailure} /> : null}
+      {report.faulty > 0 && (
+        <ToggleRow
+          label={t('import.skipFaulty', { count: report.faulty })}
+          value={job.skipFaulty}
+          disabled={job.isSaving}
+          onChange={job.setSkipFaulty}
+          style={styles.footerToggle}
+        />
+      )}
       <Button
         label={t('import.action')}
         busy={job.isSaving}
-        disabled={!isOnline || report.faulty > 0}
+        disabled={!isOnline || (report.faulty > 0 && !job.skipFaulty)}
         reason={t(isOnline ? 'import.fixFirst' : 'common:needsConnection')}
         onPress={job.confirm}
       />
@@ -44,35 +70,26 @@ export function MenuImportScreen({ navigation }: ScreenProps<'MenuImport'>) {
 
   return (
     <Screen scroll={false} header={<GlassHeader title={t('import.title')} />} footer={footer}>
-      <FlashList
-        data={report?.changes ?? []}
-        renderItem={({ item }) => <ImportChangeRow change={item} />}
+      <FlashList<ImportChange | ImportRowNote>
+        data={list?.items ?? []}
+        getItemType={item => ('message' in item ? 'note' : 'change')}
+        renderItem={({ item }) =>
+          'message' in item ? (
+            <ImportNoteRow note={item} isError={list?.value === 'faults'} />
+          ) : (
+            <ImportChangeRow change={item} />
+          )
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom }}
         ListHeaderComponent={
           <Column gap="md" style={styles.top}>
-            <DashedWell>
-              <Row gap="md">
-                <IconDisc icon={FileSpreadsheet} square />
-                <Column grow>
-                  <AppText weight="bold" numberOfLines={2}>
-                    {file?.name ?? t('import.invite')}
-                  </AppText>
-                  {!report && (
-                    <AppText variant="caption" color="muted">
-                      {t('import.limits')}
-                    </AppText>
-                  )}
-                </Column>
-              </Row>
-              <Button
-                variant={file ? 'quiet' : 'main'}
-                compact
-                label={t(file ? 'import.pickAnother' : 'import.pick')}
-                busy={job.isReading}
-                disabled={!isOnline || job.isSaving}
-                onPress={job.pick}
-              />
-            </DashedWell>
+            <ImportFilePicker
+              fileName={job.file?.name}
+              busy={job.isReading}
+              disabled={!isOnline || job.isSaving}
+              onPress={job.pick}
+            />
             {readFailure ? (
               <Banner
                 tone="red"
@@ -80,8 +97,38 @@ export function MenuImportScreen({ navigation }: ScreenProps<'MenuImport'>) {
                 action={readAgain && { label: t('common:retry'), onPress: readAgain }}
               />
             ) : null}
+            {question && (
+              <ImportColumnQuestion
+                key={question.field}
+                {...question}
+                disabled={isLocked}
+                onChoose={job.chooseColumn}
+              />
+            )}
+            {layout && (
+              <ImportColumnsCard layout={layout} disabled={isLocked} onChoose={job.chooseColumn} />
+            )}
+            {typeof layout?.columns.stock === 'number' && (
+              <ToggleRow
+                label={t('import.followStock')}
+                detail={t('import.followStockHint')}
+                value={layout.followStock}
+                disabled={isLocked}
+                onChange={job.setFollowStock}
+              />
+            )}
             {job.isReading && <SkeletonList rows={3} />}
-            {report ? <ImportSummary report={report} /> : !job.isReading && <ImportGuide />}
+            {report && <ImportSummary report={report} />}
+            {list && lists.length === 1 && <RuledHeading title={list.label} />}
+            {list && lists.length > 1 && (
+              <Segments
+                label={t('import.listsLabel')}
+                options={lists}
+                value={list.value}
+                onChange={setChosenList}
+              />
+            )}
+            {!layout && !question && !job.isReading && <ImportGuide />}
           </Column>
         }
       />
@@ -91,4 +138,5 @@ export function MenuImportScreen({ navigation }: ScreenProps<'MenuImport'>) {
 
 const styles = StyleSheet.create({
   top: { padding: space.lg, paddingBottom: space.sm },
+  footerToggle: { paddingHorizontal: 0, paddingVertical: 0 },
 });

@@ -1,4 +1,4 @@
-import type { ImportReport } from '@huacal/contract';
+import type { ImportOptions, ImportReport } from '@huacal/contract';
 import { queryOptions } from '@tanstack/react-query';
 import type { LocalFile } from '../../ports/files';
 import { api } from '../core/api';
@@ -27,15 +27,26 @@ export function refreshOwnMenuSoon(): void {
   nextRefresh = setTimeout(refreshOwnMenu, QUIET_MS);
 }
 
-async function sendMenuFile(id: string, file: LocalFile, preview?: '1'): Promise<ImportReport> {
+async function sendMenuFile(
+  id: string,
+  file: LocalFile,
+  options: ImportOptions,
+  preview?: '1',
+): Promise<ImportReport> {
   const form = await getPorts().files.toForm('file', file);
-  return api('importMenu', { params: { id }, query: { preview }, form });
+  form.append('options', JSON.stringify(options));
+  return api('importMenu', { params: { id }, query: { preview }, body: undefined, form });
 }
 
-export const previewImport = (id: string, file: LocalFile) => sendMenuFile(id, file, '1');
+export const previewImport = (id: string, file: LocalFile, options: ImportOptions) =>
+  sendMenuFile(id, file, options, '1');
 
-export async function importMenu(id: string, file: LocalFile): Promise<ImportReport> {
-  const report = await sendMenuFile(id, file);
+export async function importMenu(
+  id: string,
+  file: LocalFile,
+  options: ImportOptions,
+): Promise<ImportReport> {
+  const report = await sendMenuFile(id, file, options);
   await refreshOwnMenu();
   return report;
 }

@@ -82,9 +82,11 @@ export async function captureMenu({ openPhone, owner, t }) {
   await phone.captureAfterText(t('catalog:import.invite'), 'import');
   const rows = 'Nombre,Precio,Sección\nTacos al pastor,72,De la casa\nGringa,58,Tacos\n';
   await chooseMenuFile(phone.page, `${rows}Tlayuda,120,Antojitos\n`);
-  await phone.captureAfterText('Tlayuda', 'import-preview');
+  await phone.captureAfterText(t('catalog:import.added'), 'import-preview');
   await chooseMenuFile(phone.page, `${rows}Memela,barata,Antojitos\n,35,Antojitos\n`);
   await phone.captureAfterText(t('catalog:import.fixFirst'), 'import-invalid');
+  await chooseMenuFile(phone.page, 'Producto,Precio chico,Precio grande\nPozole,80,120\n');
+  await phone.captureAfterText(t('catalog:import.questions.price'), 'import-question');
 }
 
 export async function captureStoreManagement({ openPhone, owner, driver, shop, createOrder, t }) {

@@ -3,21 +3,16 @@ import fc from 'fast-check';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import Papa from 'papaparse';
 import { beforeAll, describe, expect, test } from 'vitest';
-import writeXlsxFile from 'write-excel-file/node';
 import { refusalOf, signIn } from '../../support/client';
 import { startTestServer } from '../../support/server';
 import { menuRows, openStore } from '../../support/stores';
+import { createWorkbook } from '../../support/workbooks';
 
 let server;
 beforeAll(async () => {
   server = await startTestServer();
   return server.close;
 });
-
-const workbook = sheets =>
-  writeXlsxFile(
-    Object.entries(sheets).map(([sheet, data]) => ({ sheet, data, dateFormat: 'd-mmm' })),
-  ).toBuffer();
 
 const send = ({ owner, params }, content, query) =>
   owner.call('importMenu', { params, query, file: Buffer.from(content) });
@@ -61,10 +56,10 @@ Total,,,,809,"$1,283.00",`,
     'an abbreviated price heading': CLEAN.replace('price', 'P. Venta'),
     'tabs, and sections on rows of their own':
       'section\tname\tdescription\tprice\tavailable\nBebidas\n\tCafé de olla\tCon canela, piloncillo\t32.5000\nFiesta\n\tPiñata\t\t1 250,50\t0',
-    'a workbook with a title': await workbook({
+    'a workbook with a title': await createWorkbook({
       Hoja1: [['Mi lista'], [], TITLES, COFFEE, [], PINATA],
     }),
-    'a workbook of several sheets': await workbook({
+    'a workbook of several sheets': await createWorkbook({
       Portada: [['Mi lista']],
       Uno: [TITLES, COFFEE],
       Dos: [TITLES, PINATA],
@@ -203,7 +198,7 @@ describe('what cannot be imported', async () => {
 
   test('a cell that Excel turned into a date is named, with its sheet, in Spanish', async () => {
     const owner = await signIn(server, { language: 'es' });
-    const content = await workbook({
+    const content = await createWorkbook({
       Uno: [TITLES, COFFEE],
       Dos: [TITLES, ['Pollos', new Date('2027-02-01'), null, 90]],
     });
@@ -211,7 +206,7 @@ describe('what cannot be imported', async () => {
     expect(message).toMatch(/Fila 2 \(Dos\): Excel convirtió la celda de Nombre en una fecha/);
   });
 
-  const small = await workbook({ Hoja1: [TITLES, COFFEE] });
+  const small = await createWorkbook({ Hoja1: [TITLES, COFFEE] });
   const withSheet = xml =>
     Buffer.from(
       zipSync({
@@ -239,8 +234,9 @@ describe('what cannot be imported', async () => {
     ],
     ['an empty file', '\n', 'import_empty'],
     ['a header alone', 'name,price\n,\n', 'import_empty'],
-    ['no price column', 'name,cost\nTamal,20', 'import_no_header'],
-    ['two price columns', 'name,price,precio\nTamal,20,25', 'import_repeated_column'],
+    ['no price column', 'name,notes\nTamal,Verde', 'import_no_header'],
+    ['a cost but no price', 'name,cost\nTamal,20', 'import_unsure_columns'],
+    ['two price columns', 'name,price,precio\nTamal,20,25', 'import_unsure_columns'],
     [
       'too many rows',
       `name,price${'\nTamal,20'.repeat(limits.menuFile.rows + 1)}`,

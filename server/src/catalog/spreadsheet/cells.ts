@@ -1,21 +1,15 @@
 import {
   foldText,
-  formatPesosShort,
   issuesIn,
   limits,
-  parsePesos,
-  type Bilingual,
+  lineOfText,
+  type SoldBy,
+  type ImportField,
   type Language,
 } from '@huacal/contract';
 import type { z } from 'zod';
-import { causes } from './faults';
-import { columnTitles, type Cell, type Column } from './header';
-
-export class BadCell extends Error {
-  constructor(readonly reason: Bilingual) {
-    super(reason.en);
-  }
-}
+import { fieldTitles, type Cell } from './headings';
+import { causes, RowError } from './rowNotes';
 
 /** The export puts an apostrophe before such text, so that no spreadsheet runs it. */
 export const FORMULA_START = /^'*[=+\-@]/;
@@ -26,77 +20,96 @@ const GARBLED = /\ufffd|[ÃÂ][\u0080-\u00bf‘“‰š]/;
 /** Excel's error values, in its English and Spanish editions. */
 const FORMULA_ERROR = /^#(N\/[AD]|[¡¿]?(REF|VALUE|VALOR|NAME|NOMBRE|DIV\/0|NUM|NULL|NULO)[!?])$/;
 
-const YES = /^(si|s|yes|y|true|verdadero|1|x|✓|✔|disponible|available|activo|hay|in stock)$/;
-const NO =
-  /^(no|n|false|falso|0|agotad[oa]|no disponible|no hay|inactivo|sold out|unavailable|out of stock)$/;
+const TRUE = /^(si|s|yes|y|true|verdadero|1|1\.0|x|✓|✔)$/;
+const FALSE = /^(no|n|false|falso|0|0\.0)$/;
+const AVAILABLE = /^(disponible|available|activ[oae]|hay|(in|en|con) stock|publicado)$/;
+const UNAVAILABLE =
+  /^((agotad|inactiv|bloquead|descontinuad|pausad)[oa]|no (disponible|hay)|sin stock|baja|borrador|sold out|unavailable|out of stock|inactive|draft|archived)$/;
+
+const BY_WEIGHT = /^((a )?granel|(por )?(peso|kgs?|kilos?|kilogramos?)|kgm|weight)$/;
+const OTHER_MEASURE = /^(m|mts?|metros?|l|lts?|litros?|g|grs?|gramos?|lbs?|libras?)$/;
+
+/** A placeholder, or a barcode that Excel has rounded to `7.50106E+12`. */
+const NOT_A_CODE = /^([-0]*|s\/[cn]|n\/a|sin codigo|null|\d([.,]\d+)?e\+\d+)$/;
+const codeSchema = lineOfText(limits.productCode);
 
 /** Names and answers are compared without case, accents or a closing full stop. */
-export const plainForm = (text: string): string => foldText(text).replace(/ ?[.:]$/, '');
+export const normalizeText = (text: string): string => foldText(text).replace(/ ?[.:]$/, '');
 
-export const isBlank = (cell: Cell | undefined): boolean => String(cell ?? '').trim() === '';
+export const toText = (cell: Cell | undefined): string => String(cell ?? '').trim();
 
-function getCellText(column: Column, cell: Cell): string {
+export const isBlank = (cell: Cell | undefined): boolean => toText(cell) === '';
+
+const toWord = (cell: Cell) => normalizeText(toText(cell));
+
+export function getCellText(field: ImportField, cell: Cell): string {
   if (cell instanceof Date) {
-    throw new BadCell(causes.becameDate(columnTitles[column]));
+    throw new RowError(causes.becameDate(fieldTitles[field]));
   }
-  const text = String(cell ?? '').trim();
+  const text = toText(cell);
   if (FORMULA_ERROR.test(text)) {
-    throw new BadCell(causes.formulaError(columnTitles[column], text));
+    throw new RowError(causes.formulaError(fieldTitles[field], text));
   }
   return text;
 }
 
-export function readText<Text>(column: Column, cell: Cell, schema: z.ZodType<Text>): Text {
-  const cellText = getCellText(column, cell);
+export function readText<Text>(field: ImportField, cell: Cell, schema: z.ZodType<Text>): Text {
+  const cellText = getCellText(field, cell);
   if (GARBLED.test(cellText)) {
-    throw new BadCell(causes.garbled(cellText));
+    throw new RowError(causes.garbled(cellText));
   }
   const text = FORMULA_START.test(cellText) ? cellText.replace(/^'/, '') : cellText;
-  const read = schema.safeParse(text);
-  if (read.success) {
-    return read.data;
+  const result = schema.safeParse(text);
+  if (result.success) {
+    return result.data;
   }
-  const problemIn = (language: Language) =>
+  const getProblem = (language: Language) =>
     schema.safeParse(text, issuesIn(language)).error?.issues[0]?.message ?? '';
-  throw new BadCell(
-    causes.badText(columnTitles[column], { es: problemIn('es'), en: problemIn('en') }),
+  throw new RowError(
+    causes.badText(fieldTitles[field], { es: getProblem('es'), en: getProblem('en') }),
   );
 }
 
-/** A formula or a till gives 14.4999999 or 12.5000, which the spreadsheet shows rounded. */
-const UNROUNDED = /^\d+[.,]\d{4,}$/;
-const roundedCents = (pesos: number) => Math.round(Number((pesos * 100).toPrecision(12)));
+export const isCode = (cell: Cell): boolean => !NOT_A_CODE.test(toWord(cell));
 
-const DECIMAL_COMMA = /\d,\d{1,2}\D*$/;
-const SINGLE_THOUSANDS_COMMA = /^\D*\d{1,3},\d{3}\D*$/;
+export const readCode = (cell: Cell): string | undefined =>
+  isCode(cell) ? readText('code', cell, codeSchema) : undefined;
 
-export const hasDecimalComma = (cell: Cell): boolean => DECIMAL_COMMA.test(String(cell));
+export const isUnavailableLabel = (cell: Cell): boolean => UNAVAILABLE.test(toWord(cell));
 
-/** `12,500` is 12500, unless `usesDecimalComma` says that other rows write prices like `12,50`. */
-export function readPrice(cell: Cell, usesDecimalComma: boolean): number {
-  const cellText = getCellText('price', cell);
-  if (usesDecimalComma && SINGLE_THOUSANDS_COMMA.test(cellText)) {
-    throw new BadCell(causes.ambiguousPrice(cellText));
+export const isAvailability = (cell: Cell): boolean =>
+  [TRUE, FALSE, AVAILABLE, UNAVAILABLE].some(pattern => pattern.test(toWord(cell)));
+
+/** `isNegated` is for a column such as "Inactivo", in which yes means unavailable. */
+export function readAvailable(cell: Cell, isNegated: boolean): boolean | undefined {
+  const cellText = getCellText('available', cell);
+  const word = normalizeText(cellText);
+  if (TRUE.test(word) || FALSE.test(word)) {
+    return TRUE.test(word) !== isNegated;
   }
-  const isNumber = (typeof cell === 'number' && cell >= 0) || UNROUNDED.test(cellText);
-  const price = isNumber
-    ? { cents: roundedCents(Number(cellText.replace(',', '.'))) }
-    : parsePesos(cellText);
-  if ('fault' in price) {
-    const cause = price.fault === 'ambiguous' ? causes.ambiguousPrice : causes.notAPrice;
-    throw new BadCell(cause(cellText));
+  if (word && !isAvailability(cell)) {
+    throw new RowError(causes.notYesOrNo(cellText));
   }
-  if (price.cents > limits.amountCents) {
-    throw new BadCell(causes.priceTooHigh(formatPesosShort(limits.amountCents)));
-  }
-  return price.cents;
+  return word ? AVAILABLE.test(word) : undefined;
 }
 
-export function readAvailable(cell: Cell): boolean | undefined {
-  const cellText = getCellText('available', cell);
-  const word = plainForm(cellText);
-  if (word && !YES.test(word) && !NO.test(word)) {
-    throw new BadCell(causes.notYesOrNo(cellText));
+export function readIsInStock(cell: Cell): boolean | undefined {
+  const cellText = getCellText('stock', cell);
+  const quantity = /^-?[\d.,]*\d/.exec(cellText)?.[0];
+  if (quantity) {
+    return !quantity.startsWith('-') && /[1-9]/.test(quantity);
   }
-  return word ? YES.test(word) : undefined;
+  // Tills write "N/A" or "-" for a product whose stock they do not track.
+  return isAvailability(cell) ? readAvailable(cell, false) : undefined;
+}
+
+export const isWeightUnit = (cell: Cell): boolean => BY_WEIGHT.test(toWord(cell));
+
+/** Tills also mark rope and bleach as "granel". `unitCell` tells those from goods sold by the kilo. */
+export function readSoldBy(cell: Cell, unitCell: Cell): SoldBy | undefined {
+  if (isBlank(cell)) {
+    return undefined;
+  }
+  const isBulk = isWeightUnit(cell) || TRUE.test(toWord(cell));
+  return isBulk && !OTHER_MEASURE.test(toWord(unitCell)) ? 'weight' : 'unit';
 }

@@ -1,93 +1,160 @@
-import type { MenuSection, Product } from '@huacal/contract';
-import { plainForm } from './cells';
-import { causes, type Fault } from './faults';
-import type { ListedProduct } from './rows';
+import { normalizeText } from './cells';
+import { groupBy } from './groupBy';
+import { causes, omissions, type RowNotes } from './rowNotes';
+import type { RowValues } from './rows';
+import type { StoredProduct } from './storedMenu';
+import { noteEveryRow, type ListedProduct } from './variants';
 
 export interface Match {
   listed: ListedProduct;
   /** Undefined for a product that the menu lacks. */
-  product?: Product;
+  product?: StoredProduct;
 }
 
-type Values = Pick<ListedProduct, 'description' | 'priceCents' | 'available'>;
+interface Identity {
+  name: string;
+  section?: string;
+  code?: string | null;
+}
 
-const plainLines = (text?: string | null) => text?.replace(/\r\n?/g, '\n');
+/** A listed product and a stored one match if their keys are equal and not undefined. */
+interface MatchRule {
+  getListedKey(listed: ListedProduct): string | undefined;
+  getStoredKey(product: StoredProduct): string | undefined;
+}
+
+const normalizeLines = (text?: string | null) => text?.replace(/\r\n?/g, '\n');
+
+export const isSameText = (one?: string | null, other?: string | null): boolean =>
+  normalizeLines(one) === normalizeLines(other);
+
+/** Leading zeros do not count, since Excel removes them. */
+export const getCodeKey = ({ code }: Pick<Identity, 'code'>): string | undefined =>
+  code?.toLowerCase().replace(/^0+/, '');
+
+const getNameKey = ({ name }: Identity) => normalizeText(name);
+const getSectionAndNameKey = ({ section = '', name }: Identity) =>
+  `${normalizeText(section)}\n${normalizeText(name)}`;
+const getCodeAndNameKey = (identity: Identity) =>
+  identity.code ? `${getCodeKey(identity)}\n${getNameKey(identity)}` : undefined;
+const getFullKey = (identity: Identity) =>
+  `${getCodeKey(identity) ?? ''}\n${getSectionAndNameKey(identity)}`;
+
+const getDuplicateKey = (identity: Identity) => getCodeAndNameKey(identity) ?? getFullKey(identity);
 
 /** Whether `listed` says nothing that `other` does not. */
-export const agreesWith = (listed: Values, other: Values): boolean =>
+const agreesWith = (listed: RowValues, other: Omit<RowValues, 'code'>) =>
   listed.priceCents === other.priceCents &&
   (listed.available === undefined || listed.available === other.available) &&
-  (listed.description === undefined ||
-    plainLines(listed.description) === plainLines(other.description));
+  (listed.soldBy === undefined || listed.soldBy === other.soldBy) &&
+  (listed.description === undefined || isSameText(listed.description, other.description));
 
-const keyOf = (name: string, section = '') => `${plainForm(section)}\n${plainForm(name)}`;
-
-function addTo<Item>(groups: Map<string, Item[]>, key: string, item: Item): void {
-  const group = groups.get(key) ?? [];
-  group.push(item);
-  groups.set(key, group);
+/** Most specific first. */
+function createMatchRules(listing: ListedProduct[]): MatchRule[] {
+  const listedByCode = groupBy(listing, getCodeKey);
+  const getUniqueCodeKey = (listed: ListedProduct) => {
+    const key = getCodeKey(listed);
+    return key && listedByCode.get(key)?.length === 1 ? key : undefined;
+  };
+  return [
+    { getListedKey: getFullKey, getStoredKey: getFullKey },
+    { getListedKey: getCodeAndNameKey, getStoredKey: getCodeAndNameKey },
+    { getListedKey: getUniqueCodeKey, getStoredKey: getCodeKey },
+    { getListedKey: getSectionAndNameKey, getStoredKey: getSectionAndNameKey },
+    {
+      getListedKey: getSectionAndNameKey,
+      getStoredKey: ({ originalSection, originalName }) =>
+        getSectionAndNameKey({ section: originalSection, name: originalName }),
+    },
+    ...(['name', 'originalName'] as const).map((field): MatchRule => ({
+      getListedKey: listed => (listed.isSectionInferred ? getNameKey(listed) : undefined),
+      getStoredKey: product => normalizeText(product[field]),
+    })),
+  ];
 }
 
-/** Pairs the rows and the products that share one name. */
-function pair(rows: ListedProduct[], namesakes: Product[]): (Match | Fault)[] {
-  const free = [...namesakes];
-  const matches: Match[] = [];
-  const faults: Fault[] = [];
+/** Finds the stored product of each listed one, in the file's order. Adds the rest to `notes`. */
+export function matchToMenu(
+  listing: ListedProduct[],
+  products: StoredProduct[],
+  notes: RowNotes,
+): Match[] {
+  const pending = new Set(listing);
+  const unmatchedProducts = new Set(products);
+  const matches = new Map<ListedProduct, Match>();
+  const matchedByKey = new Map<string, ListedProduct>();
+  const storedCodes = new Set(products.map(getCodeKey));
+  const storedNames = new Set(products.map(getNameKey));
+  // With no code in common, the file comes from another till, and its codes replace the menu's.
+  const sharesCodes = listing.some(listed => listed.code && storedCodes.has(getCodeKey(listed)));
 
-  // Rows that change nothing go first, so that a menu with namesakes takes its own export back.
-  const changing: ListedProduct[] = [];
-  for (const listed of rows) {
-    const index = free.findIndex(product => agreesWith(listed, product));
-    if (index < 0) {
-      changing.push(listed);
+  function accept(listed: ListedProduct, product?: StoredProduct): void {
+    pending.delete(listed);
+    matches.set(listed, { listed, product });
+    matchedByKey.set(getDuplicateKey(listed), listed);
+    if (product) {
+      unmatchedProducts.delete(product);
+    }
+  }
+
+  /** Notes `listed` and returns true if an accepted row has its name, and its code or section. */
+  function rejectIfDuplicate(listed: ListedProduct): boolean {
+    const twin = matchedByKey.get(getDuplicateKey(listed));
+    if (!twin) {
+      return false;
+    }
+    if (!listed.variant && !twin.variant && agreesWith(listed, twin)) {
+      noteEveryRow(notes.omitted, listed, omissions.repeats(listed.name, twin.location));
     } else {
-      matches.push({ listed, product: free.splice(index, 1)[0] });
+      noteEveryRow(notes.faults, listed, causes.contradicts(listed.name, twin.location));
     }
+    return pending.delete(listed);
   }
-  for (const listed of changing) {
-    const earlier = matches[0]?.listed;
-    if (matches.some(match => agreesWith(listed, match.listed))) {
-      continue;
-    }
-    if (free.length > 1) {
-      faults.push({ ...listed.location, cause: causes.severalProducts(listed.name) });
-    } else if (free.length === 0 && earlier) {
-      faults.push({ ...listed.location, cause: causes.contradicts(listed.name, earlier.location) });
-    } else {
-      matches.push({ listed, product: free.pop() });
-    }
-  }
-  return [...matches, ...faults];
-}
 
-/** Finds each row's product by name, and by section where the row gives one. In the file's order. */
-export function matchToMenu(listing: ListedProduct[], sections: MenuSection[]) {
-  const onMenu = new Map<string, Product[]>();
-  for (const section of sections) {
-    for (const product of section.products) {
-      addTo(onMenu, keyOf(product.name, section.name), product);
-      addTo(onMenu, keyOf(product.name), product);
-    }
-  }
-  const inFile = new Map<string, ListedProduct[]>();
-  listing
-    // Rows that give a section choose first, and the others from what is left.
-    .toSorted((one, other) => Number(!one.section) - Number(!other.section))
-    .forEach(listed => addTo(inFile, keyOf(listed.name, listed.section), listed));
+  /** A till that renumbers its products would otherwise move each price to another product. */
+  const isCodeReassigned = (listed: ListedProduct, product: StoredProduct) =>
+    storedNames.has(getNameKey(listed)) &&
+    ![product.name, product.originalName].map(normalizeText).includes(getNameKey(listed));
 
-  const matchOf = new Map<ListedProduct, Match>();
-  const taken = new Set<Product | undefined>();
-  const faults: Fault[] = [];
-  for (const [key, rows] of inFile) {
-    const namesakes = (onMenu.get(key) ?? []).filter(product => !taken.has(product));
-    for (const outcome of pair(rows, namesakes)) {
-      if ('cause' in outcome) {
-        faults.push(outcome);
+  function pairUp(rows: ListedProduct[], candidates: StoredProduct[]): void {
+    const isEligible = (listed: ListedProduct, product: StoredProduct) =>
+      unmatchedProducts.has(product) &&
+      !(sharesCodes && listed.code && product.code && getCodeKey(listed) !== getCodeKey(product));
+
+    // Rows that change nothing go first, so that a menu with namesakes takes its own export back.
+    for (const listed of rows) {
+      const product = candidates.find(each => agreesWith(listed, each) && isEligible(listed, each));
+      if (product && !isCodeReassigned(listed, product)) {
+        accept(listed, product);
+      }
+    }
+    for (const listed of rows.filter(row => pending.has(row))) {
+      const [product, ...others] = candidates.filter(each => isEligible(listed, each));
+      const twin = matchedByKey.get(getDuplicateKey(listed));
+      if (!product || (twin && agreesWith(listed, twin))) {
+        rejectIfDuplicate(listed);
+      } else if (others.length > 0) {
+        noteEveryRow(notes.faults, listed, causes.severalProducts(listed.name));
+        pending.delete(listed);
+      } else if (isCodeReassigned(listed, product)) {
+        noteEveryRow(notes.faults, listed, causes.codeTaken(listed.name, product.name));
+        pending.delete(listed);
       } else {
-        matchOf.set(outcome.listed, outcome);
-        taken.add(outcome.product);
+        accept(listed, product);
       }
     }
   }
-  return { matches: listing.flatMap(listed => matchOf.get(listed) ?? []), faults };
+
+  for (const { getListedKey, getStoredKey } of createMatchRules(listing)) {
+    const productsByKey = groupBy(unmatchedProducts, getStoredKey);
+    for (const [key, rows] of groupBy(pending, getListedKey)) {
+      pairUp(rows, productsByKey.get(key) ?? []);
+    }
+  }
+  for (const listed of pending) {
+    if (!rejectIfDuplicate(listed)) {
+      accept(listed);
+    }
+  }
+  return listing.flatMap(listed => matches.get(listed) ?? []);
 }

@@ -1,95 +1,151 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import {
   FALLBACK_SECTION,
   type ImportChange,
+  type ImportedValues,
   type ImportReport,
   type Language,
-  type MenuSection,
-  type Product,
 } from '@huacal/contract';
-import { checkProductCount, type NewProduct } from '../products';
-import { checkSectionCount } from '../sections';
-import { plainForm } from './cells';
-import { causes, wordFault } from './faults';
-import { agreesWith, matchToMenu } from './match';
-import type { Listing } from './rows';
+import { checkProductCount, checkSectionCount } from '../menuLimits';
+import { normalizeText } from './cells';
+import type { Listing } from './listing';
+import { getCodeKey, isSameText, matchToMenu, type Match } from './match';
+import { causes, formatRowNotes, RowError } from './rowNotes';
+import type { ProductUpdate, StoredMenu } from './storedMenu';
+import { applyVariants, listVariants, noteEveryRow, type ListedProduct } from './variants';
 
-const LISTED_AT_MOST = 100;
+type Section = StoredMenu['sections'][number];
+type ProductValues = Omit<ProductUpdate, 'id'>;
 
-type Values = Pick<Product, 'description' | 'priceCents' | 'available'>;
-type Heading = Pick<MenuSection, 'id' | 'name'>;
-
-interface Plan {
-  sections: Heading[];
-  additions: NewProduct[];
-  updates: (Values & { id: string })[];
+export interface ImportPlan {
+  newSections: Section[];
+  additions: (ProductValues & { name: string; sectionId: string; originalSection?: string })[];
+  updates: ProductUpdate[];
   report: ImportReport;
 }
 
-const valuesOf = ({ description, priceCents, available }: Values): Values => ({
-  description,
-  priceCents,
-  available,
-});
+const NEW_PRODUCT: ProductValues = {
+  description: null,
+  priceCents: 0,
+  available: true,
+  code: null,
+  soldBy: 'unit',
+  optionGroups: [],
+};
 
-/** What importing a file would do to a menu. */
-export function planImport(listing: Listing, menu: MenuSection[], language: Language): Plan {
-  const sections: Heading[] = [];
-  const sectionNamed = new Map<string, Heading>(menu.map(each => [plainForm(each.name), each]));
-  const nameOfSection = new Map(menu.map(({ id, name }) => [id, name]));
+function mergeValues({ listed, product }: Match): ProductValues {
+  // Tills write 0 for "no price yet", and nobody means to give those away.
+  if (listed.priceCents === 0 && product?.priceCents !== 0) {
+    throw new RowError(causes.zeroPrice(listed.name));
+  }
+  const current = product ?? NEW_PRODUCT;
+  const {
+    description = current.description,
+    code = current.code,
+    soldBy = current.soldBy,
+  } = listed;
+  // An option's price is added once to a line, so it cannot stand for another price per kilo.
+  if (soldBy === 'weight' && listed.variantRows.some(row => row.priceCents !== listed.priceCents)) {
+    throw new RowError(causes.weighedVariants(listed.name));
+  }
+  return {
+    ...applyVariants(current, listed),
+    description: isSameText(description, current.description) ? current.description : description,
+    code: getCodeKey({ code }) === getCodeKey(current) ? current.code : code,
+    available: listed.available ?? current.available,
+    soldBy,
+  };
+}
 
-  function getOrCreateSection(name = FALLBACK_SECTION): Heading {
-    let section = sectionNamed.get(plainForm(name));
+function toImportedValues(values: ProductValues, { variantRows }: ListedProduct): ImportedValues {
+  const { description, priceCents, available, code, soldBy } = values;
+  const variants = listVariants(values, variantRows);
+  return { description, priceCents, available, code, soldBy, variants };
+}
+
+/** A file's section name also finds the section that its products are in now, under another name. */
+function indexSectionsByName({ sections, products }: StoredMenu): Map<string, Section> {
+  const sectionsByName = new Map<string, Section>();
+  for (const { originalSection, sectionId, section } of products) {
+    sectionsByName.set(normalizeText(originalSection), { id: sectionId, name: section });
+  }
+  sections.forEach(section => sectionsByName.set(normalizeText(section.name), section));
+  return sectionsByName;
+}
+
+/** What importing `listing` would do to `menu`. */
+export function planImport(listing: Listing, menu: StoredMenu, language: Language): ImportPlan {
+  const { layout, notes, rowCount, ignoredSheets } = listing;
+  const sectionsByName = indexSectionsByName(menu);
+  const newSections: Section[] = [];
+  const additions: ImportPlan['additions'] = [];
+  const updates: ProductUpdate[] = [];
+  const changes: ImportChange[] = [];
+  let unchanged = 0;
+  let variantRows = 0;
+
+  function getOrCreateSection(name = FALLBACK_SECTION): Section {
+    let section = sectionsByName.get(normalizeText(name));
     if (!section) {
       section = { id: randomUUID(), name };
-      sectionNamed.set(plainForm(name), section);
-      sections.push(section);
+      sectionsByName.set(normalizeText(name), section);
+      newSections.push(section);
     }
     return section;
   }
 
-  const { matches, faults } = matchToMenu(listing.products, menu);
-  const changing = matches.filter(
-    ({ listed, product }) => !product || !agreesWith(listed, product),
-  );
-  const additions: Plan['additions'] = [];
-  const updates: Plan['updates'] = [];
-  const changes: ImportChange[] = [];
+  function planMatch({ listed, product }: Match): void {
+    const values = mergeValues({ listed, product });
+    const after = toImportedValues(values, listed);
+    variantRows += Math.max(listed.variantRows.length - 1, 0);
+    if (!product) {
+      const { name, section: originalSection } = listed;
+      const section = getOrCreateSection(originalSection);
+      additions.push({ ...values, name, sectionId: section.id, originalSection });
+      changes.push({ ...after, name, section: section.name, before: null });
+      return;
+    }
+    const before = toImportedValues(product, listed);
+    if (isDeepStrictEqual(before, after)) {
+      unchanged++;
+      return;
+    }
+    const { id, name, section } = product;
+    const nameInFile = normalizeText(name) === normalizeText(listed.name) ? undefined : listed.name;
+    updates.push({ ...values, id });
+    changes.push({ ...after, name, nameInFile, section, before });
+  }
 
-  for (const { listed, product } of changing) {
-    const {
-      name,
-      priceCents,
-      description = product?.description ?? null,
-      available = product?.available ?? true,
-    } = listed;
-    const values = { description, priceCents, available };
-    if (priceCents === 0 && product?.priceCents !== 0) {
-      // Tills write 0 for "no price yet", and nobody means to give those away.
-      faults.push({ ...listed.location, cause: causes.zeroPrice(name) });
-    } else if (product) {
-      const section = nameOfSection.get(product.sectionId) ?? '';
-      updates.push({ ...values, id: product.id });
-      changes.push({ ...values, name: product.name, section, before: valuesOf(product) });
-    } else {
-      const section = getOrCreateSection(listed.section ?? listed.defaultSection);
-      additions.push({ ...values, name, sectionId: section.id });
-      changes.push({ ...values, name, section: section.name, before: null });
+  for (const match of matchToMenu(listing.products, menu.products, notes)) {
+    try {
+      planMatch(match);
+    } catch (error) {
+      if (!(error instanceof RowError)) {
+        throw error;
+      }
+      noteEveryRow(notes.faults, match.listed, error.reason);
     }
   }
-  checkSectionCount(menu.length + sections.length);
-  checkProductCount(menu.reduce((sum, { products }) => sum + products.length, additions.length));
+  checkSectionCount(menu.sections.length + newSections.length);
+  checkProductCount(menu.products.length + additions.length);
 
-  const allFaults = [...listing.faults, ...faults].sort((one, other) => one.row - other.row);
+  const usedIndexes = Object.values(layout.columns);
+  const ignoredColumns = layout.fileColumns.filter(({ index }) => !usedIndexes.includes(index));
   const report = {
+    ...layout,
+    rowCount,
     added: additions.length,
     changed: updates.length,
-    unchanged: matches.length - changing.length,
-    faulty: allFaults.length,
-    newSections: sections.map(({ name }) => name),
-    ignored: [...listing.ignored].slice(0, LISTED_AT_MOST),
+    unchanged,
+    variantRows,
+    faulty: notes.faults.length,
+    newSections: newSections.map(({ name }) => name),
+    ignored: [...ignoredSheets, ...ignoredColumns.map(({ heading }) => heading)],
+    ignoredSheets,
     changes,
-    faults: allFaults.slice(0, LISTED_AT_MOST).map(fault => wordFault(fault, language)),
+    faults: formatRowNotes(notes.faults, language),
+    omitted: formatRowNotes(notes.omitted, language),
   };
-  return { sections, additions, updates, report };
+  return { newSections, additions, updates, report };
 }

@@ -1,199 +1,149 @@
-import { limits, lineOfText, parsePesos, productForm } from '@huacal/contract';
-import { DomainError } from '../../core/errors';
-import { BadCell, hasDecimalComma, isBlank, readAvailable, readPrice, readText } from './cells';
-import { causes, type Fault, type RowLocation } from './faults';
-import { columnOf, columns, headerIndexOf, isHeader, type Cell, type Column } from './header';
-import { tooManyRows, type Sheet } from './sheets';
+import {
+  limits,
+  lineOfText,
+  parsePesos,
+  productForm,
+  type ImportColumns,
+  type SoldBy,
+} from '@huacal/contract';
+import {
+  getCellText,
+  isBlank,
+  normalizeText,
+  readAvailable,
+  readCode,
+  readIsInStock,
+  readSoldBy,
+  readText,
+  toText,
+} from './cells';
+import { getAttributePatterns, headingPatterns, type Cell } from './headings';
+import type { TableGroup } from './layout';
+import { stripMarkup } from './markup';
+import { detectPriceFormat, readPrice } from './prices';
+import { causes, RowError } from './rowNotes';
+import type { Table } from './tables';
 
 /** A value that is undefined was not given, and stays as it is on the menu. */
-export interface ListedProduct {
-  location: RowLocation;
-  section?: string;
-  /** The section for a new product whose `section` is undefined. Matching ignores it. */
-  defaultSection?: string;
-  name: string;
+export interface RowValues {
   description?: string | null;
   priceCents: number;
   available?: boolean;
+  code?: string;
+  soldBy?: SoldBy;
 }
 
-export interface Listing {
-  products: ListedProduct[];
-  faults: Fault[];
-  ignored: Set<string>;
-}
-
-interface Header {
-  width: number;
-  indexOf: Map<Column, number>;
-}
-
-interface SheetFormat {
-  isCommaDelimited: boolean;
-  usesDecimalComma: boolean;
+export interface VariantName {
+  groupName: string;
+  name: string;
 }
 
 const sectionName = lineOfText(limits.sectionName, 0);
-const TOTAL = /^\s*(sub|gran |grand )?total(es| general)?:?\s*$/i;
+const optionName = lineOfText(limits.optionName);
+const NO_SECTION =
+  /^[-\s(]*(sin (departamento|categoria|seccion|definir)|uncategorized|n\/a)?[-\s)]*$/;
+const NO_DESCRIPTION = /^(NaN|NULL|null|N\/A)$/;
+const NO_VARIANT = /^(default title|unic[oa]|n\/a|-*)$/;
 
-const isFilled = (cells: Cell[]) => !cells.every(isBlank);
-
-function readHeader(titles: Cell[], row: number, ignored: Set<string>): Header {
-  const indexOf = new Map<Column, number>();
-  titles.forEach((title, index) => {
-    const column = columnOf(title);
-    const earlier = column && indexOf.get(column);
-    if (earlier !== undefined) {
-      throw new DomainError('import_repeated_column', {
-        row,
-        first: titles[earlier],
-        second: title,
-      });
-    }
-    if (column) {
-      indexOf.set(column, index);
-    } else if (!isBlank(title)) {
-      ignored.add(String(title).trim());
-    }
-  });
-  return { width: titles.length, indexOf };
-}
+export const getCell = (cells: Cell[], index?: number | null): Cell => cells[index ?? -1] ?? null;
 
 /** An unquoted `1,250.50` in a file of commas would otherwise be read as one peso. */
-function hasSpilled(cells: Cell[], { width, indexOf }: Header): boolean {
-  const afterPrice = String(cells[(indexOf.get('price') ?? 0) + 1]);
-  return cells.length > width && (isFilled(cells.slice(width)) || /^[\d.]+$/.test(afterPrice));
-}
-
-/** Rejects an unquoted `1,250.50` whose second half landed in an omitted description cell. */
-function checkPriceNotSplit(cells: Cell[], { indexOf }: Header): void {
-  const priceIndex = indexOf.get('price') ?? 0;
-  if (indexOf.get('description') !== priceIndex + 1) {
-    return;
+export function checkCellAlignment(cells: Cell[], table: Table, columns: ImportColumns): void {
+  const width = table.header.length || Infinity;
+  const afterPrice = toText(cells[columns.price + 1]);
+  if (cells.length > width && (!cells.slice(width).every(isBlank) || /^[\d.]+$/.test(afterPrice))) {
+    throw new RowError(causes.extraCells);
   }
-  const joined = cells.slice(priceIndex, priceIndex + 2).join(',');
-  if (!isBlank(cells[priceIndex + 1]) && 'cents' in parsePesos(joined)) {
-    throw new BadCell(causes.splitPrice(joined));
+  // The second half of the price can also land in an omitted description cell.
+  const joined = `${toText(cells[columns.price])},${afterPrice}`;
+  const canSplit = table.sheet.delimiter === ',' && columns.description === columns.price + 1;
+  if (canSplit && afterPrice && 'cents' in parsePesos(joined)) {
+    throw new RowError(causes.splitPrice(joined));
   }
 }
 
-type RowReading = { product: Omit<ListedProduct, 'location'> } | { heading: string } | undefined;
+/** Functions that read the fields of a row of `group`. Each throws `RowError` on a bad cell. */
+export function createRowReader(group: TableGroup, columns: ImportColumns, followStock: boolean) {
+  const findIndex = (pattern: RegExp) =>
+    group.columns.find(({ heading }) => pattern.test(heading))?.index;
+  const getColumn = (index?: number | null) => group.columns.find(each => each.index === index);
+  const hasHeading = (index: number | null | undefined, pattern: RegExp) =>
+    pattern.test(getColumn(index)?.heading ?? '');
+  const getPlainCell = (cells: Cell[], index?: number | null) =>
+    group.isOwnExport ? getCell(cells, index) : stripMarkup(getCell(cells, index));
 
-function readRow(cells: Cell[], header: Header, format: SheetFormat): RowReading {
-  const cell = (column: Column) => cells[header.indexOf.get(column) ?? -1] ?? null;
-  if (hasSpilled(cells, header)) {
-    throw new BadCell(causes.extraCells);
-  }
-  if (format.isCommaDelimited) {
-    checkPriceNotSplit(cells, header);
-  }
-  const labels = columns
-    .filter(column => column !== 'price')
-    .map(cell)
-    .filter(each => !isBlank(each));
-  if (labels.length <= 1 && TOTAL.test(String(labels[0] ?? cells[0]))) {
-    return undefined;
-  }
-  const section = readText('section', cell('section'), sectionName) || undefined;
-  if (isBlank(cell('name'))) {
-    // A row of units under the header has "$" for its price.
-    if (/\d/.test(String(cell('price'))) || !isBlank(cell('description'))) {
-      throw new BadCell(causes.noName);
-    }
-    return section ? { heading: section } : undefined;
-  }
-  const name = readText('name', cell('name'), productForm.shape.name);
-  if (isBlank(cell('price'))) {
-    throw new BadCell(causes.noPrice(name));
-  }
-  const description = header.indexOf.has('description')
-    ? readText('description', cell('description'), productForm.shape.description)
-    : undefined;
-  const priceCents = readPrice(cell('price'), format.usesDecimalComma);
-  const available = readAvailable(cell('available'));
-  return { product: { section, name, description, priceCents, available } };
-}
+  const priceFormat = detectPriceFormat(getColumn(columns.price)?.values ?? []);
+  const isAvailableNegated = hasHeading(columns.available, headingPatterns.inactive);
+  const isPricePerKilo = hasHeading(columns.price, headingPatterns.pricePerKilo);
+  const unitIndex = findIndex(headingPatterns.unit);
+  const handleIndex = findIndex(headingPatterns.handle);
+  const attributes = (getColumn(columns.variant) ? [1, 2, 3] : []).map(ordinal => {
+    const { name, value } = getAttributePatterns(ordinal);
+    return {
+      nameIndex: findIndex(name),
+      valueIndex: ordinal === 1 ? columns.variant : findIndex(value),
+    };
+  });
 
-function getSheetFormat({ rows, delimiter }: Sheet): SheetFormat {
-  const titles = rows[headerIndexOf(rows)] ?? [];
-  const priceIndex = titles.findIndex(title => columnOf(title) === 'price');
   return {
-    isCommaDelimited: delimiter === ',',
-    usesDecimalComma: rows.some(cells => hasDecimalComma(cells[priceIndex] ?? null)),
+    columns,
+
+    /** Web stores give the rows of one product the same handle. */
+    readHandle: (cells: Cell[]): string => toText(getCell(cells, handleIndex)),
+
+    readSection(cell: Cell): string | undefined {
+      const section = readText('section', cell, sectionName);
+      const isPlaceholder = !group.isOwnExport && NO_SECTION.test(normalizeText(section));
+      return section && !isPlaceholder ? section : undefined;
+    },
+
+    readName: (cells: Cell[]): string =>
+      readText('name', getPlainCell(cells, columns.name), productForm.shape.name),
+
+    readDescription(cells: Cell[], name: string): RowValues['description'] {
+      if (!getColumn(columns.description)) {
+        return undefined;
+      }
+      const cell = getPlainCell(cells, columns.description);
+      if (!group.isOwnExport && NO_DESCRIPTION.test(toText(cell))) {
+        return null;
+      }
+      if (!group.isOwnExport && toText(cell).normalize().length > limits.productDescription) {
+        throw new RowError(causes.longDescription(name));
+      }
+      return readText('description', cell, productForm.shape.description);
+    },
+
+    /** Several attributes make one name, such as "Chico / Fresa" in the group "Tamaño / Sabor". */
+    readVariantName(cells: Cell[], productCells: Cell[]): VariantName | undefined {
+      const given = attributes
+        .map(({ nameIndex, valueIndex }) => ({
+          title: toText(getCell(productCells, nameIndex)) || getColumn(valueIndex)?.title,
+          value: getCellText('variant', getCell(cells, valueIndex)),
+        }))
+        .filter(({ value }) => !NO_VARIANT.test(normalizeText(value)));
+      if (given.length === 0) {
+        return undefined;
+      }
+      return {
+        groupName: readText('variant', given.map(({ title }) => title).join(' / '), optionName),
+        name: readText('variant', given.map(({ value }) => value).join(' / '), optionName),
+      };
+    },
+
+    readValues(cells: Cell[], name: string): RowValues {
+      const priceCents = readPrice(getCell(cells, columns.price), priceFormat, name);
+      const isActive = readAvailable(getCell(cells, columns.available), isAvailableNegated);
+      const isInStock = followStock ? readIsInStock(getCell(cells, columns.stock)) : undefined;
+      const soldBy = readSoldBy(getCell(cells, columns.soldBy), getCell(cells, unitIndex));
+      return {
+        priceCents,
+        available: isActive === false ? false : (isInStock ?? isActive),
+        code: readCode(getCell(cells, columns.code)),
+        soldBy: soldBy ?? (isPricePerKilo ? 'weight' : undefined),
+      };
+    },
   };
 }
 
-/**
- * A merged section cell has its value on its first row only. If two adjacent rows repeat a section,
- * the cells are not merged, and a blank one means no section.
- */
-function fillMergedSections(products: ListedProduct[]): ListedProduct[] {
-  const repeatsSection = products.some(
-    ({ section }, index) => section && section === products[index - 1]?.section,
-  );
-  if (repeatsSection) {
-    return products;
-  }
-  let defaultSection: string | undefined;
-  return products.map(product => {
-    defaultSection = product.section ?? defaultSection;
-    return { ...product, defaultSection };
-  });
-}
-
-function readSheet(sheet: Sheet, sheetName: string | undefined, listing: Listing): void {
-  const format = getSheetFormat(sheet);
-  const products: ListedProduct[] = [];
-  let header: Header | undefined;
-  let heading: string | undefined;
-
-  for (const [index, cells] of sheet.rows.entries()) {
-    const location = { row: index + 1, sheet: sheetName };
-    try {
-      if (index === sheet.brokenRow) {
-        throw new BadCell(causes.brokenQuotes);
-      }
-      // A list that was printed, or pasted together, repeats its header.
-      if (isHeader(cells)) {
-        header = readHeader(cells, location.row, listing.ignored);
-        continue;
-      }
-      const read = header && isFilled(cells) ? readRow(cells, header, format) : undefined;
-      if (read && 'heading' in read) {
-        heading = read.heading;
-      } else if (read) {
-        heading = read.product.section ? undefined : heading;
-        products.push({ ...read.product, section: read.product.section ?? heading, location });
-      }
-    } catch (error) {
-      if (!(error instanceof BadCell)) {
-        throw error;
-      }
-      listing.faults.push({ ...location, cause: error.reason });
-    }
-  }
-  listing.products.push(...fillMergedSections(products));
-}
-
-/** Reads every sheet that has a header. */
-export function readListing(sheets: Sheet[]): Listing {
-  const filled = sheets.filter(({ rows }) => rows.some(isFilled));
-  const headed = filled.filter(({ rows }) => headerIndexOf(rows) >= 0);
-  if (filled.length > 0 && headed.length === 0) {
-    throw new DomainError('import_no_header');
-  }
-  const belowHeaders = headed.flatMap(({ rows }) =>
-    rows.slice(headerIndexOf(rows) + 1).filter(isFilled),
-  );
-  if (belowHeaders.length > limits.menuFile.rows) {
-    throw tooManyRows();
-  }
-
-  const unread = filled.filter(sheet => !headed.includes(sheet)).map(({ name }) => name);
-  const listing: Listing = { products: [], faults: [], ignored: new Set(unread) };
-  headed.forEach(sheet => readSheet(sheet, headed.length > 1 ? sheet.name : undefined, listing));
-  if (listing.products.length + listing.faults.length === 0) {
-    throw new DomainError('import_empty');
-  }
-  return listing;
-}
+export type RowReader = ReturnType<typeof createRowReader>;

@@ -2,7 +2,7 @@ import { text } from 'node:stream/consumers';
 import readXlsxFile from 'read-excel-file/universal';
 import yauzl from 'yauzl';
 import { DomainError } from '../../core/errors';
-import type { Cell } from './header';
+import type { Cell } from './headings';
 
 const MAX_PARTS = 1_000;
 const MAX_UNPACKED_BYTES = 30 * 2 ** 20;
@@ -50,8 +50,8 @@ export async function readWorkbook(file: Buffer): Promise<{ name: string; rows: 
   try {
     await checkSize(file);
     const sheets = await readXlsxFile(new Blob([file]));
-    // The library's types name the Date constructor where it gives a Date.
-    return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data as Cell[][] }));
+    // Despite the library's types, a cell can be a Date, and a sheet with no grid has no `data`.
+    return sheets.map(({ sheet, data }) => ({ name: sheet, rows: (data ?? []) as Cell[][] }));
   } catch (error) {
     throw error instanceof DomainError ? error : new DomainError('import_unreadable');
   }

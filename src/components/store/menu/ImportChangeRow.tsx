@@ -6,9 +6,21 @@ import { AppText, Column, Row, Tag } from '../../shared';
 
 export function ImportChangeRow({ change }: { change: ImportChange }) {
   const { t } = useTranslation('catalog');
-  const { before, priceCents, available, description } = change;
+  const { before, priceCents, available, description, code, soldBy, nameInFile } = change;
+  const price = formatPesosShort(priceCents);
+  const variants = change.variants.map(variant =>
+    [
+      variant.name,
+      formatPesosShort(variant.priceCents),
+      ...(variant.available ? [] : [`(${t('menu.soldOutTag')})`]),
+    ].join(' '),
+  );
   const notes = [
     change.section,
+    code && t('import.code', { code }),
+    nameInFile && t('import.nameInFile', { name: nameInFile }),
+    ...variants,
+    before?.soldBy === 'weight' && soldBy === 'unit' && t('import.wasByWeight'),
     before &&
       before.priceCents !== priceCents &&
       t('import.wasPrice', { price: formatPesosShort(before.priceCents) }),
@@ -27,7 +39,7 @@ export function ImportChangeRow({ change }: { change: ImportChange }) {
         </AppText>
       </Column>
       <Column gap="xs" style={styles.outcome}>
-        <AppText weight="bold">{formatPesosShort(priceCents)}</AppText>
+        <AppText weight="bold">{soldBy === 'weight' ? `${price}/kg` : price}</AppText>
         <Row>
           <Tag
             tone={before ? 'brand' : 'green'}

@@ -1,41 +1,46 @@
 import type { ImportReport } from '@huacal/contract';
 import { useTranslation } from 'react-i18next';
-import { AppText, Banner, FigureTile, Row, RuledHeading } from '../../shared';
+import { AppText, Banner, FigureTile, Row } from '../../shared';
+
+const MAX_LISTED_NAMES = 12;
+
+const formatNames = (names: string[]) =>
+  names.slice(0, MAX_LISTED_NAMES).join(', ') + (names.length > MAX_LISTED_NAMES ? '…' : '');
 
 export function ImportSummary({ report }: { report: ImportReport }) {
   const { t } = useTranslation('catalog');
-  const { faulty, faults, newSections, ignored, changes } = report;
+  const { added, changed, unchanged, faulty, newSections, ignoredSheets } = report;
+  const rowCounts = [
+    ['products', added + changed + unchanged],
+    ['variants', report.variantRows],
+    ['faults', faulty],
+    ['omitted', report.omitted.length],
+  ] as const;
+  const breakdown = rowCounts
+    .filter(([, count]) => count > 0)
+    .map(([kind, count]) => t(`import.rows.${kind}`, { count }))
+    .join(', ');
   return (
     <>
       <Row>
-        <FigureTile tone="green" label={t('import.added')} value={report.added} />
-        <FigureTile tone="brand" label={t('import.changed')} value={report.changed} />
-        <FigureTile tone="neutral" label={t('import.unchanged')} value={report.unchanged} />
+        <FigureTile tone="green" label={t('import.added')} value={added} />
+        <FigureTile tone="brand" label={t('import.changed')} value={changed} />
+        <FigureTile tone="neutral" label={t('import.unchanged')} value={unchanged} />
       </Row>
-      {faulty > 0 && (
-        <Banner tone="red" title={t('import.faulty', { count: faulty })}>
-          {faults.map(({ message }) => (
-            <AppText key={message} variant="caption" color="red">
-              {message}
-            </AppText>
-          ))}
-          {faulty > faults.length && (
-            <AppText variant="caption" weight="bold" color="red">
-              {t('import.moreFaults', { number: faulty - faults.length })}
-            </AppText>
-          )}
-        </Banner>
+      <AppText variant="caption" color="muted">
+        {t('import.rows.total', { count: report.rowCount, breakdown })}
+      </AppText>
+      {ignoredSheets.length > 0 && (
+        <Banner title={t('import.ignoredSheets')} message={formatNames(ignoredSheets)} />
       )}
-      {ignored.length > 0 && <Banner title={t('import.ignored')} message={ignored.join(', ')} />}
       {newSections.length > 0 && (
         <Banner
           tone="neutral"
           title={t('import.newSections', { count: newSections.length })}
-          message={newSections.join(', ')}
+          message={formatNames(newSections)}
         />
       )}
-      {faulty + changes.length === 0 && <Banner tone="green" message={t('import.upToDate')} />}
-      {changes.length > 0 && <RuledHeading title={t('import.changes')} />}
+      {faulty + added + changed === 0 && <Banner tone="green" message={t('import.upToDate')} />}
     </>
   );
 }

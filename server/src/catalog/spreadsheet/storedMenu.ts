@@ -1,0 +1,67 @@
+import type { Product } from '@huacal/contract';
+import type { Sql, Transaction } from '../../core/database';
+import type { SavedLayout } from './layout';
+
+export type ProductUpdate = Pick<
+  Product,
+  'id' | 'description' | 'priceCents' | 'available' | 'soldBy' | 'optionGroups'
+> & { code: string | null };
+
+export interface StoredProduct extends ProductUpdate {
+  name: string;
+  sectionId: string;
+  section: string;
+  originalName: string;
+  originalSection: string;
+}
+
+export interface StoredMenu {
+  sections: { id: string; name: string }[];
+  products: StoredProduct[];
+  savedLayouts: SavedLayout[];
+}
+
+/** Reads a `StoredMenu` as JSON text, which the worker parses so that the main thread does not. */
+export const readStoredMenu = (sql: Sql, storeId: string) =>
+  sql.one<{ version: number; menuJson: string }>(
+    `select menu_version as version, json_build_object(
+       'sections', array(
+         select json_build_object('id', id, 'name', name) from menu_sections
+         where store_id = $1 and not archived order by position, id),
+       'products', array(
+         select json_build_object(
+           'id', p.id, 'name', p.name, 'sectionId', s.id, 'section', s.name, 'code', p.code,
+           'originalName', coalesce(p.original_name, p.name),
+           'originalSection', coalesce(p.original_section, s.name),
+           'description', p.description, 'priceCents', p.price_cents, 'available', p.available,
+           'soldBy', p.sold_by, 'optionGroups', p.option_groups)
+         from products p join menu_sections s on s.id = p.section_id
+         where p.store_id = $1 and not p.archived order by p.position, p.id),
+       'savedLayouts', coalesce((select layouts from import_layouts where store_id = $1), '[]')
+     )::text as menu_json
+     from stores where id = $1`,
+    [storeId],
+  );
+
+/** `updatesJson` is an array of `ProductUpdate`. */
+export const updateImportedProducts = (tx: Transaction, updatesJson: string): Promise<number> =>
+  tx.run(
+    `update products p
+     set description = n.description, price_cents = n."priceCents", available = n.available,
+       code = n.code, sold_by = n."soldBy", option_groups = n."optionGroups"
+     from jsonb_to_recordset($1) as n (id uuid, description text, "priceCents" int,
+       available boolean, code text, "soldBy" text, "optionGroups" jsonb)
+     where p.id = n.id`,
+    [updatesJson],
+  );
+
+export const saveLayouts = (
+  tx: Transaction,
+  storeId: string,
+  layouts: SavedLayout[],
+): Promise<number> =>
+  tx.run(
+    `insert into import_layouts (store_id, layouts) values ($1, $2)
+     on conflict (store_id) do update set layouts = excluded.layouts`,
+    [storeId, JSON.stringify(layouts)],
+  );
