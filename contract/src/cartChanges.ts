@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Bilingual, Language } from './language';
-import { optionFault, type OptionFault } from './linePrice';
+import { chosenOption, optionFault, type OptionFault } from './linePrice';
 import { formatPesos } from './money';
 import { formatGrams } from './weight';
 
@@ -26,6 +26,14 @@ export const cartChange = z.discriminatedUnion('kind', [
     ...onLine,
     name: z.string(),
     stepGrams: z.int().nullable(),
+  }),
+  z.object({
+    kind: z.literal('renamed'),
+    ...onLine,
+    name: z.string(),
+    options: z.array(chosenOption),
+    /** One entry for the product or each option whose name changed. */
+    renamings: z.array(z.object({ from: z.string(), to: z.string() })),
   }),
   z.object({ kind: z.literal('fee'), ...amounts }),
   z.object({ kind: z.literal('total'), ...amounts }),
@@ -88,6 +96,11 @@ function wordChange(change: CartChange): Bilingual {
     }
     case 'measure':
       return wordMeasure(change.name, change.stepGrams);
+    case 'renamed':
+      return {
+        es: change.renamings.map(({ from, to }) => `“${from}” ahora es “${to}”.`).join(' '),
+        en: change.renamings.map(({ from, to }) => `“${from}” is now “${to}”.`).join(' '),
+      };
     case 'fee':
       return wordAmount({ es: 'El envío', en: 'The delivery fee' }, change);
     case 'total':

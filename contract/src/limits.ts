@@ -5,6 +5,8 @@ export const limits = {
   pageSize: 30,
   amountCents: 10_000_000,
   tipCents: 100_000,
+  /** The largest banknote. No payment needs more change, so a larger amount is a typing error. */
+  changeCents: 100_000,
   personName: { min: 2, max: 40 },
   addressesPerPerson: 20,
   addressLabel: 30,

@@ -1,10 +1,24 @@
+import type { PaymentMethod } from '@huacal/contract';
+import { translator } from '../copy';
 import { createPersistedSlice } from '../services/core/persisted';
 import { getQuantity, withQuantity, type Cart } from '../services/customer/cart';
+import { useIsSendingOrder } from './placing';
+import { showToast } from './toasts';
+
+/** An amount is null while its field holds something unreadable. */
+export interface PaymentChoices {
+  method: PaymentMethod;
+  payWith: 'exact' | number | null;
+  tipCents: number | null;
+}
+
+const DEFAULT_CHOICES: PaymentChoices = { method: 'cash', payWith: 'exact', tipCents: 0 };
 
 // `basket` is the storage key and field name of the released format.
-export const useCartSlice = createPersistedSlice<{ basket: Cart | null }>('basket', () => ({
-  basket: null,
-}));
+export const useCartSlice = createPersistedSlice<{ basket: Cart | null; choices: PaymentChoices }>(
+  'basket',
+  () => ({ basket: null, choices: DEFAULT_CHOICES }),
+);
 
 const linesOf = (cart: Cart | null, productId: string) =>
   cart?.lines.filter(line => line.productId === productId) ?? [];
@@ -18,14 +32,32 @@ export const useQuantityInCart = (productId: string) =>
 
 export const currentCart = () => useCartSlice.getState().basket;
 
-/** A cart with no lines belongs to no store. */
+export const usePaymentChoices = () => useCartSlice(slice => slice.choices);
+
+export function updatePaymentChoices(change: Partial<PaymentChoices>): void {
+  useCartSlice.setState(({ choices }) => ({ choices: { ...choices, ...change } }));
+}
+
+/** A cart with no lines belongs to no store. The payment choices last as long as the cart. */
 export function setCart(cart: Cart | null): void {
-  useCartSlice.setState({ basket: cart?.lines.length ? cart : null });
+  useCartSlice.setState(
+    cart?.lines.length ? { basket: cart } : { basket: null, choices: DEFAULT_CHOICES },
+  );
+}
+
+/** Applies an edit by the customer. Returns false, and says why, while the cart is being sent. */
+export function editCart(cart: Cart | null): boolean {
+  if (useIsSendingOrder.getState()) {
+    showToast(translator.t('shopping:attempt.sending'), 'amber');
+    return false;
+  }
+  setCart(cart);
+  return true;
 }
 
 export function setLineQuantity(key: string, qty: number): void {
   const cart = currentCart();
-  setCart(cart && { ...cart, lines: withQuantity(cart.lines, key, qty) });
+  editCart(cart && { ...cart, lines: withQuantity(cart.lines, key, qty) });
 }
 
 /** Of several lines of one product, the newest gives up one piece or step. */

@@ -1,4 +1,5 @@
 import type { OrderRequest } from '@huacal/contract';
+import { create } from 'zustand';
 import { createPersistedSlice } from '../services/core/persisted';
 
 /** An order that was sent and has had no clear answer. The server may or may not have it. */
@@ -7,6 +8,20 @@ export interface Attempt {
   request: OrderRequest;
 }
 
-export const useAttempt = createPersistedSlice<{ attempt: Attempt | null }>('placing', () => ({
-  attempt: null,
-}));
+/** How an attempt with a lost response ended, when no food is coming. */
+export type AttemptFailure =
+  | { status: 'notPlaced'; totalCents: number }
+  | { status: 'rejected' | 'cancelled'; orderId: string };
+
+export const useAttempt = createPersistedSlice<{
+  attempt: Attempt | null;
+  /** Shown until it is dismissed or another order is sent. */
+  failure: AttemptFailure | null;
+}>('placing', () => ({ attempt: null, failure: null }));
+
+export function dismissAttemptFailure(): void {
+  useAttempt.setState({ failure: null });
+}
+
+/** True from the tap on Place order until its request ends. */
+export const useIsSendingOrder = create(() => false);

@@ -22,11 +22,25 @@ const cartLine = z.object({
     .array(z.string().max(64))
     .max(limits.optionGroups * limits.optionsPerGroup)
     .optional(),
+  /** The product's name as the customer saw it. With none, a renaming is not reported. */
+  name: z.string().max(limits.productName).optional(),
+  /** The names of `optionIds`, in the same order, as the customer saw them. */
+  optionNames: z
+    .array(z.string().max(limits.optionName))
+    .max(limits.optionGroups * limits.optionsPerGroup)
+    .optional(),
 });
 
 const cart = z.object({
   storeId: id,
   addressId: id,
+  /** As the customer saw it. With none, an edit of the saved address is not reported. */
+  address: point
+    .extend({
+      text: z.string().max(limits.addressText),
+      reference: z.string().max(limits.addressReference).nullish(),
+    })
+    .optional(),
   items: z.array(cartLine).min(1).max(limits.linesPerOrder),
   tipCents: cents.max(limits.tipCents).default(0),
   /** As the customer saw it. */
@@ -114,6 +128,16 @@ export const orderRoutes = {
     reply: order,
     status: 201,
   }),
+  resolveOrderKey: route({
+    method: 'post',
+    path: '/orders/resolve',
+    summary: 'After a lost response: get the order that a key placed, or else revoke the key',
+    headers: z.object({ 'idempotency-key': idempotencyKey }),
+    reply: z.discriminatedUnion('status', [
+      z.object({ status: z.literal('placed'), order }),
+      z.object({ status: z.literal('revoked') }),
+    ]),
+  }),
   listOrders: route({
     method: 'get',
     path: '/orders',
@@ -186,6 +210,16 @@ export const orderRefusals = {
     es: 'Esa dirección ya no existe. Elige otra.',
     en: 'That address no longer exists. Choose another.',
   },
+  address_changed: {
+    status: 409,
+    es: 'Tu dirección se editó en otro teléfono: {text}. Revísala antes de pedir.',
+    en: 'Your address was edited on another phone: {text}. Check it before ordering.',
+  },
+  pay_with_too_high: {
+    status: 400,
+    es: 'Puedes pagar con hasta {maxCents}: no llevamos más cambio.',
+    en: 'You can pay with up to {maxCents}: we carry no more change.',
+  },
   pay_with_too_low: {
     status: 400,
     es: 'Debes pagar con al menos {totalCents}.',
@@ -200,6 +234,11 @@ export const orderRefusals = {
     status: 409,
     es: 'Tu pedido anterior sí se envió. Revísalo en Pedidos antes de hacer otro.',
     en: 'Your earlier order did go through. Check it in Orders before placing another.',
+  },
+  key_revoked: {
+    status: 409,
+    es: 'Ese intento de pedido ya se descartó. Haz tu pedido otra vez.',
+    en: 'That attempt to order was discarded. Place your order again.',
   },
   order_moved_on: {
     status: 409,

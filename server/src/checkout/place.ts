@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import {
   describeChange,
   limits,
+  type AddressSnapshot,
   type Language,
   type Order,
   type ParsedRequestOf,
@@ -35,6 +36,11 @@ const hashRequest = ({ cart }: Attempt) => hash('sha256', JSON.stringify(cart), 
 
 const isSamePlace = (one: Point, other: Point) => one.lat === other.lat && one.lng === other.lng;
 
+const isSameAddress = (seen: NonNullable<Attempt['cart']['address']>, saved: AddressSnapshot) =>
+  isSamePlace(seen, saved) &&
+  seen.text === saved.text &&
+  (seen.reference ?? '') === (saved.reference ?? '');
+
 function readPlaced(sql: Sql, attempt: Attempt, placed: NonNullable<CheckoutData['placed']>) {
   if (placed.requestHash !== hashRequest(attempt)) {
     throw new DomainError('key_reused', { orderId: placed.id });
@@ -48,6 +54,13 @@ function requirePlaceable(
   checkoutData: CheckoutData,
   distanceMeters: number | null,
 ) {
+  if (checkoutData.isKeyRevoked) {
+    throw new DomainError('key_revoked');
+  }
+  const address = addressOf(checkoutData);
+  if (cart.address && !isSameAddress(cart.address, address)) {
+    throw new DomainError('address_changed', { text: address.text });
+  }
   if (checkoutData.openOrders >= limits.openOrdersPerCustomer) {
     throw new DomainError('too_many_open_orders', { limit: limits.openOrdersPerCustomer });
   }
@@ -64,7 +77,11 @@ function requirePlaceable(
   if (payWithCents !== null && payWithCents < bill.totalCents) {
     throw new DomainError('pay_with_too_low', { totalCents: bill.totalCents });
   }
-  return { lines, bill, payWithCents, distanceMeters, address: addressOf(checkoutData) };
+  const maxCents = bill.totalCents + limits.changeCents;
+  if (payWithCents !== null && payWithCents > maxCents) {
+    throw new DomainError('pay_with_too_high', { maxCents });
+  }
+  return { lines, bill, payWithCents, distanceMeters, address };
 }
 
 /**

@@ -34,6 +34,7 @@ export interface CheckoutData extends Schedule, Point {
   isCashBlocked: boolean;
   /** The order that this key has placed already. */
   placed: { id: string; requestHash: string } | null;
+  isKeyRevoked: boolean;
 }
 
 // The subquery hides the length of $4 from the planner, which would otherwise replan every call.
@@ -48,7 +49,9 @@ const CHECKOUT_DATA = `
     (select count(*) from orders where customer_id = $2 and closed_at is null) as open_orders,
     ${buildCashBlockedSql('$2')} as is_cash_blocked,
     (select json_build_object('id', o.id, 'requestHash', request_hash)
-     from orders o where customer_id = $2 and idempotency_key = $5) as placed
+     from orders o where customer_id = $2 and idempotency_key = $5) as placed,
+    exists (select from revoked_order_keys where customer_id = $2 and idempotency_key = $5)
+      as is_key_revoked
   from stores s where id = $1`;
 
 /** `lock` keeps the store from closing or changing its terms until the transaction ends. */
@@ -92,6 +95,15 @@ export interface Line {
   kiloPriceCents: number | null;
   note?: string | null;
   options: ChosenOption[];
+}
+
+/** The names in `item` that differ from the product's current `name` and `options`. */
+function findRenamings(item: Cart['items'][number], name: string, options: ChosenOption[]) {
+  const { optionIds = [], optionNames = [] } = item;
+  return [
+    { from: item.name, to: name },
+    ...options.map(({ id, name: to }) => ({ from: optionNames[optionIds.indexOf(id)], to })),
+  ].flatMap(({ from, to }) => (from === undefined || from === to ? [] : { from, to }));
 }
 
 function checkLines(cart: Cart, checkoutData: CheckoutData) {
@@ -138,6 +150,10 @@ function checkLines(cart: Cart, checkoutData: CheckoutData) {
         toCents: unitPriceCents,
         ...(kiloPriceCents !== null && { kiloPriceCents }),
       });
+    }
+    const renamings = findRenamings(item, name, options);
+    if (!fault && renamings.length > 0) {
+      changes.push({ kind: 'renamed', line, productId, name, options, renamings });
     }
   });
   return { lines, changes };

@@ -1,14 +1,27 @@
 import { formatPesos, limits, type StoreCategory } from '@huacal/contract';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { LineEditor } from '../../hooks/customer/useLineEditor';
 import { setLineQuantity } from '../../state/cart';
-import { space } from '../../theme';
+import { size, space } from '../../theme';
 import { getQuantity, type CartLine } from '../../services/customer/cart';
 import { getWeightStepperProps } from '../../services/customer/weights';
-import { AppText, Column, Picture, Row, Stepper } from '../shared';
+import { AppText, Picture, Row, Stepper, Tappable } from '../shared';
 
-export function CartLineRow({ line, category }: { line: CartLine; category: StoreCategory }) {
+interface CartLineRowProps {
+  line: CartLine;
+  category: StoreCategory;
+  editor: LineEditor;
+  disabled: boolean;
+}
+
+export function CartLineRow({ line, category, editor, disabled }: CartLineRowProps) {
+  const { t } = useTranslation(['shopping', 'common']);
+  const quantity = getQuantity(line);
   const options = line.options.map(option => option.name).join(', ');
   const label = [line.name, options, line.note].filter(Boolean).join(', ');
+  const price = formatPesos(line.unitPriceCents * line.qty);
+  const actionLabel = t(editor.loadingLineKey === line.key ? 'common:loading' : 'cart.edit');
   return (
     <Row role="listitem" aria-label={label} gap="md">
       <Picture
@@ -18,7 +31,13 @@ export function CartLineRow({ line, category }: { line: CartLine; category: Stor
         thumbnail
         style={styles.photo}
       />
-      <Column grow gap="xxs">
+      <Tappable
+        label={`${label}, ${price}, ${actionLabel}`}
+        feedback="dim"
+        disabled={disabled}
+        onPress={() => editor.open(line)}
+        style={styles.details}
+      >
         <AppText weight="bold">{line.name}</AppText>
         {options ? (
           <AppText variant="caption" color="muted">
@@ -26,15 +45,21 @@ export function CartLineRow({ line, category }: { line: CartLine; category: Stor
           </AppText>
         ) : null}
         {line.note ? <AppText variant="caption" color="amber">{`“${line.note}”`}</AppText> : null}
-        <AppText>{formatPesos(line.unitPriceCents * line.qty)}</AppText>
-      </Column>
+        <Row wrap>
+          <AppText>{price}</AppText>
+          <AppText variant="caption" weight="bold" color="brandText">
+            {actionLabel}
+          </AppText>
+        </Row>
+      </Tappable>
       <Stepper
         compact
         label={label}
-        value={getQuantity(line)}
+        value={quantity}
         min={0}
         max={limits.quantity.max}
         {...(line.weight && getWeightStepperProps(line.weight.stepGrams))}
+        {...(disabled && { min: quantity, max: quantity })}
         onChange={qty => setLineQuantity(line.key, qty)}
       />
     </Row>
@@ -43,4 +68,5 @@ export function CartLineRow({ line, category }: { line: CartLine; category: Stor
 
 const styles = StyleSheet.create({
   photo: { alignSelf: 'flex-start' },
+  details: { flex: 1, gap: space.xxs, minHeight: size.touch },
 });

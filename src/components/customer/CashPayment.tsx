@@ -3,8 +3,8 @@ import Coins from 'lucide-react-native/icons/coins';
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
-import type { PaymentChoices } from '../../hooks/customer/useCheckout';
 import { likelyPayments } from '../../services/customer/banknotes';
+import type { PaymentChoices } from '../../state/cart';
 import { Banner, Chip, ChipRow, Column, PesoField } from '../shared';
 
 interface CashPaymentProps {

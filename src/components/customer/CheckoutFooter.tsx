@@ -17,7 +17,7 @@ export function CheckoutFooter({ checkout, onPlace }: { checkout: Checkout; onPl
   const isKeyboardUp = useIsKeyboardUp();
   const isOnline = useIsOnline();
   const savedCard = useSavedCard();
-  const { address, choices, bill, changes, obstacles, placing } = checkout;
+  const { address, choices, bill, isBlocked, placing } = checkout;
 
   const reason = [
     !isOnline && t('common:needsConnection'),
@@ -34,7 +34,7 @@ export function CheckoutFooter({ checkout, onPlace }: { checkout: Checkout; onPl
         amount={formatPesos(bill.totalCents)}
         trailingIcon={ArrowRight}
         busy={placing.status === 'sending'}
-        disabled={reason !== undefined || changes.length > 0 || obstacles.length > 0}
+        disabled={reason !== undefined || isBlocked}
         reason={reason}
         onPress={onPlace}
       />

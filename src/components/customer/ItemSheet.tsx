@@ -11,7 +11,7 @@ import { StyleSheet, type ScrollView } from 'react-native';
 import { useCartFiller } from '../../hooks/customer/useCartFiller';
 import { getPorts } from '../../services/core/ports';
 import { radius, size } from '../../theme';
-import { lineOf, type CartStore } from '../../services/customer/cart';
+import { lineOf, type CartLine, type CartStore } from '../../services/customer/cart';
 import { getWeightStepperProps, roundToStep } from '../../services/customer/weights';
 import { AppText, Banner, Button, Column, Field, Picture, Row, Sheet, Stepper } from '../shared';
 import { ClearCartDialog } from './ClearCartDialog';
@@ -24,19 +24,23 @@ const MAX_FULL_SIZE_AMOUNT_LENGTH = 7;
 interface ItemSheetProps {
   store: CartStore;
   product: Product;
+  /** The cart line to edit. With none, the sheet adds a line. */
+  line?: CartLine;
   visible: boolean;
   onClose: () => void;
 }
 
 /** One product with its options, note and quantity. */
-export function ItemSheet({ store, product, visible, onClose }: ItemSheetProps) {
+export function ItemSheet({ store, product, line, visible, onClose }: ItemSheetProps) {
   const { t } = useTranslation(['shopping', 'weight']);
   const { fill, question } = useCartFiller();
-  const [qty, setQty] = useState(1);
-  const [note, setNote] = useState('');
-  const [optionIds, setOptionIds] = useState<string[]>([]);
+  const [qty, setQty] = useState(line?.qty ?? 1);
+  const [note, setNote] = useState(line?.note ?? '');
+  const [chosenIds, setOptionIds] = useState(line?.options.map(({ id }) => id) ?? []);
+  // An option that has left the menu has no control with which to deselect it.
+  const optionIds = priceLine(product, chosenIds).options.map(({ id }) => id);
   const [insists, setInsists] = useState(false);
-  const [chosenGrams, setGrams] = useState<number>();
+  const [chosenGrams, setGrams] = useState(line?.weight?.grams);
   const { stepGrams } = product;
   const grams = product.soldBy === 'weight' ? roundToStep(stepGrams, chosenGrams) : undefined;
   const [tooMany, setTooMany] = useState<string>();
@@ -44,6 +48,7 @@ export function ItemSheet({ store, product, visible, onClose }: ItemSheetProps) 
   const groupTops = useRef<Record<string, number>>({});
   const { unitPriceCents, faults } = priceLine(product, optionIds, grams);
   const amount = formatPesosShort(unitPriceCents * (grams ? 1 : qty));
+  const actionLabel = t(line ? 'cart.saveLine' : 'product.addToCart');
 
   function add() {
     const unmet = faults.find(fault => fault.kind !== 'gone');
@@ -56,6 +61,7 @@ export function ItemSheet({ store, product, visible, onClose }: ItemSheetProps) 
       fill({
         store,
         lines: [lineOf(product, { qty, grams, optionIds, note })],
+        editedKey: line?.key,
         onDone: onClose,
         onTooMany: setTooMany,
       });
@@ -67,7 +73,7 @@ export function ItemSheet({ store, product, visible, onClose }: ItemSheetProps) 
       visible={visible}
       onClose={onClose}
       title={product.name}
-      dirty={note.trim() !== ''}
+      dirty={note.trim() !== (line?.note ?? '')}
       scrollRef={scroll}
       hero={
         product.photoUrl ? (
@@ -102,7 +108,7 @@ export function ItemSheet({ store, product, visible, onClose }: ItemSheetProps) 
             )}
             <Button
               variant="green"
-              label={t(product.available ? 'product.addToCart' : 'product.soldOut')}
+              label={product.available ? actionLabel : t('product.soldOut')}
               amount={amount}
               compact={amount.length > MAX_FULL_SIZE_AMOUNT_LENGTH}
               disabled={!product.available}

@@ -19,6 +19,7 @@ import {
   usePullToRefresh,
   Wordmark,
 } from '../shared';
+import { AttemptNotice } from './AttemptNotice';
 import { CAPSULE_CLEARANCE } from './CartPill';
 import { CategoryTiles } from './CategoryTiles';
 import { DriverAvailabilityBanner } from './DriverAvailabilityBanner';
@@ -99,6 +100,7 @@ export const NearbyStoreList = memo(function NearbyStoreListBody({
       renderItem={renderStore}
       ListHeaderComponent={
         <Column gap="md" style={[styles.header, { paddingTop: bandHeight + space.lg }]}>
+          <AttemptNotice />
           {showsCategories && <CategoryTiles chosen={category} onChange={onChangeCategory} />}
           {isOnline && (
             <DriverAvailabilityBanner availability={getBestAvailability(listedStores)} />

@@ -1,13 +1,15 @@
 import { formatGrams, limits } from '@huacal/contract';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { currentCart, setCart } from '../../state/cart';
+import { currentCart, editCart } from '../../state/cart';
 import { showToast } from '../../state/toasts';
-import { limitPassedBy, withLine, type Cart } from '../../services/customer/cart';
+import { limitPassedBy, withLine, withLineReplaced, type Cart } from '../../services/customer/cart';
 
 interface Filling extends Cart {
   /** Takes the place of what the cart holds, even from the same store. */
   replaces?: boolean;
+  /** The key of the cart line that `lines` is an edit of. */
+  editedKey?: string;
   onDone?: () => void;
   onTooMany?: (message: string) => void;
 }
@@ -28,13 +30,17 @@ export function useCartFiller() {
 
   const fill = useCallback(
     (filling: Filling) => {
-      const { store, replaces, onDone, onTooMany = warn } = filling;
+      const { store, replaces, editedKey, onDone, onTooMany = warn } = filling;
       const held = currentCart();
       if (held && (replaces || held.store.id !== store.id)) {
         setWaiting(filling);
         return;
       }
-      const lines = filling.lines.reduce(withLine, held?.lines ?? []);
+      const lines = filling.lines.reduce(
+        (result, line) =>
+          editedKey ? withLineReplaced(result, editedKey, line) : withLine(result, line),
+        held?.lines ?? [],
+      );
       const limit = limitPassedBy(lines);
       if (limit) {
         onTooMany(
@@ -46,8 +52,11 @@ export function useCartFiller() {
         );
         return;
       }
-      setCart({ store, lines });
-      onDone?.();
+      // The cart keeps the fee that it began with, so that the quote reports a new one.
+      const { deliveryFeeCents } = held?.store ?? store;
+      if (editCart({ store: { ...store, deliveryFeeCents }, lines })) {
+        onDone?.();
+      }
     },
     [t],
   );
@@ -56,9 +65,8 @@ export function useCartFiller() {
     visible: waiting !== undefined,
     onClose: () => setWaiting(undefined),
     onConfirm: () => {
-      if (waiting) {
-        setWaiting(undefined);
-        setCart(null);
+      setWaiting(undefined);
+      if (waiting && editCart(null)) {
         fill(waiting);
       }
     },

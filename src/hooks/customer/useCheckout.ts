@@ -1,65 +1,30 @@
-import {
-  billOf,
-  findPaymentChanges,
-  findShortfall,
-  formatPesos,
-  limits,
-  type PaymentMethod,
-} from '@huacal/contract';
-import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { billOf, findPaymentChanges, formatPesos, limits } from '@huacal/contract';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isRefusal } from '../../services/core/ApiError';
 import { getPorts } from '../../services/core/ports';
-import { isAttemptAt, quoteQuery } from '../../services/customer/checkout.service';
-import { setCart } from '../../state/cart';
-import { useAttempt } from '../../state/placing';
-import { MAX_CHANGE_CENTS } from '../../services/customer/banknotes';
-import { canBeTaken, itemsOf, withChangesTaken, type Cart } from '../../services/customer/cart';
-import { useChosenAddress } from './useAddresses';
-import { usePlacing } from './usePlacing';
+import { itemsOf, type Cart } from '../../services/customer/cart';
+import { updatePaymentChoices, usePaymentChoices, type PaymentChoices } from '../../state/cart';
 import { useTown } from '../shared/useTown';
-
-const RECHECK_MS = 60_000;
-
-/** An amount is null while its field holds something unreadable. */
-export interface PaymentChoices {
-  method: PaymentMethod;
-  payWith: 'exact' | number | null;
-  tipCents: number | null;
-}
-
-function firstChoices(cart: Cart): PaymentChoices {
-  const { attempt } = useAttempt.getState();
-  const sent = attempt && isAttemptAt(attempt, cart) ? attempt.request : undefined;
-  return {
-    method: sent?.paymentMethod ?? 'cash',
-    payWith: sent?.cashPayWithCents ?? 'exact',
-    tipCents: sent?.tipCents ?? 0,
-  };
-}
+import { useLineEditor } from './useLineEditor';
+import { usePlacing } from './usePlacing';
+import { isCartBlocked, useQuote, type CartReview } from './useQuote';
 
 /** The customer's choices at Checkout, what stands in the order's way, and placing it. */
 export function useCheckout(cart: Cart) {
   const { t } = useTranslation(['shopping', 'common']);
   const { store, lines } = cart;
   const town = useTown();
-  const { address } = useChosenAddress();
-  const { data: quote, refetch } = useQuery({
-    ...quoteQuery(cart, address),
-    refetchInterval: RECHECK_MS,
-  });
+  const { address, quote, refetch, ...cartReview } = useQuote(cart);
   const placing = usePlacing(refetch);
-  const [choices, setChoices] = useState(() => firstChoices(cart));
+  const lineEditor = useLineEditor(store.id);
+  const choices = usePaymentChoices();
   const [hasTried, setTried] = useState(false);
 
   const { method, payWith, tipCents } = choices;
   const bill = billOf(lines, store.deliveryFeeCents, tipCents ?? 0);
   const acceptsCard = quote?.acceptsCard ?? (town.takesCards && store.acceptsCard);
 
-  const changes = quote?.changes.filter(canBeTaken) ?? [];
-  const cartObstacles = quote
-    ? quote.changes.filter(change => !canBeTaken(change))
-    : findShortfall(bill.subtotalCents, store.minOrderCents);
   const paymentObstacles = findPaymentChanges({
     paymentMethod: method,
     totalCents: bill.totalCents,
@@ -79,15 +44,22 @@ export function useCheckout(cart: Cart) {
   const payWithCents = payWith === 'exact' ? bill.totalCents : payWith;
   const payWithFault =
     method === 'cash'
-      ? faultIn(payWithCents, bill.totalCents, bill.totalCents + MAX_CHANGE_CENTS)
+      ? faultIn(payWithCents, bill.totalCents, bill.totalCents + limits.changeCents)
       : undefined;
   const tipFault = faultIn(tipCents, 0, limits.tipCents);
 
-  function forgetRefusal() {
-    if (placing.status === 'refused') {
+  const review: CartReview = {
+    ...cartReview,
+    obstacles: [...cartReview.obstacles, ...paymentObstacles],
+  };
+
+  // Once `review` lists the changes, the error that repeats them must not outlast them.
+  const isBlocked = isCartBlocked(review);
+  useEffect(() => {
+    if (isBlocked && placing.status === 'refused' && isRefusal(placing.error, 'cart_changed')) {
       placing.dismiss();
     }
-  }
+  }, [isBlocked, placing]);
 
   return {
     address,
@@ -95,23 +67,21 @@ export function useCheckout(cart: Cart) {
     bill,
     acceptsCard,
     driverAvailability: quote?.driverAvailability,
-    changes,
-    obstacles: [...cartObstacles, ...paymentObstacles],
+    review,
+    isBlocked,
+    lineEditor,
     placing,
     // A field that is being retyped is not yet at fault.
     payWithError: hasTried || payWith !== null ? payWithFault : undefined,
     tipError: hasTried || tipCents !== null ? tipFault : undefined,
 
     choose(change: Partial<PaymentChoices>) {
-      if (placing.status !== 'sending') {
-        forgetRefusal();
-        setChoices(held => ({ ...held, ...change }));
+      if (placing.status === 'refused') {
+        placing.dismiss();
       }
-    },
-
-    takeChanges() {
-      forgetRefusal();
-      setCart(quote ? withChangesTaken(cart, quote) : cart);
+      if (placing.status !== 'sending') {
+        updatePaymentChoices(change);
+      }
     },
 
     /** Answers with the field that stopped the order, if one did. */
@@ -122,9 +92,11 @@ export function useCheckout(cart: Cart) {
         return payWithFault ? 'payWith' : 'tip';
       }
       if (address && placing.status !== 'sending') {
+        const { text, reference, lat, lng } = address;
         placing.send({
           storeId: store.id,
           addressId: address.id,
+          address: { text, reference, lat, lng },
           items: itemsOf(lines),
           tipCents: bill.tipCents,
           totalCents: bill.totalCents,

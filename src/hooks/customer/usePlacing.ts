@@ -1,93 +1,65 @@
 import type { OrderRequest } from '@huacal/contract';
-import { useIsMutating, useMutation, useQuery } from '@tanstack/react-query';
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
-import { navigationRef, showPlacedOrder } from '../../navigation/shortcuts';
-import { isOutcomeUnknown } from '../../services/core/ApiError';
+import { showPlacedOrder } from '../../navigation/shortcuts';
+import { isOutcomeUnknown, isRefusal } from '../../services/core/ApiError';
 import { onServerEvent } from '../../services/core/connection';
 import { getPorts } from '../../services/core/ports';
-import {
-  attemptOutcomeQuery,
-  isAttemptAt,
-  settleAttempt,
-  submitOrder,
-} from '../../services/customer/checkout.service';
-import { currentCart, useCart } from '../../state/cart';
-import { useAttempt } from '../../state/placing';
-import { showToast } from '../../state/toasts';
-
-const mutationKey = ['placing'];
+import { showFailure } from '../../services/core/showFailure';
+import { refreshAddresses } from '../../services/customer/addresses.service';
+import { onOrderPlaced, submitOrder } from '../../services/customer/checkout.service';
+import { useAttempt, useIsSendingOrder } from '../../state/placing';
 
 export type Placing =
   | { status: 'sending' }
-  | { status: 'ready' | 'unconfirmed'; send: (request: OrderRequest) => void }
+  | { status: 'ready'; send: (request: OrderRequest) => void }
   | { status: 'refused'; send: (request: OrderRequest) => void; error: Error; dismiss: () => void };
 
 export function usePlacing(onRefused: () => unknown): Placing {
-  const { t } = useTranslation('shopping');
-  const attempt = useAttempt(slice => slice.attempt);
-  const cart = useCart();
-
+  const navigation = useNavigation();
+  const isSending = useIsSendingOrder();
+  const isUnresolved = useAttempt(({ attempt }) => attempt !== null);
   const {
     mutate: send,
     isPending,
     error,
     reset,
   } = useMutation({
-    mutationKey,
     mutationFn: submitOrder,
-    onSuccess: ({ order, isEarlier }) => {
-      getPorts().device.haptic('success');
-      showPlacedOrder(order.id);
-      settleAttempt(order);
-      if (isEarlier) {
-        showToast(t('checkout.earlierArrived'), 'amber');
-      }
-    },
     onError: async failure => {
       getPorts().device.haptic('error');
-      if (!isOutcomeUnknown(failure)) {
-        await onRefused();
+      if (isOutcomeUnknown(failure)) {
+        return;
       }
+      if (!navigation.isFocused()) {
+        showFailure(failure);
+      }
+      const isAddressStale =
+        isRefusal(failure, 'address_changed') || isRefusal(failure, 'address_gone');
+      await (isAddressStale ? refreshAddresses() : onRefused());
     },
   });
 
   // Left up, one card's refusal would read as the next card's.
   useEffect(() => (error ? onServerEvent('card:changed', reset) : undefined), [error, reset]);
 
-  if (isPending) {
+  if (isSending || isPending) {
     return { status: 'sending' };
   }
-  if (error && !isOutcomeUnknown(error)) {
-    return { status: 'refused', send, error, dismiss: reset };
-  }
-  return { status: attempt && isAttemptAt(attempt, cart) ? 'unconfirmed' : 'ready', send };
+  return error && !isOutcomeUnknown(error) && !isUnresolved
+    ? { status: 'refused', send, error, dismiss: reset }
+    : { status: 'ready', send };
 }
 
-/** Notices that an order whose answer was lost did go through, and spends its cart. */
-export function useLostAnswerWatch(): void {
-  const { t } = useTranslation('shopping');
-  const key = useAttempt(slice => slice.attempt?.key);
-  const keyInDoubt = useIsMutating({ mutationKey }) > 0 ? undefined : key;
-  const { data: order, refetch } = useQuery(attemptOutcomeQuery(keyInDoubt));
-
-  // A slow bank can let the order through after the phone has given up on the call.
+/** Opens Tracking when an order is placed, for as long as the calling screen is in the stack. */
+export function useTrackingOnPlaced(): void {
   useEffect(
-    () => (keyInDoubt ? onServerEvent('order:changed', () => refetch()) : undefined),
-    [keyInDoubt, refetch],
-  );
-
-  useEffect(() => {
-    if (order) {
-      if (navigationRef.getCurrentRoute()?.name === 'ConfirmOrder') {
+    () =>
+      onOrderPlaced(order => {
+        getPorts().device.haptic('success');
         showPlacedOrder(order.id);
-      }
-      settleAttempt(order);
-      if (currentCart()) {
-        showToast(t('checkout.earlierArrived'), 'amber');
-      } else {
-        showToast(t('checkout.arrived'));
-      }
-    }
-  }, [order, t]);
+      }),
+    [],
+  );
 }

@@ -1,4 +1,5 @@
 import { openingOf } from '@huacal/contract';
+import { useIsFocused } from '@react-navigation/native';
 import { replaceEqualDeep, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import {
@@ -10,13 +11,17 @@ import { useNow } from '../shared/useNow';
 import { useOrigin } from './useOrigin';
 import { useTown } from '../shared/useTown';
 
+/** Coming back from the Cart within this time downloads nothing, unless a change is known. */
+const STALE_MS = 60_000;
+
 /** A store and its menu, as a customer sees them. Home's card stands in until the store loads. */
 export function useStorefront(storeId: string) {
   const client = useQueryClient();
   const { timeZone } = useTown();
   const { origin } = useOrigin();
   const now = useNow(30_000);
-  const menu = useQuery(shelvesQuery(storeId));
+  const whileFocused = { subscribed: useIsFocused(), staleTime: STALE_MS };
+  const menu = useQuery({ ...shelvesQuery(storeId), ...whileFocused });
   const {
     data: loaded,
     error,
@@ -24,6 +29,8 @@ export function useStorefront(storeId: string) {
     refetch,
   } = useQuery({
     ...storefrontQuery(storeId, origin.point),
+    ...whileFocused,
+    initialDataUpdatedAt: 0,
     initialData: () =>
       client.getQueryData(nearbyStoresQuery(origin).queryKey)?.find(({ id }) => id === storeId),
   });

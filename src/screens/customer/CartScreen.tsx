@@ -1,15 +1,17 @@
-import { billOf, describeChange, formatPesos } from '@huacal/contract';
+import { billOf, formatPesos } from '@huacal/contract';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AttemptNotice } from '../../components/customer/AttemptNotice';
 import { CartLineRow } from '../../components/customer/CartLineRow';
+import { CartLineSheet } from '../../components/customer/CartLineSheet';
+import { CartNotice } from '../../components/customer/CartNotice';
 import { EmptyCart } from '../../components/customer/EmptyCart';
 import { BillWell } from '../../components/order';
 import {
   AppText,
-  Banner,
   Button,
   Column,
   Dialog,
@@ -20,24 +22,30 @@ import {
   Rule,
   Screen,
 } from '../../components/shared';
-import { useLanguage } from '../../hooks/shared/useLanguage';
+import { useLineEditor } from '../../hooks/customer/useLineEditor';
+import { useTrackingOnPlaced } from '../../hooks/customer/usePlacing';
+import { useQuote } from '../../hooks/customer/useQuote';
 import type { ScreenProps } from '../../navigation/routes';
-import { setCart, useCart } from '../../state/cart';
+import { editCart, useCart } from '../../state/cart';
+import { useIsSendingOrder } from '../../state/placing';
 import { space } from '../../theme';
-import { countOf, shortfallOf } from '../../services/customer/cart';
+import { countOf, type Cart } from '../../services/customer/cart';
 
-export function CartScreen({ navigation }: ScreenProps<'Cart'>) {
-  const { t } = useTranslation(['shopping', 'common']);
-  const language = useLanguage();
+export function CartScreen(props: ScreenProps<'Cart'>) {
   const cart = useCart();
-  const [isAsking, setAsking] = useState(false);
+  // Checkout always lies over the Cart, so this serves both.
+  useTrackingOnPlaced();
+  return cart ? <FilledCart {...props} cart={cart} /> : <EmptyCart />;
+}
 
-  if (!cart) {
-    return <EmptyCart />;
-  }
+function FilledCart({ navigation, cart }: ScreenProps<'Cart'> & { cart: Cart }) {
+  const { t } = useTranslation(['shopping', 'common']);
   const { store, lines } = cart;
+  const review = useQuote(cart);
+  const editor = useLineEditor(store.id);
+  const isSending = useIsSendingOrder();
+  const [isAsking, setAsking] = useState(false);
   const bill = billOf(lines, store.deliveryFeeCents, 0);
-  const shortfall = shortfallOf(cart);
 
   return (
     <Screen
@@ -50,6 +58,7 @@ export function CartScreen({ navigation }: ScreenProps<'Cart'>) {
               icon={Trash}
               variant="plain"
               label={t('cart.clear')}
+              disabled={isSending}
               onPress={() => setAsking(true)}
             />
           }
@@ -57,7 +66,7 @@ export function CartScreen({ navigation }: ScreenProps<'Cart'>) {
       }
       footer={
         <>
-          {shortfall && <Banner message={describeChange(shortfall, language)} />}
+          <CartNotice review={review} editor={editor} />
           <Button
             label={t('common:continue')}
             amount={formatPesos(bill.totalCents)}
@@ -67,6 +76,7 @@ export function CartScreen({ navigation }: ScreenProps<'Cart'>) {
         </>
       }
     >
+      <AttemptNotice />
       <Row gap="md">
         <Picture path={store.logoUrl} category={store.category} size={space.huge} thumbnail />
         <Column grow>
@@ -81,7 +91,13 @@ export function CartScreen({ navigation }: ScreenProps<'Cart'>) {
       <Rule dashed />
       <Column role="list" gap="lg">
         {lines.map(line => (
-          <CartLineRow key={line.key} line={line} category={store.category} />
+          <CartLineRow
+            key={line.key}
+            line={line}
+            category={store.category}
+            editor={editor}
+            disabled={isSending}
+          />
         ))}
       </Column>
       <Button
@@ -99,9 +115,10 @@ export function CartScreen({ navigation }: ScreenProps<'Cart'>) {
         title={t('clear.title')}
         message={t('cart.clearMessage', { store: store.name })}
         confirmLabel={t('cart.clear')}
-        onConfirm={() => setCart(null)}
+        onConfirm={() => editCart(null)}
         onClose={() => setAsking(false)}
       />
+      <CartLineSheet store={store} editor={editor} />
     </Screen>
   );
 }

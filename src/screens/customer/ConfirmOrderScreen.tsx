@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
+import { CartLineSheet } from '../../components/customer/CartLineSheet';
 import { CashPayment } from '../../components/customer/CashPayment';
 import { CheckoutFooter } from '../../components/customer/CheckoutFooter';
 import { DriverAvailabilityBanner } from '../../components/customer/DriverAvailabilityBanner';
@@ -63,6 +64,7 @@ function OrderForm({ cart }: { cart: Cart }) {
         fieldRef={fields.tip}
       />
       <BillWell bill={bill} itemCount={countOf(cart.lines)} />
+      <CartLineSheet store={cart.store} editor={checkout.lineEditor} />
     </Screen>
   );
 }

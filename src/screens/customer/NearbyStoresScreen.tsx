@@ -10,7 +10,6 @@ import { Screen, useBottomInset } from '../../components/shared';
 import { useHomeScroll } from '../../hooks/customer/useHomeScroll';
 import { useNearbyStores } from '../../hooks/customer/useNearbyStores';
 import { useOrigin } from '../../hooks/customer/useOrigin';
-import { useLostAnswerWatch } from '../../hooks/customer/usePlacing';
 import type { ScreenProps } from '../../navigation/routes';
 import { useTabBar } from '../../state/tabBar';
 
@@ -20,7 +19,6 @@ export function NearbyStoresScreen({ navigation }: ScreenProps<'NearbyStores'>) 
   const [category, setCategory] = useState<StoreCategory>();
   const [search, setSearch] = useState('');
   const stores = useNearbyStores(origin, useDeferredValue(category), search);
-  useLostAnswerWatch();
 
   const listRef = useRef<FlashListRef<NearbyStore>>(null);
   const [bandHeight, setBandHeight] = useState(0);

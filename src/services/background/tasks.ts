@@ -8,6 +8,7 @@ import { onConnected, onServerEvent } from '../core/connection';
 import { getPorts } from '../core/ports';
 import { queryClient } from '../core/queries';
 import { townQuery } from '../core/town.service';
+import { startAttemptResolver } from '../customer/attemptResolver';
 import { driverQuery } from '../driver/driver.service';
 import { reportPosition } from '../driver/positionReports';
 import { clearStoreData } from '../store/clearStoreData';
@@ -78,6 +79,7 @@ const startDriverTasks = () =>
 const startUserTasks = (userId: string, onNotificationOpen: NotificationHandler) =>
   combineCleanups(
     startOrderTasks(userId),
+    startAttemptResolver(),
     startStoreTasks(),
     startDriverTasks(),
     followNotices(),

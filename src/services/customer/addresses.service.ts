@@ -9,11 +9,14 @@ export const addressesQuery = queryOptions({
   meta: { keepOffline: true },
 });
 
+export const refreshAddresses = (): Promise<void> =>
+  queryClient.invalidateQueries({ queryKey: addressesQuery.queryKey });
+
 async function changeList(change: (addresses: Address[]) => Address[]): Promise<void> {
   const { queryKey } = addressesQuery;
   await queryClient.cancelQueries({ queryKey });
   queryClient.setQueryData(queryKey, (addresses = []) => change(addresses));
-  void queryClient.invalidateQueries({ queryKey });
+  void refreshAddresses();
 }
 
 /** Adds or replaces by id, so that trying again after a lost answer makes no twin. */

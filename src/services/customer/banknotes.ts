@@ -1,9 +1,6 @@
 const NOTES_CENTS = [50_00, 100_00, 500_00, 200_00, 1000_00];
 const SUGGESTIONS = 3;
 
-/** No payment needs more change than the largest banknote, so a larger amount is a typing error. */
-export const MAX_CHANGE_CENTS = Math.max(...NOTES_CENTS);
-
 /** Round sums above the total that a person is likely to have in notes. */
 export function likelyPayments(totalCents: number): number[] {
   const sums = NOTES_CENTS.map(note => (Math.floor(totalCents / note) + 1) * note);

@@ -1,6 +1,4 @@
 import {
-  billOf,
-  findShortfall,
   limits,
   priceLine,
   priceWeight,
@@ -100,14 +98,18 @@ function applyPriceChange(line: CartLine, change?: Extract<CartChange, { kind: '
 export const countOf = (lines: readonly CartLine[]): number =>
   lines.reduce((count, line) => count + line.qty, 0);
 
-/** A line that joins its twin brings its price along, since that is the one last seen. */
+/** A line already in the cart keeps its price and names, so that the quote reports any change. */
 export function withLine(lines: CartLine[], added: CartLine): CartLine[] {
   return lines.some(line => line.key === added.key)
     ? lines.map(line =>
-        line.key === added.key ? setQuantity(added, getQuantity(line) + getQuantity(added)) : line,
+        line.key === added.key ? setQuantity(line, getQuantity(line) + getQuantity(added)) : line,
       )
     : [...lines, added];
 }
+
+/** Puts `edited` in the place of the line `key`, and merges it with a line that it now equals. */
+export const withLineReplaced = (lines: CartLine[], key: string, edited: CartLine): CartLine[] =>
+  lines.map(line => (line.key === key ? edited : line)).reduce(withLine, []);
 
 export const withQuantity = (lines: CartLine[], key: string, quantity: number): CartLine[] =>
   lines
@@ -125,13 +127,15 @@ export function limitPassedBy(lines: CartLine[]): 'quantity' | 'weight' | 'lines
 }
 
 export const itemsOf = (lines: CartLine[]) =>
-  lines.map(({ productId, qty, unitPriceCents, note, options, weight }) => ({
+  lines.map(({ productId, name, qty, unitPriceCents, note, options, weight }) => ({
     productId,
+    name,
     qty,
     grams: weight?.grams,
     unitPriceCents,
     note,
     optionIds: options.map(option => option.id),
+    optionNames: options.map(option => option.name),
   }));
 
 type ComparableItem = Pick<OrderItem, 'productId' | 'qty' | 'options'>;
@@ -149,34 +153,28 @@ const serializeItems = (items: ComparableItem[]) =>
 export const hasSameItems = (lines: CartLine[], orderItems: OrderItem[]): boolean =>
   serializeItems(lines) === serializeItems(orderItems);
 
-export function shortfallOf({ store: { minOrderCents }, lines }: Cart): CartChange | undefined {
-  return findShortfall(billOf(lines, 0, 0).subtotalCents, minOrderCents)[0];
-}
+const TAKEABLE: CartChange['kind'][] = ['unavailable', 'renamed', 'price', 'fee', 'total'];
 
-const TAKEABLE: CartChange['kind'][] = [
-  'unavailable',
-  'options',
-  'measure',
-  'price',
-  'fee',
-  'total',
-];
-
-/** The customer can accept these. The rest need another address, method or hour. */
+/** The customer can accept these. The rest need an edit, or another address, method or hour. */
 export const canBeTaken = (change: CartChange): boolean => TAKEABLE.includes(change.kind);
 
-/** The cart at the quote's prices, without the lines that cannot be had as they were chosen. */
+/** The customer resolves these by editing the line. */
+export const needsLineEdit = (change: CartChange) =>
+  change.kind === 'options' || change.kind === 'measure';
+
+/** The cart at the quote's prices and names, without the lines that are unavailable. */
 export function withChangesTaken({ store, lines }: Cart, quote: Quote): Cart {
   const { deliveryFeeCents, minOrderCents, acceptsCard } = quote;
   return {
     store: { ...store, deliveryFeeCents, minOrderCents, acceptsCard },
     lines: lines.flatMap((line, position) => {
       const changes = quote.changes.filter(change => 'line' in change && change.line === position);
-      if (changes.some(change => change.kind !== 'price')) {
+      if (changes.some(change => change.kind === 'unavailable')) {
         return [];
       }
       const repriced = changes.find(change => change.kind === 'price');
-      return applyPriceChange(line, repriced);
+      const { name, options } = changes.find(change => change.kind === 'renamed') ?? line;
+      return applyPriceChange({ ...line, name, options }, repriced);
     }),
   };
 }

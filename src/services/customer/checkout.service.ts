@@ -1,80 +1,95 @@
-import { billOf, type Address, type Order, type OrderRequest } from '@huacal/contract';
-import { hashKey, queryOptions, skipToken } from '@tanstack/react-query';
+import type { Order, OrderRequest } from '@huacal/contract';
+import { translator } from '../../copy';
 import { currentCart, setCart } from '../../state/cart';
-import { useAttempt, type Attempt } from '../../state/placing';
-import { hasSameItems, itemsOf, type Cart } from './cart';
+import { useAttempt, useIsSendingOrder, type Attempt } from '../../state/placing';
+import { showToast } from '../../state/toasts';
 import { api } from '../core/api';
-import { isOutcomeUnknown, isRefusal } from '../core/ApiError';
+import { isOutcomeUnknown } from '../core/ApiError';
+import { listeners } from '../core/listeners';
 import { getPorts } from '../core/ports';
 import { rememberOrder } from '../orders/orderCache';
+import { hasSameItems } from './cart';
 
-/** Tip and method are left out, so that choosing them costs no call. */
-export function quoteQuery({ store, lines }: Cart, address: Address | undefined) {
-  const selection = {
-    storeId: store.id,
-    items: itemsOf(lines),
-    totalCents: billOf(lines, store.deliveryFeeCents, 0).totalCents,
-  };
-  return queryOptions({
-    queryKey: ['quote', selection, address],
-    queryFn: address
-      ? ({ signal }) => api('quoteOrder', { body: { ...selection, addressId: address.id }, signal })
-      : skipToken,
-    gcTime: 0,
-  });
-}
+const placedOrders = listeners<[order: Order]>();
 
-async function orderPlacedWith(idempotencyKey: string): Promise<Order | null> {
-  const { items } = await api('listOrders', { query: { role: 'customer', idempotencyKey } });
-  return items[0] ?? null;
-}
+/** Runs when this phone learns that it has placed an order, before the cart is emptied. */
+export const onOrderPlaced = placedOrders.add;
 
-/** Finds out whether an attempt went through, without placing it. */
-export const attemptOutcomeQuery = (key: string | undefined) =>
-  queryOptions({
-    queryKey: ['attemptOutcome', key],
-    queryFn: key ? () => orderPlacedWith(key) : skipToken,
-    gcTime: 0,
-  });
-
-export const isAttemptAt = ({ request }: Attempt, cart: Cart | null): boolean =>
-  cart !== null && hashKey(request.items) === hashKey(itemsOf(cart.lines));
-
-/** Ends the attempt that created `order`. A cart whose items differ from the order's is kept. */
-export function settleAttempt(order: Order): void {
+/** Ends the checkout that created `order`. A cart whose items differ from the order's is kept. */
+function finishCheckout(order: Order): void {
   const cart = currentCart();
   rememberOrder(order);
+  placedOrders.emit(order);
   if (cart && hasSameItems(cart.lines, order.items)) {
     setCart(null);
   }
-  useAttempt.setState({ attempt: null });
+  useAttempt.setState({ attempt: null, failure: null });
 }
 
-/**
- * The key is stored before the call and reused until its fate is known, so neither a lost answer
- * nor a restart can place a second order. `isEarlier`: the cart has changed since an attempt that
- * did go through, and this is that attempt's order.
- */
-export async function submitOrder(
-  request: OrderRequest,
-): Promise<{ order: Order; isEarlier: boolean }> {
-  const earlier = useAttempt.getState().attempt;
-  const key = earlier?.key ?? getPorts().device.randomId();
-  await useAttempt.setState({ attempt: { key, request } });
+/** Null when the attempt placed no order. The server then guarantees that it never will. */
+async function resolveKey({ key }: Attempt): Promise<Order | null> {
+  const result = await api('resolveOrderKey', { headers: { 'idempotency-key': key } });
+  return result.status === 'placed' ? result.order : null;
+}
+
+/** Tells the customer how `attempt` ended. Unless food is coming, the cart is kept. */
+function reportResolution(attempt: Attempt, order: Order | null): void {
+  if (useAttempt.getState().attempt?.key !== attempt.key) {
+    return;
+  }
+  if (!order) {
+    const { totalCents } = attempt.request;
+    useAttempt.setState({ attempt: null, failure: { status: 'notPlaced', totalCents } });
+  } else if (order.status === 'rejected' || order.status === 'cancelled') {
+    rememberOrder(order);
+    useAttempt.setState({ attempt: null, failure: { status: order.status, orderId: order.id } });
+  } else {
+    finishCheckout(order);
+    if (currentCart()) {
+      showToast(translator.t('shopping:checkout.earlierArrived'), 'amber');
+    } else {
+      showToast(translator.t('shopping:checkout.arrived'));
+    }
+  }
+}
+
+/** Resolves `attempt` in the background. A tap on Place order in the meantime takes it over. */
+export async function resolveAttempt(attempt: Attempt): Promise<void> {
+  const order = await resolveKey(attempt);
+  if (!useIsSendingOrder.getState()) {
+    reportResolution(attempt, order);
+  }
+}
+
+/** The attempt is stored before the call, so that a lost response or a restart cannot hide it. */
+async function sendOrder(request: OrderRequest): Promise<Order> {
+  const key = getPorts().device.randomId();
+  await useAttempt.setState({ attempt: { key, request }, failure: null });
   try {
-    return {
-      order: await api('placeOrder', { headers: { 'idempotency-key': key }, body: request }),
-      isEarlier: false,
-    };
+    return await api('placeOrder', { headers: { 'idempotency-key': key }, body: request });
   } catch (error) {
     if (!isOutcomeUnknown(error)) {
-      // This try is over, but an earlier one with the same key may still be waiting on a bank.
-      useAttempt.setState({ attempt: earlier });
+      useAttempt.setState({ attempt: null });
     }
-    const order = isRefusal(error, 'key_reused') && (await orderPlacedWith(key));
-    if (!order) {
-      throw error;
+    throw error;
+  }
+}
+
+/** Places `request`, unless an unresolved earlier attempt turns out to have placed an order. */
+export async function submitOrder(request: OrderRequest): Promise<void> {
+  if (useIsSendingOrder.getState()) {
+    return;
+  }
+  useIsSendingOrder.setState(true);
+  try {
+    const { attempt: earlierAttempt } = useAttempt.getState();
+    const earlierOrder = earlierAttempt && (await resolveKey(earlierAttempt));
+    if (earlierAttempt && earlierOrder) {
+      reportResolution(earlierAttempt, earlierOrder);
+    } else {
+      finishCheckout(await sendOrder(request));
     }
-    return { order, isEarlier: true };
+  } finally {
+    useIsSendingOrder.setState(false);
   }
 }

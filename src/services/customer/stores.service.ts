@@ -3,6 +3,7 @@ import { keepPreviousData, queryOptions, skipToken } from '@tanstack/react-query
 import { translator } from '../../copy';
 import { api } from '../core/api';
 import { ApiError, isRefusal } from '../core/ApiError';
+import { queryClient } from '../core/queries';
 
 /** Where stores are measured from: a saved address, or else the phone. */
 export interface Origin {
@@ -52,3 +53,10 @@ export const shelvesQuery = (id: string) =>
     queryKey: ['shelves', id],
     queryFn: ({ signal }) => api('getMenu', { params: { id }, signal }).catch(rethrowStoreError),
   });
+
+/** Marks a store and its menu as stale. They are fetched when their screen is next in front. */
+export const invalidateStore = (id: string) =>
+  Promise.all([
+    queryClient.invalidateQueries({ queryKey: ['storefront', id] }),
+    queryClient.invalidateQueries({ queryKey: shelvesQuery(id).queryKey }),
+  ]);

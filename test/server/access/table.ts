@@ -142,6 +142,7 @@ export const access = {
 
   quoteOrder: checkout,
   placeOrder: checkout,
+  resolveOrderKey: signedIn(() => ({ headers: { 'idempotency-key': randomUUID() } })),
   listOrders: signedIn(),
   getOrder: onOrder(PARTIES, 'placed'),
   getOrderRoute: onOrder(['customer', 'driver'], 'claimed'),

@@ -1,0 +1,67 @@
+import { billOf, findShortfall } from '@huacal/contract';
+import { useIsFocused } from '@react-navigation/native';
+import { hashKey, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import {
+  canBeTaken,
+  needsLineEdit,
+  withChangesTaken,
+  type Cart,
+} from '../../services/customer/cart';
+import { quoteQuery } from '../../services/customer/quote.service';
+import { invalidateStore } from '../../services/customer/stores.service';
+import { editCart } from '../../state/cart';
+import { useChosenAddress } from './useAddresses';
+
+/** No event marks the end of a pause, or the store's opening and closing times. */
+const RECHECK_MS = 60_000;
+
+/** How `cart` differs from what its store sells now. */
+export function useQuote(cart: Cart) {
+  const { store, lines } = cart;
+  const { address } = useChosenAddress();
+  const { data: quote, refetch } = useQuery({
+    ...quoteQuery(cart, address),
+    refetchInterval: useIsFocused() && RECHECK_MS,
+  });
+  const reported = quote?.changes ?? [];
+
+  // A reported change shows that the cached store and menu may be out of date too.
+  const reportedHash = reported.length > 0 && hashKey(reported);
+  useEffect(() => {
+    if (reportedHash) {
+      void invalidateStore(store.id);
+    }
+  }, [reportedHash, store.id]);
+
+  const { subtotalCents } = billOf(lines, 0, 0);
+  return {
+    address,
+    quote,
+    refetch,
+    /** The customer can accept these as they are. */
+    changes: reported.filter(canBeTaken),
+    /** The customer must choose the options or weight of these again. */
+    invalidLines: reported.filter(needsLineEdit).flatMap(change => {
+      const line = lines[change.line];
+      return line ? { line, change } : [];
+    }),
+    obstacles: [
+      ...reported.filter(change => !canBeTaken(change) && !needsLineEdit(change)),
+      ...findShortfall(subtotalCents, (quote ?? store).minOrderCents),
+    ],
+    takeChanges() {
+      if (quote) {
+        editCart(withChangesTaken(cart, quote));
+      }
+    },
+  };
+}
+
+export type CartReview = Pick<
+  ReturnType<typeof useQuote>,
+  'changes' | 'invalidLines' | 'obstacles' | 'takeChanges'
+>;
+
+export const isCartBlocked = ({ changes, invalidLines, obstacles }: CartReview): boolean =>
+  changes.length + invalidLines.length + obstacles.length > 0;
