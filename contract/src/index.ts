@@ -33,6 +33,7 @@ export * from './orderEndings';
 export * from './orderItem';
 export * from './orderStates';
 export * from './phoneNumber';
+export * from './problems';
 export * from './routeLine';
 export * from './search';
 export * from './stops';

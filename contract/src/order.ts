@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { cents, id, role, timestamp, type Role } from './fields';
+import { cents, id, role, timestamp } from './fields';
 import { point } from './geo';
 import { orderItem } from './orderItem';
 import { orderStatuses } from './orderStates';
+import { orderCorrection, orderProblem } from './problems';
 import { openEnum } from './unknownValues';
 
 export const vehicles = ['bike', 'motorbike', 'car'] as const;
@@ -44,13 +45,6 @@ const cancelCause = z.enum([
   'refused_to_pay',
 ]);
 export type CancelCause = z.infer<typeof cancelCause>;
-
-export const problemReasons = {
-  customer: ['late', 'wrong_items', 'damaged', 'not_delivered', 'wrong_charge', 'other'],
-  store: ['out_of_stock', 'cannot_prepare', 'driver_missing', 'other'],
-  driver: ['store_closed', 'long_wait', 'wrong_address', 'refuses_to_pay', 'breakdown', 'other'],
-} as const satisfies Record<Role, readonly string[]>;
-export type ProblemReason = (typeof problemReasons)[Role][number];
 
 /** The name and address are those at placing. The point follows the store while the order is open. */
 const orderStore = z.object({
@@ -129,7 +123,15 @@ export const order = z
     cashPayWithCents: cents.nullable(),
     changeCents: cents.nullable(),
     cashCollectedCents: cents.nullable(),
+    /** What the customer has got back. */
     refundedCents: cents,
+    /** Refunds that the card gateway has yet to pay. */
+    refundPendingCents: cents.default(0),
+    /** Refunds that the operator has yet to pay by hand. */
+    refundOwedCents: cents.default(0),
+    /** The part of a cash shortfall that the operator made up. */
+    shortfallAllowedCents: cents.default(0),
+    corrections: z.array(orderCorrection),
 
     prepMinutes: z.int().nullable(),
     /** The store's deadline for accepting. */
@@ -175,6 +177,8 @@ export const order = z
     isDeliveryUnderReview: z.boolean(),
     rating: z.object({ stars: z.int(), comment: z.string().nullable() }).nullable(),
     hasOpenProblem: z.boolean(),
+    /** The reader's own reports, and the problems that concern their goods or money. */
+    problems: z.array(orderProblem),
   })
   .meta({ id: 'Order' });
 export type Order = z.infer<typeof order>;

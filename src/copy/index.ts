@@ -15,6 +15,7 @@ import { map } from './map';
 import { money } from './money';
 import { notices } from './notices';
 import { order } from './order';
+import { pastOrders } from './pastOrders';
 import { problem } from './problem';
 import { shopping } from './shopping';
 import { signIn } from './signIn';
@@ -38,6 +39,7 @@ const topics = {
   money,
   notices,
   order,
+  pastOrders,
   problem,
   shopping,
   signIn,

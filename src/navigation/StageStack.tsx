@@ -8,6 +8,7 @@ import { PhoneNumberScreen } from '../screens/auth/PhoneNumberScreen';
 import { ChatScreen } from '../screens/common/ChatScreen';
 import { DriverApplicationScreen } from '../screens/common/DriverApplicationScreen';
 import { NoticeSettingsScreen } from '../screens/common/NoticeSettingsScreen';
+import { PastOrderScreen } from '../screens/common/PastOrderScreen';
 import { PersonalDetailsScreen } from '../screens/common/PersonalDetailsScreen';
 import { PrivacyScreen } from '../screens/common/PrivacyScreen';
 import { SavedCardScreen } from '../screens/common/SavedCardScreen';
@@ -21,6 +22,7 @@ import { StoreMenuScreen } from '../screens/customer/StoreMenuScreen';
 import { TrackingScreen } from '../screens/customer/TrackingScreen';
 import { MenuEditorScreen } from '../screens/store/MenuEditorScreen';
 import { MenuImportScreen } from '../screens/store/MenuImportScreen';
+import { PastOrdersScreen } from '../screens/store/PastOrdersScreen';
 import { StaffScreen } from '../screens/store/StaffScreen';
 import { StoreRatingsScreen } from '../screens/store/StoreRatingsScreen';
 import { StoreSettingsScreen } from '../screens/store/StoreSettingsScreen';
@@ -89,6 +91,10 @@ export function StageStack({ stage, isStaff }: StageStackProps) {
             <Stack.Screen name="Tracking" component={TrackingScreen} getId={byOrder} />
             <Stack.Screen name="Receipt" component={ReceiptScreen} getId={byOrder} />
           </>
+        )}
+        {stage === 'store' && <Stack.Screen name="PastOrders" component={PastOrdersScreen} />}
+        {(stage === 'store' || stage === 'driver') && (
+          <Stack.Screen name="PastOrder" component={PastOrderScreen} getId={byOrder} />
         )}
         {/* An owner who awaits approval is still a customer, and builds the menu from there. */}
         {(stage === 'store' || stage === 'customer') && !isStaff && (

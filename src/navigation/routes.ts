@@ -34,6 +34,8 @@ export type StackParams = {
 
   Tracking: { orderId: string };
   Receipt: { orderId: string };
+  PastOrders: undefined;
+  PastOrder: { orderId: string; role: 'store' | 'driver' };
 
   MenuDraft: undefined;
   MenuImport: undefined;

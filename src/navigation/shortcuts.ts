@@ -42,6 +42,17 @@ export function openOrder(orderId: string, role: Role): void {
   moveAs(role, moves[role]);
 }
 
+export function openPastOrder(orderId: string, role: Role): void {
+  moveAs(role, () => {
+    if (role === 'customer') {
+      openTab('OrderHistory');
+      navigationRef.navigate('Receipt', { orderId });
+    } else {
+      navigationRef.navigate('PastOrder', { orderId, role });
+    }
+  });
+}
+
 export function openChat(orderId: string, role: Role): void {
   moveAs(role, () => navigationRef.navigate('Chat', { orderId }, { pop: true }));
 }

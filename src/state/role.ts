@@ -1,4 +1,4 @@
-import type { Role, User } from '@huacal/contract';
+import type { Approval, Role, User } from '@huacal/contract';
 import { createPersistedSlice } from '../services/core/persisted';
 
 interface RoleState {
@@ -11,11 +11,18 @@ export const useRole = createPersistedSlice<RoleState>('role', () => ({
   isSettled: false,
 }));
 
+/** A suspension stops only new work: open orders and money stay within reach. */
+export const grantsRole = (approval?: Approval): boolean =>
+  approval === 'approved' || approval === 'suspended';
+
+export const isSuspended = ({ store, workplace, driver }: User): boolean =>
+  (store ?? workplace ?? driver)?.approval === 'suspended';
+
 /** The one role beside customer that the person may work in, if any. */
 export const workRoleOf = (me: User) =>
   me.workplace
     ? 'store'
-    : (['store', 'driver'] as const).find(role => me[role]?.approval === 'approved');
+    : (['store', 'driver'] as const).find(role => grantsRole(me[role]?.approval));
 
 export function switchRole(active: Role): void {
   useRole.setState({ active, isSettled: true });

@@ -5,7 +5,7 @@ import { expect, test } from './support/fixtures';
 import { button } from './support/locators';
 import { openTracking } from './support/tracking';
 
-const OPEN_PROBLEM_BANNER = 'A problem has been reported on this order.';
+const OPEN_PROBLEM_BANNER = 'Its answer will appear here.';
 
 for (const [role, openOrderScreen] of [
   ['customer', openTracking],
@@ -27,7 +27,7 @@ for (const [role, openOrderScreen] of [
   });
 }
 
-test('settling a problem removes its banner from the open app', async ({ server, openPhone }) => {
+test('settling a problem shows its answer in the open app', async ({ server, openPhone }) => {
   const { customer, order } = await orderAt(server, 'preparing');
   await act(customer, 'reportProblem', order, { reason: 'late' });
   const phone = await openTracking(openPhone, customer);
@@ -37,4 +37,5 @@ test('settling a problem removes its banner from the open app', async ({ server,
   await operator(server, 'settle-problem', String(problem.id), '--note', 'Ya va en camino');
 
   await expect(phone.getByText(OPEN_PROBLEM_BANNER)).toBeHidden();
+  await expect(phone.getByText('Ya va en camino')).toBeVisible();
 });

@@ -28,6 +28,7 @@ test('a shared receipt includes the refunded amount', async ({ server, openPhone
   const { customer, order } = await orderAt(server, 'delivered');
   await refundOrder(server, order, '30');
   await refundOrder(server, order, '12.50');
+  await operator(server, 'record-refund', order.code);
   const phone = await openReceipt(openPhone, customer);
 
   await button(phone, 'Share receipt').click();
@@ -35,7 +36,10 @@ test('a shared receipt includes the refunded amount', async ({ server, openPhone
   await expect.poll(async () => (await phone.read()).shared[0]?.text).toContain('Refunded: $42.50');
 });
 
-test('a cancelled order whose void failed shows no charge', async ({ server, openPhone }) => {
+test('a cancelled order whose void failed says that a hold remains', async ({
+  server,
+  openPhone,
+}) => {
   const sale = await orderAt(server, 'placed', { paymentMethod: 'card' });
   server.cards.planFault({ operation: 'void', fault: 'decline' });
   await act(sale.customer, 'cancelOrder', sale.order);
@@ -43,5 +47,5 @@ test('a cancelled order whose void failed shows no charge', async ({ server, ope
 
   const phone = await openReceipt(openPhone, sale.customer);
 
-  await expect(phone.getByText('You were not charged')).toBeVisible();
+  await expect(phone.getByText(/^Still on hold on your card\s*\$130\.00$/)).toBeVisible();
 });

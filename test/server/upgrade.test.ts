@@ -35,6 +35,12 @@ describe('reading the released data', () => {
   beforeAll(startServer);
   afterAll(closeServer);
 
+  test('an answer that the operator stored stays private', async () => {
+    const { problems } = await getOrder(server, manifest.orders.refundedCash);
+
+    expect(problems).toMatchObject([{ settledAt: expect.any(String), resolution: null }]);
+  });
+
   test.each(readFixture('expected/restored.json'))(
     '$name matches the released response',
     async ({ query, expected }) => {

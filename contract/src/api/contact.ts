@@ -35,6 +35,8 @@ export const noticeKinds = [
   'problem_reported',
   'problem_resolved',
   'payment_failed',
+  'void_failed',
+  'refund_owed',
   'refund_issued',
   'missed_call',
   'chat_message',

@@ -99,6 +99,8 @@ const earning = z.object({
   deliveryFeeCents: cents,
   tipCents: cents,
   driverPayoutCents: cents,
+  /** Cash that the customer did not pay and the operator has not made up. */
+  shortfallCents: cents.default(0),
 });
 export type Earning = z.infer<typeof earning>;
 

@@ -3,7 +3,8 @@ import { cartChange } from '../cartChanges';
 import { cents, explained, freeText, id, optionalText, role, timestamp } from '../fields';
 import { point } from '../geo';
 import { limits } from '../limits';
-import { driverAvailability, order, paymentMethod, problemReasons } from '../order';
+import { driverAvailability, order, paymentMethod } from '../order';
+import { orderProblem, problemReasons } from '../problems';
 import { encodedLine } from '../routeLine';
 import { lineGrams } from '../weight';
 import { listOf, route, type EventTable, type RefusalTable } from './route';
@@ -200,6 +201,12 @@ export const orderRoutes = {
   reportProblem: route({
     ...action('problems', 'Put a problem with the order before the operator'),
     body: problemForm,
+  }),
+  listOwnReports: route({
+    method: 'get',
+    path: '/orders/:id/problems',
+    summary: "List the caller's own reports on an order, also after they have left it",
+    reply: listOf(orderProblem),
   }),
 };
 

@@ -1,10 +1,23 @@
 import type { OperatorContext } from '../core/context';
 import type { Transaction } from '../core/database';
+import { readDispatchDriver } from '../dispatch/records';
+import { unassignDriver } from '../fulfillment/claims';
+import { IS_BEFORE_PICKUP } from '../orders/read';
+import { changeOrderWhere } from '../orders/transaction';
 import { leaveWorkplace } from '../staff/removal';
 import { readUser } from '../users/profile';
 import { endAllSignIns } from '../users/sessions';
 import { decideOnDriver } from './driverApproval';
 import { decideOnStore } from './storeApproval';
+
+async function releaseOrdersBeforePickup(ctx: OperatorContext, tx: Transaction, driverId: string) {
+  const condition = `o.id = $2 and o.driver_id = $1 and ${IS_BEFORE_PICKUP}`;
+  for (const { id } of (await readDispatchDriver(tx, driverId)).orders) {
+    await changeOrderWhere(ctx, tx, { condition, values: [driverId, id] }, orderTx =>
+      unassignDriver(orderTx, 'admin', 'driver_suspended'),
+    );
+  }
+}
 
 /** Shuts a person out of every role. Their store or driving needs approving again afterwards. */
 export async function suspendAccount(
@@ -20,6 +33,7 @@ export async function suspendAccount(
   }
   if (driver) {
     await decideOnDriver(ctx, tx, userId, 'suspended', reason);
+    await releaseOrdersBeforePickup(ctx, tx, userId);
   }
   await leaveWorkplace(ctx, tx, userId);
   await endAllSignIns(ctx, tx, userId);

@@ -23,6 +23,8 @@ export const getOpenBalance = (sql: Sql, userId: string) =>
        union all select cents from cash_holdings where store_id = (table own)
        union all select -total_cents from orders
          where customer_id = $1 and status = 'delivered' and payment_status = 'failed'
+       union all select refund_owed_cents from orders
+         where customer_id = $1 and refund_owed_cents > 0
        union all select amount_cents from refunds r
          where due_at is not null and $1 = (select customer_id from orders where id = r.order_id)
      )
@@ -60,6 +62,7 @@ export async function listBalances(sql: Sql) {
          as costs_borne_cents,
        coalesce(-sum(cents) filter (where account = 'gateway'), 0) as taken_by_card_cents,
        coalesce(-sum(cents) filter (where account = 'uncollected'), 0) as uncollected_cents,
+       coalesce(sum(cents) filter (where account = 'refunds_owed'), 0) as refunds_owed_cents,
        coalesce(sum(cents) filter (where account = 'transfers'), 0) as net_paid_out_cents
      from platform_totals`,
   );

@@ -11,6 +11,7 @@ type Account =
   | 'fees'
   | 'tips'
   | 'refunds'
+  | 'refunds_owed'
   | 'shortfalls'
   | 'adjustments'
   | 'cash_kept'

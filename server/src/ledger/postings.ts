@@ -78,7 +78,7 @@ export function refundLines(
   const lines: Line[] = [
     [bearer, 'refunds', -cents],
     // The operator hands back what was not taken by card.
-    ['platform', order.paymentStatus === 'captured' ? 'gateway' : 'transfers', cents],
+    ['platform', order.paymentStatus === 'captured' ? 'gateway' : 'refunds_owed', cents],
   ];
   if (bearer !== 'store') {
     return lines;

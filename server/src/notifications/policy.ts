@@ -53,6 +53,8 @@ const POLICIES: Record<NoticeKind, Policy & Partial<Record<Role, Policy>>> = {
   problem_reported: progress,
   problem_resolved: standing,
   payment_failed: standing,
+  void_failed: standing,
+  refund_owed: standing,
   refund_issued: standing,
   missed_call: { lifeMinutes: 60 },
   chat_message: { setting: 'chat', lifeMinutes: 60 },

@@ -162,12 +162,23 @@ const WORDING: Record<NoticeKind, Words & Partial<Record<Notice['role'], Words>>
     en: ['Problem reported', 'Huacal has been told.'],
   },
   problem_resolved: {
-    es: ['Problema atendido', 'Huacal cerró el reporte.'],
-    en: ['Problem handled', 'Huacal has closed the report.'],
+    es: ['Problema atendido', 'Ábrelo para ver la respuesta.'],
+    en: ['Problem handled', 'Open it to read the answer.'],
   },
   payment_failed: {
     es: ['No pudimos cobrar', 'Revisa tu tarjeta en Perfil.'],
     en: ['Payment failed', 'Check your card in Profile.'],
+  },
+  void_failed: {
+    es: ['Dinero aún retenido', 'Tu banco no ha liberado {amount}. Huacal ya está avisado.'],
+    en: [
+      'A hold remains on your card',
+      'Your bank has not released {amount}. Huacal has been told.',
+    ],
+  },
+  refund_owed: {
+    es: ['Reembolso aprobado', 'Te debemos {amount}.'],
+    en: ['Refund approved', 'We owe you {amount}.'],
   },
   refund_issued: {
     es: ['Reembolso', 'Te devolvimos {amount}.'],

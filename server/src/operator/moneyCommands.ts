@@ -5,6 +5,7 @@ import type { Sql, Transaction } from '../core/database';
 import { listBalances } from '../ledger/balances';
 import type { Party } from '../ledger/entries';
 import { readOrder } from '../orders/read';
+import { listOwedRefunds, recordRefundPaid } from '../payments/manualRefunds';
 import { refundOrder } from '../payments/refunds';
 import {
   accountHolder,
@@ -73,6 +74,22 @@ async function runAdjustment(
   return { amountCents, to: options.to, bearer: options.bearer, balances };
 }
 
+async function runRefund(
+  ctx: OperatorContext,
+  tx: Transaction,
+  code: string,
+  amountCents: number,
+  { bearer, reason }: Blame,
+) {
+  const orderId = await findOrderId(tx, code);
+  const state = await refundOrder(ctx, tx, { orderId, amountCents, bearer, reason });
+  const next =
+    state === 'owed'
+      ? `Hand it back to the customer yourself, then run: record-refund ${code}`
+      : 'The server sends it to their card.';
+  return { code, amountCents, bearer, state, next };
+}
+
 function addCorrections(program: Command, actions: CommandActions): void {
   const REASON = ['--reason <text>', 'why; the store or driver reads it', reasonArgument] as const;
 
@@ -84,18 +101,25 @@ function addCorrections(program: Command, actions: CommandActions): void {
     .addOption(partyOption('--bearer <party>', 'who bears it'))
     .requiredOption(...REASON)
     .option(...AGAIN)
+    .action(actions.change(runRefund));
+
+  program
+    .command('refunds-owed')
+    .description('list the refunds that you have yet to hand back')
+    .action(actions.report(ctx => listOwedRefunds(ctx.db)));
+
+  program
+    .command('record-refund')
+    .description('record that you handed a refund back')
+    .argument('<order-code>', 'as in `refunds-owed`', orderCodeArgument)
     .action(
-      actions.change(
-        async (ctx, tx, code: string, amountCents: number, { bearer, reason }: Blame) => {
-          const orderId = await findOrderId(tx, code);
-          const state = await refundOrder(ctx, tx, { orderId, amountCents, bearer, reason });
-          const next =
-            state === 'paid'
-              ? 'Hand it back to the customer yourself.'
-              : 'The server sends it to their card.';
-          return { code, amountCents, bearer, state, next };
-        },
-      ),
+      actions.change(async (ctx, tx, code: string) => {
+        const amountCents = await recordRefundPaid(ctx, tx, await findOrderId(tx, code));
+        if (amountCents === 0) {
+          throw new OperatorError(`No refund is owed on order ${code}.`);
+        }
+        return { code, amountCents };
+      }),
     );
 
   program

@@ -198,9 +198,9 @@ export function addOrderCommands(program: Command, actions: CommandActions): voi
 
   program
     .command('settle-problem')
-    .description('close a problem, and tell whoever reported it')
+    .description('close a problem, and tell the people whom it concerns')
     .argument('<number>', 'as in `problems`', parseWholeNumber)
-    .requiredOption('--note <text>', 'what was done', reasonArgument)
+    .requiredOption('--note <text>', 'your answer; they read it', reasonArgument)
     .action(
       actions.change(async (ctx, tx, problemId: number, { note }: { note: string }) => {
         await requireSettleable(tx, problemId);

@@ -28,7 +28,7 @@ const DECIDE_ON = {
 const VERDICTS = [
   ['approve', 'approved', 'approve a ROLE, or lift its suspension'],
   ['refuse', 'refused', "refuse a ROLE's application; they may apply again"],
-  ['suspend', 'suspended', 'stop a ROLE from taking orders'],
+  ['suspend', 'suspended', 'stop a ROLE from taking new orders; open ones can be finished'],
 ] as const;
 
 /** Refusing would shut down an approved store or driver, and let a suspended one apply again. */
@@ -73,9 +73,6 @@ function addVerdicts(
           id,
           approval === 'approved' ? { approval } : { approval, reason },
         );
-        if (approval === 'suspended') {
-          ctx.events.closeSockets({ userId });
-        }
         const person = await personWithId(tx, userId);
         // A store would take orders that its owner could not sign in to answer.
         if (approval === 'approved' && person.accountSuspendedAt) {

@@ -4,6 +4,12 @@ import { DomainError, requireFound } from '../core/errors';
 import { serializeDates } from '../core/serializeDates';
 import { STORE_MEMBER_IDS } from '../stores/members';
 import { ORDER_ITEMS } from './items';
+import {
+  PROBLEM_COLUMNS,
+  toProblemFields,
+  type ProblemFields,
+  type StoredProblems,
+} from './problemVisibility';
 
 export interface Parties {
   customerId: string;
@@ -12,7 +18,7 @@ export interface Parties {
 }
 
 /** An order with nothing hidden. People get it through `toOrderResponse`. */
-export type WholeOrder = Omit<Order, 'roles'> & Parties;
+export type WholeOrder = Omit<Order, 'roles' | keyof ProblemFields> & StoredProblems & Parties;
 
 export const getUserIdsInRole = (
   { customerId, storeMemberIds, driverId }: Parties,
@@ -30,7 +36,12 @@ export function toOrderResponse(whole: WholeOrder, userId: string): Order {
     throw new DomainError('not_found');
   }
   const seesAddress = held.includes('customer') || (held.includes('driver') && isOpenOrder(order));
-  return { ...order, roles: held, addressSnapshot: seesAddress ? addressSnapshot : null };
+  return {
+    ...order,
+    ...toProblemFields(whole, { userId, roles: held }),
+    roles: held,
+    addressSnapshot: seesAddress ? addressSnapshot : null,
+  };
 }
 
 /** An SQL condition over `orders o`: a driver may still claim or release the order. */
@@ -62,13 +73,19 @@ const CANCELLATION_COLUMNS = `
     where order_id = o.id and kind = 'late_delivery' and settled_at is null
   ) else false end as is_delivery_under_review`;
 
+const REFUND_COLUMNS = `
+  o.refunded_cents - o.refund_owed_cents as refunded_cents, o.refund_owed_cents,
+  case o.payment_status when 'captured' then (
+    select coalesce(sum(amount_cents), 0) from refunds where order_id = o.id and state = 'pending'
+  ) else 0 end as refund_pending_cents`;
+
 export const WHOLE_ORDERS = `
   select ${OFFER_COLUMNS},
     o.version, o.customer_id, o.store_id, o.driver_id, o.address_snapshot,
     ${STORE_MEMBER_IDS} as store_member_ids,
     o.payment_status, o.subtotal_cents, o.commission_basis_points, o.commission_cents,
     o.subtotal_cents - o.commission_cents as store_net_cents, o.cash_collected_cents,
-    o.refunded_cents, o.prep_minutes, o.answer_by, o.eta_at, o.door_deadline_at,
+    o.prep_minutes, o.answer_by, o.eta_at, o.door_deadline_at,
     o.is_eta_earliest, o.eta_at_accept, o.pickup_rank, o.dropoff_rank,
     o.created_at, o.created_at as placed_at, o.accepted_at, o.preparing_at, o.ready_at,
     o.claimed_at, o.picked_up_at, o.delivered_at, o.rejected_at, o.cancelled_at,
@@ -80,8 +97,7 @@ export const WHOLE_ORDERS = `
     o.awaits_replacement and o.closed_at is null as awaits_replacement, o.withdrawal_deadline_at,
     (select json_build_object('stars', stars, 'comment', comment)
      from ratings where order_id = o.id) as rating,
-    (select count(*) > 0 from problems where order_id = o.id and settled_at is null)
-      as has_open_problem
+    ${REFUND_COLUMNS}, ${PROBLEM_COLUMNS}
   from orders o join stores s on s.id = o.store_id`;
 
 export const readOrder = async (sql: Sql, orderId: string): Promise<WholeOrder> =>

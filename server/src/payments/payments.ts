@@ -57,6 +57,25 @@ const problemWith = (due: UnfinishedPayment, answer?: GatewayPayment): NewProble
   note: gatewayNote(due.providerRef, answer?.state ?? 'no answer'),
 });
 
+async function reportFailure(
+  ctx: OperatorContext,
+  tx: Transaction,
+  payment: UnfinishedPayment,
+  answer?: GatewayPayment,
+): Promise<void> {
+  await openProblem(ctx, tx, problemWith(payment, answer));
+  if (payment.orderId && payment.state === 'voiding') {
+    const order = await lockOrderMoney(tx, payment.orderId);
+    await queueNotification(ctx, tx, {
+      userId: order.customerId,
+      role: 'customer',
+      kind: 'void_failed',
+      order,
+      amountCents: payment.amountCents,
+    });
+  }
+}
+
 export async function bookUncollected(
   ctx: OperatorContext,
   tx: Transaction,
@@ -93,7 +112,7 @@ export async function finishPayment(
     await setPaymentStatus(ctx, tx, order.id, ending);
   }
   if (ending !== (payment.state === 'capturing' ? 'captured' : 'voided')) {
-    await openProblem(ctx, tx, problemWith(payment, answer));
+    await reportFailure(ctx, tx, payment, answer);
   } else if (payment.isLate) {
     await closeProblems(ctx, tx, 'payment', payment.id, `It was ${ending} at last.`);
   }
@@ -116,7 +135,7 @@ async function reportIfLate(ctx: Context, due: DuePayment, answer?: GatewayPayme
       [due.id, due.state],
     );
     if (isUntold) {
-      await openProblem(ctx, tx, problemWith(due, answer));
+      await reportFailure(ctx, tx, due, answer);
       const logFields = { reference: due.providerRef, response: answer?.raw };
       tx.afterCommit(() => ctx.log.error(logFields, 'the card gateway left a payment unresolved'));
     }

@@ -8,6 +8,7 @@ import { post, type Party } from '../ledger/entries';
 import { refundLines } from '../ledger/postings';
 import { queueNotification } from '../notifications/outbox';
 import { lockOrderMoney, setPaymentStatus, type OrderMoney } from '../orders/money';
+import { markOrderChanged } from '../orders/publish';
 import { closeProblems, gatewayNote } from '../problems/close';
 import { openProblem } from '../problems/open';
 import { createGatewayJob } from './gatewayJob';
@@ -50,14 +51,20 @@ export async function bookPaid(
     return;
   }
   const refundedCents = before.inAll + amountCents;
-  await tx.run('update orders set refunded_cents = $2 where id = $1', [order.id, refundedCents]);
-  const paymentStatus = refundedCents === order.paidCents ? 'refunded' : order.paymentStatus;
+  const isOwed = order.paymentStatus === 'cash_collected';
+  await tx.run(
+    `update orders set refunded_cents = $2, refund_owed_cents = refund_owed_cents + $3
+     where id = $1`,
+    [order.id, refundedCents, isOwed ? amountCents : 0],
+  );
+  const isFullyRepaid = !isOwed && refundedCents === order.paidCents;
+  const paymentStatus = isFullyRepaid ? 'refunded' : order.paymentStatus;
   await setPaymentStatus(ctx, tx, order.id, paymentStatus);
   const userId = order.customerId;
   await queueNotification(ctx, tx, {
     userId,
     role: 'customer',
-    kind: 'refund_issued',
+    kind: isOwed ? 'refund_owed' : 'refund_issued',
     order,
     amountCents,
   });
@@ -72,12 +79,15 @@ export async function bookPaid(
   });
 }
 
-/** A card refund is booked once the gateway has paid it. A cash one is paid by hand, so at once. */
+/**
+ * A card refund is booked once the gateway has paid it. A cash one is booked at once, and is owed
+ * to the customer until `recordRefundPaid`.
+ */
 export async function refundOrder(
   ctx: OperatorContext,
   tx: Transaction,
   request: RefundRequest,
-): Promise<'paid' | 'pending'> {
+): Promise<'owed' | 'pending'> {
   const { orderId, amountCents, bearer, reason } = request;
   const order = await lockOrderMoney(tx, orderId);
   if (!['captured', 'cash_collected', 'refunded'].includes(order.paymentStatus)) {
@@ -106,8 +116,9 @@ export async function refundOrder(
   );
   if (order.paymentStatus === 'cash_collected') {
     await bookPaid(ctx, tx, order, { ...request, id });
-    return 'paid';
+    return 'owed';
   }
+  await markOrderChanged(ctx, tx, orderId);
   tx.afterCommit(() => ctx.wake(REFUNDS_JOB));
   return 'pending';
 }

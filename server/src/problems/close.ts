@@ -18,20 +18,26 @@ const ABOUT = {
   lateDelivery: `order_id = $1 and kind = 'late_delivery'`,
 };
 
-/** Takes what has been put right off the operator's list, lest it be put right twice. */
+/**
+ * Takes what has been put right off the operator's list, lest it be put right twice. With
+ * `isPublic`, `resolution` is the operator's own answer, and the people concerned read it.
+ * Returns the id of a problem that it closed.
+ */
 export async function closeProblems(
   ctx: OperatorContext,
   tx: Transaction,
   about: keyof typeof ABOUT,
   id: string,
   resolution: string,
-): Promise<void> {
-  const closed = await tx.row<{ orderId: string | null }>(
-    `update problems set settled_at = $2, resolution = $3
-     where settled_at is null and ${ABOUT[about]} returning order_id`,
-    [id, ctx.clock.now(), resolution],
+  { isPublic = false } = {},
+): Promise<number | undefined> {
+  const closed = await tx.row<{ id: number; orderId: string | null }>(
+    `update problems set settled_at = $2, resolution = $3, is_resolution_public = $4
+     where settled_at is null and ${ABOUT[about]} returning id, order_id`,
+    [id, ctx.clock.now(), resolution, isPublic],
   );
   if (closed?.orderId) {
     await markOrderChanged(ctx, tx, closed.orderId);
   }
+  return closed?.id;
 }

@@ -3,6 +3,7 @@ import type { OperatorContext } from '../core/context';
 import type { Transaction } from '../core/database';
 import { textOperator } from '../notifications/outbox';
 import { markOrderChanged } from '../orders/publish';
+import { notifyOfProblem } from './notify';
 
 /** How the operator's text names each kind. */
 const KINDS = {
@@ -54,9 +55,12 @@ export async function openProblem(
   const opened = await tx.row<{ id: number; code: string | null }>(
     `insert into problems
        (kind, order_id, handover_id, reporter_id, reason, note, amount_cents, opened_at,
-        payment_id, refund_id)
+        payment_id, refund_id, reporter_role)
      select $1::text, $2::uuid, $3::uuid, $4::uuid, $5::text, $6::text, $7::int, $8,
-       $9::uuid, $10::uuid
+       $9::uuid, $10::uuid,
+       case when $4 = (select customer_id from orders where id = $2) then 'customer'
+         when exists (select from store_members where user_id = $4) then 'store'
+         when $4 is not null then 'driver' end
      where not exists (
        select from problems where settled_at is null and kind = $1
          and (order_id, handover_id, reporter_id, reason, note, amount_cents, payment_id, refund_id)
@@ -85,6 +89,10 @@ export async function openProblem(
   await textOperator(ctx, tx, `Problema ${opened.id}${subject}: ${KINDS[kind]}${amount}.`);
   if (orderId) {
     await markOrderChanged(ctx, tx, orderId);
+  }
+  // The other kinds accompany a transition or a payment result, which has its own notification.
+  if (orderId && (kind === 'reported' || kind === 'cash_short')) {
+    await notifyOfProblem(ctx, tx, 'problem_reported', { id: opened.id, orderId });
   }
   return true;
 }

@@ -1,9 +1,9 @@
-import { roles, type ParsedRequestOf } from '@huacal/contract';
+import type { OrderProblem, ParsedRequestOf } from '@huacal/contract';
 import type { Context } from '../core/context';
-import type { Transaction } from '../core/database';
+import type { Sql, Transaction } from '../core/database';
 import { DomainError } from '../core/errors';
-import { getUserIdsInRole } from '../orders/read';
-import { changeOrderAs, notify, type OrderCommand } from '../orders/transaction';
+import { PROBLEMS_JSON, toProblemResponse, type StoredProblem } from '../orders/problemVisibility';
+import { changeOrderAs, type OrderCommand } from '../orders/transaction';
 import { openProblem } from './open';
 
 // Each report texts the operator.
@@ -15,7 +15,7 @@ export const reportProblem = (
   command: OrderCommand,
   report: ParsedRequestOf<'reportProblem'>['body'],
 ) =>
-  changeOrderAs(ctx, tx, 'anyone', command, async orderTx => {
+  changeOrderAs(ctx, tx, 'anyone', command, async () => {
     const { userId: reporterId, orderId } = command;
     if (!(await openProblem(ctx, tx, { kind: 'reported', orderId, reporterId, ...report }))) {
       return;
@@ -27,8 +27,18 @@ export const reportProblem = (
     if (reports > REPORTS_PER_PERSON_AND_ORDER) {
       throw new DomainError('too_many_reports');
     }
-    const others = roles.filter(
-      role => !getUserIdsInRole(orderTx.order, role).includes(reporterId),
-    );
-    await notify(orderTx, 'problem_reported', others);
   });
+
+/** It needs no role on the order, so a driver who gave the order back still reads the answer. */
+export async function listOwnReports(
+  sql: Sql,
+  { userId, orderId }: OrderCommand,
+): Promise<{ items: OrderProblem[] }> {
+  const { problems } = await sql.one<{ problems: StoredProblem[] | null }>(
+    `select ${PROBLEMS_JSON} as problems from problems p where order_id = $1 and reporter_id = $2`,
+    [orderId, userId],
+  );
+  return {
+    items: (problems ?? []).map(problem => toProblemResponse(problem, { userId, roles: [] })),
+  };
+}

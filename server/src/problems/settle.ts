@@ -4,7 +4,7 @@ import type { Sql, Transaction } from '../core/database';
 import { requireFound } from '../core/errors';
 import { lockOrder } from '../orders/lock';
 import { markOrderChanged } from '../orders/publish';
-import { notify } from '../orders/transaction';
+import { notifyOfProblem } from './notify';
 import type { ProblemKind } from './open';
 
 export interface Problem {
@@ -25,10 +25,7 @@ export interface Problem {
 
 const PROBLEMS = `
   select p.id, p.kind, p.order_id, o.code as order_code, p.handover_id, p.reporter_id,
-    case when p.reporter_id = o.customer_id then 'customer'
-      when exists (select from drivers where user_id = p.reporter_id) then 'driver'
-      when p.reporter_id is not null then 'store' end as reporter_role,
-    p.reason, p.note, p.amount_cents, p.opened_at, p.settled_at, p.resolution
+    p.reporter_role, p.reason, p.note, p.amount_cents, p.opened_at, p.settled_at, p.resolution
   from problems p left join orders o on o.id = p.order_id`;
 
 export const listOpenProblems = (sql: Sql) =>
@@ -40,22 +37,23 @@ export const problemsOf = (sql: Sql, orderId: string) =>
 export const findProblem = (sql: Sql, problemId: number) =>
   sql.row<Problem>(`${PROBLEMS} where p.id = $1`, [problemId]);
 
-/** Whoever reported it is told. A problem that is settled already keeps its first resolution. */
+/** Everyone who sees the problem reads `resolution`. A settled problem keeps its first one. */
 export async function settleProblem(
   ctx: OperatorContext,
   tx: Transaction,
   problemId: number,
   resolution: string,
 ): Promise<Problem> {
-  const { orderId, reporterRole } = requireFound(await findProblem(tx, problemId));
+  const { orderId } = requireFound(await findProblem(tx, problemId));
   const order = orderId ? await lockOrder(tx, orderId) : null;
   const wasOpen = await tx.run(
-    'update problems set settled_at = $2, resolution = $3 where id = $1 and settled_at is null',
+    `update problems set settled_at = $2, resolution = $3, is_resolution_public = true
+     where id = $1 and settled_at is null`,
     [problemId, ctx.clock.now(), resolution],
   );
   if (wasOpen && order) {
     await markOrderChanged(ctx, tx, order.id);
-    await notify({ ctx, tx, order }, 'problem_resolved', reporterRole ? [reporterRole] : []);
+    await notifyOfProblem(ctx, tx, 'problem_resolved', { id: problemId, orderId: order.id });
   }
   return requireFound(await findProblem(tx, problemId));
 }

@@ -39,7 +39,7 @@ export const settleFood = (
     if (rowCount === 0) {
       throw new DomainError('no_food_to_settle');
     }
-    await closeProblems(ctx, tx, 'food', orderId, reason);
+    await closeProblems(ctx, tx, 'food', orderId, reason, { isPublic: true });
     await notify(orderTx, 'food_settled', bearer === 'driver' ? ['store', 'driver'] : ['store']);
     if (paidCents > 0) {
       await post(ctx, tx, {

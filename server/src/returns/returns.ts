@@ -104,8 +104,8 @@ export const settleReturn = (
 ) =>
   changeOrder(ctx, tx, orderId, async orderTx => {
     const orderReturn = requireOpenReturn(await findReturn(tx, orderId));
-    await closeProblems(ctx, tx, 'return', orderId, reason);
-    await closeProblems(ctx, tx, 'lateDelivery', orderId, reason);
+    await closeProblems(ctx, tx, 'return', orderId, reason, { isPublic: true });
+    await closeProblems(ctx, tx, 'lateDelivery', orderId, reason, { isPublic: true });
     if (outcome === 'received') {
       await notify(orderTx, 'return_received', ['store']);
       await bookReceivedReturn(orderTx, orderReturn);

@@ -5,7 +5,9 @@ import { DomainError, requireFound } from '../core/errors';
 import { post, type Entry } from '../ledger/entries';
 import { queueNotification } from '../notifications/outbox';
 import { lockOrderMoney, setPaymentStatus } from '../orders/money';
+import { markOrderChanged } from '../orders/publish';
 import { closeProblems } from '../problems/close';
+import { notifyOfProblem } from '../problems/notify';
 import type { Holder } from './balanceSummary';
 
 /** A store or a driver. */
@@ -65,6 +67,9 @@ export async function adjustBalance(
   },
 ) {
   const { recipient, bearer, amountCents, order, reason } = adjustment;
+  if (order) {
+    await markOrderChanged(ctx, tx, order.id);
+  }
   await notify(ctx, tx, recipient, 'balance_adjusted', amountCents);
   await notify(ctx, tx, bearer, 'balance_adjusted', -amountCents);
   await post(ctx, tx, {
@@ -101,7 +106,11 @@ export async function allowShortfall(
     throw new DomainError('more_than_owed', { limitCents });
   }
   const driver = await accountHolder(tx, order.driverId);
-  await closeProblems(ctx, tx, 'shortfall', orderId, reason);
+  const problemId = await closeProblems(ctx, tx, 'shortfall', orderId, reason, { isPublic: true });
+  if (problemId) {
+    await notifyOfProblem(ctx, tx, 'problem_resolved', { id: problemId, orderId });
+  }
+  await markOrderChanged(ctx, tx, orderId);
   await notify(ctx, tx, driver, 'balance_adjusted', cents);
   await post(ctx, tx, {
     kind: 'shortfall_allowed',

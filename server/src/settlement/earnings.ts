@@ -17,7 +17,11 @@ async function deliveriesOf(ctx: Context, driverId: string, span: DaySpan): Prom
      from ledger_entries e,
      lateral (
        select code,
-         greatest(0, round(extract(epoch from delivered_at - claimed_at)))::int as worked_seconds
+         greatest(0, round(extract(epoch from delivered_at - claimed_at)))::int as worked_seconds,
+         case when cash_collected_cents < total_cents then total_cents - cash_collected_cents - (
+           select coalesce(sum(cents), 0) from ledger_entries join ledger_lines on entry_id = id
+           where order_id = e.order_id and kind = 'shortfall_allowed' and party = 'driver'
+         ) else 0 end as shortfall_cents
        from orders where id = e.order_id and status = 'delivered' limit 1) o,
      lateral (
        select coalesce(sum(cents) filter (where account = 'fees'), 0) as delivery_fee_cents,

@@ -4,7 +4,7 @@ import Motorbike from 'lucide-react-native/icons/motorbike';
 import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
 import { useResident } from '../../hooks/account/useResident';
-import { switchRole, useRole } from '../../state/role';
+import { grantsRole, switchRole, useRole } from '../../state/role';
 import { Banner, ListRow, RuledHeading } from '../shared';
 import { RowGroup } from './RowGroup';
 import { WithdrawApplicationRow } from './WithdrawApplicationRow';
@@ -49,7 +49,7 @@ export function Applications() {
 
   const { approval, reason } = application;
   const open = () =>
-    approval === 'approved' ? switchRole(applied.role) : navigation.navigate(applied.screen);
+    grantsRole(approval) ? switchRole(applied.role) : navigation.navigate(applied.screen);
   return (
     <>
       <RuledHeading title={t('heading.work')} />
@@ -58,7 +58,7 @@ export function Applications() {
           icon={applied.icon}
           label={t(`apply.${applied.role}.mine`)}
           tag={{ label: t(`approval.${approval}`), tone: TONES[approval] }}
-          onPress={approval === 'suspended' ? undefined : open}
+          onPress={open}
         />
         {isWithdrawable(approval) && <WithdrawApplicationRow role={applied.role} />}
       </RowGroup>

@@ -1,11 +1,12 @@
-import { formatPesos, isOpenOrder, type Order, type PaymentStatus } from '@huacal/contract';
+import { formatPesos, type Order } from '@huacal/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { summarizePayment, type PaymentState } from '../../services/orders/paymentSummary';
 import { palette, radius, size, space, tones, type Tone } from '../../theme';
 import { AppText, Column, Row } from '../shared';
 import { methodIcons } from './OrderTags';
 
-const TONES: Record<PaymentStatus, Tone> = {
+const TONES: Record<PaymentState, Tone> = {
   cash_due: 'amber',
   cash_collected: 'green',
   pending: 'neutral',
@@ -14,25 +15,17 @@ const TONES: Record<PaymentStatus, Tone> = {
   refunded: 'neutral',
   voided: 'neutral',
   failed: 'red',
+  releasing: 'neutral',
+  hold_remains: 'amber',
+  charged_in_error: 'amber',
 };
-
-/** A closed order's hold may be unsettled, or its void may have failed. Neither is a charge. */
-function getDisplayedStatus(order: Order): PaymentStatus {
-  const { status, paymentStatus } = order;
-  if (isOpenOrder(order)) {
-    return paymentStatus;
-  }
-  if (status === 'delivered') {
-    return paymentStatus === 'authorized' ? 'pending' : paymentStatus;
-  }
-  return paymentStatus === 'authorized' || paymentStatus === 'failed' ? 'voided' : paymentStatus;
-}
 
 /** Where the customer's payment stands. */
 export function PaymentStrip({ order }: { order: Order }) {
   const { t } = useTranslation('order');
-  const status = getDisplayedStatus(order);
-  const { text, wash, edge } = tones[TONES[status] ?? 'neutral'];
+  const { state, lines } = summarizePayment(order);
+  const isShort = lines.some(({ key }) => key === 'shortfall');
+  const { text, wash, edge } = tones[isShort ? 'amber' : (TONES[state] ?? 'neutral')];
   const Icon = methodIcons[order.paymentMethod];
 
   const renderFact = (label: string, cents?: number) => (
@@ -50,7 +43,7 @@ export function PaymentStrip({ order }: { order: Order }) {
   return (
     <Row accessible style={[styles.strip, { backgroundColor: wash, borderColor: edge }]}>
       <Icon size={size.smallIcon} color={palette[text]} />
-      {status === 'cash_due' ? (
+      {state === 'cash_due' ? (
         <Row grow spread wrap gap="xs">
           {renderFact(t('cash.youPayWith'), order.cashPayWithCents ?? order.totalCents)}
           {order.changeCents
@@ -59,16 +52,13 @@ export function PaymentStrip({ order }: { order: Order }) {
         </Row>
       ) : (
         <Column grow gap="xs">
-          <Row spread wrap gap="xs">
-            {renderFact(t(`payment.${status}`))}
-            {status !== 'voided' && renderFact('', order.cashCollectedCents ?? order.totalCents)}
-          </Row>
-          {status !== 'refunded' && order.refundedCents > 0 && (
-            <Row spread wrap gap="xs">
-              {renderFact(t('payment.refunded'))}
-              {renderFact('', order.refundedCents)}
+          {lines.map(({ key, cents }) => (
+            <Row key={key} spread wrap gap="xs">
+              {renderFact(t(`payment.${key}`))}
+              {cents !== undefined && renderFact('', cents)}
             </Row>
-          )}
+          ))}
+          {state === 'hold_remains' && renderFact(t('holdExpires'))}
         </Column>
       )}
     </Row>

@@ -15,14 +15,18 @@ import { useLanguage } from '../../hooks/shared/useLanguage';
 import { useOrderStep } from '../../hooks/orders/useOrderStep';
 import { CancelInsteadOfReport } from '../cancellation/CancelInsteadOfReport';
 import { AppText, Banner, Button, Chip, ChipRow, FieldError, FormField, Sheet } from '../shared';
+import { OrderProblems } from './OrderProblems';
 
-/** The way to put an order before the operator, and the sign that someone has. */
+/** The way to put an order before the operator, under the problems that it already has. */
 export const ReportProblem = memo(function ReportProblemBody({
   order,
   role,
+  listsProblems = true,
 }: {
   order: Order;
   role: Role;
+  /** False on a screen that shows `OrderProblems` higher up. */
+  listsProblems?: boolean;
 }) {
   const { t } = useTranslation(['problem', 'common']);
   const [isOpen, setOpen] = useState(false);
@@ -45,7 +49,7 @@ export const ReportProblem = memo(function ReportProblemBody({
 
   return (
     <>
-      {order.hasOpenProblem && <Banner icon={Flag} message={t('open')} />}
+      {listsProblems && <OrderProblems order={order} role={role} />}
       <Button
         label={t('report')}
         icon={Flag}

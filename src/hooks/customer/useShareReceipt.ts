@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { getPorts } from '../../services/core/ports';
 import { showFailure } from '../../services/core/showFailure';
+import { summarizePayment } from '../../services/orders/paymentSummary';
 import { useOutcome } from './useOutcome';
 import { useTownTime } from '../shared/useTownTime';
 
@@ -27,10 +28,11 @@ export function useShareReceipt(order: Order) {
         amountLine(t('order:bill.fee'), order.deliveryFeeCents),
         amountLine(t('order:bill.tip'), order.tipCents),
         `${amountLine(t('order:bill.total'), order.totalCents)} (${t(`order:method.${order.paymentMethod}`)})`,
-        ...(order.refundedCents > 0
-          ? [amountLine(t('order:payment.refunded'), order.refundedCents)]
-          : []),
       ],
+      summarizePayment(order).lines.map(({ key, cents }) => {
+        const label = t(`order:payment.${key}`);
+        return cents === undefined ? label : amountLine(label, cents);
+      }),
     ];
     return getPorts().files.shareText(
       title,

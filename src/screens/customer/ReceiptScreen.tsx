@@ -10,6 +10,7 @@ import {
   PaymentStrip,
   PaymentTag,
 } from '../../components/order';
+import { OrderProblems } from '../../components/problem/OrderProblems';
 import { ReportProblem } from '../../components/problem/ReportProblem';
 import { GlassHeader, IconButton, QueryView, Screen } from '../../components/shared';
 import { OrderContact } from '../../components/tracking/OrderContact';
@@ -42,6 +43,8 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {
         {order => (
           <>
             <OutcomeCard order={order} />
+            <OrderProblems order={order} role="customer" />
+            <PaymentStrip order={order} />
             <OrderRating order={order} />
             <OrderStops order={order} />
             <AmendmentBanner order={order} />
@@ -49,9 +52,8 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {
               <OrderLines items={order.items} />
             </OrderCard>
             <BillWell bill={order} />
-            <PaymentStrip order={order} />
             <OrderContact order={order} />
-            <ReportProblem order={order} role="customer" />
+            <ReportProblem order={order} role="customer" listsProblems={false} />
           </>
         )}
       </QueryView>

@@ -4,6 +4,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Route from 'lucide-react-native/icons/route';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { SuspensionBanner } from '../../components/account/SuspensionBanner';
 import { LocationBanner } from '../../components/delivery/LocationBanner';
 import { RejectedDeliveries } from '../../components/delivery/RejectedDeliveries';
 import { OfferList } from '../../components/delivery/OfferList';
@@ -32,6 +33,7 @@ import { useTown } from '../../hooks/shared/useTown';
 import { openTab } from '../../navigation/shortcuts';
 import { refreshOffers } from '../../services/driver/offers.service';
 import { useIsOnline } from '../../state/link';
+import { isSuspended } from '../../state/role';
 import { palette, radius, size, space } from '../../theme';
 
 /** A longer first name needs the width of the vehicle's label. */
@@ -39,7 +41,8 @@ const MAX_SHORT_NAME_LENGTH = 7;
 
 export function OffersScreen() {
   const { t } = useTranslation(['driver', 'common']);
-  const name = useMe().name ?? '';
+  const me = useMe();
+  const name = me.name ?? '';
   const firstName = name.split(' ')[0] ?? name;
   const km = useTown().driverRadiusMeters / 1000;
   const shift = useShift();
@@ -69,7 +72,7 @@ export function OffersScreen() {
           label={t(driver.online ? 'online' : 'offline')}
           detail={driver.online ? t('within', { km }) : t('noOffers')}
           value={driver.online}
-          disabled={!isConnected || shift.isChanging}
+          disabled={!isConnected || shift.isChanging || isSuspended(me)}
           onChange={shift.setOnline}
         />
       )}
@@ -82,6 +85,7 @@ export function OffersScreen() {
       header={band}
       onRefresh={() => Promise.all([shift.query.refetch(), refreshOffers()])}
     >
+      <SuspensionBanner role="driver" />
       <RejectedDeliveries />
       {failure ? <Banner tone="red" message={failure} /> : null}
       {(driver?.online || shift.obstacle === 'refused') && (
@@ -103,17 +107,19 @@ export function OffersScreen() {
           online ? (
             <OfferList hasOrders={hasOrders} />
           ) : (
-            <EmptyState
-              icon={Navigation}
-              title={t('resting.title')}
-              message={t('resting.message')}
-              action={{
-                label: t('resting.action'),
-                busy: shift.isChanging,
-                disabled: !isConnected,
-                onPress: () => shift.setOnline(true),
-              }}
-            />
+            !isSuspended(me) && (
+              <EmptyState
+                icon={Navigation}
+                title={t('resting.title')}
+                message={t('resting.message')}
+                action={{
+                  label: t('resting.action'),
+                  busy: shift.isChanging,
+                  disabled: !isConnected,
+                  onPress: () => shift.setOnline(true),
+                }}
+              />
+            )
           )
         }
       </QueryView>

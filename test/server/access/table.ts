@@ -179,6 +179,7 @@ export const access = {
   confirmReturn: onOrder(['owner'], 'returning'),
   disputeReturn: onOrder(['owner'], 'returning', {}),
   rateOrder: onOrder(['customer'], 'delivered', { stars: 1 }),
+  listOwnReports: signedIn(({ order }) => ({ params: { id: order.id } })),
   reportProblem: onOrder(PARTIES, 'claimed', { reason: 'other', note: 'Algo pasó' }),
 
   applyAsDriver: signedIn(() => ({ body: { vehicle: 'car' } })),

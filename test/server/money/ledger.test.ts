@@ -83,6 +83,7 @@ describe('who is owed what for an order of 200, with a fee of 30 and a tip of 10
     expect(await openProblemsWith(server, order)).toEqual([]);
 
     await operator(server, 'refund', order.code, '40', '--bearer', 'platform', ...why);
+    await operator(server, 'record-refund', order.code);
     expect(await books()).toEqual({
       ...CARD,
       takenByCard: undefined,
@@ -138,6 +139,8 @@ describe('who is owed what for an order of 200, with a fee of 30 and a tip of 10
     const { order, shop, books } = await tableOrder('delivered', 'cash');
 
     await operator(server, 'refund', order.code, '80', '--bearer', 'store', ...why);
+    expect(await books()).toEqual({ ...CASH, storeIsOwed: -92, commission: 12, refundsOwed: 80 });
+    await operator(server, 'record-refund', order.code);
     expect(await books()).toEqual({ ...CASH, storeIsOwed: -92, commission: 12, netPaidOut: 80 });
     expect(await payoutsOf(shop)).toMatchObject({
       cash: {
