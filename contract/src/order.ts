@@ -79,6 +79,9 @@ const orderReturn = z.object({
 });
 export type OrderReturn = z.infer<typeof orderReturn>;
 
+const releaseCause = z.enum(['driver', 'silent_driver', 'operator']);
+export type ReleaseCause = z.infer<typeof releaseCause>;
+
 const maybeTime = timestamp.nullable();
 
 export const order = z
@@ -98,6 +101,10 @@ export const order = z
     customer: z.object({ name: z.string().nullable() }),
     store: orderStore,
     driver: z.object({ name: z.string().nullable(), vehicle: openEnum(vehicles) }).nullable(),
+    /** Why the order last lost its driver before pickup. */
+    releaseCause: releaseCause.nullable(),
+    /** For the driver: where they collect the bag from the driver whom they replace. */
+    transfer: point.extend({ driverName: z.string().nullable() }).nullable(),
     /** For the customer, and for the driver while the order is open. */
     addressSnapshot: addressSnapshot.nullable(),
     /** The neighbourhood, which everyone on the order sees. */

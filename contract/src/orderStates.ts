@@ -43,6 +43,7 @@ export const orderTransitions = {
     withDriver: true,
     needsFinalLines: true,
   },
+  receiveTransfer: { by: ['driver'], from: ['picked_up'], to: [], withDriver: true },
   reportNobody: { by: ['driver'], from: ['picked_up'], to: [], withDriver: true },
   answerDoor: { by: ['customer'], from: ['picked_up'], to: [] },
   deliver: { by: ['driver'], from: ['picked_up'], to: ['delivered'], withDriver: true },

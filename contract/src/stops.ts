@@ -1,9 +1,15 @@
+import type { Point } from './geo';
 import type { Order } from './order';
 
-type RankedOrder = Pick<Order, 'status' | 'pickupRank' | 'dropoffRank'>;
+type RankedOrder = Pick<Order, 'status' | 'pickupRank' | 'dropoffRank'> & {
+  transfer?: Point | null;
+};
 
 export interface Stop<StopOrder = Order> {
-  /** A `return` takes an order that was cancelled after pickup back to its store. */
+  /**
+   * A `pickup` is at the order's `transfer`, if it has one. A `return` takes an order that was
+   * cancelled after pickup back to its store.
+   */
   kind: 'pickup' | 'dropoff' | 'return';
   order: StopOrder;
   rank: number;
@@ -17,7 +23,7 @@ function listOrderStops<StopOrder extends RankedOrder>(order: StopOrder): Stop<S
     return [{ kind: 'return', order, rank: order.dropoffRank + RETURN_RANK_OFFSET }];
   }
   const dropoff = { kind: 'dropoff', order, rank: order.dropoffRank } as const;
-  return order.status === 'picked_up'
+  return order.status === 'picked_up' && !order.transfer
     ? [dropoff]
     : [{ kind: 'pickup', order, rank: order.pickupRank }, dropoff];
 }

@@ -27,7 +27,7 @@ function* stepsAlong([start, ...corners]: Point[]): Generator<Point> {
 
 /** Moves this phone along its delivery's route, up to the next stop. */
 export async function driveTheRoute(signal: AbortSignal): Promise<void> {
-  const { items } = await api('listOrders', { query: { role: 'driver', state: 'open' } });
+  const { items } = await api('listOrders', { query: { role: 'driver', state: 'active' } });
   if (!items[0]) {
     throw new Error('Accept an order first: there is no route to drive.');
   }

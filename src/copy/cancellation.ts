@@ -31,6 +31,25 @@ export const cancellation = bilingual(
       confirm: 'Cancelar y devolverlo',
       keep: 'Seguir con la entrega',
     },
+    release: {
+      title: 'El #{{code}} ya no está a tu cargo',
+      cause: {
+        silent_driver: 'Tu teléfono dejó de enviar tu ubicación, así que lo ofrecimos a otros.',
+        operator: 'Huacal lo pasó a otro repartidor.',
+        order_ended: 'Terminó antes de que lo recibieras.',
+      },
+      bag: {
+        never_held: 'Ya no hay que recogerlo.',
+        to_hand_over: 'Espera donde estás y dáselo a {{name}}, que va hacia ti.',
+        handed_over: 'El otro repartidor ya lo tiene.',
+      },
+      money: 'El envío y la propina son de quien lo entrega.',
+    },
+    lostDriver: {
+      driver: 'El repartidor soltó el pedido. Buscamos otro.',
+      silent_driver: 'Perdimos la señal del repartidor. Buscamos otro.',
+      operator: 'Huacal retiró al repartidor. Buscamos otro.',
+    },
     handBack: {
       action: 'Ya lo devolví',
       title: '¿La tienda ya tiene el pedido?',
@@ -79,6 +98,25 @@ export const cancellation = bilingual(
         'The order is cancelled and you take it back to {{store}}. Once they confirm it, you earn {{amount}}.',
       confirm: 'Cancel and take it back',
       keep: 'Keep the delivery',
+    },
+    release: {
+      title: '#{{code}} is no longer yours to deliver',
+      cause: {
+        silent_driver: 'Your phone stopped sending your location, so we offered it to others.',
+        operator: 'Huacal passed it on to another driver.',
+        order_ended: 'It ended before you collected it.',
+      },
+      bag: {
+        never_held: 'It no longer needs picking up.',
+        to_hand_over: 'Wait where you are and give it to {{name}}, who is on the way.',
+        handed_over: 'The other driver has it now.',
+      },
+      money: 'The fee and the tip go to whoever delivers it.',
+    },
+    lostDriver: {
+      driver: 'The driver gave the order up. We are finding another.',
+      silent_driver: 'We lost the driver’s signal. We are finding another.',
+      operator: 'Huacal took the driver off the order. We are finding another.',
     },
     handBack: {
       action: 'Handed back',

@@ -21,6 +21,8 @@ export const noticeKinds = [
   'order_timed_out',
   'driver_assigned',
   'driver_released',
+  'bag_to_hand_over',
+  'driver_changed',
   'nobody_at_door',
   'customer_answered',
   'return_handed_back',

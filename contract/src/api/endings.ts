@@ -1,9 +1,23 @@
 import { z } from 'zod';
-import { optionalText } from '../fields';
+import { id, optionalText, timestamp } from '../fields';
 import { limits } from '../limits';
 import { order } from '../order';
 import { disputeForm } from './money';
-import { route, type RefusalTable } from './route';
+import { listOf, route, type RefusalTable } from './route';
+
+const release = z
+  .object({
+    orderId: id,
+    code: z.string(),
+    /** `order_ended`: it ended before the driver had collected it from another. */
+    cause: z.enum(['silent_driver', 'operator', 'order_ended']),
+    bag: z.enum(['never_held', 'to_hand_over', 'handed_over']),
+    /** Present while `bag` is `to_hand_over`. */
+    newDriverName: z.string().nullable(),
+    releasedAt: timestamp,
+  })
+  .meta({ id: 'Release' });
+export type Release = z.infer<typeof release>;
 
 export const endingRoutes = {
   reportCannotPrepare: route({
@@ -30,6 +44,13 @@ export const endingRoutes = {
     path: '/orders/:id/give-up',
     summary: 'Once the door timer has run out, have the order cancelled and start its return',
     reply: order,
+  }),
+
+  listReleases: route({
+    method: 'get',
+    path: '/drivers/me/releases',
+    summary: 'List the orders that were taken from the caller in the last 12 hours, newest first',
+    reply: listOf(release),
   }),
 
   handBackReturn: route({

@@ -26,7 +26,8 @@ export async function previewDeletion(
      select (select name from own_store) as store_name, array(
        select code from orders
        where closed_at is null
-         and (customer_id = $1 or driver_id = $1 or store_id = (select id from own_store))
+         and ($1 in (customer_id, driver_id, transfer_driver_id)
+           or store_id = (select id from own_store))
        union all
        select (select code from orders where id = order_id) from order_returns
        where is_open and (driver_id = $1 or store_id = (select id from own_store))

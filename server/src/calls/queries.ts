@@ -22,6 +22,8 @@ export interface OrderParties {
   names: Record<Role, string | null>;
   /** By user id. */
   staffNames: Record<string, string | null> | null;
+  /** The former driver who still has the bag. */
+  transferDriver: { id: string; name: string | null } | null;
 }
 
 const HAS_OPEN_RETURN =
@@ -29,6 +31,7 @@ const HAS_OPEN_RETURN =
 
 /** An SQL condition over `calls c` and `orders o`: the two parties still have a reason to talk. */
 const IS_CALL_ALLOWED = `o.driver_id = any (c.callee_ids || c.from_id)
+  and (c.from_role <> c.to_role or o.transfer_driver_id = any (c.callee_ids || c.from_id))
   and (o.closed_at is null or ('store' in (c.from_role, c.to_role) and ${HAS_OPEN_RETURN}))`;
 
 export const partiesOf = (sql: Sql, orderId: string) =>
@@ -38,7 +41,9 @@ export const partiesOf = (sql: Sql, orderId: string) =>
          'driver', array_remove(array[o.driver_id], null)) as ids,
        json_build_object('customer', customer.name, 'store', s.name, 'driver', driver.name) as names,
        (select json_object_agg(u.id, u.name) from store_staff m join users u on u.id = m.user_id
-        where m.store_id = s.id) as staff_names
+        where m.store_id = s.id) as staff_names,
+       (select json_build_object('id', id, 'name', name) from users where id = o.transfer_driver_id)
+         as transfer_driver
      from orders o
      join stores s on s.id = o.store_id
      join users customer on customer.id = o.customer_id

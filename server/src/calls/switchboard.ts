@@ -55,6 +55,10 @@ function toCallResponse(
 ): VoiceCall {
   const isOutgoing = userId === call.fromId;
   const otherRole = isOutgoing ? call.toRole : call.fromRole;
+  const isToTransferDriver = otherRole === 'driver' && order.ids.driver.includes(userId);
+  const otherName = isToTransferDriver
+    ? (order.transferDriver?.name ?? '')
+    : getPartyName(call, order, otherRole);
   return {
     id: call.id,
     orderId: call.orderId,
@@ -62,7 +66,7 @@ function toCallResponse(
     direction: isOutgoing ? 'outgoing' : 'incoming',
     status: call.toSignInId ? 'answered' : 'ringing',
     ownRole: isOutgoing ? call.fromRole : call.toRole,
-    other: { role: otherRole, name: getPartyName(call, order, otherRole) },
+    other: { role: otherRole, name: otherName },
     relay: ctx.gateways.relay.accessUntil(minutesAfter(ctx.clock.now(), RELAY_ACCESS_MINUTES)),
   };
 }
@@ -117,6 +121,19 @@ export async function leaveStoreCalls(ctx: OperatorContext, tx: Transaction, use
   }
 }
 
+/** The role of the caller `userId`, and whom they reach as `toRole`. One party must be the driver. */
+function getCallParties({ ids, transferDriver }: OrderParties, userId: string, toRole: Role) {
+  const isTransferDriver = userId === transferDriver?.id;
+  const fromRole = isTransferDriver
+    ? 'driver'
+    : requireFound(roles.find(role => ids[role].includes(userId)));
+  if (fromRole !== 'driver' || isTransferDriver) {
+    return { fromRole, toIds: toRole === 'driver' ? ids.driver : [] };
+  }
+  const otherDriverIds = transferDriver ? [transferDriver.id] : [];
+  return { fromRole, toIds: toRole === 'driver' ? otherDriverIds : ids[toRole] };
+}
+
 export async function dial(
   ctx: Context,
   tx: Transaction,
@@ -125,10 +142,9 @@ export async function dial(
   toRole: Role,
 ) {
   const order = requireFound(await partiesOf(tx, orderId));
-  const fromRole = requireFound(roles.find(role => order.ids[role].includes(phone.userId)));
-  const toIds = order.ids[toRole];
+  const { fromRole, toIds } = getCallParties(order, phone.userId, toRole);
   const isUnderWay = order.isOpen || (order.hasOpenReturn && [fromRole, toRole].includes('store'));
-  if (!isUnderWay || toIds.length === 0 || (fromRole === 'driver') === (toRole === 'driver')) {
+  if (!isUnderWay || toIds.length === 0) {
     throw new DomainError('call_not_possible');
   }
 

@@ -70,7 +70,7 @@ export function estimateEtaWithoutDriver(
 /** The ETA of the locked order with `change` applied, from its driver's last position. */
 export async function estimateArrival(
   { ctx, tx, order }: OrderTransaction,
-  change: Partial<Pick<LockedOrder, 'status' | 'promisedAt' | 'readyAt'>>,
+  change: Partial<Pick<LockedOrder, 'status' | 'promisedAt' | 'readyAt' | 'transfer'>>,
 ): Promise<Date> {
   if (!order.driverId) {
     return estimateEtaWithoutDriver(ctx, order, change);

@@ -1,5 +1,6 @@
 import {
   encodeLine,
+  isOpenOrder,
   listStops,
   type LiveRoute,
   type Point,
@@ -37,7 +38,7 @@ const describeLeg = (trip: Trip, vehicle: Vehicle = 'motorbike') => ({
 const roundDegrees = (degrees: number) => Number(degrees.toFixed(6));
 const toTimestamp = (epochSeconds: number) => fromEpochSeconds(epochSeconds).toISOString();
 
-/** For each open order of `driver`, the way to that order's next stop. */
+/** For each order that `driver` has in hand, the way to that order's next stop. */
 function buildLiveRoutes(ctx: Context, driver: TrackedDriver) {
   const stops = listStops(driver.orders);
   const [firstStop] = stops;
@@ -50,24 +51,26 @@ function buildLiveRoutes(ctx: Context, driver: TrackedDriver) {
   const isFresh = getFreshPosition(ctx, driver) !== null;
   const stoppedSince = isFresh && getStoppedSince(ctx, driver, firstStop);
 
-  return driver.orders
-    .filter(order => order.status !== 'cancelled')
-    .map(order => {
-      const nextStop = position && order.status !== 'picked_up' ? 'store' : 'customer';
-      const leg = isSamePoint(order[nextStop], getStopPoint(firstStop))
-        ? firstLeg
-        : ctx.town.quickestTrip(position ?? order.store, order[nextStop]);
-      const driverRoute: LiveRoute = {
-        orderId: order.id,
-        driver: position && { lat: roundDegrees(position.lat), lng: roundDegrees(position.lng) },
-        seenAt: position && driver.lastSeenAt ? toTimestamp(driver.lastSeenAt) : null,
-        nextStop,
-        ...describeLeg(leg, driver.vehicle),
-        etaAt: isFresh && !stoppedSince ? etas.get(order.id)!.toISOString() : null,
-        ...(stoppedSince && { stoppedSince: toTimestamp(stoppedSince) }),
-      };
-      return { order, driverRoute, customerRoute: toCustomerRoute(ctx, driverRoute, order, stops) };
-    });
+  return driver.orders.map(order => {
+    const stop = stops.find(each => each.order === order)!;
+    // With no position, the line of an open order runs from the store to the customer.
+    const isToCustomer = stop.kind === 'dropoff' || (!position && stop.kind === 'pickup');
+    const nextStop = isToCustomer ? 'customer' : 'store';
+    const destination = isToCustomer ? order.customer : getStopPoint(stop);
+    const leg = isSamePoint(destination, getStopPoint(firstStop))
+      ? firstLeg
+      : ctx.town.quickestTrip(position ?? order.store, destination);
+    const driverRoute: LiveRoute = {
+      orderId: order.id,
+      driver: position && { lat: roundDegrees(position.lat), lng: roundDegrees(position.lng) },
+      seenAt: position && driver.lastSeenAt ? toTimestamp(driver.lastSeenAt) : null,
+      nextStop,
+      ...describeLeg(leg, driver.vehicle),
+      etaAt: isFresh && !stoppedSince ? etas.get(order.id)!.toISOString() : null,
+      ...(stoppedSince && { stoppedSince: toTimestamp(stoppedSince) }),
+    };
+    return { order, driverRoute, customerRoute: toCustomerRoute(ctx, driverRoute, order, stops) };
+  });
 }
 
 export async function readLiveRoute(
@@ -82,14 +85,17 @@ export async function readLiveRoute(
       etaAt: Date | null;
       driver: TrackedDriver | null;
     }>(
-      `select json_build_object('lat', lat, 'lng', lng) as store, address_snapshot as address, eta_at,
+      `select json_build_object('lat', lat, 'lng', lng) as store, eta_at,
+         case when closed_at is null then address_snapshot end as address,
          (select ${TRACKED_DRIVER} from drivers d where d.user_id = orders.driver_id) as driver
        from orders join stores on stores.id = store_id
-       where orders.id = $1 and $2 in (customer_id, driver_id) and closed_at is null`,
+       where orders.id = $1 and case when closed_at is null then $2 in (customer_id, driver_id)
+         else exists (select from orders_in_hand h where h.driver_id = $2 and h.order_id = $1) end`,
       [orderId, userId],
     ),
   );
-  const ride = describeLeg(ctx.town.quickestTrip(store, requireFound(address)));
+  // A return has no leg to the customer, whose address the driver no longer sees.
+  const ride = describeLeg(ctx.town.quickestTrip(store, address ?? store));
   const routes = driver && buildLiveRoutes(ctx, driver).find(({ order }) => order.id === orderId);
   const route: LiveRoute = routes?.[userId === driver?.id ? 'driverRoute' : 'customerRoute'] ?? {
     orderId,
@@ -106,10 +112,12 @@ export async function readLiveRoute(
 export async function publishLiveRoutes(ctx: Context, driver: TrackedDriver) {
   const routes = buildLiveRoutes(ctx, driver);
   for (const { order, driverRoute, customerRoute } of routes) {
-    ctx.events.publish([order.customerId], 'order:position', customerRoute);
+    if (isOpenOrder(order)) {
+      ctx.events.publish([order.customerId], 'order:position', customerRoute);
+    }
     ctx.events.publish([driver.id], 'order:position', driverRoute);
   }
-  for (const { order, driverRoute } of routes) {
+  for (const { order, driverRoute } of routes.filter(route => isOpenOrder(route.order))) {
     const { etaAt } = driverRoute;
     // `version` is not incremented: the apps already have this ETA from `order:position`.
     if (etaAt && Math.abs(Date.parse(etaAt) / 1000 - order.etaAt) >= ETA_DRIFT_SECONDS) {

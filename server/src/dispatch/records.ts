@@ -59,7 +59,8 @@ export const OFFER_TERMS_FIELDS = `
   'paymentMethod', o.payment_method, 'subtotalCents', o.subtotal_cents`;
 
 export const ORDER_IN_HAND_FIELDS = `${OFFER_TERMS_FIELDS}, 'driverId', o.driver_id,
-  'status', o.status, 'pickupRank', o.pickup_rank, 'dropoffRank', o.dropoff_rank`;
+  'status', o.status, 'pickupRank', o.pickup_rank, 'dropoffRank', o.dropoff_rank,
+  'transfer', o.transfer_point`;
 
 export const DRIVER_STATE_FIELDS = `
   'id', d.user_id, 'vehicle', d.vehicle, 'lastSeenAt', date_part('epoch', d.last_seen_at),
@@ -128,6 +129,7 @@ export const listWaitingOrders = async (sql: Sql): Promise<WaitingOrder[]> =>
 export const toOfferTerms = (order: LockedOrder): OfferTerms => ({
   id: order.id,
   store: order.store,
+  transfer: order.transfer,
   customer: requireFound(order.addressSnapshot),
   readyAt: toEpochSeconds(requireFound(order.readyAt ?? order.promisedAt)),
   ride: { meters: order.distanceMeters, seconds: order.rideSeconds ?? 0 },

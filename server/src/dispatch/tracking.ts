@@ -60,8 +60,9 @@ export function getStoppedSince(
 function listEarlierStops(stops: Stop<TrackedOrder>[], order: TrackedOrder) {
   const dropoffIndex = stops.findLastIndex(stop => stop.order === order);
   return stops.slice(0, dropoffIndex).filter(stop => {
-    const isAtOwnStore = stop.kind !== 'dropoff' && isSamePoint(stop.order.store, order.store);
-    return stop.order.customerId !== order.customerId && !isAtOwnStore;
+    const isAtOwnStore = stop.kind !== 'dropoff' && isSamePoint(getStopPoint(stop), order.store);
+    // A transfer may be at another customer's door.
+    return (stop.order.customerId !== order.customerId || stop.order.transfer) && !isAtOwnStore;
   });
 }
 

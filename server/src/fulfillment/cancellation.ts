@@ -3,6 +3,7 @@ import type { OperatorContext } from '../core/context';
 import { notifyRoles, type OrderTransaction } from '../orders/transaction';
 import { openProblem, type ProblemKind } from '../problems/open';
 import { startReturn } from '../returns/returns';
+import { abandonTransfer } from './releases';
 import { applyTransition } from './transitions';
 
 /** A standing rule's cause is also the kind of the problem that it leaves open. */
@@ -25,7 +26,8 @@ export async function cancelWithCause(
     return;
   }
   const isStandingRule = cause !== 'operator';
-  await applyTransition(orderTx, 'admin', 'abort', {
+  const cancelled = await applyTransition(orderTx, 'admin', 'abort', {
+    ...(await abandonTransfer(orderTx)),
     cancel_cause: cause,
     ...(isStandingRule ? { note: cause, reject_reason: reason } : { cancel_reason: reason }),
   });
@@ -35,7 +37,11 @@ export async function cancelWithCause(
   const recipients = roles.filter(
     role => role !== 'customer' || !CUSTOMER_REQUESTS.includes(cause),
   );
-  await notifyRoles(orderTx, recipients, { kind: 'order_cancelled', cause, isReturn });
+  await notifyRoles({ ctx, tx, order: cancelled }, recipients, {
+    kind: 'order_cancelled',
+    cause,
+    isReturn,
+  });
   if (isStandingRule) {
     await openProblem(ctx, tx, { kind: cause, orderId: order.id });
   }

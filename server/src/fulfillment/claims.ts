@@ -4,7 +4,7 @@ import type { Transaction } from '../core/database';
 import { DomainError } from '../core/errors';
 import { planAssignment, planClaim } from '../dispatch/assignment';
 import { requireAssignable } from '../dispatch/eligibility';
-import { estimateEtaWithoutDriver } from '../dispatch/eta';
+import { estimateEtaWithoutDriver, getValidPosition } from '../dispatch/eta';
 import { readAndPublishLiveRoutes } from '../dispatch/liveRoute';
 import { readDispatchDriver } from '../dispatch/records';
 import { getUserIdsInRole, toOrderResponse } from '../orders/read';
@@ -12,10 +12,12 @@ import {
   changeOrderFor,
   isRepeat,
   notify,
+  notifyRoles,
   type OrderCommand,
   type OrderTransaction,
 } from '../orders/transaction';
-import { applyTransition, requireTransition } from './transitions';
+import { recordRelease } from './releases';
+import { applyTransition, NO_TRANSFER, requireTransition } from './transitions';
 
 export async function claimOrder(
   ctx: Context,
@@ -42,21 +44,39 @@ export async function claimOrder(
   return toOrderResponse(order, command.userId);
 }
 
+/** A bag that is on the road changes hands where its driver was last seen, or else at the store. */
+async function planTransfer({ tx, order }: OrderTransaction<OperatorContext>, newDriverId: string) {
+  const bagDriverId = order.pickedUpAt && (order.transferDriverId ?? order.driverId);
+  if (!bagDriverId || bagDriverId === newDriverId) {
+    return NO_TRANSFER;
+  }
+  const position = getValidPosition(await readDispatchDriver(tx, bagDriverId), order.store);
+  return { transfer_driver_id: bagDriverId, transfer_point: position ?? order.store };
+}
+
 /** The operator's assignment. Unlike a claim, it ignores the radius, the route and the cash limit. */
 export async function assignDriver(
   orderTx: OrderTransaction<OperatorContext>,
   driverId: string,
 ): Promise<void> {
-  const driver = await readDispatchDriver(orderTx.tx, driverId);
-  requireAssignable(orderTx.ctx, driver, orderTx.order);
+  const { ctx, tx, order } = orderTx;
+  const driver = await readDispatchDriver(tx, driverId);
+  requireAssignable(ctx, driver, order);
+  const transferColumns = await planTransfer(orderTx, driverId);
+  const transfer = transferColumns.transfer_point;
   const reassigned = await applyTransition(orderTx, 'admin', 'reassign', {
     driver_id: driver.id,
-    claimed_at: orderTx.ctx.clock.now(),
+    claimed_at: ctx.clock.now(),
     door_deadline_at: null,
-    ...planAssignment(orderTx.ctx, driver, orderTx.order),
+    ...transferColumns,
+    ...planAssignment(ctx, driver, { ...order, transfer }),
   });
-  await notify(orderTx, 'driver_released', ['driver']);
-  await notify({ ...orderTx, order: reassigned }, 'driver_assigned');
+  await recordRelease(orderTx, 'operator');
+  await notify(
+    { ...orderTx, order: reassigned },
+    transfer ? 'driver_changed' : 'driver_assigned',
+    order.pickedUpAt && !transfer ? ['driver'] : undefined,
+  );
 }
 
 export async function unassignDriver(
@@ -64,6 +84,8 @@ export async function unassignDriver(
   actor: 'driver' | 'admin',
   note?: string,
 ) {
+  const adminCause = note === 'silent_driver' ? note : 'operator';
+  const cause = actor === 'driver' ? actor : adminCause;
   await applyTransition(orderTx, actor, 'release', {
     driver_id: null,
     claimed_at: null,
@@ -72,9 +94,13 @@ export async function unassignDriver(
     // The driver who had the order is not notified of it again.
     asked_driver_ids: getUserIdsInRole(orderTx.order, 'driver'),
     recommended_at: null,
+    release_cause: cause,
     note,
   });
-  await notify(orderTx, 'driver_released', actor === 'driver' ? ['customer', 'store'] : undefined);
+  await notifyRoles(orderTx, ['customer', 'store'], { kind: 'driver_released', cause });
+  if (cause !== 'driver') {
+    await recordRelease(orderTx, cause);
+  }
 }
 
 export async function releaseOrder(

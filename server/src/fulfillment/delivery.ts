@@ -2,14 +2,29 @@ import type { ParsedRequestOf } from '@huacal/contract';
 import type { Context } from '../core/context';
 import type { Transaction } from '../core/database';
 import { estimateArrival } from '../dispatch/eta';
-import { changeOrderAs, isRepeat, notify, type OrderCommand } from '../orders/transaction';
+import { toOrderResponse } from '../orders/read';
+import {
+  changeOrderAs,
+  changeOrderFor,
+  isRepeat,
+  notify,
+  requireRole,
+  type OrderCommand,
+} from '../orders/transaction';
 import { openShortfall, parseCashReport } from './cashReport';
 import { recordLateDelivery } from './lateDelivery';
-import { applyTransition, requireTransition } from './transitions';
+import { abandonTransfer } from './releases';
+import { applyTransition, NO_TRANSFER, requireTransition } from './transitions';
 
 export const pickUpOrder = (ctx: Context, tx: Transaction, command: OrderCommand) =>
   changeOrderAs(ctx, tx, 'driver', command, async orderTx => {
-    if (!isRepeat(orderTx, orderTx.order.pickedUpAt)) {
+    if (orderTx.order.transfer) {
+      const etaAt = await estimateArrival(orderTx, { transfer: null });
+      await applyTransition(orderTx, 'driver', 'receiveTransfer', {
+        ...NO_TRANSFER,
+        eta_at: etaAt,
+      });
+    } else if (!isRepeat(orderTx, orderTx.order.pickedUpAt)) {
       requireTransition(orderTx.order, 'driver', 'pickup');
       const etaAt = await estimateArrival(orderTx, { status: 'picked_up' });
       await applyTransition(orderTx, 'driver', 'pickup', { eta_at: etaAt, eta_at_pickup: etaAt });
@@ -19,14 +34,19 @@ export const pickUpOrder = (ctx: Context, tx: Transaction, command: OrderCommand
 
 type Handoff = ParsedRequestOf<'deliverOrder'>['body'];
 
-export const deliverOrder = (
+export async function deliverOrder(
   ctx: Context,
   tx: Transaction,
   command: OrderCommand,
   handoff: Handoff,
-) =>
-  changeOrderAs(ctx, tx, 'driver', command, async orderTx => {
+) {
+  const delivered = await changeOrderFor(ctx, tx, command, async orderTx => {
     const { order } = orderTx;
+    // A driver with no signal may deliver without learning that the order was reassigned.
+    const isTransferDriver = order.transferDriverId === command.userId;
+    if (!isTransferDriver) {
+      requireRole(order, command.userId, 'driver');
+    }
     // A reversed delivery was recorded once, so another Delivered for it is a repeat too.
     if (order.status === 'delivered' || order.cancelCause === 'delivery_reversed') {
       return;
@@ -36,7 +56,12 @@ export const deliverOrder = (
     }
     requireTransition(order, 'driver', 'deliver');
     const report = parseCashReport(order, handoff);
-    await applyTransition(orderTx, 'driver', 'deliver', { cash_collected_cents: report.keptCents });
+    await applyTransition(orderTx, 'driver', 'deliver', {
+      ...(isTransferDriver && (await abandonTransfer(orderTx))),
+      cash_collected_cents: report.keptCents,
+    });
     await notify(orderTx, 'order_delivered', ['customer', 'store']);
     await openShortfall(orderTx, report);
   });
+  return toOrderResponse(delivered, command.userId);
+}

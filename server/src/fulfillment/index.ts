@@ -15,6 +15,7 @@ import { deadlineJobs } from './deadlines';
 import { deliverOrder, pickUpOrder } from './delivery';
 import { answerDoor, reportNobodyAtDoor } from './door';
 import { postponeDeadlines } from './postponeDeadlines';
+import { listReleases } from './releases';
 import { acceptOrder, extendOrder, readyOrder, rejectOrder } from './store';
 
 export const fulfillment = {
@@ -43,6 +44,7 @@ export const fulfillment = {
 
     claimOrder: inTransaction((ctx, tx, call) => claimOrder(ctx, tx, toOrderCommand(call))),
     releaseOrder: inTransaction((ctx, tx, call) => releaseOrder(ctx, tx, toOrderCommand(call))),
+    listReleases: (ctx, { caller }) => listReleases(ctx, caller.userId),
     pickUpOrder: inTransaction((ctx, tx, call) => pickUpOrder(ctx, tx, toOrderCommand(call))),
     deliverOrder: inTransaction((ctx, tx, call) =>
       deliverOrder(ctx, tx, toOrderCommand(call), call.body),

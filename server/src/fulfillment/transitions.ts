@@ -6,6 +6,8 @@ import {
   type OrderActor,
   type OrderTransition,
   type OrderStatus,
+  type Point,
+  type ReleaseCause,
 } from '@huacal/contract';
 import type { OperatorContext } from '../core/context';
 import { DomainError } from '../core/errors';
@@ -15,7 +17,7 @@ import type { OrderTransaction } from '../orders/transaction';
 import { settleOrder } from '../payments/settle';
 
 /** The columns that a transition may set. Its status and timestamps come from the contract. */
-interface TransitionColumns {
+export interface TransitionColumns {
   driver_id?: string | null;
   claimed_at?: Date | null;
   ride_seconds?: number;
@@ -45,7 +47,12 @@ interface TransitionColumns {
   cancelled_at?: null;
   closed_at?: Date;
   door_report_count?: number;
+  release_cause?: ReleaseCause;
+  transfer_driver_id?: string | null;
+  transfer_point?: Point | null;
 }
+
+export const NO_TRANSFER = { transfer_driver_id: null, transfer_point: null };
 
 function createTransitionError(order: LockedOrder, transition: OrderTransition): DomainError {
   if (order.status === 'cancelled') {
@@ -100,7 +107,7 @@ export async function applyTransition(
   const change = {
     ...Object.fromEntries(statuses.map(status => [`${status}_at`, now])),
     ...columns,
-    ...(closes && { closed_at: now, door_deadline_at: null }),
+    ...(closes && { closed_at: now, door_deadline_at: null, ...NO_TRANSFER }),
     status: updated.status,
   };
   const memberId = actor === 'store' ? userId : null;
@@ -136,10 +143,12 @@ export async function applyTransition(
   if (closes) {
     await settleOrder(ctx, tx, order.id);
   }
-  const { driverId: formerDriverId } = order;
-  if (formerDriverId && formerDriverId !== updated.driverId) {
+  const formerDriverIds = [order.driverId, order.transferDriverId].filter(
+    (id): id is string => id !== null && id !== updated.driverId,
+  );
+  if (formerDriverIds.length > 0) {
     tx.afterCommit(() =>
-      ctx.events.publish([formerDriverId], 'order:gone', { orderId: order.id, version }),
+      ctx.events.publish(formerDriverIds, 'order:gone', { orderId: order.id, version }),
     );
   }
   if (isOnOffer(updated)) {

@@ -1,13 +1,14 @@
-import type { Bilingual, CancelCause, Language, Role } from '@huacal/contract';
+import type { Bilingual, CancelCause, Language, ReleaseCause, Role } from '@huacal/contract';
 
 export interface CauseData {
-  cause?: CancelCause;
+  cause?: CancelCause | ReleaseCause;
   /** The cancelled order had been picked up, so its goods go back to the store. */
   isReturn?: boolean;
 }
 
 /** At most 36 characters each, so that a customer's notification fits in one SMS. */
 const CAUSES: Partial<Record<NonNullable<CauseData['cause']>, Bilingual<string>>> = {
+  silent_driver: { es: 'Perdimos la señal del repartidor.', en: "We lost the driver's signal." },
   preparing_too_long: { es: 'No estuvo listo a tiempo.', en: 'It was not ready in time.' },
   no_driver: { es: 'Ningún repartidor lo tomó.', en: 'No driver took it.' },
   nobody_at_door: { es: 'Nadie abrió la puerta.', en: 'Nobody came to the door.' },

@@ -39,6 +39,8 @@ const POLICIES: Record<NoticeKind, Policy & Partial<Record<Role, Policy>>> = {
   order_timed_out: { ...stopWork, customer: ending },
   driver_assigned: { ...progress, driver: { lifeMinutes: 120 } },
   driver_released: { ...progress, driver: { lifeMinutes: 120 } },
+  bag_to_hand_over: stopWork,
+  driver_changed: { ...progress, driver: { lifeMinutes: 120 } },
   nobody_at_door: { lifeMinutes: 30, matters: true, whileStatus: 'picked_up' },
   customer_answered: { lifeMinutes: 30 },
   return_handed_back: standing,

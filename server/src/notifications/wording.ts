@@ -109,6 +109,18 @@ const WORDING: Record<NoticeKind, Words & Partial<Record<Notice['role'], Words>>
       en: ['Delivery withdrawn', 'This order is no longer yours to deliver.'],
     },
   },
+  bag_to_hand_over: {
+    es: ['Pedido reasignado', 'Espera ahí: otro repartidor va por él.'],
+    en: ['Order reassigned', 'Stay put: another driver is coming.'],
+  },
+  driver_changed: {
+    es: ['Cambio de repartidor', 'Otro repartidor va por el pedido y lo entregará.'],
+    en: ['New driver', 'Another driver is taking the order over.'],
+    driver: {
+      es: ['Tienes una entrega', 'Recógela con el repartidor que la lleva.'],
+      en: ['You have a delivery', 'Collect it from the driver who has it.'],
+    },
+  },
   nobody_at_door: {
     es: ['Tu repartidor llegó', 'Te espera {minutes} min en la puerta.'],
     en: ['Your driver is here', 'They will wait {minutes} min.'],

@@ -17,6 +17,9 @@ export interface LockedOrder extends Parties {
   status: OrderStatus;
   cancelCause: CancelCause | null;
   doorReportCount: number;
+  /** The former driver who still has the bag, and where it changes hands. */
+  transferDriverId: string | null;
+  transfer: Point | null;
   storeId: string;
   store: Point;
   addressSnapshot: AddressSnapshot | null;
@@ -49,7 +52,7 @@ export interface OrderFilter {
 export const lockOrderWhere = (tx: Transaction, { condition, values, skipLocked }: OrderFilter) =>
   tx.row<LockedOrder>(
     `select o.id, o.code, o.status, o.customer_id, o.store_id, o.driver_id,
-       o.cancel_cause, o.door_report_count,
+       o.cancel_cause, o.door_report_count, o.transfer_driver_id, o.transfer_point as transfer,
        ${STORE_MEMBER_IDS} as store_member_ids, o.awaits_replacement, o.withdrawal_deadline_at,
        json_build_object('lat', s.lat, 'lng', s.lng) as store, o.address_snapshot,
        o.distance_meters, o.ride_seconds, o.payment_method, o.subtotal_cents, o.total_cents,

@@ -41,6 +41,7 @@ export function toOrderResponse(whole: WholeOrder, userId: string): Order {
     ...toProblemFields(whole, { userId, roles: held }),
     roles: held,
     addressSnapshot: seesAddress ? addressSnapshot : null,
+    transfer: held.includes('driver') ? order.transfer : null,
   };
 }
 
@@ -90,6 +91,10 @@ export const WHOLE_ORDERS = `
     o.created_at, o.created_at as placed_at, o.accepted_at, o.preparing_at, o.ready_at,
     o.claimed_at, o.picked_up_at, o.delivered_at, o.rejected_at, o.cancelled_at,
     o.reject_reason, o.cancel_cause, o.cancel_reason, o.door_report_count, ${CANCELLATION_COLUMNS},
+    o.release_cause,
+    case when o.transfer_point is not null then o.transfer_point || (
+      select jsonb_build_object('driverName', name) from users where id = o.transfer_driver_id
+    ) end as transfer,
     (select json_build_object('name', name) from users where id = o.customer_id) as customer,
     (select json_build_object('name', u.name, 'vehicle', d.vehicle)
      from drivers d join users u on u.id = d.user_id where d.user_id = o.driver_id) as driver,

@@ -76,10 +76,20 @@ export async function changeOrderFor(
   work: Work,
 ) {
   await lockUser(tx, userId);
-  return changeOrder(ctx, tx, orderId, work);
+  return changeOrder(ctx, tx, orderId, orderTx => work({ ...orderTx, userId }));
 }
 
 /** A stranger is told that there is no such order. */
+export function requireRole(order: LockedOrder, userId: string, role: Role | 'anyone'): void {
+  const held = rolesOf(order, userId);
+  if (held.length === 0) {
+    throw new DomainError('not_found');
+  }
+  if (role !== 'anyone' && !held.includes(role)) {
+    throw new DomainError('forbidden');
+  }
+}
+
 export async function changeOrderAs(
   ctx: Context,
   tx: Transaction,
@@ -88,14 +98,8 @@ export async function changeOrderAs(
   work: Work,
 ): Promise<Order> {
   const order = await changeOrderFor(ctx, tx, command, orderTx => {
-    const held = rolesOf(orderTx.order, command.userId);
-    if (held.length === 0) {
-      throw new DomainError('not_found');
-    }
-    if (role !== 'anyone' && !held.includes(role)) {
-      throw new DomainError('forbidden');
-    }
-    return work({ ...orderTx, userId: command.userId });
+    requireRole(orderTx.order, command.userId, role);
+    return work(orderTx);
   });
   return toOrderResponse(order, command.userId);
 }

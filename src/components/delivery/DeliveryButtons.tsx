@@ -2,11 +2,13 @@ import { canTransition, type Order } from '@huacal/contract';
 import Check from 'lucide-react-native/icons/check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFinishDelivery } from '../../hooks/driver/useActiveDelivery';
 import { useOrderStep } from '../../hooks/orders/useOrderStep';
 import { useIsOnline } from '../../state/link';
+import { ConfirmedAction } from '../order';
 import { Banner, Button, Dialog } from '../shared';
 import { CashSheet } from './CashSheet';
 
@@ -18,7 +20,10 @@ export function PickUpButton({ order }: { order: Order }) {
       label={t('delivery.pickUp')}
       icon={ShoppingBag}
       busy={button.busy}
-      disabled={button.disabled || !canTransition(order, 'driver', 'pickup')}
+      disabled={
+        button.disabled ||
+        !canTransition(order, 'driver', order.transfer ? 'receiveTransfer' : 'pickup')
+      }
       reason={t(button.disabled ? 'common:needsConnection' : 'delivery.notReady')}
       onPress={() => take()}
     />
@@ -70,5 +75,22 @@ export function DeliverButton({ order }: { order: Order }) {
         />
       )}
     </>
+  );
+}
+
+export function HandBackButton({ order }: { order: Order }) {
+  const { t } = useTranslation(['cancellation', 'common']);
+  return (
+    <ConfirmedAction
+      action="handBackReturn"
+      orderId={order.id}
+      icon={Undo2}
+      label={t('handBack.action')}
+      button={{ variant: 'main', reason: t('common:needsConnection') }}
+      tone="brand"
+      title={t('handBack.title')}
+      message={t('handBack.message', { store: order.store.name, code: order.code })}
+      confirmLabel={t('handBack.confirm')}
+    />
   );
 }

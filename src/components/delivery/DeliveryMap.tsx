@@ -20,9 +20,11 @@ export function DeliveryMap({ order }: { order: Order }) {
   const isOnline = useIsOnline();
   const position = useOwnPosition(!isOnline) ?? route?.driver;
   const line = useMemo(() => route && decodeLine(route.line), [route]);
-  const onward = route?.nextStop === 'store' ? route.storeToCustomer : undefined;
+  const onward =
+    route?.nextStop === 'store' && !order.pickedUpAt ? route.storeToCustomer : undefined;
   const onwardLine = useMemo(() => onward && decodeLine(onward), [onward]);
-  const nextStop = order.pickedUpAt ? order.addressSnapshot : order.store;
+  const store = order.pickedUpAt && !order.return ? null : order.store;
+  const nextStop = order.transfer ?? store ?? order.addressSnapshot;
   const currentLeg = useMemo(
     () => [position, line, nextStop].flatMap(points => points ?? []),
     [position, line, nextStop],
@@ -31,7 +33,11 @@ export function DeliveryMap({ order }: { order: Order }) {
   return (
     <>
       <TownMap
-        store={order.pickedUpAt ? null : order.store}
+        store={
+          order.transfer
+            ? { ...order.transfer, label: order.transfer.driverName ?? undefined }
+            : store
+        }
         customer={order.addressSnapshot && { ...order.addressSnapshot, label: undefined }}
         driver={position && { ...position, vehicle: order.driver?.vehicle }}
         route={line}

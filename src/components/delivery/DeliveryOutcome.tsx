@@ -1,35 +1,35 @@
-import { formatPesos, isOpenOrder } from '@huacal/contract';
+import { isOpenOrder, type Order } from '@huacal/contract';
 import Ban from 'lucide-react-native/icons/ban';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useOrder } from '../../hooks/orders/useOrders';
 import { dismissEndedOrders } from '../../state/delivery';
+import { OrderEnding } from '../order';
 import { ReportProblem } from '../problem/ReportProblem';
-import { Banner, EmptyState } from '../shared';
+import { Banner, Button, EmptyState, Well } from '../shared';
 import type { Action } from '../shared/Button';
 
-/** Null until the order is known to be closed, and for one that went to another driver. */
-function useDeliveryOutcome(orderId: string) {
-  const { t } = useTranslation('driver');
+/** Undefined until the order is known to be closed, and for one that went to another driver. */
+function useEndedOrder(orderId: string): Order | undefined {
   const { data: order } = useOrder(orderId);
-  if (!order || isOpenOrder(order)) {
-    return null;
-  }
-  const { code, cancelReason } = order;
-  const store = order.store.name;
+  return order && !isOpenOrder(order) ? order : undefined;
+}
 
-  if (order.status !== 'delivered') {
-    const next = order.pickedUpAt ? t('outcome.takeItBack', { store }) : t('outcome.leaveIt');
-    const title = t('outcome.cancelled', { code });
-    const message = cancelReason ? `“${cancelReason}”\n${next}` : next;
-    return { order, summary: { icon: Ban, tone: 'red', title, message } as const };
-  }
-  const earned = t('outcome.earned', { amount: formatPesos(order.driverPayoutCents) });
-  const owed = t('outcome.owed', { store, amount: formatPesos(order.subtotalCents) });
-  const title = t('outcome.delivered', { code });
-  const message = order.paymentMethod === 'cash' ? `${earned} ${owed}` : earned;
-  return { order, summary: { icon: PackageCheck, tone: 'green', title, message } as const };
+function useOutcomeHeading({ status, code }: Order) {
+  const { t } = useTranslation('driver');
+  return status === 'delivered'
+    ? ({ icon: PackageCheck, tone: 'green', title: t('outcome.delivered', { code }) } as const)
+    : ({ icon: Ban, tone: 'red', title: t('outcome.cancelled', { code }) } as const);
+}
+
+export function OutcomeBanner({ order, onDismiss }: { order: Order; onDismiss?: () => void }) {
+  return (
+    <Banner {...useOutcomeHeading(order)} onDismiss={onDismiss}>
+      <OrderEnding order={order} role="driver" />
+    </Banner>
+  );
 }
 
 interface DeliveryOutcomeBannerProps {
@@ -40,11 +40,11 @@ interface DeliveryOutcomeBannerProps {
 
 /** How an order ended, for a driver whose screen has other things to show too. */
 export function DeliveryOutcomeBanner({ orderId, hidesDelivered }: DeliveryOutcomeBannerProps) {
-  const outcome = useDeliveryOutcome(orderId);
-  if (!outcome || (hidesDelivered && outcome.order.status === 'delivered')) {
+  const order = useEndedOrder(orderId);
+  if (!order || (hidesDelivered && order.status === 'delivered')) {
     return null;
   }
-  return <Banner {...outcome.summary} onDismiss={() => dismissEndedOrders([orderId])} />;
+  return <OutcomeBanner order={order} onDismiss={() => dismissEndedOrders([orderId])} />;
 }
 
 interface DeliveryOutcomeProps {
@@ -55,13 +55,24 @@ interface DeliveryOutcomeProps {
 
 /** How the driver's last order ended. */
 export function DeliveryOutcome({ orderId, action, fallback }: DeliveryOutcomeProps) {
-  const outcome = useDeliveryOutcome(orderId);
-  return outcome ? (
+  const order = useEndedOrder(orderId);
+  return order ? <OutcomePage order={order} action={action} /> : fallback;
+}
+
+function OutcomePage({ order, action }: { order: Order; action: Action }) {
+  return (
     <>
-      <EmptyState {...outcome.summary} action={action} />
-      <ReportProblem order={outcome.order} role="driver" />
+      <EmptyState {...useOutcomeHeading(order)}>
+        <Well style={styles.fullWidth}>
+          <OrderEnding order={order} role="driver" />
+        </Well>
+        <Button {...action} style={styles.fullWidth} />
+      </EmptyState>
+      <ReportProblem order={order} role="driver" />
     </>
-  ) : (
-    fallback
   );
 }
+
+const styles = StyleSheet.create({
+  fullWidth: { alignSelf: 'stretch' },
+});

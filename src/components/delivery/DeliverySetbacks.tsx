@@ -1,61 +1,22 @@
 import type { Order } from '@huacal/contract';
-import type { LucideIcon } from 'lucide-react-native';
+import BanknoteX from 'lucide-react-native/icons/banknote-x';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useReturnTerms } from '../../hooks/driver/useReturnTerms';
 import { useOpenOrders } from '../../hooks/orders/useOrders';
-import { useOrderStep } from '../../hooks/orders/useOrderStep';
+import { useHasPassed } from '../../hooks/shared/useHasPassed';
 import { useTown } from '../../hooks/shared/useTown';
 import { useTownTime } from '../../hooks/shared/useTownTime';
 import { openTab } from '../../navigation/shortcuts';
-import { Banner, Button, Dialog } from '../shared';
-
-interface ConfirmedStepProps {
-  action: 'releaseOrder' | 'reportNobodyAtDoor';
-  orderId: string;
-  label: string;
-  icon: LucideIcon;
-  title: string;
-  message: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  onDone?: () => void;
-}
-
-function ConfirmedStep({ action, orderId, label, onDone, ...question }: ConfirmedStepProps) {
-  const [isAsking, setAsking] = useState(false);
-  const step = useOrderStep(action, orderId, { inModal: true, onDone });
-  return (
-    <>
-      <Button
-        label={label}
-        icon={question.icon}
-        variant="quiet"
-        disabled={step.button.disabled}
-        onPress={() => {
-          step.reset();
-          setAsking(true);
-        }}
-      />
-      <Dialog
-        {...question}
-        visible={isAsking}
-        tone="amber"
-        busy={step.button.busy}
-        error={step.failure}
-        onConfirm={() => step.take()}
-        onClose={() => setAsking(false)}
-      />
-    </>
-  );
-}
+import { ConfirmedAction } from '../order';
+import { Banner } from '../shared';
 
 export function ReleaseOrder({ order }: { order: Order }) {
   const { t } = useTranslation('driver');
   const isOnlyOrder = useOpenOrders('driver').data?.length === 1;
   return (
-    <ConfirmedStep
+    <ConfirmedAction
       action="releaseOrder"
       orderId={order.id}
       icon={Undo2}
@@ -73,7 +34,7 @@ export function NobodyAtDoor({ order }: { order: Order }) {
   const { t } = useTranslation('driver');
   const minutes = useTown().doorWaitMinutes;
   return order.doorDeadlineAt ? null : (
-    <ConfirmedStep
+    <ConfirmedAction
       action="reportNobodyAtDoor"
       orderId={order.id}
       icon={DoorClosed}
@@ -85,10 +46,41 @@ export function NobodyAtDoor({ order }: { order: Order }) {
   );
 }
 
-export function DoorWait({ until }: { until: string }) {
+const DOOR_CANCELLATIONS = {
+  refusal: { action: 'reportRefusalToPay', icon: BanknoteX },
+  giveUp: { action: 'giveUpAtDoor', icon: Undo2 },
+} as const;
+
+export function CancelAtDoor({
+  order,
+  kind,
+}: {
+  order: Order;
+  kind: keyof typeof DOOR_CANCELLATIONS;
+}) {
+  const { t } = useTranslation('cancellation');
+  return (
+    <ConfirmedAction
+      {...DOOR_CANCELLATIONS[kind]}
+      orderId={order.id}
+      label={t(`${kind}.action`)}
+      tone="red"
+      title={t(`${kind}.title`)}
+      message={useReturnTerms(order)}
+      confirmLabel={t('startReturn.confirm')}
+      cancelLabel={t('startReturn.keep')}
+    />
+  );
+}
+
+export function DoorWait({ order, until }: { order: Order; until: string }) {
   const { t } = useTranslation('driver');
   const townTime = useTownTime();
-  return (
+  return useHasPassed(Date.parse(until)) ? (
+    <Banner icon={DoorClosed} title={t('door.overTitle')} message={t('door.over')}>
+      <CancelAtDoor order={order} kind="giveUp" />
+    </Banner>
+  ) : (
     <Banner
       icon={DoorClosed}
       title={t('door.waitingTitle')}

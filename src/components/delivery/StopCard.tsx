@@ -4,12 +4,14 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { getStopParty } from '../../hooks/driver/useStops';
 import { useLiveRoute } from '../../hooks/orders/useLiveRoute';
 import { NARROW_MAX_FONT_SCALE, palette } from '../../theme';
 import { CallButton } from '../call';
 import { MapMark } from '../map';
 import { CashWell, ChatButton, OrderLines } from '../order';
 import { AmountRow, AppText, Banner, Button, CodeTicket, Row, Rule, Well } from '../shared';
+import { OutcomeBanner } from './DeliveryOutcome';
 import { DoorWait } from './DeliverySetbacks';
 import { Readiness } from './Readiness';
 
@@ -28,9 +30,10 @@ interface StopCardProps {
 export function StopCard({ stop, number, isCurrent, isUnsent, onSelect }: StopCardProps) {
   const { t } = useTranslation('driver');
   const { kind, order } = stop;
-  const party = kind === 'dropoff' ? 'customer' : 'store';
-  const name = order[party].name ?? t('customer');
-  const errand = t(`stop.${kind}`);
+  const party = getStopParty(stop);
+  const name =
+    (party === 'driver' ? order.transfer?.driverName : order[party].name) ?? t('customer');
+  const errand = t(`stop.${party === 'driver' ? 'transfer' : kind}`);
 
   return (
     <Well
@@ -50,11 +53,13 @@ export function StopCard({ stop, number, isCurrent, isUnsent, onSelect }: StopCa
           {name}
         </AppText>
         <Row gap="xs">
-          {(isCurrent || onSelect) && <ChatButton orderId={order.id} round />}
+          {(isCurrent || onSelect) && kind !== 'return' && <ChatButton orderId={order.id} round />}
           <CallButton order={order} to={party} name={name} />
         </Row>
       </Row>
-      {party === 'store' ? <StoreDetails order={order} /> : <DoorDetails order={order} />}
+      {party === 'store' && <StoreDetails order={order} />}
+      {party === 'customer' && <DoorDetails order={order} />}
+      {party === 'driver' && <Banner icon={MapPin} message={t('stop.transferHint')} />}
       {isCurrent && <BagDetails stop={stop} />}
       {isUnsent && !isCurrent && (
         <Banner tone="green" icon={CloudUpload} message={t('delivery.unsent.title')} />
@@ -64,11 +69,16 @@ export function StopCard({ stop, number, isCurrent, isUnsent, onSelect }: StopCa
   );
 }
 
-function StoreDetails({ order: { store, status, promisedAt } }: { order: Order }) {
+function StoreDetails({ order }: { order: Order }) {
+  const { store, status, promisedAt } = order;
   return (
     <>
       {store.addressText ? <AppText selectable>{store.addressText}</AppText> : null}
-      <Readiness status={status} promisedAt={promisedAt} />
+      {order.return ? (
+        <OutcomeBanner order={order} />
+      ) : (
+        <Readiness status={status} promisedAt={promisedAt} />
+      )}
     </>
   );
 }
@@ -78,7 +88,7 @@ function DoorDetails({ order }: { order: Order }) {
   const address = order.addressSnapshot;
   return (
     <>
-      {order.doorDeadlineAt ? <DoorWait until={order.doorDeadlineAt} /> : null}
+      {order.doorDeadlineAt ? <DoorWait order={order} until={order.doorDeadlineAt} /> : null}
       {address ? <AppText selectable>{address.text}</AppText> : null}
       {address?.reference ? <Banner icon={MapPin} message={address.reference} /> : null}
       {order.paymentMethod === 'cash' ? (
@@ -105,7 +115,9 @@ function BagDetails({ stop: { kind, order } }: { stop: Stop }) {
           <CallButton order={order} to="store" name={store} />
         </Row>
       )}
-      <AmountRow label={t('delivery.youEarn')} cents={order.driverPayoutCents} />
+      {kind !== 'return' && (
+        <AmountRow label={t('delivery.youEarn')} cents={order.driverPayoutCents} />
+      )}
     </>
   );
 }

@@ -23,7 +23,7 @@ export function StopList({ stops, currentStop, isUnsent, canSelect, selectStop }
       {hasSeveralOrders && (
         <RuledHeading title={t('stop.setbacks', { code: currentStop.order.code })} />
       )}
-      <StopSetbackActions stop={currentStop} />
+      <StopSetbackActions key={getStopKey(currentStop)} stop={currentStop} />
     </>
   );
 }

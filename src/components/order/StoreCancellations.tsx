@@ -1,4 +1,4 @@
-import { isActiveOrder } from '@huacal/contract';
+import { isActiveOrder, summarizeItems } from '@huacal/contract';
 import Ban from 'lucide-react-native/icons/ban';
 import { useOrder } from '../../hooks/orders/useOrders';
 import { dismissCancellation, useCancellations, type Cancellation } from '../../state/notices';
@@ -25,7 +25,7 @@ function CancelledOrder({ orderId, title, body }: Cancellation) {
   // The notification's own text stands in until the ending has loaded, and while a return's card shows it.
   const endedOrder = order && !isActiveOrder(order, ['store']) ? order : undefined;
   // A cook knows an order by its dishes and its customer, not by its code.
-  const dishes = order?.items.map(item => `${item.qty}×\u00A0${item.nameSnapshot}`).join(', ');
+  const dishes = order && summarizeItems(order.items);
   return (
     <Banner
       {...(order?.deliveredAt ? { tone: 'green' } : { tone: 'red', icon: Ban })}

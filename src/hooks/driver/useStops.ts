@@ -1,8 +1,16 @@
-import { listStops, type Order, type Stop } from '@huacal/contract';
+import { listStops, type Order, type Role, type Stop } from '@huacal/contract';
 import { useState } from 'react';
 import { useOutboxEntries } from '../../state/outbox';
 
 export const getStopKey = ({ kind, order }: Stop): string => `${kind} ${order.id}`;
+
+/** Whom the driver meets at the stop. */
+export function getStopParty({ kind, order }: Stop): Role {
+  if (kind === 'dropoff') {
+    return 'customer';
+  }
+  return order.transfer ? 'driver' : 'store';
+}
 
 /**
  * The stops of `orders`, which must not be empty, with the current one first. That is the planner's
@@ -15,7 +23,8 @@ export function useStops(orders: Order[]) {
   const isUnsent = ({ order }: Stop) =>
     deliveries.some(entry => entry.orderId === order.id && entry.isStalled && !entry.rejection);
   const isActionable = (stop: Stop) =>
-    !isUnsent(stop) && (stop.kind !== 'dropoff' || stop.order.pickedUpAt !== null);
+    !isUnsent(stop) &&
+    (stop.kind !== 'dropoff' || (stop.order.pickedUpAt !== null && !stop.order.transfer));
 
   const planned = listStops(orders);
   const actionable = planned.filter(isActionable);

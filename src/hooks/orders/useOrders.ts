@@ -1,4 +1,4 @@
-import type { Order, Role } from '@huacal/contract';
+import { isActiveOrder, type Order, type Role } from '@huacal/contract';
 import { useInfiniteQuery, useQuery, type InfiniteData } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { openOrdersQuery, orderQuery, pastOrdersQuery } from '../../services/orders/orderCache';
@@ -6,7 +6,8 @@ import { openOrdersQuery, orderQuery, pastOrdersQuery } from '../../services/ord
 /** Newest first. With no role, those of every role. */
 export function useOpenOrders(role?: Role) {
   const select = useCallback(
-    (orders: Order[]) => orders.filter(order => !role || order.roles.includes(role)),
+    (orders: Order[]) =>
+      orders.filter(order => !role || (order.roles.includes(role) && isActiveOrder(order, [role]))),
     [role],
   );
   return useQuery({ ...openOrdersQuery, select });

@@ -1,7 +1,7 @@
 import { canTransition, isOpenOrder, type Order } from '@huacal/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { StopWaitingForDriver } from '../../components/cancellation/StopWaitingForDriver';
+import { NoDriverBanner } from '../../components/cancellation/NoDriverBanner';
 import {
   AmendmentBanner,
   BillWell,
@@ -95,7 +95,7 @@ export function TrackingScreen({ route, navigation }: ScreenProps<'Tracking'>) {
               <SheetHandle />
             </Column>
             <Column gap="md" style={styles.panel}>
-              <StopWaitingForDriver order={order} role="customer" />
+              <NoDriverBanner order={order} role="customer" />
               <OrderRating order={order} prompts />
               {isOpenOrder(order) && order.withdrawalDeadlineAt ? (
                 <WithdrawalPrompt orderId={orderId} deadlineAt={order.withdrawalDeadlineAt} />

@@ -9,6 +9,7 @@ import { DeliveryMap } from '../../components/delivery/DeliveryMap';
 import { DeliveryOutcome, DeliveryOutcomeBanner } from '../../components/delivery/DeliveryOutcome';
 import { LocationBanner } from '../../components/delivery/LocationBanner';
 import { RejectedDeliveries } from '../../components/delivery/RejectedDeliveries';
+import { ReleasedOrders } from '../../components/delivery/ReleasedOrders';
 import { StopActions } from '../../components/delivery/StopActions';
 import { StopList } from '../../components/delivery/StopList';
 import {
@@ -22,7 +23,7 @@ import {
   TapGuard,
 } from '../../components/shared';
 import { useActiveDelivery } from '../../hooks/driver/useActiveDelivery';
-import { getStopKey, useStops } from '../../hooks/driver/useStops';
+import { getStopKey, getStopParty, useStops } from '../../hooks/driver/useStops';
 import { useAndroidBack } from '../../hooks/shared/useAndroidBack';
 import { openTab } from '../../navigation/shortcuts';
 import { dismissEndedOrders } from '../../state/delivery';
@@ -54,6 +55,7 @@ export function ActiveDeliveryScreen() {
   return (
     <Screen header={<GlassHeader title={t('account:tab.ActiveDelivery')} back={false} />}>
       <RejectedDeliveries />
+      <ReleasedOrders />
       <QueryView query={query}>
         {() =>
           lastOrderId ? (
@@ -81,7 +83,7 @@ function UnderWay({ orders, endedOrderIds }: { orders: Order[]; endedOrderIds: s
   const subtitle =
     orders.length > 1
       ? t('delivery.summary', { orders: orders.length, stops: route.stops.length })
-      : t(currentStop.kind === 'dropoff' ? 'delivery.next.customer' : 'delivery.next.store');
+      : t(`delivery.next.${getStopParty(currentStop)}`);
   const sheetStyle = orders.length > 1 ? styles.tall : styles.half;
   return (
     <Screen
@@ -118,6 +120,7 @@ function UnderWay({ orders, endedOrderIds }: { orders: Order[]; endedOrderIds: s
           contentContainerStyle={styles.details}
         >
           <RejectedDeliveries />
+          <ReleasedOrders />
           <LocationBanner />
           {endedOrderIds.map(orderId => (
             <DeliveryOutcomeBanner key={orderId} orderId={orderId} hidesDelivered />

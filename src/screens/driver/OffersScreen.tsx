@@ -5,8 +5,10 @@ import Route from 'lucide-react-native/icons/route';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SuspensionBanner } from '../../components/account/SuspensionBanner';
+import { DeliveryOutcomeBanner } from '../../components/delivery/DeliveryOutcome';
 import { LocationBanner } from '../../components/delivery/LocationBanner';
 import { RejectedDeliveries } from '../../components/delivery/RejectedDeliveries';
+import { ReleasedOrders } from '../../components/delivery/ReleasedOrders';
 import { OfferList } from '../../components/delivery/OfferList';
 import { getVehicleIcon } from '../../components/map';
 import { NotificationsOffBanner } from '../../components/order';
@@ -47,7 +49,8 @@ export function OffersScreen() {
   const km = useTown().driverRadiusMeters / 1000;
   const shift = useShift();
   const driver = shift.query.data;
-  const hasOrders = useActiveDelivery().orders.length > 0;
+  const { orders, endedOrderIds } = useActiveDelivery();
+  const hasOrders = orders.length > 0;
   // On a small phone the figures yield their space to a third offer.
   const isShortWindow = useIsShortWindow();
   const isConnected = useIsOnline();
@@ -87,6 +90,10 @@ export function OffersScreen() {
     >
       <SuspensionBanner role="driver" />
       <RejectedDeliveries />
+      <ReleasedOrders />
+      {endedOrderIds.map(orderId => (
+        <DeliveryOutcomeBanner key={orderId} orderId={orderId} hidesDelivered />
+      ))}
       {failure ? <Banner tone="red" message={failure} /> : null}
       {(driver?.online || shift.obstacle === 'refused') && (
         <LocationBanner wasRefused={shift.obstacle === 'refused'} />

@@ -15,6 +15,7 @@ const SCHEMAS: [QueryKey, z.ZodType][] = [
   [['orders', 'open'], routes.listOrders.reply.shape.items],
   [['ownStore'], routes.getOwnStore.reply],
   [['privacyNotice'], routes.getPrivacyNotice.reply],
+  [['releases'], routes.listReleases.reply.shape.items],
   [['town'], routes.getTown.reply],
 ];
 

@@ -1,15 +1,17 @@
 import type { Notice } from '@huacal/contract';
 import { useOpenThread } from '../../state/chat';
+import { recordEndedOrder } from '../../state/delivery';
 import { pinCancellation } from '../../state/notices';
 import { showToast } from '../../state/toasts';
 import { isInForeground } from '../core/foreground';
 import { getPorts } from '../core/ports';
 
-/** An order's ending, or a change to it, which stays on the store's dashboard until dismissed. */
+/** An order's ending, or a change to it, which stays before a store or driver until dismissed. */
 const PINNED_KINDS: Notice['kind'][] = [
   'order_cancelled',
   'order_timed_out',
   'return_handed_back',
+  'return_disputed',
   'return_lost',
   'food_settled',
   'delivery_under_review',
@@ -39,6 +41,9 @@ export async function showNotice(notice: Notice): Promise<boolean> {
     return true;
   }
   warnKitchen(notice);
+  if (notice.role === 'driver' && notice.orderId && PINNED_KINDS.includes(notice.kind)) {
+    recordEndedOrder(notice.orderId);
+  }
   try {
     await getPorts().push.display(notice.title, notice.body, notice);
     return true;

@@ -1,4 +1,4 @@
-import { isOpenOrder, type Order } from '@huacal/contract';
+import { isActiveOrder, type Order } from '@huacal/contract';
 
 interface Known {
   version: number;
@@ -51,7 +51,7 @@ export class OrderVersions {
     const listed = new Set(answer.map(order => order.id));
     const open: Order[] = [];
     this.known.forEach(({ order, heardAt }) => {
-      if (!order || !isOpenOrder(order)) {
+      if (!order || !isActiveOrder(order)) {
         return;
       }
       if (listed.has(order.id) || heardAt > askedAt) {

@@ -9,7 +9,8 @@ export function advanceRoute(
   order: Order,
 ): ReplyOf<'getOrderRoute'> {
   const { pickedUpAt, etaAt } = order;
-  if (route.nextStop === 'customer' || route.stopsBefore || !pickedUpAt || !etaAt) {
+  const isToCustomer = !order.return && !order.transfer && !route.stopsBefore;
+  if (route.nextStop === 'customer' || !isToCustomer || !pickedUpAt || !etaAt) {
     return route;
   }
   return {

@@ -1,5 +1,6 @@
 import { useLink } from '../../state/link';
 import { onServerEvent } from '../core/connection';
+import { refreshReleases, refreshReleasesIfListed } from '../driver/releases.service';
 import { moveDriver } from './liveRoute';
 import { cachedOpenOrders, forgetOrder, refreshOpenOrders, rememberOrder } from './orderCache';
 
@@ -18,6 +19,8 @@ export function followOrders({ hasStore }: { hasStore: boolean }): () => void {
     () => clearInterval(safetyNet),
     onServerEvent('order:changed', rememberOrder),
     onServerEvent('order:gone', ({ orderId, version }) => forgetOrder(orderId, version)),
+    onServerEvent('order:changed', refreshReleasesIfListed),
+    onServerEvent('order:gone', refreshReleases),
     onServerEvent('order:position', moveDriver),
   ];
   return () => stops.forEach(stop => stop());

@@ -1,4 +1,4 @@
-import { isOpenOrder, type Order, type Role } from '@huacal/contract';
+import { isActiveOrder, isOpenOrder, type Order, type Role } from '@huacal/contract';
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 import { pruneSavedRoutes } from '../../state/savedRoutes';
 import { api } from '../core/api';
@@ -22,7 +22,7 @@ function replaceOpenOrder(orderId: string, order?: Order) {
   const openOrders = queryClient.setQueryData<Order[]>(OPEN_KEY, cached =>
     cached
       ?.filter(({ id }) => id !== orderId)
-      .concat(order && isOpenOrder(order) ? order : [])
+      .concat(order && isActiveOrder(order) ? order : [])
       .sort(newestFirst),
   );
   if (openOrders) {
@@ -35,7 +35,7 @@ function spread(order: Order) {
   if (queryClient.getQueryState(orderKey(order.id))) {
     queryClient.setQueryData(orderKey(order.id), order);
   }
-  if (isOpenOrder(order) && order.version !== cachedOpenOrder(order.id)?.version) {
+  if (isActiveOrder(order) && order.version !== cachedOpenOrder(order.id)?.version) {
     void refreshRoute(order.id);
   }
 }
@@ -83,12 +83,15 @@ export function resetStoreOrders(): void {
 export const refreshOrder = (orderId: string): Promise<void> =>
   queryClient.invalidateQueries({ queryKey: orderKey(orderId) });
 
-/** Of every role that the person holds, so that the alarm and the driver's reports outlast a role switch. */
+/**
+ * Of every role that the person holds, so that the alarm and the driver's reports outlast a role
+ * switch. It includes the cancelled orders whose return waits for them.
+ */
 export const openOrdersQuery = queryOptions({
   queryKey: OPEN_KEY,
   async queryFn({ signal }) {
     const askedAt = versions.moment;
-    const { items } = await api('listOrders', { query: { state: 'open' }, signal });
+    const { items } = await api('listOrders', { query: { state: 'active' }, signal });
     const open = versions.settleOpen(items, askedAt);
     open.forEach(spread);
     pruneSavedRoutes(open);

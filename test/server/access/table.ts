@@ -186,6 +186,7 @@ export const access = {
   getDriver: asAnyDriver,
   updateDriver: only(APPROVED, 'placed', () => ({ body: { online: true } })),
   listOffers: asAnyDriver,
+  listReleases: signedIn(),
   getEarnings: asAnyDriver,
   recordHandover: { ...only(['driver'], 'delivered', handover), refusedWith: [403, 404, 409] },
   confirmHandover: onHandover,

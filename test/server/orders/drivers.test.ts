@@ -217,6 +217,7 @@ test('the operator hands an order on the road to another driver', async () => {
   expect(await codeOf(reassign(busy.id))).toBe('driver_busy');
   expect(await codeOf(reassign(null))).toBe('order_moved_on');
   await reassign(relief.id);
+  await act(relief, 'pickUpOrder', order);
   const body = { cashCollectedCents: order.totalCents };
   expect(await codeOf(act(driver, 'deliverOrder', order, body))).toBe('not_found');
   expect(await act(relief, 'deliverOrder', order, body)).toMatchObject({ status: 'delivered' });

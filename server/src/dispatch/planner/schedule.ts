@@ -2,7 +2,7 @@ import type { Point } from '@huacal/contract';
 import type { PlannerDriver, PlannerModel, PlannerOrder, PlannerStop } from './types';
 
 export const getStopPoint = ({ kind, order }: PlannerStop): Point =>
-  kind === 'dropoff' ? order.customer : order.store;
+  kind === 'dropoff' ? order.customer : (order.transfer ?? order.store);
 
 export const isSamePoint = (left: Point, right: Point): boolean =>
   left.lat === right.lat && left.lng === right.lng;

@@ -6,6 +6,8 @@ export interface PlannerOrder {
   id: string;
   store: Point;
   customer: Point;
+  /** Where it is picked up from another driver, in place of `store`. */
+  transfer?: Point | null;
   /** When the food was ready, or is promised to be. */
   readyAt: number;
   /** The trip from `store` to `customer`. */

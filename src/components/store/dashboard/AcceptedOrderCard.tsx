@@ -9,7 +9,7 @@ import { useTown } from '../../../hooks/shared/useTown';
 import { useTownTime } from '../../../hooks/shared/useTownTime';
 import { size } from '../../../theme';
 import { CallButton } from '../../call';
-import { StopWaitingForDriver } from '../../cancellation/StopWaitingForDriver';
+import { NoDriverBanner } from '../../cancellation/NoDriverBanner';
 import { ChatButton, OrderCard, PaymentTag, PersonWell } from '../../order';
 import { ReportProblem } from '../../problem/ReportProblem';
 import { AppText, Banner, Button, IconDisc, Row, Rule, Well } from '../../shared';
@@ -53,7 +53,7 @@ export const AcceptedOrderCard = memo(function AcceptedOrderCardBody({ order }: 
       <AmendableLines order={order} />
       {order.awaitsReplacement && <Banner message={t('amend:waiting')} />}
       <DriverWell order={order} />
-      <StopWaitingForDriver order={order} role="store" />
+      <NoDriverBanner order={order} role="store" />
       {readyAt && order.paymentMethod === 'cash' ? (
         <AppText variant="caption" color="amber">
           {t('cashLater', { amount: formatPesos(order.subtotalCents) })}

@@ -1,4 +1,4 @@
-import { getGiveUpTime, type Order } from '@huacal/contract';
+import { canTransition, getGiveUpTime, type Order } from '@huacal/contract';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import { useTranslation } from 'react-i18next';
 import { useHasPassed } from '../../hooks/shared/useHasPassed';
@@ -6,18 +6,13 @@ import { useTown } from '../../hooks/shared/useTown';
 import { ConfirmedAction } from '../order';
 import { Banner } from '../shared';
 
-/** Shown only once the order has waited long enough for a driver that `role` may cancel it. */
-export function StopWaitingForDriver({
-  order,
-  role,
-}: {
-  order: Order;
-  role: 'customer' | 'store';
-}) {
+/** Says why the order lost its driver and, once it is overdue, lets `role` cancel it. */
+export function NoDriverBanner({ order, role }: { order: Order; role: 'customer' | 'store' }) {
   const { t } = useTranslation('cancellation');
   const isOverdue = useHasPassed(getGiveUpTime(order, useTown().noDriverGiveUpMinutes));
   if (!isOverdue) {
-    return null;
+    const cause = canTransition(order, 'driver', 'claim') && order.releaseCause;
+    return cause ? <Banner message={t(`lostDriver.${cause}`)} /> : null;
   }
   return (
     <Banner message={t('noDriver.banner')}>
