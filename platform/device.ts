@@ -4,6 +4,9 @@ import { Linking } from 'react-native';
 import Haptics from 'react-native-haptic-feedback';
 import type { Device } from '../src/ports/device';
 
+// A global that React Native provides and its types omit.
+declare const performance: { now(): number };
+
 const HAPTICS = {
   tap: 'impactLight',
   success: 'notificationSuccess',
@@ -13,6 +16,7 @@ const HAPTICS = {
 export const device: Device = {
   languageTag: () => getLocales()[0].languageTag,
   randomId: randomUUID,
+  getUptimeMs: () => performance.now(),
   haptic: kind => Haptics.trigger(HAPTICS[kind]),
   openSettings: () => Linking.openSettings(),
   openInBrowser: url => Linking.openURL(url),

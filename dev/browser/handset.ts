@@ -20,6 +20,11 @@ export interface Controls {
   answers: Partial<Record<Permission, PermissionAnswer>>;
   /** Whether a new notification slides over the app. It reaches the tray either way. */
   headsUp: boolean;
+  /**
+   * Whether the uptime clock skips ahead at each reading, as if the user paused before each tap.
+   * For tests, which click sooner than a user could see a control.
+   */
+  simulatesPauses: boolean;
 }
 
 export interface ShownNotification extends AlertText {
@@ -51,6 +56,7 @@ const outOfTheBox: HandsetState = {
   position: null,
   answers: {},
   headsUp: true,
+  simulatesPauses: false,
   asked: [],
   ringing: null,
   chimes: [],
@@ -86,6 +92,7 @@ export const handsetNamed = (phoneName: string) =>
         position: state.position,
         answers: state.answers,
         headsUp: state.headsUp,
+        simulatesPauses: state.simulatesPauses,
         asked: state.asked,
         notifications: state.notifications,
         keptPhotos: state.keptPhotos,

@@ -3,6 +3,8 @@ export interface Device {
   languageTag(): string;
   /** A version 4 UUID from the system's secure generator. */
   randomId(): string;
+  /** A monotonic clock, which times taps. */
+  getUptimeMs(): number;
   haptic(kind: 'tap' | 'success' | 'error'): void;
   openSettings(): Promise<void>;
   openInBrowser(url: string): Promise<void>;

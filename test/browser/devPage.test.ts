@@ -7,9 +7,16 @@ import { test as base, expect } from './support/fixtures';
 import { button } from './support/locators';
 import { consoleErrorsOf } from './support/phone';
 
+/** Runs in every frame, because the page creates its phones itself. */
+function simulatePauses() {
+  const enable = () => globalThis.remote?.handset.setState({ simulatesPauses: true });
+  globalThis.addEventListener('pointerdown', enable, { capture: true, once: true });
+}
+
 const test = base.extend({
   async desk({ page, webUrl }, provide) {
     const errors = consoleErrorsOf(page);
+    await page.context().addInitScript(simulatePauses);
     await page.goto(webUrl);
     await provide(page);
     expect(errors).toEqual([]);

@@ -11,6 +11,9 @@ import {
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Screen, useBottomInset } from '../../src/components/shared/Screen';
 import { useAndroidBack } from '../../src/hooks/shared/useAndroidBack';
+import { setPorts } from '../../src/services/core/ports';
+
+setPorts({ device: { getUptimeMs: () => 0 } });
 
 const FRAME = { x: 0, y: 0, width: 390, height: 844 };
 const INSETS = { top: 47, bottom: 34, left: 0, right: 0 };

@@ -21,9 +21,19 @@ export const background: BackgroundWork = {
   },
 };
 
+const SIMULATED_PAUSE_MS = 1000;
+let skippedMs = 0;
+
 export const device: Device = {
   languageTag: () => handset.getState().languageTag,
   randomId: () => crypto.randomUUID(),
+  getUptimeMs() {
+    if (handset.getState().simulatesPauses) {
+      skippedMs += SIMULATED_PAUSE_MS;
+    }
+    // Playwright's fake clock continues `Date.now()`, but restarts `performance.now()`.
+    return Date.now() + skippedMs;
+  },
   haptic(kind) {
     handset.setState({ lastHaptic: kind });
   },

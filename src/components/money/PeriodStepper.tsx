@@ -23,6 +23,7 @@ export function PeriodStepper({ period, today, ago, onChange }: PeriodStepperPro
       <IconButton
         icon={ChevronLeft}
         label={t('period.earlier')}
+        repeatKey="earlierPeriod"
         onPress={() => onChange(ago + 1)}
       />
       <Column grow accessible aria-live="polite">
@@ -36,6 +37,7 @@ export function PeriodStepper({ period, today, ago, onChange }: PeriodStepperPro
       <IconButton
         icon={ChevronRight}
         label={t('period.later')}
+        repeatKey="laterPeriod"
         disabled={ago === 0}
         onPress={() => onChange(ago - 1)}
       />

@@ -8,6 +8,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useLayoutShift } from '../../hooks/shared/useLayoutShift';
 import { useLink } from '../../state/link';
 import { palette, radius, size, space, tones, type Tone } from '../../theme';
 import { AppText } from './AppText';
@@ -48,6 +49,7 @@ export function Banner({
 }: BannerProps) {
   const { t } = useTranslation();
   const { text, wash, edge } = tones[tone];
+  useLayoutShift();
   return (
     <Column
       role={tone === 'red' ? 'alert' : 'status'}

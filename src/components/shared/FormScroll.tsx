@@ -1,15 +1,21 @@
 import { createContext, useImperativeHandle, useRef, type Ref, type RefObject } from 'react';
-import { ScrollView, type ScrollViewProps, type View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { LayoutShiftContext, useLayoutShiftMonitor } from '../../hooks/shared/useLayoutShift';
 import { space } from '../../theme';
 
 /** Where a `Field` leaves its frame while it has the focus. */
 export const FocusedField = createContext<RefObject<View | null>>({ current: null });
 
 /** A scroll view that brings the focused field back into sight when the keyboard shortens it. */
-export function FormScroll({ ref, ...rest }: ScrollViewProps & { ref?: Ref<ScrollView | null> }) {
+export function FormScroll({
+  ref,
+  children,
+  ...rest
+}: ScrollViewProps & { ref?: Ref<ScrollView | null> }) {
   const scroll = useRef<ScrollView>(null);
   const focused = useRef<View>(null);
   const offset = useRef(0);
+  const { monitor, originRef } = useLayoutShiftMonitor();
   useImperativeHandle<ScrollView | null, ScrollView | null>(ref, () => scroll.current);
 
   function revealFocused() {
@@ -34,7 +40,15 @@ export function FormScroll({ ref, ...rest }: ScrollViewProps & { ref?: Ref<Scrol
           offset.current = event.nativeEvent.contentOffset.y;
         }}
         onLayout={revealFocused}
-      />
+        onContentSizeChange={monitor.scheduleChecks}
+      >
+        <View ref={originRef} style={styles.origin} />
+        <LayoutShiftContext value={monitor}>{children}</LayoutShiftContext>
+      </ScrollView>
     </FocusedField>
   );
 }
+
+const styles = StyleSheet.create({
+  origin: { position: 'absolute', top: 0 },
+});

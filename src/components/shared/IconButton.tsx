@@ -22,6 +22,7 @@ interface IconButtonProps {
   variant?: keyof typeof LOOKS;
   size?: number;
   disabled?: boolean;
+  repeatKey?: string;
   style?: StyleProp<ViewStyle>;
 }
 

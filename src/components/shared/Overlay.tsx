@@ -13,6 +13,8 @@ import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, useStore } from 'zustand';
+import { LayoutShiftContext } from '../../hooks/shared/useLayoutShift';
+import { useTapGuard } from '../../hooks/shared/useTapGuard';
 import { motion, palette, space } from '../../theme';
 
 const createStage = () => createStore<{ holder?: string }>(() => ({}));
@@ -85,9 +87,7 @@ export function Overlay({ visible, label, place, onClose, children }: OverlayPro
       animationOutTiming={motion.quickMs}
       backdropTransitionOutTiming={motion.quickMs}
       backdropOpacity={1}
-      customBackdrop={
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.scrim} />
-      }
+      customBackdrop={<Scrim onPress={onClose} />}
       deviceWidth={width}
       deviceHeight={height}
       statusBarTranslucent
@@ -97,9 +97,23 @@ export function Overlay({ visible, label, place, onClose, children }: OverlayPro
         behavior="padding"
         style={[styles.room, styles[place], { paddingTop: top + space.lg }]}
       >
-        <Stage value={ownStage}>{children}</Stage>
+        <Stage value={ownStage}>
+          <LayoutShiftContext value={undefined}>{children}</LayoutShiftContext>
+        </Stage>
       </KeyboardAvoidingView>
     </Modal>
+  );
+}
+
+function Scrim({ onPress }: { onPress: () => void }) {
+  const { acceptTap } = useTapGuard('close');
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={event => acceptTap(event) && onPress()}
+      style={styles.scrim}
+    />
   );
 }
 

@@ -18,6 +18,7 @@ import { depth, palette, space } from '../../theme';
 import { OfflineBanner } from './Banner';
 import { DeferredContent } from './DeferredContent';
 import { FormScroll } from './FormScroll';
+import { TapScope } from './TapScope';
 
 /** The height in dp of the tab bar or the home indicator; 0 while the keyboard covers them. */
 export function useBottomInset(): number {
@@ -99,32 +100,41 @@ export function Screen({
       style={[styles.fill, { backgroundColor: palette[ground] }]}
     >
       <FocusedStatusBar look={statusBar} />
-      {header === undefined ? <View style={{ height: top }} /> : header}
-      {offlineBanner && <OfflineBanner />}
-      <View style={styles.fill}>
-        {scroll ? (
-          <FormScroll
-            ref={scrollRef}
-            tabIndex={0}
-            refreshControl={refreshControl}
-            contentContainerStyle={[
-              styles.content,
-              !footer && { paddingBottom: bottom + space.lg },
-              contentStyle,
-            ]}
-          >
-            {content}
-          </FormScroll>
-        ) : (
-          content
-        )}
-        {overlay}
-      </View>
-      {footer ? (
-        <View style={[styles.footer, { paddingBottom: footerClearance }]}>{footer}</View>
-      ) : null}
+      <ScreenTapScope>
+        {header === undefined ? <View style={{ height: top }} /> : header}
+        {offlineBanner && <OfflineBanner />}
+        <View style={styles.fill}>
+          {scroll ? (
+            <FormScroll
+              ref={scrollRef}
+              tabIndex={0}
+              refreshControl={refreshControl}
+              contentContainerStyle={[
+                styles.content,
+                !footer && { paddingBottom: bottom + space.lg },
+                contentStyle,
+              ]}
+            >
+              {content}
+            </FormScroll>
+          ) : (
+            content
+          )}
+          {overlay}
+        </View>
+        {footer ? (
+          <View style={[styles.footer, { paddingBottom: footerClearance }]}>{footer}</View>
+        ) : null}
+      </ScreenTapScope>
     </KeyboardAvoidingView>
   );
+}
+
+/** A screen's controls reappear when it regains the focus, and move with the offline banner. */
+function ScreenTapScope({ children }: { children: ReactNode }) {
+  const isFocused = useIsFocused();
+  const isOnline = useIsOnline();
+  return <TapScope resetKey={`${isFocused} ${isOnline}`}>{children}</TapScope>;
 }
 
 /** Tabs and stacked screens stay mounted, so only the one in front may set the status bar. */

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo } from 'react';
+import { memo, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { palette, radius, size, space } from '../../theme';
@@ -23,6 +23,8 @@ interface StepperProps {
   compact?: boolean;
   /** Widens the compact box for a value of several characters. */
   wide?: boolean;
+  /** The plus button's `repeatKey`, to continue the taps of a control that the stepper replaces. */
+  incrementKey?: string;
 }
 
 /** Minus, a number, plus. */
@@ -36,12 +38,15 @@ export const Stepper = memo(function StepperBody({
   format = String,
   compact,
   wide,
+  incrementKey,
 }: StepperProps) {
   const { t } = useTranslation();
+  const id = useId();
 
-  const stepButton = (icon: LucideIcon, spoken: string, next: number) => (
+  const stepButton = (icon: LucideIcon, spoken: string, next: number, repeatKey: string) => (
     <Tappable
       label={spoken}
+      repeatKey={repeatKey}
       haptic
       disabled={next === value}
       onPress={() => onChange(next)}
@@ -59,7 +64,7 @@ export const Stepper = memo(function StepperBody({
   return (
     <Row gap="none" spread style={compact ? [styles.compact, wide && styles.wide] : styles.full}>
       {compact && <View style={styles.box} />}
-      {stepButton(Minus, t('less', { label }), Math.max(min, value - step))}
+      {stepButton(Minus, t('less', { label }), Math.max(min, value - step), `${id}-`)}
       <View style={compact && !wide ? styles.compactValue : styles.value}>
         <AppText
           variant={compact ? 'body' : 'title'}
@@ -71,7 +76,12 @@ export const Stepper = memo(function StepperBody({
           {format(value)}
         </AppText>
       </View>
-      {stepButton(Plus, t('more', { label }), Math.min(max, value + step))}
+      {stepButton(
+        Plus,
+        t('more', { label }),
+        Math.min(max, value + step),
+        incrementKey ?? `${id}+`,
+      )}
     </Row>
   );
 });
@@ -83,12 +93,24 @@ interface AddControlProps extends Omit<StepperProps, 'label' | 'min' | 'compact'
 
 /** An add button that becomes a stepper in the same box. */
 export function AddControl({ name, addLabel, value, onChange, ...stepper }: AddControlProps) {
+  const incrementKey = useId();
   if (value > 0) {
-    return <Stepper compact label={name} value={value} min={0} onChange={onChange} {...stepper} />;
+    return (
+      <Stepper
+        compact
+        label={name}
+        value={value}
+        min={0}
+        incrementKey={incrementKey}
+        onChange={onChange}
+        {...stepper}
+      />
+    );
   }
   return (
     <Tappable
       label={`${addLabel} ${name}`}
+      repeatKey={incrementKey}
       haptic
       onPress={() => onChange(1)}
       style={styles.compact}

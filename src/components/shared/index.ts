@@ -27,6 +27,7 @@ export { Segments } from './Segments';
 export { Sheet, SheetHandle } from './Sheet';
 export { Skeleton, SkeletonList } from './Skeleton';
 export { SpringIn } from './SpringIn';
+export { StableList } from './StableList';
 export { Column, Row } from './Stacks';
 export { AddControl, Stepper } from './Stepper';
 export { TabBar, tabIcon } from './TabBar';

@@ -1,5 +1,7 @@
+import type { MenuSection } from '@huacal/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { changesAvailability } from '../../services/store/editQueue';
 import { ownMenuQuery } from '../../services/store/menu.service';
 import { changeSection, moveProduct, setAvailable } from '../../services/store/menuEditing.service';
@@ -12,8 +14,23 @@ import {
   type Sorting,
 } from '../../services/store/editorRows';
 import { applyEdit, findProduct } from '../../services/store/storeEdit';
+import { motion } from '../../theme';
+import { useStableItems } from '../shared/useStableItems';
 import { useOwnStoreId } from './useOwnStore';
 import type { ProductStart } from './useProductForm';
+
+/** The products that were switched on a moment ago under the `SOLD_OUT` filter. */
+function useRestockedIds(sections: MenuSection[], filter: string): string[] {
+  const products = filter === SOLD_OUT ? sections.flatMap(section => section.products) : [];
+  const soldOut = products.filter(product => !product.available);
+  const shownIds = useStableItems(soldOut, motion.removalMs).map(({ id }) => id);
+  const getRestockedIds = useShallow((candidates: typeof products) =>
+    candidates
+      .filter(({ id, available }) => available && shownIds.includes(id))
+      .map(({ id }) => id),
+  );
+  return getRestockedIds(products);
+}
 
 /** The owner's menu with the unsent edits laid over it, and the way it is being looked at. */
 export function useMenuEditor() {
@@ -28,7 +45,11 @@ export function useMenuEditor() {
 
   const [view, setView] = useState<EditorView>({ search: '', filter: WHOLE_MENU });
   const listedView = useDeferredValue(view);
-  const rows = useMemo(() => editorRows(sections, listedView), [sections, listedView]);
+  const restockedIds = useRestockedIds(sections, view.filter);
+  const rows = useMemo(
+    () => editorRows(sections, listedView, restockedIds),
+    [sections, listedView, restockedIds],
+  );
 
   const setSearch = useCallback((search: string) => setView({ search, filter: WHOLE_MENU }), []);
   const setFilter = useCallback(
@@ -55,6 +76,7 @@ export function useMenuEditor() {
     query,
     sections,
     rows,
+    restockedIds,
     view,
     productCount: sections.reduce((sum, { products }) => sum + products.length, 0),
     setSearch,

@@ -1,4 +1,4 @@
-import { periods, type Period } from '@huacal/contract';
+import { formatPesos, periods, type Period } from '@huacal/contract';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +16,7 @@ import {
   RuledHeading,
   Screen,
   Segments,
+  StableList,
 } from '../../components/shared';
 import { usePayouts } from '../../hooks/store/usePayouts';
 import type { ScreenProps } from '../../navigation/routes';
@@ -44,9 +45,14 @@ export function PayoutsScreen({ navigation }: ScreenProps<'Payouts'>) {
       <QueryView query={present} skeleton={<SummarySkeleton />}>
         {standing => (
           <>
-            {standing.handovers.map(handover => (
-              <HandoverToAnswer key={handover.id} handover={handover} />
-            ))}
+            <StableList
+              items={standing.handovers}
+              renderItem={handover => <HandoverToAnswer handover={handover} />}
+              getRemovalReason={({ amountCents }) => ({
+                message: t('handover.settled', { amount: formatPesos(amountCents) }),
+                tone: 'green',
+              })}
+            />
             <Segments
               label={t('period.label')}
               options={periods.map(value => ({ value, label: t(`period.${value}`) }))}

@@ -4,9 +4,8 @@ import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import Moon from 'lucide-react-native/icons/moon';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useTranslation } from 'react-i18next';
-import { AcceptedOrderCard } from '../../components/store/dashboard/AcceptedOrderCard';
 import { DashboardHeader } from '../../components/store/dashboard/DashboardHeader';
-import { NewOrderCard } from '../../components/store/dashboard/NewOrderCard';
+import { OrderList } from '../../components/store/dashboard/OrderList';
 import { ReturnCard } from '../../components/store/dashboard/ReturnCard';
 import { StoreCancellations, NotificationsOffBanner } from '../../components/order';
 import {
@@ -63,7 +62,7 @@ export function StoreDashboardScreen({ route }: ScreenProps<'StoreDashboard'>) {
         {() =>
           board[stage].length + returns.length > 0 ? (
             <>
-              <Cards orders={board[stage]} />
+              <Cards key={stage} orders={board[stage]} />
               {returns.map(order => (
                 <ReturnCard key={order.id} order={order} />
               ))}
@@ -84,17 +83,11 @@ export function StoreDashboardScreen({ route }: ScreenProps<'StoreDashboard'>) {
 function Cards({ orders }: { orders: Order[] }) {
   const { t } = useTranslation('kitchen');
   const onTheWay = orders.filter(order => !isInStore(order));
-  const card = (order: Order, place: number) =>
-    order.acceptedAt ? (
-      <AcceptedOrderCard key={order.id} order={order} />
-    ) : (
-      <NewOrderCard key={order.id} order={order} isFirst={place === 0} />
-    );
   return (
     <>
-      {orders.filter(isInStore).map(card)}
+      <OrderList orders={orders.filter(isInStore)} />
       {onTheWay.length > 0 && <RuledHeading title={t('onTheWay')} />}
-      {onTheWay.map(card)}
+      <OrderList orders={onTheWay} />
     </>
   );
 }

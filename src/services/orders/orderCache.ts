@@ -14,6 +14,9 @@ const versions = new OrderVersions();
 
 export const clearOrderVersions = (): void => versions.clear();
 
+/** The newest version that this phone has received, also of an order that has ended. */
+export const getLatestOrder = (orderId: string): Order | undefined => versions.newest(orderId);
+
 export const cachedOpenOrders = (): Order[] => queryClient.getQueryData<Order[]>(OPEN_KEY) ?? [];
 
 const cachedOpenOrder = (orderId: string) => cachedOpenOrders().find(({ id }) => id === orderId);

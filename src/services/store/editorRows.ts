@@ -22,22 +22,32 @@ export interface EditorView {
   sorting?: Sorting;
 }
 
-function shownProducts(section: MenuSection, { search, filter, sorting }: EditorView): Product[] {
+function shownProducts(
+  section: MenuSection,
+  { search, filter, sorting }: EditorView,
+  restockedIds: string[],
+): Product[] {
   const found = searchMenu([section], search)[0]?.products ?? [];
   if (sorting === 'sections') {
     return [];
   }
-  return filter === SOLD_OUT ? found.filter(product => !product.available) : found;
+  return filter === SOLD_OUT
+    ? found.filter(product => !product.available || restockedIds.includes(product.id))
+    : found;
 }
 
-/** The menu editor's list. */
-export function editorRows(sections: MenuSection[], view: EditorView): EditorRow[] {
+/** The menu editor's list. The `SOLD_OUT` filter also shows the products in `restockedIds`. */
+export function editorRows(
+  sections: MenuSection[],
+  view: EditorView,
+  restockedIds: string[] = [],
+): EditorRow[] {
   const isNarrowed = view.search.trim() !== '' || view.filter === SOLD_OUT;
   const onlySection = sections.find(({ id }) => id === view.filter && view.sorting !== 'sections');
   const rows: EditorRow[] = [];
 
   sections.forEach((section, place) => {
-    const products = shownProducts(section, view);
+    const products = shownProducts(section, view, restockedIds);
     if ((onlySection && section !== onlySection) || (isNarrowed && products.length === 0)) {
       return;
     }

@@ -57,6 +57,7 @@ export async function openPhoneIn(
     languageTag: language === 'en' ? 'en-US' : 'es-MX',
     position: server.ctx.town.center,
     headsUp: false,
+    simulatesPauses: true,
     ...controls,
   };
   const secrets = Object.entries(person ? await secretsOf(server, person) : {});

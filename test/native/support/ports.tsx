@@ -22,6 +22,10 @@ const httpAdapter = config =>
       .end(data);
   });
 
+let uptimeMs = 0;
+/** Skips a second at each reading, as if the user paused before each tap. */
+const getUptimeMs = () => (uptimeMs += 1000);
+
 export const readInbox = async (url, phone) =>
   (await axios.get(`${url}/dev/sms`, { params: { phone }, adapter: httpAdapter })).data.items;
 
@@ -41,7 +45,7 @@ export function portsFor(apiUrl, tokens) {
     alarm: { ring: does(), silence: does(), chime: does() },
     background: { keepAlive: does() },
     camera: { discardAll: does() },
-    device: { languageTag: () => 'en-US', randomId: randomUUID, haptic() {} },
+    device: { languageTag: () => 'en-US', randomId: randomUUID, getUptimeMs, haptic() {} },
     location: {
       isAllowed: does(true),
       ask: does('granted'),

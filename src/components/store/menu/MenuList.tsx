@@ -60,6 +60,7 @@ export function MenuList({ editor, onProduct, onSection }: MenuListProps) {
             category={category}
             marks={marks.get(row.key)}
             rank={sorting && row.rank}
+            isRestocked={editor.restockedIds.includes(row.key)}
             onOpen={onProduct}
             onSwitch={editor.setAvailable}
             onMove={editor.moveProduct}

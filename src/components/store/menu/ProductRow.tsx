@@ -16,6 +16,8 @@ interface ProductRowProps {
   marks?: Marks;
   /** Given while sorting. */
   rank?: Rank;
+  /** The row is about to leave the sold-out list. */
+  isRestocked: boolean;
   onOpen?: (start: { product: Product }) => void;
   onSwitch: (product: Product, available: boolean) => void;
   onMove: (product: Product, position: number) => void;
@@ -59,6 +61,7 @@ export const ProductRow = memo(function ProductRowContent(props: ProductRowProps
             </AppText>
           )}
           {soldOut && <Tag label={soldOut} />}
+          {props.isRestocked && <Tag tone="green" label={t('menu.restocked')} />}
           {marks?.text && <EditMark mark={marks.text} />}
         </Row>
       </Column>

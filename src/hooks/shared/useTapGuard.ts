@@ -1,0 +1,64 @@
+import { createContext, useCallback, useContext, useId, useLayoutEffect, useRef } from 'react';
+import type { GestureResponderEvent, View } from 'react-native';
+import { getPorts } from '../../services/core/ports';
+import { TapFilter } from '../../services/core/TapFilter';
+import { useLayoutShift } from './useLayoutShift';
+
+/** In dp. After a smaller shift, a finger is still on the control that it aimed at. */
+const MIN_SHIFT = 16;
+
+const tapFilter = new TapFilter();
+
+const getTime = () => getPorts().device.getUptimeMs();
+
+/** Returns the last time at which any enclosing `TapScope` was reset. */
+export const TapScopeContext = createContext<() => number>(() => -Infinity);
+
+/** A ref to the time at which the caller mounted, or `value` last changed. */
+export function useChangedAt(value: unknown) {
+  const changedAt = useRef(-Infinity);
+  useLayoutEffect(() => {
+    changedAt.current = getTime();
+  }, [value]);
+  return changedAt;
+}
+
+/**
+ * `acceptTap` rejects the second half of a double tap, and a tap just after the control appeared,
+ * moved or changed its `actionName`. Moves are detected only with `ref` attached to the control.
+ */
+export function useTapGuard(actionName: string, repeatKey?: string) {
+  const controlId = useId();
+  const ref = useRef<View>(null);
+  const changedAt = useChangedAt(actionName);
+  const getScopeChangedAt = useContext(TapScopeContext);
+  const lastOffset = useRef<number>(undefined);
+
+  const checkPosition = useCallback(
+    (originY: number) => {
+      const rectangle = ref.current?.getBoundingClientRect();
+      if (!rectangle) {
+        return;
+      }
+      const offset = rectangle.y - originY;
+      if (Math.abs(offset - (lastOffset.current ?? offset)) >= MIN_SHIFT) {
+        changedAt.current = getTime();
+      }
+      lastOffset.current = offset;
+    },
+    [changedAt],
+  );
+  useLayoutShift(checkPosition);
+
+  const acceptTap = (event?: GestureResponderEvent) =>
+    tapFilter.acceptTap({
+      time: getTime(),
+      x: event?.nativeEvent.pageX,
+      y: event?.nativeEvent.pageY,
+      controlId,
+      changedAt: Math.max(changedAt.current, getScopeChangedAt()),
+      repeatKey,
+    });
+
+  return { ref, acceptTap };
+}
