@@ -6,6 +6,7 @@ import { operator } from '../../support/operator';
 import { act, customerWithAddress, onlineDriver, orderAt } from '../../support/orders';
 import { startTestServer } from '../../support/server';
 import { openStore } from '../../support/stores';
+import { pickUpAmendedOrder } from './amendedOrders';
 
 let server;
 beforeAll(async () => {
@@ -56,17 +57,19 @@ async function settleReturn({ order, store, subtotal }, { returnOutcome, foodBea
 const STEPS = {
   async order(books, { s, d, method, subtotal, tip, ending, percent, ...step }) {
     const [store, driver] = [books.stores[s], books.drivers[d]];
-    const { order } = await orderAt(server, ending === 'rejected' ? 'placed' : 'picked_up', {
+    const cart = {
       shop: store.shop,
       driver: driver.person,
       customer: books.customer,
       paymentMethod: method,
       subtotalCents: subtotal,
       tipCents: tip,
-    });
+    };
     if (ending === 'rejected') {
+      const { order } = await orderAt(server, 'placed', cart);
       return act(store.shop.owner, 'rejectOrder', order, { reason: 'Sin gas' });
     }
+    const order = await pickUpAmendedOrder(server, step.which, cart);
     if (ending === 'cancelled' || ending === 'booked') {
       await operator(server, 'cancel', order.code, ...why);
       const owed = await settleReturn({ order, store, subtotal }, step);
@@ -323,7 +326,7 @@ async function expectAgreement(books, from) {
   expect(booked(line => line.account === 'gateway') + books.atGateway).toBe(0);
 }
 
-test('any mix of orders, returns, refunds, reversals and payouts agrees with books kept apart', async () => {
+test('any mix of orders, amendments, returns, refunds, reversals and payouts agrees with books kept apart', async () => {
   // Each mix gets a week of its own, from a Monday noon.
   let monday = Date.parse('2031-03-03T18:00:00Z');
   const mixes = fc.asyncProperty(
