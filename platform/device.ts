@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import Haptics from 'react-native-haptic-feedback';
 import type { Device } from '../src/ports/device';
 
@@ -18,6 +18,12 @@ export const device: Device = {
   randomId: randomUUID,
   getUptimeMs: () => performance.now(),
   haptic: kind => Haptics.trigger(HAPTICS[kind]),
+  openMaps: ({ lat, lng }) =>
+    Linking.openURL(
+      Platform.OS === 'ios'
+        ? `https://maps.apple.com/?daddr=${lat},${lng}`
+        : `geo:${lat},${lng}?q=${lat},${lng}`,
+    ),
   openSettings: () => Linking.openSettings(),
   openInBrowser: url => Linking.openURL(url),
 };

@@ -1,3 +1,4 @@
+export * from './addressCorrection';
 export * from './amendments';
 export * from './api/accounts';
 export * from './api/calls';

@@ -61,6 +61,8 @@ const addressSnapshot = z.object({
   text: z.string(),
   reference: z.string().nullable(),
   ...point.shape,
+  /** The pin at placing. Present once the customer has corrected the address. */
+  originalPin: point.optional(),
 });
 export type AddressSnapshot = z.infer<typeof addressSnapshot>;
 

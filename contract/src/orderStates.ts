@@ -45,6 +45,7 @@ export const orderTransitions = {
   },
   receiveTransfer: { by: ['driver'], from: ['picked_up'], to: [], withDriver: true },
   reportNobody: { by: ['driver'], from: ['picked_up'], to: [], withDriver: true },
+  correctAddress: { by: ['customer'], from: openStatuses, to: [] },
   answerDoor: { by: ['customer'], from: ['picked_up'], to: [] },
   deliver: { by: ['driver'], from: ['picked_up'], to: ['delivered'], withDriver: true },
   rate: { by: ['customer'], from: ['delivered'], to: [] },

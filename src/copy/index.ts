@@ -8,6 +8,7 @@ import { cancellation } from './cancellation';
 import { catalog } from './catalog';
 import { chat } from './chat';
 import { common } from './common';
+import { door } from './door';
 import { driver } from './driver';
 import { ending } from './ending';
 import { kitchen } from './kitchen';
@@ -32,6 +33,7 @@ const topics = {
   catalog,
   chat,
   common,
+  door,
   driver,
   ending,
   kitchen,

@@ -1,3 +1,5 @@
+import type { Point } from '@huacal/contract';
+
 export interface Device {
   /** The phone's language, such as `es-MX`. */
   languageTag(): string;
@@ -6,6 +8,8 @@ export interface Device {
   /** A monotonic clock, which times taps. */
   getUptimeMs(): number;
   haptic(kind: 'tap' | 'success' | 'error'): void;
+  /** Rejects when the phone has no maps app. */
+  openMaps(destination: Point): Promise<void>;
   openSettings(): Promise<void>;
   openInBrowser(url: string): Promise<void>;
 }

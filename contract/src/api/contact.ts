@@ -23,6 +23,7 @@ export const noticeKinds = [
   'driver_released',
   'bag_to_hand_over',
   'driver_changed',
+  'address_corrected',
   'nobody_at_door',
   'customer_answered',
   'return_handed_back',

@@ -14,6 +14,8 @@ const townFacts = z
     cashLimitCents: cents,
     commissionBasisPoints: z.int(),
     driverRadiusMeters: z.int(),
+    doorMeters: z.int().default(150),
+    pinCorrectionMeters: z.int().default(300),
     extraPrepMinutes: z.int(),
     doorWaitMinutes: z.int(),
     noDriverGiveUpMinutes: z.int().default(15),

@@ -7,6 +7,7 @@ import { driverAvailability, order, paymentMethod } from '../order';
 import { orderProblem, problemReasons } from '../problems';
 import { encodedLine } from '../routeLine';
 import { lineGrams } from '../weight';
+import { addressForm } from './accounts';
 import { listOf, route, type EventTable, type RefusalTable } from './route';
 
 const idempotencyKey = z.string().regex(/^[ -~]{1,100}$/);
@@ -192,10 +193,16 @@ export const orderRoutes = {
       /** Kept after giving change. A cash order requires it. */
       cashCollectedCents: cents.optional(),
       shortfallReason: optionalText(limits.reason),
+      /** The phone's fix at the tap, or null with none. If absent, the driver's last fresh position. */
+      position: point.nullish(),
     }),
   }),
 
   cancelOrder: action('cancel', 'Cancel an order that the store has not answered'),
+  correctAddress: route({
+    ...action('address', "Correct the order's address text or pin, until a door report"),
+    body: addressForm.omit({ label: true }).partial(),
+  }),
   answerDoor: action('answer-door', 'Tell the waiting driver that someone is coming'),
   rateOrder: route({ ...action('rating', 'Rate a delivered order, once'), body: ratingForm }),
   reportProblem: route({
@@ -282,6 +289,16 @@ export const orderRefusals = {
     status: 400,
     es: 'Faltan {shortCents}. Explica qué pasó.',
     en: '{shortCents} is missing. Say what happened.',
+  },
+  pin_too_far: {
+    status: 400,
+    es: 'El pin debe quedar a {meters} m o menos de donde pediste, dentro de la zona de entrega.',
+    en: 'The pin must stay within {meters} m of where you ordered, inside the delivery area.',
+  },
+  driver_at_door: {
+    status: 409,
+    es: 'Tu repartidor ya llegó a la dirección. Escríbele o llámale.',
+    en: 'Your driver has already reached the address. Message or call them.',
   },
   not_at_door: {
     status: 409,

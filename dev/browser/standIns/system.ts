@@ -37,6 +37,7 @@ export const device: Device = {
   haptic(kind) {
     handset.setState({ lastHaptic: kind });
   },
+  openMaps: ({ lat, lng }) => device.openInBrowser(`geo:${lat},${lng}`),
   async openSettings() {
     handset.setState(({ settingsOpened }) => ({ settingsOpened: settingsOpened + 1 }));
   },

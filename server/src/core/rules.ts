@@ -40,6 +40,7 @@ export const defaultRules = {
   latePreparingMinutes: 60,
   noDriverMinutes: 45,
   noDriverGiveUpMinutes: 15,
+  pinCorrectionMeters: 300,
   doorMeters: 150,
   doorWaitMinutes: 10,
   doorCancelMinutes: 60,

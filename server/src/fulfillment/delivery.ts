@@ -1,7 +1,8 @@
-import type { ParsedRequestOf } from '@huacal/contract';
+import { straightMeters, type ParsedRequestOf } from '@huacal/contract';
 import type { Context } from '../core/context';
 import type { Transaction } from '../core/database';
 import { estimateArrival } from '../dispatch/eta';
+import { isPositionFresh } from '../drivers/record';
 import { toOrderResponse } from '../orders/read';
 import {
   changeOrderAs,
@@ -10,6 +11,7 @@ import {
   notify,
   requireRole,
   type OrderCommand,
+  type OrderTransaction,
 } from '../orders/transaction';
 import { openShortfall, parseCashReport } from './cashReport';
 import { recordLateDelivery } from './lateDelivery';
@@ -34,6 +36,13 @@ export const pickUpOrder = (ctx: Context, tx: Transaction, command: OrderCommand
 
 type Handoff = ParsedRequestOf<'deliverOrder'>['body'];
 
+function measureDistanceFromPin({ ctx, order }: OrderTransaction, handoff: Handoff): number | null {
+  const { driverPosition, addressSnapshot } = order;
+  const isFresh = driverPosition && isPositionFresh(ctx, new Date(driverPosition.seenAt));
+  const { position = isFresh ? driverPosition : null } = handoff;
+  return position && addressSnapshot && Math.round(straightMeters(position, addressSnapshot));
+}
+
 export async function deliverOrder(
   ctx: Context,
   tx: Transaction,
@@ -51,13 +60,15 @@ export async function deliverOrder(
     if (order.status === 'delivered' || order.cancelCause === 'delivery_reversed') {
       return;
     }
+    const metersFromPin = measureDistanceFromPin(orderTx, handoff);
     if (order.status === 'cancelled' && order.pickedUpAt) {
-      return recordLateDelivery(orderTx, parseCashReport(order, handoff));
+      return recordLateDelivery(orderTx, parseCashReport(order, handoff), metersFromPin);
     }
     requireTransition(order, 'driver', 'deliver');
     const report = parseCashReport(order, handoff);
     await applyTransition(orderTx, 'driver', 'deliver', {
       ...(isTransferDriver && (await abandonTransfer(orderTx))),
+      delivered_meters_from_pin: metersFromPin,
       cash_collected_cents: report.keptCents,
     });
     await notify(orderTx, 'order_delivered', ['customer', 'store']);

@@ -7,6 +7,7 @@ import {
   reportRefusalToPay,
   stopWaitingForDriver,
 } from './cancelRequests';
+import { correctAddress } from './addressCorrection';
 import { amendOrder, withdrawOrder } from './amendments/amend';
 import { answerReplacement, proposeReplacement } from './amendments/replacements';
 import { claimOrder, releaseOrder } from './claims';
@@ -64,6 +65,9 @@ export const fulfillment = {
     ),
     giveUpAtDoor: inTransaction((ctx, tx, call) => giveUpAtDoor(ctx, tx, toOrderCommand(call))),
 
+    correctAddress: inTransaction((ctx, tx, call) =>
+      correctAddress(ctx, tx, toOrderCommand(call), call.body),
+    ),
     answerDoor: inTransaction((ctx, tx, call) => answerDoor(ctx, tx, toOrderCommand(call))),
     cancelOrder: inTransaction((ctx, tx, call) => cancelOrder(ctx, tx, toOrderCommand(call))),
     rateOrder: inTransaction((ctx, tx, call) =>

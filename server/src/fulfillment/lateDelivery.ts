@@ -26,6 +26,7 @@ const findLateDelivery = (sql: Sql, orderId: string) =>
 export async function recordLateDelivery(
   orderTx: OrderTransaction,
   report: CashReport,
+  metersFromPin: number | null,
 ): Promise<void> {
   const { ctx, tx, order } = orderTx;
   if (await findLateDelivery(tx, order.id)) {
@@ -33,6 +34,7 @@ export async function recordLateDelivery(
   }
   await applyTransition(orderTx, 'driver', 'reportLateDelivery', {
     cash_collected_cents: report.keptCents,
+    delivered_meters_from_pin: metersFromPin,
   });
   await setReturnStatus(orderTx, 'reported_delivered');
   await notify(orderTx, 'delivery_under_review', ['customer', 'store']);

@@ -2,6 +2,7 @@ import {
   canTransition,
   isOpenOrder,
   orderTransitions,
+  type AddressSnapshot,
   type CancelCause,
   type OrderActor,
   type OrderTransition,
@@ -33,6 +34,9 @@ export interface TransitionColumns {
   asked_driver_ids?: string[];
   recommended_at?: null;
   door_deadline_at?: Date | null;
+  address_snapshot?: AddressSnapshot;
+  area?: string | null;
+  delivered_meters_from_pin?: number | null;
   subtotal_cents?: number;
   total_cents?: number;
   commission_cents?: number;

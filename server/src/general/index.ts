@@ -17,6 +17,8 @@ export const general = {
       cashLimitCents: rules.cashLimitCents,
       commissionBasisPoints: rules.commissionBasisPoints,
       driverRadiusMeters: rules.driverRadiusMeters,
+      doorMeters: rules.doorMeters,
+      pinCorrectionMeters: rules.pinCorrectionMeters,
       extraPrepMinutes: rules.extraPrepMinutes,
       doorWaitMinutes: rules.doorWaitMinutes,
       noDriverGiveUpMinutes: rules.noDriverGiveUpMinutes,

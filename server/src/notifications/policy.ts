@@ -41,6 +41,7 @@ const POLICIES: Record<NoticeKind, Policy & Partial<Record<Role, Policy>>> = {
   driver_released: { ...progress, driver: { lifeMinutes: 120 } },
   bag_to_hand_over: stopWork,
   driver_changed: { ...progress, driver: { lifeMinutes: 120 } },
+  address_corrected: { lifeMinutes: 60 },
   nobody_at_door: { lifeMinutes: 30, matters: true, whileStatus: 'picked_up' },
   customer_answered: { lifeMinutes: 30 },
   return_handed_back: standing,

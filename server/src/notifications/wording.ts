@@ -121,6 +121,10 @@ const WORDING: Record<NoticeKind, Words & Partial<Record<Notice['role'], Words>>
       en: ['You have a delivery', 'Collect it from the driver who has it.'],
     },
   },
+  address_corrected: {
+    es: ['Dirección corregida', 'El cliente la cambió. Revisa el pin y la referencia.'],
+    en: ['Address corrected', 'The customer changed it. Check the pin and the reference.'],
+  },
   nobody_at_door: {
     es: ['Tu repartidor llegó', 'Te espera {minutes} min en la puerta.'],
     en: ['Your driver is here', 'They will wait {minutes} min.'],

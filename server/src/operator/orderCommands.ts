@@ -58,6 +58,9 @@ async function storyOf(sql: Sql, orderId: string) {
     commissionCents: order.commissionCents,
     cashCollectedCents: order.cashCollectedCents,
     address: order.addressSnapshot?.text ?? null,
+    ...(await sql.one<object>('select delivered_meters_from_pin from orders where id = $1', [
+      orderId,
+    ])),
     reason: order.rejectReason ?? order.cancelReason ?? order.cancelCause,
     people: await sql.rows<object>(
       `select role, id as user_id, name, phone

@@ -29,6 +29,8 @@ export interface LockedOrder extends Parties {
   subtotalCents: number;
   totalCents: number;
   driverPayoutCents: number;
+  /** Null unless the order is picked up and its driver has reported a position. */
+  driverPosition: (Point & { seenAt: string }) | null;
   awaitsReplacement: boolean;
   withdrawalDeadlineAt: Date | null;
   prepMinutes: number | null;
@@ -54,6 +56,9 @@ export const lockOrderWhere = (tx: Transaction, { condition, values, skipLocked 
     `select o.id, o.code, o.status, o.customer_id, o.store_id, o.driver_id,
        o.cancel_cause, o.door_report_count, o.transfer_driver_id, o.transfer_point as transfer,
        ${STORE_MEMBER_IDS} as store_member_ids, o.awaits_replacement, o.withdrawal_deadline_at,
+       (select json_build_object('lat', d.lat, 'lng', d.lng, 'seenAt', d.last_seen_at) from drivers d
+        where o.status = 'picked_up' and d.user_id = o.driver_id and d.lat is not null)
+         as driver_position,
        json_build_object('lat', s.lat, 'lng', s.lng) as store, o.address_snapshot,
        o.distance_meters, o.ride_seconds, o.payment_method, o.subtotal_cents, o.total_cents,
        o.driver_payout_cents, o.prep_minutes, o.answer_by, o.promised_at, o.door_deadline_at,

@@ -40,6 +40,7 @@ const ORDER = {
   refunded: pesos(
     `(select coalesce(sum(amount_cents), 0) from refunds where order_id = x.id and state = 'paid')`,
   ),
+  delivered_meters_from_pin: 'delivered_meters_from_pin',
 };
 
 const ENTRY = {

@@ -5,6 +5,7 @@ import { useLanguage } from '../../hooks/shared/useLanguage';
 import type { Handoff } from '../../state/delivery';
 import { CashWell } from '../order';
 import { AppText, Banner, Button, CodeTicket, Field, PesoField, Row, Sheet } from '../shared';
+import { FarFromPinBanner } from './FarFromPinBanner';
 
 interface CashSheetProps {
   order: Order;
@@ -46,6 +47,7 @@ export function CashSheet({ order, visible, busy, error, onConfirm, onClose }: C
         </>
       }
     >
+      <FarFromPinBanner order={order} />
       <Row>
         <CodeTicket code={order.code} />
         <AppText weight="bold" grow numberOfLines={1}>

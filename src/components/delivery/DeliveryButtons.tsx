@@ -11,10 +11,12 @@ import { useIsOnline } from '../../state/link';
 import { ConfirmedAction } from '../order';
 import { Banner, Button, Dialog } from '../shared';
 import { CashSheet } from './CashSheet';
+import { FarFromPinBanner } from './FarFromPinBanner';
 
 export function PickUpButton({ order }: { order: Order }) {
-  const { t } = useTranslation(['driver', 'common']);
+  const { t } = useTranslation(['driver', 'common', 'amend']);
   const { take, button } = useOrderStep('pickUpOrder', order.id);
+  const waitReason = order.awaitsReplacement ? 'amend:waiting' : 'delivery.notReady';
   return (
     <Button
       label={t('delivery.pickUp')}
@@ -24,7 +26,7 @@ export function PickUpButton({ order }: { order: Order }) {
         button.disabled ||
         !canTransition(order, 'driver', order.transfer ? 'receiveTransfer' : 'pickup')
       }
-      reason={t(button.disabled ? 'common:needsConnection' : 'delivery.notReady')}
+      reason={t(button.disabled ? 'common:needsConnection' : waitReason)}
       onPress={() => take()}
     />
   );
@@ -72,7 +74,9 @@ export function DeliverButton({ order }: { order: Order }) {
           message={`#${order.code} · ${order.customer.name ?? t('customer')}\n${t('delivery.paidByCard')}`}
           confirmLabel={t('delivery.confirm')}
           onConfirm={() => finish({})}
-        />
+        >
+          <FarFromPinBanner order={order} />
+        </Dialog>
       )}
     </>
   );

@@ -9,10 +9,11 @@ import { useLiveRoute } from '../../hooks/orders/useLiveRoute';
 import { NARROW_MAX_FONT_SCALE, palette } from '../../theme';
 import { CallButton } from '../call';
 import { MapMark } from '../map';
-import { CashWell, ChatButton, OrderLines } from '../order';
-import { AmountRow, AppText, Banner, Button, CodeTicket, Row, Rule, Well } from '../shared';
+import { AmendmentBanner, CashWell, ChatButton, OrderLines } from '../order';
+import { AmountRow, AppText, Banner, Button, CodeTicket, Row, Rule, Tag, Well } from '../shared';
 import { OutcomeBanner } from './DeliveryOutcome';
 import { DoorWait } from './DeliverySetbacks';
+import { OpenMapsButton } from './OpenMapsButton';
 import { Readiness } from './Readiness';
 
 interface StopCardProps {
@@ -34,6 +35,8 @@ export function StopCard({ stop, number, isCurrent, isUnsent, onSelect }: StopCa
   const name =
     (party === 'driver' ? order.transfer?.driverName : order[party].name) ?? t('customer');
   const errand = t(`stop.${party === 'driver' ? 'transfer' : kind}`);
+  const destination =
+    party === 'customer' ? order.addressSnapshot : (order.transfer ?? order.store);
 
   return (
     <Well
@@ -60,6 +63,7 @@ export function StopCard({ stop, number, isCurrent, isUnsent, onSelect }: StopCa
       {party === 'store' && <StoreDetails order={order} />}
       {party === 'customer' && <DoorDetails order={order} />}
       {party === 'driver' && <Banner icon={MapPin} message={t('stop.transferHint')} />}
+      {isCurrent && destination && <OpenMapsButton destination={destination} />}
       {isCurrent && <BagDetails stop={stop} />}
       {isUnsent && !isCurrent && (
         <Banner tone="green" icon={CloudUpload} message={t('delivery.unsent.title')} />
@@ -84,11 +88,12 @@ function StoreDetails({ order }: { order: Order }) {
 }
 
 function DoorDetails({ order }: { order: Order }) {
-  const { t } = useTranslation('driver');
+  const { t } = useTranslation(['driver', 'door']);
   const address = order.addressSnapshot;
   return (
     <>
       {order.doorDeadlineAt ? <DoorWait order={order} until={order.doorDeadlineAt} /> : null}
+      {address?.originalPin && <Tag tone="amber" label={t('door:correction.tag')} />}
       {address ? <AppText selectable>{address.text}</AppText> : null}
       {address?.reference ? <Banner icon={MapPin} message={address.reference} /> : null}
       {order.paymentMethod === 'cash' ? (
@@ -106,6 +111,7 @@ function BagDetails({ stop: { kind, order } }: { stop: Stop }) {
   return (
     <>
       <Rule dashed />
+      <AmendmentBanner order={order} />
       <OrderLines items={order.items} prices={false} />
       {kind === 'dropoff' && (
         <Row>

@@ -8,7 +8,13 @@ export function OrderStops({ order: { store, addressSnapshot: address } }: { ord
   return (
     <RowGroup>
       <ListRow icon={Store} label={store.name} detail={store.addressText ?? undefined} />
-      {address && <ListRow icon={House} label={address.label} detail={address.text} />}
+      {address && (
+        <ListRow
+          icon={House}
+          label={address.label}
+          detail={[address.text, address.reference].filter(Boolean).join('\n')}
+        />
+      )}
     </RowGroup>
   );
 }

@@ -1,4 +1,4 @@
-import { formatPesos, type Order } from '@huacal/contract';
+import { formatDistinctLine, formatPesos, getLineTotal, type Order } from '@huacal/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { getPorts } from '../../services/core/ports';
@@ -19,10 +19,13 @@ export function useShareReceipt(order: Order) {
     const title = t('receipt.sharedTitle', { code: order.code });
     const paragraphs = [
       [title, order.store.name, townTime(order.placedAt, 'full'), outcome.title],
-      order.items.map(({ qty, nameSnapshot, options, unitPriceCents }) => {
-        const names = [nameSnapshot, ...options.map(option => option.name)];
-        return amountLine(`${qty}× ${names.join(', ')}`, qty * unitPriceCents);
-      }),
+      order.items
+        .filter(item => item.qty > 0)
+        .map(item => {
+          const line = formatDistinctLine(item, order.items).replace(/\u00A0/g, ' ');
+          const names = [line, ...item.options.map(option => option.name)];
+          return amountLine(names.join(', '), getLineTotal(item));
+        }),
       [
         amountLine(t('order:bill.subtotal'), order.subtotalCents),
         amountLine(t('order:bill.fee'), order.deliveryFeeCents),

@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { getPorts } from '../../services/core/ports';
 import { dismissRejectedDelivery, finishDelivery } from '../../services/driver/finishDelivery';
+import { getFreshPosition } from '../../services/driver/latestFix';
 import { recordOpenOrders, useDelivery, type Handoff } from '../../state/delivery';
 import { useOutboxEntries } from '../../state/outbox';
 import { useOpenOrders } from '../orders/useOrders';
@@ -25,7 +26,8 @@ export function useActiveDelivery() {
 export function useFinishDelivery(order: Order) {
   const entry = useOutboxEntries('delivery').find(({ orderId }) => orderId === order.id);
   const { mutate, isPending } = useMutation({
-    mutationFn: (handoff: Handoff) => finishDelivery(order, handoff),
+    mutationFn: (handoff: Handoff) =>
+      finishDelivery(order, { ...handoff, position: getFreshPosition() ?? null }),
     onSuccess: isSaved => getPorts().device.haptic(isSaved ? 'success' : 'error'),
   });
   return {

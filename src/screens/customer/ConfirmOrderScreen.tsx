@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
+import { PinPreview } from '../../components/address/PinPreview';
 import { CartLineSheet } from '../../components/customer/CartLineSheet';
 import { CashPayment } from '../../components/customer/CashPayment';
 import { CheckoutFooter } from '../../components/customer/CheckoutFooter';
@@ -42,6 +43,7 @@ function OrderForm({ cart }: { cart: Cart }) {
       contentStyle={styles.form}
     >
       <DriverAvailabilityBanner availability={checkout.driverAvailability} />
+      {checkout.address && <PinPreview address={checkout.address} />}
       <PaymentMethods
         method={choices.method}
         acceptsCard={acceptsCard}

@@ -25,6 +25,7 @@ import {
   SkeletonList,
 } from '../../components/shared';
 import { CancelOrder } from '../../components/tracking/CancelOrder';
+import { CorrectAddress } from '../../components/tracking/CorrectAddress';
 import { DoorAlert } from '../../components/tracking/DoorAlert';
 import { OrderContact } from '../../components/tracking/OrderContact';
 import { OrderRating } from '../../components/tracking/OrderRating';
@@ -109,6 +110,7 @@ export function TrackingScreen({ route, navigation }: ScreenProps<'Tracking'>) {
               <OrderLines items={order.items} />
               <BillWell bill={order} />
               <OrderStops order={order} />
+              <CorrectAddress order={order} />
               <ReportProblem order={order} role="customer" />
             </Column>
           </>

@@ -2,22 +2,15 @@ import type { Point } from '@huacal/contract';
 import { onConnected, sendToServer } from '../core/connection';
 import { onForeground } from '../core/foreground';
 import { getPorts } from '../core/ports';
+import { getFreshPosition, setLatestFix } from './latestFix';
 
 const INTERVAL_MS = { online: 10_000, delivering: 5_000 };
-/** The server timestamps a position on arrival, so an older fix is not sent. */
-const MAX_FIX_AGE_MS = 30_000;
 
 /** Sends the driver's position at the interval of `activity`, until the returned function is called. */
 export function reportPosition(activity: keyof typeof INTERVAL_MS): () => void {
   const intervalMs = INTERVAL_MS[activity];
-  let latestFix: { position: Point; receivedAt: number } | undefined;
   let reportTimer: ReturnType<typeof setTimeout> | undefined;
   let nextReportAt = 0;
-
-  const getFreshPosition = () =>
-    latestFix && Date.now() - latestFix.receivedAt < MAX_FIX_AGE_MS
-      ? latestFix.position
-      : undefined;
 
   function sendReport() {
     clearTimeout(reportTimer);
@@ -32,13 +25,13 @@ export function reportPosition(activity: keyof typeof INTERVAL_MS): () => void {
   function onPosition(position: Point) {
     // Android's timers pause while the CPU is suspended, so each fix also checks the wall clock.
     const isReportDue = !getFreshPosition() || Date.now() >= nextReportAt;
-    latestFix = { position, receivedAt: Date.now() };
+    setLatestFix(position);
     if (isReportDue) {
       sendReport();
     }
   }
 
-  const startWatching = () => getPorts().location.watch(onPosition, () => (latestFix = undefined));
+  const startWatching = () => getPorts().location.watch(onPosition, () => setLatestFix());
   let stopWatching = startWatching();
 
   /** The driver may have enabled location in Settings. */
@@ -53,6 +46,7 @@ export function reportPosition(activity: keyof typeof INTERVAL_MS): () => void {
   return () => {
     clearTimeout(reportTimer);
     stopWatching();
+    setLatestFix();
     cleanups.forEach(cleanup => cleanup());
   };
 }

@@ -61,4 +61,5 @@ export async function captureAmendments({ openPhone, owner, customer, shop, crea
   await phone.captureScreen('withdrawal');
   await phone.page.getByText(t('amend:line.state.weighed')).scrollIntoViewIfNeeded();
   await phone.captureScreen('lines');
+  await phone.captureModal(t('door:correction.action'), 'address-correction');
 }

@@ -169,6 +169,7 @@ export const access = {
     cashCollectedCents: order.totalCents,
   })),
   cancelOrder: onOrder(['customer'], 'placed'),
+  correctAddress: onOrder(['customer'], 'placed', { text: 'Hidalgo 241' }),
   answerDoor: onOrder(['customer'], 'picked_up'),
   reportCannotPrepare: onOrder(['owner'], 'preparing', {}),
   reportRefusalToPay: onOrder(['driver'], 'picked_up'),
