@@ -1,10 +1,14 @@
 import type { OrderItem } from '@huacal/contract';
 import type { Sql } from '../core/database';
 
-/** The `OrderItem[]` of `orders o`. A closed order has no pending proposal. */
+/**
+ * The `OrderItem[]` of `orders o`. A closed order has no pending proposal. The column `product_id`
+ * keeps referencing the product that was ordered, so that it cannot be deleted.
+ */
 export const ORDER_ITEMS = `(
   select json_agg(json_build_object(
-    'id', id, 'orderId', order_id, 'productId', product_id, 'nameSnapshot', name_snapshot,
+    'id', id, 'orderId', order_id, 'nameSnapshot', name_snapshot,
+    'productId', coalesce((replacement ->> 'productId')::uuid, product_id),
     'unitPriceCents', unit_price_cents, 'qty', qty, 'note', note, 'options', options,
     'sectionName', section_name, 'grams', grams, 'kiloPriceCents', kilo_price_cents,
     'original', original, 'replacement', replacement,
@@ -24,7 +28,7 @@ export async function readOrderItems(sql: Sql, orderId: string): Promise<OrderIt
 export const updateOrderItems = (sql: Sql, orderId: string, items: OrderItem[]) =>
   sql.run(
     `update order_items i
-     set product_id = n."productId", name_snapshot = n."nameSnapshot", section_name = n."sectionName",
+     set name_snapshot = n."nameSnapshot", section_name = n."sectionName",
        unit_price_cents = n."unitPriceCents", qty = n.qty, grams = n.grams,
        kilo_price_cents = n."kiloPriceCents", options = n.options, original = n.original,
        replacement = n.replacement, proposal = n.proposal - 'deadlineAt',
