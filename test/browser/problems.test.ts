@@ -1,3 +1,4 @@
+import { acknowledgeAll } from '../support/notices';
 import { operator } from '../support/operator';
 import { act, orderAt } from '../support/orders';
 import { openDelivery } from './support/delivery';
@@ -38,4 +39,20 @@ test('settling a problem shows its answer in the open app', async ({ server, ope
 
   await expect(phone.getByText(OPEN_PROBLEM_BANNER)).toBeHidden();
   await expect(phone.getByText('Ya va en camino')).toBeVisible();
+});
+
+test("a store's notification of a complaint opens that past order", async ({
+  server,
+  openPhone,
+}) => {
+  const { customer, owner, order } = await orderAt(server, 'delivered');
+  await acknowledgeAll(owner);
+  const phone = await openPhone(owner);
+  await expect(phone.getByRole('tab', { name: 'Payouts' })).toBeVisible();
+
+  await act(customer, 'reportProblem', order, { reason: 'wrong_items', note: 'Faltó un taco' });
+  await expect.poll(async () => (await phone.read()).notifications).toHaveLength(1);
+  await phone.tapNotification((await phone.read()).notifications[0].id);
+
+  await expect(phone.getByText('“Faltó un taco”')).toBeVisible();
 });

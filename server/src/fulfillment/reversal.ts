@@ -8,6 +8,7 @@ import { listOrderLines, lockBalances } from '../ledger/orderEntries';
 import { reversalLines } from '../ledger/postings';
 import { lockOrderMoney, setPaymentStatus, type OrderMoney } from '../orders/money';
 import { changeOrder, notifyRoles } from '../orders/transaction';
+import { cancelOwedRefunds } from '../payments/manualRefunds';
 import { refundOrder } from '../payments/refunds';
 import { closeProblems } from '../problems/close';
 import { openProblem } from '../problems/open';
@@ -53,6 +54,7 @@ async function repayCustomer(
   reason: string,
 ) {
   const orderId = order.id;
+  await cancelOwedRefunds(tx, orderId);
   // No cash changed hands at a delivery that never happened.
   if (order.paymentMethod === 'cash' || order.paymentStatus === 'failed') {
     await setPaymentStatus(ctx, tx, orderId, 'voided');

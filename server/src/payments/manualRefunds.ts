@@ -49,3 +49,20 @@ export async function recordRefundPaid(
   });
   return amountCents;
 }
+
+/**
+ * For a reversal, which undoes the postings of the refunds that were never handed back. Those are
+ * the newest ones, since `recordRefundPaid` pays all that is owed at once.
+ */
+export const cancelOwedRefunds = (tx: Transaction, orderId: string) =>
+  tx.run(
+    `with cancelled as (
+       update refunds set state = 'refused' where id in (
+         select id from (
+           select id, sum(amount_cents) over (order by created_at desc, id) as running_cents
+           from refunds where order_id = $1 and state = 'paid') booked
+         where running_cents <= (select refund_owed_cents from orders where id = $1)))
+     update orders set refunded_cents = refunded_cents - refund_owed_cents, refund_owed_cents = 0
+     where id = $1`,
+    [orderId],
+  );

@@ -1,7 +1,8 @@
-import type { Order } from '@huacal/contract';
+import { isOpenOrder, type Order } from '@huacal/contract';
 import PackageX from 'lucide-react-native/icons/package-x';
 import { useTranslation } from 'react-i18next';
 import { ChatButton, OrderCard, OrderLines, PaymentTag, StatusTag } from '../../components/order';
+import { OrderEnding } from '../../components/order/OrderEnding';
 import { OrderProceeds } from '../../components/order/OrderProceeds';
 import { OrderProblems } from '../../components/problem/OrderProblems';
 import { ProblemCard } from '../../components/problem/ProblemCard';
@@ -39,6 +40,7 @@ function OrderDetails({ order, role }: { order: Order; role: 'store' | 'driver' 
   const townTime = useTownTime();
   return (
     <>
+      {!isOpenOrder(order) && <OrderEnding order={order} role={role} />}
       <OrderProblems order={order} role={role} />
       <OrderCard
         code={order.code}

@@ -5,6 +5,7 @@ import { captureCheckout, captureShopping } from './customer';
 import { captureDelivery, captureEarnings } from './driver';
 import { captureDeliveryFailures, captureLoadFailures } from './failures';
 import { captureLongNames } from './longNames';
+import { captureProblems } from './problems';
 import { captureStaff } from './staff';
 import { captureKitchen, captureMenu, captureStoreManagement } from './store';
 import { captureTracking } from './tracking';
@@ -22,6 +23,7 @@ export const flows = {
   weight: captureWeight,
   management: captureStoreManagement,
   staff: captureStaff,
+  problems: captureProblems,
   delivery: captureDelivery,
   earnings: captureEarnings,
   'load-failures': captureLoadFailures,

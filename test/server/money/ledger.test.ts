@@ -1,4 +1,4 @@
-import { hasOpenBalance } from '@huacal/server/ledger/balances';
+import { getOpenBalance } from '@huacal/server/ledger/balances';
 import { post } from '@huacal/server/ledger/entries';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { refusalOf } from '../../support/client';
@@ -158,11 +158,11 @@ describe('who is owed what for an order of 200, with a fee of 30 and a tip of 10
     const card = await tableOrder('delivered', 'card');
     const cash = await tableOrder('delivered', 'cash');
     const payOut = () => runCommand(server, 'record-payout', card.shop.store.id, '$180.00');
-    expect(await hasOpenBalance(server.ctx.db, card.owner.id)).toBe(true);
+    expect((await getOpenBalance(server.ctx.db, card.owner.id)).isOpen).toBe(true);
 
     const twice = await Promise.all([payOut(), payOut()]);
     expect(twice.map(run => run.exitCode).sort()).toEqual([0, 1]);
-    expect(await hasOpenBalance(server.ctx.db, card.owner.id)).toBe(false);
+    expect((await getOpenBalance(server.ctx.db, card.owner.id)).isOpen).toBe(false);
 
     await expect(operator(server, 'record-payout', cash.shop.store.id, '1')).rejects.toThrow(
       '$0.00',
@@ -171,7 +171,7 @@ describe('who is owed what for an order of 200, with a fee of 30 and a tip of 10
       balanceCents: 0,
     });
     for (const stillOwed of [cash.owner, cash.driver, card.driver]) {
-      expect(await hasOpenBalance(server.ctx.db, stillOwed.id)).toBe(true);
+      expect((await getOpenBalance(server.ctx.db, stillOwed.id)).isOpen).toBe(true);
     }
   });
 });

@@ -105,6 +105,18 @@ test('a cash refund is owed until the operator records it as paid', async () => 
   await expect(operator(server, 'record-refund', order.code)).rejects.toThrow('No refund is owed');
 });
 
+test('a refund that is still owed falls away when the delivery is reversed', async () => {
+  const { customer, order } = await orderAt(server, 'delivered');
+  const { refundsOwedCents } = await operator(server, 'balances');
+  await refundOrder(order, '68');
+
+  await operator(server, 'cancel', order.code, '--reason', 'Nunca se entregó');
+
+  const expected = { refundOwedCents: 0, refundedCents: 0 };
+  expect(await act(customer, 'getOrder', order)).toMatchObject(expected);
+  expect(await operator(server, 'balances')).toMatchObject({ refundsOwedCents });
+});
+
 test('only its bearer sees what a refund cost', async () => {
   const { customer, owner, driver, order } = await orderAt(server, 'delivered');
 
