@@ -1,4 +1,4 @@
-import { decodeLine, straightMeters, type Point } from '@huacal/contract';
+import { decodeLine, listStops, straightMeters, type Point } from '@huacal/contract';
 import { api } from '../../src/services/core/api';
 import { handset } from './standIns/thisPhone';
 
@@ -31,7 +31,7 @@ export async function driveTheRoute(signal: AbortSignal): Promise<void> {
   if (!items[0]) {
     throw new Error('Accept an order first: there is no route to drive.');
   }
-  const { line } = await api('getOrderRoute', { params: { id: items[0].id } });
+  const { line } = await api('getOrderRoute', { params: { id: listStops(items)[0]!.order.id } });
   for (const position of stepsAlong(decodeLine(line))) {
     if (signal.aborted) {
       return;

@@ -25,6 +25,15 @@ test('a late kitchen, or no driver, is never shown as minutes away', () => {
 });
 
 test.each([
+  ['expected', { etaAt: '2027-03-09T18:10:00Z' }, 119],
+  ['noSignal', { etaAt: '2027-03-09T18:10:00Z' }, 120],
+  ['stopped', { etaAt: null, stoppedSince: NOON }, 5],
+])('the estimate is %s for the route %o, seen %d s ago', (kind, route, seconds) => {
+  const order = { status: 'picked_up', driver: {}, etaAt: '2027-03-09T18:10:00Z' };
+  expect(estimateEta(order, { ...route, seenAt: NOON }, after(seconds)).kind).toBe(kind);
+});
+
+test.each([
   [-5, null],
   [29, null],
   [45, { unit: 'seconds', age: 45 }],

@@ -1,9 +1,11 @@
 import { cancelAsOperator } from '@huacal/server/fulfillment/operator';
 import { act, beside, customerWithAddress, onlineDriver, orderAt } from '../support/orders';
 import { openStore } from '../support/stores';
-import { LOCATED, openDelivery } from './support/delivery';
+import { LOCATED, openDelivery, readSavedRoutes } from './support/delivery';
 import { expect, sizes, test } from './support/fixtures';
 import { button } from './support/locators';
+import { checkOut, storeCard } from './support/shopping';
+import { openTracking } from './support/tracking';
 
 /** Three orders at `stage` from two stores. Their doors lie along one road, nearest first. */
 async function createOrders(server, stage, driver) {
@@ -111,7 +113,7 @@ test('the stops, their figures and their routes survive a restart with no signal
   const phone = await openDelivery(openPhone, driver);
   const readStorage = async () => JSON.stringify(await phone.stored());
   await expect.poll(readStorage).toContain('Eva Soto');
-  await expect.poll(readStorage).toContain(`orderId\\":\\"${order.id}`);
+  await expect.poll(() => readSavedRoutes(phone)).toContain(order.id);
 
   await phone.set({ airplane: true });
   await phone.reload();
@@ -135,4 +137,41 @@ test('a cancellation of one of several orders stays above the other stops', asyn
 
   await expect(phone.getByText(`Order #${order.code} was cancelled`)).toBeInViewport();
   await expect(phone.getByText('2 orders · 4 stops')).toBeVisible();
+});
+
+test('Home and Checkout say that no driver is online, and ordering stays possible', async ({
+  server,
+  openPhone,
+}) => {
+  await openStore(server);
+  const phone = await openPhone(await customerWithAddress(server));
+  const warning = phone.getByText('No driver is online').filter({ visible: true });
+  await expect(storeCard(phone)).toContainText('No drivers');
+  await expect(storeCard(phone)).not.toContainText(/\d min/);
+  await expect(warning).toHaveCount(1);
+
+  await checkOut(phone);
+
+  await expect(phone.getByRole('button', { name: 'Place order' })).toBeEnabled();
+  await expect(warning).toHaveCount(1);
+});
+
+test('Tracking says that the driver has a stop first, and that a late order is late', async ({
+  server,
+  openPhone,
+}) => {
+  const driver = await onlineDriver(server);
+  const fixtures = await createOrders(server, 'claimed', driver);
+  for (const { order } of fixtures) {
+    await act(driver, 'pickUpOrder', order);
+  }
+  const phone = await openTracking(openPhone, fixtures[1].customer);
+  const arrival = phone.getByRole('group', { name: 'Arrival time' });
+  await expect(arrival).toContainText('Has a stop first');
+  await expect(phone.getByTestId('map-line-route')).toBeHidden();
+
+  await server.advance(60 * 60);
+  await driver.moveTo(server.ctx.town.center);
+
+  await expect(arrival).toContainText(/\d minRunning late/);
 });

@@ -1,6 +1,6 @@
 import { historyOf } from '@huacal/server/fulfillment/operator';
 import { act, beside, onlineDriver, orderAt } from '../support/orders';
-import { LOCATED, openDelivery } from './support/delivery';
+import { LOCATED, openDelivery, readSavedRoutes } from './support/delivery';
 import { expect, test } from './support/fixtures';
 import { button } from './support/locators';
 
@@ -104,9 +104,6 @@ test('the driver sees cash, 430 and change 70, also after a restart with no sign
   );
   await expect(button(phone, 'Picked up')).toBeDisabled();
 });
-
-const readSavedRoutes = async phone =>
-  Object.entries(await phone.stored()).find(([key]) => key.endsWith('/routes'))?.[1] ?? '';
 
 test('Active delivery draws the route line after a restart while offline', async ({
   server,

@@ -97,7 +97,7 @@ async function advanceDelivery(client, order, state) {
 /** All idle drivers claim the same two offers concurrently, to race on both uniqueness rules. */
 async function claimOffers(client) {
   const { items } = await client.callRoute('listOffers');
-  await Promise.all(items.slice(0, 2).map(offer => client.updateOrder('claimOrder', offer)));
+  await Promise.all(items.slice(0, 4).map(offer => client.updateOrder('claimOrder', offer)));
 }
 
 export async function runDriver(client, state) {

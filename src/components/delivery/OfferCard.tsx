@@ -55,7 +55,7 @@ export const OfferCard = memo(function OfferCardBody({ offer }: { offer: Offer }
             })}
           </AppText>
           <AppText variant="caption" color="muted" numberOfLines={1}>
-            {loadSummary ? `${itemCount}: ${loadSummary}` : itemCount}
+            {largestLines.length > 1 ? `${itemCount}: ${loadSummary}` : loadSummary || itemCount}
           </AppText>
         </Column>
         <Button

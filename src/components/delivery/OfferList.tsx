@@ -3,10 +3,11 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import Radar from 'lucide-react-native/icons/radar';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useOffers } from '../../hooks/driver/useOffers';
 import { useTabBadge } from '../../hooks/shared/useTabBadge';
 import { openTab } from '../../navigation/shortcuts';
-import { Banner, EmptyState, QueryView, RuledHeading, TapGuard } from '../shared';
+import { Banner, Column, EmptyState, QueryView, RuledHeading, TapGuard } from '../shared';
 import { OfferCard } from './OfferCard';
 
 const PAUSED_STATES = {
@@ -27,7 +28,7 @@ export function OfferList({ hasOrders }: { hasOrders: boolean }) {
         const emptiness =
           (paused && PAUSED_STATES[paused]) ?? (hasOrders ? 'noneOnRoute' : 'waiting');
         return (
-          <>
+          <Column gap="sm" style={items.length === 0 && styles.empty}>
             {heldBack && (
               <Banner
                 icon={Banknote}
@@ -54,9 +55,13 @@ export function OfferList({ hasOrders }: { hasOrders: boolean }) {
                 <OfferCard offer={offer} />
               </TapGuard>
             ))}
-          </>
+          </Column>
         );
       }}
     </QueryView>
   );
 }
+
+const styles = StyleSheet.create({
+  empty: { flexGrow: 1 },
+});

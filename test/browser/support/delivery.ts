@@ -9,3 +9,6 @@ export async function openDelivery(openPhone, driver) {
   await button(phone, 'See delivery').click();
   return phone;
 }
+
+export const readSavedRoutes = async phone =>
+  Object.entries(await phone.stored()).find(([key]) => key.endsWith('/routes'))?.[1] ?? '';

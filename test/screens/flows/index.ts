@@ -2,6 +2,7 @@ import { captureApplications, captureProfile, captureSignIn } from './account';
 import { captureAmendments, captureWeight } from './amendments';
 import { captureAppUpdate } from './appUpdate';
 import { captureCheckout, captureShopping } from './customer';
+import { captureDispatch } from './dispatch';
 import { captureDelivery, captureEarnings } from './driver';
 import { captureDeliveryFailures, captureLoadFailures } from './failures';
 import { captureLongNames } from './longNames';
@@ -25,6 +26,7 @@ export const flows = {
   staff: captureStaff,
   problems: captureProblems,
   delivery: captureDelivery,
+  dispatch: captureDispatch,
   earnings: captureEarnings,
   'load-failures': captureLoadFailures,
   'delivery-failures': captureDeliveryFailures,
