@@ -24,6 +24,15 @@ export const money = bilingual(
         number: 'El número se escribe en la página de pago. La app nunca lo ve.',
       },
     },
+    verification: {
+      title: 'Confirma con tu banco',
+      message:
+        'Tu banco pide que confirmes este pago de {{amount}}. Hasta entonces, la tienda no recibe tu pedido.',
+      hint: 'Ten a la mano tu tarjeta: la página de pago puede pedirla de nuevo. Tienes 10 minutos.',
+      processing: 'Esperando el resultado de tu pago…',
+      open: 'Confirmar pago',
+      cancel: 'Cancelar este pago',
+    },
     period: {
       label: 'Periodo',
       day: 'Día',
@@ -149,6 +158,15 @@ export const money = bilingual(
         phone: 'It works only on this phone.',
         number: 'You type the number on the payment page. The app never sees it.',
       },
+    },
+    verification: {
+      title: 'Confirm with your bank',
+      message:
+        'Your bank asks you to confirm this payment of {{amount}}. The store gets your order only then.',
+      hint: 'Keep your card at hand: the payment page may ask for it again. You have 10 minutes.',
+      processing: 'Waiting for the result of your payment…',
+      open: 'Confirm payment',
+      cancel: 'Cancel this payment',
     },
     period: {
       label: 'Period',

@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand';
 import { useAddressChoice } from './addressChoice';
+import { useCardVerification } from './cardVerification';
 import { useCartSlice } from './cart';
 import { useDrafts } from './chat';
 import { useDelivery } from './delivery';
@@ -14,6 +15,7 @@ export const persistedSlices = [
   useAddressChoice,
   useAttempt,
   useCancellations,
+  useCardVerification,
   useCartSlice,
   useDelivery,
   useDrafts,

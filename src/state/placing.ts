@@ -8,9 +8,10 @@ export interface Attempt {
   request: OrderRequest;
 }
 
-/** How an attempt with a lost response ended, when no food is coming. */
+/** How an attempt with a lost response or a 3-D Secure step ended, when no food is coming. */
 export type AttemptFailure =
   | { status: 'notPlaced'; totalCents: number }
+  | { status: 'notVerified'; message: string }
   | { status: 'rejected' | 'cancelled'; orderId: string };
 
 export const useAttempt = createPersistedSlice<{

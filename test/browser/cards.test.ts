@@ -1,5 +1,5 @@
 import { holdsOf } from '../support/money';
-import { customerWithAddress, orderAt } from '../support/orders';
+import { customerWithAddress, orderAt, saveCard } from '../support/orders';
 import { openStore } from '../support/stores';
 import { LOCATED } from './support/delivery';
 import { expect, test } from './support/fixtures';
@@ -124,4 +124,52 @@ test('a store that takes no cards offers none at Checkout', async ({ server, ope
 
   await expect(phone.getByText('This store takes cash only')).toBeVisible();
   await expect(phone.getByRole('radio', { name: 'Card' })).toBeHidden();
+});
+
+async function startVerification(server, openPhone) {
+  const checkout = await openCheckout(server, openPhone);
+  await saveCard(checkout.customer, 'challenged');
+  await checkout.phone.getByRole('radio', { name: 'Card' }).click();
+  await checkout.phone.getByRole('button', { name: /Place order/ }).click();
+  return checkout;
+}
+
+/** Opens the gateway's page and submits the card. Returns that page, now at the bank's step. */
+async function openBankPage(phone) {
+  const opening = phone.context().waitForEvent('page');
+  await phone.getByRole('button', { name: 'Confirm payment' }).click();
+  const page = await opening;
+  await page.getByRole('button', { name: /Asks to verify/ }).click();
+  return page;
+}
+
+test('3-D Secure: a failure returns to Checkout with its reason, and an approval opens Tracking', async ({
+  server,
+  openPhone,
+}) => {
+  const { phone } = await startVerification(server, openPhone);
+
+  await (await openBankPage(phone)).getByRole('button', { name: 'Reject' }).click();
+  await expect(phone.getByRole('alert')).toContainText("Your bank didn't confirm the payment");
+
+  await phone.getByRole('button', { name: /Place order/ }).click();
+  await (await openBankPage(phone)).getByRole('button', { name: 'Approve' }).click();
+  await expect(phone.getByText('Card: charged on delivery')).toBeVisible();
+});
+
+test('3-D Secure survives a restart, and cancelling it voids the payment', async ({
+  server,
+  openPhone,
+}) => {
+  const { customer, phone } = await startVerification(server, openPhone);
+  const cancel = phone.getByRole('button', { name: 'Cancel this payment' });
+  await expect(cancel).toBeVisible();
+
+  await phone.reload();
+  await phone.getByRole('button', { name: /^View cart/ }).click();
+  await phone.getByRole('button', { name: /^Continue/ }).click();
+  await cancel.click();
+
+  await expect(phone.getByRole('button', { name: /Place order/ })).toBeVisible();
+  await expect.poll(() => holdsOf(server, customer).at(-1).status).toBe('cancelled');
 });

@@ -17,7 +17,6 @@ export type CardVerification = z.infer<typeof cardVerification>;
 
 /** The `details` of the error `card_verification_required`. */
 export const cardVerificationDetails = z.object({ verificationId: z.string(), url: z.url() });
-export type CardVerificationDetails = z.infer<typeof cardVerificationDetails>;
 
 export const cardVerificationRoutes = {
   getCardVerification: route({

@@ -21,11 +21,15 @@ export function AttemptNotice() {
   if (!failure) {
     return null;
   }
-  return failure.status === 'notPlaced' ? (
+  return failure.status === 'notPlaced' || failure.status === 'notVerified' ? (
     <Banner
       tone="red"
       title={t('checkout.refused')}
-      message={t('attempt.notPlaced', { amount: formatPesos(failure.totalCents) })}
+      message={
+        failure.status === 'notVerified'
+          ? failure.message
+          : t('attempt.notPlaced', { amount: formatPesos(failure.totalCents) })
+      }
       onDismiss={dismissAttemptFailure}
     />
   ) : (

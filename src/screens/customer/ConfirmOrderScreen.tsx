@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 import { PinPreview } from '../../components/address/PinPreview';
+import { CardVerificationStep } from '../../components/customer/CardVerificationStep';
 import { CartLineSheet } from '../../components/customer/CartLineSheet';
 import { CashPayment } from '../../components/customer/CashPayment';
 import { CheckoutFooter } from '../../components/customer/CheckoutFooter';
@@ -13,6 +14,7 @@ import { CardOnFile } from '../../components/money/CardOnFile';
 import { BillWell } from '../../components/order';
 import { GlassHeader, Screen } from '../../components/shared';
 import { useCheckout } from '../../hooks/customer/useCheckout';
+import { useCardVerification } from '../../state/cardVerification';
 import { useCart } from '../../state/cart';
 import { space } from '../../theme';
 import { countOf, type Cart } from '../../services/customer/cart';
@@ -25,6 +27,7 @@ export function ConfirmOrderScreen() {
 function OrderForm({ cart }: { cart: Cart }) {
   const { t } = useTranslation('shopping');
   const checkout = useCheckout(cart);
+  const verification = useCardVerification(({ pending }) => pending);
   const { choices, choose, bill, acceptsCard } = checkout;
   const fields = { payWith: useRef<TextInput>(null), tip: useRef<TextInput>(null) };
 
@@ -35,6 +38,9 @@ function OrderForm({ cart }: { cart: Cart }) {
     }
   }
 
+  if (verification) {
+    return <CardVerificationStep {...verification} />;
+  }
   return (
     <Screen
       ground="white"

@@ -9,6 +9,7 @@ import { getPorts } from '../core/ports';
 import { queryClient } from '../core/queries';
 import { townQuery } from '../core/town.service';
 import { startAttemptResolver } from '../customer/attemptResolver';
+import { startVerificationWatcher } from '../customer/cardVerification.service';
 import { driverQuery } from '../driver/driver.service';
 import { reportPosition } from '../driver/positionReports';
 import { clearStoreData } from '../store/clearStoreData';
@@ -80,6 +81,7 @@ const startUserTasks = (userId: string, onNotificationOpen: NotificationHandler)
   combineCleanups(
     startOrderTasks(userId),
     startAttemptResolver(),
+    startVerificationWatcher(),
     startStoreTasks(),
     startDriverTasks(),
     followNotices(),

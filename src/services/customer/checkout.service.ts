@@ -1,10 +1,11 @@
-import type { Order, OrderRequest } from '@huacal/contract';
+import { cardVerificationDetails, type Order, type OrderRequest } from '@huacal/contract';
 import { translator } from '../../copy';
+import { useCardVerification } from '../../state/cardVerification';
 import { currentCart, setCart } from '../../state/cart';
 import { useAttempt, useIsSendingOrder, type Attempt } from '../../state/placing';
 import { showToast } from '../../state/toasts';
 import { api } from '../core/api';
-import { isOutcomeUnknown } from '../core/ApiError';
+import { isOutcomeUnknown, isRefusal } from '../core/ApiError';
 import { listeners } from '../core/listeners';
 import { getPorts } from '../core/ports';
 import { rememberOrder } from '../orders/orderCache';
@@ -26,6 +27,17 @@ function finishCheckout(order: Order): void {
   useAttempt.setState({ attempt: null, failure: null });
 }
 
+/** Shows an `order` that the phone learns of late. Returns false, and keeps the cart, if no food is coming. */
+export function reportOrder(order: Order): boolean {
+  if (order.status === 'rejected' || order.status === 'cancelled') {
+    rememberOrder(order);
+    useAttempt.setState({ attempt: null, failure: { status: order.status, orderId: order.id } });
+    return false;
+  }
+  finishCheckout(order);
+  return true;
+}
+
 /** Null when the attempt placed no order. The server then guarantees that it never will. */
 async function resolveKey({ key }: Attempt): Promise<Order | null> {
   const result = await api('resolveOrderKey', { headers: { 'idempotency-key': key } });
@@ -40,11 +52,7 @@ function reportResolution(attempt: Attempt, order: Order | null): void {
   if (!order) {
     const { totalCents } = attempt.request;
     useAttempt.setState({ attempt: null, failure: { status: 'notPlaced', totalCents } });
-  } else if (order.status === 'rejected' || order.status === 'cancelled') {
-    rememberOrder(order);
-    useAttempt.setState({ attempt: null, failure: { status: order.status, orderId: order.id } });
-  } else {
-    finishCheckout(order);
+  } else if (reportOrder(order)) {
     if (currentCart()) {
       showToast(translator.t('shopping:checkout.earlierArrived'), 'amber');
     } else {
@@ -89,6 +97,12 @@ export async function submitOrder(request: OrderRequest): Promise<void> {
     } else {
       finishCheckout(await sendOrder(request));
     }
+  } catch (error) {
+    if (!isRefusal(error, 'card_verification_required')) {
+      throw error;
+    }
+    const { verificationId: id, url } = cardVerificationDetails.parse(error.details);
+    await useCardVerification.setState({ pending: { id, url, totalCents: request.totalCents } });
   } finally {
     useIsSendingOrder.setState(false);
   }

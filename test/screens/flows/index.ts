@@ -1,6 +1,7 @@
 import { captureApplications, captureProfile, captureSignIn } from './account';
 import { captureAmendments, captureWeight } from './amendments';
 import { captureAppUpdate } from './appUpdate';
+import { captureCardVerification } from './cardVerification';
 import { captureCheckout, captureShopping } from './customer';
 import { captureDispatch } from './dispatch';
 import { captureDelivery, captureEarnings } from './driver';
@@ -15,6 +16,7 @@ export const flows = {
   'sign-in': captureSignIn,
   shopping: captureShopping,
   checkout: captureCheckout,
+  'card-verification': captureCardVerification,
   tracking: captureTracking,
   profile: captureProfile,
   applications: captureApplications,
