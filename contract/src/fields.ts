@@ -52,3 +52,7 @@ export type Role = z.infer<typeof role>;
 
 export const approval = openEnum(['pending', 'approved', 'refused', 'suspended']);
 export type Approval = z.infer<typeof approval>;
+
+/** The values that an edit replaces, by field. It is refused if one has since been changed to a third. */
+export const expectedValues = z.record(z.string(), z.unknown());
+export type ExpectedValues = z.infer<typeof expectedValues>;

@@ -67,4 +67,8 @@ export const handlers: Handlers = {
   ...notifications.handlers,
 };
 
-export const listeners: Required<Listeners> = { ...dispatch.listeners, ...calls.listeners };
+export const listeners: Required<Listeners> = {
+  ...dispatch.listeners,
+  ...calls.listeners,
+  ...stores.listeners,
+};

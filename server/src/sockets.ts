@@ -4,7 +4,7 @@ import { isBuildOutdated } from './core/appBuild';
 import type { Context } from './core/context';
 import { DomainError } from './core/errors';
 import { signInRoom, userRoom, type EventCommand } from './core/events';
-import type { Caller } from './core/module';
+import type { Caller, SocketRooms } from './core/module';
 import type { ProxyTrust } from './core/proxy';
 import { perMinute } from './core/rateLimit';
 import { validated } from './core/readRequest';
@@ -12,7 +12,12 @@ import { listeners } from './modules';
 import { callerOf } from './users/caller';
 
 export type SocketServer = Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, Caller>;
-type AnyListener = (ctx: Context, caller: Caller, payload: unknown) => Promise<unknown>;
+type AnyListener = (
+  ctx: Context,
+  caller: Caller,
+  payload: unknown,
+  socket: SocketRooms,
+) => Promise<unknown>;
 
 export const createSocketServer = (proxies: ProxyTrust): SocketServer =>
   new Server({
@@ -54,12 +59,12 @@ export function serveSockets(io: SocketServer, ctx: Context): void {
     }
   });
 
-  async function receive(caller: Caller, name: string, payload: unknown) {
+  async function receive(caller: Caller, name: string, payload: unknown, socket: SocketRooms) {
     await limit(caller.userId);
     if (Object.hasOwn(clientEvents, name)) {
       const event = name as keyof ClientEvents;
       const listen = listeners[event] as AnyListener;
-      await listen(ctx, caller, validated(clientEvents[event], payload, caller.language));
+      await listen(ctx, caller, validated(clientEvents[event], payload, caller.language), socket);
     }
   }
 
@@ -70,7 +75,7 @@ export function serveSockets(io: SocketServer, ctx: Context): void {
     let previous: Promise<void> = Promise.resolve();
     socket.onAny((name, payload) => {
       previous = previous
-        .then(() => receive(caller, name, payload))
+        .then(() => receive(caller, name, payload, socket))
         .catch(err => {
           if (!(err instanceof DomainError)) {
             ctx.log.error({ err }, 'a socket event failed');

@@ -29,7 +29,6 @@ export const catalog = bilingual(
     },
     section: {
       add: 'Agregar sección',
-      added: 'Sección agregada al final',
       new: 'Nueva sección',
       title: 'Editar sección',
       edit: 'Editar sección {{name}}',
@@ -40,7 +39,6 @@ export const catalog = bilingual(
     product: {
       add: 'Agregar producto',
       addTo: 'Agregar producto a {{name}}',
-      added: 'Producto agregado',
       new: 'Nuevo producto',
       edit: 'Editar producto',
       name: 'Nombre',
@@ -96,6 +94,13 @@ export const catalog = bilingual(
       refused: 'No se guardó: {{name}}',
       discarded_one: 'Ya no tienes tienda. Se descartó 1 cambio sin enviar.',
       discarded_other: 'Ya no tienes tienda. Se descartaron {{count}} cambios sin enviar.',
+      sending: 'Enviando tus cambios…',
+      saved: {
+        updateStore: 'Cambios guardados',
+        addProduct: 'Producto agregado',
+        addSection: 'Sección agregada al final',
+      },
+      useMine: 'Usar el mío',
       correct: 'Corregir',
       discard: 'Descartar',
     },
@@ -185,7 +190,6 @@ export const catalog = bilingual(
     settings: {
       title: 'Ajustes de la tienda',
       pitch: 'Horario, envío y fotos',
-      saved: 'Cambios guardados',
       details: 'Tu tienda',
       name: 'Nombre de la tienda',
       category: '¿Qué vendes?',
@@ -323,7 +327,6 @@ export const catalog = bilingual(
     },
     section: {
       add: 'Add section',
-      added: 'Section added at the end',
       new: 'New section',
       title: 'Edit section',
       edit: 'Edit section {{name}}',
@@ -334,7 +337,6 @@ export const catalog = bilingual(
     product: {
       add: 'Add product',
       addTo: 'Add product to {{name}}',
-      added: 'Product added',
       new: 'New product',
       edit: 'Edit product',
       name: 'Name',
@@ -391,6 +393,13 @@ export const catalog = bilingual(
       refused: 'Not saved: {{name}}',
       discarded_one: 'You no longer have a store. 1 unsent change was discarded.',
       discarded_other: 'You no longer have a store. {{count}} unsent changes were discarded.',
+      sending: 'Sending your changes…',
+      saved: {
+        updateStore: 'Changes saved',
+        addProduct: 'Product added',
+        addSection: 'Section added at the end',
+      },
+      useMine: 'Use mine',
       correct: 'Fix',
       discard: 'Discard',
     },
@@ -480,7 +489,6 @@ export const catalog = bilingual(
     settings: {
       title: 'Store settings',
       pitch: 'Hours, fee and pictures',
-      saved: 'Changes saved',
       details: 'Your store',
       name: 'Store name',
       category: 'What do you sell?',

@@ -3,7 +3,9 @@ import { useAddressChoice } from './addressChoice';
 import { useCardVerification } from './cardVerification';
 import { useCartSlice } from './cart';
 import { useDrafts } from './chat';
+import { useClosedDayHours } from './closedDayHours';
 import { useDelivery } from './delivery';
+import { useLanguageSync } from './languageSync';
 import { useCancellations, useShownNotifications } from './notices';
 import { useOutbox } from './outbox';
 import { useAttempt } from './placing';
@@ -17,8 +19,10 @@ export const persistedSlices = [
   useCancellations,
   useCardVerification,
   useCartSlice,
+  useClosedDayHours,
   useDelivery,
   useDrafts,
+  useLanguageSync,
   useOutbox,
   useRole,
   useSavedRoutes,

@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import { likelyPayments } from '../../src/services/customer/banknotes';
 import {
   countOf,
+  hasSameItems,
   limitPassedBy,
   lineOf,
   linesToRepeat,
@@ -65,6 +66,11 @@ test('one more of a product keeps the price and name that the cart had', () => {
 test('a line that is edited to equal another is merged with it', () => {
   const lines = [lineOf(taco, { optionIds: ['cheese'] }), lineOf(taco, { qty: 2 })];
   expect(withLineReplaced(lines, lines[0].key, lineOf(taco))).toEqual([lineOf(taco, { qty: 3 })]);
+});
+
+test('a cart still matches its order after the store has amended it', () => {
+  const original = lineOf(taco, { qty: 3 });
+  expect(hasSameItems([original], [{ ...original, qty: 2, original }])).toBe(true);
 });
 
 test('a line holds 20, a cart 60 lines, and a line at zero goes', () => {

@@ -5,7 +5,7 @@ import {
   selectNextEdit,
   findSupersededEdits,
 } from '../../src/services/store/editQueue';
-import { changedFields } from '../../src/services/store/storeEdit';
+import { changedFields } from '../../src/services/core/changedFields';
 
 const section = { edit: { kind: 'addSection', id: 'tacos', name: 'Tacos' } };
 const product = { edit: { kind: 'addProduct', id: 'pastor', changes: { sectionId: 'tacos' } } };

@@ -9,6 +9,10 @@ const placeOrder = phone => button(phone, 'Place order');
 const shown = (phone, text) => phone.getByText(text).filter({ visible: true });
 const isTracking = phone => expect(button(phone, 'Cancel order')).toBeVisible();
 
+/** Changes a row with no event, as when the change and the customer's tap cross. */
+const updateSilently = (server, change, { id }) =>
+  server.ctx.db.run(`update ${change} where id = $1`, [id]);
+
 /** The signal dies during the next placing, before or after the server has had the request. */
 const loseSignalWhilePlacing = (phone, { arrives }) =>
   phone.route(
@@ -80,8 +84,7 @@ test('a changed price, a sold-out item and a new fee block the order until they 
   openPhone,
 }) => {
   const {
-    owner,
-    params,
+    store,
     products: [tacos, agua],
   } = await openStore(server);
   const customer = await customerWithAddress(server);
@@ -90,15 +93,9 @@ test('a changed price, a sold-out item and a new fee block the order until they 
     phone.waitForResponse('**/orders/quote'),
     checkOut(phone, [tacos.name, agua.name]),
   ]);
-  await owner.call('updateProduct', {
-    params: { ...params, pid: tacos.id },
-    body: { priceCents: 5500 },
-  });
-  await owner.call('updateProduct', {
-    params: { ...params, pid: agua.id },
-    body: { available: false },
-  });
-  await owner.call('updateStore', { params, body: { deliveryFeeCents: 3500 } });
+  await updateSilently(server, 'products set price_cents = 5500', tacos);
+  await updateSilently(server, 'products set available = false', agua);
+  await updateSilently(server, 'stores set delivery_fee_cents = 3500', store);
 
   await placeOrder(phone).click();
   await expect(phone.getByRole('listitem')).toHaveText([
@@ -117,11 +114,25 @@ test('a changed price, a sold-out item and a new fee block the order until they 
   ]);
 });
 
-test('a store that closes during Checkout takes no order', async ({ server, openPhone }) => {
-  const { owner, params } = await openStore(server);
+test('after Checkout reports a change, Store shows the new menu', async ({ server, openPhone }) => {
+  const { products } = await openStore(server);
   const phone = await openPhone(await customerWithAddress(server));
   await Promise.all([phone.waitForResponse('**/orders/quote'), checkOut(phone)]);
-  await owner.call('updateStore', { params, body: { isOpen: false } });
+  await updateSilently(server, 'products set price_cents = 5500', products[0]);
+  await placeOrder(phone).click();
+  await button(phone, 'Accept the changes').click();
+
+  await button(phone, 'Back').click();
+  await button(phone, 'Add something else').click();
+
+  await expect(button(phone, 'Tacos al pastor, $55')).toBeVisible();
+});
+
+test('a store that closes during Checkout takes no order', async ({ server, openPhone }) => {
+  const { store } = await openStore(server);
+  const phone = await openPhone(await customerWithAddress(server));
+  await Promise.all([phone.waitForResponse('**/orders/quote'), checkOut(phone)]);
+  await updateSilently(server, 'stores set is_open = false', store);
   await placeOrder(phone).click();
   await expect(shown(phone, 'The store is closed.')).toBeVisible();
   await expect(placeOrder(phone)).toBeDisabled();

@@ -63,6 +63,6 @@ export async function signIn(
     await call('getMe');
     return connectSocket(connection.url, connection.tokens.accessToken, { ca: server.certificate });
   }
-  const me = await call('updateMe', { body: { name, language } });
+  const me = await call('updateMe', { body: { name, defaultLanguage: language } });
   return { id: me.id, phone: me.phone, name, language, deviceKey, connection, call, connect };
 }

@@ -110,7 +110,12 @@ export const accountRoutes = {
     path: '/me',
     summary: 'Change name, e-mail, language or notification settings',
     body: profileForm
-      .extend({ language: z.enum(languages), notifications: notificationSettings.partial() })
+      .extend({
+        language: z.enum(languages),
+        /** Ignored once the account has set `language`. */
+        defaultLanguage: z.enum(languages),
+        notifications: notificationSettings.partial(),
+      })
       .partial(),
     reply: user,
   }),

@@ -15,7 +15,7 @@ import { moneyRefusals, moneyRoutes, moneyServerEvents } from './money';
 import { orderRefusals, orderRoutes, orderServerEvents } from './orders';
 import type { PathParams } from './route';
 import { staffRefusals, staffRoutes, staffServerEvents } from './staff';
-import { storeRefusals, storeRoutes, storeServerEvents } from './stores';
+import { storeClientEvents, storeRefusals, storeRoutes, storeServerEvents } from './stores';
 
 export const routes = {
   ...generalRoutes,
@@ -63,7 +63,7 @@ export const serverEvents = {
   ...callServerEvents,
 };
 
-export const clientEvents = { ...driverClientEvents, ...callClientEvents };
+export const clientEvents = { ...driverClientEvents, ...callClientEvents, ...storeClientEvents };
 
 type Routes = typeof routes;
 export type RouteName = keyof Routes;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { cents, explained, id, lineOfText, optionalText } from '../fields';
+import { cents, explained, expectedValues, id, lineOfText, optionalText } from '../fields';
 import { limits } from '../limits';
 import { DEFAULT_STEP_GRAMS, soldBy, stepGrams } from '../weight';
 import { route, type EventTable, type RefusalTable } from './route';
@@ -139,7 +139,7 @@ export const menuRoutes = {
     method: 'patch',
     path: '/stores/:id/products/:pid',
     summary: 'Change or move a product',
-    body: productForm.extend({ position }).partial(),
+    body: productForm.extend({ position, expected: expectedValues }).partial(),
     reply: product,
   }),
   archiveProduct: route({

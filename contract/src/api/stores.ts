@@ -1,5 +1,14 @@
 import { z } from 'zod';
-import { approval, cents, id, lineOfText, optionalText, timestamp, type Approval } from '../fields';
+import {
+  approval,
+  cents,
+  expectedValues,
+  id,
+  lineOfText,
+  optionalText,
+  timestamp,
+  type Approval,
+} from '../fields';
 import { point } from '../geo';
 import { opening, weekHours } from '../hours';
 import { limits } from '../limits';
@@ -142,7 +151,16 @@ export const storeRoutes = {
     method: 'patch',
     path: '/stores/:id',
     summary: 'Change settings, turn the open switch, or start or end a pause',
-    body: storeForm.extend({ isOpen: z.boolean(), paused: z.boolean() }).partial(),
+    body: storeForm
+      .extend({
+        isOpen: z.boolean(),
+        paused: z.boolean(),
+        /** Replaces only the days that it names, whereas `hours` replaces the week. */
+        dayHours: weekHours,
+        /** A day's hours go under its weekday, such as `tue`. */
+        expected: expectedValues,
+      })
+      .partial(),
     reply: ownStore,
   }),
   uploadStoreLogo: route({
@@ -175,6 +193,16 @@ export const storeRefusals = {
     es: 'Esta solicitud ya no se puede retirar: fue aprobada, está suspendida o tiene pedidos.',
     en: 'This application can no longer be withdrawn: it is approved, suspended or has orders.',
   },
+  edit_conflict: {
+    status: 409,
+    es: 'Esto se cambió en otro teléfono mientras tanto.',
+    en: 'This was changed on another phone in the meantime.',
+  },
+  amount_conflict: {
+    status: 409,
+    es: 'Mientras tanto, se cambió a {currentCents} en otro teléfono.',
+    en: 'In the meantime, it was changed to {currentCents} on another phone.',
+  },
   driver_cannot_sell: {
     status: 409,
     es: 'Tu cuenta ya es de repartidor. Para vender, usa otro número.',
@@ -197,6 +225,26 @@ export const storeRefusals = {
   },
 } satisfies RefusalTable;
 
+export const storeClientEvents = {
+  'storefront:subscribe': z
+    .object({ isSubscribed: z.boolean() })
+    .describe('Start or stop the `storefront:` events on this socket'),
+} satisfies EventTable;
+
 export const storeServerEvents = {
+  'storefront:changed': storeFields
+    .pick({
+      id: true,
+      name: true,
+      hours: true,
+      isOpen: true,
+      pausedUntil: true,
+      deliveryFeeCents: true,
+      minOrderCents: true,
+      acceptsCard: true,
+    })
+    .describe("A listed store's new terms"),
+  'storefront:menuChanged': z.object({ id }).describe("A store's menu changed"),
+  'storefront:unlisted': z.object({ id }).describe('A store is no longer listed'),
   'store:changed': z.object({}).describe("The owner's store changed: read /me/store again"),
 } satisfies EventTable;

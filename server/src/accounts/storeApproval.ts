@@ -3,6 +3,7 @@ import type { Transaction } from '../core/database';
 import { requireFound } from '../core/errors';
 import { queueNotification } from '../notifications/outbox';
 import { publishApplication } from '../stores/application';
+import { publishUnlisting } from '../stores/storefrontEvents';
 
 export type StoreVerdict =
   | { approval: 'approved'; reason?: undefined }
@@ -34,6 +35,9 @@ export async function decideOnStore(
       kind: `store_${approval}`,
     });
     await publishApplication(ctx, tx, storeId);
+    if (approval !== 'approved') {
+      publishUnlisting(ctx, tx, storeId);
+    }
   }
   return store;
 }

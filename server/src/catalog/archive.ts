@@ -3,6 +3,7 @@ import type { Context } from '../core/context';
 import type { Transaction } from '../core/database';
 import { removePhotosAfterCommit } from '../stores/photoFiles';
 import { setStorePictures } from '../stores/pictures';
+import { publishUnlisting } from '../stores/storefrontEvents';
 import { beginMenuEdit } from './menu';
 
 const MAX_ARCHIVED_BYTES = 2 ** 19;
@@ -90,5 +91,6 @@ export async function unlistStoreOf(ctx: Context, tx: Transaction, ownerId: stri
   if (store) {
     await setStorePictures(ctx, tx, store.id, { logo: null, cover: null });
     await archiveProducts(ctx, tx, store.id);
+    publishUnlisting(ctx, tx, store.id);
   }
 }

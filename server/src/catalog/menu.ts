@@ -54,6 +54,7 @@ export async function serveMenu(
 export async function beginMenuEdit(ctx: Context, tx: Transaction, storeId: string): Promise<void> {
   await tx.one('select from stores where id = $1 for no key update', [storeId]);
   await publishToStore(ctx, tx, storeId, 'menu:changed');
+  tx.afterCommit(() => ctx.events.publishToSubscribers('storefront:menuChanged', { id: storeId }));
 }
 
 export const idsWithOneMoved = (rows: { id: string }[], movedId: string, position: number) =>

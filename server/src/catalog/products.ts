@@ -7,6 +7,7 @@ import {
 } from '@huacal/contract';
 import type { Context } from '../core/context';
 import type { Transaction } from '../core/database';
+import { requireNoConflict } from '../core/editConflict';
 import { DomainError, requireFound } from '../core/errors';
 import { beginMenuEdit, idsWithOneMoved } from './menu';
 import { PRODUCT_COLUMNS } from './menuJson';
@@ -116,10 +117,11 @@ export async function updateProduct(
   tx: Transaction,
   storeId: string,
   id: string,
-  { position, ...changes }: ParsedRequestOf<'updateProduct'>['body'],
+  { position, expected, ...changes }: ParsedRequestOf<'updateProduct'>['body'],
 ): Promise<Product> {
   await beginMenuEdit(ctx, tx, storeId);
   const before = await productOnMenu(tx, storeId, id);
+  requireNoConflict(before, changes, expected);
   const after = { ...before, ...changes };
   const changesSection = after.sectionId !== before.sectionId;
   if (changesSection) {

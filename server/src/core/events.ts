@@ -13,6 +13,11 @@ export interface EventPublisher {
     name: Name,
     payload: ServerEvents[Name],
   ): void;
+  /** To every socket that has sent `storefront:subscribe`. The payload must be public. */
+  publishToSubscribers<Name extends keyof ServerEvents & `storefront:${string}`>(
+    name: Name,
+    payload: ServerEvents[Name],
+  ): void;
   closeSockets(of: { userId: string } | { signInId: string }): void;
 }
 
@@ -20,6 +25,7 @@ export type EventCommand =
   | { kind: 'send'; rooms: string[]; name: string; payload: unknown }
   | { kind: 'close'; rooms: string[] };
 
+export const STOREFRONT_ROOM = 'storefronts';
 export const userRoom = (userId: string) => `user:${userId}`;
 export const signInRoom = (signInId: string) => `signIn:${signInId}`;
 
@@ -33,6 +39,8 @@ export function createEventPublisher(carryOut: (command: EventCommand) => void):
     },
     publishToSession: (signInId, name, payload) =>
       carryOut({ kind: 'send', rooms: [signInRoom(signInId)], name, payload }),
+    publishToSubscribers: (name, payload) =>
+      carryOut({ kind: 'send', rooms: [STOREFRONT_ROOM], name, payload }),
     closeSockets: of =>
       carryOut({
         kind: 'close',

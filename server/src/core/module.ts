@@ -38,12 +38,15 @@ export type Handlers<Name extends RouteName = RouteName> = {
   ) => Promise<ReplyOf<Each> | PreparedReply<ReplyOf<Each>>>;
 };
 
+export type SocketRooms = Record<'join' | 'leave', (room: string) => unknown>;
+
 /** `caller` is as it was when the socket opened. */
 export type Listeners = {
   [Name in keyof ClientEvents]?: (
     ctx: Context,
     caller: Caller,
     payload: ClientEvents[Name],
+    socket: SocketRooms,
   ) => Promise<unknown>;
 };
 

@@ -1,6 +1,7 @@
 import { hasOutageBetween } from '../core/uptime';
 import { queueNotification } from '../notifications/outbox';
 import { notify, type OrderTransaction } from '../orders/transaction';
+import { publishStorefront } from '../stores/storefrontEvents';
 import { applyTransition } from './transitions';
 
 /** False if an outage cut into the time to answer, or the store answered another order since. */
@@ -33,6 +34,7 @@ async function countStoreTimeout({ ctx, tx, order }: OrderTransaction): Promise<
       kind: 'store_closed',
     });
     tx.afterCommit(() => ctx.events.publish(order.storeMemberIds, 'store:changed', {}));
+    await publishStorefront(ctx, tx, order.storeId);
   }
 }
 

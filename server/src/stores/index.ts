@@ -1,3 +1,4 @@
+import { STOREFRONT_ROOM } from '../core/events';
 import { inTransaction } from '../core/inTransaction';
 import type { Module } from '../core/module';
 import { applyAsStore } from './application';
@@ -21,6 +22,10 @@ export const stores = {
     uploadStoreLogo: (ctx, call) => uploadStorePicture(ctx, ownStoreId(call), 'logo', call.file),
     uploadStoreCover: (ctx, call) => uploadStorePicture(ctx, ownStoreId(call), 'cover', call.file),
     listStoreRatings: (ctx, call) => listRatings(ctx, ownStoreId(call), call.query.cursor),
+  },
+  listeners: {
+    'storefront:subscribe': async (_ctx, _caller, { isSubscribed }, socket) =>
+      isSubscribed ? socket.join(STOREFRONT_ROOM) : socket.leave(STOREFRONT_ROOM),
   },
   jobs: [
     { name: 'removeOrphanedPhotos', everySeconds: 600, run: inTransaction(removeOrphanedPhotos) },

@@ -1,9 +1,12 @@
-import { isInBox, type ParsedRequestOf, type Point } from '@huacal/contract';
+import { isInBox, sameEveryDay, type ParsedRequestOf, type Point } from '@huacal/contract';
 import type { Context } from '../core/context';
 import type { Transaction } from '../core/database';
+import { requireNoConflict } from '../core/editConflict';
 import { DomainError } from '../core/errors';
 import { minutesAfter } from '../core/time';
 import { publishToStore } from './members';
+import { STORE_COLUMNS, type StoreRow } from './read';
+import { publishStorefront } from './storefrontEvents';
 
 export function checkPin(ctx: Context, pin: Point): void {
   if (!isInBox(pin, ctx.town.box)) {
@@ -15,8 +18,16 @@ export async function updateStore(
   ctx: Context,
   tx: Transaction,
   storeId: string,
-  changes: ParsedRequestOf<'updateStore'>['body'],
+  { expected, dayHours = {}, ...changes }: ParsedRequestOf<'updateStore'>['body'],
 ): Promise<void> {
+  if (expected) {
+    const store = await tx.one<StoreRow>(
+      `select ${STORE_COLUMNS} from stores where id = $1 for no key update`,
+      [storeId],
+    );
+    const current = { ...store, ...sameEveryDay([]), ...store.hours };
+    requireNoConflict(current, { ...changes, ...dayHours }, expected);
+  }
   // Turning the switch either way is a fresh start: it ends a pause and forgets missed orders.
   const paused = changes.paused ?? (changes.isOpen === undefined ? undefined : false);
   const pin = await tx.one<Point>(
@@ -26,7 +37,7 @@ export async function updateStore(
        address_text = case when $4 then $5 else address_text end,
        lat = coalesce($6, lat),
        lng = coalesce($7, lng),
-       hours = coalesce($8, hours),
+       hours = coalesce($8, hours) || $15,
        delivery_fee_cents = coalesce($9, delivery_fee_cents),
        min_order_cents = coalesce($10, min_order_cents),
        accepts_card = coalesce($11, accepts_card),
@@ -50,10 +61,12 @@ export async function updateStore(
       changes.isOpen,
       paused,
       minutesAfter(ctx.clock.now(), ctx.rules.pauseMinutes),
+      dayHours,
     ],
   );
   if (changes.lat !== undefined || changes.lng !== undefined) {
     checkPin(ctx, pin);
   }
   await publishToStore(ctx, tx, storeId, 'store:changed');
+  await publishStorefront(ctx, tx, storeId);
 }

@@ -15,8 +15,9 @@ export const users = {
     signOut: (ctx, { body }) => endSignIn(ctx, body.refreshToken),
 
     getMe: ({ db }, { caller }) => readUser(db, caller.userId),
-    async updateMe({ db }, { caller, body }) {
+    async updateMe({ db, events }, { caller, body }) {
       await updateUser(db, caller.userId, body);
+      events.publish([caller.userId], 'account:changed', {});
       return readUser(db, caller.userId);
     },
 

@@ -32,13 +32,14 @@ export async function readUser(sql: Sql, userId: string): Promise<User> {
 export async function updateUser(
   sql: Sql,
   userId: string,
-  { name, email, language, notifications }: ParsedRequestOf<'updateMe'>['body'],
+  { name, email, language, defaultLanguage, notifications }: ParsedRequestOf<'updateMe'>['body'],
 ): Promise<void> {
   await sql.run(
     `update users set
        name = coalesce($2, name),
        email = case when $3 then $4 else email end,
-       language = coalesce($5, language),
+       language = coalesce($5, case when not is_language_chosen then $10 end, language),
+       is_language_chosen = is_language_chosen or $5 is not null,
        notify_order_updates = coalesce($6, notify_order_updates),
        notify_chat = coalesce($7, notify_chat),
        notify_offers = coalesce($8, notify_offers),
@@ -54,6 +55,7 @@ export async function updateUser(
       notifications?.chat,
       notifications?.offers,
       notifications?.waitingOrders,
+      defaultLanguage,
     ],
   );
 }

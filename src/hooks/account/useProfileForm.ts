@@ -11,16 +11,22 @@ export function useProfileForm(onSaved?: () => void) {
   const me = useMe();
   const { control, handleSubmit, formState, setFocus } = useForm({
     resolver: zodResolver(profileForm, issuesIn(useLanguage())),
-    defaultValues: { name: me.name ?? '', email: me.email ?? '' },
+    // A field follows another phone's change until it is edited here.
+    values: { name: me.name ?? '', email: me.email ?? '' },
+    resetOptions: { keepDirtyValues: true, keepErrors: true },
   });
+  const { dirtyFields } = formState;
   const save = useMutation({ mutationFn: updateMe, onSuccess: onSaved });
+  const submit = handleSubmit(({ name, email }) =>
+    save.mutate({ ...(dirtyFields.name && { name }), ...(dirtyFields.email && { email }) }),
+  );
 
   return {
     control,
     setFocus,
-    submit: () => handleSubmit(values => save.mutate(values))(),
+    submit: () => submit(),
     isSaving: save.isPending,
-    isUnsaved: formState.isDirty && !save.isSuccess,
+    isUnsaved: Object.keys(dirtyFields).length > 0 && !save.isSuccess,
     failure: save.error,
   };
 }

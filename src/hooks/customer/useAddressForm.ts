@@ -4,7 +4,11 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { getPorts } from '../../services/core/ports';
-import { keepAddress } from '../../services/customer/addresses.service';
+import {
+  keepAddress,
+  updateAddress,
+  type AddressBody,
+} from '../../services/customer/addresses.service';
 import { useLanguage } from '../shared/useLanguage';
 import { useTown } from '../shared/useTown';
 
@@ -29,7 +33,9 @@ export function useAddressForm({ address, firstLabel, onSaved }: AddressFormOpti
       reference: address?.reference ?? '',
     },
   });
-  const save = useMutation({ mutationFn: keepAddress });
+  const save = useMutation({
+    mutationFn: (body: AddressBody) => (address ? updateAddress(address, body) : keepAddress(body)),
+  });
 
   const pin = movedPin ?? address ?? null;
   const isPinGood = pin !== null && isInBox(pin, box);

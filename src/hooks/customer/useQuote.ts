@@ -1,4 +1,4 @@
-import { billOf, findShortfall } from '@huacal/contract';
+import { billOf, findShortfall, type Quote } from '@huacal/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { hashKey, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -11,18 +11,26 @@ import {
 import { quoteQuery } from '../../services/customer/quote.service';
 import { invalidateStore } from '../../services/customer/stores.service';
 import { editCart } from '../../state/cart';
+import { serverNow } from '../../state/link';
 import { useChosenAddress } from './useAddresses';
 
 /** No event marks the end of a pause, or the store's opening and closing times. */
-const RECHECK_MS = 60_000;
+const RECHECK_MS = { min: 5_000, max: 60_000 };
+
+function getRecheckDelay(quote: Quote | undefined): number {
+  const opensAt = quote?.changes.find(change => change.kind === 'closed')?.opensAt;
+  const untilOpenMs = opensAt ? Date.parse(opensAt) - serverNow() : Infinity;
+  return Math.min(Math.max(untilOpenMs, RECHECK_MS.min), RECHECK_MS.max);
+}
 
 /** How `cart` differs from what its store sells now. */
 export function useQuote(cart: Cart) {
   const { store, lines } = cart;
   const { address } = useChosenAddress();
+  const isFocused = useIsFocused();
   const { data: quote, refetch } = useQuery({
     ...quoteQuery(cart, address),
-    refetchInterval: useIsFocused() && RECHECK_MS,
+    refetchInterval: ({ state }) => isFocused && getRecheckDelay(state.data),
   });
   const reported = quote?.changes ?? [];
 

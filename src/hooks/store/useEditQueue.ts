@@ -1,6 +1,6 @@
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { discardEdit, retryEdits } from '../../services/store/edits.service';
+import { discardEdit, forceEdit, retryEdits } from '../../services/store/edits.service';
 import { useIsOnline } from '../../state/link';
 import { useOutboxEntries } from '../../state/outbox';
 import { showToast } from '../../state/toasts';
@@ -31,5 +31,6 @@ export function useEditQueue() {
     heldUp: isHeldUp ? queue.length - refused.length : 0,
     retry,
     discard: discardEdit,
+    force: forceEdit,
   };
 }

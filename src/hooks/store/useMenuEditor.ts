@@ -2,7 +2,6 @@ import type { MenuSection } from '@huacal/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { changesAvailability } from '../../services/store/editQueue';
 import { ownMenuQuery } from '../../services/store/menu.service';
 import { changeSection, moveProduct, setAvailable } from '../../services/store/menuEditing.service';
 import { useOutboxEntries } from '../../state/outbox';
@@ -60,14 +59,12 @@ export function useMenuEditor() {
   /** Everything that the owner had entered for a product whose edit was refused. */
   function correctionOf(id: string): ProductStart {
     const start: ProductStart = { product: findProduct(saved ?? [], id), corrects: id };
-    const entries = queue.filter(queued => queued.edit.id === id);
-    for (const { edit, draft } of entries) {
-      start.values = draft ?? start.values;
+    for (const { edit } of queue.filter(queued => queued.edit.id === id)) {
+      // Only the changed fields, since the others may have newer saved values.
+      if (edit.kind === 'addProduct' || edit.kind === 'updateProduct') {
+        start.values = { ...start.values, ...edit.changes };
+      }
       start.photo = 'file' in edit ? edit.file : start.photo;
-    }
-    if (start.product && !entries.some(changesAvailability)) {
-      // A later sold-out switch may have been saved since the draft was made.
-      start.values = { ...start.values, available: start.product.available };
     }
     return start;
   }

@@ -9,7 +9,6 @@ import {
 } from '@huacal/contract';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { LocalFile } from '../../ports/files';
 import { getPorts } from '../../services/core/ports';
 import { withdrawEdits } from '../../services/store/edits.service';
@@ -19,7 +18,6 @@ import {
   saveProduct,
   valuesOf,
 } from '../../services/store/menuEditing.service';
-import { showToast } from '../../state/toasts';
 import { DEFAULT_MEASURE, type ProductValues } from '../../services/store/storeEdit';
 import { useLanguage } from '../shared/useLanguage';
 
@@ -36,7 +34,6 @@ export interface ProductStart {
 const schema = productForm.partial({ sectionId: true });
 
 export function useProductForm(start: ProductStart, sections: MenuSection[], onDone: () => void) {
-  const { t } = useTranslation('catalog');
   const { product, corrects } = start;
   const given = { ...(product && valuesOf(product)), ...start.values };
   const section = sections.find(({ id }) => id === given.sectionId) ?? sections[0];
@@ -82,9 +79,6 @@ export function useProductForm(start: ProductStart, sections: MenuSection[], onD
         optionGroups: withOptionIds(values.optionGroups, () => getPorts().device.randomId()),
       };
       saveProduct(product, draft, photo);
-      if (!product) {
-        showToast(t('product.added'));
-      }
     }),
   );
 

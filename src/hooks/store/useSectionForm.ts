@@ -7,7 +7,6 @@ import {
   archiveSection,
   changeSection,
 } from '../../services/store/menuEditing.service';
-import { showToast } from '../../state/toasts';
 import { useLanguage } from '../shared/useLanguage';
 
 /** With no `section`, adds one. */
@@ -29,11 +28,10 @@ export function useSectionForm(
   });
 
   const submit = handleSubmit(({ name }) => {
-    if (section) {
-      changeSection(section, { name });
-    } else {
+    if (!section) {
       addSection(name);
-      showToast(t('section.added'));
+    } else if (name !== section.name) {
+      changeSection(section, { name });
     }
     onDone();
   });

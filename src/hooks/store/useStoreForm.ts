@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { issuesIn, sameEveryDay, storeForm, type OwnStore, type StoreForm } from '@huacal/contract';
-import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { hashKey, useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import { useForm, type DefaultValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { LocalFile } from '../../ports/files';
@@ -11,9 +11,11 @@ import { applyAsStore } from '../../services/store/store.service';
 import { useIsOnline } from '../../state/link';
 import { useOutboxEntries } from '../../state/outbox';
 import { showToast } from '../../state/toasts';
-import { changedFields, type StoreEdit } from '../../services/store/storeEdit';
+import { applySettings, diffSettings } from '../../services/store/settingsChanges';
+import type { StoreEdit } from '../../services/store/storeEdit';
 import { useLanguage } from '../shared/useLanguage';
 import { useTown } from '../shared/useTown';
+import { useOwnStore } from './useOwnStore';
 
 function useStoreFields(defaultValues: DefaultValues<StoreForm>) {
   return useForm<StoreForm>({
@@ -60,26 +62,39 @@ function withEdit(store: OwnStore, edit: StoreEdit): OwnStore {
   if (edit.kind === 'setPicture') {
     return { ...store, [`${edit.id}Url`]: edit.file.uri };
   }
-  return edit.kind === 'updateStore' ? { ...store, ...edit.changes } : store;
+  return edit.kind === 'updateStore' ? applySettings(store, edit.changes) : store;
 }
 
-export function useStoreSettings(saved: OwnStore) {
+export function useStoreSettings(loaded: OwnStore) {
   const { t } = useTranslation('catalog');
   const isOnline = useIsOnline();
+  // Read here, so that a sent edit and the store that includes it arrive in the same render.
+  const saved = useOwnStore().data ?? loaded;
   const queue = useOutboxEntries('storeEdit');
   const store = queue.map(({ edit }) => edit).reduce(withEdit, saved);
-  const [lastSaved, setLastSaved] = useState(() => storeForm.parse(store));
-  const { control, handleSubmit, formState, reset } = useStoreFields(lastSaved);
+  const latest = storeForm.parse(store);
+  const [baseline, setBaseline] = useState(latest);
+  const { control, handleSubmit, formState, reset, getValues } = useStoreFields(baseline);
+
+  // The form follows another phone's changes, except in what was edited here and not yet saved.
+  useEffect(() => {
+    if (hashKey([latest]) !== hashKey([baseline])) {
+      const { changes } = diffSettings(baseline, getValues());
+      setBaseline(latest);
+      reset(latest);
+      reset(applySettings(latest, changes), { keepDefaultValues: true });
+    }
+  }, [latest, baseline, getValues, reset]);
 
   const submit = handleSubmit(values => {
-    const changes = changedFields(lastSaved, values);
+    const diff = diffSettings(baseline, values);
+    setBaseline(values);
+    reset(values);
     queueEdit({
-      edit: { kind: 'updateStore', id: 'settings', changes },
+      edit: { kind: 'updateStore', id: 'settings', ...diff },
       subject: t('settings.title'),
     });
-    setLastSaved(values);
-    reset(values);
-    showToast(t(isOnline ? 'settings.saved' : 'queue.whenBack'), isOnline ? 'green' : 'amber');
+    showToast(t(isOnline ? 'queue.sending' : 'queue.whenBack'), isOnline ? 'neutral' : 'amber');
   });
 
   return {

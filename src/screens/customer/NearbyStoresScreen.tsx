@@ -10,6 +10,7 @@ import { Screen, useBottomInset } from '../../components/shared';
 import { useHomeScroll } from '../../hooks/customer/useHomeScroll';
 import { useNearbyStores } from '../../hooks/customer/useNearbyStores';
 import { useOrigin } from '../../hooks/customer/useOrigin';
+import { usePositionRefresh } from '../../hooks/customer/usePositionRefresh';
 import type { ScreenProps } from '../../navigation/routes';
 import { useTabBar } from '../../state/tabBar';
 
@@ -19,6 +20,7 @@ export function NearbyStoresScreen({ navigation }: ScreenProps<'NearbyStores'>) 
   const [category, setCategory] = useState<StoreCategory>();
   const [search, setSearch] = useState('');
   const stores = useNearbyStores(origin, useDeferredValue(category), search);
+  usePositionRefresh(origin);
 
   const listRef = useRef<FlashListRef<NearbyStore>>(null);
   const [bandHeight, setBandHeight] = useState(0);

@@ -10,8 +10,10 @@ import { queryClient } from '../core/queries';
 import { townQuery } from '../core/town.service';
 import { startAttemptResolver } from '../customer/attemptResolver';
 import { startVerificationWatcher } from '../customer/cardVerification.service';
+import { startStorefrontSync } from '../customer/storefrontEvents';
 import { driverQuery } from '../driver/driver.service';
 import { reportPosition } from '../driver/positionReports';
+import { startDayRollover } from '../money/dayRollover';
 import { clearStoreData } from '../store/clearStoreData';
 import { ownMenuQuery, refreshOwnMenuSoon } from '../store/menu.service';
 import { ownStoreQuery, refreshOwnStore } from '../store/store.service';
@@ -82,8 +84,10 @@ const startUserTasks = (userId: string, onNotificationOpen: NotificationHandler)
     startOrderTasks(userId),
     startAttemptResolver(),
     startVerificationWatcher(),
+    startStorefrontSync(),
     startStoreTasks(),
     startDriverTasks(),
+    watchCache(getTimeZone, timeZone => (timeZone ? startDayRollover(timeZone) : undefined)),
     followNotices(),
     keepPushRegistered(),
     getPorts().push.onOpen(onNotificationOpen),

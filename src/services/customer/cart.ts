@@ -149,9 +149,9 @@ const serializeItems = (items: ComparableItem[]) =>
     ]),
   );
 
-/** Compares products, quantities and options. Notes are left out, as the server normalizes them. */
+/** Compares products, quantities and options as placed, but not notes, which the server normalizes. */
 export const hasSameItems = (lines: CartLine[], orderItems: OrderItem[]): boolean =>
-  serializeItems(lines) === serializeItems(orderItems);
+  serializeItems(lines) === serializeItems(orderItems.map(item => item.original ?? item));
 
 const TAKEABLE: CartChange['kind'][] = ['unavailable', 'renamed', 'price', 'fee', 'total'];
 

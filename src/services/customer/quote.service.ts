@@ -4,7 +4,7 @@ import { api } from '../core/api';
 import { itemsOf, type Cart } from './cart';
 
 /** Checkout reuses a quote that the Cart has just fetched. */
-const QUOTE_STALE_MS = 10_000;
+const QUOTE_STALE_MS = 60_000;
 
 /** The key omits quantities, tip and method, so that choosing them costs no request. */
 export function quoteQuery({ store, lines }: Cart, address: Address | undefined) {

@@ -3,14 +3,10 @@ import { queryOptions } from '@tanstack/react-query';
 import { api } from '../core/api';
 import { queryClient } from '../core/queries';
 
-// No event marks the end of the business day, and a counter's phone may never leave the app.
-const RECHECK_MS = 15 * 60_000;
-
 export const earningsQuery = (weeksAgo: number) =>
   queryOptions({
     queryKey: ['money', 'earnings', weeksAgo],
     queryFn: ({ signal }) => api('getEarnings', { query: { weeksAgo }, signal }),
-    refetchInterval: RECHECK_MS,
     meta: { keepOffline: weeksAgo === 0 },
   });
 
@@ -19,7 +15,6 @@ export const payoutsQuery = (storeId: string, period: Period, ago: number) =>
     queryKey: ['money', 'payouts', storeId, period, ago],
     queryFn: ({ signal }) =>
       api('getPayouts', { params: { id: storeId }, query: { period, ago }, signal }),
-    refetchInterval: RECHECK_MS,
     meta: { keepOffline: ago === 0 },
   });
 

@@ -39,6 +39,11 @@ export function updateEntries(targets: EntryReference[], changes: AttemptState):
   setEntries(getEntries().map(entry => (ids.has(entry.id) ? { ...entry, ...changes } : entry)));
 }
 
+/** Puts `updated` in the position of the entry that has its id. */
+export function replaceEntry(updated: OutboxEntry): void {
+  setEntries(getEntries().map(entry => (entry.id === updated.id ? updated : entry)));
+}
+
 export function removeEntries(targets: EntryReference[]): void {
   const ids = new Set(targets.map(({ id }) => id));
   setEntries(getEntries().filter(entry => !ids.has(entry.id)));

@@ -12,6 +12,9 @@ const FAILED_ERROR_COUNT = 5;
 export const hasFailed = ({ rejection, errorCount = 0 }: QueuedEdit): boolean =>
   rejection !== undefined || errorCount >= FAILED_ERROR_COUNT;
 
+export const hasConflict = ({ rejection }: QueuedEdit): boolean =>
+  rejection?.code === 'edit_conflict' || rejection?.code === 'amount_conflict';
+
 export const getEditLane = ({ edit }: QueuedEdit): EditLane =>
   'file' in edit || edit.kind === 'removePhoto' ? 'photos' : 'text';
 
@@ -23,7 +26,7 @@ function getRequiredIds({ edit }: QueuedEdit): string[] {
 const getChangedFields = ({ edit }: QueuedEdit) =>
   'changes' in edit ? Object.keys(edit.changes) : [];
 
-export const changesAvailability = (entry: QueuedEdit): boolean =>
+const changesAvailability = (entry: QueuedEdit): boolean =>
   getChangedFields(entry).includes('available');
 
 const isSoldOutSwitch = (entry: QueuedEdit) =>

@@ -10,6 +10,7 @@ import {
   addEntry,
   getEntries,
   removeEntries,
+  replaceEntry,
   resumeStalledEntries,
   retryEntries,
 } from '../outbox/entries';
@@ -49,6 +50,15 @@ export function retryEdits(targetId: string): void {
   resumeStalledEntries();
 }
 
+/** Sends an edit that met a conflict again, this time over the other phone's value. */
+export function forceEdit(entry: QueuedEdit): void {
+  const { edit } = entry;
+  if ('expected' in edit) {
+    replaceEntry({ ...entry, edit: { ...edit, expected: undefined } });
+  }
+  retryEdits(edit.id);
+}
+
 /** Discarding a new product or section discards its later edits too. */
 export function discardEdit(entry: QueuedEdit): void {
   const { kind, id } = entry.edit;
@@ -60,6 +70,13 @@ export function discardAllEdits(): void {
   if (entries.length > 0) {
     deleteEdits(entries);
     showToast(translator.t('catalog:queue.discarded', { count: entries.length }), 'amber');
+  }
+}
+
+/** Called once the server has an edit. Other kinds lose the pending mark on their row. */
+function confirmSaved({ edit: { kind } }: QueuedEdit): void {
+  if (kind === 'updateStore' || kind === 'addProduct' || kind === 'addSection') {
+    showToast(translator.t(`catalog:queue.saved.${kind}`));
   }
 }
 
@@ -78,6 +95,7 @@ export const storeEditHandler: EntryHandler<'storeEdit'> = {
       }
     }
     deleteEdits(getQueuedEdits().filter(({ id }) => id === entry.id));
+    confirmSaved(entry);
   },
   onRejected: ({ subject }, { message }) =>
     alertUser(translator.t('catalog:queue.refused', { name: subject }), message),

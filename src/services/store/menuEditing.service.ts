@@ -1,6 +1,7 @@
 import type { MenuSection, Product } from '@huacal/contract';
 import type { LocalFile } from '../../ports/files';
-import { changedFields, type ProductValues } from './storeEdit';
+import type { ProductValues } from './storeEdit';
+import { changedFields, getExpectedValues } from '../core/changedFields';
 import { getPorts } from '../core/ports';
 import { queueEdit } from './edits.service';
 
@@ -45,7 +46,8 @@ export function saveProduct(
   if (!changes) {
     queueEdit({ edit: { kind: 'addProduct', id, changes: draft }, subject, draft });
   } else if (Object.keys(changes).length > 0) {
-    queueEdit({ edit: { kind: 'updateProduct', id, changes }, subject, draft });
+    const expected = getExpectedValues(valuesOf(product), changes);
+    queueEdit({ edit: { kind: 'updateProduct', id, changes, expected }, subject, draft });
   }
   if (photo) {
     queueEdit({ edit: { kind: 'setPhoto', id, file: photo }, subject });

@@ -23,7 +23,7 @@ async function sendMenuEdit(storeId: string, edit: MenuEdit): Promise<MenuEdit> 
       await api('addProduct', { params, body: { ...edit.changes, id } });
       return edit;
     case 'updateProduct':
-      await api('updateProduct', { params, body: edit.changes });
+      await api('updateProduct', { params, body: { ...edit.changes, expected: edit.expected } });
       return edit;
     case 'archiveSection':
     case 'archiveProduct':
@@ -43,7 +43,7 @@ async function sendMenuEdit(storeId: string, edit: MenuEdit): Promise<MenuEdit> 
 /** Sends an edit, and brings the phone's copy of the store or menu up to it. */
 export async function sendEdit(storeId: string, edit: StoreEdit): Promise<void> {
   if (edit.kind === 'updateStore') {
-    await updateStore(storeId, edit.changes);
+    await updateStore(storeId, { ...edit.changes, expected: edit.expected });
   } else if (edit.kind === 'setPicture') {
     const route = edit.id === 'logo' ? 'uploadStoreLogo' : 'uploadStoreCover';
     await api(route, {

@@ -1,10 +1,11 @@
 import {
   DEFAULT_STEP_GRAMS,
+  type ExpectedValues,
   type MenuSection,
   type Product,
   type StoreForm,
+  type WeekHours,
 } from '@huacal/contract';
-import { hashKey } from '@tanstack/react-query';
 import type { LocalFile } from '../../ports/files';
 
 type Measure = Pick<Product, 'soldBy' | 'stepGrams'>;
@@ -17,16 +18,23 @@ export type ProductValues = Omit<
 > &
   Partial<Measure>;
 
+export type SettingsChanges = Partial<StoreForm> & { dayHours?: WeekHours };
+
 /** One change by an owner. Each is safe to send twice, and `id` names what it changes. */
 export type StoreEdit =
   | { kind: 'addSection'; id: string; name: string }
   | { kind: 'updateSection'; id: string; changes: { name?: string; position?: number } }
   | { kind: 'addProduct'; id: string; changes: ProductValues }
-  | { kind: 'updateProduct'; id: string; changes: Partial<ProductValues> & { position?: number } }
+  | {
+      kind: 'updateProduct';
+      id: string;
+      changes: Partial<ProductValues> & { position?: number };
+      expected?: ExpectedValues;
+    }
   | { kind: 'archiveSection' | 'archiveProduct' | 'removePhoto'; id: string }
   | { kind: 'setPhoto'; id: string; file: LocalFile }
   | { kind: 'setPicture'; id: 'logo' | 'cover'; file: LocalFile }
-  | { kind: 'updateStore'; id: 'settings'; changes: Partial<StoreForm> };
+  | { kind: 'updateStore'; id: 'settings'; changes: SettingsChanges; expected?: ExpectedValues };
 
 const without = <Item extends { id: string }>(items: Item[], id: string) =>
   items.filter(item => item.id !== id);
@@ -105,18 +113,4 @@ export function applyEdit(
     default:
       return sections;
   }
-}
-
-/** Only what the owner changed is sent, so that an old form cannot undo another phone's edit. */
-export function changedFields<Values extends object>(
-  before: Values,
-  after: Values,
-): Partial<Values> {
-  const changes: Partial<Values> = {};
-  for (const field of Object.keys(after) as (keyof Values)[]) {
-    if (hashKey([before[field]]) !== hashKey([after[field]])) {
-      changes[field] = after[field];
-    }
-  }
-  return changes;
 }

@@ -7,6 +7,7 @@ import { captureDispatch } from './dispatch';
 import { captureDelivery, captureEarnings } from './driver';
 import { captureDeliveryFailures, captureLoadFailures } from './failures';
 import { captureLongNames } from './longNames';
+import { captureLostOrder } from './lostOrder';
 import { captureProblems } from './problems';
 import { captureStaff } from './staff';
 import { captureKitchen, captureMenu, captureStoreManagement } from './store';
@@ -17,6 +18,7 @@ export const flows = {
   shopping: captureShopping,
   checkout: captureCheckout,
   'card-verification': captureCardVerification,
+  'lost-order': captureLostOrder,
   tracking: captureTracking,
   profile: captureProfile,
   applications: captureApplications,

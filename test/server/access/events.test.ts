@@ -17,6 +17,9 @@ const HEARD_BY = {
   'store:changed': ['owner', 'staff'],
   'staff:changed': ['owner'],
   'menu:changed': ['owner', 'staff'],
+  'storefront:changed': 'anyone',
+  'storefront:menuChanged': 'anyone',
+  'storefront:unlisted': 'anyone',
   'order:changed': PARTIES,
   'order:gone': ['driver'],
   'order:position': ['customer', 'driver'],
@@ -33,6 +36,7 @@ const HEARD_BY = {
 
 /** Everyone sends each of these, marked as theirs; only these senders' marks may come out. */
 const SENT_BY = {
+  'storefront:subscribe': { who: [], payload: () => ({ isSubscribed: true }), marksIn: () => [] },
   'driver:position': {
     who: ['driver'],
     payload: ({ shop }, mark) => ({ ...beside(shop.store, 100), lat: 18.4 + mark / 1e4 }),

@@ -1,15 +1,10 @@
-import {
-  sameEveryDay,
-  weekdays,
-  type HourRange,
-  type Weekday,
-  type WeekHours,
-} from '@huacal/contract';
+import { weekdays, type HourRange, type Weekday, type WeekHours } from '@huacal/contract';
 import Copy from 'lucide-react-native/icons/copy';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSheet } from '../../../hooks/shared/useSheet';
+import { useClosedDayHours } from '../../../state/closedDayHours';
 import { space } from '../../../theme';
 import { Button, Card, Rule } from '../../shared';
 import { DayHours } from './DayHours';
@@ -36,9 +31,23 @@ export function HoursEditor({ hours, onChange }: HoursEditorProps) {
   // The day that was edited last is the one that the others are likely to follow.
   const [lastEdited, setLastEdited] = useState<Weekday>('mon');
   const templateDay = [lastEdited, ...weekdays].find(day => getRanges(day).length > 0);
-  const areDaysEqual = weekdays.every(day => serializeRanges(day) === serializeRanges('mon'));
+  const openDays = weekdays.filter(day => getRanges(day).length > 0);
+  const areDaysEqual = new Set(openDays.map(serializeRanges)).size <= 1;
 
   const setDay = (day: Weekday, ranges: HourRange[]) => onChange({ ...hours, [day]: ranges });
+
+  function switchDay(day: Weekday, isOn: boolean) {
+    if (isOn) {
+      const usualRanges = templateDay ? getRanges(templateDay) : [DAYTIME];
+      setDay(day, useClosedDayHours.getState()[day] ?? usualRanges);
+    } else {
+      useClosedDayHours.setState({ [day]: getRanges(day) });
+      setDay(day, []);
+    }
+  }
+
+  const copyToOpenDays = (source: Weekday) =>
+    onChange({ ...hours, ...Object.fromEntries(openDays.map(day => [day, getRanges(source)])) });
 
   // Spanish weekday names are stored in lower case, for use inside sentences.
   function getDayLabel(day: Weekday) {
@@ -63,9 +72,7 @@ export function HoursEditor({ hours, onChange }: HoursEditorProps) {
           <DayHours
             day={getDayLabel(day)}
             ranges={getRanges(day)}
-            onSwitch={isOn =>
-              setDay(day, isOn ? (templateDay ? getRanges(templateDay) : [DAYTIME]) : [])
-            }
+            onSwitch={isOn => switchDay(day, isOn)}
             onEdit={(index, end) => sheet.open({ day, index, end })}
             onRemove={index => replaceRange(day, index)}
           />
@@ -75,7 +82,7 @@ export function HoursEditor({ hours, onChange }: HoursEditorProps) {
               compact
               icon={Copy}
               label={t('hours.copy')}
-              onPress={() => onChange(sameEveryDay(getRanges(day)))}
+              onPress={() => copyToOpenDays(day)}
             />
           )}
         </Fragment>
