@@ -1,59 +1,18 @@
 import {
   createContext,
-  useCallback,
   useContext,
-  useEffect,
   useId,
-  useRef,
+  useLayoutEffect,
   useState,
+  type Dispatch,
   type ReactNode,
+  type SetStateAction,
 } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
-import Modal from 'react-native-modal';
-import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStore, useStore } from 'zustand';
+import { Keyboard } from 'react-native';
 import { LayoutShiftContext } from '../../hooks/shared/useLayoutShift';
-import { useTapGuard } from '../../hooks/shared/useTapGuard';
-import { motion, palette, space } from '../../theme';
-
-const createStage = () => createStore<{ holder?: string }>(() => ({}));
-const Stage = createContext(createStage());
-
-/**
- * iOS drops a modal that opens while a sibling is up or still leaving, so siblings take turns.
- * A modal nested in another has that one as its own stage.
- */
-function useTurn(isWanted: boolean) {
-  const id = useId();
-  const stage = useContext(Stage);
-  const holder = useStore(stage, state => state.holder);
-
-  const leave = useCallback(() => {
-    if (stage.getState().holder === id) {
-      stage.setState({ holder: undefined });
-    }
-  }, [stage, id]);
-
-  useEffect(() => {
-    if (isWanted && !stage.getState().holder) {
-      stage.setState({ holder: id });
-    }
-  }, [isWanted, holder, stage, id]);
-  useEffect(() => leave, [leave]);
-
-  // One that is no longer wanted when its turn comes never opens, so it never reports hiding.
-  const hasTurn = holder === id;
-  const hasOpened = useRef(false);
-  useEffect(() => {
-    hasOpened.current = hasTurn && (isWanted || hasOpened.current);
-    if (hasTurn && !hasOpened.current) {
-      leave();
-    }
-  }, [hasTurn, isWanted, leave]);
-
-  return { hasTurn, leave };
-}
+import { useModalLock } from '../../hooks/shared/useModalLock';
+import { OverlayFrame } from './OverlayFrame';
+import { ModalToastHost } from './ToastHost';
 
 interface OverlayProps {
   visible: boolean;
@@ -64,63 +23,83 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/** The scrim, motion and keyboard handling under sheets and dialogs. */
-export function Overlay({ visible, label, place, onClose, children }: OverlayProps) {
-  const { hasTurn, leave } = useTurn(visible);
-  const [ownStage] = useState(createStage);
-  const { width, height } = useSafeAreaFrame();
-  const { top } = useSafeAreaInsets();
-  const slides = !useReducedMotion() && place === 'foot';
+/** The props of the overlays that are nested in a native modal, by id. */
+type Layers = ReadonlyMap<string, OverlayProps>;
+type SetLayers = Dispatch<SetStateAction<Layers>>;
 
-  if (!hasTurn) {
+const LayersContext = createContext<SetLayers | undefined>(undefined);
+
+/**
+ * The modal under a sheet or a dialog. One that is nested in another becomes a layer of the outer
+ * native modal: iOS cannot dismiss a modal that still presents one, which then blocks all touches.
+ */
+export function Overlay(props: OverlayProps) {
+  const setLayers = useContext(LayersContext);
+  return setLayers ? (
+    <NestedOverlay layer={props} setLayers={setLayers} />
+  ) : (
+    <RootOverlay {...props} />
+  );
+}
+
+function NestedOverlay({ layer, setLayers }: { layer: OverlayProps; setLayers: SetLayers }) {
+  const id = useId();
+  useLayoutEffect(
+    () => setLayers(layers => new Map(layers).set(id, layer)),
+    [id, layer, setLayers],
+  );
+  useLayoutEffect(
+    () => () => setLayers(layers => new Map([...layers].filter(([layerId]) => layerId !== id))),
+    [id, setLayers],
+  );
+  return null;
+}
+
+function RootOverlay(props: OverlayProps) {
+  const { hasLock, modalProps } = useModalLock(props.visible);
+  const [layers, setLayers] = useState<Layers>(() => new Map());
+  if (!hasLock) {
     return null;
   }
-  return (
-    <Modal
-      isVisible={visible}
-      aria-label={label}
-      onModalHide={leave}
-      onBackButtonPress={onClose}
-      animationIn={slides ? 'slideInUp' : 'fadeIn'}
-      animationOut={slides ? 'slideOutDown' : 'fadeOut'}
-      animationInTiming={slides ? motion.calmMs : motion.quickMs}
-      animationOutTiming={motion.quickMs}
-      backdropTransitionOutTiming={motion.quickMs}
-      backdropOpacity={1}
-      customBackdrop={<Scrim onPress={onClose} />}
-      deviceWidth={width}
-      deviceHeight={height}
-      statusBarTranslucent
-      style={styles.modal}
+
+  const topmost = [...layers.values()].filter(layer => layer.visible).at(-1) ?? props;
+  const layerFrames = [...layers].map(([id, layer]) => (
+    <OverlayFrame
+      key={id}
+      coverScreen={false}
+      isVisible={layer.visible}
+      isCovered={layer !== topmost}
+      role="alertdialog"
+      aria-modal
+      aria-label={layer.label}
+      place={layer.place}
+      onClose={layer.onClose}
+      onModalWillShow={Keyboard.dismiss}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.room, styles[place], { paddingTop: top + space.lg }]}
-      >
-        <Stage value={ownStage}>
-          <LayoutShiftContext value={undefined}>{children}</LayoutShiftContext>
-        </Stage>
-      </KeyboardAvoidingView>
-    </Modal>
-  );
-}
+      {layer.children}
+    </OverlayFrame>
+  ));
 
-function Scrim({ onPress }: { onPress: () => void }) {
-  const { acceptTap } = useTapGuard('close');
   return (
-    <Pressable
-      accessible={false}
-      tabIndex={-1}
-      onPress={event => acceptTap(event) && onPress()}
-      style={styles.scrim}
-    />
+    <LayersContext value={setLayers}>
+      {/* A modal does not move with the scroll view that renders it. */}
+      <LayoutShiftContext value={undefined}>
+        <OverlayFrame
+          {...modalProps}
+          isCovered={props !== topmost}
+          aria-label={topmost.label}
+          place={props.place}
+          onClose={topmost.onClose}
+          foreground={
+            <>
+              {layerFrames}
+              {props.visible && <ModalToastHost />}
+            </>
+          }
+        >
+          {props.children}
+        </OverlayFrame>
+      </LayoutShiftContext>
+    </LayersContext>
   );
 }
-
-const styles = StyleSheet.create({
-  modal: { margin: space.none },
-  scrim: { flex: 1, backgroundColor: palette.scrim },
-  room: { flex: 1, pointerEvents: 'box-none' },
-  foot: { justifyContent: 'flex-end' },
-  centre: { justifyContent: 'center', alignItems: 'center', paddingHorizontal: space.xl },
-});

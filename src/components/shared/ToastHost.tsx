@@ -1,6 +1,7 @@
-import { useEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
 import { hideToast, useToasts, type Toast } from '../../state/toasts';
 import { depth, motion, palette, space } from '../../theme';
 import { AppText } from './AppText';
@@ -12,43 +13,58 @@ import { Row } from './Stacks';
 const READING_MS_PER_LETTER = 60;
 const HEIGHT = 54;
 
-/** Draws what `showToast` is given. Mount it once, after the navigator. */
+const useIsModalOpen = create(() => false);
+
+/** Announces, draws and expires what `showToast` is given. Mount it once, after the navigator. */
 export function ToastHost() {
   const toast = useToasts(toasts => toasts.current);
+  const isModalOpen = useIsModalOpen();
+
+  useEffect(() => {
+    if (!toast) {
+      return undefined;
+    }
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(
+      hideToast,
+      Math.max(motion.toastMs, toast.message.length * READING_MS_PER_LETTER),
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return toast && !isModalOpen ? <ToastPill key={toast.id} {...toast} /> : null;
+}
+
+/** Takes over the drawing inside a native modal, which covers `ToastHost`. */
+export function ModalToastHost() {
+  const toast = useToasts(toasts => toasts.current);
+  useLayoutEffect(() => {
+    useIsModalOpen.setState(true);
+    return () => useIsModalOpen.setState(false);
+  }, []);
+  return toast ? <ToastPill key={toast.id} {...toast} /> : null;
+}
+
+function ToastPill({ message, tone }: Toast) {
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.host, { top: top + space.sm }]}>
-      {toast && <Capsule key={toast.id} {...toast} />}
+      <SpringIn from={-HEIGHT} style={styles.lift}>
+        <Row role="status" gap="md" style={styles.pill}>
+          <IconDisc icon={toneIcons[tone]} tone={tone} size={34} />
+          <AppText variant="caption" weight="bold" grow>
+            {message}
+          </AppText>
+        </Row>
+      </SpringIn>
     </View>
-  );
-}
-
-function Capsule({ message, tone }: Toast) {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-    const timer = setTimeout(
-      hideToast,
-      Math.max(motion.toastMs, message.length * READING_MS_PER_LETTER),
-    );
-    return () => clearTimeout(timer);
-  }, [message]);
-
-  return (
-    <SpringIn from={-HEIGHT} style={styles.lift}>
-      <Row role="status" gap="md" style={styles.capsule}>
-        <IconDisc icon={toneIcons[tone]} tone={tone} size={34} />
-        <AppText variant="caption" weight="bold" grow>
-          {message}
-        </AppText>
-      </Row>
-    </SpringIn>
   );
 }
 
 const styles = StyleSheet.create({
   host: { position: 'absolute', left: space.lg, right: space.lg, pointerEvents: 'none' },
   lift: { borderRadius: HEIGHT / 2, ...depth.floating },
-  capsule: {
+  pill: {
     minHeight: HEIGHT,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,

@@ -10,7 +10,7 @@ interface StepOptions {
   /** The toast that says it worked. */
   done?: string;
   onDone?: () => void;
-  /** A sheet or dialog covers the toasts, and shows `failure` itself. */
+  /** A sheet or dialog shows `failure` itself, so there is no error toast. */
   inModal?: boolean;
 }
 

@@ -1,0 +1,66 @@
+import { useCallback, useEffect, useId, useRef } from 'react';
+import { Platform } from 'react-native';
+import { create } from 'zustand';
+
+/** iOS reports no dismissal for a modal that was unmounted, so its end is assumed after this. */
+const DISMISSAL_TIMEOUT_MS = 300;
+
+const useLock = create<{ holderId?: string; dismissalTimer?: ReturnType<typeof setTimeout> }>(
+  () => ({}),
+);
+
+function releaseLock(id: string) {
+  const { holderId, dismissalTimer } = useLock.getState();
+  if (holderId === id) {
+    clearTimeout(dismissalTimer);
+    useLock.setState({}, true);
+  }
+}
+
+/** Android dismisses a modal synchronously. */
+function startDismissal(id: string) {
+  const { holderId, dismissalTimer } = useLock.getState();
+  if (Platform.OS !== 'ios') {
+    releaseLock(id);
+  } else if (holderId === id && dismissalTimer === undefined) {
+    useLock.setState({ dismissalTimer: setTimeout(() => releaseLock(id), DISMISSAL_TIMEOUT_MS) });
+  }
+}
+
+/**
+ * Allows one native modal at a time, from its presentation to the end of its dismissal: iOS drops
+ * a modal that is presented earlier. The caller renders its modal only while `hasLock`.
+ */
+export function useModalLock(isRequested: boolean) {
+  const id = useId();
+  const holderId = useLock(lock => lock.holderId);
+  const isDismissing = useLock(lock => lock.dismissalTimer !== undefined);
+  const hasLock = holderId === id;
+  const onModalHide = useCallback(() => startDismissal(id), [id]);
+
+  useEffect(() => {
+    if (isRequested && useLock.getState().holderId === undefined) {
+      useLock.setState({ holderId: id });
+    }
+  }, [isRequested, holderId, id]);
+  useEffect(() => onModalHide, [onModalHide]);
+
+  // A modal that is no longer requested when it gets the lock never opens, and so never hides.
+  const hasOpened = useRef(false);
+  useEffect(() => {
+    hasOpened.current = hasLock && (isRequested || hasOpened.current);
+    if (hasLock && !hasOpened.current) {
+      releaseLock(id);
+    }
+  }, [hasLock, isRequested, id]);
+
+  return {
+    hasLock,
+    /** react-native-modal's `onModalHide` precedes the native dismissal, and `onDismiss` ends it. */
+    modalProps: {
+      isVisible: isRequested && !isDismissing,
+      onModalHide,
+      onDismiss: () => releaseLock(id),
+    },
+  };
+}
