@@ -7,6 +7,8 @@ export const kitchen = bilingual(
     closed: 'Tienda cerrada',
     outsideHours: 'Fuera de horario',
     paused: 'Tienda en pausa',
+    pause: 'Pausar',
+    resume: 'Reanudar',
     notTaking: 'No recibes pedidos',
     closedByTimeouts: {
       title: 'Cerramos tu tienda',
@@ -64,6 +66,8 @@ export const kitchen = bilingual(
     closed: 'Store closed',
     outsideHours: 'Outside hours',
     paused: 'Store paused',
+    pause: 'Pause',
+    resume: 'Resume',
     notTaking: 'Not taking orders',
     closedByTimeouts: {
       title: 'We closed your store',

@@ -83,6 +83,31 @@ test('an order goes from New to Ready with its own minutes, extra time and a dri
   await expect(kitchen.getByText('No new orders')).toBeVisible();
 });
 
+test('the stage tabs stay in view at the end of a long list', async ({ server, openPhone }) => {
+  const { shop, owner, customer } = await orderAt(server, 'placed');
+  const last = await placeOrder(customer, shop);
+  const phone = await openPhone(owner, { size: sizes.small });
+
+  await button(cardOf(phone, last), 'Reject').waitFor();
+  await button(phone, 'Reject').last().scrollIntoViewIfNeeded();
+  await phone.screenshot({ path: '/tmp/team/shots/taps/tabs.png' }); // SHOT
+
+  await expect(phone.getByRole('tab', { name: 'New, 2' })).toBeInViewport({ ratio: 1 });
+});
+
+test('the dashboard pauses and resumes the store', async ({ server, openPhone }) => {
+  const { owner } = await openStore(server);
+  const phone = await openPhone(owner, { size: sizes.small, language: 'es' });
+
+  await button(phone, 'Pausar').click();
+  await expect(phone.getByRole('switch', { name: 'Tienda en pausa' })).toBeVisible();
+  await phone.screenshot({ path: '/tmp/team/shots/taps/paused.png' }); // SHOT
+  expect((await owner.call('getOwnStore')).openNow).toBe(false);
+
+  await button(phone, 'Reanudar').click();
+  await expect(phone.getByRole('switch', { name: 'Tienda abierta' })).toBeVisible();
+});
+
 test('rejecting needs a reason', async ({ server, openPhone }) => {
   const { owner, customer, order } = await orderAt(server, 'placed');
   const kitchen = await openPhone(owner);

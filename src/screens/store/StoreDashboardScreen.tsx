@@ -4,6 +4,7 @@ import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import Moon from 'lucide-react-native/icons/moon';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { DashboardHeader } from '../../components/store/dashboard/DashboardHeader';
 import { OrderList } from '../../components/store/dashboard/OrderList';
 import { ReturnCard } from '../../components/store/dashboard/ReturnCard';
@@ -21,6 +22,7 @@ import { useOwnStore } from '../../hooks/store/useOwnStore';
 import { useIsStaff } from '../../hooks/store/useStaff';
 import { useTabBadge } from '../../hooks/shared/useTabBadge';
 import type { ScreenProps } from '../../navigation/routes';
+import { space } from '../../theme';
 
 const EMPTY_ICONS = { new: BellRing, closed: Moon, preparing: CookingPot, ready: ShoppingBag };
 
@@ -37,7 +39,24 @@ export function StoreDashboardScreen({ route }: ScreenProps<'StoreDashboard'>) {
   return (
     <Screen
       statusBar="light"
-      header={<DashboardHeader store={store} />}
+      contentStyle={styles.content}
+      header={
+        <>
+          <DashboardHeader store={store} />
+          <View style={styles.stages}>
+            <Segments
+              label={t('stages')}
+              value={stage}
+              onChange={setStage}
+              options={dashboardStages.map(value => ({
+                value,
+                label: t(`stage.${value}`),
+                count: query.data && board[value].filter(isInStore).length,
+              }))}
+            />
+          </View>
+        </>
+      }
       onRefresh={() => Promise.all([query.refetch(), refetchStore()])}
     >
       <StoreCancellations />
@@ -48,16 +67,6 @@ export function StoreDashboardScreen({ route }: ScreenProps<'StoreDashboard'>) {
         />
       )}
       <NotificationsOffBanner />
-      <Segments
-        label={t('stages')}
-        value={stage}
-        onChange={setStage}
-        options={dashboardStages.map(value => ({
-          value,
-          label: t(`stage.${value}`),
-          count: query.data && board[value].filter(isInStore).length,
-        }))}
-      />
       <QueryView query={query}>
         {() =>
           board[stage].length + returns.length > 0 ? (
@@ -91,3 +100,8 @@ function Cards({ orders }: { orders: Order[] }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  stages: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.sm },
+  content: { paddingTop: space.xs },
+});

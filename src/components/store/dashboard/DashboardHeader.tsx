@@ -13,6 +13,7 @@ import { showFailure } from '../../../services/core/showFailure';
 import { useIsOnline } from '../../../state/link';
 import { palette, radius, size } from '../../../theme';
 import { Band, Column, IconButton, Picture, Row, ToggleRow } from '../../shared';
+import { PauseButton } from './PauseButton';
 
 /** In a short window the open switch replaces the store's name, to leave room for an order. */
 export const DashboardHeader = memo(function DashboardHeaderBody({ store }: { store?: OwnStore }) {
@@ -37,14 +38,20 @@ export const DashboardHeader = memo(function DashboardHeaderBody({ store }: { st
       onPress={() => navigation.navigate('StoreSettings')}
     />
   );
+  const openControls = store && (
+    <>
+      <Column grow>
+        <OpenSwitch store={store} hasIcon={!isShortWindow} />
+      </Column>
+      <PauseButton store={store} />
+    </>
+  );
 
   if (store && isShortWindow) {
     return (
       <Band>
         <Row>
-          <Column grow>
-            <OpenSwitch store={store} />
-          </Column>
+          {openControls}
           {settingsButton}
         </Row>
       </Band>
@@ -52,7 +59,7 @@ export const DashboardHeader = memo(function DashboardHeaderBody({ store }: { st
   }
   return (
     <Band title={store?.name ?? 'Huacal'} leading={logo} trailing={settingsButton}>
-      {store && <OpenSwitch store={store} />}
+      {openControls && <Row>{openControls}</Row>}
     </Band>
   );
 });
@@ -64,7 +71,7 @@ function standingOf({ isOpen, openNow, pausedUntil }: OwnStore) {
   return pausedUntil ? 'paused' : 'outsideHours';
 }
 
-function OpenSwitch({ store }: { store: OwnStore }) {
+function OpenSwitch({ store, hasIcon }: { store: OwnStore; hasIcon: boolean }) {
   const { t } = useTranslation('kitchen');
   const change = useStoreSwitch();
   const isOnline = useIsOnline();
@@ -72,7 +79,7 @@ function OpenSwitch({ store }: { store: OwnStore }) {
   const openingLine = useOpeningWords(store);
   return (
     <ToggleRow
-      icon={Store}
+      icon={hasIcon ? Store : undefined}
       label={t(standingOf(store))}
       detail={store.isOpen ? openingLine : t('notTaking')}
       value={store.isOpen}
