@@ -10,11 +10,11 @@ import { tetherTo, type TetherMessage } from './tether';
 
 /** The app's own sign-in, with the code read from the inbox in place of a person's typing. */
 async function signInAs(phone: string) {
-  await requestCode(phone);
+  await requestCode({ phone });
   const [newest] = await readTexts(phone);
   await signOut();
   await locator.ask('background');
-  await signInWithCode(phone, /\d{6}/.exec(newest?.text ?? '')?.[0] ?? '');
+  await signInWithCode(phone, /\d{6}/.exec(newest?.text ?? '')?.[0] ?? '', crypto.randomUUID());
 }
 
 /** Lets the dev page steer this phone, and tells it what the phone is doing. */

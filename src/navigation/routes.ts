@@ -20,7 +20,7 @@ export type TabParams = {
 
 export type StackParams = {
   PhoneNumber: undefined;
-  CodeEntry: { phone: string };
+  CodeEntry: { phone: string; sentAt: string };
   NameStep: undefined;
 
   Tabs: NavigatorScreenParams<TabParams> | undefined;

@@ -1,4 +1,5 @@
 import { eventually, signIn } from '../support/client';
+import { operator } from '../support/operator';
 import { openStore } from '../support/stores';
 import { expect, sizes, test } from './support/fixtures';
 import { button } from './support/locators';
@@ -83,11 +84,51 @@ test('a short number, a wrong code and an expired code each say so in place', as
   await expect(phone.getByRole('heading', { name: 'What’s your name?' })).toBeVisible();
 });
 
+test('the fifth code still works after Back and Continue', async ({ server, openPhone }) => {
+  const user = await signIn(server, { phone: NUMBER });
+  for (let sentCount = 1; sentCount < 4; sentCount++) {
+    await user.call('requestCode', { body: { phone: NUMBER } });
+  }
+  const phone = await openPhone(null);
+  await askForCode(phone);
+  await button(phone, 'Back').click();
+  const code = await newestCode(server);
+
+  await button(phone, 'Continue').click();
+  await codeField(phone).fill(code);
+
+  await expect(phone.getByRole('tab', { name: 'Home' })).toBeVisible();
+});
+
+test('a right code whose response was lost signs in on retry', async ({ server, openPhone }) => {
+  const phone = await openPhone(null);
+  const dropResponse = route => route.fetch().then(() => route.fulfill({ status: 502 }));
+  await phone.route('**/auth/verify', dropResponse, { times: 1 });
+  await askForCode(phone);
+  await codeField(phone).fill(await newestCode(server));
+  await expect(phone.getByRole('alert')).toContainText(/connect|reach/i);
+
+  await button(phone, 'Sign in').click();
+
+  await expect(phone.getByRole('heading', { name: 'What’s your name?' })).toBeVisible();
+});
+
+test('a suspended user reads why they were signed out', async ({ server, openPhone }) => {
+  const user = await signIn(server);
+  const phone = await openPhone(user);
+  await expect(phone.getByRole('tab', { name: 'Home' })).toBeVisible();
+
+  await operator(server, 'suspend', user.id, '--reason', 'Fraude');
+
+  await expect(phone.getByRole('alert')).toContainText('Your account is suspended. Contact');
+});
+
 test('the sixth code in an hour is refused with the wait', async ({ server, openPhone }) => {
   const person = await signIn(server, { phone: NUMBER });
   for (let sent = 1; sent < 5; sent++) {
     await person.call('requestCode', { body: { phone: NUMBER } });
   }
+  await server.advance(600);
   const phone = await openPhone(null, { language: 'es' });
   await phone.getByRole('textbox', { name: 'Número de celular' }).fill('9511234567');
   await button(phone, 'Continuar').click();

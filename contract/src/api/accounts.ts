@@ -73,8 +73,12 @@ export const accountRoutes = {
     path: '/auth/code',
     summary: 'Text a 6-digit code to a phone number',
     isPublic: true,
-    body: z.object({ phone }),
-    reply: z.object({ phone, expiresAt: timestamp }),
+    body: z.object({
+      phone,
+      /** If true, no code is sent while the number's last one can still be used. */
+      reuseActiveCode: z.boolean().optional(),
+    }),
+    reply: z.object({ phone, sentAt: timestamp, expiresAt: timestamp }),
   }),
   verifyCode: route({
     method: 'post',
@@ -86,6 +90,8 @@ export const accountRoutes = {
       code: z.string().max(20),
       /** A secret that the phone keeps across sign-ins. A saved card works only with the same one. */
       deviceKey: z.string().min(16).max(100).optional(),
+      /** A random secret. A request that repeats it succeeds again, until the code expires. */
+      attemptId: z.string().min(16).max(100).optional(),
     }),
     reply: tokens.extend({ isNew: z.boolean() }),
   }),

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { formatDuration } from '../duration';
 import type { Language } from '../language';
 import { formatPesos } from '../money';
 import { accountRefusals, accountRoutes, accountServerEvents } from './accounts';
@@ -100,7 +101,9 @@ export function refusalMessage(
   language: Language,
   details: Record<string, unknown> = {},
 ): string {
-  return refusals[code][language].replace(/\{(\w+)\}/g, (_, name: string) =>
-    name.endsWith('Cents') ? formatPesos(Number(details[name])) : String(details[name]),
-  );
+  return refusals[code][language]
+    .replace('{minutes} min', () => formatDuration(Number(details.minutes)))
+    .replace(/\{(\w+)\}/g, (_, name: string) =>
+      name.endsWith('Cents') ? formatPesos(Number(details[name])) : String(details[name]),
+    );
 }

@@ -27,7 +27,12 @@ export async function suspendAccount(
   reason: string,
 ): Promise<void> {
   const { store, driver } = await readUser(tx, userId);
-  await tx.run('update users set suspended_at = $2 where id = $1', [userId, ctx.clock.now()]);
+  await tx.run(
+    `update users set suspended_at = $2,
+       suspended_sign_in_ids = suspended_sign_in_ids || array(select id from sign_ins where user_id = $1)
+     where id = $1`,
+    [userId, ctx.clock.now()],
+  );
   if (store) {
     await decideOnStore(ctx, tx, store.id, { approval: 'suspended', reason });
   }
@@ -40,6 +45,8 @@ export async function suspendAccount(
 }
 
 export async function restoreAccount(tx: Transaction, userId: string): Promise<void> {
-  await tx.run('update users set suspended_at = null where id = $1', [userId]);
+  await tx.run('update users set suspended_at = null, suspended_sign_in_ids = null where id = $1', [
+    userId,
+  ]);
   await tx.run('update deletions set blocks_cash = false where successor_id = $1', [userId]);
 }

@@ -57,15 +57,35 @@ async function refuseOverLimit({ rules, clock }: Context, sql: Sql, sending: Sen
   }
 }
 
+const toCodeResponse = ({ rules }: Context, phone: string, sentAt: Date) => ({
+  phone,
+  sentAt: sentAt.toISOString(),
+  expiresAt: minutesAfter(sentAt, rules.codeMinutes).toISOString(),
+});
+
+/** Returns the number's newest code, if it can still be used. */
+const findActiveCode = ({ db, rules, clock }: Context, phoneHash: string) =>
+  db.row<{ sentAt: Date }>(
+    `select sent_at from sign_in_codes
+     where id = (select max(id) from sign_in_codes where phone_hash = $1)
+       and code_hash is not null and guesses < $2 and sent_at > $3`,
+    [phoneHash, rules.codeGuesses, minutesAfter(clock.now(), -rules.codeMinutes)],
+  );
+
 export async function sendCode(
   ctx: Context,
-  request: { phone: string; networkAddress: string; language: Language },
+  request: { phone: string; networkAddress: string; language: Language; reuseActiveCode?: boolean },
 ) {
   const phone = requireServedPhone(ctx, request.phone);
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const phoneHash = ctx.keys.hash('phone', phone);
   const networkHash = ctx.keys.hash('network', request.networkAddress);
   const now = ctx.clock.now();
+
+  const activeCode = request.reuseActiveCode && (await findActiveCode(ctx, phoneHash));
+  if (activeCode) {
+    return toCodeResponse(ctx, phone, activeCode.sentAt);
+  }
 
   const { id } = await ctx.db.transaction(async tx => {
     // One sender at a time counts and adds, or a burst would pass every limit together.
@@ -94,25 +114,31 @@ export async function sendCode(
     await ctx.db.run('delete from sign_in_codes where id = $1', [id]);
     throw new DomainError('sms_unavailable');
   }
-  return { phone, expiresAt: minutesAfter(now, ctx.rules.codeMinutes).toISOString() };
+  return toCodeResponse(ctx, phone, now);
 }
 
-/** Spends the number's newest code, and returns the number that it proves. */
+/**
+ * Spends the number's newest code, and returns the number that it proves.
+ * The `attemptId` that spent the code may repeat it, since its response may have been lost.
+ */
 export async function spendCode(
   ctx: Context,
-  typed: { phone: string; code: string },
+  typed: { phone: string; code: string; attemptId?: string },
 ): Promise<string> {
   const phone = requireServedPhone(ctx, typed.phone);
+  const code = typed.code.replace(/[\s-]/g, '');
   const guess = await ctx.db.row<{ isRight: boolean }>(
-    `update sign_in_codes set guesses = guesses + 1, code_hash = nullif(code_hash, $2)
-     where id = (select max(id) from sign_in_codes where phone_hash = $1)
-       and code_hash is not null and guesses < $3 and sent_at > $4
+    `update sign_in_codes set guesses = guesses + 1, code_hash = nullif(code_hash, $2),
+       attempt_hash = case when code_hash = $2 then $5 else attempt_hash end
+     where id = (select max(id) from sign_in_codes where phone_hash = $1) and sent_at > $4
+       and (code_hash is not null and guesses < $3 or attempt_hash = $5)
      returning code_hash is null as is_right`,
     [
       ctx.keys.hash('phone', phone),
-      ctx.keys.hash('code', phone + typed.code.replace(/[\s-]/g, '')),
+      ctx.keys.hash('code', phone + code),
       ctx.rules.codeGuesses,
       minutesAfter(ctx.clock.now(), -ctx.rules.codeMinutes),
+      typed.attemptId ? ctx.keys.hash('code', `${typed.attemptId}:${code}`) : null,
     ],
   );
   if (!guess?.isRight) {

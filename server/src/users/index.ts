@@ -8,7 +8,7 @@ import { endIdleSignIns, endSignIn, refreshSignIn, startSignIn } from './session
 export const users = {
   handlers: {
     requestCode: (ctx, { body, networkAddress, language }) =>
-      sendCode(ctx, { phone: body.phone, networkAddress, language }),
+      sendCode(ctx, { ...body, networkAddress, language }),
     verifyCode: async (ctx, { body, language }) =>
       startSignIn(ctx, { phone: await spendCode(ctx, body), language, deviceKey: body.deviceKey }),
     refreshTokens: (ctx, { body }) => refreshSignIn(ctx, body.refreshToken),

@@ -47,6 +47,22 @@ export async function startSignIn(
   return { ...(await tokensOf(ctx, signIn.id, 1)), isNew: signIn.isNew };
 }
 
+async function explainEndedSession(ctx: Context, signInId?: string): Promise<DomainError> {
+  const isSuspended = await ctx.db.run(
+    'select from users where suspended_at is not null and $1 = any (suspended_sign_in_ids)',
+    [signInId],
+  );
+  if (isSuspended) {
+    return new DomainError('account_suspended', { contact: ctx.operator.contact });
+  }
+  // The phone that asked for the deletion may never have received the response.
+  const isDeleted = await ctx.db.run(
+    'select from deletions where not is_complete and $1 = any (sign_in_ids)',
+    [signInId],
+  );
+  return new DomainError('unauthorized', isDeleted ? { isDeleted: true } : undefined);
+}
+
 export async function refreshSignIn(ctx: Context, refreshToken: string): Promise<Tokens> {
   const token = readRefreshToken(ctx, refreshToken);
   const isCurrent =
@@ -58,12 +74,7 @@ export async function refreshSignIn(ctx: Context, refreshToken: string): Promise
   if (!isCurrent) {
     // A token that returns after its successor was used has been copied.
     await endSignIn(ctx, refreshToken);
-    // The phone that asked for the deletion may never have received the response.
-    const isDeleted = await ctx.db.run(
-      'select from deletions where not is_complete and $1 = any (sign_in_ids)',
-      [token?.signInId],
-    );
-    throw new DomainError('unauthorized', isDeleted ? { isDeleted: true } : undefined);
+    throw await explainEndedSession(ctx, token?.signInId);
   }
   return tokensOf(ctx, token.signInId, token.generation + 1);
 }

@@ -4,10 +4,11 @@ import { useAccount } from '../../state/account';
 import { useLostEntries, usePendingSignOuts } from '../../state/outbox';
 import { Banner } from '../shared';
 
-/** How the last session ended: by a deletion, with lost entries, or with its sign-out unsent. */
+/** How the last session ended: a deletion, a suspension, lost entries or an unsent sign-out. */
 export function SignOutStatus() {
   const { t } = useTranslation('account');
   const wasDeleted = useAccount(state => state.wasDeleted);
+  const suspensionMessage = useAccount(state => state.suspensionMessage);
   const lostKinds = useLostEntries(state => state.kinds);
   // `errorCount` is set by the first failed attempt and, unlike `isStalled`, stays during a retry.
   const isPending = usePendingSignOuts(({ entries }) =>
@@ -19,6 +20,7 @@ export function SignOutStatus() {
   return (
     <>
       {wasDeleted && <Banner tone="green" message={t('deletion.done')} />}
+      {suspensionMessage ? <Banner tone="red" message={suspensionMessage} /> : null}
       {items.length > 0 && (
         <Banner tone="red" message={t('signOut.lost.summary', { items: items.join(', ') })} />
       )}

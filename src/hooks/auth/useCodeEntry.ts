@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { signInWithCode } from '../../services/auth/signIn.service';
-import { ApiError, messageOf } from '../../services/core/ApiError';
+import { isOutcomeUnknown, messageOf } from '../../services/core/ApiError';
 import { getPorts } from '../../services/core/ports';
 
 export const CODE_LENGTH = 6;
@@ -12,14 +12,15 @@ export function useCodeEntry(phoneNumber: string) {
   const { t } = useTranslation('signIn');
   const [code, setCode] = useState('');
   const [error, setError] = useState<string>();
+  const [attemptId] = useState(() => getPorts().device.randomId());
 
   const verify = useMutation({
-    mutationFn: (digits: string) => signInWithCode(phoneNumber, digits),
+    mutationFn: (digits: string) => signInWithCode(phoneNumber, digits, attemptId),
     onError(failure) {
       getPorts().device.haptic('error');
       setError(messageOf(failure));
-      // A code that never reached the server is worth sending again as it is.
-      if (failure instanceof ApiError && !failure.isUnreachable) {
+      // A code that got no response is sent again as it is.
+      if (!isOutcomeUnknown(failure)) {
         setCode('');
       }
     },

@@ -1,10 +1,11 @@
+import type { ReplyOf } from '@huacal/contract';
 import { useMutation } from '@tanstack/react-query';
 import { requestCode } from '../../services/auth/signIn.service';
 import { getPorts } from '../../services/core/ports';
 
-export const useCodeRequest = (onSent: (e164: string) => void) =>
+export const useCodeRequest = (onSent: (sent: ReplyOf<'requestCode'>) => void) =>
   useMutation({
     mutationFn: requestCode,
-    onSuccess: sent => onSent(sent.phone),
+    onSuccess: onSent,
     onError: () => getPorts().device.haptic('error'),
   });

@@ -8,9 +8,9 @@ import { AppText, BackButton, Button, Column } from '../../components/shared';
 import { useCodeEntry } from '../../hooks/auth/useCodeEntry';
 import type { ScreenProps } from '../../navigation/routes';
 
-export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>) {
+export function CodeEntryScreen({ route, navigation }: ScreenProps<'CodeEntry'>) {
   const { t } = useTranslation('signIn');
-  const { phone } = route.params;
+  const { phone, sentAt } = route.params;
   const entry = useCodeEntry(phone);
 
   return (
@@ -25,7 +25,14 @@ export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>) {
             busy={entry.isChecking}
             onPress={entry.submit}
           />
-          <ResendCode to={phone} onSent={() => entry.type('')} />
+          <ResendCode
+            to={phone}
+            sentAt={sentAt}
+            onSent={resentAt => {
+              navigation.setParams({ sentAt: resentAt });
+              entry.type('');
+            }}
+          />
         </>
       }
     >

@@ -19,13 +19,18 @@ export function PhoneNumberScreen({ navigation }: ScreenProps<'PhoneNumber'>) {
   const language = useLanguage();
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string>();
-  const request = useCodeRequest(phone => navigation.navigate('CodeEntry', { phone }));
+  const request = useCodeRequest(({ phone, sentAt }) =>
+    navigation.navigate('CodeEntry', { phone, sentAt }),
+  );
 
   function submit() {
     const number = readPhone(typed);
     setError(number ? undefined : refusalMessage('invalid_phone', language));
     if (number && !request.isPending) {
-      request.mutate(number.e164, { onError: failure => setError(messageOf(failure)) });
+      request.mutate(
+        { phone: number.e164, reuseActiveCode: true },
+        { onError: failure => setError(messageOf(failure)) },
+      );
     }
   }
 

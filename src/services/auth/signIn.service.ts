@@ -1,3 +1,4 @@
+import type { RequestOf } from '@huacal/contract';
 import { useAccount } from '../../state/account';
 import { restorePersistedSlices } from '../../state/persistedSlices';
 import { accountStorage } from '../core/accountStorage';
@@ -45,17 +46,20 @@ export async function resumeSignIn(): Promise<void> {
   useAccount.setState({ isSignedIn });
 }
 
-export const requestCode = (phoneNumber: string) =>
-  api('requestCode', { body: { phone: phoneNumber } });
+export const requestCode = (body: RequestOf<'requestCode'>['body']) => api('requestCode', { body });
 
-export async function signInWithCode(phoneNumber: string, code: string): Promise<void> {
+export async function signInWithCode(
+  phoneNumber: string,
+  code: string,
+  attemptId: string,
+): Promise<void> {
   const { accessToken, refreshToken } = await api('verifyCode', {
-    body: { phone: phoneNumber, code, deviceKey: await deviceKey() },
+    body: { phone: phoneNumber, code, attemptId, deviceKey: await deviceKey() },
   });
   await beginSignIn({ accessToken, refreshToken });
   await Promise.all([openAccountStorage(), clearLostEntries()]);
   await Promise.all([queryClient.prefetchQuery(meQuery), queryClient.prefetchQuery(townQuery)]);
-  useAccount.setState({ isSignedIn: true });
+  useAccount.setState({ isSignedIn: true, suspensionMessage: undefined });
 }
 
 /** Deletes the account from the phone at once. The outbox tells the server, now or when it can. */

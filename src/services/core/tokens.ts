@@ -63,10 +63,14 @@ export async function endIfTurnedAway(signIn: SignIn, error: unknown): Promise<v
   }
   if (error.details.isDeleted) {
     await endSignIn({ wasDeleted: true });
+    return;
+  }
+  if (error.code === 'account_suspended') {
+    useAccount.setState({ suspensionMessage: error.message });
   } else {
     showToast(error.message, 'red');
-    await Promise.allSettled([recordLostEntries(), endSignIn()]);
   }
+  await Promise.allSettled([recordLostEntries(), endSignIn()]);
 }
 
 async function renew(signIn: SignIn) {

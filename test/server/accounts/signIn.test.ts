@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { apiClient } from '../../../dev/server/apiClient';
 import { connectSocket, eventually, newPhone, refusalOf, signIn } from '../../support/client';
@@ -48,6 +49,39 @@ describe('codes', () => {
     expect(await outcomes(tries)).toEqual(['code_expired', 'code_expired', 'ok']);
   });
 
+  test('only the attempt that spent a code can repeat it, until it expires', async () => {
+    const phone = newPhone();
+    const body = { phone, code: await codeFor(phone), attemptId: randomUUID() };
+    const verify = overrides => outcomes([call('verifyCode', { ...body, ...overrides })]);
+    await call('verifyCode', body);
+
+    expect(await verify()).toEqual(['ok']);
+    expect(await verify({ attemptId: randomUUID() })).toEqual(['code_expired']);
+    expect(await verify({ attemptId: undefined })).toEqual(['code_expired']);
+    expect(await verify({ code: otherThan(body.code) })).toEqual(['code_expired']);
+    await server.advance(600);
+    expect(await verify()).toEqual(['code_expired']);
+  });
+
+  test('an attemptId earns no extra guesses', async () => {
+    const phone = newPhone();
+    const body = { phone, code: otherThan(await codeFor(phone)), attemptId: randomUUID() };
+    const guesses = Array.from({ length: 6 }, () => call('verifyCode', body));
+    expect(await outcomes(guesses)).toEqual(['code_expired', ...Array(5).fill('wrong_code')]);
+  });
+
+  test('reuseActiveCode sends a code only once the last one is unusable', async () => {
+    const body = { phone: newPhone(), reuseActiveCode: true };
+    const first = await call('requestCode', body);
+    await server.advance(60);
+    expect(await call('requestCode', body)).toEqual(first);
+    expect(server.sms.read(body.phone)).toHaveLength(1);
+
+    await server.advance(540);
+    await call('requestCode', body);
+    expect(server.sms.read(body.phone)).toHaveLength(2);
+  });
+
   test('five wrong guesses, ten minutes or a newer code end a code', async () => {
     const phone = newPhone();
     const verify = async code => (await refusalOf(call('verifyCode', { phone, code }))).code;
@@ -78,6 +112,7 @@ describe('codes', () => {
     expect(await refusalOf(call('requestCode', { phone }))).toMatchObject({
       status: 429,
       details: { minutes: 21 * 60 },
+      message: 'Pediste demasiados códigos. Intenta de nuevo en 21 h.',
     });
     await server.advance(21 * 3600);
     expect(await codeFor(phone)).toMatch(/^\d{6}$/);
