@@ -18,10 +18,14 @@ export const cents = z.int().min(0).max(limits.amountCents);
 const UNSTORABLE = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\u007f-\u009f\ud800-\udfff]/;
 const SURROGATE_PAIRS = /[\ud800-\udbff][\udc00-\udfff]/g;
 
+// The first group matches an emoji with the invisible characters that are part of it.
+const INVISIBLE =
+  /(\p{Emoji}[\u{e0020}-\u{e007f}\p{Variation_Selector}\p{Join_Control}]*)|[\p{Default_Ignorable_Code_Point}\u2800]/gu;
+
 const typedText = (tidy: (text: string) => string, max: number, min: number) =>
   z
     .string()
-    .overwrite(text => tidy(text.normalize('NFC')).trim())
+    .overwrite(text => tidy(text.replace(INVISIBLE, '$1').normalize('NFC')).trim())
     .min(min)
     .max(max)
     .refine(

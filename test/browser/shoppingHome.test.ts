@@ -12,7 +12,7 @@ async function openThreeStores(server) {
     name: 'Panadería La Espiga',
     category: 'other',
     isOpen: false,
-    products: [],
+    products: [{ name: 'Concha', priceCents: 1200 }],
   });
   await openStore(server, {
     name: 'Farmacia San José',

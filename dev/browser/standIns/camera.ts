@@ -14,7 +14,13 @@ async function jpegOf(pictureUrl: string): Promise<LocalFile> {
     width: Math.round(picture.width * scale),
     height: Math.round(picture.height * scale),
   });
-  canvas.getContext('2d')?.drawImage(picture, 0, 0, canvas.width, canvas.height);
+  const context = canvas.getContext('2d');
+  if (context) {
+    // JPEG has no transparency. Like the phone's resizer, this shows white in its place.
+    context.fillStyle = 'white';
+    context.fillRect(0, 0, canvas.width, canvas.height);
+    context.drawImage(picture, 0, 0, canvas.width, canvas.height);
+  }
   const uri = canvas.toDataURL('image/jpeg', limits.photo.quality);
   const { size } = await (await fetch(uri)).blob();
   return { uri, name: `${crypto.randomUUID()}.jpg`, mimeType: 'image/jpeg', bytes: size };

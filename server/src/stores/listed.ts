@@ -4,8 +4,8 @@ import { STORE_COLUMNS, type StoreRow } from './read';
 const lastRead = new WeakMap<Sql, { stamp: string; stores: readonly StoreRow[] }>();
 
 /**
- * Every approved store. A row's `xmin` changes with each write to it, so the rows are fetched
- * and parsed again exactly when one of them has changed, on whichever server.
+ * Every approved store that has a product. A row's `xmin` changes with each write to it or to its
+ * menu, so the rows are fetched and parsed again exactly when one has changed, on whichever server.
  */
 export async function listedStores(sql: Sql): Promise<readonly StoreRow[]> {
   const known = lastRead.get(sql);
@@ -16,7 +16,8 @@ export async function listedStores(sql: Sql): Promise<readonly StoreRow[]> {
        from stores where approved
      )
      select stamp, ${STORE_COLUMNS}
-     from present left join stores on approved and stamp is distinct from $1`,
+     from present left join stores on approved and stamp is distinct from $1
+       and exists (select from products where store_id = stores.id and not archived)`,
     [known?.stamp],
   );
   const stamp = rows[0]?.stamp ?? '';

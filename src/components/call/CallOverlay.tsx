@@ -1,46 +1,60 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { useEffect } from 'react';
+import Minimize2 from 'lucide-react-native/icons/minimize-2';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, Platform, ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useCall, useCallControls } from '../../hooks/orders/useCall';
-import { useNow } from '../../hooks/shared/useNow';
-import type { CallPhase, ShownCall } from '../../state/call';
+import type { ShownCall } from '../../state/call';
 import { palette, size, space } from '../../theme';
 import { MapMark } from '../map';
-import { AppText, CodeTicket, Column, Row } from '../shared';
+import { AppText, CodeTicket, Column, IconButton, Row } from '../shared';
 import { CallActions } from './CallActions';
+import { CallPill } from './CallPill';
+import { CallStatus } from './CallStatus';
 
 const MARK = 104;
 const FAREWELL_MS = 2_000;
 
-/** Covers the whole app while a call rings or runs. Mount it once, while someone is signed in. */
+/** Shows the call that rings or runs. Mount it once, while someone is signed in. */
 export function CallOverlay() {
-  const { t } = useTranslation('call');
   const call = useCall();
+  return call ? <CallWindow call={call} /> : null;
+}
+
+function CallWindow({ call }: { call: ShownCall }) {
+  const { t } = useTranslation('call');
   const { close } = useCallControls();
-  if (!call) {
-    return null;
+  const [isMinimized, setMinimized] = useState(false);
+  const { status } = call.phase;
+  const canMinimize = status !== 'incoming' && status !== 'over';
+
+  if (isMinimized && !canMinimize) {
+    setMinimized(false);
   }
+  if (isMinimized) {
+    return <CallPill phase={call.phase} onPress={() => setMinimized(false)} />;
+  }
+
+  const minimize = canMinimize ? () => setMinimized(true) : undefined;
+  const screen = <CallScreen call={call} onMinimize={minimize} />;
   // iOS will not present a modal over an open sheet, and a call cannot wait its turn.
   return Platform.OS === 'ios' ? (
-    <FullWindowOverlay unstable_accessibilityContainerViewIsModal>
-      <CallScreen call={call} />
-    </FullWindowOverlay>
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{screen}</FullWindowOverlay>
   ) : (
     <Modal
       aria-label={t('title')}
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={() => call.phase.status === 'over' && close()}
+      onRequestClose={status === 'over' ? close : minimize}
     >
-      <CallScreen call={call} />
+      {screen}
     </Modal>
   );
 }
 
-function CallScreen({ call }: { call: ShownCall }) {
+function CallScreen({ call, onMinimize }: { call: ShownCall; onMinimize?: () => void }) {
   const { t } = useTranslation('call');
   const { close } = useCallControls();
   const { top, bottom } = useSafeAreaInsets();
@@ -60,15 +74,16 @@ function CallScreen({ call }: { call: ShownCall }) {
       style={styles.screen}
       contentContainerStyle={[
         styles.content,
-        { paddingTop: top + space.xl, paddingBottom: bottom + space.xxl },
+        { paddingTop: top + space.sm, paddingBottom: bottom + space.xxl },
       ]}
     >
       <StatusBar barStyle="light-content" />
-      <Row gap="sm" style={styles.centred}>
+      <Row gap="sm" style={styles.header}>
         <Lock size={size.inlineIcon} color={palette.handle} />
-        <AppText variant="caption" color="handle">
+        <AppText variant="caption" color="handle" grow>
           {t('private')}
         </AppText>
+        {onMinimize && <IconButton icon={Minimize2} label={t('minimize')} onPress={onMinimize} />}
       </Row>
       <Column gap="md" style={[styles.centred, styles.party]}>
         <View style={styles.mark}>
@@ -88,39 +103,10 @@ function CallScreen({ call }: { call: ShownCall }) {
   );
 }
 
-function CallStatus({ phase }: { phase: CallPhase }) {
-  const { t } = useTranslation('call');
-  if (phase.status === 'talking') {
-    return <CallClock since={phase.since} />;
-  }
-  return (
-    <AppText
-      role="status"
-      aria-live="polite"
-      variant="title"
-      weight="medium"
-      color="white"
-      align="center"
-    >
-      {phase.status !== 'over' && t(`status.${phase.status}`)}
-      {phase.status === 'over' &&
-        (phase.ending === 'refused' ? phase.message : t(`ending.${phase.ending}`))}
-    </AppText>
-  );
-}
-
-function CallClock({ since }: { since: number }) {
-  const seconds = Math.max(0, Math.floor((useNow(1000) - since) / 1000));
-  return (
-    <AppText role="timer" variant="title" weight="medium" color="white">
-      {`${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`}
-    </AppText>
-  );
-}
-
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: palette.ink },
   content: { flexGrow: 1, gap: space.xl, paddingHorizontal: space.xl },
+  header: { minHeight: size.touch },
   centred: { alignItems: 'center', justifyContent: 'center' },
   party: { flexGrow: 1 },
   mark: { marginBottom: space.md },

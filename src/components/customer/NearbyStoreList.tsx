@@ -1,5 +1,5 @@
 import type { NearbyStore, StoreCategory } from '@huacal/contract';
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import StoreIcon from 'lucide-react-native/icons/store';
 import { memo, type Ref } from 'react';
@@ -13,6 +13,7 @@ import { space } from '../../theme';
 import {
   Column,
   EmptyState,
+  List,
   QueryView,
   RuledHeading,
   useBottomInset,
@@ -93,7 +94,7 @@ export const NearbyStoreList = memo(function NearbyStoreListBody({
     );
 
   return (
-    <FlashList
+    <List
       ref={listRef}
       data={listedStores}
       keyExtractor={store => store.id}

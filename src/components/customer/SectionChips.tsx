@@ -1,10 +1,10 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import type { SectionStart } from '../../services/customer/shelves';
-import { Chip } from '../shared';
+import { Chip, List } from '../shared';
 
 export const SECTION_CHIPS_HEIGHT = 56;
 
@@ -29,7 +29,7 @@ export const SectionChips = memo(function SectionChipsBody({
 
   return (
     <View role="radiogroup" aria-label={t('store.sections')} style={styles.bar}>
-      <FlashList
+      <List
         ref={list}
         horizontal
         data={sections}

@@ -1,5 +1,4 @@
 import { searchMenu, type Product, type StoreDetail } from '@huacal/contract';
-import { FlashList } from '@shopify/flash-list';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
@@ -11,7 +10,7 @@ import { useSectionScroll } from '../../hooks/customer/useSectionScroll';
 import type { useStorefront } from '../../hooks/customer/useStorefront';
 import { palette } from '../../theme';
 import { shelve, type ShelfRow } from '../../services/customer/shelves';
-import { EmptyState, QueryView, Screen, usePullToRefresh } from '../shared';
+import { EmptyState, List, QueryView, Screen, usePullToRefresh } from '../shared';
 import { CartPill, CAPSULE_CLEARANCE } from './CartPill';
 import { SECTION_CHIPS_HEIGHT, SectionChips } from './SectionChips';
 import { ShelfRowView, ShelvesSkeleton } from './ShelfRowView';
@@ -82,7 +81,7 @@ export const StoreMenu = memo(function StoreMenuBody({
       >
         {isPinned && !isSearching && chips}
       </StoreTopBar>
-      <FlashList
+      <List
         ref={list}
         data={rows}
         keyExtractor={row => row.key}

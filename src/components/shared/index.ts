@@ -16,6 +16,7 @@ export { FormField, FormPesoField } from './FormField';
 export { FormScroll } from './FormScroll';
 export { BackButton, Band, GlassHeader } from './Headers';
 export { IconButton } from './IconButton';
+export { List } from './List';
 export { ListRow } from './ListRow';
 export { PesoField } from './PesoField';
 export { Picture } from './Picture';

@@ -3,20 +3,25 @@ import { useIsFocused } from '@react-navigation/native';
 import Star from 'lucide-react-native/icons/star';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCall } from '../../hooks/orders/useCall';
+import { useOpenOrders } from '../../hooks/orders/useOrders';
 import { AppText, Button, Row, Well } from '../shared';
 import { RateSheet } from './RateSheet';
 import { GivenStars } from './Stars';
 
 interface OrderRatingProps {
   order: Order;
-  /** Opens the sheet unasked once the order is delivered. */
+  /** Opens the sheet unasked once the order is delivered and nothing more urgent is going on. */
   prompts?: boolean;
 }
 
 /** A delivered order's rating, or the way to give it. */
 export function OrderRating({ order, prompts = false }: OrderRatingProps) {
   const { t } = useTranslation('tracking');
-  const [isRating, setRating] = useState(prompts);
+  const [openedBy, setOpenedBy] = useState<'prompt' | 'user' | null>(prompts ? 'prompt' : null);
+  const isInCall = useCall() !== undefined;
+  const isDriverAtDoor = useOpenOrders('customer').data?.some(other => other.doorDeadlineAt);
+  const isRating = openedBy === 'user' || (openedBy === 'prompt' && !isInCall && !isDriverAtDoor);
   // The sheet must not rise over the chat that covers this screen.
   const isFocused = useIsFocused();
   if (!canTransition(order, 'customer', 'rate')) {
@@ -39,13 +44,13 @@ export function OrderRating({ order, prompts = false }: OrderRatingProps) {
           variant="soft"
           icon={Star}
           label={t('rate.action')}
-          onPress={() => setRating(true)}
+          onPress={() => setOpenedBy('user')}
         />
       )}
       <RateSheet
         order={order}
         visible={isRating && isFocused && !rating}
-        onClose={() => setRating(false)}
+        onClose={() => setOpenedBy(null)}
       />
     </>
   );

@@ -1,5 +1,4 @@
 import type { Order } from '@huacal/contract';
-import { FlashList } from '@shopify/flash-list';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import {
   Banner,
   EmptyState,
   GlassHeader,
+  List,
   QueryView,
   RuledHeading,
   Screen,
@@ -58,11 +58,12 @@ export function CustomerOrdersScreen({ navigation }: ScreenProps<'OrderHistory'>
     if (past.isFetchingNextPage || (past.isFetching && rows.length === 0)) {
       return <SkeletonList rows={1} />;
     }
-    if (past.isFetchNextPageError) {
+    if (past.isError) {
+      const retry = past.isFetchNextPageError ? loadMore : () => past.refetch();
       return (
         <Banner
           message={messageOf(past.error)}
-          action={{ label: t('common:retry'), onPress: loadMore }}
+          action={{ label: t('common:retry'), busy: past.isFetching, onPress: retry }}
         />
       );
     }
@@ -83,7 +84,7 @@ export function CustomerOrdersScreen({ navigation }: ScreenProps<'OrderHistory'>
 
   return (
     <Screen header={<GlassHeader title={t('history.title')} back={false} />} scroll={false}>
-      <FlashList
+      <List
         data={rows}
         renderItem={drawRow}
         keyExtractor={row => (typeof row === 'string' ? row : row.id)}

@@ -1,5 +1,4 @@
 import type { Earning } from '@huacal/contract';
-import { FlashList } from '@shopify/flash-list';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
@@ -17,6 +16,7 @@ import {
   EmptyState,
   GlassHeader,
   IconButton,
+  List,
   QueryView,
   RuledHeading,
   Screen,
@@ -100,7 +100,7 @@ export function EarningsScreen() {
       scroll={false}
       header={<GlassHeader title={t('earnings.title')} back={false} trailing={shareButton} />}
     >
-      <FlashList
+      <List
         data={items}
         keyExtractor={item => item.orderId}
         renderItem={renderEarning}

@@ -1,5 +1,4 @@
 import type { ImportChange, ImportRowNote } from '@huacal/contract';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,6 +7,7 @@ import {
   Button,
   Column,
   GlassHeader,
+  List,
   RuledHeading,
   Screen,
   Segments,
@@ -70,7 +70,7 @@ export function MenuImportScreen({ navigation }: ScreenProps<'MenuImport'>) {
 
   return (
     <Screen scroll={false} header={<GlassHeader title={t('import.title')} />} footer={footer}>
-      <FlashList<ImportChange | ImportRowNote>
+      <List<ImportChange | ImportRowNote>
         data={list?.items ?? []}
         getItemType={item => ('message' in item ? 'note' : 'change')}
         renderItem={({ item }) =>

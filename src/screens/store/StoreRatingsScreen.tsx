@@ -1,5 +1,4 @@
 import type { StoreRating } from '@huacal/contract';
-import { FlashList } from '@shopify/flash-list';
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,6 +11,7 @@ import {
   Column,
   EmptyState,
   GlassHeader,
+  List,
   QueryView,
   Row,
   Screen,
@@ -69,7 +69,7 @@ export function StoreRatingsScreen() {
           ratings.length === 0 ? (
             <EmptyState icon={Star} title={t('ratings.empty')} message={t('ratings.emptyHint')} />
           ) : (
-            <FlashList
+            <List
               data={ratings}
               tabIndex={0}
               keyExtractor={({ orderId }) => orderId}

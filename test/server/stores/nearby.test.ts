@@ -37,7 +37,7 @@ beforeAll(async () => {
     name: 'Farmacia de Noche',
     category: 'pharmacy',
     hours: { fri: [{ open: '19:00', close: '02:00' }] },
-    products: [],
+    products: [{ name: 'Gasas', priceCents: 1500 }],
   });
   remote = await openStore(server, { ...village, name: 'Tacos del Cerro' });
   return server.close;
@@ -63,6 +63,16 @@ describe("Home's list", () => {
     expect(await read(remote, market)).toMatchObject({ distanceMeters: null, etaMinutes: null });
     expect(ids(await list(village))).toEqual(ids([remote]));
     expect(await list({ lat: 40.4, lng: -3.7 })).toEqual([]);
+  });
+
+  test('a store is listed only while it has a product', async () => {
+    const { owner, store, products } = await openStore(server, {
+      ...plaza,
+      products: [{ name: 'Pan', priceCents: 500 }],
+    });
+    expect(ids(await list())).toContain(store.id);
+    await owner.call('archiveProduct', { params: { id: store.id, pid: products[0].id } });
+    expect(ids(await list())).not.toContain(store.id);
   });
 
   test('a category narrows it', async () => {

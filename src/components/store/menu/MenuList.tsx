@@ -1,5 +1,5 @@
 import type { MenuSection } from '@huacal/contract';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -12,7 +12,7 @@ import { useOwnStore } from '../../../hooks/store/useOwnStore';
 import type { ProductStart } from '../../../hooks/store/useProductForm';
 import { space } from '../../../theme';
 import type { EditorRow } from '../../../services/store/editorRows';
-import { Button, Column, EmptyState, useBottomInset, usePullToRefresh } from '../../shared';
+import { Button, Column, EmptyState, List, useBottomInset, usePullToRefresh } from '../../shared';
 import { UnsentEdits } from '../UnsentEdits';
 import { AddProductRow } from './AddProductRow';
 import { MenuFilters } from './MenuFilters';
@@ -77,7 +77,7 @@ export function MenuList({ editor, onProduct, onSection }: MenuListProps) {
       <View style={styles.filters}>
         <MenuFilters editor={editor} />
       </View>
-      <FlashList
+      <List
         ref={list}
         data={editor.rows}
         keyExtractor={row => row.key}
