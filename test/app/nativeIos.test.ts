@@ -163,7 +163,7 @@ test("the resizer's patch fits the installed version, and removes what iOS no lo
   const resizer = 'node_modules/@bam.tech/react-native-image-resizer';
   for (const path of [
     resizer,
-    'patches/@bam.tech+react-native-image-resizer+3.0.11.patch',
+    'patches/@bam.tech+react-native-image-resizer+3.0.11+001+build.patch',
     'package.json',
   ]) {
     cpSync(path, join(folder, path), { recursive: true });
