@@ -20,6 +20,7 @@ export const driver = bilingual(
     figures: { today: 'Hoy ganaste', deliveries: 'Entregas', cash: 'Por liquidar' },
     nearby_one: '{{count}} pedido cerca',
     nearby_other: '{{count}} pedidos cerca',
+    removed: { yours: 'Es tuyo', taken: 'Lo tomó otro repartidor', other: 'Ya no está disponible' },
     waiting: { title: 'Sin pedidos por ahora', message: 'Te avisamos cuando haya uno cerca.' },
     resting: {
       title: '¿Sales a repartir?',
@@ -140,6 +141,11 @@ export const driver = bilingual(
     figures: { today: 'Today', deliveries: 'Deliveries', cash: 'Cash held' },
     nearby_one: '{{count}} order nearby',
     nearby_other: '{{count}} orders nearby',
+    removed: {
+      yours: 'It is yours',
+      taken: 'Taken by another driver',
+      other: 'No longer available',
+    },
     waiting: { title: 'No orders right now', message: 'We will tell you when one is nearby.' },
     resting: {
       title: 'Ready to deliver?',

@@ -75,7 +75,7 @@ test('acceptance 7: of two drivers who tap Accept, one delivers and the other is
 
   const { driverId } = await act(customer, 'getOrder', order);
   const [winner, loser] = driverId === drivers[0].id ? phones : phones.reverse();
-  await expect(loser.getByText('Taken by another driver')).toBeVisible();
+  await expect(loser.getByRole('status').getByText('Taken by another driver')).toBeVisible();
   await expect(heading(loser, 'No orders right now')).toBeVisible();
   await expect(heading(winner, 'Active delivery')).toBeVisible();
   await expect(button(winner, 'Picked up')).toBeDisabled();

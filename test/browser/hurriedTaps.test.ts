@@ -1,5 +1,5 @@
 import { handOver } from '../support/money';
-import { act, customerWithAddress, orderAt } from '../support/orders';
+import { act, customerWithAddress, onlineDriver, orderAt } from '../support/orders';
 import { openStore } from '../support/stores';
 import { callFromDelivery } from './support/call';
 import { LOCATED } from './support/delivery';
@@ -119,6 +119,26 @@ test('a control that a banner has just moved ignores a tap, then accepts one', a
   await phone.clock.runFor(DOUBLE_TAP_MS);
   await chip.click();
   await expect(chip).toBeChecked();
+});
+
+test('Accept 1.5 s after a rival claims no other order', async ({ server, openPhone }) => {
+  const { first, second } = await createTwoOrders(server, 'ready');
+  const rival = await onlineDriver(server);
+  const phone = await openPhone(await onlineDriver(server), { ...WITH_MOTION, ...LOCATED });
+  const topLabel = await phone
+    .getByRole('group', { name: /^Order/ })
+    .first()
+    .getAttribute('aria-label');
+  const finger = await aimAt(phone, button(phone, 'Accept').first());
+  const reason = phone.getByText('Taken by another driver');
+  await act(rival, 'claimOrder', topLabel.includes(first.code) ? first : second);
+  await finger.waitFor(reason);
+
+  await finger.tapAfter(1500);
+
+  await phone.clock.runFor(1);
+  await expect(reason).toBeVisible();
+  await expect(button(phone, 'Accept')).toBeEnabled();
 });
 
 test('a double tap on Received confirms one handover', async ({ server, openPhone }) => {

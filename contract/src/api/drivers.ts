@@ -144,8 +144,8 @@ export const driverRefusals = {
 
 export const driverServerEvents = {
   'offers:changed': z
-    .object({ offer: offer.optional(), removedId: id.optional() })
-    .describe('An offer came, changed or went. With neither field, list the offers again'),
+    .object({ offer: offer.optional(), removedId: id.optional(), isTaken: z.boolean().optional() })
+    .describe('An offer came, changed or went. With no field, list the offers again'),
   'offer:recommended': z
     .object({ orderId: id })
     .describe('The planner recommends this offer to the driver'),

@@ -121,5 +121,12 @@ export async function withdrawOffer(ctx: OperatorContext, tx: Transaction, order
   const userIds = rows
     .filter(({ driver }) => isInReach(getFreshPosition(ctx, driver)))
     .map(({ driver }) => driver.id);
-  tx.afterCommit(() => ctx.events.publish(userIds, 'offers:changed', { removedId: order.id }));
+  const { id: removedId, driverId } = order;
+  const otherIds = userIds.filter(userId => userId !== driverId);
+  tx.afterCommit(() => {
+    ctx.events.publish(otherIds, 'offers:changed', { removedId, isTaken: driverId !== null });
+    if (driverId) {
+      ctx.events.publish([driverId], 'offers:changed', { removedId });
+    }
+  });
 }

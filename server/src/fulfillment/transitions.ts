@@ -158,7 +158,7 @@ export async function applyTransition(
   if (isOnOffer(updated)) {
     await publishOffer(ctx, tx, order.id);
   } else if (isOnOffer(order)) {
-    await withdrawOffer(ctx, tx, order);
+    await withdrawOffer(ctx, tx, updated);
   }
   return updated;
 }

@@ -21,6 +21,8 @@ interface StableListProps<Item> {
   getRemovalReason: (item: Item) => RemovalReason;
   /** How long a removal or a reordering waits. */
   delayMs?: number;
+  /** Rendered above the cards, while there are any. */
+  header?: ReactNode;
   /** Rendered once the last card has left. */
   emptyState?: ReactNode;
 }
@@ -31,21 +33,27 @@ export function StableList<Item extends Identified>({
   renderItem,
   getRemovalReason,
   delayMs = motion.removalMs,
+  header,
   emptyState,
 }: StableListProps<Item>) {
   const shown = useStableItems(items, delayMs);
   if (shown.length === 0) {
     return emptyState;
   }
-  return shown.map((item, index) => (
-    <TapScope key={item.id} resetKey={index}>
-      {items.includes(item) ? (
-        <Slot>{renderItem(item)}</Slot>
-      ) : (
-        <Slot removalReason={getRemovalReason(item)} />
-      )}
-    </TapScope>
-  ));
+  return (
+    <>
+      {header}
+      {shown.map((item, index) => (
+        <TapScope key={item.id} resetKey={index}>
+          {items.includes(item) ? (
+            <Slot>{renderItem(item)}</Slot>
+          ) : (
+            <Slot removalReason={getRemovalReason(item)} />
+          )}
+        </TapScope>
+      ))}
+    </>
+  );
 }
 
 /** Shows `children`, or else `removalReason` at the height that they last had. */

@@ -37,4 +37,3 @@ export { Tappable } from './Tappable';
 export { ToastHost } from './ToastHost';
 export { Toggle, ToggleRow } from './Toggle';
 export { Wordmark } from './Wordmark';
-export { TapGuard } from './TapGuard';

@@ -20,7 +20,6 @@ import {
   QueryView,
   Screen,
   SheetHandle,
-  TapGuard,
 } from '../../components/shared';
 import { useActiveDelivery } from '../../hooks/driver/useActiveDelivery';
 import { getStopKey, getStopParty, useStops } from '../../hooks/driver/useStops';
@@ -97,11 +96,7 @@ function UnderWay({ orders, endedOrderIds }: { orders: Order[]; endedOrderIds: s
           back={false}
         />
       }
-      footer={
-        <TapGuard target={order.id}>
-          <StopActions key={stopKey} stop={currentStop} />
-        </TapGuard>
-      }
+      footer={<StopActions key={stopKey} stop={currentStop} />}
     >
       <View style={styles.half}>
         <DeliveryMap order={order} />

@@ -19,6 +19,11 @@ const BURST_MS = 1_000;
 
 export const refreshOffers = (): Promise<void> => queryClient.invalidateQueries({ queryKey });
 
+const takenIds = new Set<string>();
+
+/** Whether the offer was last removed because another driver claimed it. */
+export const isOfferTaken = (orderId: string): boolean => takenIds.has(orderId);
+
 /** Keeps the cached offers current until the returned function is called. */
 export function subscribeToOffers(): () => void {
   let cancelRefresh: CancelTask | undefined;
@@ -49,10 +54,15 @@ export function subscribeToOffers(): () => void {
 
   const cleanups = [
     () => cancelRefresh?.(),
-    onServerEvent('offers:changed', ({ offer, removedId }) => {
+    () => takenIds.clear(),
+    onServerEvent('offers:changed', ({ offer, removedId, isTaken }) => {
       if (offer) {
+        takenIds.delete(offer.id);
         updateOffers(offers => upsertOffer(offers, offer));
       } else if (removedId) {
+        if (isTaken) {
+          takenIds.add(removedId);
+        }
         updateOffers(offers => removeOffer(offers, removedId));
       } else {
         scheduleRefresh();

@@ -105,7 +105,7 @@ test('a claim tells the other drivers which offer went', async () => {
   const { order } = await orderAt(server, 'claimed', { shop });
 
   const event = await phone.waitFor('offers:changed', ({ offer }) => !offer);
-  expect(event).toEqual({ removedId: order.id });
+  expect(event).toEqual({ removedId: order.id, isTaken: true });
 });
 
 async function createOfflineDriver(notifications) {

@@ -43,7 +43,7 @@ export const DashboardHeader = memo(function DashboardHeaderBody({ store }: { st
       <Column grow>
         <OpenSwitch store={store} hasIcon={!isShortWindow} />
       </Column>
-      <PauseButton store={store} />
+      {!isStaff && <PauseButton store={store} />}
     </>
   );
 
