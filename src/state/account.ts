@@ -4,8 +4,8 @@ interface AccountState {
   isSignedIn: boolean;
   /** The last session ended because its account was deleted. */
   wasDeleted: boolean;
-  /** The server's explanation, if a suspension ended the last session. */
-  suspensionMessage?: string;
+  /** Set if a suspension ended the last session. `contact` is the operator's. */
+  suspension?: { contact: string };
 }
 
 export const useAccount = create<AccountState>(() => ({

@@ -20,6 +20,11 @@ const wrapper = ({ children }) => <I18nextProvider i18n={translator}>{children}<
 const advanceTime = durationMs => act(() => jest.advanceTimersByTimeAsync(durationMs));
 const getNativeModals = () => screen.UNSAFE_queryAllByType('RCTModalHostView');
 
+// Ends the dismissal of the previous test's modal.
+beforeEach(() => {
+  jest.runOnlyPendingTimers();
+});
+
 async function renderDirtySheet(onClose) {
   render(
     <Sheet visible dirty title="Product" onClose={onClose}>

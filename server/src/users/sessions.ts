@@ -53,7 +53,7 @@ async function explainEndedSession(ctx: Context, signInId?: string): Promise<Dom
     [signInId],
   );
   if (isSuspended) {
-    return new DomainError('account_suspended', { contact: ctx.operator.contact });
+    return new DomainError('unauthorized', { isSuspended: true, contact: ctx.operator.contact });
   }
   // The phone that asked for the deletion may never have received the response.
   const isDeleted = await ctx.db.run(

@@ -1,5 +1,7 @@
+import { refusalMessage } from '@huacal/contract';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../hooks/shared/useLanguage';
 import { useAccount } from '../../state/account';
 import { useLostEntries, usePendingSignOuts } from '../../state/outbox';
 import { Banner } from '../shared';
@@ -8,7 +10,8 @@ import { Banner } from '../shared';
 export function SignOutStatus() {
   const { t } = useTranslation('account');
   const wasDeleted = useAccount(state => state.wasDeleted);
-  const suspensionMessage = useAccount(state => state.suspensionMessage);
+  const suspension = useAccount(state => state.suspension);
+  const language = useLanguage();
   const lostKinds = useLostEntries(state => state.kinds);
   // `errorCount` is set by the first failed attempt and, unlike `isStalled`, stays during a retry.
   const isPending = usePendingSignOuts(({ entries }) =>
@@ -20,7 +23,9 @@ export function SignOutStatus() {
   return (
     <>
       {wasDeleted && <Banner tone="green" message={t('deletion.done')} />}
-      {suspensionMessage ? <Banner tone="red" message={suspensionMessage} /> : null}
+      {suspension && (
+        <Banner tone="red" message={refusalMessage('account_suspended', language, suspension)} />
+      )}
       {items.length > 0 && (
         <Banner tone="red" message={t('signOut.lost.summary', { items: items.join(', ') })} />
       )}

@@ -1,5 +1,4 @@
 import type { Order } from '@huacal/contract';
-import { FlashList } from '@shopify/flash-list';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import { loadNextPage, NextPageFooter } from '../../components/order/NextPageFoo
 import {
   EmptyState,
   GlassHeader,
+  List,
   QueryView,
   Screen,
   useBottomInset,
@@ -45,7 +45,7 @@ export function PastOrdersScreen() {
 
   return (
     <Screen header={<GlassHeader title={t('title')} />} scroll={false}>
-      <FlashList
+      <List
         data={query.data}
         renderItem={renderOrder}
         keyExtractor={order => order.id}

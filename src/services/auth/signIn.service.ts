@@ -59,7 +59,7 @@ export async function signInWithCode(
   await beginSignIn({ accessToken, refreshToken });
   await Promise.all([openAccountStorage(), clearLostEntries()]);
   await Promise.all([queryClient.prefetchQuery(meQuery), queryClient.prefetchQuery(townQuery)]);
-  useAccount.setState({ isSignedIn: true, suspensionMessage: undefined });
+  useAccount.setState({ isSignedIn: true, suspension: undefined });
 }
 
 /** Deletes the account from the phone at once. The outbox tells the server, now or when it can. */

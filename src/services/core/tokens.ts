@@ -65,8 +65,8 @@ export async function endIfTurnedAway(signIn: SignIn, error: unknown): Promise<v
     await endSignIn({ wasDeleted: true });
     return;
   }
-  if (error.code === 'account_suspended') {
-    useAccount.setState({ suspensionMessage: error.message });
+  if (error.details.isSuspended) {
+    useAccount.setState({ suspension: { contact: String(error.details.contact) } });
   } else {
     showToast(error.message, 'red');
   }
