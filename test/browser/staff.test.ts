@@ -50,7 +50,7 @@ test('staff switch a product off and confirm cash, with no way to prices or sett
     body: { storeId: shop.store.id, amountCents: 5000 },
   });
   const phone = await openPhone(await addStaff(server, shop));
-  await expect(phone.getByRole('switch', { name: /^Open/ })).toBeDisabled();
+  await expect(phone.getByRole('switch', { name: /^Store open/ })).toBeDisabled();
   await expect(phone.getByRole('button', { name: /settings|pause/i })).toBeHidden();
 
   await getTab(phone, 'Menu').click();

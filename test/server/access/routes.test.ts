@@ -9,7 +9,8 @@ import { access } from './table';
 
 let server, others;
 beforeAll(async () => {
-  server = await startTestServer({ rules: { requestsPerNetworkPerMinute: 100_000 } });
+  // A prepared call must go on ringing until every route has been tried.
+  server = await startTestServer({ rules: { ringSeconds: 600, requestsPerNetworkPerMinute: 100_000 } });
   others = await outsiders(server);
 });
 afterAll(() => server.close());
