@@ -49,7 +49,10 @@ export function NoticeSettingsScreen() {
         ))}
       </RowGroup>
       {failure && <Banner tone="red" message={messageOf(failure)} />}
-      <Banner tone="neutral" message={t(me.store ? 'notices.alwaysForStore' : 'notices.always')} />
+      <Banner
+        tone="neutral"
+        message={t(me.roles.includes('store') ? 'notices.alwaysForStore' : 'notices.always')}
+      />
       <RowGroup>
         <ListRow
           icon={Volume2}

@@ -82,7 +82,8 @@ function confirmSaved({ edit: { kind } }: QueuedEdit): void {
 
 export const storeEditHandler: EntryHandler<'storeEdit'> = {
   async send(entry) {
-    const { store } = await queryClient.ensureQueryData(meQuery);
+    const user = await queryClient.ensureQueryData(meQuery);
+    const store = user.store ?? user.workplace;
     if (!store) {
       return discardAllEdits();
     }

@@ -10,7 +10,9 @@ import { access } from './table';
 let server, others;
 beforeAll(async () => {
   // A prepared call must go on ringing until every route has been tried.
-  server = await startTestServer({ rules: { ringSeconds: 600, requestsPerNetworkPerMinute: 100_000 } });
+  server = await startTestServer({
+    rules: { ringSeconds: 600, requestsPerNetworkPerMinute: 100_000 },
+  });
   others = await outsiders(server);
 });
 afterAll(() => server.close());

@@ -44,7 +44,9 @@ beforeAll(async () => {
   fixture = await orderAt(server, 'claimed');
   await act(fixture.customer, 'sendMessage', fixture.order, { id: randomUUID(), body: 'Hola' });
   await act(fixture.driver, 'pickUpOrder', fixture.order);
-  await act(fixture.driver, 'deliverOrder', fixture.order, { cashCollectedCents: fixture.order.totalCents });
+  await act(fixture.driver, 'deliverOrder', fixture.order, {
+    cashCollectedCents: fixture.order.totalCents,
+  });
   await seedHistory(server.ctx, other.order);
 });
 afterAll(() => server.close());
@@ -55,12 +57,17 @@ const listRowsRead = tx =>
      from pg_stat_xact_user_tables order by relname`,
   );
 
-test.each(['customer', 'driver', 'owner'])("deleting the %s does not read other people's history", async role => {
-  const scannedTables = await server.ctx.db.transaction(async tx => {
-    const before = await listRowsRead(tx);
-    await deleteAccount(server.ctx, tx, fixture[role].id, { acceptOpenBalance: true });
-    const after = await listRowsRead(tx);
-    return after.filter(({ rowCount }, index) => rowCount - before[index].rowCount > HISTORY_SIZE / 10);
-  });
-  expect(scannedTables).toEqual([]);
-});
+test.each(['customer', 'driver', 'owner'])(
+  "deleting the %s does not read other people's history",
+  async role => {
+    const scannedTables = await server.ctx.db.transaction(async tx => {
+      const before = await listRowsRead(tx);
+      await deleteAccount(server.ctx, tx, fixture[role].id, { acceptOpenBalance: true });
+      const after = await listRowsRead(tx);
+      return after.filter(
+        ({ rowCount }, index) => rowCount - before[index].rowCount > HISTORY_SIZE / 10,
+      );
+    });
+    expect(scannedTables).toEqual([]);
+  },
+);
