@@ -26,10 +26,10 @@ async function* readProductBatches(sql: Sql, storeId: string): AsyncGenerator<Pr
 }
 
 /**
- * The JSON of a `Menu`. Only one batch is on the heap at a time, and other requests are served
+ * A `Menu` as chunks of JSON. One batch is on the heap at a time, and other requests are served
  * between batches, so that even a menu stored before there was a size limit can be read.
  */
-export async function readMenuJson(sql: Sql, storeId: string, version: number): Promise<Buffer> {
+export async function readMenuJson(sql: Sql, storeId: string, version: number): Promise<Buffer[]> {
   const headings = await sql.rows<SectionHeading>(
     `select id, store_id, name, position from menu_sections
      where store_id = $1 and not archived order by position, id`,
@@ -47,9 +47,5 @@ export async function readMenuJson(sql: Sql, storeId: string, version: number): 
     ...(chunksBySection.get(heading.id) ?? []),
     Buffer.from(']}'),
   ]);
-  return Buffer.concat([
-    Buffer.from(`{"version":${version},"sections":[`),
-    ...sectionChunks,
-    Buffer.from(']}'),
-  ]);
+  return [Buffer.from(`{"version":${version},"sections":[`), ...sectionChunks, Buffer.from(']}')];
 }

@@ -27,15 +27,19 @@ function toCells(product: ExportedProduct, language: Language) {
   return exportedFields.map(field => cells[field]);
 }
 
-async function formatCsv(products: ExportedProduct[], language: Language): Promise<string> {
-  const parts = [Papa.unparse([exportedFields.map(field => fieldTitles[field][language])])];
+const escapeForJson = (text: string) => Buffer.from(JSON.stringify(text).slice(1, -1));
+
+/** The CSV as the content of a JSON string, built in batches so that other requests are served. */
+async function serializeCsv(products: ExportedProduct[], language: Language): Promise<Buffer[]> {
+  const header = Papa.unparse([exportedFields.map(field => fieldTitles[field][language])]);
+  // Without the byte order mark, Excel garbles the accents.
+  const chunks = [escapeForJson(Papa.BYTE_ORDER_MARK + header)];
   for (let start = 0; start < products.length; start += BATCH_SIZE) {
     const rows = products.slice(start, start + BATCH_SIZE).map(each => toCells(each, language));
-    parts.push(Papa.unparse(rows, { escapeFormulae: FORMULA_START }));
+    chunks.push(escapeForJson(`\r\n${Papa.unparse(rows, { escapeFormulae: FORMULA_START })}`));
     await setImmediate();
   }
-  // Without the byte order mark, Excel garbles the accents.
-  return Papa.BYTE_ORDER_MARK + parts.join('\r\n');
+  return chunks;
 }
 
 export const exportMenu = (
@@ -53,8 +57,10 @@ export const exportMenu = (
        where p.store_id = $1 and not p.archived order by s.position, s.id, p.position, p.id`,
       [storeId],
     );
-    return PreparedReply.fromValue({
-      fileName: `menu${searchable(store.name).trimEnd().replace(/ +/g, '-')}.csv`,
-      csv: await formatCsv(products, language),
-    });
+    const fileName = `menu${searchable(store.name).trimEnd().replace(/ +/g, '-')}.csv`;
+    return PreparedReply.fromJson([
+      Buffer.from(`{"fileName":${JSON.stringify(fileName)},"csv":"`),
+      ...(await serializeCsv(products, language)),
+      Buffer.from('"}'),
+    ]);
   });

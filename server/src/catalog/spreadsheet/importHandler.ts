@@ -57,5 +57,5 @@ export const importMenu = (
 ): Promise<PreparedReply<ImportReport>> =>
   enqueueSpreadsheetTask(storeId, async () => {
     const { reportJson } = await runImport(ctx, storeId, request);
-    return PreparedReply.fromJson(Buffer.from(reportJson));
+    return PreparedReply.fromJson([reportJson]);
   });

@@ -19,7 +19,7 @@ export interface SerializedPlan extends Pick<ImportPlan, 'newSections'> {
   additionBatches: string[];
   /** Each is an array of `ImportPlan['updates']`. */
   updateBatches: string[];
-  reportJson: string;
+  reportJson: Uint8Array;
   /** Undefined if they do not change. */
   savedLayouts?: SavedLayout[];
 }
@@ -54,7 +54,7 @@ async function planFile(request: ImportRequest, menu: StoredMenu): Promise<Seria
     newSections,
     additionBatches: serializeInBatches(isPreview ? [] : additions),
     updateBatches: serializeInBatches(isPreview ? [] : updates),
-    reportJson: JSON.stringify(report),
+    reportJson: new TextEncoder().encode(JSON.stringify(report)),
     savedLayouts: listing.layoutToSave && prependLayout(menu.savedLayouts, listing.layoutToSave),
   };
 }
