@@ -72,7 +72,7 @@ export const ending = bilingual(
         earned: 'Ganaste {{amount}}.',
         earnedCash: 'Ganaste {{amount}}. Del efectivo, {{subtotal}} son de {{store}}.',
         cashShort:
-          'Faltaron {{amount}}, que corren por tu cuenta salvo que Huacal los cubra. Aun así, {{subtotal}} son de {{store}}.',
+          'Faltan {{amount}}, que corren por tu cuenta salvo que Huacal los cubra. Aun así, {{subtotal}} son de {{store}}.',
         cashOnRecord:
           'Guarda los {{cash}} que cobraste. Si se confirma la entrega, ganas {{amount}}.',
         mayEarn: 'Si se confirma la entrega, ganas {{amount}}.',
@@ -156,7 +156,7 @@ export const ending = bilingual(
         earned: 'You earned {{amount}}.',
         earnedCash: 'You earned {{amount}}. {{subtotal}} of the cash belongs to {{store}}.',
         cashShort:
-          'The cash was {{amount}} short, which you bear unless Huacal covers it. {{subtotal}} still belongs to {{store}}.',
+          '{{amount}} is missing, which you bear unless Huacal covers it. {{subtotal}} still belongs to {{store}}.',
         cashOnRecord:
           'Keep the {{cash}} you collected safe. If the delivery is confirmed, you earn {{amount}}.',
         mayEarn: 'If the delivery is confirmed, you earn {{amount}}.',

@@ -30,6 +30,9 @@ const OUTCOME_KINDS: NoticeKind[] = [
   'order_timed_out',
 ];
 
+/** Active delivery explains these, though the order is no longer the driver's. */
+const RELEASE_KINDS: NoticeKind[] = ['driver_released', 'bag_to_hand_over'];
+
 /** True when the order has closed or is no longer the user's. False when that is unknown. */
 async function isPastOrder(orderId: string): Promise<boolean> {
   try {
@@ -44,7 +47,7 @@ async function isPastOrder(orderId: string): Promise<boolean> {
 async function openNotifiedOrder(orderId: string, { kind, role }: Notice): Promise<void> {
   openOrder(orderId, role);
   const staysInTracking = role === 'customer' && OUTCOME_KINDS.includes(kind);
-  if (!staysInTracking && kind !== 'driver_released' && (await isPastOrder(orderId))) {
+  if (!staysInTracking && !RELEASE_KINDS.includes(kind) && (await isPastOrder(orderId))) {
     openPastOrder(orderId, role);
   }
 }

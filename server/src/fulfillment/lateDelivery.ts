@@ -116,7 +116,9 @@ export const bookLateDelivery = (
       throw new DomainError('card_still_settling');
     }
     for (const subject of ['lateDelivery', 'door', 'return', 'food'] as const) {
-      await closeProblems(ctx, tx, subject, orderId, reason);
+      await closeProblems(ctx, tx, subject, orderId, reason, {
+        isPublic: subject === 'lateDelivery',
+      });
     }
     await notify(orderTx, 'delivery_booked');
     await openShortfall(orderTx, report);

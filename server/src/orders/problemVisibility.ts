@@ -30,7 +30,8 @@ const ROLES_BY_REASON: Record<ProblemReason, Role[]> = {
 
 const REASONS_ABOUT_GOODS: (ProblemReason | null)[] = ['wrong_items', 'damaged'];
 
-/** These concern only the customer. Every other rule's problem concerns all three roles. */
+// A rule's problem concerns all three roles, but a card only the customer, and a return only the others.
+const RETURN_KINDS = ['return_disputed', 'return_unanswered', 'food_undecided'];
 const CARD_KINDS = ['capture_failed', 'void_failed', 'refund_failed'];
 
 function isRoleConcerned(
@@ -40,7 +41,7 @@ function isRoleConcerned(
   if (kind === 'reported') {
     return ROLES_BY_REASON[reason ?? 'other'].includes(role);
   }
-  return role === 'customer' || !CARD_KINDS.includes(kind);
+  return !(role === 'customer' ? RETURN_KINDS : CARD_KINDS).includes(kind);
 }
 
 const formatIsoTime = (column: string) =>

@@ -1,5 +1,6 @@
 import type { CancelCause, Order, Role } from '@huacal/contract';
 import type { ending as endingCopy } from '../../copy/ending';
+import { getShortfallCents, summarizePayment, type PaymentState } from './paymentSummary';
 
 type Copy = (typeof endingCopy)['es'];
 type RoleKey<Group extends 'goods' | 'money'> = {
@@ -42,33 +43,34 @@ function getGoods(order: Order, role: Role): Ending['goods'] {
   return `${role}.${order.return?.status ?? (order.pickedUpAt ? 'noReturn' : 'atStore')}`;
 }
 
+/** By payment state. A card in any other state is still being released. */
+const CUSTOMER_MONEY: Partial<Record<PaymentState, RoleKey<'money'>>> = {
+  pending: 'customer.charging',
+  captured: 'customer.paid',
+  cash_collected: 'customer.paid',
+  failed: 'customer.owes',
+  voided: 'customer.holdReleased',
+  hold_remains: 'customer.holdRemains',
+  refunded: 'customer.refunded',
+};
+
 function getCustomerMoney(order: Order): Ending['money'] {
-  const { status, paymentMethod, paymentStatus, totalCents } = order;
-  const amountCents = order.cashCollectedCents ?? totalCents;
-  if (status === 'delivered') {
-    const unpaidKeys = { authorized: 'customer.charging', failed: 'customer.owes' } as const;
-    const isUnpaid = paymentStatus === 'authorized' || paymentStatus === 'failed';
-    return [isUnpaid ? unpaidKeys[paymentStatus] : 'customer.paid', amountCents];
-  }
+  const isCash = order.paymentMethod === 'cash';
+  const amountCents = order.cashCollectedCents ?? order.totalCents;
   if (order.isDeliveryUnderReview) {
-    return [paymentMethod === 'cash' ? 'customer.cashOnRecord' : 'customer.mayOwe', amountCents];
+    return [isCash ? 'customer.cashOnRecord' : 'customer.mayOwe', amountCents];
   }
-  if (paymentMethod === 'cash') {
+  const { state } = summarizePayment(order);
+  if (isCash && state === 'voided') {
     return ['customer.nothing'];
   }
-  switch (paymentStatus) {
-    case 'voided':
-      return ['customer.holdReleased'];
-    case 'failed':
-      return ['customer.holdRemains'];
-    case 'refunded':
-      return ['customer.refunded', amountCents];
-    case 'captured':
-    case 'cash_collected':
-      return ['customer.refundDue', totalCents - order.refundedCents];
-    default:
-      return ['customer.holdReleasing'];
+  if (
+    state === 'charged_in_error' ||
+    (state === 'cash_collected' && order.status !== 'delivered')
+  ) {
+    return ['customer.refundDue', amountCents - order.refundedCents];
   }
+  return [CUSTOMER_MONEY[state] ?? 'customer.holdReleasing', amountCents];
 }
 
 function getStoreMoney(order: Order): Ending['money'] {
@@ -85,9 +87,9 @@ function getStoreMoney(order: Order): Ending['money'] {
 }
 
 function getDeliveryPay(order: Order): Ending['money'] {
-  const shortfallCents = order.totalCents - (order.cashCollectedCents ?? order.totalCents);
-  if (shortfallCents > 0) {
-    return ['driver.cashShort', shortfallCents];
+  const uncoveredCents = getShortfallCents(order) - order.shortfallAllowedCents;
+  if (uncoveredCents > 0) {
+    return ['driver.cashShort', uncoveredCents];
   }
   return [
     order.paymentMethod === 'cash' ? 'driver.earnedCash' : 'driver.earned',

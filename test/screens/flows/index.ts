@@ -5,6 +5,7 @@ import { captureCardVerification } from './cardVerification';
 import { captureCheckout, captureShopping } from './customer';
 import { captureDispatch } from './dispatch';
 import { captureDelivery, captureEarnings } from './driver';
+import { captureDriverChanges, captureReturn } from './endings';
 import { captureDeliveryFailures, captureLoadFailures } from './failures';
 import { captureLongNames } from './longNames';
 import { captureLostOrder } from './lostOrder';
@@ -31,6 +32,8 @@ export const flows = {
   problems: captureProblems,
   delivery: captureDelivery,
   dispatch: captureDispatch,
+  return: captureReturn,
+  'driver-changes': captureDriverChanges,
   earnings: captureEarnings,
   'load-failures': captureLoadFailures,
   'delivery-failures': captureDeliveryFailures,
