@@ -9,17 +9,18 @@ export function loadNextPage(query: UseInfiniteQueryResult): void {
   }
 }
 
-/** The end of a paged list, while its next page loads or after that request failed. */
+/** The end of a paged list, while its next page loads or after a request failed. */
 export function NextPageFooter({ query }: { query: UseInfiniteQueryResult }) {
   const { t } = useTranslation();
   if (query.isFetchingNextPage) {
     return <SkeletonList rows={1} />;
   }
+  const retry = () => (query.isFetchNextPageError ? loadNextPage(query) : query.refetch());
   return (
-    query.isFetchNextPageError && (
+    query.isError && (
       <Banner
         message={messageOf(query.error)}
-        action={{ label: t('retry'), onPress: () => loadNextPage(query) }}
+        action={{ label: t('retry'), busy: query.isFetching, onPress: retry }}
       />
     )
   );

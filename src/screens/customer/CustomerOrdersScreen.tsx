@@ -2,8 +2,8 @@ import type { Order } from '@huacal/contract';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { loadNextPage, NextPageFooter } from '../../components/order/NextPageFooter';
 import {
-  Banner,
   EmptyState,
   GlassHeader,
   List,
@@ -17,7 +17,6 @@ import {
 import { HistoryCard } from '../../components/tracking/HistoryCard';
 import { useOpenOrders, usePastOrders } from '../../hooks/orders/useOrders';
 import type { ScreenProps } from '../../navigation/routes';
-import { messageOf } from '../../services/core/ApiError';
 import { space } from '../../theme';
 
 type HistoryRow = Order | string;
@@ -48,24 +47,12 @@ export function CustomerOrdersScreen({ navigation }: ScreenProps<'OrderHistory'>
     ...(past.data ? section(t('history.past'), past.data) : awaitedPast),
   ];
 
-  function loadMore() {
-    if (past.hasNextPage && !past.isFetching) {
-      void past.fetchNextPage();
-    }
-  }
-
   function endOfList() {
-    if (past.isFetchingNextPage || (past.isFetching && rows.length === 0)) {
+    if (past.isFetching && rows.length === 0) {
       return <SkeletonList rows={1} />;
     }
-    if (past.isError) {
-      const retry = past.isFetchNextPageError ? loadMore : () => past.refetch();
-      return (
-        <Banner
-          message={messageOf(past.error)}
-          action={{ label: t('common:retry'), busy: past.isFetching, onPress: retry }}
-        />
-      );
+    if (past.isFetchingNextPage || past.isError) {
+      return <NextPageFooter query={past} />;
     }
     return (
       rows.length === 0 && (
@@ -90,7 +77,7 @@ export function CustomerOrdersScreen({ navigation }: ScreenProps<'OrderHistory'>
         keyExtractor={row => (typeof row === 'string' ? row : row.id)}
         getItemType={row => typeof row}
         maintainVisibleContentPosition={showNewRows}
-        onEndReached={loadMore}
+        onEndReached={() => loadNextPage(past)}
         refreshControl={refreshControl}
         ListFooterComponent={<QueryView query={open.data ? past : open}>{endOfList}</QueryView>}
         ListFooterComponentStyle={[

@@ -38,7 +38,7 @@ export const DashboardHeader = memo(function DashboardHeaderBody({ store }: { st
       onPress={() => navigation.navigate('StoreSettings')}
     />
   );
-  const openControls = store && (
+  const openControls = store?.approved && (
     <>
       <Column grow>
         <OpenSwitch store={store} hasIcon={!isShortWindow} />
@@ -47,7 +47,7 @@ export const DashboardHeader = memo(function DashboardHeaderBody({ store }: { st
     </>
   );
 
-  if (store && isShortWindow) {
+  if (openControls && isShortWindow) {
     return (
       <Band>
         <Row>
