@@ -35,7 +35,7 @@ export const pick = <Thing>(things: readonly Thing[], ...keys: number[]): Thing 
 
 function cartOf({ seed, customer, owner: { store, products }, ending }: PastOrder) {
   const lines = products
-    .filter(product => product.available)
+    .filter(product => product.available && product.soldBy === 'unit')
     .map((product, nth) => ({ product, luck: chance(seed, nth) }))
     .sort((a, b) => a.luck - b.luck)
     .map(({ product }, nth) => {

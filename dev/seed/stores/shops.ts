@@ -1,4 +1,4 @@
-import { ALWAYS, choose, daily, item, pesos, soldOut, type DemoStore } from './shorthand';
+import { ALWAYS, byKilo, choose, daily, item, pesos, soldOut, type DemoStore } from './shorthand';
 
 const ripeness = choose('¿Para cuándo?', 1, 1, { 'Para hoy': 0, 'Para la semana': 0 });
 const wrapping = choose('Detalles', 0, 2, { 'Tarjeta con mensaje': 15, 'Florero de vidrio': 70 });
@@ -58,9 +58,9 @@ export const shops: DemoStore[] = [
       ],
       Verduras: [
         item('Aguacate', 42, 'avocado', 'Medio kilo', ripeness),
-        item('Jitomate', 28, 'tomato', '1 kg'),
-        item('Cebolla', 26, 'onion', '1 kg'),
-        item('Chile serrano', 14, 'hot-pepper', '250 g'),
+        byKilo(250, item('Jitomate', 28, 'tomato', 'Saladet')),
+        byKilo(250, item('Cebolla', 26, 'onion', 'Blanca')),
+        byKilo(50, item('Chile serrano', 56, 'hot-pepper', 'Verde')),
       ],
     },
   },

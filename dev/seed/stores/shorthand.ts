@@ -9,6 +9,8 @@ export interface DemoProduct {
   picture: string;
   description: string;
   available: boolean;
+  soldBy?: 'weight';
+  stepGrams?: number;
   optionGroups: OptionGroup[];
 }
 
@@ -40,6 +42,12 @@ export const item = (
 });
 
 export const soldOut = (product: DemoProduct): DemoProduct => ({ ...product, available: false });
+
+export const byKilo = (stepGrams: number, product: DemoProduct): DemoProduct => ({
+  ...product,
+  soldBy: 'weight',
+  stepGrams,
+});
 
 export const choose = (
   name: string,

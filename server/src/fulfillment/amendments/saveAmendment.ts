@@ -13,7 +13,7 @@ import { notifyRoles, type OrderTransaction } from '../../orders/transaction';
 import { cancelWithCause } from '../cancellation';
 import { applyTransition } from '../transitions';
 
-export const hasPendingProposal = (item: OrderItem) => item.proposal?.status === 'pending';
+const hasPendingProposal = (item: OrderItem) => item.proposal?.status === 'pending';
 
 export const isEveryLineRemoved = (items: OrderItem[]) =>
   items.every(item => item.qty === 0 && !hasPendingProposal(item));
