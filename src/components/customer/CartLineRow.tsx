@@ -23,7 +23,7 @@ export function CartLineRow({ line, category, editor, disabled }: CartLineRowPro
   const price = formatPesos(line.unitPriceCents * line.qty);
   const actionLabel = t(editor.loadingLineKey === line.key ? 'common:loading' : 'cart.edit');
   return (
-    <Row role="listitem" aria-label={label} gap="md">
+    <Row role="listitem" aria-label={label} gap="md" wrap style={styles.row}>
       <Picture
         path={line.photoUrl}
         category={category}
@@ -67,6 +67,8 @@ export function CartLineRow({ line, category, editor, disabled }: CartLineRowPro
 }
 
 const styles = StyleSheet.create({
+  row: { justifyContent: 'flex-end', rowGap: space.none },
   photo: { alignSelf: 'flex-start' },
-  details: { flex: 1, gap: space.xxs, minHeight: size.touch },
+  // With large text, a weight's wider stepper wraps to its own row.
+  details: { flex: 1, minWidth: 110, gap: space.xxs, minHeight: size.touch },
 });
