@@ -80,16 +80,20 @@ export async function refreshSignIn(ctx: Context, refreshToken: string): Promise
 }
 
 /**
- * Takes offline the drivers among `userIds` who have no sign-in left. Their last position is often
- * their home, so it is erased unless they still carry an order.
+ * Deletes the sessions that match `condition` and takes offline each driver who has none left. It is
+ * one statement, because a retry after a partial failure would find no session. A driver's last
+ * position is often their home, so it is erased unless they still carry an order.
  */
-const setDriversOffline = (sql: Sql, userIds: string[]) =>
+const deleteSessions = (sql: Sql, condition: string, value: unknown) =>
   sql.run(
-    `update drivers d set online = false, (lat, lng) = (
-       select d.lat, d.lng from orders where driver_id = d.user_id and closed_at is null
+    `with deleted as (delete from sign_ins where ${condition} returning id, user_id)
+     update drivers d set online = false, (lat, lng) = (
+       select d.lat, d.lng where exists (select from orders_in_hand where driver_id = d.user_id)
      )
-     where user_id = any ($1) and not exists (select from sign_ins where user_id = d.user_id)`,
-    [userIds],
+     where user_id in (select user_id from deleted) and not exists (
+       select from sign_ins where user_id = d.user_id and id not in (select id from deleted)
+     )`,
+    [value],
   );
 
 export async function endSignIn(ctx: Context, refreshToken: string): Promise<void> {
@@ -97,14 +101,8 @@ export async function endSignIn(ctx: Context, refreshToken: string): Promise<voi
   if (!token) {
     return;
   }
-  const ended = await ctx.db.row<{ userId: string }>(
-    'delete from sign_ins where id = $1 returning user_id',
-    [token.signInId],
-  );
+  await deleteSessions(ctx.db, 'id = $1', token.signInId);
   ctx.events.closeSockets({ signInId: token.signInId });
-  if (ended) {
-    await setDriversOffline(ctx.db, [ended.userId]);
-  }
 }
 
 export async function endAllSignIns(
@@ -112,18 +110,13 @@ export async function endAllSignIns(
   tx: Transaction,
   userId: string,
 ): Promise<void> {
-  await tx.run('delete from sign_ins where user_id = $1', [userId]);
-  await setDriversOffline(tx, [userId]);
+  await deleteSessions(tx, 'user_id = $1', userId);
   tx.afterCommit(() => ctx.events.closeSockets({ userId }));
 }
 
 export async function endIdleSignIns(ctx: Context): Promise<void> {
-  const ended = await ctx.db.rows<{ userId: string }>(
-    'delete from sign_ins where refreshed_at < $1 returning user_id',
-    [daysAfter(ctx.clock.now(), -ctx.rules.idleSignInDays)],
-  );
-  const userIds = ended.map(signIn => signIn.userId);
-  await setDriversOffline(ctx.db, userIds);
+  const cutoff = daysAfter(ctx.clock.now(), -ctx.rules.idleSignInDays);
+  await deleteSessions(ctx.db, 'refreshed_at < $1', cutoff);
 }
 
 export async function endedAmong(sql: Sql, signInIds: string[]): Promise<string[]> {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { limits } from '@huacal/contract';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { refusalOf, signIn } from '../../support/client';
-import { onlineDriver } from '../../support/orders';
+import { act, onlineDriver, orderAt } from '../../support/orders';
 import { startTestServer } from '../../support/server';
 
 let server;
@@ -69,4 +69,16 @@ test("signing out erases a driver's last position", async () => {
   expect(
     await server.ctx.db.one('select online, lat, lng from drivers where user_id = $1', [driver.id]),
   ).toEqual({ online: false, lat: null, lng: null });
+});
+
+test('a driver who signs out with two orders goes offline and keeps their position', async () => {
+  const { shop, customer, driver } = await orderAt(server, 'claimed');
+  const { order } = await orderAt(server, 'ready', { shop, customer });
+  await act(driver, 'claimOrder', order);
+
+  await driver.call('signOut', { body: driver.connection.tokens });
+
+  expect(
+    await server.ctx.db.one('select online, lat from drivers where user_id = $1', [driver.id]),
+  ).toEqual({ online: false, lat: expect.any(Number) });
 });
