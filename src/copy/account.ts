@@ -69,7 +69,9 @@ export const account = bilingual(
       store:
         'Este teléfono ya no sonará con los pedidos. Si nadie más atiende, cierra tu tienda antes.',
       driver: 'Dejarás de recibir pedidos y de compartir tu ubicación.',
-      openDelivery: 'El pedido #{{code}} sigue a tu cargo. Termina la entrega antes de salir.',
+      openDelivery_one: 'El pedido {{codes}} sigue a tu cargo. Termina la entrega antes de salir.',
+      openDelivery_other:
+        'Los pedidos {{codes}} siguen a tu cargo. Termina las entregas antes de salir.',
       unsent_one: 'Tu tienda tiene 1 cambio sin enviar. Se perderá.',
       unsent_other: 'Tu tienda tiene {{count}} cambios sin enviar. Se perderán.',
       unsentDelivery: 'La entrega #{{code}} no se ha registrado. Se perderá.',
@@ -173,7 +175,9 @@ export const account = bilingual(
       store:
         'This phone will stop ringing for orders. If nobody else answers them, close your store first.',
       driver: 'You will stop getting orders and sharing your location.',
-      openDelivery: 'Order #{{code}} is still yours. Finish the delivery before you sign out.',
+      openDelivery_one: 'Order {{codes}} is still yours. Finish the delivery before you sign out.',
+      openDelivery_other:
+        'Orders {{codes}} are still yours. Finish the deliveries before you sign out.',
       unsent_one: 'Your store has 1 unsent change. It will be lost.',
       unsent_other: 'Your store has {{count}} unsent changes. They will be lost.',
       unsentDelivery: 'Delivery #{{code}} has not been recorded. It will be lost.',

@@ -17,7 +17,7 @@ export function SignOutButton() {
   const unsentEdits = useOutboxEntries('storeEdit').length;
   const unsentMessages = useOutboxEntries('message').filter(entry => !entry.rejection).length;
   const unsentDeliveries = useOutboxEntries('delivery');
-  const openDelivery = useOpenOrders('driver').data?.[0];
+  const openCodes = useOpenOrders('driver').data?.map(({ code }) => `#${code}`) ?? [];
   const [isAsking, setAsking] = useState(false);
 
   return (
@@ -37,8 +37,14 @@ export function SignOutButton() {
         onConfirm={() => signOut.mutate()}
         onClose={() => setAsking(false)}
       >
-        {openDelivery && (
-          <Banner tone="red" message={t('signOut.openDelivery', { code: openDelivery.code })} />
+        {openCodes.length > 0 && (
+          <Banner
+            tone="red"
+            message={t('signOut.openDelivery', {
+              count: openCodes.length,
+              codes: openCodes.join(', '),
+            })}
+          />
         )}
         {unsentDeliveries.map(({ id, orderCode }) => (
           <Banner key={id} tone="red" message={t('signOut.unsentDelivery', { code: orderCode })} />
