@@ -2,6 +2,7 @@ import { getAdapter } from 'axios';
 import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
 import { act, onlineDriver, orderAt } from '../support/orders';
 import { startTestServer } from '../support/server';
+import { addStaff, removeStaff } from '../support/staff';
 import { menuRows, openStore } from '../support/stores';
 import { launchApp } from './support/launchApp';
 
@@ -73,6 +74,23 @@ describe('store edits', () => {
 
     await waitUntil(() => expect(app.getEntries()).toHaveLength(1));
     expect((await menuRows(store))[0].slice(3)).toEqual([5000, false]);
+  });
+
+  test('discarding a removed member’s edit in the background raises a notification', async () => {
+    const store = await openStore(server);
+    const member = await addStaff(server, store);
+    await openApp(member);
+    intercept = ({ url }) => (url.includes('/products/') ? failNetwork() : undefined);
+    queueProductEdit(store.products[0], { available: false });
+
+    await removeStaff(store, member);
+    await app.queryClient.refetchQueries({ queryKey: ['me'] });
+
+    await waitUntilSent();
+    expect(app.ports.push.display).toHaveBeenCalledWith(
+      expect.stringContaining('1 cambio sin enviar'),
+      store.products[0].name,
+    );
   });
 });
 

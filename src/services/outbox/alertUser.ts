@@ -2,7 +2,7 @@ import { showToast } from '../../state/toasts';
 import { isInForeground } from '../core/foreground';
 import { getPorts } from '../core/ports';
 
-/** Reports a rejected entry with a toast, or with a notification while the app is not visible. */
+/** Reports an unsent entry with a toast, or with a notification while the app is not visible. */
 export function alertUser(title: string, reason: string): void {
   if (isInForeground()) {
     showToast(title, 'red');

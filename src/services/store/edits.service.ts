@@ -69,7 +69,8 @@ export function discardAllEdits(): void {
   const entries = getQueuedEdits();
   if (entries.length > 0) {
     deleteEdits(entries);
-    showToast(translator.t('catalog:queue.discarded', { count: entries.length }), 'amber');
+    const subjects = [...new Set(entries.map(({ subject }) => subject))].join(', ');
+    alertUser(translator.t('catalog:queue.discarded', { count: entries.length }), subjects);
   }
 }
 
