@@ -1,6 +1,6 @@
 import type { Command } from 'commander';
 import type { Environment, OperatorContext } from '../core/context';
-import { databaseLimits, openDatabase, type Transaction } from '../core/database';
+import { databaseLimits, openDatabase, type Database, type Transaction } from '../core/database';
 import { createEventPublisher, type EventCommand } from '../core/events';
 import { createLog } from '../core/log';
 import { relayToServers } from '../core/operatorEvents';
@@ -66,11 +66,11 @@ export function createCommandActions(loadEnvironment: LoadEnvironment, streams: 
           print(ctx, this, await runWithAudit(ctx, this, tx => work(ctx, tx, ...args))),
         );
       },
-    /** Runs `work`, which writes its own output, in a transaction. */
+    /** `work` writes its own output. It opens that before its transaction, which may be run again. */
     stream:
-      <Args extends unknown[]>(work: Work<[Transaction, ...Args], void>) =>
+      <Args extends unknown[]>(work: Work<[Database['transaction'], ...Args], void>) =>
       (...args: Args) =>
-        withContext(ctx => ctx.db.transaction(tx => work(ctx, tx, ...args))),
+        withContext(ctx => work(ctx, ctx.db.transaction, ...args)),
   };
 }
 

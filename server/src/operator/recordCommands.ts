@@ -4,8 +4,6 @@ import type { Writable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import type { DaySpan } from '@huacal/contract';
 import { Argument, type Command } from 'commander';
-import type { OperatorContext } from '../core/context';
-import type { Transaction } from '../core/database';
 import { exportSheet, sheets, type Sheet } from '../settlement/exports';
 import type { CommandActions } from './actions';
 import { createChoiceParser, parseWholeNumber } from './arguments';
@@ -14,18 +12,12 @@ import { OperatorError } from './errors';
 import { dayArgument } from './moneyArguments';
 
 /** Stops without an error when the reader closes `stdout` early, as `export ledger | head` does. */
-async function exportToStdout(
-  ctx: OperatorContext,
-  tx: Transaction,
-  sheet: Sheet,
-  span: Partial<DaySpan>,
-  stdout: Writable,
-) {
+async function exportToStdout(writeSheet: (out: Writable) => Promise<void>, stdout: Writable) {
   let isPipeClosed = false;
   stdout.on('error', (error: NodeJS.ErrnoException) => {
     isPipeClosed = error.code === 'EPIPE';
   });
-  await exportSheet(ctx, tx, sheet, span, stdout).catch(error => {
+  await writeSheet(stdout).catch(error => {
     if (!isPipeClosed) {
       throw error;
     }
@@ -46,12 +38,20 @@ export function addRecordCommands(program: Command, actions: CommandActions): vo
     .option('--to <day>', 'the last; with none, open orders are listed too', dayArgument)
     .action(
       actions.stream(
-        async (ctx, tx, sheet: Sheet, file: string | undefined, span: Partial<DaySpan>) => {
+        async (
+          ctx,
+          runInTransaction,
+          sheet: Sheet,
+          file: string | undefined,
+          span: Partial<DaySpan>,
+        ) => {
           if (span.from && span.to && span.from > span.to) {
             throw new OperatorError('--from is after --to.');
           }
+          const writeSheet = (out: Writable) =>
+            runInTransaction(tx => exportSheet(ctx, tx, sheet, span, out));
           if (!file) {
-            return exportToStdout(ctx, tx, sheet, span, actions.out);
+            return exportToStdout(writeSheet, actions.out);
           }
           // npm runs scripts in the project root. INIT_CWD is the caller's working directory.
           const path = resolve(process.env.INIT_CWD ?? '', file);
@@ -59,7 +59,7 @@ export function addRecordCommands(program: Command, actions: CommandActions): vo
             throw new OperatorError(error.message);
           });
           const out = handle.createWriteStream();
-          await exportSheet(ctx, tx, sheet, span, out).finally(() => finished(out.end()));
+          await writeSheet(out).finally(() => finished(out.end()));
           actions.out.write(`Wrote ${path}\n`);
         },
       ),

@@ -1,8 +1,12 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { databaseLimits, DatabaseUnavailable, openDatabase } from '@huacal/server/core/database';
 import { createLog } from '@huacal/server/core/log';
 import { connectOrExplain } from '@huacal/server/core/migrate';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { eventually, refusalOf } from '../../support/client';
+import { runCommand } from '../../support/operator';
 import { act, customerWithAddress, orderAt, placeOrder } from '../../support/orders';
 import { startTestServer } from '../../support/server';
 import { openStore } from '../../support/stores';
@@ -119,4 +123,26 @@ test('the operator’s connections have no statement or idle-transaction timeout
   );
 
   expect(timeouts).toEqual({ statement: '0', idleTransaction: '0' });
+});
+
+test('an export that meets a brief lock still writes its file', async () => {
+  const directory = await mkdtemp(join(tmpdir(), 'huacal-export-'));
+  onTestFinished(() => rm(directory, { recursive: true }));
+  const client = await connectOrExplain(server.databaseUrl);
+  onTestFinished(() => client.end());
+  await client.query('begin; lock table ledger_entries');
+  const attemptStartTimes = new Set();
+
+  const result = runCommand(server, 'export', 'ledger', join(directory, 'ledger.csv'));
+  await eventually(async () => {
+    const attempts = await server.ctx.db.rows(
+      `select xact_start::text from pg_stat_activity
+       where datname = current_database() and wait_event_type = 'Lock' and query like 'declare%'`,
+    );
+    attempts.forEach(({ xactStart }) => attemptStartTimes.add(xactStart));
+    return attemptStartTimes.size > 1;
+  });
+  await client.query('rollback');
+
+  expect(await result).toMatchObject({ exitCode: 0, errors: '' });
 });
