@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { clientEvents, routes, serverEvents } from '@huacal/contract';
 import { expect, test } from 'vitest';
 import { runCommand } from '../../support/operator';
@@ -29,4 +29,12 @@ test('operating.md names every operator command', async () => {
   const { out } = await runCommand(undefined, '--help');
   const commandNames = out.match(/(?<=^ {2})(?!help)[a-z][a-z-]+/gm);
   expect(listUndocumented(readFileSync('docs/operating.md', 'utf8'), commandNames)).toEqual([]);
+});
+
+test('architecture.md names every directory of the server', () => {
+  const directoryNames = readdirSync('server/src', { withFileTypes: true })
+    .filter(entry => entry.isDirectory())
+    .map(entry => `${entry.name}/`);
+  const document = readFileSync('docs/architecture.md', 'utf8');
+  expect(listUndocumented(document, directoryNames)).toEqual([]);
 });
