@@ -42,6 +42,7 @@ export const cartChange = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('no_cards') }),
   z.object({ kind: z.literal('cash_limit'), limitCents: z.int() }),
   z.object({ kind: z.literal('too_far') }),
+  z.object({ kind: z.literal('no_pickup') }),
 ]);
 export type CartChange = z.infer<typeof cartChange>;
 
@@ -121,6 +122,8 @@ function wordChange(change: CartChange): Bilingual {
         es: `En efectivo puedes pedir hasta ${formatPesos(change.limitCents)}.`,
         en: `Cash orders can be up to ${formatPesos(change.limitCents)}.`,
       };
+    case 'no_pickup':
+      return { es: 'Esta tienda solo entrega a domicilio.', en: 'This store only delivers.' };
     case 'too_far':
       return {
         es: 'La tienda no entrega en esta dirección.',

@@ -20,6 +20,7 @@ export * from './businessDays';
 export * from './cartChanges';
 export * from './cashAtDoor';
 export * from './checkoutRules';
+export * from './deliveryFee';
 export * from './fields';
 export * from './geo';
 export * from './hours';

@@ -4,6 +4,8 @@ export const limits = {
   socketMessageBytes: 20_000,
   pageSize: 30,
   amountCents: 10_000_000,
+  feePerKmCents: 100_000,
+  includedMeters: 60_000,
   tipCents: 100_000,
   /** The largest banknote. No payment needs more change, so a larger amount is a typing error. */
   changeCents: 100_000,

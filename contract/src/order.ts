@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { cents, id, role, timestamp } from './fields';
 import { point } from './geo';
 import { orderItem } from './orderItem';
-import { orderStatuses } from './orderStates';
+import { fulfillments, orderStatuses } from './orderStates';
 import { orderCorrection, orderProblem } from './problems';
 import { openEnum } from './unknownValues';
 
@@ -43,6 +43,7 @@ const cancelCause = z.enum([
   'store_gave_up',
   'customer_withdrew',
   'refused_to_pay',
+  'not_collected',
 ]);
 export type CancelCause = z.infer<typeof cancelCause>;
 
@@ -93,6 +94,9 @@ export const order = z
     /** Rises with every change, so that a late event cannot undo a newer one. */
     version: z.int(),
     status: openEnum(orderStatuses),
+    fulfillment: openEnum(fulfillments).default('delivery'),
+    /** The store's current setting, which lets the customer switch to pickup. */
+    storeAllowsPickup: z.boolean(),
     /** What the reader is to this order. An owner who orders from their own store is two things. */
     roles: z.array(role),
 
@@ -155,6 +159,8 @@ export const order = z
     /** These two sort the stops of one driver's orders; see `listStops`. */
     pickupRank: z.number().default(0),
     dropoffRank: z.number().default(1),
+    /** Set once a pickup order is ready. Past it, the store may cancel it as not collected. */
+    collectBy: maybeTime,
     /** Set while the driver waits at an unanswered door. Once it passes, they may give up. */
     doorDeadlineAt: maybeTime,
     /** How often the driver has reported nobody at the door. An answer stops only the first timer. */

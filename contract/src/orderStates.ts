@@ -5,6 +5,10 @@ const closedStatuses = ['delivered', 'rejected', 'cancelled'] as const;
 export const orderStatuses = [...openStatuses, ...closedStatuses] as const;
 export type OrderStatus = (typeof orderStatuses)[number];
 
+/** With `pickup` the customer collects the order. The transition of that name is a driver's. */
+export const fulfillments = ['delivery', 'pickup'] as const;
+export type Fulfillment = (typeof fulfillments)[number];
+
 /** The standing rules act as `admin`; `system` is only the store's answer deadline. */
 export type OrderActor = Role | 'system' | 'admin';
 
@@ -15,6 +19,8 @@ interface Transition {
   to: readonly OrderStatus[];
   /** Whether the order must have a driver, or must not. Left out when either will do. */
   withDriver?: boolean;
+  /** The fulfillment that the order must have. Left out when either will do. */
+  fulfillment?: Fulfillment;
   /** Not while the customer has a replacement to answer. */
   needsFinalLines?: true;
   /** The operator replaces the ending of a closed order. */
@@ -34,7 +40,27 @@ export const orderTransitions = {
   ready: { by: ['store'], from: ['preparing'], to: ['ready'], needsFinalLines: true },
   amend: { by: ['store'], from: statusesBeforePickup, to: [] },
   answerReplacement: { by: ['customer', 'admin'], from: statusesBeforePickup, to: [] },
-  claim: { by: ['driver'], from: statusesBeforePickup, to: [], withDriver: false },
+  claim: {
+    by: ['driver'],
+    from: statusesBeforePickup,
+    to: [],
+    withDriver: false,
+    fulfillment: 'delivery',
+  },
+  switchToPickup: {
+    by: ['customer'],
+    from: ['placed', ...statusesBeforePickup],
+    to: [],
+    withDriver: false,
+    fulfillment: 'delivery',
+  },
+  collect: {
+    by: ['store'],
+    from: ['ready'],
+    to: ['delivered'],
+    fulfillment: 'pickup',
+    needsFinalLines: true,
+  },
   release: { by: ['driver', 'admin'], from: statusesBeforePickup, to: [], withDriver: true },
   pickup: {
     by: ['driver'],
@@ -45,11 +71,16 @@ export const orderTransitions = {
   },
   receiveTransfer: { by: ['driver'], from: ['picked_up'], to: [], withDriver: true },
   reportNobody: { by: ['driver'], from: ['picked_up'], to: [], withDriver: true },
-  correctAddress: { by: ['customer'], from: openStatuses, to: [] },
+  correctAddress: { by: ['customer'], from: openStatuses, to: [], fulfillment: 'delivery' },
   answerDoor: { by: ['customer'], from: ['picked_up'], to: [] },
   deliver: { by: ['driver'], from: ['picked_up'], to: ['delivered'], withDriver: true },
   rate: { by: ['customer'], from: ['delivered'], to: [] },
-  reassign: { by: ['admin'], from: [...statusesBeforePickup, 'picked_up'], to: [] },
+  reassign: {
+    by: ['admin'],
+    from: [...statusesBeforePickup, 'picked_up'],
+    to: [],
+    fulfillment: 'delivery',
+  },
   abort: { by: ['admin'], from: openStatuses, to: ['cancelled'] },
   reportLateDelivery: { by: ['driver'], from: ['cancelled'], to: [], withDriver: true },
   bookDelivery: { by: ['admin'], from: ['cancelled'], to: ['delivered'], isCorrection: true },
@@ -61,6 +92,8 @@ export interface OrderState {
   status: OrderStatus;
   driverId: string | null;
   awaitsReplacement?: boolean;
+  /** `delivery` if absent. */
+  fulfillment?: Fulfillment;
 }
 
 export function canTransition(
@@ -68,10 +101,11 @@ export function canTransition(
   actor: OrderActor,
   name: OrderTransition,
 ): boolean {
-  const { by, from, needsFinalLines, withDriver }: Transition = orderTransitions[name];
+  const { by, from, fulfillment, needsFinalLines, withDriver }: Transition = orderTransitions[name];
   return (
     by.includes(actor) &&
     from.includes(order.status) &&
+    (fulfillment === undefined || fulfillment === (order.fulfillment ?? 'delivery')) &&
     !(needsFinalLines && order.awaitsReplacement) &&
     (withDriver === undefined || withDriver === (order.driverId !== null))
   );

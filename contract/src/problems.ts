@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { cents, role, timestamp, type Role } from './fields';
+import type { Fulfillment } from './orderStates';
 import { openEnum } from './unknownValues';
 
 export const problemReasons = {
@@ -8,6 +9,13 @@ export const problemReasons = {
   driver: ['store_closed', 'long_wait', 'wrong_address', 'refuses_to_pay', 'breakdown', 'other'],
 } as const satisfies Record<Role, readonly string[]>;
 export type ProblemReason = (typeof problemReasons)[Role][number];
+
+const DRIVER_REASONS: readonly ProblemReason[] = ['driver_missing'];
+
+export const listProblemReasons = (reporter: Role, fulfillment: Fulfillment): ProblemReason[] =>
+  problemReasons[reporter].filter(
+    reason => fulfillment !== 'pickup' || !DRIVER_REASONS.includes(reason),
+  );
 
 export const orderProblem = z
   .object({

@@ -17,6 +17,8 @@ export const ending = bilingual(
       store_gave_up: 'La tienda lo canceló porque no había repartidor.',
       customer_withdrew: 'El cliente lo canceló tras los cambios de la tienda.',
       refused_to_pay: 'No se pagó en la puerta.',
+      not_collected: 'No se recogió a tiempo.',
+      collected: 'El pedido se recogió en la tienda.',
       youCancelled: 'Tú lo cancelaste.',
       youGaveUp: 'Lo cancelaste porque no había repartidor.',
       youWithdrew: 'Lo cancelaste tras los cambios de la tienda.',
@@ -24,10 +26,12 @@ export const ending = bilingual(
     goods: {
       customer: {
         notComing: 'No se entregará.',
+        notCollectable: 'Ya no se puede recoger.',
         reported_delivered: 'El repartidor dice que sí lo entregó. Huacal lo está revisando.',
       },
       store: {
         atStore: 'Ya no lo prepares ni lo entregues.',
+        uncollected: 'Ya no tienes que guardarlo.',
         returning: 'El repartidor te lo trae de vuelta.',
         handed_back: 'El repartidor dice que ya te lo devolvió.',
         disputed: 'Reportaste que no volvió completo. Huacal lo está revisando.',
@@ -99,6 +103,8 @@ export const ending = bilingual(
       store_gave_up: 'The store cancelled it because there was no driver.',
       customer_withdrew: 'The customer cancelled it after the store’s changes.',
       refused_to_pay: 'It was not paid for at the door.',
+      not_collected: 'It was not collected in time.',
+      collected: 'The order was collected at the store.',
       youCancelled: 'You cancelled it.',
       youGaveUp: 'You cancelled it because there was no driver.',
       youWithdrew: 'You cancelled it after the store’s changes.',
@@ -106,10 +112,12 @@ export const ending = bilingual(
     goods: {
       customer: {
         notComing: 'It will not be delivered.',
+        notCollectable: 'It can no longer be collected.',
         reported_delivered: 'The driver says it was delivered. Huacal is looking into it.',
       },
       store: {
         atStore: 'Do not prepare it or hand it over.',
+        uncollected: 'You no longer need to keep it.',
         returning: 'The driver is bringing it back.',
         handed_back: 'The driver says it is back with you.',
         disputed: 'You reported that it did not all come back. Huacal is looking into it.',

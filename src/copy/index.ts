@@ -17,6 +17,7 @@ import { money } from './money';
 import { notices } from './notices';
 import { order } from './order';
 import { pastOrders } from './pastOrders';
+import { pickup } from './pickup';
 import { problem } from './problem';
 import { shopping } from './shopping';
 import { signIn } from './signIn';
@@ -42,6 +43,7 @@ const topics = {
   notices,
   order,
   pastOrders,
+  pickup,
   problem,
   shopping,
   signIn,

@@ -56,6 +56,7 @@ export const tracking = bilingual(
     },
     outcome: {
       delivered: 'Pedido entregado',
+      collected: 'Pedido recogido',
       rejected: 'La tienda lo rechazó',
       cancelled: 'Pedido cancelado',
     },
@@ -148,6 +149,7 @@ export const tracking = bilingual(
     },
     outcome: {
       delivered: 'Order delivered',
+      collected: 'Order collected',
       rejected: 'The store rejected it',
       cancelled: 'Order cancelled',
     },

@@ -1,4 +1,4 @@
-import type { PaymentMethod } from '@huacal/contract';
+import type { Fulfillment, PaymentMethod } from '@huacal/contract';
 import { translator } from '../copy';
 import { createPersistedSlice } from '../services/core/persisted';
 import { getQuantity, withQuantity, type Cart } from '../services/customer/cart';
@@ -7,6 +7,8 @@ import { showToast } from './toasts';
 
 /** An amount is null while its field holds something unreadable. */
 export interface PaymentChoices {
+  /** `delivery` if absent. */
+  fulfillment?: Fulfillment;
   method: PaymentMethod;
   payWith: 'exact' | number | null;
   tipCents: number | null;
@@ -33,6 +35,8 @@ export const useQuantityInCart = (productId: string) =>
 export const currentCart = () => useCartSlice.getState().basket;
 
 export const usePaymentChoices = () => useCartSlice(slice => slice.choices);
+
+export const useFulfillment = () => useCartSlice(slice => slice.choices.fulfillment ?? 'delivery');
 
 export function updatePaymentChoices(change: Partial<PaymentChoices>): void {
   useCartSlice.setState(({ choices }) => ({ choices: { ...choices, ...change } }));

@@ -56,12 +56,13 @@ export function cartOf(customer, shop, { lines, tipCents = 0, ...overrides } = {
       ...line,
     }),
   );
+  const isPickup = overrides.fulfillment === 'pickup';
   return {
     storeId: shop.store.id,
-    addressId: customer.address.id,
+    addressId: isPickup ? undefined : customer.address.id,
     items,
     tipCents,
-    totalCents: billOf(items, shop.store.deliveryFeeCents, tipCents).totalCents,
+    totalCents: billOf(items, isPickup ? 0 : shop.store.deliveryFeeCents, tipCents).totalCents,
     paymentMethod: 'cash',
     ...overrides,
   };

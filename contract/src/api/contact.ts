@@ -14,6 +14,8 @@ export const noticeKinds = [
   'replacement_accepted',
   'replacement_declined',
   'order_ready',
+  'ready_to_collect',
+  'switched_to_pickup',
   'order_picked_up',
   'order_delivered',
   'order_rejected',

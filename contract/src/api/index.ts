@@ -14,6 +14,7 @@ import { menuImportRefusals, menuImportRoutes } from './menuImport';
 import { menuRefusals, menuRoutes, menuServerEvents } from './menus';
 import { moneyRefusals, moneyRoutes, moneyServerEvents } from './money';
 import { orderRefusals, orderRoutes, orderServerEvents } from './orders';
+import { pickupErrors, pickupRoutes } from './pickup';
 import type { PathParams } from './route';
 import { staffRefusals, staffRoutes, staffServerEvents } from './staff';
 import { storeClientEvents, storeRefusals, storeRoutes, storeServerEvents } from './stores';
@@ -29,6 +30,7 @@ export const routes = {
   ...amendmentRoutes,
   ...driverRoutes,
   ...endingRoutes,
+  ...pickupRoutes,
   ...moneyRoutes,
   ...cardVerificationRoutes,
   ...contactRoutes,
@@ -46,6 +48,7 @@ export const refusals = {
   ...amendmentErrors,
   ...driverRefusals,
   ...endingErrors,
+  ...pickupErrors,
   ...moneyRefusals,
   ...contactRefusals,
   ...callRefusals,

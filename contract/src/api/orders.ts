@@ -4,6 +4,7 @@ import { cents, explained, freeText, id, optionalText, role, timestamp } from '.
 import { point } from '../geo';
 import { limits } from '../limits';
 import { driverAvailability, order, paymentMethod } from '../order';
+import { fulfillments } from '../orderStates';
 import { orderProblem, problemReasons } from '../problems';
 import { encodedLine } from '../routeLine';
 import { lineGrams } from '../weight';
@@ -35,7 +36,10 @@ const cartLine = z.object({
 
 const cart = z.object({
   storeId: id,
-  addressId: id,
+  /** `delivery` if absent. */
+  fulfillment: z.enum(fulfillments).optional(),
+  /** Required for delivery, and ignored for pickup. */
+  addressId: id.nullish(),
   /** As the customer saw it. With none, an edit of the saved address is not reported. */
   address: point
     .extend({
@@ -53,8 +57,26 @@ const cart = z.object({
 });
 export type OrderRequest = z.input<typeof cart>;
 
+type FulfillmentFields = Pick<z.output<typeof cart>, 'fulfillment' | 'addressId' | 'tipCents'>;
+
+const withFulfillmentRules = <Schema extends z.ZodType<FulfillmentFields>>(schema: Schema) =>
+  schema
+    .refine(({ fulfillment, addressId }) => fulfillment === 'pickup' || Boolean(addressId), {
+      path: ['addressId'],
+      ...explained({ es: 'Elige una dirección', en: 'Choose an address' }),
+    })
+    .refine(({ fulfillment, tipCents }) => fulfillment !== 'pickup' || tipCents === 0, {
+      path: ['tipCents'],
+      ...explained({
+        es: 'Un pedido para recoger no lleva propina',
+        en: 'A pickup order has no tip',
+      }),
+    });
+
 const quote = z
   .object({
+    fulfillment: z.enum(fulfillments),
+    allowsPickup: z.boolean(),
     /** At today's prices, without the lines that are unavailable. */
     subtotalCents: z.int(),
     deliveryFeeCents: cents,
@@ -118,7 +140,7 @@ export const orderRoutes = {
     method: 'post',
     path: '/orders/quote',
     summary: 'Check a cart against the store as it is now',
-    body: cart.partial({ totalCents: true, paymentMethod: true }),
+    body: withFulfillmentRules(cart.partial({ totalCents: true, paymentMethod: true })),
     reply: quote,
   }),
   placeOrder: route({
@@ -126,7 +148,7 @@ export const orderRoutes = {
     path: '/orders',
     summary: 'Place an order; repeating a key answers with the order that it placed',
     headers: z.object({ 'idempotency-key': idempotencyKey }),
-    body: cart,
+    body: withFulfillmentRules(cart),
     reply: order,
     status: 201,
   }),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { townFeeTerms } from '../deliveryFee';
 import {
   approval,
   cents,
@@ -26,7 +27,11 @@ export const storeForm = z.object({
   addressText: optionalText(limits.addressText),
   ...point.shape,
   hours: weekHours,
+  /** The base fee. `GET /stores` and `GET /stores/:id` answer with the whole fee instead. */
   deliveryFeeCents: cents,
+  feePerKmCents: cents.max(limits.feePerKmCents),
+  includedMeters: z.int().min(0).max(limits.includedMeters),
+  allowsPickup: z.boolean(),
   minOrderCents: cents,
   acceptsCard: z.boolean(),
 });
@@ -35,6 +40,8 @@ export type StoreForm = z.infer<typeof storeForm>;
 const storeFields = storeForm.extend({
   id,
   addressText: z.string().nullable(),
+  feePerKmCents: cents.default(0),
+  includedMeters: z.int().default(0),
   logoUrl: z.string().nullable(),
   coverUrl: z.string().nullable(),
   /** The owner's switch. `openNow` also takes in the hours and the pause. */
@@ -130,9 +137,14 @@ export const storeRoutes = {
     method: 'post',
     path: '/stores',
     summary: 'Apply to sell; until approval, sending it again replaces the application',
-    body: storeForm
-      .extend({ isOpen: z.boolean() })
-      .partial({ isOpen: true, minOrderCents: true, acceptsCard: true }),
+    body: storeForm.extend({ isOpen: z.boolean() }).partial({
+      isOpen: true,
+      minOrderCents: true,
+      acceptsCard: true,
+      feePerKmCents: true,
+      includedMeters: true,
+      allowsPickup: true,
+    }),
     reply: ownStore,
     status: 201,
   }),
@@ -240,10 +252,15 @@ export const storeServerEvents = {
       isOpen: true,
       pausedUntil: true,
       deliveryFeeCents: true,
+      feePerKmCents: true,
+      includedMeters: true,
+      allowsPickup: true,
       minOrderCents: true,
       acceptsCard: true,
     })
-    .describe("A listed store's new terms"),
+    .extend({ townFeeTerms })
+    .describe("A listed store's new terms, with its base fee"),
+  'storefront:feesChanged': z.object({}).describe('A surcharge began or ended: read fees again'),
   'storefront:menuChanged': z.object({ id }).describe("A store's menu changed"),
   'storefront:unlisted': z.object({ id }).describe('A store is no longer listed'),
   'store:changed': z.object({}).describe("The owner's store changed: read /me/store again"),

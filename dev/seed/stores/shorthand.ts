@@ -14,7 +14,10 @@ export interface DemoProduct {
   optionGroups: OptionGroup[];
 }
 
-export interface DemoStore extends Omit<StoreForm, 'lat' | 'lng' | 'addressText'> {
+export interface DemoStore extends Omit<
+  RequestOf<'applyAsStore'>['body'],
+  'lat' | 'lng' | 'addressText'
+> {
   owner: { name: string; phone: string };
   /** Metres east and north of the town's centre. */
   near: [east: number, north: number];

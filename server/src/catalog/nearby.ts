@@ -1,4 +1,5 @@
 import {
+  computeDeliveryFee,
   holdsTerms,
   searchable,
   searchTerms,
@@ -14,6 +15,7 @@ import { requireFound } from '../core/errors';
 import { listedStores } from '../stores/listed';
 import { STORE_MEMBER_IDS } from '../stores/members';
 import { STORE_COLUMNS, storesNow, type StoreRow } from '../stores/read';
+import { buildSurchargeColumn, toTownFeeTerms, type SurchargeColumn } from '../stores/surcharge';
 
 const USUAL_PREP_MINUTES: Record<StoreCategory, number> = {
   restaurant: 20,
@@ -84,12 +86,16 @@ export async function listNearbyStores(
   forecast: DriverForecast,
 ): Promise<NearbyStore[]> {
   const terms = searchTerms(q);
-  const [listed, matches] = await Promise.all([listedStores(ctx.db), findProducts(ctx, terms)]);
-  const wanted = listed
+  const [listed, matches] = await Promise.all([
+    listedStores(ctx.db, ctx.clock.now()),
+    findProducts(ctx, terms),
+  ]);
+  const wanted = listed.stores
     .filter(store => !category || store.category === category)
     .filter(({ id, name }) => !q.trim() || matches.has(id) || holdsTerms(searchable(name), terms));
   const distances = ctx.town.roadMeters(wanted, address, ctx.rules.deliveryRadiusMeters);
   const storeOf = storesNow(ctx);
+  const townFeeTerms = toTownFeeTerms(ctx, listed.surchargeCents);
 
   return wanted
     .flatMap((row, index) => {
@@ -97,6 +103,7 @@ export async function listNearbyStores(
       return meters === null
         ? []
         : Object.assign(storeOf(row), estimateDelivery(ctx, row, meters, forecast), {
+            deliveryFeeCents: computeDeliveryFee(row, townFeeTerms, meters),
             matches: matches.get(row.id) ?? [],
           });
     })
@@ -116,10 +123,10 @@ export async function readStore(
   forecast: DriverForecast,
 ): Promise<StoreDetail> {
   const row = requireFound(
-    await ctx.db.row<StoreRow>(
-      `select ${STORE_COLUMNS} from stores s
+    await ctx.db.row<StoreRow & SurchargeColumn>(
+      `select ${STORE_COLUMNS}, ${buildSurchargeColumn('$3')} from stores s
        where id = $1 and (approved or $2 = any (${STORE_MEMBER_IDS}))`,
-      [storeId, readerId],
+      [storeId, readerId, ctx.clock.now()],
     ),
   );
   const [meters = null] =
@@ -130,5 +137,6 @@ export async function readStore(
     meters === null
       ? { distanceMeters: null, etaMinutes: null, driverAvailability: null }
       : estimateDelivery(ctx, row, meters, forecast);
-  return { ...storesNow(ctx)(row), ...reach };
+  const deliveryFeeCents = computeDeliveryFee(row, toTownFeeTerms(ctx, row.surchargeCents), meters);
+  return { ...storesNow(ctx)(row), ...reach, deliveryFeeCents };
 }

@@ -3,6 +3,7 @@ import {
   commissionOf,
   type AddressSnapshot,
   type Bill,
+  type Fulfillment,
   type PaymentMethod,
 } from '@huacal/contract';
 import type { Context } from '../core/context';
@@ -15,7 +16,9 @@ interface NewOrder {
   storeId: string;
   idempotencyKey: string;
   requestHash: string;
-  address: AddressSnapshot;
+  fulfillment: Fulfillment;
+  /** This and `distanceMeters` are null for pickup. */
+  address: AddressSnapshot | null;
   distanceMeters: number | null;
   lines: Line[];
   bill: Bill;
@@ -38,9 +41,10 @@ export async function insertOrder(ctx: Context, tx: Transaction, order: NewOrder
     customer_id: order.customerId,
     idempotency_key: order.idempotencyKey,
     request_hash: order.requestHash,
+    fulfillment: order.fulfillment,
     address_snapshot: address,
-    area: ctx.town.areaName(address),
-    distance_meters: order.distanceMeters,
+    area: address && ctx.town.areaName(address),
+    distance_meters: order.distanceMeters ?? 0,
     status: 'placed',
     payment_method: paymentMethod,
     payment_status: paymentMethod === 'cash' ? 'cash_due' : 'authorized',

@@ -21,7 +21,13 @@ import {
 } from '../payments/authorizations';
 import { lockUser } from '../users/lockUser';
 import { insertOrder } from './insertOrder';
-import { addressOf, checkCart, readCheckoutData, roadMetersOf, type CheckoutData } from './quote';
+import {
+  checkCart,
+  getDeliveryAddress,
+  measureRoadMeters,
+  readCheckoutData,
+  type CheckoutData,
+} from './quote';
 
 interface Attempt {
   customerId: string;
@@ -34,7 +40,8 @@ interface Attempt {
 
 const hashRequest = ({ cart }: Attempt) => hash('sha256', JSON.stringify(cart), 'base64url');
 
-const isSamePlace = (one: Point, other: Point) => one.lat === other.lat && one.lng === other.lng;
+const isSamePlace = (one: Point | null, other: Point | null) =>
+  one?.lat === other?.lat && one?.lng === other?.lng;
 
 const isSameAddress = (seen: NonNullable<Attempt['cart']['address']>, saved: AddressSnapshot) =>
   isSamePlace(seen, saved) &&
@@ -57,8 +64,8 @@ function requirePlaceable(
   if (checkoutData.isKeyRevoked) {
     throw new DomainError('key_revoked');
   }
-  const address = addressOf(checkoutData);
-  if (cart.address && !isSameAddress(cart.address, address)) {
+  const address = getDeliveryAddress(cart, checkoutData);
+  if (address && cart.address && !isSameAddress(cart.address, address)) {
     throw new DomainError('address_changed', { text: address.text });
   }
   if (checkoutData.openOrders >= limits.openOrdersPerCustomer) {
@@ -90,11 +97,11 @@ function requirePlaceable(
  */
 export async function placeOrder(ctx: Context, attempt: Attempt): Promise<Order> {
   const { customerId: userId, key, cart } = attempt;
-  const before = await readCheckoutData(ctx.db, userId, cart, { key });
+  const before = await readCheckoutData(ctx, ctx.db, userId, cart, { key });
   if (before.placed) {
     return toOrderResponse(await readPlaced(ctx.db, attempt, before.placed), userId);
   }
-  const first = requirePlaceable(ctx, attempt, before, roadMetersOf(ctx, before));
+  const first = requirePlaceable(ctx, attempt, before, measureRoadMeters(ctx, cart, before));
   const authorization = cart.paymentMethod === 'card' ? await attempt.authorize() : null;
 
   let isInserted = false;
@@ -102,17 +109,19 @@ export async function placeOrder(ctx: Context, attempt: Attempt): Promise<Order>
     const placed = await ctx.db.transaction(async tx => {
       // One customer's attempts take turns here, so a twin finds the order that came first.
       await lockUser(tx, userId);
-      const checkoutData = await readCheckoutData(tx, userId, cart, { key, lock: true });
+      const checkoutData = await readCheckoutData(ctx, tx, userId, cart, { key, lock: true });
       if (checkoutData.placed) {
         return readPlaced(tx, attempt, checkoutData.placed);
       }
       const isSameTrip =
-        isSamePlace(checkoutData, before) && isSamePlace(addressOf(checkoutData), first.address);
-      const meters = isSameTrip ? first.distanceMeters : roadMetersOf(ctx, checkoutData);
+        isSamePlace(checkoutData, before) &&
+        isSamePlace(getDeliveryAddress(cart, checkoutData), first.address);
+      const meters = isSameTrip ? first.distanceMeters : measureRoadMeters(ctx, cart, checkoutData);
       const id = await insertOrder(ctx, tx, {
         ...requirePlaceable(ctx, attempt, checkoutData, meters),
         customerId: userId,
         storeId: cart.storeId,
+        fulfillment: cart.fulfillment ?? 'delivery',
         paymentMethod: cart.paymentMethod,
         idempotencyKey: key,
         requestHash: hashRequest(attempt),

@@ -1,5 +1,6 @@
 import {
   billOf,
+  computeDeliveryFee,
   findPaymentChanges,
   findShortfall,
   isValidMeasure,
@@ -12,6 +13,7 @@ import {
   type Point,
   type Quote,
   type Schedule,
+  type StoreFeeTerms,
 } from '@huacal/contract';
 import { ORDERABLE_PRODUCT, type OrderableProduct } from '../catalog/orderableProduct';
 import type { Context } from '../core/context';
@@ -19,13 +21,14 @@ import type { Sql } from '../core/database';
 import { DomainError, requireFound } from '../core/errors';
 import { buildCashBlockedSql } from '../users/carryOver';
 import { getRecentForecast } from '../dispatch/forecasts';
+import { buildSurchargeColumn, toTownFeeTerms, type SurchargeColumn } from '../stores/surcharge';
 
 type Cart = ParsedRequestOf<'quoteOrder'>['body'];
 
 /** All that a cart is checked against. The point is the store's. */
-export interface CheckoutData extends Schedule, Point {
+export interface CheckoutData extends Schedule, Point, StoreFeeTerms, SurchargeColumn {
   approved: boolean;
-  deliveryFeeCents: number;
+  allowsPickup: boolean;
   minOrderCents: number;
   acceptsCard: boolean;
   address: AddressSnapshot | null;
@@ -40,7 +43,8 @@ export interface CheckoutData extends Schedule, Point {
 // The subquery hides the length of $4 from the planner, which would otherwise replan every call.
 const CHECKOUT_DATA = `
   select approved, lat, lng, hours, is_open, paused_until, delivery_fee_cents,
-    min_order_cents, accepts_card,
+    min_order_cents, accepts_card, fee_per_km_cents, included_meters, allows_pickup,
+    ${buildSurchargeColumn('$6')},
     (select json_build_object(
        'label', label, 'text', text, 'reference', reference, 'lat', a.lat, 'lng', a.lng
      ) from addresses a where a.id = $3 and user_id = $2) as address,
@@ -56,33 +60,40 @@ const CHECKOUT_DATA = `
 
 /** `lock` keeps the store from closing or changing its terms until the transaction ends. */
 export async function readCheckoutData(
+  { clock }: Context,
   sql: Sql,
   userId: string,
   cart: Cart,
   { key, lock }: { key?: string; lock?: boolean } = {},
 ): Promise<CheckoutData> {
   const productIds = cart.items.map(item => item.productId);
-  const values = [cart.storeId, userId, cart.addressId, productIds, key];
+  const values = [cart.storeId, userId, cart.addressId, productIds, key, clock.now()];
   return requireFound(
     await sql.row<CheckoutData>(lock ? `${CHECKOUT_DATA} for share of s` : CHECKOUT_DATA, values),
   );
 }
 
-export function addressOf({ address }: CheckoutData): AddressSnapshot {
+/** Null for pickup. */
+export function getDeliveryAddress(cart: Cart, { address }: CheckoutData): AddressSnapshot | null {
+  if (cart.fulfillment === 'pickup') {
+    return null;
+  }
   if (!address) {
     throw new DomainError('address_gone');
   }
   return address;
 }
 
-/** Null when the address is out of the store's reach. */
-export function roadMetersOf({ town, rules }: Context, checkoutData: CheckoutData): number | null {
-  const [meters = null] = town.roadMeters(
-    [checkoutData],
-    addressOf(checkoutData),
-    rules.deliveryRadiusMeters,
+/** Null for pickup, and when the address is out of the store's reach. */
+export function measureRoadMeters(
+  { town, rules }: Context,
+  cart: Cart,
+  checkoutData: CheckoutData,
+): number | null {
+  const address = getDeliveryAddress(cart, checkoutData);
+  return (
+    address && (town.roadMeters([checkoutData], address, rules.deliveryRadiusMeters)[0] ?? null)
   );
-  return meters === null ? null : Math.round(meters);
 }
 
 export interface Line {
@@ -182,7 +193,10 @@ export function checkCart(
   const { minOrderCents } = checkoutData;
   const { cashLimitCents } = ctx.rules;
   const { lines, changes: lineChanges } = checkLines(cart, checkoutData);
-  const bill = billOf(lines, checkoutData.deliveryFeeCents, cart.tipCents);
+  const isPickup = cart.fulfillment === 'pickup';
+  const townFeeTerms = toTownFeeTerms(ctx, checkoutData.surchargeCents);
+  const feeCents = isPickup ? 0 : computeDeliveryFee(checkoutData, townFeeTerms, distanceMeters);
+  const bill = billOf(lines, feeCents, cart.tipCents);
   const acceptsCard = checkoutData.acceptsCard && ctx.gateways.cards !== null;
   const schedule = { ...checkoutData, isOpen: checkoutData.isOpen && checkoutData.approved };
   const { openNow, opensAt } = openingOf(schedule, ctx.clock.now(), ctx.town.timeZone);
@@ -191,14 +205,17 @@ export function checkCart(
   if (!openNow) {
     changes.push({ kind: 'closed', opensAt });
   }
-  if (distanceMeters === null) {
+  if (isPickup && !checkoutData.allowsPickup) {
+    changes.push({ kind: 'no_pickup' });
+  }
+  if (!isPickup && distanceMeters === null) {
     changes.push({ kind: 'too_far' });
   }
   const { paymentMethod } = cart;
   const { subtotalCents, totalCents } = bill;
   changes.push(
     ...lineChanges,
-    ...checkFee(cart, checkoutData.deliveryFeeCents, totalCents),
+    ...checkFee(cart, feeCents, totalCents),
     ...findShortfall(subtotalCents, minOrderCents),
     ...findPaymentChanges({ paymentMethod, totalCents, acceptsCard, cashLimitCents }),
   );
@@ -206,16 +223,19 @@ export function checkCart(
 }
 
 export async function quoteOrder(ctx: Context, userId: string, cart: Cart): Promise<Quote> {
-  const checkoutData = await readCheckoutData(ctx.db, userId, cart);
-  const distanceMeters = roadMetersOf(ctx, checkoutData);
+  const checkoutData = await readCheckoutData(ctx, ctx.db, userId, cart);
+  const distanceMeters = measureRoadMeters(ctx, cart, checkoutData);
   const { bill, acceptsCard, changes } = checkCart(ctx, cart, checkoutData, distanceMeters);
   const { driverAvailability } = (await getRecentForecast(ctx)).getCoverage(checkoutData);
+  const { fulfillment = 'delivery' } = cart;
   return {
     ...bill,
+    fulfillment,
+    allowsPickup: checkoutData.allowsPickup,
     minOrderCents: checkoutData.minOrderCents,
     acceptsCard,
     distanceMeters,
-    driverAvailability,
+    driverAvailability: fulfillment === 'pickup' ? null : driverAvailability,
     changes,
   };
 }

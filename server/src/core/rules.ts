@@ -17,6 +17,7 @@ export const defaultRules = {
 
   commissionBasisPoints: 1_000,
   deliveryRadiusMeters: 8_000,
+  minDeliveryFeeCents: 0,
   driverRadiusMeters: 5_000,
   ordersPerDriver: 3,
   ordersPerBicycle: 2,
@@ -40,6 +41,8 @@ export const defaultRules = {
   latePreparingMinutes: 60,
   noDriverMinutes: 45,
   noDriverGiveUpMinutes: 15,
+  collectMinutes: 60,
+  uncollectedHours: 24,
   pinCorrectionMeters: 300,
   doorMeters: 150,
   doorWaitMinutes: 10,

@@ -1,6 +1,7 @@
 import { straightMeters, type Point } from '@huacal/contract';
 import type { Trip } from '@huacal/town';
 import type { Context, OperatorContext } from '../core/context';
+import { requireFound } from '../core/errors';
 import type { LockedOrder } from '../orders/lock';
 import type { OrderTransaction } from '../orders/transaction';
 import { toPlannerDriver } from './eligibility';
@@ -40,6 +41,9 @@ export function estimateDeliveries(ctx: Context, driver: PlannerDriver) {
 
 /** The ETA columns of the locked order, which its store is accepting for `promisedAt`. */
 export async function estimateAtAccept({ ctx, tx, order }: OrderTransaction, promisedAt: Date) {
+  if (order.fulfillment === 'pickup') {
+    return { eta_at: promisedAt, eta_at_accept: promisedAt };
+  }
   const terms = toOfferTerms({ ...order, promisedAt });
   const { seconds } = ctx.town.quickestTrip(terms.store, terms.customer);
   const eta = await forecastNewOrder(ctx, tx, { ...terms, ride: { ...terms.ride, seconds } });
@@ -72,10 +76,13 @@ export async function estimateArrival(
   { ctx, tx, order }: OrderTransaction,
   change: Partial<Pick<LockedOrder, 'status' | 'promisedAt' | 'readyAt' | 'transfer'>>,
 ): Promise<Date> {
+  const changed = { ...order, ...change };
+  if (order.fulfillment === 'pickup') {
+    return requireFound(changed.readyAt ?? changed.promisedAt);
+  }
   if (!order.driverId) {
     return estimateEtaWithoutDriver(ctx, order, change);
   }
-  const changed = { ...order, ...change };
   const driver = await readDispatchDriver(tx, order.driverId);
   const orders = driver.orders.map(held =>
     held.id === order.id ? { ...held, ...toOfferTerms(changed), status: changed.status } : held,

@@ -46,7 +46,7 @@ export interface DispatchDriver extends DriverState {
 }
 
 /** An SQL condition over `orders o`: the order waits for a driver. */
-export const IS_ON_OFFER = `${IS_BEFORE_PICKUP} and o.driver_id is null`;
+export const IS_ON_OFFER = `${IS_BEFORE_PICKUP} and o.driver_id is null and o.fulfillment = 'delivery'`;
 
 // Each `_FIELDS` is an argument list for `json_build_object`, over `orders o` and `stores s`, or
 // over `drivers d`. JSON lets one statement return both drivers and orders.

@@ -1,7 +1,7 @@
 import { canReportCannotPrepare, canReportRefusal, getGiveUpTime } from '@huacal/contract';
 import type { Context } from '../core/context';
 import type { Transaction } from '../core/database';
-import { DomainError } from '../core/errors';
+import { DomainError, requireFound } from '../core/errors';
 import { getUptimeCutoff } from '../core/uptime';
 import { changeOrderAs, type OrderCommand } from '../orders/transaction';
 import { cancelWithCause } from './cancellation';
@@ -51,6 +51,17 @@ export const stopWaitingForDriver = (ctx: Context, tx: Transaction, command: Ord
     requireElapsed(giveUpTime, ctx.clock.now());
     const isCustomer = order.customerId === command.userId;
     await cancelWithCause(orderTx, isCustomer ? 'customer_gave_up' : 'store_gave_up');
+  });
+
+export const reportNotCollected = (ctx: Context, tx: Transaction, command: OrderCommand) =>
+  changeOrderAs(ctx, tx, 'store', command, async orderTx => {
+    const { order } = orderTx;
+    if (order.status === 'cancelled') {
+      return;
+    }
+    requireTransition(order, 'store', 'collect');
+    requireElapsed(requireFound(order.collectBy).getTime(), await getUptimeCutoff(ctx, tx, 0));
+    await cancelWithCause(orderTx, 'not_collected');
   });
 
 export const reportRefusalToPay = (ctx: Context, tx: Transaction, command: OrderCommand) =>

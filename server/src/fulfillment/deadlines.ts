@@ -51,12 +51,18 @@ const deadlines: Deadline[] = [
   {
     name: 'orders with no driver',
     // A release restarts the timeout, or a late one would cancel the order before any other claim.
-    isDue: `o.status = 'ready' and o.driver_id is null and o.ready_at <= $1
+    isDue: `o.status = 'ready' and o.fulfillment = 'delivery' and o.driver_id is null and o.ready_at <= $1
       and not exists (
         select from order_history h where h.order_id = o.id and h.move = 'release' and h.at > $1
       )`,
     minutes: rules => rules.noDriverMinutes,
     enforce: orderTx => cancelWithCause(orderTx, 'no_driver'),
+  },
+  {
+    name: 'orders never collected',
+    isDue: `o.status = 'ready' and o.collect_by <= $1`,
+    minutes: rules => rules.uncollectedHours * 60,
+    enforce: orderTx => cancelWithCause(orderTx, 'not_collected'),
   },
   {
     name: 'orders not picked up',

@@ -4,6 +4,7 @@ import { toOrderCommand } from '../orders/transaction';
 import {
   giveUpAtDoor,
   reportCannotPrepare,
+  reportNotCollected,
   reportRefusalToPay,
   stopWaitingForDriver,
 } from './cancelRequests';
@@ -12,6 +13,7 @@ import { amendOrder, withdrawOrder } from './amendments/amend';
 import { answerReplacement, proposeReplacement } from './amendments/replacements';
 import { claimOrder, releaseOrder } from './claims';
 import { cancelOrder, rateOrder } from './customer';
+import { markCollected, switchToPickup } from './customerPickup';
 import { deadlineJobs } from './deadlines';
 import { deliverOrder, pickUpOrder } from './delivery';
 import { answerDoor, reportNobodyAtDoor } from './door';
@@ -52,6 +54,14 @@ export const fulfillment = {
     ),
     reportNobodyAtDoor: inTransaction((ctx, tx, call) =>
       reportNobodyAtDoor(ctx, tx, toOrderCommand(call)),
+    ),
+
+    switchToPickup: inTransaction((ctx, tx, call) => switchToPickup(ctx, tx, toOrderCommand(call))),
+    markCollected: inTransaction((ctx, tx, call) =>
+      markCollected(ctx, tx, toOrderCommand(call), call.body.cashCollectedCents),
+    ),
+    reportNotCollected: inTransaction((ctx, tx, call) =>
+      reportNotCollected(ctx, tx, toOrderCommand(call)),
     ),
 
     reportCannotPrepare: inTransaction((ctx, tx, call) =>

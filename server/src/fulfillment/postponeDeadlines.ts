@@ -14,6 +14,11 @@ const POSTPONEMENTS = [
      where status = 'picked_up' and door_deadline_at > $1 returning id`,
   ],
   [
+    'collectMinutes',
+    `update orders set ${postpone('collect_by')}
+     where status = 'ready' and collect_by > $1 returning id`,
+  ],
+  [
     'replacementMinutes',
     `update order_items set ${postpone('proposal_deadline_at')} from orders o
      where ${IS_BEFORE_PICKUP} and order_id = o.id and proposal_deadline_at > $1 returning o.id`,

@@ -11,6 +11,7 @@ import {
   type OrderCommand,
   type OrderTransaction,
 } from '../orders/transaction';
+import { getCollectionDeadline } from './customerPickup';
 import { applyTransition, requireTransition } from './transitions';
 
 // Without an end to the extra time, a store could keep an order open for ever.
@@ -89,9 +90,11 @@ export const readyOrder = (ctx: Context, tx: Transaction, command: OrderCommand)
   changeOrderAs(ctx, tx, 'store', command, async orderTx => {
     if (!isRepeat(orderTx, orderTx.order.readyAt)) {
       requireTransition(orderTx.order, 'store', 'ready');
+      const isPickup = orderTx.order.fulfillment === 'pickup';
       await applyTransition(orderTx, 'store', 'ready', {
+        ...(isPickup && { collect_by: getCollectionDeadline(ctx) }),
         eta_at: await estimateArrival(orderTx, { status: 'ready', readyAt: ctx.clock.now() }),
       });
-      await notify(orderTx, 'order_ready', ['customer', 'driver']);
+      await notify(orderTx, isPickup ? 'ready_to_collect' : 'order_ready', ['customer', 'driver']);
     }
   });

@@ -4,6 +4,7 @@ import {
   orderTransitions,
   type AddressSnapshot,
   type CancelCause,
+  type Fulfillment,
   type OrderActor,
   type OrderTransition,
   type OrderStatus,
@@ -34,7 +35,13 @@ export interface TransitionColumns {
   asked_driver_ids?: string[];
   recommended_at?: null;
   door_deadline_at?: Date | null;
-  address_snapshot?: AddressSnapshot;
+  fulfillment?: Fulfillment;
+  collect_by?: Date | null;
+  address_snapshot?: AddressSnapshot | null;
+  distance_meters?: number;
+  delivery_fee_cents?: number;
+  tip_cents?: number;
+  driver_payout_cents?: number;
   area?: string | null;
   delivered_meters_from_pin?: number | null;
   subtotal_cents?: number;
@@ -65,13 +72,20 @@ function createTransitionError(order: LockedOrder, transition: OrderTransition):
   if (transition === 'claim' && order.driverId) {
     return new DomainError('order_taken');
   }
+  if (transition === 'switchToPickup' && order.driverId && isOpenOrder(order)) {
+    return new DomainError('driver_found');
+  }
+  const rule = orderTransitions[transition];
+  if ('fulfillment' in rule && rule.fulfillment !== order.fulfillment) {
+    return new DomainError(`order_is_${order.fulfillment}`);
+  }
   if (transition === 'cancel' && order.acceptedAt) {
     return new DomainError('too_late_to_cancel');
   }
-  if (transition === 'pickup' && !order.readyAt) {
+  if ((transition === 'pickup' || transition === 'collect') && !order.readyAt) {
     return new DomainError('not_ready_yet');
   }
-  if (order.awaitsReplacement && 'needsFinalLines' in orderTransitions[transition]) {
+  if (order.awaitsReplacement && 'needsFinalLines' in rule) {
     return new DomainError('replacement_pending');
   }
   return new DomainError('order_moved_on', { status: order.status });

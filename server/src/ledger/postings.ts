@@ -2,27 +2,38 @@ import { commissionOf } from '@huacal/contract';
 import type { OrderMoney } from '../orders/money';
 import type { Line, Party } from './entries';
 
+/** Who received the customer's money. */
+function getReceiptLines(order: OrderMoney): Line[] {
+  const { subtotalCents, totalCents, paidCents } = order;
+  if (order.paymentMethod === 'card') {
+    return [['platform', 'gateway', -totalCents]];
+  }
+  if (order.fulfillment === 'pickup') {
+    return [
+      ['store', 'cash_kept', -paidCents],
+      ['store', 'shortfalls', paidCents - totalCents],
+    ];
+  }
+  // The driver owes the store the whole subtotal, and bears a shortfall until it is allowed.
+  return [
+    ['store', 'cash_with_driver', -subtotalCents],
+    ['driver', 'cash_kept', subtotalCents - paidCents],
+    ['driver', 'shortfalls', paidCents - totalCents],
+  ];
+}
+
 export function deliveryLines(order: OrderMoney): Line[] {
-  const { subtotalCents, commissionCents, totalCents, paidCents } = order;
+  const { subtotalCents, commissionCents } = order;
   const earned: Line[] = [
     ['store', 'commission', -commissionCents],
     ['platform', 'commission', commissionCents],
     ['driver', 'fees', order.deliveryFeeCents],
     ['driver', 'tips', order.tipCents],
   ];
-  // The driver owes the store the whole subtotal, and bears a shortfall until it is allowed.
-  const received: Line[] =
-    order.paymentMethod === 'card'
-      ? [['platform', 'gateway', -totalCents]]
-      : [
-          ['store', 'cash_with_driver', -subtotalCents],
-          ['driver', 'cash_kept', subtotalCents - paidCents],
-          ['driver', 'shortfalls', paidCents - totalCents],
-        ];
   // The sales line stays even at zero: orders are counted by it.
   return [
     ['store', 'sales', subtotalCents],
-    ...[...earned, ...received].filter(([, , cents]) => cents !== 0),
+    ...[...earned, ...getReceiptLines(order)].filter(([, , cents]) => cents !== 0),
   ];
 }
 

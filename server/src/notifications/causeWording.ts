@@ -20,6 +20,7 @@ const CAUSES: Partial<Record<NonNullable<CauseData['cause']>, Bilingual<string>>
     en: 'The customer declined the changes.',
   },
   refused_to_pay: { es: 'No se pagó en la puerta.', en: 'It was not paid for at the door.' },
+  not_collected: { es: 'No se recogió a tiempo.', en: 'It was not collected in time.' },
   delivery_reversed: {
     es: 'Se marcó entregado por error.',
     en: 'It was wrongly marked delivered.',

@@ -29,6 +29,8 @@ const POLICIES: Record<NoticeKind, Policy & Partial<Record<Role, Policy>>> = {
   replacement_accepted: { lifeMinutes: 120 },
   replacement_declined: { lifeMinutes: 120 },
   order_ready: progress,
+  ready_to_collect: { ...progress, matters: true, whileStatus: 'ready' },
+  switched_to_pickup: { lifeMinutes: 120 },
   order_picked_up: {
     ...progress,
     customer: { ...progress, matters: true, whileStatus: 'picked_up' },

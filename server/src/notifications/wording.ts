@@ -57,6 +57,14 @@ const WORDING: Record<NoticeKind, Words & Partial<Record<Notice['role'], Words>>
       en: ['Order ready', 'You can pick it up at the store.'],
     },
   },
+  ready_to_collect: {
+    es: ['Pedido listo', 'Ya puedes recogerlo en la tienda.'],
+    en: ['Order ready', 'You can collect it at the store.'],
+  },
+  switched_to_pickup: {
+    es: ['El cliente lo recoge', 'Pasará a tu tienda. Ya no irá un repartidor.'],
+    en: ['The customer will collect it', 'They are coming to your store. No driver will come.'],
+  },
   order_picked_up: {
     es: ['Pedido en camino', 'El repartidor ya lo recogió.'],
     en: ['Order on its way', 'The driver has picked it up.'],

@@ -57,6 +57,7 @@ async function storyOf(sql: Sql, orderId: string) {
     tipCents: order.tipCents,
     commissionCents: order.commissionCents,
     cashCollectedCents: order.cashCollectedCents,
+    fulfillment: order.fulfillment,
     address: order.addressSnapshot?.text ?? null,
     ...(await sql.one<object>('select delivered_meters_from_pin from orders where id = $1', [
       orderId,

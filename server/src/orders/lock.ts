@@ -1,6 +1,7 @@
 import type {
   AddressSnapshot,
   CancelCause,
+  Fulfillment,
   OrderStatus,
   PaymentMethod,
   Point,
@@ -15,6 +16,9 @@ export interface LockedOrder extends Parties {
   id: string;
   code: string;
   status: OrderStatus;
+  fulfillment: Fulfillment;
+  storeAllowsPickup: boolean;
+  collectBy: Date | null;
   cancelCause: CancelCause | null;
   doorReportCount: number;
   /** The former driver who still has the bag, and where it changes hands. */
@@ -62,6 +66,7 @@ export const lockOrderWhere = (tx: Transaction, { condition, values, skipLocked 
        json_build_object('lat', s.lat, 'lng', s.lng) as store, o.address_snapshot,
        o.distance_meters, o.ride_seconds, o.payment_method, o.subtotal_cents, o.total_cents,
        o.driver_payout_cents, o.prep_minutes, o.answer_by, o.promised_at, o.door_deadline_at,
+       o.fulfillment, s.allows_pickup as store_allows_pickup, o.collect_by,
        o.eta_at, o.accepted_at, o.ready_at, o.picked_up_at
      from orders o join stores s on s.id = o.store_id
      where ${condition}

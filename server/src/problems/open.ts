@@ -16,6 +16,7 @@ const KINDS = {
   store_gave_up: 'la tienda canceló por falta de repartidor',
   customer_withdrew: 'el cliente canceló tras los cambios de la tienda',
   refused_to_pay: 'cancelado, no quisieron pagar',
+  not_collected: 'cancelado, el cliente no lo recogió',
   return_disputed: 'la tienda no reconoce la devolución',
   return_unanswered: 'la tienda no ha confirmado la devolución',
   food_undecided: 'falta decidir quién paga la comida',

@@ -66,6 +66,8 @@ function ruleSchema(rule: string) {
         .pipe(commaList);
     case 'commissionBasisPoints':
       return wholeNumber(0, 10_000);
+    case 'minDeliveryFeeCents':
+      return wholeNumber(0, 100_000);
     case 'deletionDays':
       return wholeNumber(1, 30);
     case 'idleSignInDays':

@@ -99,6 +99,9 @@ export async function allowShortfall(
   );
   const limitCents = order.totalCents - order.paidCents - allowed.cents;
   const cents = amountCents ?? limitCents;
+  if (order.fulfillment === 'pickup') {
+    throw new DomainError('order_is_pickup');
+  }
   if (limitCents <= 0) {
     throw new DomainError('no_shortfall');
   }

@@ -30,12 +30,14 @@ export async function applyAsStore(
   }
   const store = await tx.row<{ id: string }>(
     `insert into stores (owner_id, name, category, address_text, lat, lng, hours,
-       delivery_fee_cents, min_order_cents, accepts_card, is_open, created_at)
-     values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)
+       delivery_fee_cents, min_order_cents, accepts_card, is_open, created_at,
+       fee_per_km_cents, included_meters, allows_pickup)
+     values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15)
      on conflict (owner_id) do update set
        (name, category, address_text, lat, lng, hours, delivery_fee_cents, min_order_cents,
-         accepts_card, is_open, approval, approval_reason)
-       = ($2, $3, $4, $5, $6, $7, $8, $9, $10, $11, 'pending', null)
+         accepts_card, is_open, fee_per_km_cents, included_meters, allows_pickup,
+         approval, approval_reason)
+       = ($2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $13, $14, $15, 'pending', null)
      where stores.approval in ('pending', 'refused')
      returning id`,
     [
@@ -51,6 +53,9 @@ export async function applyAsStore(
       form.acceptsCard ?? false,
       form.isOpen ?? true,
       ctx.clock.now(),
+      form.feePerKmCents ?? 0,
+      form.includedMeters ?? 0,
+      form.allowsPickup ?? false,
     ],
   );
   if (!store) {

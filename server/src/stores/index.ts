@@ -6,6 +6,7 @@ import { removeOrphanedPhotos, servePhotos } from './photoFiles';
 import { listRatings } from './ratings';
 import { ownStoreId, readOwnStore } from './read';
 import { updateStore } from './settings';
+import { deleteExpiredSurcharge } from './surcharge';
 import { uploadStorePicture } from './uploadHandler';
 
 export const stores = {
@@ -28,6 +29,7 @@ export const stores = {
       isSubscribed ? socket.join(STOREFRONT_ROOM) : socket.leave(STOREFRONT_ROOM),
   },
   jobs: [
+    { name: 'deleteExpiredSurcharge', everySeconds: 15, run: deleteExpiredSurcharge },
     { name: 'removeOrphanedPhotos', everySeconds: 600, run: inTransaction(removeOrphanedPhotos) },
   ],
   pages: servePhotos,

@@ -41,6 +41,9 @@ export async function updateStore(
        delivery_fee_cents = coalesce($9, delivery_fee_cents),
        min_order_cents = coalesce($10, min_order_cents),
        accepts_card = coalesce($11, accepts_card),
+       fee_per_km_cents = coalesce($16, fee_per_km_cents),
+       included_meters = coalesce($17, included_meters),
+       allows_pickup = coalesce($18, allows_pickup),
        is_open = coalesce($12, is_open),
        timeouts_in_a_row = case when $12 is null then timeouts_in_a_row else 0 end,
        paused_until = case when $13::boolean is null then paused_until when $13 then $14 end
@@ -62,6 +65,9 @@ export async function updateStore(
       paused,
       minutesAfter(ctx.clock.now(), ctx.rules.pauseMinutes),
       dayHours,
+      changes.feePerKmCents,
+      changes.includedMeters,
+      changes.allowsPickup,
     ],
   );
   if (changes.lat !== undefined || changes.lng !== undefined) {

@@ -2,6 +2,7 @@ import { formatPesos } from '@huacal/contract';
 import { useNavigation } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
 import type { Checkout } from '../../hooks/customer/useCheckout';
 import { useIsKeyboardUp } from '../../hooks/shared/useIsKeyboardUp';
@@ -17,18 +18,18 @@ export function CheckoutFooter({ checkout, onPlace }: { checkout: Checkout; onPl
   const isKeyboardUp = useIsKeyboardUp();
   const isOnline = useIsOnline();
   const savedCard = useSavedCard();
-  const { address, choices, bill, isBlocked, placing } = checkout;
+  const { address, choices, bill, isBlocked, isPickup, placing } = checkout;
 
   const reason = [
     !isOnline && t('common:needsConnection'),
-    !address && t('checkout.needsAddress'),
+    !isPickup && !address && t('checkout.needsAddress'),
     choices.method === 'card' && savedCard.data?.card === null && t('checkout.needsCard'),
   ].find(words => words !== false);
 
   return (
     <>
       <CheckoutNotice {...checkout} />
-      {!isKeyboardUp && <DeliveryRow {...checkout} />}
+      {!isKeyboardUp && (isPickup ? <PickupRow {...checkout} /> : <DeliveryRow {...checkout} />)}
       <Button
         label={t('checkout.place')}
         amount={formatPesos(bill.totalCents)}
@@ -39,6 +40,18 @@ export function CheckoutFooter({ checkout, onPlace }: { checkout: Checkout; onPl
         onPress={onPlace}
       />
     </>
+  );
+}
+
+function PickupRow({ store }: Checkout) {
+  const { t } = useTranslation('pickup');
+  return (
+    <Row gap="md">
+      <IconDisc icon={Store} square />
+      <AppText weight="medium" grow numberOfLines={2} maxFontSizeMultiplier={NARROW_MAX_FONT_SCALE}>
+        {t('checkout.collectAt', { store: store.name })}
+      </AppText>
+    </Row>
   );
 }
 

@@ -1,6 +1,7 @@
 import { formatPesosShort, type DriverAvailability, type Store } from '@huacal/contract';
 import type { LucideIcon } from 'lucide-react-native';
 import Clock from 'lucide-react-native/icons/clock';
+import Footprints from 'lucide-react-native/icons/footprints';
 import Motorbike from 'lucide-react-native/icons/motorbike';
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
@@ -45,12 +46,14 @@ export function DeliveryFacts({
   etaMinutes,
   driverAvailability,
   deliveryFeeCents,
+  allowsPickup,
 }: {
+  allowsPickup: boolean;
   driverAvailability: DriverAvailability | null;
   etaMinutes: number | null;
   deliveryFeeCents: number;
 }) {
-  const { t } = useTranslation('shopping');
+  const { t } = useTranslation(['shopping', 'pickup']);
   const fee = useFeeWords(deliveryFeeCents);
   const shortage = useDriverShortageLabel(driverAvailability);
   return (
@@ -59,6 +62,7 @@ export function DeliveryFacts({
         <Fact icon={Clock} value={t('store.minutes', { minutes: etaMinutes })} />
       )}
       <Fact icon={Motorbike} label={t('store.fee')} value={fee} />
+      {allowsPickup && <Fact icon={Footprints} value={t('pickup:offered')} />}
       {shortage && (
         <AppText variant="caption" weight="medium" color="amber">
           {shortage}

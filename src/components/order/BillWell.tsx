@@ -1,9 +1,9 @@
-import type { Bill } from '@huacal/contract';
+import type { Bill, Fulfillment } from '@huacal/contract';
 import { useTranslation } from 'react-i18next';
 import { AmountRow, Rule, Well } from '../shared';
 
 interface BillWellProps {
-  bill: Omit<Bill, 'driverPayoutCents'>;
+  bill: Omit<Bill, 'driverPayoutCents'> & { fulfillment?: Fulfillment };
   itemCount?: number;
 }
 
@@ -15,7 +15,9 @@ export function BillWell({ bill, itemCount }: BillWellProps) {
         label={itemCount ? t('bill.subtotalOf', { count: itemCount }) : t('bill.subtotal')}
         cents={bill.subtotalCents}
       />
-      <AmountRow label={t('bill.fee')} cents={bill.deliveryFeeCents} />
+      {bill.fulfillment !== 'pickup' && (
+        <AmountRow label={t('bill.fee')} cents={bill.deliveryFeeCents} />
+      )}
       {bill.tipCents > 0 && <AmountRow label={t('bill.tip')} cents={bill.tipCents} />}
       <Rule />
       <AmountRow label={t('bill.total')} cents={bill.totalCents} total />

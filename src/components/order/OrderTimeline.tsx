@@ -31,10 +31,12 @@ function stepsOf(order: Order): Step[] {
     ['picked_up', order.pickedUpAt],
     ['delivered', order.deliveredAt],
   ];
-  const steps = path.map(([status, at]): Step => {
-    const isCurrent = status === order.status && status !== 'delivered';
-    return { status, at, progress: isCurrent ? 'current' : at ? 'done' : 'pending' };
-  });
+  const steps = path
+    .filter(([status]) => status !== 'picked_up' || order.fulfillment !== 'pickup')
+    .map(([status, at]): Step => {
+      const isCurrent = status === order.status && status !== 'delivered';
+      return { status, at, progress: isCurrent ? 'current' : at ? 'done' : 'pending' };
+    });
   const stoppedAt = order.rejectedAt ?? order.cancelledAt;
   return stoppedAt
     ? [

@@ -43,7 +43,7 @@ export function PaymentStrip({ order }: { order: Order }) {
   return (
     <Row accessible style={[styles.strip, { backgroundColor: wash, borderColor: edge }]}>
       <Icon size={size.smallIcon} color={palette[text]} />
-      {state === 'cash_due' ? (
+      {state === 'cash_due' && order.fulfillment !== 'pickup' ? (
         <Row grow spread wrap gap="xs">
           {renderFact(t('cash.youPayWith'), order.cashPayWithCents ?? order.totalCents)}
           {order.changeCents

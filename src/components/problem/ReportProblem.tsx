@@ -2,8 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import {
   issuesIn,
   limits,
+  listProblemReasons,
   problemForm,
-  problemReasons,
   type Order,
   type Role,
 } from '@huacal/contract';
@@ -76,7 +76,7 @@ export const ReportProblem = memo(function ReportProblemBody({
       >
         <AppText weight="bold">{t('what')}</AppText>
         <ChipRow label={t('what')}>
-          {problemReasons[role].map(reason => (
+          {listProblemReasons(role, order.fulfillment).map(reason => (
             <Chip
               key={reason}
               label={t(`reason.${reason}`)}

@@ -4,8 +4,10 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Download from 'lucide-react-native/icons/download';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import PackageCheck from 'lucide-react-native/icons/package-check';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useTranslation } from 'react-i18next';
 import { useOutcome } from '../../hooks/customer/useOutcome';
+import { useHasPassed } from '../../hooks/shared/useHasPassed';
 import { useTownTime } from '../../hooks/shared/useTownTime';
 import { tones, type Tone } from '../../theme';
 import { atTime } from '../../services/orders/eta';
@@ -40,6 +42,29 @@ export function WaitingCard({ order }: { order: Order }) {
   const { t } = useTranslation('tracking');
   const detail = t('waiting.deadline', atTime(useTownTime()(order.answerBy)));
   return <StandingCard icon={Hourglass} tone="brand" title={t('waiting.title')} detail={detail} />;
+}
+
+/** For an accepted pickup order: when it will be ready, and then until when the store keeps it. */
+export function PickupCard({ order: { code, collectBy, promisedAt, placedAt } }: { order: Order }) {
+  const { t } = useTranslation('pickup');
+  const dueAt = collectBy ?? promisedAt ?? placedAt;
+  const dueTime = atTime(useTownTime()(dueAt));
+  const isOverdue = useHasPassed(Date.parse(dueAt));
+  return collectBy ? (
+    <StandingCard
+      icon={ShoppingBag}
+      tone={isOverdue ? 'amber' : 'green'}
+      title={t('tracking.ready')}
+      detail={isOverdue ? t('tracking.overdueHint') : t('tracking.readyHint', { ...dueTime, code })}
+    />
+  ) : (
+    <StandingCard
+      icon={Hourglass}
+      tone={isOverdue ? 'amber' : 'brand'}
+      title={isOverdue ? t('tracking.late') : t('tracking.preparing', dueTime)}
+      detail={t('tracking.preparingHint')}
+    />
+  );
 }
 
 export function UnknownStatusCard() {

@@ -11,7 +11,7 @@ import { useLiveRoute } from '../../hooks/orders/useLiveRoute';
 import { radius, space } from '../../theme';
 import { TownMap } from '../map';
 import { ArrivalCard } from './ArrivalCard';
-import { OutcomeCard, UnknownStatusCard, WaitingCard } from './StandingCard';
+import { OutcomeCard, PickupCard, UnknownStatusCard, WaitingCard } from './StandingCard';
 
 const SHARE_OF_SCREEN = 0.46;
 const LEAST_MAP_HEIGHT = 260;
@@ -25,7 +25,10 @@ function selectStatusCard(order: Order) {
   if (order.status === 'placed') {
     return WaitingCard;
   }
-  return isOpenOrder(order) ? ArrivalCard : OutcomeCard;
+  if (!isOpenOrder(order)) {
+    return OutcomeCard;
+  }
+  return order.fulfillment === 'pickup' ? PickupCard : ArrivalCard;
 }
 
 /** The map and the card over it. A driver's move redraws this and nothing else. */

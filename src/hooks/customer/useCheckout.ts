@@ -1,28 +1,36 @@
-import { billOf, findPaymentChanges, formatPesos, limits } from '@huacal/contract';
+import { findPaymentChanges, formatPesos, limits, type Address } from '@huacal/contract';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isRefusal } from '../../services/core/ApiError';
 import { getPorts } from '../../services/core/ports';
-import { itemsOf, type Cart } from '../../services/customer/cart';
+import { getCartBill, itemsOf, type Cart } from '../../services/customer/cart';
 import { updatePaymentChoices, usePaymentChoices, type PaymentChoices } from '../../state/cart';
 import { useTown } from '../shared/useTown';
 import { useLineEditor } from './useLineEditor';
 import { usePlacing } from './usePlacing';
 import { isCartBlocked, useQuote, type CartReview } from './useQuote';
 
+const toAddressFields = ({ id, text, reference, lat, lng }: Address) => ({
+  addressId: id,
+  address: { text, reference, lat, lng },
+});
+
 /** The customer's choices at Checkout, what stands in the order's way, and placing it. */
 export function useCheckout(cart: Cart) {
   const { t } = useTranslation(['shopping', 'common']);
   const { store, lines } = cart;
   const town = useTown();
-  const { address, quote, refetch, ...cartReview } = useQuote(cart);
+  const { fulfillment, address, quote, refetch, ...cartReview } = useQuote(cart);
   const placing = usePlacing(refetch);
   const lineEditor = useLineEditor(store.id);
   const choices = usePaymentChoices();
   const [hasTried, setTried] = useState(false);
 
   const { method, payWith, tipCents } = choices;
-  const bill = billOf(lines, store.deliveryFeeCents, tipCents ?? 0);
+  const bill = getCartBill(cart, fulfillment, tipCents ?? 0);
+  const isPickup = fulfillment === 'pickup';
+  // A store has a till, so only a driver must know what change to bring.
+  const needsPayWith = method === 'cash' && !isPickup;
   const acceptsCard = quote?.acceptsCard ?? (town.takesCards && store.acceptsCard);
 
   const paymentObstacles = findPaymentChanges({
@@ -42,11 +50,10 @@ export function useCheckout(cart: Cart) {
     return cents > max ? t('checkout.atMost', { amount: formatPesos(max) }) : undefined;
   }
   const payWithCents = payWith === 'exact' ? bill.totalCents : payWith;
-  const payWithFault =
-    method === 'cash'
-      ? faultIn(payWithCents, bill.totalCents, bill.totalCents + limits.changeCents)
-      : undefined;
-  const tipFault = faultIn(tipCents, 0, limits.tipCents);
+  const payWithFault = needsPayWith
+    ? faultIn(payWithCents, bill.totalCents, bill.totalCents + limits.changeCents)
+    : undefined;
+  const tipFault = isPickup ? undefined : faultIn(tipCents, 0, limits.tipCents);
 
   const review: CartReview = {
     ...cartReview,
@@ -62,6 +69,10 @@ export function useCheckout(cart: Cart) {
   }, [isBlocked, placing]);
 
   return {
+    store,
+    isPickup,
+    allowsPickup: (quote ?? store).allowsPickup ?? false,
+    needsPayWith,
     address,
     choices,
     bill,
@@ -91,17 +102,16 @@ export function useCheckout(cart: Cart) {
         getPorts().device.haptic('error');
         return payWithFault ? 'payWith' : 'tip';
       }
-      if (address && placing.status !== 'sending') {
-        const { text, reference, lat, lng } = address;
+      const destination = isPickup ? { fulfillment } : address && toAddressFields(address);
+      if (destination && placing.status !== 'sending') {
         placing.send({
           storeId: store.id,
-          addressId: address.id,
-          address: { text, reference, lat, lng },
+          ...destination,
           items: itemsOf(lines),
           tipCents: bill.tipCents,
           totalCents: bill.totalCents,
           paymentMethod: method,
-          cashPayWithCents: method === 'cash' ? payWithCents : undefined,
+          cashPayWithCents: needsPayWith ? payWithCents : undefined,
         });
       }
       return undefined;

@@ -5,6 +5,7 @@ import { showFailure } from '../../services/core/showFailure';
 import { shelvesQuery, storefrontQuery } from '../../services/customer/stores.service';
 import { showToast } from '../../state/toasts';
 import { linesToRepeat } from '../../services/customer/cart';
+import { useChosenAddress } from './useAddresses';
 import { useCartFiller } from './useCartFiller';
 
 /** Fills the cart from a past order, at today's prices. */
@@ -12,11 +13,14 @@ export function useOrderAgain({ storeId, items }: Order, onFilled: () => void) {
   const { t } = useTranslation('shopping');
   const client = useQueryClient();
   const { fill, question } = useCartFiller();
+  const { address } = useChosenAddress();
+  // The fee depends on the distance to this point.
+  const point = address && { lat: address.lat, lng: address.lng };
 
   const { mutate, isPending } = useMutation({
     mutationFn: () =>
       Promise.all([
-        client.fetchQuery(storefrontQuery(storeId)),
+        client.fetchQuery(storefrontQuery(storeId, point)),
         client.fetchQuery(shelvesQuery(storeId)),
       ]),
     onError: showFailure,

@@ -10,7 +10,7 @@ export function useOutcome(order: Order): { title: string; detail: string } {
   const { cause, goods, money } = useEnding(order, 'customer');
   if (order.deliveredAt) {
     return {
-      title: t('outcome.delivered'),
+      title: t(order.fulfillment === 'pickup' ? 'outcome.collected' : 'outcome.delivered'),
       detail: `${townTime(order.deliveredAt, 'full')}\n${money}`,
     };
   }

@@ -10,7 +10,7 @@ import {
 } from '../../services/customer/cart';
 import { quoteQuery } from '../../services/customer/quote.service';
 import { invalidateStore } from '../../services/customer/stores.service';
-import { editCart } from '../../state/cart';
+import { editCart, useFulfillment } from '../../state/cart';
 import { serverNow } from '../../state/link';
 import { useChosenAddress } from './useAddresses';
 
@@ -26,10 +26,12 @@ function getRecheckDelay(quote: Quote | undefined): number {
 /** How `cart` differs from what its store sells now. */
 export function useQuote(cart: Cart) {
   const { store, lines } = cart;
-  const { address } = useChosenAddress();
+  const fulfillment = useFulfillment();
+  const chosen = useChosenAddress();
+  const address = fulfillment === 'pickup' ? undefined : chosen.address;
   const isFocused = useIsFocused();
   const { data: quote, refetch } = useQuery({
-    ...quoteQuery(cart, address),
+    ...quoteQuery(cart, address, fulfillment),
     refetchInterval: ({ state }) => isFocused && getRecheckDelay(state.data),
   });
   const reported = quote?.changes ?? [];
@@ -44,6 +46,8 @@ export function useQuote(cart: Cart) {
 
   const { subtotalCents } = billOf(lines, 0, 0);
   return {
+    fulfillment,
+    /** Undefined for pickup. */
     address,
     quote,
     refetch,

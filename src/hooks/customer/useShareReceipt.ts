@@ -28,8 +28,12 @@ export function useShareReceipt(order: Order) {
         }),
       [
         amountLine(t('order:bill.subtotal'), order.subtotalCents),
-        amountLine(t('order:bill.fee'), order.deliveryFeeCents),
-        amountLine(t('order:bill.tip'), order.tipCents),
+        ...(order.fulfillment === 'pickup'
+          ? []
+          : [
+              amountLine(t('order:bill.fee'), order.deliveryFeeCents),
+              amountLine(t('order:bill.tip'), order.tipCents),
+            ]),
         `${amountLine(t('order:bill.total'), order.totalCents)} (${t(`order:method.${order.paymentMethod}`)})`,
       ],
       summarizePayment(order).lines.map(({ key, cents }) => {

@@ -5,11 +5,12 @@ import { openOrdersQuery } from '../../services/orders/orderCache';
 import { saveRoute, type OrderRoute } from '../../state/savedRoutes';
 import { advanceRoute } from '../../services/orders/advanceRoute';
 
-/** An open order's route. It changes every few seconds, so only the map and the ETA should read it. */
+/** An open delivery's route. It changes every few seconds, so only the map and the ETA should read it. */
 export function useLiveRoute(orderId: string): OrderRoute | undefined {
   const { data: order } = useQuery({
     ...openOrdersQuery,
-    select: orders => orders.find(({ id }) => id === orderId),
+    select: orders =>
+      orders.find(({ id, fulfillment }) => id === orderId && fulfillment !== 'pickup'),
   });
   const { data } = useQuery({ ...liveRouteQuery(orderId), enabled: order !== undefined });
   const route = useMemo(() => order && data && advanceRoute(data, order), [order, data]);

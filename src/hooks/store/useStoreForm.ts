@@ -40,6 +40,9 @@ export function useStoreApplication(refused: OwnStore | undefined, onInvalid: ()
           addressText: '',
           hours: USUAL_HOURS,
           minOrderCents: 0,
+          feePerKmCents: 0,
+          includedMeters: 0,
+          allowsPickup: false,
           acceptsCard: takesCards,
         },
   );

@@ -1,4 +1,4 @@
-import { billOf, formatPesos } from '@huacal/contract';
+import { formatPesos } from '@huacal/contract';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
@@ -29,7 +29,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { editCart, useCart } from '../../state/cart';
 import { useIsSendingOrder } from '../../state/placing';
 import { space } from '../../theme';
-import { countOf, type Cart } from '../../services/customer/cart';
+import { countOf, getCartBill, type Cart } from '../../services/customer/cart';
 
 export function CartScreen(props: ScreenProps<'Cart'>) {
   const cart = useCart();
@@ -45,7 +45,7 @@ function FilledCart({ navigation, cart }: ScreenProps<'Cart'> & { cart: Cart }) 
   const editor = useLineEditor(store.id);
   const isSending = useIsSendingOrder();
   const [isAsking, setAsking] = useState(false);
-  const bill = billOf(lines, store.deliveryFeeCents, 0);
+  const bill = getCartBill(cart, review.fulfillment);
 
   return (
     <Screen

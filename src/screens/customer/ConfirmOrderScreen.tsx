@@ -12,7 +12,8 @@ import { PaymentMethods } from '../../components/customer/PaymentMethods';
 import { TipChoice } from '../../components/customer/TipChoice';
 import { CardOnFile } from '../../components/money/CardOnFile';
 import { BillWell } from '../../components/order';
-import { GlassHeader, Screen } from '../../components/shared';
+import { FulfillmentChoice } from '../../components/pickup/FulfillmentChoice';
+import { Banner, GlassHeader, Screen } from '../../components/shared';
 import { useCheckout } from '../../hooks/customer/useCheckout';
 import { useCardVerification } from '../../state/cardVerification';
 import { useCart } from '../../state/cart';
@@ -25,10 +26,10 @@ export function ConfirmOrderScreen() {
 }
 
 function OrderForm({ cart }: { cart: Cart }) {
-  const { t } = useTranslation('shopping');
+  const { t } = useTranslation(['shopping', 'pickup']);
   const checkout = useCheckout(cart);
   const verification = useCardVerification(({ pending }) => pending);
-  const { choices, choose, bill, acceptsCard } = checkout;
+  const { choices, choose, bill, acceptsCard, isPickup } = checkout;
   const fields = { payWith: useRef<TextInput>(null), tip: useRef<TextInput>(null) };
 
   function place() {
@@ -48,6 +49,12 @@ function OrderForm({ cart }: { cart: Cart }) {
       footer={<CheckoutFooter checkout={checkout} onPlace={place} />}
       contentStyle={styles.form}
     >
+      {(checkout.allowsPickup || isPickup) && (
+        <FulfillmentChoice
+          value={bill.fulfillment}
+          onChange={fulfillment => choose({ fulfillment })}
+        />
+      )}
       <DriverAvailabilityBanner availability={checkout.driverAvailability} />
       {checkout.address && <PinPreview address={checkout.address} />}
       <PaymentMethods
@@ -55,7 +62,10 @@ function OrderForm({ cart }: { cart: Cart }) {
         acceptsCard={acceptsCard}
         onChange={method => choose({ method })}
       />
-      {choices.method === 'cash' && (
+      {choices.method === 'cash' && isPickup && (
+        <Banner tone="green" message={t('pickup:checkout.payAtStore')} />
+      )}
+      {checkout.needsPayWith && (
         <CashPayment
           totalCents={bill.totalCents}
           payWith={choices.payWith}
@@ -65,12 +75,14 @@ function OrderForm({ cart }: { cart: Cart }) {
         />
       )}
       {choices.method === 'card' && acceptsCard && <CardOnFile />}
-      <TipChoice
-        tipCents={choices.tipCents}
-        onChange={tipCents => choose({ tipCents })}
-        error={checkout.tipError}
-        fieldRef={fields.tip}
-      />
+      {!isPickup && (
+        <TipChoice
+          tipCents={choices.tipCents}
+          onChange={tipCents => choose({ tipCents })}
+          error={checkout.tipError}
+          fieldRef={fields.tip}
+        />
+      )}
       <BillWell bill={bill} itemCount={countOf(cart.lines)} />
       <CartLineSheet store={cart.store} editor={checkout.lineEditor} />
     </Screen>

@@ -2,6 +2,7 @@ import { canTransition, isOpenOrder, type Order } from '@huacal/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { NoDriverBanner } from '../../components/cancellation/NoDriverBanner';
+import { OpenMapsButton } from '../../components/delivery/OpenMapsButton';
 import {
   AmendmentBanner,
   BillWell,
@@ -10,6 +11,7 @@ import {
   OrderTimeline,
   PaymentStrip,
 } from '../../components/order';
+import { SwitchToPickup } from '../../components/pickup/SwitchToPickup';
 import { ReportProblem } from '../../components/problem/ReportProblem';
 import {
   Button,
@@ -96,6 +98,7 @@ export function TrackingScreen({ route, navigation }: ScreenProps<'Tracking'>) {
               <SheetHandle />
             </Column>
             <Column gap="md" style={styles.panel}>
+              <SwitchToPickup order={order} />
               <NoDriverBanner order={order} role="customer" />
               <OrderRating order={order} prompts />
               {isOpenOrder(order) && order.withdrawalDeadlineAt ? (
@@ -103,6 +106,9 @@ export function TrackingScreen({ route, navigation }: ScreenProps<'Tracking'>) {
               ) : null}
               <AmendmentBanner order={order} />
               <OrderContact order={order} />
+              {order.fulfillment === 'pickup' && isOpenOrder(order) && (
+                <OpenMapsButton destination={order.store} />
+              )}
               <OrderTimeline order={order} />
               <PaymentStrip order={order} />
               {isOpenOrder(order) && <NotificationsOffBanner />}

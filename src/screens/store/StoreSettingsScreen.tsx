@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 import { StaffLink } from '../../components/staff/StaffLink';
+import { FulfillmentFields } from '../../components/store/settings/FulfillmentFields';
 import { OpenControls } from '../../components/store/settings/OpenControls';
 import { StoreFields } from '../../components/store/settings/StoreFields';
 import { StorePictures } from '../../components/store/settings/StorePictures';
@@ -43,6 +44,7 @@ function SettingsForm({ saved }: { saved: OwnStore }) {
       <StaffLink />
       <RuledHeading title={t('settings.details')} />
       <StoreFields control={control} />
+      <FulfillmentFields control={control} />
       <DiscardGuard when={isUnsaved} />
     </Screen>
   );

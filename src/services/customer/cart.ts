@@ -1,9 +1,11 @@
 import {
+  billOf,
   limits,
   priceLine,
   priceWeight,
   type CartChange,
   type ChosenOption,
+  type Fulfillment,
   type OrderItem,
   type Product,
   type Quote,
@@ -15,7 +17,8 @@ import { roundToStep } from './weights';
 export type CartStore = Pick<
   Store,
   'id' | 'name' | 'category' | 'logoUrl' | 'deliveryFeeCents' | 'minOrderCents' | 'acceptsCard'
->;
+> &
+  Partial<Pick<Store, 'allowsPickup'>>;
 
 export interface CartLine {
   /** The same for two lines only when product, options, note and measure are all the same. */
@@ -95,6 +98,14 @@ function applyPriceChange(line: CartLine, change?: Extract<CartChange, { kind: '
   };
 }
 
+/** A pickup order has no fee and no tip. */
+export const getCartBill = ({ store, lines }: Cart, fulfillment: Fulfillment, tipCents = 0) => ({
+  ...(fulfillment === 'pickup'
+    ? billOf(lines, 0, 0)
+    : billOf(lines, store.deliveryFeeCents, tipCents)),
+  fulfillment,
+});
+
 export const countOf = (lines: readonly CartLine[]): number =>
   lines.reduce((count, line) => count + line.qty, 0);
 
@@ -164,9 +175,10 @@ export const needsLineEdit = (change: CartChange) =>
 
 /** The cart at the quote's prices and names, without the lines that are unavailable. */
 export function withChangesTaken({ store, lines }: Cart, quote: Quote): Cart {
-  const { deliveryFeeCents, minOrderCents, acceptsCard } = quote;
+  const { minOrderCents, acceptsCard, allowsPickup } = quote;
+  const { deliveryFeeCents } = quote.fulfillment === 'pickup' ? store : quote;
   return {
-    store: { ...store, deliveryFeeCents, minOrderCents, acceptsCard },
+    store: { ...store, deliveryFeeCents, minOrderCents, acceptsCard, allowsPickup },
     lines: lines.flatMap((line, position) => {
       const changes = quote.changes.filter(change => 'line' in change && change.line === position);
       if (changes.some(change => change.kind === 'unavailable')) {

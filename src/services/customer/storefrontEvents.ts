@@ -1,4 +1,4 @@
-import type { NearbyStore, ServerEvents } from '@huacal/contract';
+import { computeDeliveryFee, type NearbyStore, type ServerEvents } from '@huacal/contract';
 import { AppState } from 'react-native';
 import { useRole } from '../../state/role';
 import { onConnected, onServerEvent, sendToServer } from '../core/connection';
@@ -10,11 +10,18 @@ import { invalidateStore, shelvesQuery } from './stores.service';
 /** A menu can be large, so a run of edits costs an open Store screen one download per interval. */
 const MENU_REFETCH_INTERVAL_MS = 15_000;
 
-async function invalidateQuote(storeId: string): Promise<void> {
-  const queryKey = ['quote', storeId];
+async function restartQueries(queryKey: string[]): Promise<void> {
   // Invalidating alone would let a first fetch finish with terms from before the change.
   await queryClient.cancelQueries({ queryKey });
   await queryClient.invalidateQueries({ queryKey });
+}
+
+const invalidateQuote = (storeId: string) => restartQueries(['quote', storeId]);
+
+function invalidateFees(): void {
+  for (const key of ['nearbyStores', 'storeSearch', 'storefront', 'quote']) {
+    void restartQueries([key]);
+  }
 }
 
 function updateStoreLists(update: (stores: NearbyStore[]) => NearbyStore[]): void {
@@ -24,9 +31,14 @@ function updateStoreLists(update: (stores: NearbyStore[]) => NearbyStore[]): voi
 }
 
 /** Lists are patched in place. Only a phone with this store or its cart open makes a request. */
-function applyTerms(terms: ServerEvents['storefront:changed']): void {
+function applyTerms({ townFeeTerms, ...terms }: ServerEvents['storefront:changed']): void {
   const { id } = terms;
-  updateStoreLists(list => list.map(store => (store.id === id ? { ...store, ...terms } : store)));
+  const withTerms = (store: NearbyStore) => ({
+    ...store,
+    ...terms,
+    deliveryFeeCents: computeDeliveryFee(terms, townFeeTerms, store.distanceMeters),
+  });
+  updateStoreLists(list => list.map(store => (store.id === id ? withTerms(store) : store)));
   void queryClient.invalidateQueries({ queryKey: ['storefront', id] });
   void invalidateQuote(id);
 }
@@ -80,6 +92,7 @@ export function startStorefrontSync(): () => void {
       }
     }),
     onServerEvent('storefront:changed', applyTerms),
+    onServerEvent('storefront:feesChanged', invalidateFees),
     onServerEvent('storefront:unlisted', removeStore),
     startMenuRefetching(),
   ];

@@ -21,7 +21,10 @@ const CUSTOMER_OWN_CAUSES: Partial<Record<CancelCause, Ending['cause']>> = {
   customer_withdrew: 'youWithdrew',
 };
 
-function getCause({ status, cancelCause }: Order, role: Role): Ending['cause'] {
+function getCause({ status, cancelCause, fulfillment }: Order, role: Role): Ending['cause'] {
+  if (status === 'delivered' && fulfillment === 'pickup') {
+    return 'collected';
+  }
   if (status === 'delivered' || status === 'rejected') {
     return status;
   }
@@ -33,6 +36,12 @@ function getCause({ status, cancelCause }: Order, role: Role): Ending['cause'] {
 function getGoods(order: Order, role: Role): Ending['goods'] {
   if (order.status === 'delivered') {
     return null;
+  }
+  if (role === 'customer' && order.fulfillment === 'pickup') {
+    return 'customer.notCollectable';
+  }
+  if (order.cancelCause === 'not_collected') {
+    return 'store.uncollected';
   }
   if (role === 'customer') {
     return order.isDeliveryUnderReview ? 'customer.reported_delivered' : 'customer.notComing';

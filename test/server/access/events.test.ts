@@ -20,6 +20,7 @@ const HEARD_BY = {
   'storefront:changed': 'anyone',
   'storefront:menuChanged': 'anyone',
   'storefront:unlisted': 'anyone',
+  'storefront:feesChanged': 'anyone',
   'order:changed': PARTIES,
   'order:gone': ['driver'],
   'order:position': ['customer', 'driver'],

@@ -37,6 +37,14 @@ async function removeMostOfOrder({ people, shop, order }) {
   await act(people.customer, 'answerReplacement', order, { proposalId: order.id, accept: true });
 }
 
+const allowPickup = ({ shop }) =>
+  shop.owner.call('updateStore', { params: shop.params, body: { allowsPickup: true } });
+
+async function switchToPickup(fixture) {
+  await allowPickup(fixture);
+  await act(fixture.people.customer, 'switchToPickup', fixture.order);
+}
+
 const onStore = (parts = {}) =>
   only(['owner'], 'placed', ({ shop }) => ({
     params: { id: shop.store.id, sid: shop.section.id, pid: shop.products[0].id },
@@ -173,7 +181,10 @@ export const access = {
   answerDoor: onOrder(['customer'], 'picked_up'),
   reportCannotPrepare: onOrder(['owner'], 'preparing', {}),
   reportRefusalToPay: onOrder(['driver'], 'picked_up'),
-  // These two wait for a timer, but a repeat on a cancelled order succeeds at once.
+  switchToPickup: { ...onOrder(['customer'], 'ready'), prepare: allowPickup },
+  markCollected: { ...onOrder(['owner'], 'ready', {}), prepare: switchToPickup },
+  // These three wait for a timer, but a repeat on a cancelled order succeeds at once.
+  reportNotCollected: onOrder(['owner'], 'cancelled'),
   stopWaitingForDriver: onOrder(['customer', 'owner'], 'cancelled'),
   giveUpAtDoor: onOrder(['driver'], 'returning'),
   handBackReturn: onOrder(['driver'], 'returning'),

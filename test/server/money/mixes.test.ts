@@ -27,7 +27,7 @@ async function openBooks() {
   const drivers = [];
   for (const deliveryFeeCents of [2550, 0]) {
     const takings = () => ({ orders: 0, salesCents: 0, refundsCents: 0, commissionCents: 0 });
-    const shop = await openStore(server, { deliveryFeeCents });
+    const shop = await openStore(server, { deliveryFeeCents, allowsPickup: true });
     stores.push({ shop, id: shop.store.id, owed: 0, card: takings(), cash: takings() });
     const person = await onlineDriver(server);
     drivers.push({ person, id: person.id, owed: 0, earned: 0, holds: [0, 0] });
@@ -126,6 +126,44 @@ const STEPS = {
       payout,
       allowed,
       left,
+    });
+  },
+
+  async pickup(books, { s, method, subtotal, isSwitched, isCollected }) {
+    const store = books.stores[s];
+    const { customer, owner, order } = await orderAt(server, 'ready', {
+      shop: store.shop,
+      // An order that is not collected limits its customer's later ones.
+      customer: isCollected ? books.customer : undefined,
+      paymentMethod: method,
+      subtotalCents: subtotal,
+      ...(isSwitched ? { tipCents: 1_000 } : { fulfillment: 'pickup' }),
+    });
+    if (isSwitched) {
+      await act(customer, 'switchToPickup', order);
+    }
+    if (!isCollected) {
+      await server.advance(3_600);
+      return act(owner, 'reportNotCollected', order);
+    }
+    await act(owner, 'markCollected', order, {});
+    const cardCents = method === 'card' ? subtotal : 0;
+    books.atGateway += cardCents;
+    store.owed += cardCents - tenth(subtotal);
+    store[method].orders += 1;
+    store[method].salesCents += subtotal;
+    store[method].commissionCents += tenth(subtotal);
+    books.paid.push({
+      code: order.code,
+      method,
+      s,
+      store,
+      // No real driver's books change. The store kept any cash, so a reversal takes none back.
+      driver: { owed: 0, earned: 0, holds: [subtotal, subtotal] },
+      subtotal,
+      payout: 0,
+      allowed: 0,
+      left: { all: subtotal, platform: subtotal, store: subtotal, driver: 0 },
     });
   },
 
@@ -261,6 +299,13 @@ const anyStep = fc.oneof(
     ending: fc.constantFrom('paid', 'paid', 'paid', 'unpaid', 'rejected', 'cancelled', 'booked'),
     returnOutcome: fc.constantFrom('confirmed', 'received', 'lost'),
     foodBearer: fc.constantFrom('platform', 'store', 'driver', null),
+  }),
+  stepOf('pickup', 2, {
+    s: either,
+    method: fc.constantFrom('card', 'cash'),
+    subtotal: fc.integer({ min: 1, max: 90_000 }),
+    isSwitched: fc.boolean(),
+    isCollected: fc.constantFrom(true, true, false),
   }),
   stepOf('reversal', 1),
   stepOf('refund', 2, { bearer: fc.constantFrom('store', 'driver', 'platform') }),

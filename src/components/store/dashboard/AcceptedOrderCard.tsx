@@ -1,6 +1,7 @@
 import { canReportCannotPrepare, canTransition, formatPesos, type Order } from '@huacal/contract';
 import Check from 'lucide-react-native/icons/check';
 import Motorbike from 'lucide-react-native/icons/motorbike';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,6 +12,8 @@ import { size } from '../../../theme';
 import { CallButton } from '../../call';
 import { NoDriverBanner } from '../../cancellation/NoDriverBanner';
 import { ChatButton, OrderCard, PaymentTag, PersonWell } from '../../order';
+import { CollectionActions } from '../../pickup/CollectionActions';
+import { PickupTag } from '../../pickup/PickupTag';
 import { ReportProblem } from '../../problem/ReportProblem';
 import { AppText, Banner, Button, IconDisc, Row, Rule, Well } from '../../shared';
 import { AmendableLines } from '../amend/AmendableLines';
@@ -33,6 +36,7 @@ function useMilestone({ pickedUpAt, readyAt, promisedAt }: Order): string | unde
 export const AcceptedOrderCard = memo(function AcceptedOrderCardBody({ order }: { order: Order }) {
   const { t } = useTranslation(['kitchen', 'amend']);
   const { code, acceptedAt, promisedAt, readyAt, prepMinutes } = order;
+  const isPickup = order.fulfillment === 'pickup';
   const minutes = useTown().extraPrepMinutes;
   const extend = useOrderStep('extendOrder', order.id, { done: t('extended') });
   const ready = useOrderStep('readyOrder', order.id, { done: t('markedReady', { code }) });
@@ -40,7 +44,15 @@ export const AcceptedOrderCard = memo(function AcceptedOrderCardBody({ order }: 
   return (
     <OrderCard
       code={code}
-      tags={<PaymentTag method={order.paymentMethod} />}
+      tags={
+        <>
+          <PaymentTag
+            method={order.paymentMethod}
+            collectCents={isPickup ? order.totalCents : undefined}
+          />
+          <PickupTag order={order} />
+        </>
+      }
       heading={order.customer.name}
       caption={useMilestone(order)}
       aside={
@@ -54,7 +66,7 @@ export const AcceptedOrderCard = memo(function AcceptedOrderCardBody({ order }: 
       {order.awaitsReplacement && <Banner message={t('amend:waiting')} />}
       <DriverWell order={order} />
       <NoDriverBanner order={order} role="store" />
-      {readyAt && order.paymentMethod === 'cash' ? (
+      {readyAt && !isPickup && order.paymentMethod === 'cash' ? (
         <AppText variant="caption" color="amber">
           {t('cashLater', { amount: formatPesos(order.subtotalCents) })}
         </AppText>
@@ -79,6 +91,7 @@ export const AcceptedOrderCard = memo(function AcceptedOrderCardBody({ order }: 
           />
         </Row>
       )}
+      <CollectionActions order={order} />
       {canReportCannotPrepare(order) && <RejectOrder order={order} />}
       <ReportProblem order={order} role="store" />
     </OrderCard>
@@ -86,15 +99,16 @@ export const AcceptedOrderCard = memo(function AcceptedOrderCardBody({ order }: 
 });
 
 function DriverWell({ order }: { order: Order }) {
-  const { t } = useTranslation('kitchen');
+  const { t } = useTranslation(['kitchen', 'pickup']);
+  const isPickup = order.fulfillment === 'pickup';
   const chat = <ChatButton orderId={order.id} round />;
   if (!order.driver) {
     return (
       <Well>
         <Row gap="md">
-          <IconDisc icon={Motorbike} tone="neutral" size={size.touch} />
+          <IconDisc icon={isPickup ? ShoppingBag : Motorbike} tone="neutral" size={size.touch} />
           <AppText weight="medium" color="muted" grow>
-            {t('findingDriver')}
+            {t(isPickup ? 'pickup:store.customerComing' : 'findingDriver')}
           </AppText>
           {chat}
         </Row>

@@ -7,6 +7,7 @@ import { useIsShortWindow } from '../../../hooks/shared/useIsShortWindow';
 import { useOrderStep } from '../../../hooks/orders/useOrderStep';
 import { useTownTime } from '../../../hooks/shared/useTownTime';
 import { ChatButton, OrderCard, OrderLines, PaymentTag } from '../../order';
+import { PickupTag } from '../../pickup/PickupTag';
 import { AppText, Button, Chip, ChipRow, Column, Row, Rule, Stepper } from '../../shared';
 import { CountdownRing } from './CountdownRing';
 import { RejectOrder } from './RejectOrder';
@@ -35,7 +36,12 @@ export const NewOrderCard = memo(function NewOrderCardBody({
   return (
     <OrderCard
       code={order.code}
-      tags={<PaymentTag method={order.paymentMethod} />}
+      tags={
+        <>
+          <PaymentTag method={order.paymentMethod} />
+          <PickupTag order={order} />
+        </>
+      }
       heading={order.customer.name}
       caption={t('answerBy', { time: townTime(order.answerBy) })}
       aside={<CountdownRing from={order.placedAt} to={order.answerBy} />}
