@@ -6,6 +6,7 @@ import { createLog } from '../core/log';
 import { relayToServers } from '../core/operatorEvents';
 import { runWithAudit } from './audit';
 import { askToConfirm, confirmAmount, type Streams } from './confirmation';
+import { resolveReferences } from './references';
 import { readServerSettings } from './serverSettings';
 import { asTable, type Outcome } from './table';
 
@@ -56,15 +57,19 @@ export function createCommandActions(loadEnvironment: LoadEnvironment, streams: 
     /** Reads, and prints what it returns. */
     report: <Args extends unknown[]>(work: Work<Args, Outcome>) =>
       function (this: Command, ...args: Args) {
-        return withContext(async ctx => print(ctx, this, await work(ctx, ...args)));
+        return withContext(async ctx => {
+          const resolvedArgs = await resolveReferences(ctx, this, args);
+          print(ctx, this, await work(ctx, ...resolvedArgs));
+        });
       },
     /** Runs `work` in an audited transaction, and prints what it returns. */
     change: <Args extends unknown[]>(work: Work<[Transaction, ...Args], Outcome>) =>
       async function (this: Command, ...args: Args) {
         await confirmAmount(this, streams);
-        return withContext(async ctx =>
-          print(ctx, this, await runWithAudit(ctx, this, tx => work(ctx, tx, ...args))),
-        );
+        return withContext(async ctx => {
+          const resolvedArgs = await resolveReferences(ctx, this, args);
+          print(ctx, this, await runWithAudit(ctx, this, tx => work(ctx, tx, ...resolvedArgs)));
+        });
       },
     /** `work` writes its own output. It opens that before its transaction, which may be run again. */
     stream:

@@ -9,7 +9,7 @@ export async function findOrderId(sql: Sql, code: string): Promise<string> {
   return order.id;
 }
 
-type Kind = 'store' | 'driver' | 'person' | 'handover';
+export type Kind = 'store' | 'driver' | 'person' | 'handover';
 
 /** Returns the record with `id`. Throws, naming its actual kind, unless that is in `expectedKinds`. */
 export async function requireId(sql: Sql, id: string, ...expectedKinds: Kind[]) {

@@ -19,6 +19,7 @@ import { idArgument, orderCodeArgument, reasonArgument } from './arguments';
 import { OperatorError } from './errors';
 import { findOrderId, requireId } from './lookups';
 import { partyOption, PESOS_HELP, pesosArgument, pesosOrZeroArgument } from './moneyArguments';
+import { createReferenceParser, REFERENCE_HELP } from './references';
 
 const AGAIN = ['--again', 'do it though the same was done in the last 24 hours'] as const;
 
@@ -129,8 +130,8 @@ function addCorrections(program: Command, actions: CommandActions): void {
     .addOption(partyOption('--to <party>', 'who gains it'))
     .addOption(partyOption('--bearer <party>', 'who bears it'))
     .option('--order <code>', 'the order, which names its store and driver', orderCodeArgument)
-    .option('--store <id>', 'the store', idArgument)
-    .option('--driver <id>', 'the driver', idArgument)
+    .option('--store <store>', REFERENCE_HELP, createReferenceParser('store'))
+    .option('--driver <driver>', REFERENCE_HELP, createReferenceParser('driver'))
     .requiredOption(...REASON)
     .option(...AGAIN)
     .action(actions.change(runAdjustment));
@@ -179,7 +180,7 @@ function addSettling(program: Command, actions: CommandActions): void {
     program
       .command(name)
       .description(description)
-      .argument('<id>', 'the store or driver, as in `balances`', idArgument)
+      .argument('<store-or-driver>', REFERENCE_HELP, createReferenceParser('store', 'driver'))
       .argument('<pesos>', PESOS_HELP, pesosArgument)
       .option('--note <text>', 'such as the transfer’s number; they read it', reasonArgument)
       .option(...AGAIN)

@@ -13,9 +13,10 @@ import {
 } from '../problems/settle';
 import { findReturn } from '../returns/returns';
 import type { CommandActions } from './actions';
-import { idArgument, orderCodeArgument, parseWholeNumber, reasonArgument } from './arguments';
+import { orderCodeArgument, parseWholeNumber, reasonArgument } from './arguments';
 import { OperatorError } from './errors';
 import { findOrderId, requireUndeleted } from './lookups';
+import { createReferenceParser, REFERENCE_HELP } from './references';
 
 const SUMMARIES = `
   select o.code, o.status, s.name as store, d.name as driver, o.payment_method as method,
@@ -183,7 +184,7 @@ export function addOrderCommands(program: Command, actions: CommandActions): voi
     );
 
   onOrder('reassign', 'give an order to another driver, or put it back on offer')
-    .argument('[user-id]', 'the driver, as in `find`', idArgument)
+    .argument('[driver]', REFERENCE_HELP, createReferenceParser('driver'))
     .action(
       actions.change(async (ctx, tx, code: string, driverId: string | undefined) => {
         const orderId = await findOrderId(tx, code);

@@ -5,10 +5,11 @@ import { restoreAccount, suspendAccount } from '../accounts/suspension';
 import type { OperatorContext } from '../core/context';
 import type { Sql, Transaction } from '../core/database';
 import type { CommandActions } from './actions';
-import { idArgument, reasonArgument } from './arguments';
+import { reasonArgument } from './arguments';
 import { OperatorError } from './errors';
 import { requireUndeleted } from './lookups';
 import { findPeople, listApplications, listDeletions, personWithId } from './people';
+import { createReferenceParser, REFERENCE_HELP } from './references';
 
 /** Each returns the id of the person concerned. */
 const DECIDE_ON = {
@@ -53,11 +54,7 @@ function addVerdicts(
     const command = program
       .command(`${verb}-${role}`)
       .description(description.replace('ROLE', role))
-      .argument(
-        role === 'store' ? '<store-id>' : '<user-id>',
-        'as in `applications` or `find`',
-        idArgument,
-      );
+      .argument(`<${role}>`, REFERENCE_HELP, createReferenceParser(role));
     if (approval !== 'approved') {
       command.requiredOption('--reason <text>', 'why; they read it', reasonArgument);
     }
@@ -102,7 +99,7 @@ export function addPeopleCommands(program: Command, actions: CommandActions): vo
   program
     .command('suspend')
     .description('sign a person out everywhere and keep them out, in every role')
-    .argument('<user-id>', 'as in `find`', idArgument)
+    .argument('<person>', REFERENCE_HELP, createReferenceParser('person'))
     .requiredOption('--reason <text>', 'why', reasonArgument)
     .action(
       actions.change(async (ctx, tx, userId: string, { reason }: { reason: string }) => {
@@ -115,7 +112,7 @@ export function addPeopleCommands(program: Command, actions: CommandActions): vo
   program
     .command('restore')
     .description('let a suspended person sign in again, as a customer')
-    .argument('<user-id>', 'as in `find`', idArgument)
+    .argument('<person>', REFERENCE_HELP, createReferenceParser('person'))
     .action(
       actions.change(async (_ctx, tx, userId: string) => {
         await requireUndeleted(tx, userId, 'person');

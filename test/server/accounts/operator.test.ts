@@ -111,7 +111,9 @@ test('a command that fails says why, and leaves no audit row', async () => {
     exitCode: 1,
     errors: expect.stringContaining('No store has the id'),
   });
-  expect((await runCommand(server, 'approve-driver', '12')).errors).toContain('That is not an id.');
+  expect((await runCommand(server, 'approve-driver', '12')).errors).toContain(
+    'No driver has the name, number or id "12".',
+  );
   expect((await runCommand(server, 'cancel', 'K7M4QD')).errors).toContain('--reason');
   expect(await operator(server, 'audit')).toEqual(audited);
 });
