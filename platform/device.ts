@@ -26,4 +26,15 @@ export const device: Device = {
     ),
   openSettings: () => Linking.openSettings(),
   openInBrowser: url => Linking.openURL(url),
+  watchLinks(listener) {
+    async function reportInitialUrl() {
+      const url = await Linking.getInitialURL();
+      if (url) {
+        listener(url);
+      }
+    }
+    void Promise.allSettled([reportInitialUrl()]);
+    const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+    return () => subscription.remove();
+  },
 };

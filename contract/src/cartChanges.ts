@@ -59,7 +59,9 @@ function wordFault(fault: OptionFault): Bilingual {
         en: `choose at most ${fault.max} in “${fault.group}”`,
       };
     case 'gone':
-      return { es: 'una opción ya no está disponible', en: 'an option is no longer available' };
+      return fault.name
+        ? { es: `se agotó “${fault.name}”`, en: `“${fault.name}” is sold out` }
+        : { es: 'una opción ya no está disponible', en: 'an option is no longer available' };
   }
 }
 

@@ -27,6 +27,7 @@ export const limits = {
   optionGroups: 10,
   optionsPerGroup: 30,
   photo: { bytes: 1_048_576, longEdge: 1600, quality: 0.7 },
+  unapprovedStorePhotos: 100,
   menuFile: { bytes: 5_242_880, rows: 10_000 },
   search: 80,
   linesPerOrder: 60,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isOptionAvailable } from './availability';
 import { priceWeight } from './weight';
 
 /** As much of a product as its price depends on. */
@@ -9,7 +10,7 @@ export interface Priced {
     name: string;
     min: number;
     max: number;
-    options: readonly { id: string; name: string; priceCents: number }[];
+    options: readonly { id: string; name: string; priceCents: number; available?: boolean }[];
   }[];
 }
 
@@ -30,7 +31,8 @@ export const optionFault = z.discriminatedUnion('kind', [
     min: z.int(),
     max: z.int(),
   }),
-  z.object({ kind: z.literal('gone'), optionId: z.string() }),
+  // A sold-out option has a `name`, and one that has left the menu does not.
+  z.object({ kind: z.literal('gone'), optionId: z.string(), name: z.string().optional() }),
 ]);
 export type OptionFault = z.infer<typeof optionFault>;
 
@@ -53,7 +55,11 @@ export function priceLine(
   const faults: OptionFault[] = [];
 
   for (const { id: groupId, name: group, min, max, options: offered } of product.optionGroups) {
-    const chosen = offered.filter(option => unmatched.delete(option.id));
+    const requested = offered.filter(option => unmatched.delete(option.id));
+    const chosen = requested.filter(isOptionAvailable);
+    for (const { id: optionId, name } of requested.filter(option => !isOptionAvailable(option))) {
+      faults.push({ kind: 'gone', optionId, name });
+    }
     options.push(...chosen.map(({ id, name, priceCents }) => ({ id, group, name, priceCents })));
     if (chosen.length < min || chosen.length > max) {
       faults.push({ kind: chosen.length < min ? 'too_few' : 'too_many', groupId, group, min, max });

@@ -14,6 +14,8 @@ export interface Controls {
   /** The installed app's build number. */
   appBuild: number;
   languageTag: string;
+  /** A link that the user taps in another app. It is cleared once delivered. */
+  incomingLink: string | null;
   /** Null: the phone cannot find itself. */
   position: Point | null;
   /** What the person answers when the system asks. One that is left out is granted. */
@@ -53,6 +55,7 @@ const outOfTheBox: HandsetState = {
   airplane: false,
   appBuild: 1,
   languageTag: 'es-MX',
+  incomingLink: null,
   position: null,
   answers: {},
   headsUp: true,

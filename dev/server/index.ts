@@ -14,7 +14,9 @@ import { devRoutes } from './devRoutes';
 import { pushInbox, smsInbox } from './inboxes';
 import { simulateOutage } from './outage';
 
-export interface DevOptions extends Partial<Pick<Environment, 'town' | 'log' | 'appUrls'>> {
+export interface DevOptions extends Partial<
+  Pick<Environment, 'town' | 'log' | 'appUrls' | 'appSigners'>
+> {
   /** Already migrated. */
   databaseUrl: string;
   photoDir: string;
@@ -44,6 +46,7 @@ export function devEnvironment(options: DevOptions) {
       phone: '+529510000000',
     },
     appUrls: options.appUrls,
+    appSigners: options.appSigners,
     rules: { ...defaultRules, ...options.rules },
     town: options.town ?? demoTown(),
     gateways: {

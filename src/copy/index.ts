@@ -22,6 +22,7 @@ import { problem } from './problem';
 import { shopping } from './shopping';
 import { signIn } from './signIn';
 import { staff } from './staff';
+import { storefront } from './storefront';
 import { tracking } from './tracking';
 import { update } from './update';
 import { weight } from './weight';
@@ -48,6 +49,7 @@ const topics = {
   shopping,
   signIn,
   staff,
+  storefront,
   tracking,
   update,
   weight,

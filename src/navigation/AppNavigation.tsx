@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { CallOverlay } from '../components/call';
 import { ResidentContext } from '../hooks/account/useResident';
 import { useStartUp } from '../hooks/auth/useStartUp';
+import { useIncomingStoreLink, type IncomingStoreLink } from '../hooks/shared/useIncomingStoreLink';
 import { useUpdateRequirement } from '../hooks/shared/useUpdateRequirement';
 import { SplashScreen } from '../screens/auth/SplashScreen';
 import { UpdateRequiredScreen } from '../screens/common/UpdateRequiredScreen';
@@ -11,8 +12,9 @@ import { townQuery } from '../services/core/town.service';
 import { useAccount } from '../state/account';
 import { useRole } from '../state/role';
 import { StageStack } from './StageStack';
+import { StoreLinkOpener } from './StoreLinkOpener';
 
-function SignedIn() {
+function SignedIn({ storeLink }: { storeLink: IncomingStoreLink }) {
   const role = useRole(state => state.active);
   const { data: me, error: meError, refetch: refetchMe } = useQuery(meQuery);
   const { data: town, error: townError, refetch: refetchTown } = useQuery(townQuery);
@@ -27,12 +29,14 @@ function SignedIn() {
     <ResidentContext value={resident}>
       <StageStack stage={isNamed ? role : 'unnamed'} isStaff={Boolean(resident.me.workplace)} />
       {isNamed && <CallOverlay />}
+      {isNamed && <StoreLinkOpener {...storeLink} />}
     </ResidentContext>
   );
 }
 
 export function AppNavigation() {
   const startUp = useStartUp();
+  const storeLink = useIncomingStoreLink();
   const isSignedIn = useAccount(state => state.isSignedIn);
   const updateRequirement = useUpdateRequirement();
 
@@ -42,5 +46,5 @@ export function AppNavigation() {
   if (!startUp.isDone) {
     return <SplashScreen error={startUp.error} onRetry={startUp.retry} />;
   }
-  return isSignedIn ? <SignedIn /> : <StageStack stage="signedOut" />;
+  return isSignedIn ? <SignedIn storeLink={storeLink} /> : <StageStack stage="signedOut" />;
 }

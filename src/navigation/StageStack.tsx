@@ -18,6 +18,7 @@ import { AddressEditorScreen } from '../screens/customer/AddressEditorScreen';
 import { CartScreen } from '../screens/customer/CartScreen';
 import { ConfirmOrderScreen } from '../screens/customer/ConfirmOrderScreen';
 import { ReceiptScreen } from '../screens/customer/ReceiptScreen';
+import { StoreLinkScreen } from '../screens/customer/StoreLinkScreen';
 import { StoreMenuScreen } from '../screens/customer/StoreMenuScreen';
 import { TrackingScreen } from '../screens/customer/TrackingScreen';
 import { MenuEditorScreen } from '../screens/store/MenuEditorScreen';
@@ -86,6 +87,7 @@ export function StageStack({ stage, isStaff }: StageStackProps) {
         {stage === 'customer' && (
           <>
             <Stack.Screen name="StoreMenu" component={StoreMenuScreen} />
+            <Stack.Screen name="StoreLink" component={StoreLinkScreen} />
             <Stack.Screen name="Cart" component={CartScreen} />
             <Stack.Screen name="ConfirmOrder" component={ConfirmOrderScreen} />
             <Stack.Screen name="Tracking" component={TrackingScreen} getId={byOrder} />

@@ -26,6 +26,7 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 
   StoreMenu: { storeId: string; productId?: string };
+  StoreLink: { slug: string };
   Cart: undefined;
   ConfirmOrder: undefined;
 

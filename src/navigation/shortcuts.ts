@@ -57,6 +57,10 @@ export function openChat(orderId: string, role: Role): void {
   moveAs(role, () => navigationRef.navigate('Chat', { orderId }, { pop: true }));
 }
 
+export function openStoreLink(slug: string): void {
+  moveAs('customer', () => navigationRef.navigate('StoreLink', { slug }));
+}
+
 export function openTabAs(role: Role, screen: keyof TabParams): void {
   moveAs(role, () => openTab(screen));
 }

@@ -12,4 +12,6 @@ export interface Device {
   openMaps(destination: Point): Promise<void>;
   openSettings(): Promise<void>;
   openInBrowser(url: string): Promise<void>;
+  /** Reports the link that launched the app, then each later one, until the returned function is called. */
+  watchLinks(listener: (url: string) => void): () => void;
 }

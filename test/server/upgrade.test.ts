@@ -152,3 +152,15 @@ test('two hours of downtime for the upgrade cancel no order that is under way', 
       .toBeNull();
   }
 });
+
+test('two stored stores with one name get distinct slugs', async () => {
+  const restored = await startRestoredServer();
+  onTestFinished(() => restored.close());
+  const stores = await restored.ctx.db.rows(
+    `select slug from stores where name in (select name from stores group by name having count(*) > 1)
+     order by slug`,
+  );
+  const [{ slug }] = stores;
+  expect(stores).toEqual([{ slug }, { slug: `${slug}-2` }]);
+  expect((await fetch(`${restored.url}/tienda/${slug}`)).status).toBe(200);
+});

@@ -57,7 +57,10 @@ export const productForm = z.object({
   sectionId: id,
   name: lineOfText(limits.productName),
   description: optionalText(limits.productDescription),
+  /** What the customer pays, also during a sale. */
   priceCents: cents,
+  /** During a sale, the higher price that is shown struck through. Otherwise null. */
+  regularPriceCents: cents.nullish(),
   soldBy: soldBy.optional(),
   /** A weight is ordered in multiples of this. */
   stepGrams: stepGrams.optional(),
@@ -79,6 +82,7 @@ const product = productForm
     storeId: id,
     description: z.string().nullable(),
     photoUrl: z.string().nullable(),
+    regularPriceCents: cents.nullable(),
     soldBy: soldBy.default('unit'),
     stepGrams: stepGrams.default(DEFAULT_STEP_GRAMS),
     position,
@@ -139,7 +143,14 @@ export const menuRoutes = {
     method: 'patch',
     path: '/stores/:id/products/:pid',
     summary: 'Change or move a product',
-    body: productForm.extend({ position, expected: expectedValues }).partial(),
+    body: productForm
+      .extend({
+        position,
+        /** Switches options by id, so that two phones never overwrite each other's switches. */
+        optionAvailability: z.record(id, z.boolean()),
+        expected: expectedValues,
+      })
+      .partial(),
     reply: product,
   }),
   archiveProduct: route({
@@ -179,6 +190,16 @@ export const menuRefusals = {
     status: 409,
     es: 'Un menú puede tener hasta {limit} productos.',
     en: 'A menu can have up to {limit} products.',
+  },
+  sale_price_not_lower: {
+    status: 422,
+    es: 'El precio de oferta debe ser menor que el precio normal.',
+    en: 'The sale price must be lower than the regular price.',
+  },
+  too_many_photos: {
+    status: 409,
+    es: 'Hasta que se apruebe tu tienda, puedes subir fotos de {limit} productos.',
+    en: 'Until your store is approved, you can upload photos of {limit} products.',
   },
   menu_too_large: {
     status: 409,

@@ -42,6 +42,8 @@ const storeFields = storeForm.extend({
   addressText: z.string().nullable(),
   feePerKmCents: cents.default(0),
   includedMeters: z.int().default(0),
+  /** Names the public page, `/tienda/:slug`. Empty in a response cached by an older app. */
+  slug: z.string().default(''),
   logoUrl: z.string().nullable(),
   coverUrl: z.string().nullable(),
   /** The owner's switch. `openNow` also takes in the hours and the pause. */
@@ -73,7 +75,13 @@ const nearbyStore = storeFields
     driverAvailability: driverAvailability.nullable(),
     /** The first few products that the search found. */
     matches: z.array(
-      z.object({ id, name: z.string(), priceCents: cents, soldBy: soldBy.default('unit') }),
+      z.object({
+        id,
+        name: z.string(),
+        priceCents: cents,
+        regularPriceCents: cents.nullable(),
+        soldBy: soldBy.default('unit'),
+      }),
     ),
   })
   .meta({ id: 'NearbyStore' });
@@ -132,6 +140,13 @@ export const storeRoutes = {
     summary: 'Read a store, with its distance from a point',
     query: pointInQuery.partial(),
     reply: storeDetail,
+  }),
+  resolveStoreLink: route({
+    method: 'get',
+    path: '/store-link',
+    summary: 'Find the listed store that has a slug',
+    query: z.object({ slug: z.string() }),
+    reply: z.object({ storeId: id }),
   }),
   applyAsStore: route({
     method: 'post',

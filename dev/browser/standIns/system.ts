@@ -45,4 +45,11 @@ export const device: Device = {
     handset.setState(({ openedUrls }) => ({ openedUrls: [...openedUrls, url] }));
     window.open(url, '_blank');
   },
+  watchLinks: listener =>
+    handset.subscribe(({ incomingLink }) => {
+      if (incomingLink) {
+        handset.setState({ incomingLink: null });
+        listener(incomingLink);
+      }
+    }),
 };

@@ -2,7 +2,7 @@ import type { Product, SectionHeading } from '@huacal/contract';
 import type { Sql } from '../core/database';
 
 export const PRODUCT_COLUMNS = `id, store_id, section_id, name, description, price_cents,
-  photo_url, available, position, option_groups, sold_by, step_grams`;
+  regular_price_cents, photo_url, available, position, option_groups, sold_by, step_grams`;
 
 const BATCH_BYTES = 2 ** 19;
 

@@ -23,7 +23,7 @@ export async function authorizeProductUpdate(
   }
   await tx.run('select from stores where id = $1 for no key update', [storeId]);
   const product = await productOnMenu(tx, storeId, call.params.pid);
-  const updated = { ...product, ...call.body, expected: undefined };
+  const updated = { ...product, ...call.body, expected: undefined, optionAvailability: undefined };
   if (
     'position' in call.body ||
     !isDeepStrictEqual(omitAvailability(updated), omitAvailability(product))

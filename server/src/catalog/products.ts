@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  applyOptionAvailability,
   DEFAULT_STEP_GRAMS,
   withOptionIds,
   type ParsedRequestOf,
@@ -56,6 +57,12 @@ async function moveProduct(
   );
 }
 
+function checkSalePrice(priceCents: number, regularPriceCents?: number | null): void {
+  if (priceCents >= (regularPriceCents ?? Infinity)) {
+    throw new DomainError('sale_price_not_lower');
+  }
+}
+
 /** Each goes to the end of its section. Returns how many were new. */
 export const appendProducts = (
   tx: Transaction,
@@ -69,15 +76,16 @@ export const appendProducts = (
      )
      insert into products
        (id, store_id, section_id, name, description, price_cents, available, option_groups, position,
-        sold_by, step_grams, code, original_name, original_section)
+        sold_by, step_grams, code, original_name, original_section, regular_price_cents)
      select coalesce(n.id, gen_random_uuid()), $1, "sectionId", name, description, "priceCents",
        coalesce(available, true), "optionGroups",
        coalesce(ends.position, -1) + row_number() over (partition by "sectionId" order by place),
        coalesce("soldBy", 'unit'), coalesce("stepGrams", ${DEFAULT_STEP_GRAMS}), code, name,
-       coalesce("originalSection", (select s.name from menu_sections s where s.id = "sectionId"))
+       coalesce("originalSection", (select s.name from menu_sections s where s.id = "sectionId")),
+       "regularPriceCents"
      from jsonb_to_recordset($2) as n (place int, id uuid, "sectionId" uuid, name text,
        description text, "priceCents" int, available boolean, "optionGroups" jsonb,
-       "soldBy" text, "stepGrams" int, code text, "originalSection" text)
+       "soldBy" text, "stepGrams" int, code text, "originalSection" text, "regularPriceCents" int)
      left join ends on ends.section_id = "sectionId"
      on conflict (id) do nothing`,
     [
@@ -98,6 +106,7 @@ export async function addProduct(
   storeId: string,
   { id = randomUUID(), position, ...form }: NewProduct,
 ): Promise<Product> {
+  checkSalePrice(form.priceCents, form.regularPriceCents);
   await beginMenuEdit(ctx, tx, storeId);
   await checkSection(tx, storeId, form.sectionId);
   if (await appendProducts(tx, storeId, [{ ...form, id }])) {
@@ -117,12 +126,16 @@ export async function updateProduct(
   tx: Transaction,
   storeId: string,
   id: string,
-  { position, expected, ...changes }: ParsedRequestOf<'updateProduct'>['body'],
+  { position, expected, optionAvailability, ...changes }: ParsedRequestOf<'updateProduct'>['body'],
 ): Promise<Product> {
   await beginMenuEdit(ctx, tx, storeId);
   const before = await productOnMenu(tx, storeId, id);
   requireNoConflict(before, changes, expected);
   const after = { ...before, ...changes };
+  checkSalePrice(after.priceCents, changes.regularPriceCents);
+  // Raising only the price to the regular one, or past it, ends the sale.
+  const isOnSale = after.priceCents < (after.regularPriceCents ?? 0);
+  const optionGroups = withOptionIds(after.optionGroups, randomUUID);
   const changesSection = after.sectionId !== before.sectionId;
   if (changesSection) {
     await checkSection(tx, storeId, after.sectionId);
@@ -130,8 +143,9 @@ export async function updateProduct(
   const bytesBefore = await readMenuBytes(tx, storeId);
   await tx.run(
     `update products
-     set (section_id, name, description, price_cents, available, option_groups, sold_by, step_grams)
-       = ($2, $3, $4, $5, $6, $7, $8, $9)
+     set (section_id, name, description, price_cents, available, option_groups, sold_by, step_grams,
+         regular_price_cents)
+       = ($2, $3, $4, $5, $6, $7, $8, $9, $10)
      where id = $1`,
     [
       id,
@@ -140,9 +154,10 @@ export async function updateProduct(
       after.description,
       after.priceCents,
       after.available,
-      JSON.stringify(withOptionIds(after.optionGroups, randomUUID)),
+      JSON.stringify(applyOptionAvailability(optionGroups, optionAvailability)),
       after.soldBy,
       after.stepGrams,
+      isOnSale ? after.regularPriceCents : null,
     ],
   );
   await checkMenuSize(tx, storeId, bytesBefore);

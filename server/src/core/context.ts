@@ -31,6 +31,8 @@ export interface Environment {
   operator: { name: string; contact: string; phone: string };
   /** Where an outdated app sends its user for the update. */
   appUrls?: { android?: string; ios?: string };
+  /** Who signs the apps that may open this server's store links. */
+  appSigners?: { androidFingerprints?: string[]; appleTeamId?: string };
   rules: Rules;
   town: Town;
   clock: Clock;

@@ -16,7 +16,7 @@ export function requireNoConflict(
   for (const field of Object.keys(changes).filter(key => key in expected)) {
     const value = current[field];
     if (!isDeepStrictEqual(value, expected[field]) && !isDeepStrictEqual(value, changes[field])) {
-      throw field.endsWith('Cents')
+      throw field.endsWith('Cents') && value !== null
         ? new DomainError('amount_conflict', { currentCents: value })
         : new DomainError('edit_conflict');
     }

@@ -22,6 +22,10 @@ export async function loadProduction(env: NodeJS.ProcessEnv, logTo?: Destination
     publicUrl: settings.PUBLIC_URL,
     photoDir: settings.PHOTO_DIR,
     appUrls: { android: settings.ANDROID_APP_URL, ios: settings.IOS_APP_URL },
+    appSigners: {
+      androidFingerprints: settings.ANDROID_CERT_SHA256,
+      appleTeamId: settings.APPLE_TEAM_ID,
+    },
     operator: {
       name: settings.OPERATOR_NAME,
       contact: settings.OPERATOR_CONTACT,

@@ -52,6 +52,13 @@ const settings = z.object({
   REDIS_URL: serviceUrl('rediss', 'redis').optional(),
   ANDROID_APP_URL: downloadUrl.optional(),
   IOS_APP_URL: downloadUrl.optional(),
+  ANDROID_CERT_SHA256: commaList
+    .refine(
+      list => list.every(item => /^([0-9A-F]{2}:){31}[0-9A-F]{2}$/.test(item)),
+      'must be SHA-256 fingerprints such as 14:6D:E9:…, separated by commas',
+    )
+    .optional(),
+  APPLE_TEAM_ID: text.regex(/^[0-9A-Z]{10}$/, 'must be 10 capital letters or digits').optional(),
   LOG_LEVEL: z.enum(['info', 'warn', 'error'], 'must be info, warn or error').default('info'),
 });
 

@@ -1,3 +1,4 @@
+import { requireFound } from '../core/errors';
 import { STOREFRONT_ROOM } from '../core/events';
 import { inTransaction } from '../core/inTransaction';
 import type { Module } from '../core/module';
@@ -6,6 +7,7 @@ import { removeOrphanedPhotos, servePhotos } from './photoFiles';
 import { listRatings } from './ratings';
 import { ownStoreId, readOwnStore } from './read';
 import { updateStore } from './settings';
+import { findListedStore } from './slugs';
 import { deleteExpiredSurcharge } from './surcharge';
 import { uploadStorePicture } from './uploadHandler';
 
@@ -15,6 +17,9 @@ export const stores = {
       await ctx.db.transaction(tx => applyAsStore(ctx, tx, caller.userId, body));
       return readOwnStore(ctx, caller.userId);
     },
+    resolveStoreLink: async (ctx, { query }) => ({
+      storeId: requireFound(await findListedStore(ctx, query.slug)).id,
+    }),
     getOwnStore: (ctx, { caller }) => readOwnStore(ctx, caller.userId),
     async updateStore(ctx, call) {
       await ctx.db.transaction(tx => updateStore(ctx, tx, ownStoreId(call), call.body));

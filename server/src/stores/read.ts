@@ -17,7 +17,7 @@ export interface StoreRow extends Omit<Store, keyof Opening | 'pausedUntil' | 'r
 
 export const STORE_COLUMNS = `id, name, category, address_text, logo_url, cover_url, lat, lng,
   hours, is_open, paused_until, approved, delivery_fee_cents, min_order_cents, accepts_card,
-  fee_per_km_cents, included_meters, allows_pickup, rating_count, rating_stars`;
+  fee_per_km_cents, included_meters, allows_pickup, rating_count, rating_stars, slug`;
 
 /** Turns rows into stores as they stand at this moment. */
 export function storesNow(ctx: Context): (row: StoreRow) => Store {
@@ -29,6 +29,7 @@ export function storesNow(ctx: Context): (row: StoreRow) => Store {
     return {
       id: row.id,
       name: row.name,
+      slug: row.slug,
       category: row.category,
       addressText: row.addressText,
       logoUrl: row.logoUrl,

@@ -2,10 +2,12 @@ import { Router } from 'express';
 import type { Context } from '../core/context';
 import type { Module } from '../core/module';
 import { PreparedReply } from '../core/preparedReply';
+import { appLinkFiles } from './appLinks';
 import { cardReturnPage } from './cardReturnPage';
 import { deletionPage } from './deletionPage';
 import { describeApi } from './openApi';
 import { privacyPage } from './privacyPage';
+import { storefrontPages } from './storefront';
 import { verificationReturnPage } from './verificationReturnPage';
 
 function serveOpenApi(ctx: Context): Router {
@@ -21,6 +23,8 @@ export const web = {
   pages: ctx =>
     Router().use(
       serveOpenApi(ctx),
+      storefrontPages(ctx),
+      appLinkFiles(ctx),
       privacyPage(ctx),
       deletionPage(ctx),
       cardReturnPage(ctx),

@@ -41,19 +41,39 @@ const STYLE = `
     text-align: center; text-decoration: none }
   [role=alert] { padding: 12px; border-radius: 12px; background: #fef2f2; color: #b91c1c }`;
 
-export function sendPage(res: Response, language: Language, title: string, body: Markup): void {
+export interface HtmlDocument {
+  language: Language;
+  title: string;
+  style: string;
+  head?: Markup;
+  body: Markup;
+}
+
+export function sendDocument(
+  res: Response,
+  { language, title, style, head, body }: HtmlDocument,
+): void {
   const page = html`<!doctype html>
     <html lang="${language}">
-      <meta charset="utf-8" />
-      <meta name="viewport" content="width=device-width, initial-scale=1" />
-      <link rel="icon" href="data:," />
-      <title>${title} · Huacal</title>
-      ${{ markup: `<style>${STYLE}</style>` }}
-      <main>
-        <header>Huacal</header>
-        <h1>${title}</h1>
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <link rel="icon" href="data:," />
+        <title>${title} · Huacal</title>
+        ${head} ${{ markup: `<style>${style}</style>` }}
+      </head>
+      <body>
         ${body}
-      </main>
+      </body>
     </html>`;
   res.set('Cache-Control', 'no-store').type('html').send(page.markup);
+}
+
+export function sendPage(res: Response, language: Language, title: string, content: Markup): void {
+  const body = html`<main>
+    <header>Huacal</header>
+    <h1>${title}</h1>
+    ${content}
+  </main>`;
+  sendDocument(res, { language, title, style: STYLE, body });
 }

@@ -1,6 +1,7 @@
 import {
   formatPesosShort,
   formatProductPrice,
+  isOrderable,
   limits,
   priceLine,
   type Product,
@@ -13,7 +14,18 @@ import { getPorts } from '../../services/core/ports';
 import { radius, size } from '../../theme';
 import { lineOf, type CartLine, type CartStore } from '../../services/customer/cart';
 import { getWeightStepperProps, roundToStep } from '../../services/customer/weights';
-import { AppText, Banner, Button, Column, Field, Picture, Row, Sheet, Stepper } from '../shared';
+import {
+  AppText,
+  Banner,
+  Button,
+  Column,
+  Field,
+  Picture,
+  RegularPrice,
+  Row,
+  Sheet,
+  Stepper,
+} from '../shared';
 import { ClearCartDialog } from './ClearCartDialog';
 import { OptionGroupChoice } from './OptionGroupChoice';
 import { WeightChoice } from './WeightChoice';
@@ -37,7 +49,7 @@ export function ItemSheet({ store, product, line, visible, onClose }: ItemSheetP
   const [qty, setQty] = useState(line?.qty ?? 1);
   const [note, setNote] = useState(line?.note ?? '');
   const [chosenIds, setOptionIds] = useState(line?.options.map(({ id }) => id) ?? []);
-  // An option that has left the menu has no control with which to deselect it.
+  // An option that is sold out or has left the menu has no control with which to deselect it.
   const optionIds = priceLine(product, chosenIds).options.map(({ id }) => id);
   const [insists, setInsists] = useState(false);
   const [chosenGrams, setGrams] = useState(line?.weight?.grams);
@@ -108,10 +120,10 @@ export function ItemSheet({ store, product, line, visible, onClose }: ItemSheetP
             )}
             <Button
               variant="green"
-              label={product.available ? actionLabel : t('product.soldOut')}
+              label={isOrderable(product) ? actionLabel : t('product.soldOut')}
               amount={amount}
               compact={amount.length > MAX_FULL_SIZE_AMOUNT_LENGTH}
-              disabled={!product.available}
+              disabled={!isOrderable(product)}
               onPress={add}
               style={styles.add}
             />
@@ -121,9 +133,12 @@ export function ItemSheet({ store, product, line, visible, onClose }: ItemSheetP
     >
       <Column gap="xs">
         {product.description ? <AppText color="muted">{product.description}</AppText> : null}
-        <AppText variant="title" color="brandText">
-          {formatProductPrice(product)}
-        </AppText>
+        <Row wrap>
+          <AppText variant="title" color="brandText">
+            {formatProductPrice(product)}
+          </AppText>
+          <RegularPrice cents={product.regularPriceCents} />
+        </Row>
       </Column>
       {grams !== undefined && (
         <WeightChoice stepGrams={stepGrams} grams={grams} onChange={setGrams} />

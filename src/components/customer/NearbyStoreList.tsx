@@ -11,6 +11,7 @@ import { useTown } from '../../hooks/shared/useTown';
 import { useIsOnline } from '../../state/link';
 import { space } from '../../theme';
 import {
+  Banner,
   Column,
   EmptyState,
   List,
@@ -62,7 +63,7 @@ export const NearbyStoreList = memo(function NearbyStoreListBody({
   onChangeAddress,
   onScroll,
 }: NearbyStoreListProps) {
-  const { t } = useTranslation('shopping');
+  const { t } = useTranslation(['shopping', 'storefront']);
   const town = useTown();
   const isOnline = useIsOnline();
   const refreshControl = usePullToRefresh(stores.refetch, bandHeight);
@@ -105,6 +106,9 @@ export const NearbyStoreList = memo(function NearbyStoreListBody({
           {showsCategories && <CategoryTiles chosen={category} onChange={onChangeCategory} />}
           {isOnline && (
             <DriverAvailabilityBanner availability={getBestAvailability(listedStores)} />
+          )}
+          {isSearching && !isOnline && (
+            <Banner tone="neutral" message={t('storefront:offlineSearch')} />
           )}
           {hasList && <RuledHeading title={t(isSearching ? 'home.results' : 'home.nearby')} />}
         </Column>

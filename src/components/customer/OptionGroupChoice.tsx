@@ -1,4 +1,4 @@
-import { formatPesosShort, type OptionGroup } from '@huacal/contract';
+import { formatPesosShort, isOptionAvailable, type OptionGroup } from '@huacal/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ViewProps } from 'react-native';
 import { palette, space } from '../../theme';
@@ -57,13 +57,15 @@ export function OptionGroupChoice({
       </Row>
       {options.map(option => {
         const isChosen = optionIds.includes(option.id);
-        const disabled = !isChosen && max > 1 && count >= max;
+        const isSoldOut = !isOptionAvailable(option);
+        const disabled = !isChosen && (isSoldOut || (max > 1 && count >= max));
         const price = option.priceCents > 0 ? `+${formatPesosShort(option.priceCents)}` : '';
+        const detail = isSoldOut ? t('product.soldOut') : price;
         return (
           <Tappable
             key={option.id}
             role={isRadio ? 'radio' : 'checkbox'}
-            label={price ? `${option.name}, ${price}` : option.name}
+            label={detail ? `${option.name}, ${detail}` : option.name}
             aria-checked={isChosen}
             disabled={disabled}
             feedback="dim"
@@ -72,7 +74,7 @@ export function OptionGroupChoice({
           >
             <ChoiceMark selected={isChosen} tick={!isRadio} />
             <AppText grow>{option.name}</AppText>
-            <AppText color="muted">{price}</AppText>
+            <AppText color="muted">{detail}</AppText>
           </Tappable>
         );
       })}

@@ -1,11 +1,28 @@
-import { formatProductPrice, limits, type Product, type StoreCategory } from '@huacal/contract';
+import {
+  formatProductPrice,
+  isOrderable,
+  limits,
+  type Product,
+  type StoreCategory,
+} from '@huacal/contract';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getWeightStepperProps } from '../../services/customer/weights';
 import { takeOneOut, useQuantityInCart } from '../../state/cart';
 import { size, space } from '../../theme';
-import { AddControl, AppText, Card, Column, Picture, Row, Tag, Tappable } from '../shared';
+import {
+  AddControl,
+  AppText,
+  Card,
+  Column,
+  describeRegularPrice,
+  Picture,
+  RegularPrice,
+  Row,
+  Tag,
+  Tappable,
+} from '../shared';
 
 /** The largest font scale at which a long word fits a tile on a 360 dp screen. */
 const MAX_FONT_SCALE = 1.3;
@@ -24,7 +41,8 @@ export const ProductTile = memo(function ProductTileBody({
   onAddOne,
 }: ProductTileProps) {
   const { t } = useTranslation('shopping');
-  const { id, name, description, available } = product;
+  const { id, name, description, regularPriceCents } = product;
+  const available = isOrderable(product);
   const quantity = useQuantityInCart(id);
   const price = formatProductPrice(product);
   const color = available ? 'ink' : 'muted';
@@ -32,7 +50,13 @@ export const ProductTile = memo(function ProductTileBody({
   return (
     <Card style={[styles.tile, !available && styles.flat]}>
       <Tappable
-        label={[name, description, available ? price : t('product.soldOut')]
+        label={[
+          name,
+          description,
+          ...(available
+            ? [price, describeRegularPrice(regularPriceCents)]
+            : [t('product.soldOut')]),
+        ]
           .filter(Boolean)
           .join(', ')}
         disabled={!available}
@@ -69,14 +93,17 @@ export const ProductTile = memo(function ProductTileBody({
         </Column>
       </Tappable>
       <Row spread wrap gap="none" style={styles.foot}>
-        <AppText
-          variant={price.length > 5 ? 'body' : 'title'}
-          weight="bold"
-          color={color}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
-          {price}
-        </AppText>
+        <Column>
+          <RegularPrice cents={regularPriceCents} />
+          <AppText
+            variant={price.length > 5 ? 'body' : 'title'}
+            weight="bold"
+            color={color}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
+            {price}
+          </AppText>
+        </Column>
         {available ? (
           <AddControl
             name={name}

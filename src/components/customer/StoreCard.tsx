@@ -7,7 +7,17 @@ import { StyleSheet } from 'react-native';
 import { useOpeningWords } from '../../hooks/shared/useOpeningWords';
 import { palette, radius, size, space } from '../../theme';
 import { formatDistance } from '../../utils/distance';
-import { AppText, Card, Column, ListRow, Picture, Row, Rule, Tappable } from '../shared';
+import {
+  AppText,
+  Card,
+  Column,
+  describeRegularPrice,
+  ListRow,
+  Picture,
+  Row,
+  Rule,
+  Tappable,
+} from '../shared';
 import {
   DeliveryFacts,
   OpenTag,
@@ -55,6 +65,7 @@ export const StoreCard = memo(function StoreCardBody({ store, showsCover }: Stor
         <Row gap="md" top style={styles.facts}>
           <Picture
             path={store.logoUrl}
+            name={store.name}
             category={category}
             size={size.logo}
             thumbnail
@@ -93,6 +104,7 @@ export const StoreCard = memo(function StoreCardBody({ store, showsCover }: Stor
           <Rule dashed />
           <ListRow
             label={product.name}
+            detail={describeRegularPrice(product.regularPriceCents)}
             value={formatProductPrice(product)}
             onPress={() => navigation.navigate('StoreMenu', { storeId, productId: product.id })}
           />

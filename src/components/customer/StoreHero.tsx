@@ -50,7 +50,13 @@ export const StoreHero = memo(function StoreHeroBody({
           onPress={() => setShowsHours(true)}
           style={styles.identity}
         >
-          <Picture path={store.logoUrl} category={store.category} size={size.button} thumbnail />
+          <Picture
+            path={store.logoUrl}
+            name={store.name}
+            category={store.category}
+            size={size.button}
+            thumbnail
+          />
           <Column grow gap="xs">
             <AppText variant="heading" numberOfLines={3}>
               {store.name}

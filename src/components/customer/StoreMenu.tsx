@@ -75,6 +75,7 @@ export const StoreMenu = memo(function StoreMenuBody({
     >
       <StoreTopBar
         name={store.name}
+        slug={store.slug}
         isSolid={isPinned || isSearching}
         search={search}
         onSearch={setSearch}

@@ -1,8 +1,10 @@
 import Search from 'lucide-react-native/icons/search';
+import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStoreSharing } from '../../hooks/shared/useStoreSharing';
 import { getPorts } from '../../services/core/ports';
 import { depth, radius, size, space } from '../../theme';
 import { AppText, BackButton, Button, IconButton, OfflineBanner, Row, SearchBox } from '../shared';
@@ -11,6 +13,7 @@ export const STORE_BAR_HEIGHT = size.header + space.sm;
 
 interface StoreTopBarProps {
   name: string;
+  slug: string;
   /** The cover has scrolled away, so the bar needs a ground and the store's name. */
   isSolid: boolean;
   /** Undefined while the search box is closed. */
@@ -19,9 +22,10 @@ interface StoreTopBarProps {
   children?: ReactNode;
 }
 
-/** Back and search over a store's cover, which become a glass header as the menu scrolls. */
-export function StoreTopBar({ name, isSolid, search, onSearch, children }: StoreTopBarProps) {
-  const { t } = useTranslation(['shopping', 'common']);
+/** Back, share and search over a store's cover, which become a glass header as the menu scrolls. */
+export function StoreTopBar({ name, slug, isSolid, search, onSearch, children }: StoreTopBarProps) {
+  const { t } = useTranslation(['shopping', 'common', 'storefront']);
+  const { shareLink } = useStoreSharing({ name, slug });
   const { top } = useSafeAreaInsets();
   const { Frost } = getPorts().surfaces;
 
@@ -43,7 +47,12 @@ export function StoreTopBar({ name, isSolid, search, onSearch, children }: Store
               {name}
             </AppText>
           )}
-          <IconButton icon={Search} label={t('store.search')} onPress={() => onSearch('')} />
+          <Row gap="xs">
+            {slug ? (
+              <IconButton icon={Share2} label={t('storefront:link.share')} onPress={shareLink} />
+            ) : null}
+            <IconButton icon={Search} label={t('store.search')} onPress={() => onSearch('')} />
+          </Row>
         </Row>
       ) : (
         <Row gap="md" style={styles.row}>

@@ -1,4 +1,4 @@
-import { thumbnailOf } from '@huacal/contract';
+import { getInitials, thumbnailOf } from '@huacal/contract';
 import { Image } from 'expo-image';
 import { memo, useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -6,11 +6,14 @@ import { categoryPictures } from '../../assets/categories';
 import { getPorts } from '../../services/core/ports';
 import { useIsOnline } from '../../state/link';
 import { palette, pastels, radius } from '../../theme';
+import { AppText } from './AppText';
 
 interface PictureProps {
   /** A path on our server, or the full address of a file on the phone. */
   path?: string | null;
   category?: keyof typeof pastels;
+  /** For a logo: the store's name, whose initials replace a missing one. */
+  name?: string;
   /** The side of a square picture. Give any other shape through `style`. */
   size?: number;
   /** Loads the small copy, as lists should. */
@@ -27,10 +30,11 @@ function addressOf(path: string, thumbnail?: boolean): string {
   return getPorts().network.apiUrl + (thumbnail ? thumbnailOf(path) : path);
 }
 
-/** A cached photo. One that is missing or fails shows its category's picture on a pastel. */
+/** A cached photo. One that is missing or fails shows initials, or else its category's picture. */
 export const Picture = memo(function PictureBody({
   path,
   category = 'other',
+  name = '',
   size,
   thumbnail,
   faded,
@@ -41,6 +45,7 @@ export const Picture = memo(function PictureBody({
   const attempt = `${useIsOnline()} ${uri}`;
   const [failedAttempt, setFailedAttempt] = useState<string>();
   const backgroundColor = faded ? palette.chip : pastels[category];
+  const initials = getInitials(name);
 
   return (
     <View
@@ -62,6 +67,10 @@ export const Picture = memo(function PictureBody({
           onError={() => setFailedAttempt(attempt)}
           style={styles.photo}
         />
+      ) : initials ? (
+        <AppText variant="heading" maxFontSizeMultiplier={1}>
+          {initials}
+        </AppText>
       ) : (
         <Image
           source={categoryPictures[category]}

@@ -21,6 +21,7 @@ export { ListRow } from './ListRow';
 export { PesoField } from './PesoField';
 export { Picture } from './Picture';
 export { QueryView } from './QueryView';
+export { describeRegularPrice, RegularPrice } from './RegularPrice';
 export { Rule, RuledHeading } from './Rule';
 export { Screen, useBottomInset, usePullToRefresh } from './Screen';
 export { SearchBox } from './SearchBox';

@@ -27,7 +27,13 @@ export const HistoryCard = memo(({ order }: { order: Order }) => {
       }
     >
       <Row gap="md" wrap>
-        <Picture path={store.logoUrl} category={store.category} size={48} thumbnail />
+        <Picture
+          path={store.logoUrl}
+          name={store.name}
+          category={store.category}
+          size={48}
+          thumbnail
+        />
         <Column gap="xxs" style={styles.summary}>
           <AppText weight="bold" numberOfLines={2}>
             {store.name}

@@ -48,6 +48,7 @@ export function RateSheet({ order, visible, onClose }: RateSheetProps) {
       <Column gap="xs" style={styles.centred}>
         <Picture
           path={order.store.logoUrl}
+          name={order.store.name}
           category={order.store.category}
           size={size.logo}
           thumbnail

@@ -2,6 +2,7 @@ import { foldText, openingsAt, type StoreCategory } from '@huacal/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { replaceEqualDeep, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { searchCachedStores } from '../../services/customer/offlineSearch';
 import {
   nearbyStoresQuery,
   storeSearchQuery,
@@ -12,7 +13,7 @@ import { useNow } from '../shared/useNow';
 import { useSettledText } from '../shared/useSettledText';
 import { useTown } from '../shared/useTown';
 
-/** Open stores by distance, then closed ones. With no signal, search looks at the kept names. */
+/** Open stores by distance, then closed ones. With no signal, search reads only the cache. */
 export function useNearbyStores(
   origin: Origin,
   category: StoreCategory | undefined,
@@ -30,9 +31,9 @@ export function useNearbyStores(
     // A cached list may be hours old, so the opening state is recomputed from `store.hours`.
     // An unchanged store keeps its identity, so its memoized card does not render again.
     const openingOf = openingsAt(now, timeZone);
-    return stores
+    const searchesCache = stores && sought !== '' && !asksServer;
+    return (searchesCache ? searchCachedStores(stores, sought) : stores)
       ?.filter(store => !category || store.category === category)
-      .filter(store => asksServer || foldText(store.name).includes(sought))
       .map(store => replaceEqualDeep(store, { ...store, ...openingOf(store) }))
       .sort(
         (one, other) =>

@@ -3,7 +3,12 @@ import { useQuery } from '@tanstack/react-query';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { ownMenuQuery } from '../../services/store/menu.service';
-import { changeSection, moveProduct, setAvailable } from '../../services/store/menuEditing.service';
+import {
+  changeSection,
+  moveProduct,
+  setAvailable,
+  setOptionAvailable,
+} from '../../services/store/menuEditing.service';
 import { useOutboxEntries } from '../../state/outbox';
 import {
   editorRows,
@@ -83,6 +88,7 @@ export function useMenuEditor() {
       setView({ search: '', filter: view.filter === SOLD_OUT ? WHOLE_MENU : view.filter, sorting }),
     correctionOf,
     setAvailable,
+    setOptionAvailable,
     moveProduct,
     changeSection,
   };

@@ -1,7 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
+  cents,
+  explained,
   FALLBACK_SECTION,
   issuesIn,
+  menuRefusals,
   productForm,
   withOptionIds,
   type MenuSection,
@@ -9,6 +12,7 @@ import {
 } from '@huacal/contract';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { z } from 'zod';
 import type { LocalFile } from '../../ports/files';
 import { getPorts } from '../../services/core/ports';
 import { withdrawEdits } from '../../services/store/edits.service';
@@ -31,7 +35,20 @@ export interface ProductStart {
 }
 
 // A menu with no sections yet gets one with its first product.
-const schema = productForm.partial({ sectionId: true });
+const schema = productForm
+  .partial({ sectionId: true })
+  .extend({ isOnSale: z.boolean(), salePriceCents: cents.nullish() })
+  .refine(
+    ({ isOnSale, salePriceCents, priceCents }) =>
+      !isOnSale || (salePriceCents ?? Infinity) < priceCents,
+    { path: ['salePriceCents'], ...explained(menuRefusals.sale_price_not_lower) },
+  );
+
+/** In the form, `priceCents` is always the regular price. */
+const toSaleFields = ({ priceCents, regularPriceCents }: Partial<ProductValues>) =>
+  regularPriceCents
+    ? { isOnSale: true, salePriceCents: priceCents, priceCents: regularPriceCents }
+    : { isOnSale: false, salePriceCents: null };
 
 export function useProductForm(start: ProductStart, sections: MenuSection[], onDone: () => void) {
   const { product, corrects } = start;
@@ -45,6 +62,7 @@ export function useProductForm(start: ProductStart, sections: MenuSection[], onD
       optionGroups: [],
       ...DEFAULT_MEASURE,
       ...given,
+      ...toSaleFields(given),
       sectionId: section?.id,
     },
   });
@@ -67,7 +85,7 @@ export function useProductForm(start: ProductStart, sections: MenuSection[], onD
     }
   }
 
-  const submit = handleSubmit(values =>
+  const submit = handleSubmit(({ isOnSale, salePriceCents, ...values }) =>
     finish(() => {
       if (corrects) {
         withdrawEdits(corrects);
@@ -75,6 +93,8 @@ export function useProductForm(start: ProductStart, sections: MenuSection[], onD
       const draft = {
         ...values,
         sectionId: values.sectionId ?? addSection(FALLBACK_SECTION),
+        priceCents: isOnSale ? (salePriceCents ?? values.priceCents) : values.priceCents,
+        regularPriceCents: isOnSale ? values.priceCents : null,
         description: values.description ?? null,
         optionGroups: withOptionIds(values.optionGroups, () => getPorts().device.randomId()),
       };

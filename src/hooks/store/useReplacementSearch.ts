@@ -1,4 +1,4 @@
-import { searchMenu, type OrderItem } from '@huacal/contract';
+import { isOrderable, searchMenu, type OrderItem } from '@huacal/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { ownMenuQuery } from '../../services/store/menu.service';
@@ -20,7 +20,7 @@ export function useReplacementSearch(storeId: string, { productId, sectionName }
           section.products
             // The same product with other options is a replacement too.
             .filter(
-              each => each.available && (each.id !== productId || each.optionGroups.length > 0),
+              each => isOrderable(each) && (each.id !== productId || each.optionGroups.length > 0),
             )
             .slice(0, MAX_RESULTS + 1)
             .map(product => ({ ...product, sectionName: section.name })),

@@ -78,7 +78,13 @@ function FilledCart({ navigation, cart }: ScreenProps<'Cart'> & { cart: Cart }) 
     >
       <AttemptNotice />
       <Row gap="md">
-        <Picture path={store.logoUrl} category={store.category} size={space.huge} thumbnail />
+        <Picture
+          path={store.logoUrl}
+          name={store.name}
+          category={store.category}
+          size={space.huge}
+          thumbnail
+        />
         <Column grow>
           <AppText role="heading" variant="title">
             {store.name}

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { DashboardHeader } from '../../components/store/dashboard/DashboardHeader';
 import { OrderList } from '../../components/store/dashboard/OrderList';
 import { ReturnCard } from '../../components/store/dashboard/ReturnCard';
+import { UnlistedBanner } from '../../components/store/UnlistedBanner';
 import { StoreCancellations, NotificationsOffBanner } from '../../components/order';
 import {
   Banner,
@@ -28,7 +29,7 @@ const EMPTY_ICONS = { new: BellRing, closed: Moon, preparing: CookingPot, ready:
 
 const isInStore = (order: Order) => order.pickedUpAt === null;
 
-export function StoreDashboardScreen({ route }: ScreenProps<'StoreDashboard'>) {
+export function StoreDashboardScreen({ route, navigation }: ScreenProps<'StoreDashboard'>) {
   const { t } = useTranslation(['kitchen', 'staff']);
   const isStaff = useIsStaff();
   const { data: store, refetch: refetchStore } = useOwnStore();
@@ -59,6 +60,7 @@ export function StoreDashboardScreen({ route }: ScreenProps<'StoreDashboard'>) {
       }
       onRefresh={() => Promise.all([query.refetch(), refetchStore()])}
     >
+      {!isStaff && <UnlistedBanner onAddProducts={() => navigation.navigate('MenuEditor')} />}
       <StoreCancellations />
       {store?.closedByTimeouts && (
         <Banner

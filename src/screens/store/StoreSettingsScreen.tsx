@@ -7,6 +7,7 @@ import { FulfillmentFields } from '../../components/store/settings/FulfillmentFi
 import { OpenControls } from '../../components/store/settings/OpenControls';
 import { StoreFields } from '../../components/store/settings/StoreFields';
 import { StorePictures } from '../../components/store/settings/StorePictures';
+import { ShareStoreRows } from '../../components/store/ShareStoreRows';
 import { UnsentEdits } from '../../components/store/UnsentEdits';
 import {
   Button,
@@ -41,6 +42,7 @@ function SettingsForm({ saved }: { saved: OwnStore }) {
       <UnsentEdits />
       <StorePictures store={store} onPicked={setPicture} />
       {store.approved && <OpenControls store={store} />}
+      {store.approved && store.slug ? <ShareStoreRows store={store} /> : null}
       <StaffLink />
       <RuledHeading title={t('settings.details')} />
       <StoreFields control={control} />

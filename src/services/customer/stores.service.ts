@@ -48,6 +48,13 @@ export const storefrontQuery = (id: string, point?: Point) =>
       api('getStore', { params: { id }, query: point ?? {}, signal }).catch(rethrowStoreError),
   });
 
+export const storeLinkQuery = (slug: string) =>
+  queryOptions({
+    queryKey: ['storeLink', slug],
+    queryFn: ({ signal }) =>
+      api('resolveStoreLink', { query: { slug }, signal }).catch(rethrowStoreError),
+  });
+
 export const shelvesQuery = (id: string) =>
   queryOptions({
     queryKey: ['shelves', id],

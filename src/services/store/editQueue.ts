@@ -27,7 +27,7 @@ const getChangedFields = ({ edit }: QueuedEdit) =>
   'changes' in edit ? Object.keys(edit.changes) : [];
 
 const changesAvailability = (entry: QueuedEdit): boolean =>
-  getChangedFields(entry).includes('available');
+  getChangedFields(entry).some(field => field === 'available' || field === 'optionAvailability');
 
 const isSoldOutSwitch = (entry: QueuedEdit) =>
   changesAvailability(entry) && getChangedFields(entry).length === 1;
@@ -36,7 +36,13 @@ const isSoldOutSwitch = (entry: QueuedEdit) =>
 function isBlockedBy(entry: QueuedEdit, earlier: QueuedEdit): boolean {
   if (isSoldOutSwitch(entry)) {
     const isUnanswered = Boolean(earlier.isStalled) && !earlier.errorCount;
-    return isUnanswered || (earlier.edit.id === entry.edit.id && changesAvailability(earlier));
+    const replacesOptions =
+      getChangedFields(entry).includes('optionAvailability') &&
+      getChangedFields(earlier).includes('optionGroups');
+    return (
+      isUnanswered ||
+      (earlier.edit.id === entry.edit.id && (changesAvailability(earlier) || replacesOptions))
+    );
   }
   const keepsOrder = getEditLane(entry) === 'text' && Boolean(earlier.isStalled);
   return keepsOrder || getRequiredIds(entry).includes(earlier.edit.id);

@@ -1,4 +1,4 @@
-import { searchMenu, type MenuSection, type Product } from '@huacal/contract';
+import { countSoldOutOptions, searchMenu, type MenuSection, type Product } from '@huacal/contract';
 
 export interface Rank {
   index: number;
@@ -23,16 +23,20 @@ export interface EditorView {
 }
 
 function shownProducts(
-  section: MenuSection,
-  { search, filter, sorting }: EditorView,
+  found: Product[],
+  { filter, sorting }: EditorView,
   restockedIds: string[],
 ): Product[] {
-  const found = searchMenu([section], search)[0]?.products ?? [];
   if (sorting === 'sections') {
     return [];
   }
   return filter === SOLD_OUT
-    ? found.filter(product => !product.available || restockedIds.includes(product.id))
+    ? found.filter(
+        product =>
+          !product.available ||
+          countSoldOutOptions(product) > 0 ||
+          restockedIds.includes(product.id),
+      )
     : found;
 }
 
@@ -44,10 +48,13 @@ export function editorRows(
 ): EditorRow[] {
   const isNarrowed = view.search.trim() !== '' || view.filter === SOLD_OUT;
   const onlySection = sections.find(({ id }) => id === view.filter && view.sorting !== 'sections');
+  const matches = new Map(
+    searchMenu(sections, view.search).map(({ id, products }) => [id, products]),
+  );
   const rows: EditorRow[] = [];
 
   sections.forEach((section, place) => {
-    const products = shownProducts(section, view, restockedIds);
+    const products = shownProducts(matches.get(section.id) ?? [], view, restockedIds);
     if ((onlySection && section !== onlySection) || (isNarrowed && products.length === 0)) {
       return;
     }

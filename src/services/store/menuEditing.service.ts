@@ -10,6 +10,7 @@ export const valuesOf = (product: Product): ProductValues => ({
   name: product.name,
   description: product.description,
   priceCents: product.priceCents,
+  regularPriceCents: product.regularPriceCents,
   soldBy: product.soldBy,
   stepGrams: product.stepGrams,
   available: product.available,
@@ -58,6 +59,15 @@ export function saveProduct(
 
 export const setAvailable = (product: Product, available: boolean): void =>
   saveProduct(product, { ...valuesOf(product), available });
+
+export function setOptionAvailable(
+  { id, name }: Product,
+  optionId: string,
+  available: boolean,
+): void {
+  const changes = { optionAvailability: { [optionId]: available } };
+  queueEdit({ edit: { kind: 'updateProduct', id, changes }, subject: name });
+}
 
 export function markSoldOut(id: string, name: string): void {
   queueEdit({ edit: { kind: 'updateProduct', id, changes: { available: false } }, subject: name });

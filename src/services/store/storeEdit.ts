@@ -1,4 +1,5 @@
 import {
+  applyOptionAvailability,
   DEFAULT_STEP_GRAMS,
   type ExpectedValues,
   type MenuSection,
@@ -14,9 +15,13 @@ export const DEFAULT_MEASURE: Measure = { soldBy: 'unit', stepGrams: DEFAULT_STE
 
 export type ProductValues = Omit<
   Product,
-  'id' | 'storeId' | 'photoUrl' | 'position' | keyof Measure
+  'id' | 'storeId' | 'photoUrl' | 'position' | 'regularPriceCents' | keyof Measure
 > &
-  Partial<Measure>;
+  Partial<Measure & Pick<Product, 'regularPriceCents'>>;
+
+interface OptionSwitches {
+  optionAvailability?: Record<string, boolean>;
+}
 
 export type SettingsChanges = Partial<StoreForm> & { dayHours?: WeekHours };
 
@@ -28,7 +33,7 @@ export type StoreEdit =
   | {
       kind: 'updateProduct';
       id: string;
-      changes: Partial<ProductValues> & { position?: number };
+      changes: Partial<ProductValues> & OptionSwitches & { position?: number };
       expected?: ExpectedValues;
     }
   | { kind: 'archiveSection' | 'archiveProduct' | 'removePhoto'; id: string }
@@ -56,9 +61,25 @@ export function findProduct(sections: MenuSection[], id: string): Product | unde
   }
 }
 
-function withProduct(sections: MenuSection[], id: string, changes: Partial<Product> | null) {
+type ProductChanges = Partial<Product> & OptionSwitches;
+
+function applyChanges(
+  product: Product,
+  { optionAvailability, ...changes }: ProductChanges,
+): Product {
+  const changed = { ...product, ...changes };
+  if (!optionAvailability) {
+    return changed;
+  }
+  return {
+    ...changed,
+    optionGroups: applyOptionAvailability(changed.optionGroups, optionAvailability),
+  };
+}
+
+function withProduct(sections: MenuSection[], id: string, changes: ProductChanges | null) {
   const before = findProduct(sections, id);
-  const after = before && changes && { ...before, ...changes };
+  const after = before && changes && applyChanges(before, changes);
   return sections.map(section => {
     if (section.id === after?.sectionId) {
       return { ...section, products: placed(section.products, after, changes?.position) };
@@ -91,6 +112,7 @@ export function applyEdit(
     case 'addProduct':
       return sections.map(each => {
         const product = {
+          regularPriceCents: null,
           ...DEFAULT_MEASURE,
           ...edit.changes,
           id,

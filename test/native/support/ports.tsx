@@ -45,7 +45,13 @@ export function portsFor(apiUrl, tokens) {
     alarm: { ring: does(), silence: does(), chime: does() },
     background: { keepAlive: does() },
     camera: { discardAll: does() },
-    device: { languageTag: () => 'en-US', randomId: randomUUID, getUptimeMs, haptic() {} },
+    device: {
+      languageTag: () => 'en-US',
+      randomId: randomUUID,
+      getUptimeMs,
+      haptic() {},
+      watchLinks: () => () => {},
+    },
     location: {
       isAllowed: does(true),
       ask: does('granted'),

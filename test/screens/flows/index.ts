@@ -11,6 +11,7 @@ import { captureLongNames } from './longNames';
 import { captureLostOrder } from './lostOrder';
 import { captureProblems } from './problems';
 import { captureStaff } from './staff';
+import { captureStorefront } from './storefront';
 import { captureKitchen, captureMenu, captureStoreManagement } from './store';
 import { captureTracking } from './tracking';
 
@@ -29,6 +30,7 @@ export const flows = {
   weight: captureWeight,
   management: captureStoreManagement,
   staff: captureStaff,
+  storefront: captureStorefront,
   problems: captureProblems,
   delivery: captureDelivery,
   dispatch: captureDispatch,

@@ -116,6 +116,7 @@ export const access = {
 
   listStores: signedIn(({ shop: { store } }) => ({ query: { lat: store.lat, lng: store.lng } })),
   getStore: signedIn(({ shop }) => ({ params: shop.params })),
+  resolveStoreLink: signedIn(({ shop }) => ({ query: { slug: shop.store.slug } })),
   getMenu: signedIn(({ shop }) => ({ params: shop.params })),
   applyAsStore: signedIn(({ server }) => ({ body: storeApplication(server) })),
   withdrawApplication: signedIn(),

@@ -6,6 +6,7 @@ import { setStorePictures } from '@huacal/server/stores/pictures';
 import sharp from 'sharp';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { refusalOf } from '../../support/client';
+import { copyProduct } from '../../support/largeMenus';
 import { startTestServer } from '../../support/server';
 import { openStore, plainPicture } from '../../support/stores';
 
@@ -137,5 +138,29 @@ describe('the cleanup of orphaned files', () => {
 
     await server.advance(CLEANUP_DELAY_SECONDS);
     expect(await statuses(url)).toEqual([404, 404]);
+  });
+});
+
+describe('the photo count', () => {
+  async function openStoreAtLimit(approved) {
+    const store = await openStore(server, {
+      approved,
+      products: [{ name: 'Pan', priceCents: 500 }],
+    });
+    await copyProduct(server.ctx.db, store.products[0].id, limits.unapprovedStorePhotos);
+    await server.ctx.db.run(
+      `update products set photo_url = '/photos/' || id || '.jpg' where store_id = $1 and id <> $2`,
+      [store.params.id, store.products[0].id],
+    );
+    return store;
+  }
+
+  test('is limited for a store that is not approved', async () => {
+    const error = await refusalOf(upload(await openStoreAtLimit(false)));
+    expect(error.code).toBe('too_many_photos');
+  });
+
+  test('is not limited for an approved store', async () => {
+    expect(await statuses(await upload(await openStoreAtLimit(true)))).toEqual([200, 200]);
   });
 });

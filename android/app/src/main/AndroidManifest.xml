@@ -67,6 +67,20 @@
                 <category android:name="android.intent.category.BROWSABLE" />
                 <data android:scheme="huacal" android:host="card-saved" />
             </intent-filter>
+            <!-- The button on a store's public page -->
+            <intent-filter>
+                <action android:name="android.intent.action.VIEW" />
+                <category android:name="android.intent.category.DEFAULT" />
+                <category android:name="android.intent.category.BROWSABLE" />
+                <data android:scheme="huacal" android:host="tienda" />
+            </intent-filter>
+            <!-- A store's shared link, verified by the server's /.well-known/assetlinks.json -->
+            <intent-filter android:autoVerify="true">
+                <action android:name="android.intent.action.VIEW" />
+                <category android:name="android.intent.category.DEFAULT" />
+                <category android:name="android.intent.category.BROWSABLE" />
+                <data android:scheme="https" android:host="${linkHost}" android:pathPrefix="/tienda/" />
+            </intent-filter>
         </activity>
 
         <!-- Notifee declares it a shortService, which Android 14 ends after three minutes. -->

@@ -52,7 +52,8 @@ export const exportMenu = (
       storeId,
     ]);
     const products = await ctx.db.rows<ExportedProduct>(
-      `select s.name as section, p.name, p.description, p.price_cents, p.available, p.code, p.sold_by
+      `select s.name as section, p.name, p.description, p.available, p.code, p.sold_by,
+         coalesce(p.regular_price_cents, p.price_cents) as price_cents
        from products p join menu_sections s on s.id = p.section_id
        where p.store_id = $1 and not p.archived order by s.position, s.id, p.position, p.id`,
       [storeId],

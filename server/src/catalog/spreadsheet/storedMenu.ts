@@ -33,7 +33,8 @@ export const readStoredMenu = (sql: Sql, storeId: string) =>
            'id', p.id, 'name', p.name, 'sectionId', s.id, 'section', s.name, 'code', p.code,
            'originalName', coalesce(p.original_name, p.name),
            'originalSection', coalesce(p.original_section, s.name),
-           'description', p.description, 'priceCents', p.price_cents, 'available', p.available,
+           'description', p.description, 'available', p.available,
+           'priceCents', coalesce(p.regular_price_cents, p.price_cents),
            'soldBy', p.sold_by, 'optionGroups', p.option_groups)
          from products p join menu_sections s on s.id = p.section_id
          where p.store_id = $1 and not p.archived order by p.position, p.id),
@@ -43,11 +44,19 @@ export const readStoredMenu = (sql: Sql, storeId: string) =>
     [storeId],
   );
 
-/** `updatesJson` is an array of `ProductUpdate`. */
+const KEEPS_SALE = `p.regular_price_cents is not null and p.price_cents < n."priceCents"
+  and p.sold_by = n."soldBy"`;
+
+/**
+ * `updatesJson` is an array of `ProductUpdate`. A file holds regular prices, so a sale continues
+ * for as long as its price is the lower one.
+ */
 export const updateImportedProducts = (tx: Transaction, updatesJson: string): Promise<number> =>
   tx.run(
     `update products p
-     set description = n.description, price_cents = n."priceCents", available = n.available,
+     set description = n.description, available = n.available,
+       price_cents = case when ${KEEPS_SALE} then p.price_cents else n."priceCents" end,
+       regular_price_cents = case when ${KEEPS_SALE} then n."priceCents" end,
        code = n.code, sold_by = n."soldBy", option_groups = n."optionGroups"
      from jsonb_to_recordset($1) as n (id uuid, description text, "priceCents" int,
        available boolean, code text, "soldBy" text, "optionGroups" jsonb)

@@ -24,6 +24,7 @@ export const DashboardHeader = memo(function DashboardHeaderBody({ store }: { st
   const logo = (
     <Picture
       path={store?.logoUrl}
+      name={store?.name}
       category={store?.category}
       size={size.touch}
       thumbnail

@@ -6,16 +6,19 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSheet } from '../../../hooks/shared/useSheet';
 import { useEditQueue } from '../../../hooks/store/useEditQueue';
 import type { MenuEditor } from '../../../hooks/store/useMenuEditor';
 import { useOwnStore } from '../../../hooks/store/useOwnStore';
 import type { ProductStart } from '../../../hooks/store/useProductForm';
 import { space } from '../../../theme';
 import type { EditorRow } from '../../../services/store/editorRows';
+import { findProduct } from '../../../services/store/storeEdit';
 import { Button, Column, EmptyState, List, useBottomInset, usePullToRefresh } from '../../shared';
 import { UnsentEdits } from '../UnsentEdits';
 import { AddProductRow } from './AddProductRow';
 import { MenuFilters } from './MenuFilters';
+import { OptionSwitchesSheet } from './OptionSwitchesSheet';
 import { ProductRow } from './ProductRow';
 import { SectionRow } from './SectionRow';
 
@@ -36,6 +39,10 @@ export function MenuList({ editor, onProduct, onSection }: MenuListProps) {
   const paddingBottom = useBottomInset() + space.lg;
   const { search, filter, sorting } = editor.view;
   const list = useRef<FlashListRef<EditorRow>>(null);
+  const optionsSheet = useSheet<string>();
+  const optionsProduct = optionsSheet.subject
+    ? findProduct(editor.sections, optionsSheet.subject)
+    : undefined;
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -63,6 +70,7 @@ export function MenuList({ editor, onProduct, onSection }: MenuListProps) {
             isRestocked={editor.restockedIds.includes(row.key)}
             onOpen={onProduct}
             onSwitch={editor.setAvailable}
+            onOpenOptions={optionsSheet.open}
             onMove={editor.moveProduct}
             onRetry={retry}
           />
@@ -121,6 +129,15 @@ export function MenuList({ editor, onProduct, onSection }: MenuListProps) {
           ) : null
         }
       />
+      {optionsProduct && (
+        <OptionSwitchesSheet
+          key={optionsSheet.key}
+          product={optionsProduct}
+          visible={optionsSheet.visible}
+          onSwitch={editor.setOptionAvailable}
+          onClose={optionsSheet.close}
+        />
+      )}
     </>
   );
 }

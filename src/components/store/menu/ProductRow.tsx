@@ -1,11 +1,28 @@
-import { formatProductPrice, type Product, type StoreCategory } from '@huacal/contract';
+import {
+  countSoldOutOptions,
+  formatProductPrice,
+  type Product,
+  type StoreCategory,
+} from '@huacal/contract';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { NARROW_MAX_FONT_SCALE, size, space } from '../../../theme';
 import type { Rank } from '../../../services/store/editorRows';
 import type { Marks } from '../../../services/store/editQueue';
-import { AppText, Card, Column, Picture, Row, Tag, Tappable, Toggle } from '../../shared';
+import {
+  AppText,
+  Button,
+  Card,
+  Column,
+  describeRegularPrice,
+  Picture,
+  RegularPrice,
+  Row,
+  Tag,
+  Tappable,
+  Toggle,
+} from '../../shared';
 import { PhotoProgress } from '../PhotoProgress';
 import { EditMark } from './EditMark';
 import { MoveButtons } from './MoveButtons';
@@ -20,18 +37,27 @@ interface ProductRowProps {
   isRestocked: boolean;
   onOpen?: (start: { product: Product }) => void;
   onSwitch: (product: Product, available: boolean) => void;
+  onOpenOptions: (productId: string) => void;
   onMove: (product: Product, position: number) => void;
   onRetry: (productId: string) => void;
 }
 
 export const ProductRow = memo(function ProductRowContent(props: ProductRowProps) {
   const { product, category, marks, rank, onOpen, onSwitch, onMove, onRetry } = props;
-  const { t } = useTranslation('catalog');
+  const { t } = useTranslation(['catalog', 'storefront']);
   const { name, available, optionGroups } = product;
   const price = formatProductPrice(product);
   const optionsNote = available && optionGroups.length > 0 && t('menu.withOptions');
   const soldOut = !available && t('menu.soldOutTag');
-  const spoken = [name, price, optionsNote, soldOut, marks?.text && t(`queue.mark.${marks.text}`)];
+  const spoken = [
+    name,
+    price,
+    describeRegularPrice(product.regularPriceCents),
+    optionsNote,
+    soldOut,
+    marks?.text && t(`queue.mark.${marks.text}`),
+  ];
+  const soldOutCount = countSoldOutOptions(product);
 
   const summary = (
     <>
@@ -55,6 +81,7 @@ export const ProductRow = memo(function ProductRowContent(props: ProductRowProps
           <AppText weight="medium" color={available ? 'ink' : 'muted'}>
             {price}
           </AppText>
+          <RegularPrice cents={product.regularPriceCents} />
           {optionsNote && (
             <AppText variant="caption" color="muted">
               {optionsNote}
@@ -96,6 +123,18 @@ export const ProductRow = memo(function ProductRowContent(props: ProductRowProps
           />
         )}
       </Row>
+      {optionsNote && !rank && (
+        <Button
+          variant={soldOutCount > 0 ? 'quietDanger' : 'quiet'}
+          compact
+          label={
+            soldOutCount > 0
+              ? t('storefront:options.soldOut', { count: soldOutCount })
+              : t('storefront:options.open')
+          }
+          onPress={() => props.onOpenOptions(product.id)}
+        />
+      )}
       <PhotoProgress mark={marks?.photo} name={name} onRetry={() => onRetry(product.id)} />
     </Card>
   );

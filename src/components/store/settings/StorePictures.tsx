@@ -44,7 +44,13 @@ export function StorePictures({ store, onPicked }: StorePicturesProps) {
         </View>
         <View style={styles.logoRow}>
           <View style={styles.logo}>
-            <Picture path={store.logoUrl} category={store.category} thumbnail size={LOGO} />
+            <Picture
+              path={store.logoUrl}
+              name={store.name}
+              category={store.category}
+              thumbnail
+              size={LOGO}
+            />
           </View>
           {badge('logo')}
         </View>

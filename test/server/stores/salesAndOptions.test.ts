@@ -1,0 +1,84 @@
+import { beforeAll, describe, expect, test } from 'vitest';
+import { refusalOf } from '../../support/client';
+import { PRODUCT_ON_SALE, switchOptions, TACO_WITH_MEATS } from '../../support/menuFixtures';
+import { importFile, listProducts } from '../../support/menuImport';
+import { customerWithAddress, placeOrder } from '../../support/orders';
+import { startTestServer } from '../../support/server';
+import { addStaff } from '../../support/staff';
+import { openStore } from '../../support/stores';
+
+let server, customer;
+beforeAll(async () => {
+  server = await startTestServer();
+  customer = await customerWithAddress(server);
+  return server.close;
+});
+
+describe('a sold-out option', () => {
+  test('blocks a cart that holds it until it is switched on again', async () => {
+    const store = await openStore(server, { products: [TACO_WITH_MEATS] });
+    const [product] = store.products;
+    const cart = { lines: [{ product, optionIds: [product.optionGroups[0].options[0].id] }] };
+    await switchOptions(store.owner, product, [0], false);
+    const { details } = await refusalOf(placeOrder(customer, store, cart));
+    expect(details.changes).toMatchObject([
+      { kind: 'options', fault: { kind: 'gone', name: 'Suadero' } },
+    ]);
+    await switchOptions(store.owner, product, [0], true);
+    expect(await placeOrder(customer, store, cart)).toMatchObject({ status: 'placed' });
+  });
+
+  test("is kept when the owner's and a cook's switches arrive together", async () => {
+    const store = await openStore(server, { products: [TACO_WITH_MEATS] });
+    const members = [store.owner, await addStaff(server, store)];
+    await Promise.all(
+      members.map((member, index) => switchOptions(member, store.products[0], [index], false)),
+    );
+    const [{ optionGroups }] = await listProducts(store);
+    expect(optionGroups[0].options).toMatchObject([{ available: false }, { available: false }]);
+  });
+});
+
+describe('a sale', () => {
+  const openSale = fields => openStore(server, { products: [{ ...PRODUCT_ON_SALE, ...fields }] });
+  const updateProduct = ({ owner, params, products }, body) =>
+    owner.call('updateProduct', { params: { ...params, pid: products[0].id }, body });
+
+  test.each([
+    ['unit', { qty: 2 }, 14_000],
+    ['weight', { grams: 500 }, 3500],
+  ])('sets what an order by %s costs', async (soldBy, measure, subtotalCents) => {
+    const store = await openSale({ soldBy });
+    const lines = [{ product: store.products[0], ...measure }];
+    expect(await placeOrder(customer, store, { lines })).toMatchObject({ subtotalCents });
+  });
+
+  test('must be cheaper than the regular price', async () => {
+    const error = await refusalOf(updateProduct(await openSale(), { regularPriceCents: 7000 }));
+    expect(error.code).toBe('sale_price_not_lower');
+  });
+
+  test.each([
+    [{ name: 'Tlayuda grande' }, 9000],
+    [{ priceCents: 9000 }, null],
+    [{ regularPriceCents: null }, null],
+  ])('after the update %j has the regular price %j', async (body, regularPriceCents) => {
+    expect(await updateProduct(await openSale(), body)).toMatchObject({ regularPriceCents });
+  });
+
+  test('survives an export that is imported again', async () => {
+    const store = await openSale();
+    const { csv } = await store.owner.call('exportMenu', { params: store.params });
+    await importFile(store, csv);
+    expect(await listProducts(store)).toMatchObject([PRODUCT_ON_SALE]);
+  });
+
+  test.each([
+    [95, { priceCents: 7000, regularPriceCents: 9500 }],
+    [65, { priceCents: 6500, regularPriceCents: null }],
+  ])('after importing a price of %i becomes %j', async (price, expected) => {
+    const store = await openSale();
+    await importFile(store, `Nombre,Precio\nTlayuda,${price}`);
+    expect(await listProducts(store)).toMatchObject([expected]);
+  });
+});
