@@ -5,7 +5,7 @@ const asSystem = system => ({
   setupFilesAfterEnv: ['<rootDir>/test/native/support/setup.ts'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@?expo|@notifee|@shopify/flash-list|lucide-react-native|standard-navigation))',
+    'node_modules/(?!(@?react-native|@react-navigation|@?expo|@notifee|@shopify/flash-list|clabe-validator|lucide-react-native|standard-navigation))',
   ],
 });
 

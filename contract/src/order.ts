@@ -106,7 +106,14 @@ export const order = z
     /** A name is null once its account is deleted. */
     customer: z.object({ name: z.string().nullable() }),
     store: orderStore,
-    driver: z.object({ name: z.string().nullable(), vehicle: openEnum(vehicles) }).nullable(),
+    driver: z
+      .object({
+        name: z.string().nullable(),
+        vehicle: openEnum(vehicles),
+        /** Only for the customer, while the order is open. */
+        plate: z.string().nullable(),
+      })
+      .nullable(),
     /** Why the order last lost its driver before pickup. */
     releaseCause: releaseCause.nullable(),
     /** For the driver: where they collect the bag from the driver whom they replace. */

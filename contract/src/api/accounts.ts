@@ -121,6 +121,8 @@ export const accountRoutes = {
         /** Ignored once the account has set `language`. */
         defaultLanguage: z.enum(languages),
         notifications: notificationSettings.partial(),
+        /** Records the time at which the person accepted the terms. */
+        acceptsTerms: z.literal(true),
       })
       .partial(),
     reply: user,

@@ -57,6 +57,8 @@ export const noticeKinds = [
   'handover_confirmed',
   'handover_disputed',
   'payout_recorded',
+  'payment_requested',
+  'payment_reminder',
   'balance_adjusted',
 ] as const;
 export type NoticeKind = (typeof noticeKinds)[number];

@@ -3,6 +3,7 @@ import { cents, id, timestamp } from '../fields';
 import { point } from '../geo';
 import { order, vehicles } from '../order';
 import { openEnum } from '../unknownValues';
+import { identityForm } from './identity';
 import { listOf, route, type EventTable, type RefusalTable } from './route';
 
 const vehicle = openEnum(vehicles);
@@ -70,7 +71,7 @@ export const driverRoutes = {
     method: 'post',
     path: '/drivers',
     summary: 'Apply to be a driver, or apply again after a refusal',
-    body: z.object({ vehicle }),
+    body: identityForm.extend({ vehicle }),
     reply: driver,
     status: 201,
   }),

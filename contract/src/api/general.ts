@@ -22,10 +22,19 @@ const townFacts = z
     returnFeeLimitCents: cents.default(5_000),
     pauseMinutes: z.int(),
     deletionDays: z.int(),
-    operator: z.object({ name: z.string(), contact: z.string() }),
+    operator: z.object({
+      name: z.string(),
+      contact: z.string(),
+      phone: z.string().nullable(),
+      address: z.string().nullable(),
+    }),
   })
   .meta({ id: 'Town' });
 export type TownFacts = z.infer<typeof townFacts>;
+
+const legalText = z.object({
+  sections: z.array(z.object({ title: z.string(), body: z.string() })),
+});
 
 export const generalRoutes = {
   health: route({
@@ -53,7 +62,14 @@ export const generalRoutes = {
     path: '/privacy-notice',
     summary: "Read the privacy notice, in the request's language",
     isPublic: true,
-    reply: z.object({ sections: z.array(z.object({ title: z.string(), body: z.string() })) }),
+    reply: legalText,
+  }),
+  getTerms: route({
+    method: 'get',
+    path: '/terms-of-service',
+    summary: "Read the operator's terms, in the request's language",
+    isPublic: true,
+    reply: legalText,
   }),
 };
 

@@ -10,6 +10,7 @@ import { contactRefusals, contactRoutes, contactServerEvents } from './contact';
 import { driverClientEvents, driverRefusals, driverRoutes, driverServerEvents } from './drivers';
 import { endingErrors, endingRoutes } from './endings';
 import { generalRefusals, generalRoutes, generalServerEvents } from './general';
+import { identityRoutes } from './identity';
 import { menuImportRefusals, menuImportRoutes } from './menuImport';
 import { menuRefusals, menuRoutes, menuServerEvents } from './menus';
 import { moneyRefusals, moneyRoutes, moneyServerEvents } from './money';
@@ -22,6 +23,7 @@ import { storeClientEvents, storeRefusals, storeRoutes, storeServerEvents } from
 export const routes = {
   ...generalRoutes,
   ...accountRoutes,
+  ...identityRoutes,
   ...storeRoutes,
   ...staffRoutes,
   ...menuRoutes,

@@ -57,6 +57,7 @@ const movement = z
       'shortfall_allowed',
       'payout',
       'payment_received',
+      'withholding',
       'return_fee',
       'food_paid',
       'reversal',
@@ -70,6 +71,18 @@ const movement = z
   .meta({ id: 'Movement' });
 export type Movement = z.infer<typeof movement>;
 
+const paymentRequest = z
+  .object({
+    amountCents: z.int(),
+    reference: z.string(),
+    dueOn: day,
+    payee: z.string(),
+    /** Null if the operator has set no account. */
+    clabe: z.string().nullable(),
+  })
+  .meta({ id: 'PaymentRequest' });
+export type PaymentRequest = z.infer<typeof paymentRequest>;
+
 /** What both a driver and a store see of their account. */
 const standing = z.object({
   today: day,
@@ -77,6 +90,8 @@ const standing = z.object({
   to: day,
   /** What the platform owes them; below zero, what they owe it. */
   balanceCents: z.int(),
+  /** What is left to pay of the latest settlement, and how. */
+  paymentRequest: paymentRequest.nullable(),
   /** Cash whose handover awaits the store's answer does not count. */
   cashHeldCents: z.int(),
   holdings: z.array(holding),

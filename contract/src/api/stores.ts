@@ -15,6 +15,7 @@ import { opening, weekHours } from '../hours';
 import { limits } from '../limits';
 import { soldBy } from '../weight';
 import { driverAvailability } from '../order';
+import { payeeForm } from './identity';
 import { listOf, route, type EventTable, type RefusalTable } from './route';
 
 export const storeCategories = ['restaurant', 'grocery', 'pharmacy', 'other'] as const;
@@ -152,7 +153,7 @@ export const storeRoutes = {
     method: 'post',
     path: '/stores',
     summary: 'Apply to sell; until approval, sending it again replaces the application',
-    body: storeForm.extend({ isOpen: z.boolean() }).partial({
+    body: storeForm.extend({ isOpen: z.boolean(), ...payeeForm.shape }).partial({
       isOpen: true,
       minOrderCents: true,
       acceptsCard: true,

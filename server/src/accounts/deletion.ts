@@ -7,6 +7,7 @@ import { getOpenBalance } from '../ledger/balances';
 import { forgetNotices } from '../notifications/forget';
 import { forgetCards } from '../payments/cardRemovals';
 import { deleteStaffRecords } from '../staff/removal';
+import { deleteIdentity } from '../users/identity';
 import { lockUser } from '../users/lockUser';
 import { readUser } from '../users/profile';
 import { endAllSignIns } from '../users/sessions';
@@ -99,6 +100,7 @@ export async function applyDeletion(
   await unlistStoreOf(ctx, tx, userId);
   await forgetNotices(tx, userId);
   await forgetCards(ctx, tx, userId);
+  await deleteIdentity(tx, userId);
   await scrubAccount(tx, userId, requestedAt);
 
   const scope = await findDeletionScope(tx, userId);

@@ -3,6 +3,7 @@ import { unlistStoreOf } from '../catalog/archive';
 import type { Context } from '../core/context';
 import type { Transaction } from '../core/database';
 import { DomainError } from '../core/errors';
+import { deleteIdentity } from '../users/identity';
 import { lockUser } from '../users/lockUser';
 import { readUser } from '../users/profile';
 
@@ -48,6 +49,7 @@ export async function withdrawApplication(
   } else {
     await tx.run('delete from drivers where user_id = $1', [userId]);
   }
+  await deleteIdentity(tx, userId);
   await tx.run(`update users set roles = '{customer}' where id = $1`, [userId]);
   tx.afterCommit(() => ctx.events.publish([userId], 'account:changed', {}));
 }

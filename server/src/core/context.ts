@@ -21,6 +21,19 @@ export interface Gateways {
   cards: CardGateway | null;
 }
 
+interface Operator {
+  name: string;
+  contact: string;
+  /** Receives alerts, and is never shown to users. */
+  phone: string;
+  publicPhone?: string;
+  address?: string;
+  /** The account to which stores and drivers pay what they owe. */
+  clabe?: string;
+  /** The operator's own clauses, which follow the standard terms. */
+  terms?: string;
+}
+
 /** What an entry point hands in. */
 export interface Environment {
   databaseUrl: string;
@@ -28,7 +41,7 @@ export interface Environment {
   /** The address at which phones reach this server, with no trailing slash. */
   publicUrl: string;
   photoDir: string;
-  operator: { name: string; contact: string; phone: string };
+  operator: Operator;
   /** Where an outdated app sends its user for the update. */
   appUrls?: { android?: string; ios?: string };
   /** Who signs the apps that may open this server's store links. */

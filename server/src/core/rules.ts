@@ -52,6 +52,9 @@ export const defaultRules = {
   lateDeliveryMinutes: 60,
   handoverAnswerHours: 24,
 
+  settlementDueDays: 4,
+  settlementReminderDays: 3,
+
   smsFallbackSeconds: 60,
   fallbackTextsPerDay: 2_000,
   ringSeconds: 30,

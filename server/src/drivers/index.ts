@@ -6,7 +6,7 @@ import { readDriver } from './record';
 export const drivers = {
   handlers: {
     applyAsDriver: inTransaction((ctx, tx, { caller, body }) =>
-      applyAsDriver(ctx, tx, caller.userId, body.vehicle),
+      applyAsDriver(ctx, tx, caller.userId, body),
     ),
     getDriver: (ctx, { caller }) => readDriver(ctx.db, caller.userId),
   },

@@ -1,8 +1,9 @@
-import type { Driver, ParsedRequestOf, Vehicle } from '@huacal/contract';
+import type { Driver, ParsedRequestOf } from '@huacal/contract';
 import pg from 'pg';
 import type { Context } from '../core/context';
 import type { Transaction } from '../core/database';
 import { DomainError } from '../core/errors';
+import { saveIdentity } from '../users/identity';
 import { lockUser } from '../users/lockUser';
 import { requireNotStaff } from '../users/requireNotStaff';
 import { readDriver } from './record';
@@ -11,7 +12,7 @@ export async function applyAsDriver(
   ctx: Context,
   tx: Transaction,
   userId: string,
-  vehicle: Vehicle,
+  { vehicle, ...identity }: ParsedRequestOf<'applyAsDriver'>['body'],
 ): Promise<Driver> {
   await lockUser(tx, userId);
   await requireNotStaff(tx, userId);
@@ -29,6 +30,7 @@ export async function applyAsDriver(
        where drivers.approval in ('pending', 'refused')`,
     [userId, vehicle, ctx.clock.now()],
   );
+  await saveIdentity(tx, userId, identity);
   tx.afterCommit(() => ctx.events.publish([userId], 'account:changed', {}));
   return readDriver(tx, userId);
 }

@@ -1,5 +1,6 @@
 import type { Module } from '../core/module';
 import { buildPrivacyNotice } from './privacyNotice';
+import { buildTerms } from './terms';
 
 export const general = {
   handlers: {
@@ -25,8 +26,14 @@ export const general = {
       returnFeeLimitCents: rules.returnFeeLimitCents,
       pauseMinutes: rules.pauseMinutes,
       deletionDays: rules.deletionDays,
-      operator: { name: operator.name, contact: operator.contact },
+      operator: {
+        name: operator.name,
+        contact: operator.contact,
+        phone: operator.publicPhone ?? null,
+        address: operator.address ?? null,
+      },
     }),
+    getTerms: async (ctx, { language }) => ({ sections: buildTerms(ctx, language) }),
     getPrivacyNotice: async (ctx, { language }) => ({
       sections: buildPrivacyNotice(ctx, language),
     }),

@@ -11,11 +11,15 @@ export function buildPrivacyNotice({ operator, rules, publicUrl }: Context, lang
       ],
       [
         'Qué guardamos',
-        'Tu número, nombre, idioma, ajustes de avisos y, si lo das, tu correo. Tus direcciones con su ubicación, pedidos, notas, mensajes, reportes y calificaciones. Un identificador al azar de tu teléfono, otro para enviarte avisos y la fecha de tu último acceso. Tus avisos, hasta 3 días. Las decisiones y notas del operador sobre tu cuenta y tus pedidos.',
+        'Tu número, nombre, idioma, ajustes de avisos y, si lo das, tu correo. Tus direcciones con su ubicación, pedidos, notas, mensajes, reportes y calificaciones. Un identificador al azar de tu teléfono, otro para enviarte avisos y las fechas de tu último acceso y de tu aceptación de los términos. Tus avisos, hasta 3 días. Las decisiones y notas del operador sobre tu cuenta y tus pedidos.',
       ],
       [
         'Si vendes o repartes',
         'De una tienda guardamos su nombre, dirección, ubicación, horario, menú, fotos y ventas. De un repartidor, su vehículo, última ubicación, ganancias y efectivo. Si una tienda te invita a su personal, guardamos el número que escribió. Si aceptas, la tienda ve tu nombre y número, y sus clientes y repartidores, tu nombre.',
+      ],
+      [
+        'Identidad y cuenta bancaria',
+        'De quien vende o reparte guardamos el nombre legal, la CLABE, el RFC, la CURP y el domicilio fiscal que nos dé; de un repartidor, también sus placas, su contacto de emergencia y su tiempo en línea. Sirven para saber quién eres, pagarte y llevar la contabilidad. Solo los ven tú y el operador, que pasa lo necesario a su banco y a su contador; el cliente ve las placas mientras llevas su pedido. Puedes corregirlos en Perfil. Se borran al retirar tu solicitud o eliminar tu cuenta, salvo el tiempo en línea, que queda sin tus datos.',
       ],
       [
         'Para qué',
@@ -57,11 +61,15 @@ export function buildPrivacyNotice({ operator, rules, publicUrl }: Context, lang
       ],
       [
         'What we keep',
-        'Your number, name, language, notification settings and, if you give it, your e-mail. Your addresses with their pins, orders, notes, messages, reports and ratings. One random identifier for your phone, another for notifications, and when you last used the app. Your notifications, for up to 3 days. The operator’s decisions and notes on your account and orders.',
+        'Your number, name, language, notification settings and, if you give it, your e-mail. Your addresses with their pins, orders, notes, messages, reports and ratings. One random identifier for your phone, another for notifications, and when you accepted the terms and last used the app. Your notifications, for up to 3 days. The operator’s decisions and notes on your account and orders.',
       ],
       [
         'If you sell or deliver',
         'For a store we keep its name, address, location, hours, menu, photos and sales. For a driver, their vehicle, last position, earnings and cash. If a store invites you to its staff, we keep the number that it typed. If you accept, the store sees your name and number, and its customers and drivers your name.',
+      ],
+      [
+        'Identity and bank account',
+        'From whoever sells or delivers we keep the legal name, CLABE, RFC, CURP and fiscal address that they give; from a driver, also their plate, emergency contact and time online. They serve to know who you are, to pay you and to keep the books. Only you and the operator see them, and the operator passes what is needed to its bank and its accountant; the customer sees the plate while you carry their order. You can correct them in Profile. They are erased when you withdraw your application or delete your account, except for the time online, which stays without your details.',
       ],
       [
         'What for',

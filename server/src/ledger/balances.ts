@@ -63,6 +63,7 @@ export async function listBalances(sql: Sql) {
        coalesce(-sum(cents) filter (where account = 'gateway'), 0) as taken_by_card_cents,
        coalesce(-sum(cents) filter (where account = 'uncollected'), 0) as uncollected_cents,
        coalesce(sum(cents) filter (where account = 'refunds_owed'), 0) as refunds_owed_cents,
+       coalesce(sum(cents) filter (where account = 'withheld'), 0) as withheld_cents,
        coalesce(sum(cents) filter (where account = 'transfers'), 0) as net_paid_out_cents
      from platform_totals`,
   );

@@ -18,6 +18,7 @@ type Account =
   | 'cash_with_driver'
   | 'gateway'
   | 'uncollected'
+  | 'withheld'
   | 'transfers';
 
 /** What a party earns is positive; what it receives or is charged is negative. */

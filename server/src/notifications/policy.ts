@@ -75,6 +75,8 @@ const POLICIES: Record<NoticeKind, Policy & Partial<Record<Role, Policy>>> = {
   handover_confirmed: standing,
   handover_disputed: standing,
   payout_recorded: standing,
+  payment_requested: standing,
+  payment_reminder: standing,
   balance_adjusted: standing,
 };
 

@@ -264,6 +264,14 @@ const WORDING: Record<NoticeKind, Words & Partial<Record<Notice['role'], Words>>
     es: ['Pago registrado', 'Huacal registró un pago de {amount}.'],
     en: ['Payment recorded', 'Huacal recorded a payment of {amount}.'],
   },
+  payment_requested: {
+    es: ['Tienes un pago pendiente', 'Debes {amount} a Huacal. Ábrelo para ver cómo pagar.'],
+    en: ['You have a payment to make', 'You owe Huacal {amount}. Open this to see how to pay.'],
+  },
+  payment_reminder: {
+    es: ['Recordatorio de pago', 'Huacal aún no registra tu pago de {amount}.'],
+    en: ['Payment reminder', 'Huacal has not yet recorded your payment of {amount}.'],
+  },
   balance_adjusted: {
     es: ['Ajuste de saldo', 'Huacal ajustó tu saldo en {amount}.'],
     en: ['Balance adjusted', 'Huacal adjusted your balance by {amount}.'],

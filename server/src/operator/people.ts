@@ -2,6 +2,7 @@ import { id, readPhone } from '@huacal/contract';
 import type { OperatorContext } from '../core/context';
 import type { Sql } from '../core/database';
 import { buildCarryOverWarningSql } from '../users/carryOver';
+import { readIdentity } from '../users/identity';
 
 const WARNING = `${buildCarryOverWarningSql('u.id')} as warning`;
 
@@ -32,15 +33,24 @@ export const findPeople = (sql: Sql, typed: string) =>
 export const listApplications = async (sql: Sql) => ({
   stores: await sql.rows<object>(
     `select s.id as store_id, s.name as store, s.category, s.address_text as address,
-       u.name as owner, u.phone, s.created_at as applied_at, ${WARNING}
-     from stores s join users u on u.id = s.owner_id
+       u.name as owner, legal_name, clabe, u.phone, s.created_at as applied_at, ${WARNING}
+     from stores s join users u on u.id = s.owner_id left join identities on user_id = u.id
      where s.approval = 'pending' order by s.created_at`,
   ),
   drivers: await sql.rows<object>(
-    `select d.user_id, u.name, u.phone, d.vehicle, d.created_at as applied_at, ${WARNING}
-     from drivers d join users u on u.id = d.user_id
+    `select d.user_id, u.name, legal_name, clabe, u.phone, d.vehicle, plate,
+       d.created_at as applied_at, ${WARNING}
+     from drivers d join users u on u.id = d.user_id left join identities using (user_id)
      where d.approval = 'pending' order by d.created_at`,
   ),
+});
+
+export const describeIdentity = async (sql: Sql, userId: string) => ({
+  ...(await sql.one<object>(
+    'select id as user_id, name, phone, terms_accepted_at from users where id = $1',
+    [userId],
+  )),
+  ...(await readIdentity(sql, userId)),
 });
 
 export const listDeletions = ({ db, rules }: OperatorContext) =>

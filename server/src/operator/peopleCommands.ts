@@ -6,9 +6,16 @@ import type { OperatorContext } from '../core/context';
 import type { Sql, Transaction } from '../core/database';
 import type { CommandActions } from './actions';
 import { reasonArgument } from './arguments';
+import { listDrivers } from './drivers';
 import { OperatorError } from './errors';
 import { requireUndeleted } from './lookups';
-import { findPeople, listApplications, listDeletions, personWithId } from './people';
+import {
+  describeIdentity,
+  findPeople,
+  listApplications,
+  listDeletions,
+  personWithId,
+} from './people';
 import { createReferenceParser, REFERENCE_HELP } from './references';
 
 /** Each returns the id of the person concerned. */
@@ -92,6 +99,22 @@ export function addPeopleCommands(program: Command, actions: CommandActions): vo
     .description('find people and stores')
     .argument('<text...>', 'a phone number, an id or part of a name')
     .action(actions.report((ctx, words: string[]) => findPeople(ctx.db, words.join(' '))));
+
+  program
+    .command('identity')
+    .description('show the legal, bank and emergency details of a driver or a store’s owner')
+    .argument('<person>', REFERENCE_HELP, createReferenceParser('person'))
+    .action(
+      actions.report(async ({ db }, userId: string) => {
+        await requireUndeleted(db, userId, 'person');
+        return describeIdentity(db, userId);
+      }),
+    );
+
+  program
+    .command('drivers')
+    .description('list who is online, what they carry and how much cash they hold')
+    .action(actions.report(listDrivers));
 
   addVerdicts(program, actions, 'store');
   addVerdicts(program, actions, 'driver');

@@ -9,6 +9,7 @@ import { addOrderCommands } from './orderCommands';
 import { addPeopleCommands } from './peopleCommands';
 import { addRecordCommands } from './recordCommands';
 import { addReturnCommands } from './returnCommands';
+import { addSettlementCommands } from './settlementCommands';
 import { addSurchargeCommands } from './surchargeCommands';
 
 // The errors that result when a shell takes `#K7M4QD` for the start of a comment.
@@ -37,6 +38,7 @@ export async function runOperator(
   addOrderCommands(program.commandsGroup('Orders:'), actions);
   addReturnCommands(program, actions);
   addSurchargeCommands(program, actions);
+  addSettlementCommands(program.commandsGroup('The week:'), actions);
   addMoneyCommands(program.commandsGroup('Money:'), actions);
   addCardCommands(program.commandsGroup('Cards:'), actions);
   addRecordCommands(program.commandsGroup('Records:'), actions);

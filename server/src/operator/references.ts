@@ -35,7 +35,8 @@ const BEST_MATCHES = `
     select 'driver', id, null, name, phone, approval::text, null
     from drivers join people on id = user_id
     union all
-    select 'person', id, null, name, phone, null, null from people
+    select 'person', p.id, s.name, p.name, phone, null, null
+    from people p left join stores s on owner_id = p.id
     union all
     select 'handover', h.id, s.name, p.name, phone, status, amount_cents
     from handovers h join stores s on s.id = store_id join people p on p.id = driver_id

@@ -40,6 +40,9 @@ export function toOrderResponse(whole: WholeOrder, userId: string): Order {
     ...order,
     ...toProblemFields(whole, { userId, roles: held }),
     roles: held,
+    driver: held.includes('customer')
+      ? order.driver
+      : order.driver && { ...order.driver, plate: null },
     addressSnapshot: seesAddress ? addressSnapshot : null,
     transfer: held.includes('driver') ? order.transfer : null,
   };
@@ -96,7 +99,9 @@ export const WHOLE_ORDERS = `
       select jsonb_build_object('driverName', name) from users where id = o.transfer_driver_id
     ) end as transfer,
     (select json_build_object('name', name) from users where id = o.customer_id) as customer,
-    (select json_build_object('name', u.name, 'vehicle', d.vehicle)
+    (select json_build_object('name', u.name, 'vehicle', d.vehicle, 'plate', (
+       select plate from identities
+       where user_id = d.user_id and o.closed_at is null and d.vehicle <> 'bike'))
      from drivers d join users u on u.id = d.user_id where d.user_id = o.driver_id) as driver,
     ${ORDER_ITEMS} as items,
     o.awaits_replacement and o.closed_at is null as awaits_replacement, o.withdrawal_deadline_at,

@@ -1,4 +1,4 @@
-import { accessSync, constants, statSync } from 'node:fs';
+import { accessSync, constants, readFileSync, statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import pg from 'pg';
 import proxyAddress from 'proxy-addr';
@@ -38,6 +38,11 @@ export const readablePath = text
     error: 'names a path that does not exist, or that this user may not read',
     abort: true,
   });
+
+/** A path that parses to the file's text. */
+export const textFile = readablePath
+  .refine(path => statSync(path).isFile(), { error: 'must be a text file', abort: true })
+  .transform(path => readFileSync(path, 'utf8').trim());
 
 export const writableDirectory = readablePath.refine(
   path => statSync(path).isDirectory() && isSuccessful(() => accessSync(path, constants.W_OK)),

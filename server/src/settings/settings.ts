@@ -1,4 +1,4 @@
-import { readPhone } from '@huacal/contract';
+import { isValidClabe, readPhone, removeSeparators } from '@huacal/contract';
 import { z } from 'zod';
 import { defaultRules, type Rules } from '../core/rules';
 import { StartupError } from '../core/startupError';
@@ -12,11 +12,15 @@ import {
   secret,
   serviceUrl,
   text,
+  textFile,
   wholeNumber,
   writableDirectory,
 } from './fields';
 
 const port = wholeNumber(0, 65_535);
+const phoneNumber = text
+  .transform(typed => readPhone(typed)?.e164)
+  .pipe(z.string({ error: 'is not a phone number' }));
 const gatewayUrl = serviceUrl('https', 'http');
 const downloadUrl = z.url({ protocol: /^https$/, error: 'must be an https:// address' });
 
@@ -28,9 +32,14 @@ const settings = z.object({
   PHOTO_DIR: writableDirectory,
   OPERATOR_NAME: text,
   OPERATOR_CONTACT: text,
-  OPERATOR_PHONE: text
-    .transform(typed => readPhone(typed)?.e164)
-    .pipe(z.string({ error: 'is not a phone number' })),
+  OPERATOR_PHONE: phoneNumber,
+  OPERATOR_PUBLIC_PHONE: phoneNumber.optional(),
+  OPERATOR_ADDRESS: text.optional(),
+  OPERATOR_CLABE: text
+    .transform(removeSeparators)
+    .refine(isValidClabe, 'is not a CLABE: check its 18 digits')
+    .optional(),
+  TERMS_FILE: textFile.optional(),
   HOST: text.optional(),
   PORT: port.default(4000),
   METRICS_PORT: port.optional(),
@@ -76,6 +85,8 @@ function ruleSchema(rule: string) {
     case 'minDeliveryFeeCents':
       return wholeNumber(0, 100_000);
     case 'deletionDays':
+    case 'settlementDueDays':
+    case 'settlementReminderDays':
       return wholeNumber(1, 30);
     case 'idleSignInDays':
       return wholeNumber(1, 3_650);

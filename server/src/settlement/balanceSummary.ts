@@ -1,17 +1,18 @@
 import type { BusinessDay, DaySpan, Holding, Movement, Standing } from '@huacal/contract';
 import { PARTY_NAME_COLUMNS, readOpenHandovers } from '../cash/read';
-import type { Sql } from '../core/database';
-
-export type Holder = 'driver' | 'store';
+import type { Context } from '../core/context';
+import type { Holder } from './corrections';
+import { readPaymentRequest } from './paymentRequests';
 
 /** The part of Earnings and Payouts that is the same for a driver and a store. */
 export async function readBalanceSummary(
-  sql: Sql,
+  ctx: Context,
   holder: Holder,
   id: string,
   today: BusinessDay,
   span: DaySpan,
 ): Promise<Standing> {
+  const sql = ctx.db;
   const [balance, holdings, handovers, movements] = await Promise.all([
     sql.row<{ cents: number }>('select cents from balances where party_id = $1', [id]),
     sql.rows<Holding>(
@@ -36,6 +37,7 @@ export async function readBalanceSummary(
     today,
     ...span,
     balanceCents: balance?.cents ?? 0,
+    paymentRequest: balance && balance.cents < 0 ? await readPaymentRequest(ctx, id) : null,
     cashHeldCents: holdings.reduce((sum, holding) => sum + holding.heldCents, 0),
     holdings,
     handovers,

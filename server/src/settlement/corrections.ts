@@ -8,7 +8,8 @@ import { lockOrderMoney, setPaymentStatus } from '../orders/money';
 import { markOrderChanged } from '../orders/publish';
 import { closeProblems } from '../problems/close';
 import { notifyOfProblem } from '../problems/notify';
-import type { Holder } from './balanceSummary';
+
+export type Holder = 'driver' | 'store';
 
 /** A store or a driver. */
 export interface AccountHolder {
@@ -32,7 +33,9 @@ export const accountHolder = async (sql: Sql, id: string | null): Promise<Accoun
     ),
   );
 
-const idsOf = (...holders: (AccountHolder | null)[]): Pick<Entry, 'driverId' | 'storeId'> => ({
+export const getHolderIds = (
+  ...holders: (AccountHolder | null)[]
+): Pick<Entry, 'driverId' | 'storeId'> => ({
   driverId: holders.find(holder => holder?.party === 'driver')?.id,
   storeId: holders.find(holder => holder?.party === 'store')?.id,
 });
@@ -75,7 +78,7 @@ export async function adjustBalance(
   await post(ctx, tx, {
     kind: 'adjustment',
     order,
-    ...idsOf(recipient, bearer),
+    ...getHolderIds(recipient, bearer),
     note: reason,
     lines: [
       [recipient?.party ?? 'platform', 'adjustments', amountCents],
@@ -128,7 +131,28 @@ export async function allowShortfall(
   return { driverId: driver.id, allowedCents: cents };
 }
 
-/** Money that changed hands outside Huacal. It cannot take a balance past zero. */
+/** Posts money that changed hands outside Huacal, and notifies `holder`. */
+export async function bookTransfer(
+  ctx: OperatorContext,
+  tx: Transaction,
+  kind: 'payout' | 'payment_received',
+  transfer: { holder: AccountHolder; amountCents: number } & Pick<Entry, 'note' | 'sourceId'>,
+) {
+  const { holder, amountCents, ...details } = transfer;
+  const paidOutCents = kind === 'payout' ? amountCents : -amountCents;
+  await notify(ctx, tx, holder, 'payout_recorded', amountCents);
+  await post(ctx, tx, {
+    kind,
+    ...getHolderIds(holder),
+    ...details,
+    lines: [
+      [holder.party, 'transfers', -paidOutCents],
+      ['platform', 'transfers', paidOutCents],
+    ],
+  });
+}
+
+/** Books a transfer outside a settlement. It cannot take a balance past zero. */
 export async function recordTransfer(
   ctx: OperatorContext,
   tx: Transaction,
@@ -144,16 +168,7 @@ export async function recordTransfer(
       limitCents,
     });
   }
-  await notify(ctx, tx, holder, 'payout_recorded', amountCents);
-  await post(ctx, tx, {
-    kind,
-    ...idsOf(holder),
-    note,
-    lines: [
-      [holder.party, 'transfers', -amountCents * towardHolder],
-      ['platform', 'transfers', amountCents * towardHolder],
-    ],
-  });
+  await bookTransfer(ctx, tx, kind, { holder, amountCents, note });
 }
 
 /** The customer paid, by hand, the whole of a capture that had failed. Returns that amount. */

@@ -46,7 +46,7 @@ export async function earningsOf(
   const week = weekOf(today, weeksAgo);
   const [isDriver, summary, items] = await Promise.all([
     ctx.db.run('select from drivers where user_id = $1', [driverId]),
-    readBalanceSummary(ctx.db, 'driver', driverId, today, week),
+    readBalanceSummary(ctx, 'driver', driverId, today, week),
     deliveriesOf(ctx, driverId, week),
   ]);
   if (!isDriver) {

@@ -1,25 +1,25 @@
 import { Readable, type Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { BUSINESS_DAY_STARTS_AT_HOUR, type DaySpan } from '@huacal/contract';
+import { formatClabe, type DaySpan } from '@huacal/contract';
 import Papa from 'papaparse';
 import type { OperatorContext } from '../core/context';
 import type { Transaction } from '../core/database';
+import {
+  buildPesosSql,
+  buildPlainTextSql,
+  buildSelectList,
+  DAY_START,
+  IS_CLOSED_IN_SPAN,
+} from './exportSql';
+import { PARTY_SHEET } from './partyExport';
 
-const pesos = (cents: string) => `(${cents} / 100.0)::numeric(14, 2)::text`;
 const townTime = (moment: string) => `to_char(${moment} at time zone $3, 'YYYY-MM-DD HH24:MI:SS')`;
-/**
- * An apostrophe goes before whatever a spreadsheet would run: at the start, and after a semicolon,
- * tab or line break, where one that is set to another separator would begin a cell.
- */
-const plainText = (text: string) =>
-  String.raw`regexp_replace(${text}, '(^|[;\t\r\n])(?=[\s"]*[-=+@])', '\1''', 'g')`;
-const DAY_START = `interval '${BUSINESS_DAY_STARTS_AT_HOUR} hours'`;
 
 const PARTIES = {
   store_id: 'x.store_id',
-  store: plainText('(select name from stores where id = x.store_id)'),
+  store: buildPlainTextSql('(select name from stores where id = x.store_id)'),
   driver_id: 'x.driver_id',
-  driver: plainText('(select name from users where id = x.driver_id)'),
+  driver: buildPlainTextSql('(select name from users where id = x.driver_id)'),
 };
 
 const ORDER = {
@@ -31,13 +31,13 @@ const ORDER = {
   ...PARTIES,
   payment_method: 'payment_method',
   payment_status: 'payment_status',
-  subtotal: pesos('subtotal_cents'),
-  delivery_fee: pesos('delivery_fee_cents'),
-  tip: pesos('tip_cents'),
-  total: pesos('total_cents'),
-  commission: pesos(`case status when 'delivered' then commission_cents else 0 end`),
-  cash_collected: pesos('cash_collected_cents'),
-  refunded: pesos(
+  subtotal: buildPesosSql('subtotal_cents'),
+  delivery_fee: buildPesosSql('delivery_fee_cents'),
+  tip: buildPesosSql('tip_cents'),
+  total: buildPesosSql('total_cents'),
+  commission: buildPesosSql(`case status when 'delivered' then commission_cents else 0 end`),
+  cash_collected: buildPesosSql('cash_collected_cents'),
+  refunded: buildPesosSql(
     `(select coalesce(sum(amount_cents), 0) from refunds where order_id = x.id and state = 'paid')`,
   ),
   delivered_meters_from_pin: 'delivered_meters_from_pin',
@@ -51,19 +51,16 @@ const ENTRY = {
   order_code: '(select code from orders where id = order_id)',
   payment_method: 'method',
   ...PARTIES,
-  note: plainText('note'),
+  note: buildPlainTextSql('note'),
 };
 
 // Enums and numbers, which need no CSV quoting.
-const LINE = { party: 'party', account: 'account', amount: pesos('cents') };
-
-const selecting = (columns: Record<string, string>) =>
-  `select ${Object.entries(columns).map(([name, value]) => `${value} as "${name}"`)}`;
+const LINE = { party: 'party', account: 'account', amount: buildPesosSql('cents') };
 
 /** Cells in column order. A ledger entry also has its `lines`, each already joined with commas. */
-type ExportRow = Record<string, unknown> & { lines?: string[] };
+type ExportRow = Record<string, unknown> & { lines?: string[]; clabe?: string | null };
 
-const formatCsv = (rows: unknown[][]) => `${Papa.unparse(rows)}\r\n`;
+export const formatCsv = (rows: unknown[][]) => `${Papa.unparse(rows)}\r\n`;
 
 /** One CSV row for each of `lines`. The cells of `entry` are serialized once and repeated. */
 function formatLedgerEntry({ lines = [], ...entry }: ExportRow): string {
@@ -71,25 +68,30 @@ function formatLedgerEntry({ lines = [], ...entry }: ExportRow): string {
   return lines.map(lineCells => `${entryCells},${lineCells}\r\n`).join('');
 }
 
+const toPartyCells = (row: ExportRow) =>
+  Object.values({ ...row, clabe: row.clabe && formatClabe(row.clabe) });
+
 /** Each query takes the first day, the last day and the time zone. */
 const SHEETS = {
   orders: {
     header: Object.keys(ORDER),
-    query: `${selecting(ORDER)} from orders x
-      where coalesce(closed_at, 'infinity')
-        between (($1::date + ${DAY_START}) at time zone $3)
-        and (($2::date + 1 + ${DAY_START} - interval '1 microsecond') at time zone $3)
+    query: `${buildSelectList(ORDER)} from orders x
+      where ${IS_CLOSED_IN_SPAN}
       order by coalesce(closed_at, 'infinity')`,
     formatBatch: (rows: ExportRow[]) => formatCsv(rows.map(Object.values)),
   },
   ledger: {
     header: Object.keys({ ...ENTRY, ...LINE }),
-    query: `${selecting(ENTRY)},
+    query: `${buildSelectList(ENTRY)},
         to_json(array(
           select concat_ws(',', ${Object.values(LINE)}) from ledger_lines
           where entry_id = x.id order by party, account)) as lines
       from ledger_entries x where day between $1 and $2 order by day, id`,
     formatBatch: (rows: ExportRow[]) => rows.map(formatLedgerEntry).join(''),
+  },
+  parties: {
+    ...PARTY_SHEET,
+    formatBatch: (rows: ExportRow[]) => formatCsv(rows.map(toPartyCells)),
   },
 };
 
@@ -97,7 +99,7 @@ export type Sheet = keyof typeof SHEETS;
 export const sheets = Object.keys(SHEETS) as Sheet[];
 
 // Excel reads accents wrongly without it.
-const BYTE_ORDER_MARK = '\ufeff';
+export const BYTE_ORDER_MARK = '\ufeff';
 
 /** Writes one consistent snapshot, a batch at a time, so that memory stays flat. */
 export async function exportSheet(

@@ -28,7 +28,7 @@ export async function payoutsOf(
   const today = businessDayOf(ctx.clock.now(), ctx.town.timeZone);
   const span = spanOf(period, ago, today);
   const [summary, rows] = await Promise.all([
-    readBalanceSummary(ctx.db, 'store', storeId, today, span),
+    readBalanceSummary(ctx, 'store', storeId, today, span),
     ctx.db.rows<StoreDay>(
       `select day, method, orders, sales_cents, refunds_cents, commission_cents,
          sales_cents - refunds_cents - commission_cents as net_cents

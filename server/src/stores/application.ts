@@ -2,6 +2,7 @@ import type { ParsedRequestOf } from '@huacal/contract';
 import type { Context, OperatorContext } from '../core/context';
 import type { Transaction } from '../core/database';
 import { DomainError } from '../core/errors';
+import { saveIdentity } from '../users/identity';
 import { lockUser } from '../users/lockUser';
 import { requireNotStaff } from '../users/requireNotStaff';
 import { publishToStore } from './members';
@@ -61,5 +62,6 @@ export async function applyAsStore(
   if (!store) {
     throw new DomainError('store_already_registered');
   }
+  await saveIdentity(tx, ownerId, form);
   await publishApplication(ctx, tx, store.id);
 }

@@ -2,6 +2,8 @@ import { inTransaction } from '../core/inTransaction';
 import type { Module } from '../core/module';
 import { addAddress, deleteAddress, listAddresses } from './addresses';
 import { forgetOldCodes, sendCode, spendCode } from './codes';
+import { readIdentity, saveIdentity } from './identity';
+import { lockUser } from './lockUser';
 import { readUser, updateUser } from './profile';
 import { endIdleSignIns, endSignIn, refreshSignIn, startSignIn } from './sessions';
 
@@ -15,12 +17,19 @@ export const users = {
     signOut: (ctx, { body }) => endSignIn(ctx, body.refreshToken),
 
     getMe: ({ db }, { caller }) => readUser(db, caller.userId),
-    async updateMe({ db, events }, { caller, body }) {
-      await updateUser(db, caller.userId, body);
+    async updateMe({ db, events, clock }, { caller, body }) {
+      await updateUser(db, caller.userId, body, clock.now());
       events.publish([caller.userId], 'account:changed', {});
       return readUser(db, caller.userId);
     },
 
+    getIdentity: (ctx, { caller }) => readIdentity(ctx.db, caller.userId),
+    updateIdentity: inTransaction(async ({ events }, tx, { caller, body }) => {
+      await lockUser(tx, caller.userId);
+      await saveIdentity(tx, caller.userId, body);
+      tx.afterCommit(() => events.publish([caller.userId], 'account:changed', {}));
+      return readIdentity(tx, caller.userId);
+    }),
     listAddresses: async ({ db }, { caller }) => ({
       items: await listAddresses(db, caller.userId),
     }),

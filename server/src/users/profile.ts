@@ -32,8 +32,10 @@ export async function readUser(sql: Sql, userId: string): Promise<User> {
 export async function updateUser(
   sql: Sql,
   userId: string,
-  { name, email, language, defaultLanguage, notifications }: ParsedRequestOf<'updateMe'>['body'],
+  changes: ParsedRequestOf<'updateMe'>['body'],
+  now: Date,
 ): Promise<void> {
+  const { name, email, language, defaultLanguage, notifications, acceptsTerms } = changes;
   await sql.run(
     `update users set
        name = coalesce($2, name),
@@ -43,7 +45,8 @@ export async function updateUser(
        notify_order_updates = coalesce($6, notify_order_updates),
        notify_chat = coalesce($7, notify_chat),
        notify_offers = coalesce($8, notify_offers),
-       notify_waiting_orders = coalesce($9, notify_waiting_orders)
+       notify_waiting_orders = coalesce($9, notify_waiting_orders),
+       terms_accepted_at = coalesce($11, terms_accepted_at)
      where id = $1 and deletion_requested_at is null`,
     [
       userId,
@@ -56,6 +59,7 @@ export async function updateUser(
       notifications?.offers,
       notifications?.waitingOrders,
       defaultLanguage,
+      acceptsTerms && now,
     ],
   );
 }

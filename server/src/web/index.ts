@@ -5,8 +5,8 @@ import { PreparedReply } from '../core/preparedReply';
 import { appLinkFiles } from './appLinks';
 import { cardReturnPage } from './cardReturnPage';
 import { deletionPage } from './deletionPage';
+import { createLegalPages } from './legalPages';
 import { describeApi } from './openApi';
-import { privacyPage } from './privacyPage';
 import { storefrontPages } from './storefront';
 import { verificationReturnPage } from './verificationReturnPage';
 
@@ -25,7 +25,7 @@ export const web = {
       serveOpenApi(ctx),
       storefrontPages(ctx),
       appLinkFiles(ctx),
-      privacyPage(ctx),
+      createLegalPages(ctx),
       deletionPage(ctx),
       cardReturnPage(ctx),
       verificationReturnPage(ctx),

@@ -101,6 +101,7 @@ export const access = {
   ping: everyone,
   getTown: everyone,
   getPrivacyNotice: everyone,
+  getTerms: everyone,
   requestCode: everyone,
   verifyCode: everyone,
   refreshTokens: everyone,
@@ -108,6 +109,8 @@ export const access = {
 
   getMe: signedIn(),
   updateMe: signedIn(),
+  getIdentity: signedIn(),
+  updateIdentity: signedIn(),
   previewDeletion: signedIn(),
   deleteMe: signedIn(),
   listAddresses: signedIn(),

@@ -1,0 +1,136 @@
+import { formatPesos } from '@huacal/contract';
+import type { OperatorContext } from '../core/context';
+import type { Transaction } from '../core/database';
+import { post } from '../ledger/entries';
+import { accountHolder, bookTransfer, getHolderIds, type AccountHolder } from './corrections';
+import { lockSettlements } from './prepare';
+import { SELECT_ROWS, type SettlementRow } from './rows';
+
+/** A row of a settlement file in which the operator has filled `paid`. */
+export interface FilePayment {
+  rowNumber: number;
+  reference: number;
+  /** May be negative where the row's amount is. */
+  paidCents: number;
+  withheldCents: number;
+}
+
+export interface RowMessage {
+  rowNumber: number;
+  name?: string | null;
+  message: string;
+}
+
+interface Booking {
+  row: SettlementRow;
+  holder: AccountHolder;
+  paidCents: number;
+  withheldCents: number;
+}
+
+/** Returns why `payment` cannot be booked against the unrecorded `row`, or null if it can. */
+function findPaymentError(
+  { paidCents, withheldCents }: FilePayment,
+  row: SettlementRow,
+  earlier: Booking[],
+) {
+  // A later settlement includes what an earlier one left unpaid.
+  if (earlier.some(booking => booking.row.partyId === row.partyId)) {
+    return 'an earlier row is for the same party, so record that one first';
+  }
+  if (paidCents < 0 && row.amountCents > 0) {
+    return '`paid` is negative, but you pay this row';
+  }
+  // The bank has moved the row's amount even if later orders have reduced the balance.
+  const limitCents = Math.max(row.unpaidCents, row.currentCents);
+  const totalCents = Math.abs(paidCents) + withheldCents;
+  if (totalCents <= limitCents) {
+    return null;
+  }
+  const cause =
+    row.unpaidCents < Math.abs(row.amountCents)
+      ? ', since another payment was recorded after this file was written'
+      : '';
+  return `\`paid\` plus \`withheld\` is ${formatPesos(totalCents)}, but only ${formatPesos(limitCents)} is owed${cause}`;
+}
+
+/** Locks the balances of `payments`, and sorts them into new, repeated and invalid ones. */
+export async function checkPayments(tx: Transaction, payments: FilePayment[]) {
+  await lockSettlements(tx);
+  const references = payments.map(payment => payment.reference);
+  // In the order in which a posting locks them, so that the two cannot deadlock.
+  await tx.run(
+    `select from balances
+     where party_id in (select party_id from settlement_rows where reference = any ($1))
+     order by party_id for no key update`,
+    [references],
+  );
+  const rows = await tx.rows<SettlementRow>(`${SELECT_ROWS} where reference = any ($1)`, [
+    references,
+  ]);
+
+  const bookings: Booking[] = [];
+  const errors: RowMessage[] = [];
+  const warnings: RowMessage[] = [];
+  for (const payment of payments) {
+    const { rowNumber, reference, withheldCents } = payment;
+    const row = rows.find(each => each.reference === reference);
+    if (!row) {
+      errors.push({ rowNumber, message: `no settlement has the reference ${reference}` });
+      continue;
+    }
+    const holder = await accountHolder(tx, row.partyId);
+    const paidCents = Math.abs(payment.paidCents);
+    if (row.paidCents === null) {
+      const message = findPaymentError(payment, row, bookings);
+      if (message) {
+        errors.push({ rowNumber, name: holder.name, message });
+      } else {
+        bookings.push({ row, holder, paidCents, withheldCents });
+      }
+    } else if (row.paidCents !== paidCents || row.withheldCents !== withheldCents) {
+      const message = `Not changed: it was recorded with ${formatPesos(row.paidCents)} paid and ${formatPesos(row.withheldCents ?? 0)} withheld. Book a difference with record-payment, record-payout or adjust.`;
+      warnings.push({ rowNumber, name: holder.name, message });
+    }
+  }
+  return { bookings, errors, warnings };
+}
+
+export async function bookPayment(
+  ctx: OperatorContext,
+  tx: Transaction,
+  { row, holder, paidCents, withheldCents }: Booking,
+): Promise<void> {
+  const direction = Math.sign(row.amountCents);
+  const note = `Ref. ${row.reference}`;
+  await tx.run('update settlement_rows set paid_cents = $2, withheld_cents = $3 where id = $1', [
+    row.id,
+    paidCents,
+    withheldCents,
+  ]);
+  if (paidCents > 0) {
+    await bookTransfer(ctx, tx, direction > 0 ? 'payout' : 'payment_received', {
+      holder,
+      amountCents: paidCents,
+      note,
+      sourceId: row.id,
+    });
+  }
+  if (withheldCents > 0) {
+    await post(ctx, tx, {
+      kind: 'withholding',
+      ...getHolderIds(holder),
+      note,
+      lines: [
+        [holder.party, 'withheld', -withheldCents * direction],
+        ['platform', 'withheld', withheldCents * direction],
+      ],
+    });
+  }
+  if (direction > 0 && paidCents > 0) {
+    await tx.run(
+      'update identities set paid_clabe_version = greatest(paid_clabe_version, $2) where user_id = $1',
+      [holder.userId, row.clabeVersion],
+    );
+  }
+}
