@@ -24,6 +24,7 @@ export const device: Device = {
         ? `https://maps.apple.com/?daddr=${lat},${lng}`
         : `geo:${lat},${lng}?q=${lat},${lng}`,
     ),
+  openDialer: e164 => Linking.openURL(`tel:${e164}`),
   openSettings: () => Linking.openSettings(),
   openInBrowser: url => Linking.openURL(url),
   watchLinks(listener) {

@@ -276,7 +276,7 @@ export const catalog = bilingual(
       store: {
         title: 'Registrar mi tienda',
         terms:
-          'Huacal cobra el {{percent}}% de los productos de cada pedido entregado. Nadie ve tu tienda hasta que la aprobemos.',
+          'Huacal cobra el {{percent}}% de los productos de cada pedido entregado. Tus precios deben incluir impuestos. No puedes vender productos con restricción de edad ni medicamentos con receta. Nadie ve tu tienda hasta que la aprobemos.',
         pending: 'Te avisaremos en cuanto haya respuesta. Mientras, puedes armar tu menú.',
         approved: 'Tus clientes ya pueden ver tu tienda y pedir.',
         start: 'Ir a mi tienda',
@@ -575,7 +575,7 @@ export const catalog = bilingual(
       store: {
         title: 'Register my store',
         terms:
-          'Huacal takes {{percent}}% of the products in each delivered order. Nobody sees your store until we approve it.',
+          'Huacal takes {{percent}}% of the products in each delivered order. Your prices must include tax. You may not sell age-restricted goods or prescription medicine. Nobody sees your store until we approve it.',
         pending:
           'We will tell you as soon as there is an answer. Meanwhile, you can build your menu.',
         approved: 'Customers can now see your store and order.',

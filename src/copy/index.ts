@@ -11,6 +11,8 @@ import { common } from './common';
 import { door } from './door';
 import { driver } from './driver';
 import { ending } from './ending';
+import { help } from './help';
+import { identity } from './identity';
 import { kitchen } from './kitchen';
 import { map } from './map';
 import { money } from './money';
@@ -38,6 +40,8 @@ const topics = {
   door,
   driver,
   ending,
+  help,
+  identity,
   kitchen,
   map,
   money,

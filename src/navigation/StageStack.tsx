@@ -7,10 +7,12 @@ import { NameStepScreen } from '../screens/auth/NameStepScreen';
 import { PhoneNumberScreen } from '../screens/auth/PhoneNumberScreen';
 import { ChatScreen } from '../screens/common/ChatScreen';
 import { DriverApplicationScreen } from '../screens/common/DriverApplicationScreen';
+import { HelpScreen } from '../screens/common/HelpScreen';
+import { IdentityScreen } from '../screens/common/IdentityScreen';
+import { PrivacyScreen, TermsScreen } from '../screens/common/LegalScreens';
 import { NoticeSettingsScreen } from '../screens/common/NoticeSettingsScreen';
 import { PastOrderScreen } from '../screens/common/PastOrderScreen';
 import { PersonalDetailsScreen } from '../screens/common/PersonalDetailsScreen';
-import { PrivacyScreen } from '../screens/common/PrivacyScreen';
 import { SavedCardScreen } from '../screens/common/SavedCardScreen';
 import { StoreApplicationScreen } from '../screens/common/StoreApplicationScreen';
 import { AddressBookScreen } from '../screens/customer/AddressBookScreen';
@@ -82,6 +84,8 @@ export function StageStack({ stage, isStaff }: StageStackProps) {
             <Stack.Screen name="SavedCard" component={SavedCardScreen} />
             <Stack.Screen name="StoreApplication" component={StoreApplicationScreen} />
             <Stack.Screen name="DriverApplication" component={DriverApplicationScreen} />
+            <Stack.Screen name="Identity" component={IdentityScreen} />
+            <Stack.Screen name="Help" component={HelpScreen} />
           </>
         )}
         {stage === 'customer' && (
@@ -109,6 +113,7 @@ export function StageStack({ stage, isStaff }: StageStackProps) {
           </>
         )}
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="Terms" component={TermsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

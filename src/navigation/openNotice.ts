@@ -14,6 +14,8 @@ const ABOUT_MONEY: NoticeKind[] = [
   'handover_confirmed',
   'handover_disputed',
   'payout_recorded',
+  'payment_requested',
+  'payment_reminder',
   'balance_adjusted',
 ];
 

@@ -51,6 +51,9 @@ export type StackParams = {
   PersonalDetails: undefined;
   NoticeSettings: undefined;
   Privacy: undefined;
+  Terms: undefined;
+  Help: undefined;
+  Identity: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParams | keyof TabParams> =

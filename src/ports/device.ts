@@ -10,6 +10,8 @@ export interface Device {
   haptic(kind: 'tap' | 'success' | 'error'): void;
   /** Rejects when the phone has no maps app. */
   openMaps(destination: Point): Promise<void>;
+  /** Rejects when the device cannot make calls. */
+  openDialer(e164: string): Promise<void>;
   openSettings(): Promise<void>;
   openInBrowser(url: string): Promise<void>;
   /** Reports the link that launched the app, then each later one, until the returned function is called. */

@@ -26,6 +26,7 @@ test("a new number becomes a store with a product and gets a customer's order", 
 
   await openFromProfile(phone, 'Register my store');
   await field(phone, 'Store name').fill('Tlayudas Doña Chela');
+  await field(phone, 'Legal name').fill('Graciela Cruz Luna');
   await field(phone, 'Delivery fee').fill('25');
   await button(phone, 'Monday: Opens 09:00').click();
   await button(phone, 'All day').click();
@@ -77,6 +78,7 @@ test('a driver applies, and sees a refusal and then the approval as they happen'
   const phone = await openPhone(beto);
   await openFromProfile(phone, 'Become a driver');
   await phone.getByRole('radio', { name: 'Car' }).click();
+  await field(phone, 'Legal name').fill('Alberto Ramírez Soto');
   await button(phone, 'Send application').click();
   await expect(phone.getByText('Application under review')).toBeVisible();
 
@@ -104,6 +106,7 @@ test('a refused store applicant withdraws and applies as a driver', async ({
   await expect(phone.getByRole('dialog')).toContainText('menu and photos are deleted');
   await button(phone, 'Withdraw').click();
   await phone.getByRole('button', { name: 'Become a driver' }).click();
+  await field(phone, 'Legal name').fill('Guadalupe Hernández Ríos');
   await button(phone, 'Send application').click();
 
   await expect(phone.getByText('Application under review')).toBeVisible();

@@ -38,6 +38,7 @@ export const device: Device = {
     handset.setState({ lastHaptic: kind });
   },
   openMaps: ({ lat, lng }) => device.openInBrowser(`geo:${lat},${lng}`),
+  openDialer: e164 => device.openInBrowser(`tel:${e164}`),
   async openSettings() {
     handset.setState(({ settingsOpened }) => ({ settingsOpened: settingsOpened + 1 }));
   },

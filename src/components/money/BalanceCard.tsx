@@ -1,4 +1,4 @@
-import { formatPesos, type Movement } from '@huacal/contract';
+import { formatPesos, type Movement, type Standing } from '@huacal/contract';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { useTranslation } from 'react-i18next';
 import { useTownTime } from '../../hooks/shared/useTownTime';
@@ -8,12 +8,13 @@ import { Headline } from './Headline';
 
 interface BalanceCardProps {
   holder: 'driver' | 'store';
-  cents: number;
+  summary: Pick<Standing, 'balanceCents' | 'paymentRequest'>;
   movements?: Movement[];
 }
 
 /** The balance with the platform, and what the operator recorded in the period shown. */
-export function BalanceCard({ holder, cents, movements = [] }: BalanceCardProps) {
+export function BalanceCard({ holder, summary, movements = [] }: BalanceCardProps) {
+  const { balanceCents: cents, paymentRequest } = summary;
   const { t } = useTranslation('money');
   const owed = cents > 0 ? 'green' : undefined;
   return (
@@ -25,6 +26,11 @@ export function BalanceCard({ holder, cents, movements = [] }: BalanceCardProps)
       <AppText variant="caption" color="muted">
         {t(`balance.${holder}`)}
       </AppText>
+      {cents < 0 && !paymentRequest && (
+        <AppText variant="caption" color="muted">
+          {t('request.notYet')}
+        </AppText>
+      )}
       {movements.length > 0 && <Rule dashed />}
       {movements.map(movement => (
         <MovementRow key={movement.id} holder={holder} movement={movement} />

@@ -1,6 +1,6 @@
 import type { Bill, Fulfillment } from '@huacal/contract';
 import { useTranslation } from 'react-i18next';
-import { AmountRow, Rule, Well } from '../shared';
+import { AmountRow, AppText, Rule, Well } from '../shared';
 
 interface BillWellProps {
   bill: Omit<Bill, 'driverPayoutCents'> & { fulfillment?: Fulfillment };
@@ -21,6 +21,9 @@ export function BillWell({ bill, itemCount }: BillWellProps) {
       {bill.tipCents > 0 && <AmountRow label={t('bill.tip')} cents={bill.tipCents} />}
       <Rule />
       <AmountRow label={t('bill.total')} cents={bill.totalCents} total />
+      <AppText variant="caption" color="muted">
+        {t('bill.taxIncluded')}
+      </AppText>
     </Well>
   );
 }

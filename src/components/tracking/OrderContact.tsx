@@ -14,8 +14,9 @@ export function OrderContact({ order }: { order: Order }) {
       </PersonWell>
     );
   }
+  const detail = [t(`driver.${driver.vehicle}`), driver.plate].filter(Boolean).join(' · ');
   return (
-    <PersonWell role="driver" name={driver.name} detail={t(`driver.${driver.vehicle}`)}>
+    <PersonWell role="driver" name={driver.name} detail={detail}>
       <ChatButton orderId={order.id} round />
       {isOpenOrder(order) && driver.name !== null && (
         <CallButton order={order} to="driver" name={driver.name} />

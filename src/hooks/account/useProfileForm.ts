@@ -18,7 +18,12 @@ export function useProfileForm(onSaved?: () => void) {
   const { dirtyFields } = formState;
   const save = useMutation({ mutationFn: updateMe, onSuccess: onSaved });
   const submit = handleSubmit(({ name, email }) =>
-    save.mutate({ ...(dirtyFields.name && { name }), ...(dirtyFields.email && { email }) }),
+    save.mutate({
+      ...(dirtyFields.name && { name }),
+      ...(dirtyFields.email && { email }),
+      // The Name step completes the sign-up, whose first screen showed the terms.
+      ...(me.name === null && { acceptsTerms: true }),
+    }),
   );
 
   return {

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { messageOf } from '../../services/core/ApiError';
 import { applyAsDriver } from '../../services/driver/application.service';
 import { driverQuery } from '../../services/driver/driver.service';
+import { useIdentityForm } from '../account/useIdentityForm';
 import { useMe } from '../account/useMe';
 
 export function useDriverApplication() {
@@ -11,12 +12,15 @@ export function useDriverApplication() {
   const sent = useQuery({ ...driverQuery, enabled: application?.approval === 'refused' });
   const [chosen, choose] = useState<Vehicle>();
   const vehicle = chosen ?? sent.data?.vehicle ?? 'motorbike';
+  const identity = useIdentityForm({ requiresLegalName: true });
   const sending = useMutation({ mutationFn: applyAsDriver });
   return {
     application,
     vehicle,
     choose,
-    submit: () => sending.mutate(vehicle),
+    control: identity.control,
+    submit: () => identity.submit(changes => sending.mutate({ vehicle, ...changes })),
+    isUnsaved: identity.isDirty && !sending.isSuccess,
     isSending: sending.isPending,
     failure: sending.error && messageOf(sending.error),
   };

@@ -13,6 +13,7 @@ import { useOutboxEntries } from '../../state/outbox';
 import { showToast } from '../../state/toasts';
 import { applySettings, diffSettings } from '../../services/store/settingsChanges';
 import type { StoreEdit } from '../../services/store/storeEdit';
+import { useIdentityForm } from '../account/useIdentityForm';
 import { useLanguage } from '../shared/useLanguage';
 import { useTown } from '../shared/useTown';
 import { useOwnStore } from './useOwnStore';
@@ -46,17 +47,20 @@ export function useStoreApplication(refused: OwnStore | undefined, onInvalid: ()
           acceptsCard: takesCards,
         },
   );
+  const identity = useIdentityForm({ requiresLegalName: true });
   const sending = useMutation({ mutationFn: applyAsStore });
   const submit = handleSubmit(
-    values => sending.mutate(values),
+    values => identity.submit(changes => sending.mutate({ ...values, ...changes })),
     // The map is no text field, so the form cannot bring it into view by focusing it.
     errors => errors.lat && onInvalid(),
   );
   return {
     control,
+    identityControl: identity.control,
     submit: () => submit(),
     isSending: sending.isPending,
-    isUnsaved: Object.keys(formState.dirtyFields).length > 0 && !sending.isSuccess,
+    isUnsaved:
+      (Object.keys(formState.dirtyFields).length > 0 || identity.isDirty) && !sending.isSuccess,
     failure: sending.error && messageOf(sending.error),
   };
 }

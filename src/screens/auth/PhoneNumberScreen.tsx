@@ -15,7 +15,7 @@ import { messageOf } from '../../services/core/ApiError';
 import { depth, palette, radius, size, space } from '../../theme';
 
 export function PhoneNumberScreen({ navigation }: ScreenProps<'PhoneNumber'>) {
-  const { t } = useTranslation(['signIn', 'common', 'account']);
+  const { t } = useTranslation(['signIn', 'common', 'account', 'help']);
   const language = useLanguage();
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string>();
@@ -51,12 +51,20 @@ export function PhoneNumberScreen({ navigation }: ScreenProps<'PhoneNumber'>) {
             busy={request.isPending}
             onPress={submit}
           />
-          <Button
-            variant="link"
-            compact
-            label={t('account:privacy')}
-            onPress={() => navigation.navigate('Privacy')}
-          />
+          <Row wrap gap="none" style={styles.links}>
+            <Button
+              variant="link"
+              compact
+              label={t('help:terms')}
+              onPress={() => navigation.navigate('Terms')}
+            />
+            <Button
+              variant="link"
+              compact
+              label={t('account:privacy')}
+              onPress={() => navigation.navigate('Privacy')}
+            />
+          </Row>
         </>
       }
     >
@@ -76,11 +84,15 @@ export function PhoneNumberScreen({ navigation }: ScreenProps<'PhoneNumber'>) {
         }}
         onSubmitEditing={submit}
       />
+      <AppText variant="caption" color="muted">
+        {t('help:consent')}
+      </AppText>
     </SignInFrame>
   );
 }
 
 const styles = StyleSheet.create({
+  links: { justifyContent: 'center' },
   capsule: {
     minHeight: size.chip,
     paddingHorizontal: space.lg,

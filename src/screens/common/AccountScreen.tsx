@@ -1,5 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import FileText from 'lucide-react-native/icons/file-text';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import User from 'lucide-react-native/icons/user';
@@ -11,6 +13,7 @@ import { RoleSwitcher } from '../../components/account/RoleSwitcher';
 import { RowGroup } from '../../components/account/RowGroup';
 import { SignOutButton } from '../../components/account/SignOutButton';
 import { AccountBand } from '../../components/account/AccountBand';
+import { IdentityRow } from '../../components/identity/IdentityRow';
 import { ListRow, RuledHeading, Screen, Wordmark } from '../../components/shared';
 import { InvitationCard } from '../../components/staff/InvitationCard';
 import { LeaveWorkplaceRow } from '../../components/staff/LeaveWorkplaceRow';
@@ -20,7 +23,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { refreshMe } from '../../services/auth/account.service';
 
 export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation(['account', 'help']);
   const { me, town } = useResident();
 
   return (
@@ -36,6 +39,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
           detail={me.email ?? t('details.noEmail')}
           onPress={() => navigation.navigate('PersonalDetails')}
         />
+        {(me.store ?? me.driver) && <IdentityRow role={me.store ? 'store' : 'driver'} />}
         <ListRow
           icon={MapPin}
           label={t('addresses')}
@@ -54,6 +58,11 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
           onPress={() => navigation.navigate('NoticeSettings')}
         />
         <LanguageRow />
+        <ListRow
+          icon={LifeBuoy}
+          label={t('help:title')}
+          onPress={() => navigation.navigate('Help')}
+        />
       </RowGroup>
       {me.workplace ? <LeaveWorkplaceRow storeName={me.workplace.name} /> : <Applications />}
       <StaffLink />
@@ -63,6 +72,11 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
           icon={ShieldCheck}
           label={t('privacy')}
           onPress={() => navigation.navigate('Privacy')}
+        />
+        <ListRow
+          icon={FileText}
+          label={t('help:termsTitle')}
+          onPress={() => navigation.navigate('Terms')}
         />
         <DeletionRow />
       </RowGroup>

@@ -1,17 +1,15 @@
-import { vehicles } from '@huacal/contract';
 import Banknote from 'lucide-react-native/icons/banknote';
-import Bike from 'lucide-react-native/icons/bike';
-import Car from 'lucide-react-native/icons/car';
-import Motorbike from 'lucide-react-native/icons/motorbike';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import { ApplicationOutcome, SendApplication } from '../../components/account/ApplicationOutcome';
+import { ApplicationTermsRow } from '../../components/account/ApplicationTermsRow';
+import { IdentityFields } from '../../components/identity/IdentityFields';
+import { VehicleFields } from '../../components/identity/VehicleFields';
 import {
   AppText,
   Card,
-  ChoiceCard,
-  Column,
+  DiscardGuard,
   GlassHeader,
   IconDisc,
   Row,
@@ -19,8 +17,6 @@ import {
   Screen,
 } from '../../components/shared';
 import { useDriverApplication } from '../../hooks/driver/useDriverApplication';
-
-const ICONS = { bike: Bike, motorbike: Motorbike, car: Car };
 
 const TERMS = [
   { name: 'earnings', icon: Wallet, tone: 'green' },
@@ -30,7 +26,7 @@ const TERMS = [
 
 export function DriverApplicationScreen() {
   const { t } = useTranslation('catalog');
-  const { application, vehicle, choose, ...sending } = useDriverApplication();
+  const { application, vehicle, choose, control, isUnsaved, ...sending } = useDriverApplication();
   const mayApply = !application || application.approval === 'refused';
 
   return (
@@ -41,18 +37,8 @@ export function DriverApplicationScreen() {
       {application && <ApplicationOutcome work="driver" {...application} />}
       {mayApply && (
         <>
-          <AppText weight="bold">{t('apply.driver.question')}</AppText>
-          <Column role="radiogroup" aria-label={t('apply.driver.question')} gap="sm">
-            {vehicles.map(each => (
-              <ChoiceCard
-                key={each}
-                icon={ICONS[each]}
-                label={t(`apply.driver.vehicle.${each}`)}
-                selected={each === vehicle}
-                onPress={() => choose(each)}
-              />
-            ))}
-          </Column>
+          <VehicleFields control={control} vehicle={vehicle} onChoose={choose} />
+          <IdentityFields control={control} role="driver" />
           <RuledHeading title={t('apply.driver.how')} />
           <Card>
             {TERMS.map(({ name, icon, tone }) => (
@@ -64,6 +50,8 @@ export function DriverApplicationScreen() {
               </Row>
             ))}
           </Card>
+          <ApplicationTermsRow />
+          <DiscardGuard when={isUnsaved} />
         </>
       )}
     </Screen>

@@ -5,6 +5,8 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { ApplicationOutcome, SendApplication } from '../../components/account/ApplicationOutcome';
+import { ApplicationTermsRow } from '../../components/account/ApplicationTermsRow';
+import { IdentityFields } from '../../components/identity/IdentityFields';
 import { StoreFields } from '../../components/store/settings/StoreFields';
 import {
   AppText,
@@ -36,9 +38,11 @@ function ApplicationForm({ refused }: { refused?: OwnStore }) {
         <ApplicationOutcome work="store" approval="refused" reason={refused.approvalReason} />
       )}
       <StoreFields control={form.control} />
+      <IdentityFields control={form.identityControl} role="store" />
       <AppText variant="caption" color="muted">
         {t('apply.store.terms', { percent })}
       </AppText>
+      <ApplicationTermsRow />
       <DiscardGuard when={form.isUnsaved} />
     </Screen>
   );

@@ -9,6 +9,7 @@ import { CashToHandOver } from '../../components/money/CashToHandOver';
 import { EarningRow } from '../../components/money/EarningRow';
 import { EarningsSummary } from '../../components/money/EarningsSummary';
 import { HandoverSheet } from '../../components/money/HandoverSheet';
+import { PaymentRequestCard } from '../../components/money/PaymentRequestCard';
 import { PeriodStepper } from '../../components/money/PeriodStepper';
 import { SummarySkeleton } from '../../components/money/SummarySkeleton';
 import {
@@ -54,6 +55,9 @@ export function EarningsScreen() {
     <QueryView query={present} skeleton={<SummarySkeleton />}>
       {standing => (
         <Column gap="md">
+          {standing.paymentRequest && (
+            <PaymentRequestCard request={standing.paymentRequest} today={standing.today} />
+          )}
           <Segments
             label={t('period.label')}
             options={[
@@ -84,7 +88,7 @@ export function EarningsScreen() {
             )}
           </QueryView>
           <CashToHandOver standing={standing} onHandOver={handover.open} />
-          <BalanceCard holder="driver" cents={standing.balanceCents} movements={week?.movements} />
+          <BalanceCard holder="driver" summary={standing} movements={week?.movements} />
           {week && <RuledHeading title={t('earnings.deliveries')} />}
         </Column>
       )}

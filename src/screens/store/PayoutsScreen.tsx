@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { BalanceCard } from '../../components/money/BalanceCard';
 import { CashWithDrivers } from '../../components/money/CashWithDrivers';
 import { HandoverToAnswer } from '../../components/money/HandoverToAnswer';
+import { PaymentRequestCard } from '../../components/money/PaymentRequestCard';
 import { PeriodStepper } from '../../components/money/PeriodStepper';
 import { SummarySkeleton } from '../../components/money/SummarySkeleton';
 import { DayTakings, TakingsSummary } from '../../components/money/Takings';
@@ -53,6 +54,9 @@ export function PayoutsScreen({ navigation }: ScreenProps<'Payouts'>) {
                 tone: 'green',
               })}
             />
+            {standing.paymentRequest && (
+              <PaymentRequestCard request={standing.paymentRequest} today={standing.today} />
+            )}
             <Segments
               label={t('period.label')}
               options={periods.map(value => ({ value, label: t(`period.${value}`) }))}
@@ -69,11 +73,7 @@ export function PayoutsScreen({ navigation }: ScreenProps<'Payouts'>) {
               {payouts => <TakingsSummary payouts={payouts} />}
             </QueryView>
             {standing.holdings.length > 0 && <CashWithDrivers standing={standing} />}
-            <BalanceCard
-              holder="store"
-              cents={standing.balanceCents}
-              movements={shown.data?.movements}
-            />
+            <BalanceCard holder="store" summary={standing} movements={shown.data?.movements} />
 
             {shown.data && <RuledHeading title={t('payouts.byDay')} />}
             {shown.data?.days.map(takings => (

@@ -33,6 +33,13 @@ export const privacyNoticeQuery = (language: string) =>
     meta: { keepOffline: true },
   });
 
+export const termsQuery = (language: string) =>
+  queryOptions({
+    queryKey: ['terms', language],
+    queryFn: () => api('getTerms'),
+    meta: { keepOffline: true },
+  });
+
 export const previewDeletion = () => api('previewDeletion');
 
 export async function deleteAccount(acceptOpenBalance: boolean): Promise<void> {

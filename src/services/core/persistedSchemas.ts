@@ -16,6 +16,7 @@ const SCHEMAS: [QueryKey, z.ZodType][] = [
   [['ownStore'], routes.getOwnStore.reply],
   [['privacyNotice'], routes.getPrivacyNotice.reply],
   [['releases'], routes.listReleases.reply.shape.items],
+  [['terms'], routes.getTerms.reply],
   [['town'], routes.getTown.reply],
 ];
 

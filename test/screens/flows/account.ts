@@ -111,6 +111,7 @@ export async function captureApplications({ openPhone, server, language, t }) {
 
   await phone.tapControl(t('account:apply.driver.invite'));
   await phone.captureAfterText(t('catalog:apply.driver.question'), 'driver-form');
+  await phone.fillField(t('identity:legalName'), 'Antonio Pacheco Ruiz');
   await phone.tapControl(t('catalog:apply.send'));
   await phone.captureAfterText(t('catalog:apply.pending'), 'driver-pending');
   const decideApplication = (...decision) =>

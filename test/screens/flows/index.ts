@@ -10,6 +10,7 @@ import { captureDeliveryFailures, captureLoadFailures } from './failures';
 import { captureLongNames } from './longNames';
 import { captureLostOrder } from './lostOrder';
 import { captureProblems } from './problems';
+import { captureSettlement } from './settlement';
 import { captureStaff } from './staff';
 import { captureStorefront } from './storefront';
 import { captureKitchen, captureMenu, captureStoreManagement } from './store';
@@ -31,6 +32,7 @@ export const flows = {
   management: captureStoreManagement,
   staff: captureStaff,
   storefront: captureStorefront,
+  settlement: captureSettlement,
   problems: captureProblems,
   delivery: captureDelivery,
   dispatch: captureDispatch,

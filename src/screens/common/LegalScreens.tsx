@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, Column, GlassHeader, QueryView, Screen, Skeleton } from '../../components/shared';
-import { usePrivacyNotice } from '../../hooks/account/usePrivacyNotice';
+import { usePrivacyNotice, useTerms } from '../../hooks/account/useLegalTexts';
 import { space } from '../../theme';
 
-function NoticeSkeleton() {
+function LegalTextSkeleton() {
   const { t } = useTranslation();
   return (
     <Column gap="xl" accessible role="progressbar" aria-label={t('loading')}>
@@ -20,18 +20,20 @@ function NoticeSkeleton() {
   );
 }
 
-export function PrivacyScreen() {
-  const { t } = useTranslation('account');
-  const notice = usePrivacyNotice();
+interface LegalScreenProps {
+  heading: string;
+  query: ReturnType<typeof useTerms>;
+}
 
+function LegalScreen({ heading, query }: LegalScreenProps) {
   return (
     <Screen
       ground="white"
       contentStyle={styles.page}
-      header={<GlassHeader title={t('privacy')} />}
-      onRefresh={notice.refetch}
+      header={<GlassHeader title={heading} />}
+      onRefresh={query.refetch}
     >
-      <QueryView query={notice} skeleton={<NoticeSkeleton />}>
+      <QueryView query={query} skeleton={<LegalTextSkeleton />}>
         {({ sections }) =>
           sections.map(({ title, body }) => (
             <Column key={title} gap="sm">
@@ -45,6 +47,16 @@ export function PrivacyScreen() {
       </QueryView>
     </Screen>
   );
+}
+
+export function PrivacyScreen() {
+  const { t } = useTranslation('account');
+  return <LegalScreen heading={t('privacy')} query={usePrivacyNotice()} />;
+}
+
+export function TermsScreen() {
+  const { t } = useTranslation('help');
+  return <LegalScreen heading={t('terms')} query={useTerms()} />;
 }
 
 const styles = StyleSheet.create({

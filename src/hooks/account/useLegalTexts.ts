@@ -1,5 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
-import { privacyNoticeQuery } from '../../services/auth/account.service';
+import { privacyNoticeQuery, termsQuery } from '../../services/auth/account.service';
 import { useLanguage } from '../shared/useLanguage';
 
 export const usePrivacyNotice = () => useQuery(privacyNoticeQuery(useLanguage()));
+
+export const useTerms = () => useQuery(termsQuery(useLanguage()));
