@@ -47,3 +47,19 @@ test('signing out offline warns of an unsent Delivered, then says what is pendin
   await phone.set({ airplane: false });
   await expect(pending).toBeHidden();
 });
+
+test('an unsent Delivered stays in view when the next stop takes its place', async ({
+  server,
+  openPhone,
+}) => {
+  const { shop, customer, driver, order: first } = await orderAt(server, 'claimed');
+  await orderAt(server, 'picked_up', { shop, customer, driver });
+  await act(driver, 'pickUpOrder', first);
+  const phone = await openDelivery(openPhone, driver);
+  await button(phone, 'Delivered').click();
+  await phone.set({ airplane: true });
+
+  await button(phone, 'Confirm delivery').click();
+
+  await expect(phone.getByText(/^#\w+ · Delivery saved on your phone/)).toBeInViewport();
+});

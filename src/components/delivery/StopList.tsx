@@ -1,6 +1,7 @@
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
 import { getStopKey, type DeliveryStops } from '../../hooks/driver/useStops';
-import { RuledHeading } from '../shared';
+import { Banner, RuledHeading } from '../shared';
 import { StopSetbackActions } from './StopActions';
 import { StopCard } from './StopCard';
 
@@ -8,8 +9,18 @@ import { StopCard } from './StopCard';
 export function StopList({ stops, currentStop, isUnsent, canSelect, selectStop }: DeliveryStops) {
   const { t } = useTranslation('driver');
   const hasSeveralOrders = stops.some(stop => stop.order !== currentStop.order);
+  // Their cards move to the end of the list, out of sight.
+  const unsentStops = stops.filter(stop => stop !== currentStop && isUnsent(stop));
   return (
     <>
+      {unsentStops.map(({ order }) => (
+        <Banner
+          key={order.id}
+          tone="green"
+          icon={CloudUpload}
+          message={`#${order.code} · ${t('delivery.unsent.title')}`}
+        />
+      ))}
       {stops.map((stop, index) => (
         <StopCard
           key={getStopKey(stop)}
