@@ -10,10 +10,15 @@ export const sumEarnings = summing(
   'tipCents',
   'driverPayoutCents',
   'workedSeconds',
+  'shortfallCents',
 );
+
+export const countDeliveries = (earnings: readonly { isReturn: boolean }[]): number =>
+  earnings.filter(({ isReturn }) => !isReturn).length;
 
 export const sumTakings = summing(
   'orders',
+  'reversedOrders',
   'salesCents',
   'refundsCents',
   'commissionCents',

@@ -39,7 +39,9 @@ alter type ledger_kind add value 'return_fee';
 alter type ledger_kind add value 'food_paid';
 alter type ledger_kind add value 'reversal';
 
--- As in 004_money.sql, except that the `sales` line of a reversal takes one order off the count.
+alter table store_days add column reversed_orders int not null default 0;
+
+-- As in 004_money.sql, except that the `sales` line of a reversal counts in `reversed_orders`.
 create or replace function sum_up_lines() returns trigger language plpgsql as $$
 begin
   if exists (
@@ -72,10 +74,11 @@ begin
 
   insert into store_days as d
   select e.store_id, e.day, e.method,
-    coalesce(sum(case e.kind when 'reversal' then -1 else 1 end) filter (where account = 'sales'), 0),
+    count(*) filter (where account = 'sales' and e.kind <> 'reversal'),
     coalesce(sum(cents) filter (where account = 'sales'), 0),
     coalesce(-sum(cents) filter (where account = 'refunds'), 0),
-    coalesce(-sum(cents) filter (where account = 'commission'), 0)
+    coalesce(-sum(cents) filter (where account = 'commission'), 0),
+    count(*) filter (where account = 'sales' and e.kind = 'reversal')
   from added l, lateral (select * from ledger_entries where id = l.entry_id limit 1) e
   where party = 'store' and account in ('sales', 'refunds', 'commission')
   group by 1, 2, 3 order by 1, 2, 3
@@ -83,7 +86,8 @@ begin
     orders = d.orders + excluded.orders,
     sales_cents = d.sales_cents + excluded.sales_cents,
     refunds_cents = d.refunds_cents + excluded.refunds_cents,
-    commission_cents = d.commission_cents + excluded.commission_cents;
+    commission_cents = d.commission_cents + excluded.commission_cents,
+    reversed_orders = d.reversed_orders + excluded.reversed_orders;
 
   insert into platform_totals as t (account, slot, cents)
   select account, entry_id % 16, sum(cents)

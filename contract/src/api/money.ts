@@ -116,6 +116,8 @@ const earning = z.object({
   driverPayoutCents: cents,
   /** Cash that the customer did not pay and the operator has not made up. */
   shortfallCents: cents.default(0),
+  /** The fee for taking a cancelled order back. `deliveredAt` is when that was confirmed. */
+  isReturn: z.boolean(),
 });
 export type Earning = z.infer<typeof earning>;
 
@@ -124,7 +126,7 @@ const earnings = standing
     todayCents: z.int(),
     todayDeliveries: z.int(),
     weekCents: z.int(),
-    /** The week's deliveries, newest first. */
+    /** The week's deliveries and paid returns, newest first. */
     items: z.array(earning),
   })
   .meta({ id: 'Earnings' });
@@ -133,6 +135,8 @@ export type Earnings = z.infer<typeof earnings>;
 const takings = z
   .object({
     orders: z.int(),
+    /** Deliveries, of any day, that were reversed in this period. The amounts are net of them. */
+    reversedOrders: z.int().default(0),
     salesCents: z.int(),
     /** Refunds that the store bore, before the commission on them was returned. */
     refundsCents: z.int(),

@@ -1,5 +1,6 @@
 import {
   businessDayOf,
+  countDeliveries,
   sumEarnings,
   weekOf,
   type DaySpan,
@@ -10,26 +11,36 @@ import type { Context } from '../core/context';
 import { DomainError } from '../core/errors';
 import { readBalanceSummary } from './balanceSummary';
 
-async function deliveriesOf(ctx: Context, driverId: string, span: DaySpan): Promise<Earning[]> {
+/** The deliveries and paid returns in `span`, without those that were later reversed. */
+async function listEarnings(ctx: Context, driverId: string, span: DaySpan): Promise<Earning[]> {
   const rows = await ctx.db.rows<Omit<Earning, 'deliveredAt'> & { deliveredAt: Date }>(
+    // The union lets each kind of entry use its own partial index.
     `select e.order_id, e.method as payment_method, e.day, e.at as delivered_at, o.*, earned.*,
-       (select name from stores where id = e.store_id) as store_name
-     from ledger_entries e,
+       e.kind = 'return_fee' as is_return
+     from (
+       select * from ledger_entries where kind = 'delivery'
+       union all select * from ledger_entries where kind = 'return_fee') e,
      lateral (
-       select code,
-         greatest(0, round(extract(epoch from delivered_at - claimed_at)))::int as worked_seconds,
-         case when cash_collected_cents < total_cents then total_cents - cash_collected_cents - (
+       select code, store_name,
+         greatest(0, round(extract(epoch from coalesce(delivered_at, cancelled_at) - claimed_at)))::int
+           as worked_seconds,
+         case when status = 'delivered' and cash_collected_cents < total_cents
+         then total_cents - cash_collected_cents - (
            select coalesce(sum(cents), 0) from ledger_entries join ledger_lines on entry_id = id
            where order_id = e.order_id and kind = 'shortfall_allowed' and party = 'driver'
          ) else 0 end as shortfall_cents
-       from orders where id = e.order_id and status = 'delivered' limit 1) o,
+       from orders
+       where id = e.order_id and case e.kind when 'delivery' then status = 'delivered'
+         else (select true from order_returns where order_id = e.order_id) end
+       limit 1) o,
      lateral (
-       select coalesce(sum(cents) filter (where account = 'fees'), 0) as delivery_fee_cents,
+       select coalesce(sum(cents) filter (where account <> 'tips'), 0) as delivery_fee_cents,
          coalesce(sum(cents) filter (where account = 'tips'), 0) as tip_cents,
          coalesce(sum(cents), 0) as driver_payout_cents
        from ledger_lines
-       where entry_id = e.id and party = 'driver' and account in ('fees', 'tips')) earned
-     where e.kind = 'delivery' and e.driver_id = $1 and e.day between $2 and $3
+       where entry_id = e.id and party = 'driver'
+         and account in ('fees', 'tips', 'adjustments')) earned
+     where e.driver_id = $1 and e.day between $2 and $3
      order by e.at desc`,
     [driverId, span.from, span.to],
   );
@@ -47,7 +58,7 @@ export async function earningsOf(
   const [isDriver, summary, items] = await Promise.all([
     ctx.db.run('select from drivers where user_id = $1', [driverId]),
     readBalanceSummary(ctx, 'driver', driverId, today, week),
-    deliveriesOf(ctx, driverId, week),
+    listEarnings(ctx, driverId, week),
   ]);
   if (!isDriver) {
     throw new DomainError('forbidden');
@@ -55,11 +66,11 @@ export async function earningsOf(
   const todays =
     weeksAgo === 0
       ? items.filter(item => item.day === today)
-      : await deliveriesOf(ctx, driverId, { from: today, to: today });
+      : await listEarnings(ctx, driverId, { from: today, to: today });
   return {
     ...summary,
     todayCents: sumEarnings(todays).driverPayoutCents,
-    todayDeliveries: todays.length,
+    todayDeliveries: countDeliveries(todays),
     weekCents: sumEarnings(items).driverPayoutCents,
     items,
   };

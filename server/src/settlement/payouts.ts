@@ -30,7 +30,7 @@ export async function payoutsOf(
   const [summary, rows] = await Promise.all([
     readBalanceSummary(ctx, 'store', storeId, today, span),
     ctx.db.rows<StoreDay>(
-      `select day, method, orders, sales_cents, refunds_cents, commission_cents,
+      `select day, method, orders, reversed_orders, sales_cents, refunds_cents, commission_cents,
          sales_cents - refunds_cents - commission_cents as net_cents
        from store_days where store_id = $1 and day between $2 and $3 order by day desc`,
       [storeId, span.from, span.to],

@@ -8,7 +8,7 @@ import { PaymentTag } from '../order';
 import { AppText, Card, CodeTicket, Column, IconButton, Row, Tag } from '../shared';
 
 export function EarningRow({ item }: { item: Earning }) {
-  const { t } = useTranslation(['money', 'problem', 'pastOrders']);
+  const { t } = useTranslation(['money', 'problem', 'pastOrders', 'cancellation']);
   const navigation = useNavigation();
   const townTime = useTownTime();
   return (
@@ -17,7 +17,11 @@ export function EarningRow({ item }: { item: Earning }) {
         <Row accessible>
           <Row grow wrap>
             <CodeTicket code={item.code} />
-            <PaymentTag method={item.paymentMethod} />
+            {item.isReturn ? (
+              <Tag tone="neutral" label={t('cancellation:return.tag')} />
+            ) : (
+              <PaymentTag method={item.paymentMethod} />
+            )}
             {item.shortfallCents > 0 && (
               <Tag
                 tone="red"
@@ -40,10 +44,12 @@ export function EarningRow({ item }: { item: Earning }) {
               {townTime(item.deliveredAt, 'dayAndTime')} · {formatWorked(item.workedSeconds)}
             </AppText>
             <AppText variant="caption" color="muted">
-              {t('earnings.feeAndTip', {
-                fee: formatPesosShort(item.deliveryFeeCents),
-                tip: formatPesosShort(item.tipCents),
-              })}
+              {item.isReturn
+                ? t('balance.kind.return_fee')
+                : t('earnings.feeAndTip', {
+                    fee: formatPesosShort(item.deliveryFeeCents),
+                    tip: formatPesosShort(item.tipCents),
+                  })}
             </AppText>
           </Column>
           <IconButton

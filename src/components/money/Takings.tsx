@@ -48,9 +48,7 @@ export function TakingsSummary({ payouts }: { payouts: Payouts }) {
       <Card large>
         <Column gap="xs">
           <Headline label={t('payouts.net')} cents={total.netCents} variant="display" />
-          <AppText variant="caption" color="muted">
-            {t('payouts.count', { count: total.orders })}
-          </AppText>
+          <OrderCount takings={total} />
         </Column>
         {payouts.from !== payouts.to && (
           <DayBars label={t('payouts.chart')} span={payouts} today={today} partsOf={partsOf} />
@@ -71,6 +69,23 @@ export function TakingsSummary({ payouts }: { payouts: Payouts }) {
   );
 }
 
+function OrderCount({
+  takings,
+  color = 'muted',
+}: {
+  takings: Takings;
+  color?: keyof typeof palette;
+}) {
+  const { t } = useTranslation('money');
+  const { orders, reversedOrders } = takings;
+  return (
+    <AppText variant="caption" color={color}>
+      {t('payouts.count', { count: orders })}
+      {reversedOrders > 0 && ` · ${t('payouts.reversed', { count: reversedOrders })}`}
+    </AppText>
+  );
+}
+
 /** Its dot is the key to the chart's colours. */
 function MethodTile({ method, takings }: { method: PaymentMethod; takings: Takings }) {
   const { t } = useTranslation('money');
@@ -84,9 +99,7 @@ function MethodTile({ method, takings }: { method: PaymentMethod; takings: Takin
         variant="title"
         color={text}
       />
-      <AppText variant="caption" color={text}>
-        {t('payouts.count', { count: takings.orders })}
-      </AppText>
+      <OrderCount takings={takings} color={text} />
     </Column>
   );
 }
@@ -101,9 +114,7 @@ export function DayTakings({ takings }: { takings: Payouts['days'][number] }) {
       <Row top accessible>
         <Column grow>
           <AppText weight="bold">{day}</AppText>
-          <AppText variant="caption" color="muted">
-            {t('payouts.count', { count: takings.total.orders })}
-          </AppText>
+          <OrderCount takings={takings.total} />
         </Column>
         <AppText variant="title">{net}</AppText>
       </Row>

@@ -1,4 +1,5 @@
 import {
+  countDeliveries,
   daysIn,
   formatBusinessDay,
   formatPesos,
@@ -41,13 +42,19 @@ export function statementOf(week: Earnings, { name, language, timeZone, now }: R
   const total = sumEarnings(week.items);
   const amountLine = (label: string, cents: number) => `${label}: ${formatPesos(cents)}`;
 
+  const formatPay = ({ isReturn, deliveryFeeCents, tipCents }: Earning) =>
+    isReturn
+      ? amountLine(t('balance.kind.return_fee'), deliveryFeeCents)
+      : t('earnings.feeAndTip', { fee: formatPesos(deliveryFeeCents), tip: formatPesos(tipCents) });
+  const formatShortfall = ({ shortfallCents }: Pick<Earning, 'shortfallCents'>) =>
+    shortfallCents > 0 ? [amountLine(t('statement.shortfall'), shortfallCents)] : [];
   const deliveryLine = (item: Earning) =>
-    `${formatTownTime(item.deliveredAt, timeZone, language)} #${item.code} ${item.storeName} · ` +
-    `${formatWorked(item.workedSeconds)} · ` +
-    t('earnings.feeAndTip', {
-      fee: formatPesos(item.deliveryFeeCents),
-      tip: formatPesos(item.tipCents),
-    });
+    [
+      `${formatTownTime(item.deliveredAt, timeZone, language)} #${item.code} ${item.storeName}`,
+      formatWorked(item.workedSeconds),
+      formatPay(item),
+      ...formatShortfall(item),
+    ].join(' · ');
   const movementLine = ({ kind, orderCode, amountCents }: Movement) =>
     amountLine(t(`balance.kind.${kind}`) + (orderCode ? ` #${orderCode}` : ''), amountCents);
 
@@ -59,13 +66,18 @@ export function statementOf(week: Earnings, { name, language, timeZone, now }: R
     [t('statement.title'), name, `${formatSpan(week, language)}, ${week.to.slice(0, 4)}`],
     ...days,
     [
-      t('earnings.count', { count: week.items.length }),
+      t('earnings.count', { count: countDeliveries(week.items) }),
       `${t('statement.worked')}: ${formatWorked(total.workedSeconds)}`,
       amountLine(t('earnings.fees'), total.deliveryFeeCents),
       amountLine(t('earnings.tips'), total.tipCents),
       amountLine(t('earnings.earned'), total.driverPayoutCents),
+      ...formatShortfall(total),
     ],
-    week.movements.map(movementLine).reverse(),
+    // A return's fee is already among the days.
+    week.movements
+      .filter(({ kind }) => kind !== 'return_fee')
+      .map(movementLine)
+      .reverse(),
     [
       t('statement.asOf', { moment: formatTownTime(now, timeZone, language, 'full') }),
       amountLine(t(balanceWord(week.balanceCents)), Math.abs(week.balanceCents)),

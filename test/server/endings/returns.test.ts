@@ -1,6 +1,7 @@
 import { afterAll, describe, expect, test } from 'vitest';
 import { refusalOf } from '../../support/client';
 import { openProblemsWith } from '../../support/money';
+import { earningsOf } from '../../support/money';
 import { operator } from '../../support/operator';
 import { act } from '../../support/orders';
 import { startTestServer } from '../../support/server';
@@ -36,7 +37,17 @@ describe('a return', () => {
   test('earns the delivery fee once, however often the store confirms', async () => {
     const fixture = await createReturn(server);
     await Promise.all([1, 2].map(() => act(fixture.owner, 'confirmReturn', fixture.order)));
-    expect(await getBalances(fixture)).toEqual({ ...ZERO_BALANCES, driver: 30 });
+    expect(await getBalances(fixture)).toEqual({ ...ZERO_BALANCES, driver: 30, earned: 30 });
+  });
+
+  test("counts in the day's earnings, but not as a delivery", async () => {
+    const { driver, owner, order } = await createReturn(server);
+    await act(owner, 'confirmReturn', order);
+    expect(await earningsOf(driver)).toMatchObject({
+      todayCents: 3_000,
+      todayDeliveries: 0,
+      items: [{ code: order.code, isReturn: true, deliveryFeeCents: 3_000, tipCents: 0 }],
+    });
   });
 
   test('earns at most $50', async () => {

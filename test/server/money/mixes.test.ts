@@ -26,25 +26,31 @@ async function openBooks() {
   const stores = [];
   const drivers = [];
   for (const deliveryFeeCents of [2550, 0]) {
-    const takings = () => ({ orders: 0, salesCents: 0, refundsCents: 0, commissionCents: 0 });
+    const takings = () => ({
+      orders: 0,
+      reversedOrders: 0,
+      salesCents: 0,
+      refundsCents: 0,
+      commissionCents: 0,
+    });
     const shop = await openStore(server, { deliveryFeeCents, allowsPickup: true });
     stores.push({ shop, id: shop.store.id, owed: 0, card: takings(), cash: takings() });
     const person = await onlineDriver(server);
-    drivers.push({ person, id: person.id, owed: 0, earned: 0, holds: [0, 0] });
+    drivers.push({ person, id: person.id, owed: 0, earned: 0, returnFees: 0, holds: [0, 0] });
   }
   return { stores, drivers, customer: await customerWithAddress(server), paid: [], atGateway: 0 };
 }
 
 /** Ends the return of a cancelled order, and returns what that owes its store and its driver. */
 async function settleReturn({ order, store, subtotal }, { returnOutcome, foodBearer }) {
-  const owed = { store: 0, driver: 0, platform: 0 };
+  const owed = { store: 0, driver: 0, platform: 0, returnFee: 0 };
   if (returnOutcome === 'confirmed') {
     await act(store.shop.owner, 'confirmReturn', order);
   } else {
     await operator(server, 'settle-return', order.code, '--outcome', returnOutcome, ...why);
   }
   if (returnOutcome !== 'lost') {
-    owed.driver += Math.min(store.shop.store.deliveryFeeCents, 5_000);
+    owed.returnFee = Math.min(store.shop.store.deliveryFeeCents, 5_000);
   }
   if (foodBearer) {
     await operator(server, 'settle-food', order.code, '--bearer', foodBearer, ...why);
@@ -76,7 +82,8 @@ const STEPS = {
       // Booking the delivery takes back whatever the return paid.
       if (ending === 'cancelled') {
         store.owed += owed.store;
-        driver.owed += owed.driver;
+        driver.owed += owed.driver + owed.returnFee;
+        driver.returnFees += owed.returnFee;
         return;
       }
     }
@@ -174,7 +181,7 @@ const STEPS = {
     }
     const { code, method, s, store, driver, subtotal, payout, allowed, left } = sale;
     await operator(server, 'cancel', code, ...why);
-    store[method].orders -= 1;
+    store[method].reversedOrders += 1;
     store[method].salesCents -= subtotal;
     store[method].refundsCents -= subtotal - left.store;
     store[method].commissionCents -= tenth(left.store);
@@ -327,14 +334,16 @@ async function expectAgreement(books, from) {
   const booked = matches => sum(ledger.filter(matches), line => centsIn(line.amount));
   expect(booked(() => true)).toBe(0);
 
-  for (const { person, id, owed, earned, holds } of books.drivers) {
+  for (const { person, id, owed, earned, returnFees, holds } of books.drivers) {
     const earnings = await earningsOf(person);
     expect(earnings).toMatchObject({
-      weekCents: earned,
+      weekCents: earned + returnFees,
       balanceCents: owed,
       cashHeldCents: holds[0] + holds[1],
     });
-    expect(sum(earnings.items, item => item.deliveryFeeCents + item.tipCents)).toBe(earned);
+    expect(sum(earnings.items, item => item.deliveryFeeCents + item.tipCents)).toBe(
+      earned + returnFees,
+    );
     expect(booked(line => line.party === 'driver' && line.driver_id === id)).toBe(owed);
     const own = orders.filter(row => row.driver_id === id);
     expect(sum(own, row => centsIn(row.delivery_fee) + centsIn(row.tip))).toBe(earned);
