@@ -67,6 +67,12 @@ export const cancellation = bilingual(
       disputeMessage: 'Avisaremos al repartidor, y Huacal lo revisará.',
       disputeNote: 'Detalles (opcional)',
       disputeSend: 'Reportar',
+      outcome: {
+        received: 'El #{{code}} volvió a tu tienda',
+        lost: 'Huacal resolvió que el #{{code}} no volvió',
+        reported_delivered: 'El repartidor dice que sí entregó el #{{code}}',
+        delivered: 'El #{{code}} cuenta como entregado',
+      },
     },
   },
   {
@@ -135,6 +141,12 @@ export const cancellation = bilingual(
       disputeMessage: 'We will tell the driver, and Huacal will look into it.',
       disputeNote: 'Details (optional)',
       disputeSend: 'Report it',
+      outcome: {
+        received: '#{{code}} is back at your store',
+        lost: 'Huacal ruled that #{{code}} did not come back',
+        reported_delivered: 'The driver says #{{code}} was delivered',
+        delivered: '#{{code}} counts as delivered',
+      },
     },
   },
 );

@@ -55,6 +55,7 @@ test('a report that they will not pay leads to a return, and to its fee', async 
   await button(storePhone, 'I have it back').click();
   await button(storePhone, 'Yes, I do').click();
 
+  await expect(storePhone.getByText(/^#\w+ is back at your store$/)).toBeVisible();
   await expect(
     getVisibleText(phone, 'We added $30.00 to your balance for the trip.').last(),
   ).toBeVisible();

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DashboardHeader } from '../../components/store/dashboard/DashboardHeader';
 import { OrderList } from '../../components/store/dashboard/OrderList';
-import { ReturnCard } from '../../components/store/dashboard/ReturnCard';
+import { ReturnList } from '../../components/store/dashboard/ReturnList';
 import { UnlistedBanner } from '../../components/store/UnlistedBanner';
 import { StoreCancellations, NotificationsOffBanner } from '../../components/order';
 import {
@@ -35,6 +35,7 @@ export function StoreDashboardScreen({ route, navigation }: ScreenProps<'StoreDa
   const { data: store, refetch: refetchStore } = useOwnStore();
   const { query, board, returns, stage, setStage } = useStoreDashboard(route.params);
   const emptyState = stage === 'new' && store?.openNow === false ? 'closed' : stage;
+  const hasOrders = board[stage].length > 0;
   useTabBadge(board.new.length);
 
   return (
@@ -70,22 +71,23 @@ export function StoreDashboardScreen({ route, navigation }: ScreenProps<'StoreDa
       )}
       <NotificationsOffBanner />
       <QueryView query={query}>
-        {() =>
-          board[stage].length + returns.length > 0 ? (
-            <>
-              <Cards key={stage} orders={board[stage]} />
-              {returns.map(order => (
-                <ReturnCard key={order.id} order={order} />
-              ))}
-            </>
-          ) : (
-            <EmptyState
-              icon={EMPTY_ICONS[emptyState]}
-              title={t(`empty.${emptyState}.title`)}
-              message={t(`empty.${emptyState}.message`)}
+        {() => (
+          <>
+            {hasOrders && <Cards key={stage} orders={board[stage]} />}
+            <ReturnList
+              orders={returns}
+              emptyState={
+                !hasOrders && (
+                  <EmptyState
+                    icon={EMPTY_ICONS[emptyState]}
+                    title={t(`empty.${emptyState}.title`)}
+                    message={t(`empty.${emptyState}.message`)}
+                  />
+                )
+              }
             />
-          )
-        }
+          </>
+        )}
       </QueryView>
     </Screen>
   );
