@@ -77,6 +77,8 @@ export const ending = bilingual(
         earnedCash: 'Ganaste {{amount}}. Del efectivo, {{subtotal}} son de {{store}}.',
         cashShort:
           'Faltan {{amount}}, que corren por tu cuenta salvo que Huacal los cubra. Aun así, {{subtotal}} son de {{store}}.',
+        cashShortUncovered:
+          'Faltan {{amount}}, que Huacal no cubrió. Aun así, {{subtotal}} son de {{store}}.',
         cashOnRecord:
           'Guarda los {{cash}} que cobraste. Si se confirma la entrega, ganas {{amount}}.',
         mayEarn: 'Si se confirma la entrega, ganas {{amount}}.',
@@ -165,6 +167,8 @@ export const ending = bilingual(
         earnedCash: 'You earned {{amount}}. {{subtotal}} of the cash belongs to {{store}}.',
         cashShort:
           '{{amount}} is missing, which you bear unless Huacal covers it. {{subtotal}} still belongs to {{store}}.',
+        cashShortUncovered:
+          '{{amount}} is missing, which Huacal did not cover. {{subtotal}} still belongs to {{store}}.',
         cashOnRecord:
           'Keep the {{cash}} you collected safe. If the delivery is confirmed, you earn {{amount}}.',
         mayEarn: 'If the delivery is confirmed, you earn {{amount}}.',

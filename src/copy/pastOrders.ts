@@ -12,7 +12,8 @@ export const pastOrders = bilingual(
     goneMessage: 'No tienes que hacer nada más con él.',
     sale: 'Venta',
     commission: 'Comisión',
-    net: 'Para tu tienda',
+    shortfall: 'Efectivo que faltó',
+    net: { store: 'Para tu tienda', driver: 'Para ti' },
     earned: 'Envío y propina',
     correction: {
       refund: 'Reembolso a tu cargo',
@@ -32,7 +33,8 @@ export const pastOrders = bilingual(
     goneMessage: 'You have nothing more to do with it.',
     sale: 'Sale',
     commission: 'Commission',
-    net: 'For your store',
+    shortfall: 'Cash that was short',
+    net: { store: 'For your store', driver: 'For you' },
     earned: 'Fee and tip',
     correction: {
       refund: 'Refund at your cost',

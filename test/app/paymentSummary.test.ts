@@ -38,6 +38,16 @@ test.each([
     { cash_collected: 15_000, shortfall: 9000 },
   ],
   [
+    'cash that was reported after the cancellation',
+    {
+      status: 'cancelled',
+      paymentStatus: 'voided',
+      isDeliveryUnderReview: true,
+      cashCollectedCents: 24_000,
+    },
+    { cash_on_record: 24_000 },
+  ],
+  [
     'a refund that is owed',
     { status: 'delivered', paymentStatus: 'cash_collected', refundOwedCents: 6800 },
     { cash_collected: 24_000, refund_owed: 6800 },

@@ -2,7 +2,8 @@ import type { Order, OrderCorrection, OrderProblem, ProblemReason, Role } from '
 
 export type StoredProblem = Omit<OrderProblem, 'isOwn'> & { reporterId: string | null };
 
-type StoredCorrection = OrderCorrection & { party: 'store' | 'driver'; driverId: string | null };
+/** `holderId` is the driver or the store's owner: staff do not see the store's balance. */
+type StoredCorrection = OrderCorrection & { holderId: string | null };
 
 /** An order's problems and corrections, before they are filtered for a reader. */
 export interface StoredProblems {
@@ -55,17 +56,23 @@ export const PROBLEMS_JSON = `json_agg(json_build_object(
   'resolution', case when p.is_resolution_public then p.resolution end
 ) order by p.id)`;
 
-/** Columns over `orders o`. An open order skips the lookups that only a closed one can need. */
+/**
+ * Columns over `orders o`. An open order skips the lookups that only a closed one can need. A
+ * reversal undoes every correction but the adjustments.
+ */
 export const PROBLEM_COLUMNS = `
   (select ${PROBLEMS_JSON} from problems p where p.order_id = o.id) as problems,
   case when o.closed_at is not null then (
     select json_agg(json_build_object(
-      'kind', kind, 'party', party, 'driverId', driver_id, 'amountCents', cents, 'note', note
+      'kind', kind, 'amountCents', cents, 'note', note,
+      'holderId', case party when 'driver' then e.driver_id
+        else (select owner_id from stores where id = e.store_id) end
     ) order by id)
     from ledger_entries e, lateral (
       select party, sum(cents) as cents from ledger_lines
       where entry_id = e.id and party <> 'platform' group by party) l
     where e.order_id = o.id and kind in ('refund', 'adjustment', 'shortfall_allowed')
+      and (kind = 'adjustment' or o.status = 'delivered')
   ) end as corrections`;
 
 interface Reader {
@@ -113,9 +120,7 @@ export function toProblemFields(stored: StoredProblems, reader: Reader): Problem
       .map(problem => toProblemResponse(problem, reader)),
     hasOpenProblem: problems.some(problem => problem.settledAt === null),
     corrections: corrections
-      .filter(({ party, driverId }) =>
-        party === 'store' ? reader.roles.includes('store') : driverId === reader.userId,
-      )
+      .filter(({ holderId }) => holderId === reader.userId)
       .map(({ kind, amountCents, note }) => ({ kind, amountCents, note })),
     shortfallAllowedCents: corrections
       .filter(({ kind }) => kind === 'shortfall_allowed')

@@ -105,7 +105,9 @@ export const settleReturn = (
   changeOrder(ctx, tx, orderId, async orderTx => {
     const orderReturn = requireOpenReturn(await findReturn(tx, orderId));
     await closeProblems(ctx, tx, 'return', orderId, reason, { isPublic: true });
-    await closeProblems(ctx, tx, 'lateDelivery', orderId, reason, { isPublic: true });
+    if (await closeProblems(ctx, tx, 'lateDelivery', orderId, reason, { isPublic: true })) {
+      await notify(orderTx, 'problem_resolved', ['customer']);
+    }
     if (outcome === 'received') {
       await notify(orderTx, 'return_received', ['store']);
       await bookReceivedReturn(orderTx, orderReturn);

@@ -18,6 +18,7 @@ const TONES: Record<PaymentState, Tone> = {
   releasing: 'neutral',
   hold_remains: 'amber',
   charged_in_error: 'amber',
+  cash_on_record: 'amber',
 };
 
 /** Where the customer's payment stands. */

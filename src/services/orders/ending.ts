@@ -1,6 +1,7 @@
 import type { CancelCause, Order, Role } from '@huacal/contract';
 import type { ending as endingCopy } from '../../copy/ending';
 import { getShortfallCents, summarizePayment, type PaymentState } from './paymentSummary';
+import { getProceedsCents } from './proceeds';
 
 type Copy = (typeof endingCopy)['es'];
 type RoleKey<Group extends 'goods' | 'money'> = {
@@ -85,7 +86,7 @@ function getCustomerMoney(order: Order): Ending['money'] {
 function getStoreMoney(order: Order): Ending['money'] {
   const { foodDecision } = order;
   if (order.status === 'delivered') {
-    return ['store.earned', order.storeNetCents];
+    return ['store.earned', getProceedsCents(order, 'store')];
   }
   if (foodDecision) {
     const isPaid = foodDecision.bearer !== 'store';
@@ -98,11 +99,14 @@ function getStoreMoney(order: Order): Ending['money'] {
 function getDeliveryPay(order: Order): Ending['money'] {
   const uncoveredCents = getShortfallCents(order) - order.shortfallAllowedCents;
   if (uncoveredCents > 0) {
-    return ['driver.cashShort', uncoveredCents];
+    const isRuledOn = order.problems.some(
+      ({ kind, settledAt }) => kind === 'cash_short' && settledAt,
+    );
+    return [isRuledOn ? 'driver.cashShortUncovered' : 'driver.cashShort', uncoveredCents];
   }
   return [
     order.paymentMethod === 'cash' ? 'driver.earnedCash' : 'driver.earned',
-    order.driverPayoutCents,
+    getProceedsCents(order, 'driver'),
   ];
 }
 

@@ -1,6 +1,7 @@
 import { isOpenOrder, type Order, type PaymentStatus } from '@huacal/contract';
 
-export type PaymentState = PaymentStatus | 'releasing' | 'hold_remains' | 'charged_in_error';
+export type PaymentState =
+  PaymentStatus | 'releasing' | 'hold_remains' | 'charged_in_error' | 'cash_on_record';
 
 interface PaymentLine {
   /** A key of the `order:payment` copy. */
@@ -15,6 +16,9 @@ function getPaymentState(order: Order): PaymentState {
   }
   if (status === 'delivered') {
     return paymentStatus === 'authorized' ? 'pending' : paymentStatus;
+  }
+  if (order.isDeliveryUnderReview && order.cashCollectedCents !== null) {
+    return 'cash_on_record';
   }
   switch (paymentStatus) {
     case 'authorized':

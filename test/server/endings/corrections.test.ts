@@ -7,6 +7,7 @@ import {
   paymentBecomes,
   payoutsOf,
 } from '../../support/money';
+import { kindsMissedBy } from '../../support/notices';
 import { operator } from '../../support/operator';
 import { act } from '../../support/orders';
 import { startTestServer } from '../../support/server';
@@ -93,6 +94,14 @@ describe('a Delivered that arrives after the cancellation', () => {
     expect((await operator(server, 'balances')).uncollectedCents).toBe(uncollectedCents + 24_000);
   });
 
+  test('once declined, notifies the customer, who was told of the review', async () => {
+    const fixture = await createReturn(server);
+    await deliver(fixture);
+    await runOn(fixture, 'settle-return', '--outcome', 'lost');
+
+    expect(await kindsMissedBy(fixture.customer)).toContain('problem_resolved');
+  });
+
   test('cannot be booked unless the driver reported it', async () => {
     await expect(runOn(await createReturn(server), 'book-delivery')).rejects.toThrow(
       'was not marked delivered',
@@ -112,7 +121,21 @@ describe('cancelling a false Delivered', () => {
       deliveredAt: null,
     });
     expect(await getBalances(fixture)).toEqual(ZERO_BALANCES);
-    expect((await payoutsOf(fixture.shop)).total).toMatchObject({ orders: 0, netCents: 0 });
+    expect((await payoutsOf(fixture.shop)).total).toMatchObject({
+      orders: 1,
+      reversedOrders: 1,
+      netCents: 0,
+    });
+  });
+
+  test("counts on its own day, and leaves the delivery's day as it was", async () => {
+    const fixture = await createOrder(server, 'delivered');
+    await server.advance(24 * 3600);
+    await runOn(fixture, 'cancel');
+
+    const getDayTotal = async ago => (await payoutsOf(fixture.shop, { period: 'day', ago })).total;
+    expect(await getDayTotal(0)).toMatchObject({ orders: 0, reversedOrders: 1, netCents: -18_000 });
+    expect(await getDayTotal(1)).toMatchObject({ orders: 1, reversedOrders: 0, netCents: 18_000 });
   });
 
   test('makes the store owe back the cash that it was handed', async () => {

@@ -4,6 +4,7 @@ import { kindsMissedBy, missedBy } from '../../support/notices';
 import { operator } from '../../support/operator';
 import { act, onlineDriver, orderAt } from '../../support/orders';
 import { startTestServer } from '../../support/server';
+import { addStaff } from '../../support/staff';
 
 const server = await startTestServer();
 afterAll(() => server.close());
@@ -117,8 +118,18 @@ test('a refund that is still owed falls away when the delivery is reversed', asy
   expect(await operator(server, 'balances')).toMatchObject({ refundsOwedCents });
 });
 
+test('a reversed order no longer lists the refund that its store bore', async () => {
+  const { owner, order } = await orderAt(server, 'delivered');
+  await refundOrder(order, '50');
+
+  await operator(server, 'cancel', order.code, '--reason', 'Nunca se entregó');
+
+  expect((await act(owner, 'getOrder', order)).corrections).toEqual([]);
+});
+
 test('only its bearer sees what a refund cost', async () => {
-  const { customer, owner, driver, order } = await orderAt(server, 'delivered');
+  const { customer, shop, owner, driver, order } = await orderAt(server, 'delivered');
+  const staffMember = await addStaff(server, shop);
 
   await refundOrder(order, '50');
 
@@ -127,6 +138,7 @@ test('only its bearer sees what a refund cost', async () => {
   ]);
   expect((await act(customer, 'getOrder', order)).corrections).toEqual([]);
   expect((await act(driver, 'getOrder', order)).corrections).toEqual([]);
+  expect((await act(staffMember, 'getOrder', order)).corrections).toEqual([]);
 });
 
 test('only the customer hears that a void was refused, without the gateway reference', async () => {
