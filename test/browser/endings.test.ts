@@ -249,6 +249,15 @@ async function checkStore(phone, order, texts) {
   await button(alert, 'Dismiss').click();
 }
 
+async function checkPastOrder(phone, order, texts) {
+  await button(phone, 'Past orders').click();
+  await button(getOrderCard(phone, order), 'See order').click();
+  await expectTexts(getScreen(phone), [order.code, ...texts]);
+  await button(phone, 'Back').click();
+  await expect(phone.getByRole('heading', { name: 'Past orders' })).toBeVisible();
+  await button(phone, 'Back').click();
+}
+
 for (const paymentMethod of ['cash', 'card']) {
   test(`every ending of a ${paymentMethod} order tells all three the cause, the goods and the money`, async ({
     server,
@@ -297,9 +306,8 @@ for (const paymentMethod of ['cash', 'card']) {
 
         const order = await act(customer, 'getOrder', fixture.order);
         await checkCustomer(customerPhone, order, getTexts(ending.customer ?? NOT_CHARGED));
-        if (!ending.isStoreUnalerted) {
-          await checkStore(storePhone, order, getTexts(ending.store));
-        }
+        const checkStoreScreen = ending.isStoreUnalerted ? checkPastOrder : checkStore;
+        await checkStoreScreen(storePhone, order, getTexts(ending.store));
         if (ending.driver) {
           await expectTexts(getScreen(driverPhone), [order.code, ...getTexts(ending.driver)]);
           if (order.return) {

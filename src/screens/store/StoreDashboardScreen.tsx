@@ -5,8 +5,10 @@ import Moon from 'lucide-react-native/icons/moon';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { SuspensionBanner } from '../../components/account/SuspensionBanner';
 import { DashboardHeader } from '../../components/store/dashboard/DashboardHeader';
 import { OrderList } from '../../components/store/dashboard/OrderList';
+import { PastOrdersButton } from '../../components/store/dashboard/PastOrdersButton';
 import { ReturnList } from '../../components/store/dashboard/ReturnList';
 import { UnlistedBanner } from '../../components/store/UnlistedBanner';
 import { StoreCancellations, NotificationsOffBanner } from '../../components/order';
@@ -61,6 +63,7 @@ export function StoreDashboardScreen({ route, navigation }: ScreenProps<'StoreDa
       }
       onRefresh={() => Promise.all([query.refetch(), refetchStore()])}
     >
+      <SuspensionBanner role="store" />
       {!isStaff && <UnlistedBanner onAddProducts={() => navigation.navigate('MenuEditor')} />}
       <StoreCancellations />
       {store?.closedByTimeouts && (
@@ -89,6 +92,7 @@ export function StoreDashboardScreen({ route, navigation }: ScreenProps<'StoreDa
           </>
         )}
       </QueryView>
+      <PastOrdersButton />
     </Screen>
   );
 }
