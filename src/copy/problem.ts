@@ -18,6 +18,11 @@ export const problem = bilingual(
     inReview: 'En revisión',
     settled: 'Atendido',
     answer: 'Respuesta de Huacal',
+    answerTo: {
+      customer: 'Respuesta de Huacal al cliente',
+      store: 'Respuesta de Huacal a la tienda',
+      driver: 'Respuesta de Huacal al repartidor',
+    },
     source: {
       own: 'Tu reporte',
       customer: 'Lo reportó el cliente',
@@ -52,9 +57,8 @@ export const problem = bilingual(
       missing: {
         customer: 'Pagaste {{paid}} de {{total}}: faltaron {{missing}}.',
         store:
-          'El cliente pagó {{paid}} de {{total}}: faltaron {{missing}}. Tus {{subtotal}} no cambian.',
-        driver:
-          'El cliente pagó {{paid}} de {{total}}: faltaron {{missing}}. A la tienda le tocan sus {{subtotal}} completos.',
+          'El cliente pagó {{paid}} de {{total}}: faltaron {{missing}}. Eso no baja tu venta de {{subtotal}}.',
+        driver: 'El cliente pagó {{paid}} de {{total}}: faltaron {{missing}}.',
       },
       allowed: {
         customer: 'Huacal cubrió {{allowed}}.',
@@ -64,7 +68,7 @@ export const problem = bilingual(
       pending: {
         customer: 'Debes {{uncovered}} mientras Huacal decide.',
         store: 'El cliente debe {{uncovered}} mientras Huacal decide.',
-        driver: 'El cliente debe {{uncovered}}; salen de tu bolsa mientras Huacal decide.',
+        driver: 'El cliente debe {{uncovered}} mientras Huacal decide.',
       },
       denied: {
         customer: 'Huacal no cubrió {{uncovered}}.',
@@ -106,6 +110,11 @@ export const problem = bilingual(
     inReview: 'In review',
     settled: 'Handled',
     answer: 'Huacal’s answer',
+    answerTo: {
+      customer: 'Huacal’s answer to the customer',
+      store: 'Huacal’s answer to the store',
+      driver: 'Huacal’s answer to the driver',
+    },
     source: {
       own: 'Your report',
       customer: 'Reported by the customer',
@@ -140,9 +149,8 @@ export const problem = bilingual(
       missing: {
         customer: 'You paid {{paid}} of {{total}}: {{missing}} is missing.',
         store:
-          'The customer paid {{paid}} of {{total}}: {{missing}} is missing. Your {{subtotal}} is unchanged.',
-        driver:
-          'The customer paid {{paid}} of {{total}}: {{missing}} is missing. The store still gets its whole {{subtotal}}.',
+          'The customer paid {{paid}} of {{total}}: {{missing}} is missing. That does not lower your sale of {{subtotal}}.',
+        driver: 'The customer paid {{paid}} of {{total}}: {{missing}} is missing.',
       },
       allowed: {
         customer: 'Huacal covered {{allowed}}.',
@@ -152,8 +160,7 @@ export const problem = bilingual(
       pending: {
         customer: 'You owe {{uncovered}} while Huacal decides.',
         store: 'The customer owes {{uncovered}} while Huacal decides.',
-        driver:
-          'The customer owes {{uncovered}}; it comes out of your pocket while Huacal decides.',
+        driver: 'The customer owes {{uncovered}} while Huacal decides.',
       },
       denied: {
         customer: 'Huacal did not cover {{uncovered}}.',

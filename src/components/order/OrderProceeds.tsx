@@ -6,7 +6,7 @@ import { AmountRow, AppText, Column, Well } from '../shared';
 
 /** What a closed order earned the store or the driver, and what the operator changed afterwards. */
 export function OrderProceeds({ order, role }: { order: Order; role: 'store' | 'driver' }) {
-  const { t } = useTranslation('pastOrders');
+  const { t } = useTranslation(['pastOrders', 'money']);
   const isDelivered = order.status === 'delivered';
   const shortfallCents = getShortfallCents(order);
   if (!isDelivered && order.corrections.length === 0) {
@@ -28,7 +28,14 @@ export function OrderProceeds({ order, role }: { order: Order; role: 'store' | '
       )}
       {order.corrections.map(({ kind, amountCents, note }, index) => (
         <Column key={index} gap="xxs">
-          <AmountRow label={t(`correction.${kind}`)} cents={amountCents} />
+          <AmountRow
+            label={t(
+              role === 'store' && kind === 'refund'
+                ? 'money:balance.netRefund'
+                : `correction.${kind}`,
+            )}
+            cents={amountCents}
+          />
           {note ? (
             <AppText variant="caption" color="muted">
               {note}

@@ -40,7 +40,7 @@ export function ProblemCard({ problem, children }: ProblemCardProps) {
           <Rule />
           <Column gap="xxs">
             <AppText variant="caption" color="muted">
-              {t('answer')}
+              {t(isOwn || !reporterRole ? 'answer' : `answerTo.${reporterRole}`)}
             </AppText>
             <AppText>{resolution}</AppText>
           </Column>

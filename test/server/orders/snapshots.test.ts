@@ -1,4 +1,5 @@
 import { afterAll, expect, test } from 'vitest';
+import { earningsOf } from '../../support/money';
 import { act, addProduct, beside, orderAt } from '../../support/orders';
 import { startTestServer } from '../../support/server';
 import { openStore } from '../../support/stores';
@@ -24,8 +25,8 @@ test('store, driver and customer read the section of each line', async () => {
   }
 });
 
-test('renaming a section, and renaming and moving the store, leave a receipt unchanged', async () => {
-  const { order, shop, customer } = await orderAt(server, 'delivered');
+test('renaming a section, and renaming and moving the store, leave receipt and earnings unchanged', async () => {
+  const { order, shop, customer, driver } = await orderAt(server, 'delivered');
   const receipt = await act(customer, 'getOrder', order);
 
   await shop.owner.call('updateSection', {
@@ -38,4 +39,5 @@ test('renaming a section, and renaming and moving the store, leave a receipt unc
   });
 
   expect(await act(customer, 'getOrder', order)).toEqual(receipt);
+  expect((await earningsOf(driver)).items).toMatchObject([{ storeName: receipt.store.name }]);
 });
