@@ -1,6 +1,6 @@
 import Geolocation, { type GeoPosition } from 'react-native-geolocation-service';
 import type { Locator } from '../src/ports/location';
-import { askPermission, isPermitted } from './permissions';
+import { askPermission, isLocationPrecise, isPermitted } from './permissions';
 
 const PRECISELY = {
   accuracy: { android: 'high', ios: 'best' },
@@ -13,20 +13,24 @@ const PRECISELY = {
 const pointOf = ({ coords }: GeoPosition) => ({ lat: coords.latitude, lng: coords.longitude });
 
 export const locator: Locator = {
-  isAllowed: use => isPermitted(use === 'background' ? 'backgroundLocation' : 'location'),
+  isAllowed: async use =>
+    use === 'background'
+      ? (await isPermitted('backgroundLocation')) && isLocationPrecise()
+      : isPermitted('location'),
 
   async ask(use) {
     // Both systems offer "always" only to an app that already has "while in use".
     const answer = await askPermission('location');
-    return use === 'background' && answer === 'granted'
-      ? askPermission('backgroundLocation')
-      : answer;
+    if (use === 'foreground' || answer !== 'granted') {
+      return answer;
+    }
+    return (await isLocationPrecise()) ? askPermission('backgroundLocation') : 'blocked';
   },
 
   current: () =>
     new Promise((resolve, reject) =>
       Geolocation.getCurrentPosition(
-        position => resolve(pointOf(position)),
+        position => resolve({ point: pointOf(position), accuracyMeters: position.coords.accuracy }),
         ({ message }) => reject(new Error(message)),
         { ...PRECISELY, timeout: 15_000, maximumAge: 10_000 },
       ),

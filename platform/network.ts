@@ -14,6 +14,6 @@ export function networkTo(apiUrl: string, appBuild: number): Network {
     // Expo's `fetch` refuses the `{uri, name, type}` parts of an upload.
     httpAdapter: 'xhr',
     watch: listener =>
-      NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
+      NetInfo.addEventListener(({ isConnected, type }) => listener(isConnected !== false, type)),
   };
 }

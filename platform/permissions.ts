@@ -1,5 +1,7 @@
 import { Platform } from 'react-native';
 import {
+  check,
+  checkLocationAccuracy,
   checkMultiple,
   PERMISSIONS,
   requestMultiple,
@@ -7,6 +9,7 @@ import {
   type PermissionStatus,
 } from 'react-native-permissions';
 import type { PermissionAnswer } from '../src/ports/permission';
+import { queuePermissionRequest } from './serialQueue';
 
 type Use = 'camera' | 'microphone' | 'location' | 'backgroundLocation';
 
@@ -43,4 +46,10 @@ export const isPermitted = async (use: Use): Promise<boolean> =>
   answerFrom(await checkMultiple(NEEDED[use])) === 'granted';
 
 export const askPermission = async (use: Use): Promise<PermissionAnswer> =>
-  answerFrom(await requestMultiple(NEEDED[use]));
+  answerFrom(await queuePermissionRequest(() => requestMultiple(NEEDED[use])));
+
+/** Both systems can grant an approximate location only. On iOS it rejects with no permission at all. */
+export const isLocationPrecise = async (): Promise<boolean> =>
+  Platform.OS === 'ios'
+    ? (await checkLocationAccuracy()) === 'full'
+    : (await check(ANDROID.ACCESS_FINE_LOCATION)) === 'granted';

@@ -5,12 +5,14 @@ import { device } from './device';
 import { httpsAddress } from './httpsAddress';
 import { tray } from './notifications/tray';
 import { createNtfyChannel } from './push/ntfyChannel';
+import { scheduleTask } from './timers';
 
 export function releasePorts({ apiUrl, pushUrl }: { apiUrl: string; pushUrl: string }): Ports {
   const push = createNtfyChannel({
     url: httpsAddress('PUSH_URL', pushUrl),
     storage: AsyncStorage,
     randomId: device.randomId,
+    scheduleTask,
     tray,
   });
   return phonePorts(httpsAddress('API_URL', apiUrl), push);

@@ -5,6 +5,7 @@ import { mediaDevices, RTCPeerConnection } from 'react-native-webrtc';
 import type { Voice } from '../src/ports/voice';
 import { announceCall, withdrawCall } from './notifications/incomingCall';
 import { askPermission } from './permissions';
+import { queuePermissionRequest } from './serialQueue';
 
 const UNTIL_STOPPED = -1;
 // A pattern is played once, so it spells out half a minute of pulses.
@@ -16,7 +17,7 @@ async function openMicrophone(allowsHeadset: boolean) {
   }
   // From Android 12 (API 31), InCallManager ignores Bluetooth headsets without this permission.
   if (allowsHeadset && Platform.OS === 'android' && Platform.Version >= 31) {
-    await request(PERMISSIONS.ANDROID.BLUETOOTH_CONNECT);
+    await queuePermissionRequest(() => request(PERMISSIONS.ANDROID.BLUETOOTH_CONNECT));
   }
   const stream = await mediaDevices.getUserMedia({ audio: true });
   return { stream, close: () => stream.release() };

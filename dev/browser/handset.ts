@@ -4,6 +4,7 @@ import { persist } from 'zustand/middleware';
 import type { AlertText } from '../../src/ports/alarm';
 import type { BackgroundNeed } from '../../src/ports/background';
 import type { PermissionAnswer } from '../../src/ports/permission';
+import type { PhoneCheck, SystemCheck } from '../../src/ports/systemSettings';
 
 export type Permission =
   'location' | 'backgroundLocation' | 'camera' | 'microphone' | 'notifications';
@@ -18,6 +19,9 @@ export interface Controls {
   incomingLink: string | null;
   /** Null: the phone cannot find itself. */
   position: Point | null;
+  /** False: the user granted an approximate location only. */
+  isLocationPrecise: boolean;
+  failingChecks: SystemCheck[];
   /** What the person answers when the system asks. One that is left out is granted. */
   answers: Partial<Record<Permission, PermissionAnswer>>;
   /** Whether a new notification slides over the app. It reaches the tray either way. */
@@ -40,12 +44,16 @@ interface Traces {
   ringing: AlertText | null;
   chimes: AlertText[];
   keptAliveFor: BackgroundNeed[];
+  resumePrompt: AlertText | null;
+  wakeLockDelayMs: number | null;
+  isAutoLockPrevented: boolean;
   locationWatchers: number;
   notifications: ShownNotification[];
   keptPhotos: string[];
   shared: { name: string; text: string }[];
   openedUrls: string[];
   settingsOpened: number;
+  lastSettingsPage: PhoneCheck | null;
   lastHaptic: string | null;
 }
 
@@ -57,6 +65,8 @@ const outOfTheBox: HandsetState = {
   languageTag: 'es-MX',
   incomingLink: null,
   position: null,
+  isLocationPrecise: true,
+  failingChecks: [],
   answers: {},
   headsUp: true,
   simulatesPauses: false,
@@ -64,12 +74,16 @@ const outOfTheBox: HandsetState = {
   ringing: null,
   chimes: [],
   keptAliveFor: [],
+  resumePrompt: null,
+  wakeLockDelayMs: null,
+  isAutoLockPrevented: false,
   locationWatchers: 0,
   notifications: [],
   keptPhotos: [],
   shared: [],
   openedUrls: [],
   settingsOpened: 0,
+  lastSettingsPage: null,
   lastHaptic: null,
 };
 
@@ -93,6 +107,8 @@ export const handsetNamed = (phoneName: string) =>
         appBuild: state.appBuild,
         languageTag: state.languageTag,
         position: state.position,
+        isLocationPrecise: state.isLocationPrecise,
+        failingChecks: state.failingChecks,
         answers: state.answers,
         headsUp: state.headsUp,
         simulatesPauses: state.simulatesPauses,

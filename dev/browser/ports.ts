@@ -1,3 +1,4 @@
+import { scheduleWithJsTimer } from '../../platform/jsTimer';
 import type { Ports } from '../../src/ports';
 import { createSocketChannel } from '../push/socketChannel';
 import { MapSurface } from './map/MapSurface';
@@ -7,7 +8,7 @@ import { locator } from './standIns/locator';
 import { network, openSocket } from './standIns/network';
 import { secrets, storage } from './standIns/storage';
 import { surfaces } from './standIns/surfaces';
-import { alarm, background, device } from './standIns/system';
+import { alarm, background, device, systemSettings } from './standIns/system';
 import { notificationTray } from './standIns/tray';
 import { voice } from './voice';
 
@@ -22,8 +23,10 @@ export const ports: Ports = {
   network,
   openSocket,
   push: createSocketChannel(notificationTray),
+  scheduleTask: scheduleWithJsTimer,
   secrets,
   storage,
   surfaces,
+  systemSettings,
   voice,
 };

@@ -1,75 +1,87 @@
 import { AndroidCategory, type NotificationIOS } from '@notifee/react-native';
 import { Platform } from 'react-native';
-import type { Alarm, AlertText } from '../../src/ports/alarm';
+import type { Alarm } from '../../src/ports/alarm';
+import type { CancelTask } from '../../src/ports/timers';
+import { getBackgroundModule } from '../backgroundModule';
+import { scheduleTask } from '../timers';
 import { hide, show } from './show';
 
 const SOUND_MS = 4_000;
-// iOS cannot loop a sound. Android can, but falls silent once the notification shade is opened.
-const REPEAT_MS = Platform.OS === 'ios' ? SOUND_MS : 30_000;
-const RESTART_DELAY_MS = 2_000;
 
-// With the app open the order is on screen already, and a banner would cover its buttons.
-const ios: NotificationIOS = {
-  sound: 'new_order.wav',
-  foregroundPresentationOptions: {
-    sound: true,
-    list: true,
-    banner: false,
-    alert: false,
-    badge: false,
-  },
-};
-
-const android = {
-  category: AndroidCategory.ALARM,
-  loopSound: true,
-  ongoing: true,
-  autoCancel: false,
-  lightUpScreen: true,
-};
-
-let ringingText: AlertText | undefined;
-let repeatTimer: ReturnType<typeof setTimeout> | undefined;
-let restartTimer: ReturnType<typeof setTimeout> | undefined;
-
-function postAlarm() {
-  clearTimeout(repeatTimer);
-  repeatTimer = setTimeout(repeatAlarm, REPEAT_MS);
-  return show('newOrders', { id: 'alarm', ...ringingText, android, ios });
-}
-
-function repeatAlarm() {
-  if (ringingText) {
-    postAlarm().catch(() => undefined);
-  }
-}
+const scheduleChimeRemoval = () =>
+  scheduleTask(() => hide('chime').catch(() => undefined), SOUND_MS);
 
 /**
- * Call it after posting another audible notification. Android plays one notification sound at a
- * time and drops any that follows another within 1 s, so a new order's own notice can mute its alarm.
+ * The app plays the sound itself, so it needs no notification permission. A notification's sound
+ * is muted by vibrate mode, by an opened shade and by any other notification.
  */
-export function scheduleAlarmRestart(delayMs = RESTART_DELAY_MS): void {
-  if (Platform.OS === 'android') {
-    clearTimeout(restartTimer);
-    restartTimer = setTimeout(repeatAlarm, delayMs);
-  }
+function createAndroidAlarm(): Alarm {
+  // `loopSound` repeats the vibration. `lightUpScreen` is not set, because it leaks wake locks.
+  const android = {
+    category: AndroidCategory.ALARM,
+    loopSound: true,
+    ongoing: true,
+    autoCancel: false,
+  };
+  let isRinging = false;
+
+  return {
+    ring(text) {
+      if (!isRinging) {
+        isRinging = true;
+        getBackgroundModule().playAlarm(true);
+      }
+      return show('orderAlarm', { id: 'alarm', ...text, android });
+    },
+    silence() {
+      if (isRinging) {
+        isRinging = false;
+        getBackgroundModule().stopAlarm();
+      }
+      return hide('alarm');
+    },
+    chime(text) {
+      if (!isRinging) {
+        getBackgroundModule().playAlarm(false);
+      }
+      scheduleChimeRemoval();
+      return show('orderAlarm', { id: 'chime', ...text });
+    },
+  };
 }
 
-export const alarm: Alarm = {
-  ring(text) {
-    ringingText = text;
-    return postAlarm();
-  },
+/** iOS cannot loop a notification's sound, so the notification is posted again when it ends. */
+function createIosAlarm(): Alarm {
+  // With the app open the order is on screen already, and a banner would cover its buttons.
+  const ios: NotificationIOS = {
+    sound: 'new_order.wav',
+    foregroundPresentationOptions: {
+      sound: true,
+      list: true,
+      banner: false,
+      alert: false,
+      badge: false,
+    },
+  };
+  let cancelRepeat: CancelTask | undefined;
 
-  silence() {
-    ringingText = undefined;
-    clearTimeout(repeatTimer);
-    return hide('alarm');
-  },
+  const ring: Alarm['ring'] = text => {
+    cancelRepeat?.();
+    cancelRepeat = scheduleTask(() => ring(text).catch(() => undefined), SOUND_MS);
+    return show('orderAlarm', { id: 'alarm', ...text, ios });
+  };
 
-  async chime(text) {
-    await show('newOrders', { id: 'chime', ...text, ios });
-    setTimeout(() => hide('chime'), SOUND_MS);
-    scheduleAlarmRestart(SOUND_MS);
-  },
-};
+  return {
+    ring,
+    silence() {
+      cancelRepeat?.();
+      return hide('alarm');
+    },
+    chime(text) {
+      scheduleChimeRemoval();
+      return show('orderAlarm', { id: 'chime', ...text, ios });
+    },
+  };
+}
+
+export const alarm = Platform.OS === 'ios' ? createIosAlarm() : createAndroidAlarm();

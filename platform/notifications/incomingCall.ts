@@ -10,7 +10,7 @@ const literally = (text: string) =>
 /** Posts the caller's name when the app is in the background. */
 export function announceCall({ title, body }: AlertText): void {
   if (AppState.currentState !== 'active') {
-    const android = { category: AndroidCategory.CALL, lightUpScreen: true };
+    const android = { category: AndroidCategory.CALL };
     // InCallManager cannot start a ringtone while an iOS app is in the background.
     const ios = { sound: 'default' };
     const notification = { id: 'call', title: literally(title), body, android, ios };

@@ -5,16 +5,17 @@ import notifee, {
   type Notification,
 } from '@notifee/react-native';
 import { device } from '../device';
+import { createSerialQueue } from '../serialQueue';
 
 const { HIGH, LOW } = AndroidImportance;
 
 // Android keeps a channel's sound and importance as first created: to change either, change its id.
 const CHANNELS = {
-  newOrders: {
+  // alarm.ts plays the sound.
+  orderAlarm: {
     es: 'Pedidos nuevos',
     en: 'New orders',
     importance: HIGH,
-    sound: 'new_order',
     vibrationPattern: [100, 700, 300, 700],
   },
   notices: {
@@ -34,22 +35,29 @@ const CHANNELS = {
   },
 } satisfies Record<string, Partial<AndroidChannel> & { es: string; en: string }>;
 
-let lastStep: Promise<unknown> = Promise.resolve();
+type ChannelId = keyof typeof CHANNELS;
 
 /** Notifee works on several threads, so a cancel could overtake the display that it follows. */
-export function inOrder(step: () => Promise<void>): Promise<void> {
-  const done = lastStep.then(step);
-  lastStep = done.catch(() => undefined);
-  return done;
+export const inOrder = createSerialQueue();
+
+/** Returns the channel's settings. */
+export async function createChannel(channelId: ChannelId) {
+  const { es, en, ...settings } = CHANNELS[channelId];
+  // A channel's name appears in the system's settings, so it follows the system's language.
+  const name = device.languageTag().startsWith('en') ? en : es;
+  await notifee.createChannel({ id: channelId, name, ...settings });
+  return settings;
+}
+
+/** Version 1's alarm channel, which Settings would list beside `orderAlarm` under the same name. */
+export function deleteObsoleteChannel(): void {
+  notifee.deleteChannel('newOrders').catch(() => undefined);
 }
 
 /** Shows a notification, or replaces the one with the same id. A tap on it opens the app. */
-export const show = (channelId: keyof typeof CHANNELS, notification: Notification) =>
+export const show = (channelId: ChannelId, notification: Notification) =>
   inOrder(async () => {
-    const { es, en, ...channel } = CHANNELS[channelId];
-    // A channel's name appears in the system's settings, so it follows the system's language.
-    const name = device.languageTag().startsWith('en') ? en : es;
-    await notifee.createChannel({ id: channelId, name, ...channel });
+    const channel = await createChannel(channelId);
     await notifee.displayNotification({
       ...notification,
       android: {

@@ -8,7 +8,7 @@ import notifee, {
   type NotificationSettings,
 } from '@notifee/react-native';
 import type { NotificationTray } from '../../src/ports/push';
-import { scheduleAlarmRestart } from './alarm';
+import { queuePermissionRequest } from '../serialQueue';
 import { inOrder, show } from './show';
 
 // Android drops new notifications, the alarm too, from an app that has about 50 showing.
@@ -62,7 +62,7 @@ async function dropOldest() {
 }
 
 export const tray: NotificationTray = {
-  ask: async () => allows(await notifee.requestPermission()),
+  ask: async () => allows(await queuePermissionRequest(() => notifee.requestPermission())),
   isAllowed,
 
   async display(title, body, notice) {
@@ -77,7 +77,6 @@ export const tray: NotificationTray = {
       android: { showTimestamp: true, style: { type: AndroidStyle.BIGTEXT, text: body } },
       ios: { sound: 'default' },
     });
-    scheduleAlarmRestart();
   },
 
   onOpen(opener) {

@@ -1,6 +1,7 @@
 import type { Notice } from '@huacal/contract';
 import type { NotificationTray, PushChannel } from '../../src/ports/push';
 import type { KeyValueStorage } from '../../src/ports/storage';
+import type { ScheduleTask } from '../../src/ports/timers';
 import { listenToNtfy } from './ntfyListener';
 
 const TOPIC = 'push/topic';
@@ -11,11 +12,18 @@ interface Parts {
   url: string;
   storage: KeyValueStorage;
   randomId(): string;
+  scheduleTask: ScheduleTask;
   tray: NotificationTray;
 }
 
 /** The release channel. Its token is an ntfy topic that nobody can guess, new for each sign-in. */
-export function createNtfyChannel({ url, storage, randomId, tray }: Parts): PushChannel {
+export function createNtfyChannel({
+  url,
+  storage,
+  randomId,
+  scheduleTask,
+  tray,
+}: Parts): PushChannel {
   const handlers = new Set<(notice: Notice) => void>();
   let stopListening: (() => void) | undefined;
   let subscription: Promise<string> | undefined;
@@ -33,7 +41,7 @@ export function createNtfyChannel({ url, storage, randomId, tray }: Parts): Push
     const topic = (await storage.getItem(TOPIC)) ?? `up${randomId().replace(/-/g, '')}`;
     await storage.setItem(TOPIC, topic);
     const lastId = await storage.getItem(LAST_ID);
-    stopListening = listenToNtfy({ url, topic, lastId, onMessage });
+    stopListening = listenToNtfy({ url, topic, lastId, scheduleTask, onMessage });
     return topic;
   }
 

@@ -1,5 +1,6 @@
 import { notice, type Notice, type NoticeKind } from '@huacal/contract';
 import { z } from 'zod';
+import type { CancelTask, ScheduleTask } from '../../src/ports/timers';
 
 const RETRY_MS = { first: 1_000, longest: 30_000 };
 /** A link that died in silence never reports it, so each is replaced after this long. */
@@ -25,16 +26,23 @@ interface Subscription {
   topic: string;
   /** The last message heard. ntfy replays those after it. */
   lastId: string | null;
+  scheduleTask: ScheduleTask;
   /** `heard` is null for a message that is out of date or not ours. */
   onMessage(id: string, heard: Notice | null): void;
 }
 
 /** Listens to one topic until the returned function is called, and asks for what it missed after every gap. */
-export function listenToNtfy({ url, topic, lastId, onMessage }: Subscription): () => void {
+export function listenToNtfy({
+  url,
+  topic,
+  lastId,
+  scheduleTask,
+  onMessage,
+}: Subscription): () => void {
   const address = `${url.replace(/^http/, 'ws').replace(/\/+$/, '')}/${topic}/ws`;
   let since = lastId ?? 'all';
   let link: WebSocket | undefined;
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let cancelReconnect: CancelTask | undefined;
   let failures = 0;
   let openedAt = 0;
 
@@ -53,7 +61,7 @@ export function listenToNtfy({ url, topic, lastId, onMessage }: Subscription): (
   }
 
   function stop() {
-    clearTimeout(timer);
+    cancelReconnect?.();
     if (link) {
       link.onmessage = null;
       link.onerror = null;
@@ -65,7 +73,7 @@ export function listenToNtfy({ url, topic, lastId, onMessage }: Subscription): (
 
   function reconnect() {
     stop();
-    timer = setTimeout(reconnect, LINK_LIFE_MS);
+    cancelReconnect = scheduleTask(reconnect, LINK_LIFE_MS);
     link = new WebSocket(`${address}?since=${since}`);
     link.onmessage = ({ data }) => hear(ntfyEvent.parse(JSON.parse(String(data))));
     // A connection that is refused may report an error and never a close.
@@ -76,7 +84,7 @@ export function listenToNtfy({ url, topic, lastId, onMessage }: Subscription): (
   function retryLater() {
     stop();
     const wait = Math.min(RETRY_MS.first * 2 ** failures++, RETRY_MS.longest);
-    timer = setTimeout(reconnect, wait * (0.5 + Math.random() / 2));
+    cancelReconnect = scheduleTask(reconnect, wait * (0.5 + Math.random() / 2));
   }
 
   reconnect();

@@ -56,9 +56,10 @@ export const account = bilingual(
       chat: { label: 'Mensajes', detail: 'Lo que te escriben en un pedido' },
       offers: { label: 'Pedidos disponibles', detail: 'Mientras estás en línea' },
       waitingOrders: { label: 'Faltan repartidores', detail: 'Aunque estés fuera de línea' },
-      always: 'Siempre te avisamos si el repartidor está en tu puerta.',
+      always:
+        'Siempre te avisamos si un pedido se rechaza o se cancela, y si el repartidor está en tu puerta.',
       alwaysForStore:
-        'Siempre te avisamos de un pedido nuevo en tu tienda, y si el repartidor está en tu puerta.',
+        'Siempre te avisamos de un pedido nuevo en tu tienda, de un rechazo o una cancelación, y si el repartidor está en tu puerta.',
       system: 'Sonido y permisos',
       systemDetail: 'En los ajustes del teléfono',
     },
@@ -162,9 +163,10 @@ export const account = bilingual(
       chat: { label: 'Messages', detail: 'What people write on an order' },
       offers: { label: 'Available orders', detail: 'While you are online' },
       waitingOrders: { label: 'Drivers needed', detail: 'Even while you are offline' },
-      always: 'We always tell you when the driver is at your door.',
+      always:
+        'We always tell you when an order is rejected or cancelled, and when the driver is at your door.',
       alwaysForStore:
-        'We always tell you of a new order at your store, and when the driver is at your door.',
+        'We always tell you of a new order at your store, of a rejection or cancellation, and when the driver is at your door.',
       system: 'Sound and permissions',
       systemDetail: 'In the phone’s settings',
     },

@@ -11,10 +11,12 @@ export const driver = bilingual(
     location: {
       title: 'Tu ubicación mientras repartes',
       message:
-        'Huacal usa tu ubicación, aun con la app cerrada o la pantalla apagada, para ofrecerte pedidos cercanos y mostrarle al cliente por dónde vas. Solo mientras estés en línea o en una entrega. Elige “Permitir todo el tiempo”.',
-      allow: 'Permitir ubicación',
+        'Huacal usa tu ubicación, aun con la app cerrada o la pantalla apagada, para ofrecerte pedidos cercanos y mostrarle al cliente por dónde vas. Solo mientras estés en línea o en una entrega.',
+      lostTitle: 'Sin señal de GPS',
+      lost: 'No recibes pedidos y el cliente no ve por dónde vas. Revisa que la ubicación esté encendida.',
       refusedTitle: 'Falta el permiso de ubicación',
-      refused: 'Para repartir, permite la ubicación “todo el tiempo” en los ajustes del teléfono.',
+      refused:
+        'Para repartir hace falta tu ubicación precisa, todo el tiempo. Puedes cambiarlo en los ajustes.',
       notFound: 'No encontramos tu ubicación. Enciende el GPS e intenta de nuevo.',
     },
     figures: { today: 'Hoy ganaste', deliveries: 'Entregas', cash: 'Por liquidar' },
@@ -132,10 +134,12 @@ export const driver = bilingual(
     location: {
       title: 'Your location while you deliver',
       message:
-        'Huacal uses your location, even with the app closed or the screen off, to offer you nearby orders and show the customer where you are. Only while you are online or on a delivery. Choose “Allow all the time”.',
-      allow: 'Allow location',
+        'Huacal uses your location, even with the app closed or the screen off, to offer you nearby orders and show the customer where you are. Only while you are online or on a delivery.',
+      lostTitle: 'No GPS signal',
+      lost: 'You get no offers, and the customer cannot see where you are. Check that location is turned on.',
       refusedTitle: 'Location permission is missing',
-      refused: 'To deliver, allow location “all the time” in the phone’s settings.',
+      refused:
+        'Delivering needs your precise location, all the time. You can change that in Settings.',
       notFound: 'We could not find your location. Turn on GPS and try again.',
     },
     figures: { today: 'Today', deliveries: 'Deliveries', cash: 'Cash held' },

@@ -20,6 +20,7 @@ import { notices } from './notices';
 import { order } from './order';
 import { pastOrders } from './pastOrders';
 import { pickup } from './pickup';
+import { phone } from './phone';
 import { problem } from './problem';
 import { shopping } from './shopping';
 import { signIn } from './signIn';
@@ -49,6 +50,7 @@ const topics = {
   order,
   pastOrders,
   pickup,
+  phone,
   problem,
   shopping,
   signIn,

@@ -15,6 +15,7 @@ export const map = bilingual(
       denied: 'Sin permiso de GPS. Mueve el mapa.',
       blocked: 'Sin permiso de ubicación.',
       lost: 'Sin señal de GPS. Mueve el mapa.',
+      imprecise: 'Tu ubicación es aproximada. Mueve el mapa.',
       outside: 'Estás fuera de zona. Mueve el mapa.',
     },
     book: {
@@ -64,6 +65,7 @@ export const map = bilingual(
       denied: 'GPS is not allowed. Drag the map.',
       blocked: 'Location is not allowed.',
       lost: 'No GPS signal. Drag the map.',
+      imprecise: 'Your location is approximate. Drag the map.',
       outside: 'You are out of town. Drag the map.',
     },
     book: {

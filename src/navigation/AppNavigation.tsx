@@ -11,6 +11,7 @@ import { meQuery } from '../services/auth/account.service';
 import { townQuery } from '../services/core/town.service';
 import { useAccount } from '../state/account';
 import { useRole } from '../state/role';
+import { ActionBarProvider } from './ActionBarProvider';
 import { StageStack } from './StageStack';
 import { StoreLinkOpener } from './StoreLinkOpener';
 
@@ -27,7 +28,9 @@ function SignedIn({ storeLink }: { storeLink: IncomingStoreLink }) {
   const isNamed = resident.me.name !== null;
   return (
     <ResidentContext value={resident}>
-      <StageStack stage={isNamed ? role : 'unnamed'} isStaff={Boolean(resident.me.workplace)} />
+      <ActionBarProvider>
+        <StageStack stage={isNamed ? role : 'unnamed'} isStaff={Boolean(resident.me.workplace)} />
+      </ActionBarProvider>
       {isNamed && <CallOverlay />}
       {isNamed && <StoreLinkOpener {...storeLink} />}
     </ResidentContext>

@@ -13,6 +13,7 @@ import { PrivacyScreen, TermsScreen } from '../screens/common/LegalScreens';
 import { NoticeSettingsScreen } from '../screens/common/NoticeSettingsScreen';
 import { PastOrderScreen } from '../screens/common/PastOrderScreen';
 import { PersonalDetailsScreen } from '../screens/common/PersonalDetailsScreen';
+import { PhoneCheckScreen } from '../screens/common/PhoneCheckScreen';
 import { SavedCardScreen } from '../screens/common/SavedCardScreen';
 import { StoreApplicationScreen } from '../screens/common/StoreApplicationScreen';
 import { AddressBookScreen } from '../screens/customer/AddressBookScreen';
@@ -79,6 +80,7 @@ export function StageStack({ stage, isStaff }: StageStackProps) {
             <Stack.Screen name="Chat" component={ChatScreen} getId={byOrder} />
             <Stack.Screen name="PersonalDetails" component={PersonalDetailsScreen} />
             <Stack.Screen name="NoticeSettings" component={NoticeSettingsScreen} />
+            <Stack.Screen name="PhoneCheck" component={PhoneCheckScreen} />
             <Stack.Screen name="AddressBook" component={AddressBookScreen} />
             <Stack.Screen name="AddressEditor" component={AddressEditorScreen} />
             <Stack.Screen name="SavedCard" component={SavedCardScreen} />

@@ -50,6 +50,7 @@ export type StackParams = {
   DriverApplication: undefined;
   PersonalDetails: undefined;
   NoticeSettings: undefined;
+  PhoneCheck: { role: 'store' | 'driver' };
   Privacy: undefined;
   Terms: undefined;
   Help: undefined;

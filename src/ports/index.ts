@@ -11,6 +11,8 @@ import type { SecretVault } from './secrets';
 import type { OpenSocket } from './socket';
 import type { KeyValueStorage } from './storage';
 import type { Surfaces } from './surfaces';
+import type { SystemSettings } from './systemSettings';
+import type { ScheduleTask } from './timers';
 import type { Voice } from './voice';
 
 /** Everything that the app needs from the phone. An entry point hands it in. */
@@ -25,8 +27,10 @@ export interface Ports {
   network: Network;
   openSocket: OpenSocket;
   push: PushChannel;
+  scheduleTask: ScheduleTask;
   secrets: SecretVault;
   storage: KeyValueStorage;
   surfaces: Surfaces;
+  systemSettings: SystemSettings;
   voice: Voice;
 }

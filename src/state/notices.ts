@@ -1,3 +1,4 @@
+import type { Role } from '@huacal/contract';
 import { create } from 'zustand';
 import { createPersistedSlice } from '../services/core/persisted';
 
@@ -23,6 +24,29 @@ export function pinCancellation(cancellation: Cancellation): void {
 
 export function dismissCancellation(orderId: string): void {
   useCancellations.setState({ items: allBut(orderId) });
+}
+
+interface UnreadEnding {
+  orderId: string;
+  role: Role;
+  title: string;
+}
+
+/** Rejections and cancellations that the system's tray did not show. The action bar lists them. */
+export const useUnreadEndings = createPersistedSlice<{ items: UnreadEnding[] }>(
+  'unreadEndings',
+  () => ({ items: [] }),
+);
+
+export function markEndingRead(orderId: string): void {
+  useUnreadEndings.setState(({ items }) => ({
+    items: items.filter(item => item.orderId !== orderId),
+  }));
+}
+
+export function addUnreadEnding(ending: UnreadEnding): void {
+  markEndingRead(ending.orderId);
+  useUnreadEndings.setState(({ items }) => ({ items: [...items, ending] }));
 }
 
 /** Empty until the person has answered. */

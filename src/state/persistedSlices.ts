@@ -6,7 +6,7 @@ import { useDrafts } from './chat';
 import { useClosedDayHours } from './closedDayHours';
 import { useDelivery } from './delivery';
 import { useLanguageSync } from './languageSync';
-import { useCancellations, useShownNotifications } from './notices';
+import { useCancellations, useShownNotifications, useUnreadEndings } from './notices';
 import { useOutbox } from './outbox';
 import { useAttempt } from './placing';
 import { useRole } from './role';
@@ -27,6 +27,7 @@ export const persistedSlices = [
   useRole,
   useSavedRoutes,
   useShownNotifications,
+  useUnreadEndings,
 ];
 
 /** Requires `accountStorage` to be open. */

@@ -3,6 +3,7 @@ import { createPersistedSlice } from '../services/core/persisted';
 
 interface RoleState {
   active: Role;
+  /** False until a user with a work role has been put in a role, or has chosen one. */
   isSettled: boolean;
 }
 
@@ -28,10 +29,16 @@ export function switchRole(active: Role): void {
   useRole.setState({ active, isSettled: true });
 }
 
-/** An owner or driver who signs in starts at work. One who loses the role goes back to customer. */
-export function settleRole(me: User): void {
+/**
+ * An owner or driver starts at work after signing in or being approved. Only `isFirstLoad` switches
+ * a customer, so that an approval interrupts nothing. One who loses the role goes back to customer.
+ */
+export function settleRole(me: User, isFirstLoad: boolean): void {
   const { active, isSettled } = useRole.getState();
-  if (!isSettled || active !== 'customer') {
-    switchRole(workRoleOf(me) ?? 'customer');
+  const workRole = workRoleOf(me);
+  if (!workRole) {
+    useRole.setState({ active: 'customer', isSettled: false });
+  } else if (active !== 'customer' || (isFirstLoad && !isSettled)) {
+    switchRole(workRole);
   }
 }

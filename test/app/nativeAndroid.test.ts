@@ -5,6 +5,7 @@ import { tileSet } from '../../src/ports/map';
 import { palette } from '../../src/theme/palette';
 
 const MAIN = 'android/app/src/main';
+const KOTLIN = `${MAIN}/java/mx/huacal/app`;
 const read = path => readFileSync(path, 'utf8');
 
 function elements(path, tag) {
@@ -23,17 +24,14 @@ const permissions = manifest('uses-permission')
 const namesIn = (path, pattern) => [...read(path).matchAll(pattern)].map(match => match[1]);
 const gradle = read('android/app/build.gradle');
 
-test("the manifest replaces Notifee's short service with the types that the app starts", () => {
-  const service = manifest('service').find(
-    ({ name }) => name === 'app.notifee.core.ForegroundService',
-  );
-  expect(service['tools:replace']).toBe('android:foregroundServiceType');
+test('the manifest declares the service with the types that the app starts', () => {
+  const service = manifest('service').find(({ name }) => name === '.KeepAliveService');
   expect(service.foregroundServiceType).toBe('location|microphone|specialUse');
   expect(manifest('property')).toMatchObject([
     { name: 'android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE' },
   ]);
 
-  const started = namesIn('platform/notifications/background.ts', /FOREGROUND_SERVICE_TYPE_(\w+)/g);
+  const started = namesIn('platform/background.ts', /FOREGROUND_SERVICE_TYPE_(\w+)/g);
   expect(started.sort()).toEqual(['LOCATION', 'MICROPHONE', 'SPECIAL_USE']);
   expect(permissions).toEqual(
     expect.arrayContaining([
@@ -89,7 +87,7 @@ test("the card page's link opens the running app", () => {
 
 test('the icon, splash, notification icon and sound that are named all exist', () => {
   const [icon] = namesIn('platform/notifications/show.ts', /smallIcon: '(\w+)'/g);
-  const [sound] = namesIn('platform/notifications/show.ts', /sound: '(\w+)'/g);
+  const [sound] = namesIn(`${KOTLIN}/AlarmPlayer.kt`, /R\.raw\.(\w+)/g);
   const drawables = [
     'mipmap-anydpi-v26/ic_launcher',
     'values/styles',
@@ -116,14 +114,29 @@ test('Expo modules and the libraries with set-up of their own are wired in', () 
   expect(folders.filter(folder => !existsSync(folder))).toEqual([]);
 });
 
-test('the native module that platform/wakeLock.ts calls is registered', () => {
-  const [, moduleName, methodName] = /NativeModules\.(\w+)\.(\w+)/.exec(
-    read('platform/wakeLock.ts'),
+test('BackgroundModule.kt is registered, with the methods and parameters that TypeScript declares', () => {
+  const getSignatures = (path, pattern) =>
+    namesIn(path, pattern).map(signature => signature.replace(/promise: Promise|: [^,)]+/g, ''));
+  const [moduleName] = namesIn('platform/backgroundModule.ts', /NativeModules\.(\w+)/g);
+  const declared = getSignatures('platform/backgroundModule.ts', /^ {2}(\w+\(.*\)):/gm);
+
+  expect(declared).toContain('startTimer(id, delayMs)');
+  expect(getSignatures(`${KOTLIN}/BackgroundModule.kt`, /@ReactMethod\s+fun (.*\))/g)).toEqual(
+    declared,
   );
-  const readKotlin = name => read(`${MAIN}/java/mx/huacal/app/${name}.kt`);
-  expect(readKotlin('WakeLockModule')).toContain(`NAME = "${moduleName}"`);
-  expect(readKotlin('WakeLockModule')).toContain(`@ReactMethod\n  fun ${methodName}(`);
-  expect(readKotlin('MainApplication')).toContain('add(WakeLockPackage())');
+  expect(read(`${KOTLIN}/BackgroundModule.kt`)).toContain(`NAME = "${moduleName}"`);
+  expect(read(`${KOTLIN}/MainApplication.kt`)).toContain('add(BackgroundPackage())');
+});
+
+test('the resume prompt is told of a reboot and of an update', () => {
+  expect(manifest('receiver')).toMatchObject([{ name: '.ResumePrompt' }]);
+  expect(manifest('action').map(({ name }) => name)).toEqual(
+    expect.arrayContaining([
+      'android.intent.action.BOOT_COMPLETED',
+      'android.intent.action.MY_PACKAGE_REPLACED',
+    ]),
+  );
+  expect(permissions).toContain('RECEIVE_BOOT_COMPLETED');
 });
 
 test('only a debug build starts from the dev entry', () => {

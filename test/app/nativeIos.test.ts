@@ -78,7 +78,8 @@ test('the Podfile compiles a handler for each permission that the app asks for',
   const asked = [...read('platform/permissions.ts').matchAll(/IOS\.(\w+)/g)];
   const handlers = /setup_permissions\((.*)\)/.exec(read('ios/Podfile'))[1].match(/\w+/g);
   expect(handlers.map(name => name.toUpperCase())).toEqual(
-    asked.map(([, name]) => name.replaceAll('_', '')).sort(),
+    // `checkLocationAccuracy` has a handler of its own.
+    ['LOCATIONACCURACY', ...asked.map(([, name]) => name.replaceAll('_', ''))].sort(),
   );
 });
 

@@ -1,7 +1,9 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { scheduleWithJsTimer } from '../../platform/jsTimer';
 import { sendToServer } from '../../src/services/core/connection';
 import { setPorts } from '../../src/services/core/ports';
 import { reportPosition } from '../../src/services/driver/positionReports';
+import { useGpsStatus } from '../../src/state/phone';
 
 vi.mock('../../src/services/core/foreground', () => ({ onForeground: () => () => {} }));
 vi.mock('../../src/services/core/connection', () => ({
@@ -16,6 +18,7 @@ beforeEach(() => {
   vi.useFakeTimers();
   sendToServer.mockClear();
   setPorts({
+    scheduleTask: scheduleWithJsTimer,
     location: {
       watch(onPosition) {
         emitFix = onPosition;
@@ -47,4 +50,12 @@ test('a fix is no longer reported once it is 30 s old', () => {
   emitFix(position);
   vi.advanceTimersByTime(120_000);
   expect(sendToServer).toHaveBeenCalledTimes(6);
+});
+
+test('GPS counts as lost once the watcher has been silent for 30 s', () => {
+  emitFix(position);
+  vi.advanceTimersByTime(29_000);
+  expect(useGpsStatus.getState().isLost).toBe(false);
+  vi.advanceTimersByTime(1_000);
+  expect(useGpsStatus.getState().isLost).toBe(true);
 });

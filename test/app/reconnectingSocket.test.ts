@@ -1,4 +1,5 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { scheduleWithJsTimer } from '../../platform/jsTimer';
 import { setPorts } from '../../src/services/core/ports';
 import { ReconnectingSocket } from '../../src/services/core/ReconnectingSocket';
 
@@ -8,6 +9,7 @@ beforeEach(() => {
   vi.useFakeTimers();
   attempts = [];
   setPorts({
+    scheduleTask: scheduleWithJsTimer,
     openSocket(_, listeners) {
       attempts.push({ ...listeners, at: Date.now(), send: vi.fn(), close: vi.fn() });
       return attempts.at(-1);

@@ -49,7 +49,7 @@ test('a driver who is online and signs in on a new phone is asked for location t
 }) => {
   const driver = await onlineDriver(server);
   const phone = await openPhone(driver);
-  await button(phone, 'Allow location').click();
+  await button(phone, 'Continue').click();
 
   await expect(phone.getByText('Location permission is missing')).toBeHidden();
   await expect.poll(() => driver.call('getDriver')).toMatchObject(server.ctx.town.center);

@@ -12,6 +12,6 @@ test('NetInfo reports the connection without sending a reachability request', as
   networkTo('https://huacal.example').watch(listener);
   await jest.advanceTimersByTimeAsync(120_000);
 
-  expect(listener).toHaveBeenLastCalledWith(true);
+  expect(listener).toHaveBeenLastCalledWith(true, 'wifi');
   expect(global.fetch).not.toHaveBeenCalled();
 });

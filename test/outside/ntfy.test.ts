@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { scheduleWithJsTimer } from '../../platform/jsTimer';
 import { createNtfy } from '@huacal/server/gateways/ntfy';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { createNtfyChannel } from '../../platform/push/ntfyChannel';
@@ -21,6 +22,7 @@ afterAll(async () => {
 /** The release channel, on a phone whose storage holds `stored`. It has no socket to our server. */
 async function launchApp(person, stored = new Map()) {
   const channel = createNtfyChannel({
+    scheduleTask: scheduleWithJsTimer,
     url: ntfy.settings.url,
     randomId: randomUUID,
     storage: {

@@ -115,6 +115,13 @@ test("settings silence updates, chat and offers, but not a new order or the driv
   await socket.waitFor('order:changed', changed => changed.status === 'picked_up');
 });
 
+test('the progress switch does not silence a rejection', async () => {
+  const { customer, owner, order } = await orderAt(server, 'placed');
+  await customer.call('updateMe', { body: { notifications: { orderUpdates: false } } });
+  await act(owner, 'rejectOrder', order, { reason: 'Sin gas' });
+  expect(await missedBy(customer)).toMatchObject([{ kind: 'order_rejected' }]);
+});
+
 test('each phone acknowledges for itself, and a new one is spared what was shown before', async () => {
   const first = await signIn(server);
   const second = await signIn(server, { phone: first.phone });

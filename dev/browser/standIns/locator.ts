@@ -3,20 +3,29 @@ import { shelfOf } from '../handset';
 import { askFor, handset, isGranted, phoneName } from './thisPhone';
 
 const FIX_EVERY_MS = 2_500;
+/** Android coarsens an approximate location to 2 km. */
+const ACCURACY_METERS = { precise: 10, approximate: 2_000 };
 
 const permissionFor = { foreground: 'location', background: 'backgroundLocation' } as const;
 
 const fix = () => (isGranted('location') ? handset.getState().position : null);
 
+const hasAccuracyFor = (use: keyof typeof permissionFor) =>
+  use === 'foreground' || handset.getState().isLocationPrecise;
+
 const countWatchers = (change: number) =>
   handset.setState(state => ({ locationWatchers: state.locationWatchers + change }));
 
 export const locator: Locator = {
-  isAllowed: async use => isGranted('location') && isGranted(permissionFor[use]),
+  isAllowed: async use =>
+    isGranted('location') && isGranted(permissionFor[use]) && hasAccuracyFor(use),
 
   async ask(use) {
     const whileInUse = askFor('location');
-    return whileInUse === 'granted' ? askFor(permissionFor[use]) : whileInUse;
+    if (whileInUse !== 'granted') {
+      return whileInUse;
+    }
+    return hasAccuracyFor(use) ? askFor(permissionFor[use]) : 'blocked';
   },
 
   async current() {
@@ -24,7 +33,8 @@ export const locator: Locator = {
     if (!position) {
       throw new Error('The phone cannot find itself.');
     }
-    return position;
+    const accuracy = handset.getState().isLocationPrecise ? 'precise' : 'approximate';
+    return { point: position, accuracyMeters: ACCURACY_METERS[accuracy] };
   },
 
   watch(onPosition, onLost) {

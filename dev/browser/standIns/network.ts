@@ -27,8 +27,9 @@ export const network: Network = {
   },
   httpAdapter,
   watch(listener) {
-    listener(hasInternet());
-    return onInternetChange(listener);
+    const report = (isOnline: boolean) => listener(isOnline, isOnline ? 'wifi' : 'none');
+    report(hasInternet());
+    return onInternetChange(report);
   },
 };
 

@@ -1,6 +1,7 @@
 import type { Alarm } from '../../../src/ports/alarm';
 import type { BackgroundWork } from '../../../src/ports/background';
 import type { Device } from '../../../src/ports/device';
+import type { SystemSettings } from '../../../src/ports/systemSettings';
 import { handset } from './thisPhone';
 
 export const alarm: Alarm = {
@@ -16,8 +17,29 @@ export const alarm: Alarm = {
 };
 
 export const background: BackgroundWork = {
-  async keepAlive(needs) {
-    handset.setState({ keptAliveFor: needs });
+  async keepAlive(needs, _text, resumePrompt) {
+    // Android starts the service, or adds a type to it, only while the app is visible.
+    if (needs.length === 0 || document.visibilityState === 'visible') {
+      handset.setState({ keptAliveFor: needs, resumePrompt: resumePrompt ?? null });
+    }
+  },
+  setWakeLock(wakeLockDelayMs) {
+    handset.setState({ wakeLockDelayMs });
+  },
+  setAutoLockPrevented(isAutoLockPrevented) {
+    handset.setState({ isAutoLockPrevented });
+  },
+};
+
+export const systemSettings: SystemSettings = {
+  runChecks: async () => ({
+    alarmChannel: true,
+    alarmVolume: true,
+    battery: true,
+    ...Object.fromEntries(handset.getState().failingChecks.map(check => [check, false])),
+  }),
+  async openPage(check) {
+    handset.setState({ lastSettingsPage: check });
   },
 };
 

@@ -14,8 +14,7 @@ interface Policy {
 }
 
 const progress: Policy = { setting: 'orderUpdates', lifeMinutes: 120 };
-const ending: Policy = { ...progress, matters: true };
-const stopWork: Policy = { lifeMinutes: 120, matters: true };
+const critical: Policy = { lifeMinutes: 120, matters: true };
 const standing: Policy = { lifeMinutes: 3 * 24 * 60 };
 
 /** A role that is not named gets the kind's own policy. */
@@ -36,12 +35,12 @@ const POLICIES: Record<NoticeKind, Policy & Partial<Record<Role, Policy>>> = {
     customer: { ...progress, matters: true, whileStatus: 'picked_up' },
   },
   order_delivered: progress,
-  order_rejected: ending,
-  order_cancelled: { ...stopWork, customer: ending },
-  order_timed_out: { ...stopWork, customer: ending },
+  order_rejected: critical,
+  order_cancelled: critical,
+  order_timed_out: critical,
   driver_assigned: { ...progress, driver: { lifeMinutes: 120 } },
   driver_released: { ...progress, driver: { lifeMinutes: 120 } },
-  bag_to_hand_over: stopWork,
+  bag_to_hand_over: critical,
   driver_changed: { ...progress, driver: { lifeMinutes: 120 } },
   address_corrected: { lifeMinutes: 60 },
   nobody_at_door: { lifeMinutes: 30, matters: true, whileStatus: 'picked_up' },

@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { openTab } from '../../navigation/shortcuts';
 import { getPorts } from '../../services/core/ports';
 import { palette, radius, space } from '../../theme';
-import { AppText, IconButton, OfflineBanner, Row, SearchBox, Tappable } from '../shared';
+import { ActionBar, AppText, IconButton, OfflineBanner, Row, SearchBox, Tappable } from '../shared';
 
 /** The scroll over which the band turns to glass. */
 export const FOLD_SCROLL = 100;
@@ -107,6 +107,7 @@ export const HomeBand = memo(function HomeBandBody({
         />
       </View>
       <OfflineBanner />
+      <ActionBar />
     </Animated.View>
   );
 });

@@ -7,7 +7,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStoreSharing } from '../../hooks/shared/useStoreSharing';
 import { getPorts } from '../../services/core/ports';
 import { depth, radius, size, space } from '../../theme';
-import { AppText, BackButton, Button, IconButton, OfflineBanner, Row, SearchBox } from '../shared';
+import {
+  ActionBar,
+  AppText,
+  BackButton,
+  Button,
+  IconButton,
+  OfflineBanner,
+  Row,
+  SearchBox,
+} from '../shared';
 
 export const STORE_BAR_HEIGHT = size.header + space.sm;
 
@@ -73,6 +82,7 @@ export function StoreTopBar({ name, slug, isSolid, search, onSearch, children }:
       )}
       {children}
       <OfflineBanner style={!isSolid && styles.floatingBanner} />
+      <ActionBar style={!isSolid && styles.floatingBanner} />
     </View>
   );
 }

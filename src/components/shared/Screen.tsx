@@ -15,6 +15,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsKeyboardUp } from '../../hooks/shared/useIsKeyboardUp';
 import { useIsOnline } from '../../state/link';
 import { depth, palette, space } from '../../theme';
+import { ActionBar, useActionBarItem } from './ActionBar';
 import { OfflineBanner } from './Banner';
 import { DeferredContent } from './DeferredContent';
 import { FormScroll } from './FormScroll';
@@ -67,7 +68,7 @@ interface ScreenProps {
   /** `light` under the orange band. */
   statusBar?: 'light' | 'dark';
   ground?: 'page' | 'white' | 'clear';
-  /** False for a screen that places `OfflineBanner` itself. */
+  /** False for a screen that places `OfflineBanner` and `ActionBar` itself. */
   offlineBanner?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -103,6 +104,7 @@ export function Screen({
       <ScreenTapScope>
         {header === undefined ? <View style={{ height: top }} /> : header}
         {offlineBanner && <OfflineBanner />}
+        {offlineBanner && <ActionBar />}
         <View style={styles.fill}>
           {scroll ? (
             <FormScroll
@@ -130,11 +132,12 @@ export function Screen({
   );
 }
 
-/** A screen's controls reappear when it regains the focus, and move with the offline banner. */
+/** A screen's controls reappear when it regains the focus, and move with the bars above them. */
 function ScreenTapScope({ children }: { children: ReactNode }) {
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
-  return <TapScope resetKey={`${isFocused} ${isOnline}`}>{children}</TapScope>;
+  const actionKey = useActionBarItem()?.key;
+  return <TapScope resetKey={`${isFocused} ${isOnline} ${actionKey}`}>{children}</TapScope>;
 }
 
 /** Tabs and stacked screens stay mounted, so only the one in front may set the status bar. */

@@ -1,3 +1,4 @@
+export { ActionBar } from './ActionBar';
 export { AppText } from './AppText';
 export { Banner, OfflineBanner } from './Banner';
 export { Button } from './Button';

@@ -4,8 +4,9 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useUnreadCount } from '../../hooks/orders/useChat';
 import { useTownTime } from '../../hooks/shared/useTownTime';
-import { OrderCard, StatusTag } from '../order';
+import { ChatButton, OrderCard, StatusTag } from '../order';
 import { AppText, Button, Column, Picture, Row, Rule } from '../shared';
 import { DoorAlert } from './DoorAlert';
 
@@ -14,6 +15,7 @@ export const HistoryCard = memo(({ order }: { order: Order }) => {
   const navigation = useNavigation();
   const townTime = useTownTime();
   const { id: orderId, store, items } = order;
+  const hasUnreadMessages = useUnreadCount(orderId) > 0;
   const doorDeadline = isOpenOrder(order) ? order.doorDeadlineAt : null;
 
   return (
@@ -48,6 +50,7 @@ export const HistoryCard = memo(({ order }: { order: Order }) => {
       <Rule />
       <Row spread wrap>
         <StatusTag order={order} />
+        {hasUnreadMessages && <ChatButton orderId={orderId} round />}
         {isOpenOrder(order) ? (
           <Button
             compact

@@ -2,18 +2,20 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { getPorts } from '../../services/core/ports';
 import { driverQuery, updateDriver } from '../../services/driver/driver.service';
+import { runWithBackgroundNeed } from '../../state/background';
 
 type Obstacle = 'unexplained' | 'refused' | 'notFound';
 
-async function goOnline(): Promise<Obstacle | undefined> {
-  const position = await getPorts()
-    .location.current()
-    .catch(() => undefined);
-  if (!position) {
-    return 'notFound';
-  }
-  await updateDriver({ online: true, lat: position.lat, lng: position.lng });
-}
+const goOnline = (): Promise<Obstacle | undefined> =>
+  runWithBackgroundNeed('goingOnline', async () => {
+    const fix = await getPorts()
+      .location.current()
+      .catch(() => undefined);
+    if (!fix) {
+      return 'notFound';
+    }
+    await updateDriver({ online: true, lat: fix.point.lat, lng: fix.point.lng });
+  });
 
 /** The online switch. The app explains background location before the system asks for it. */
 export function useShift() {

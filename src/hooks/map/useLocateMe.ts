@@ -3,7 +3,10 @@ import { useMutation } from '@tanstack/react-query';
 import { getPorts } from '../../services/core/ports';
 import { useTown } from '../shared/useTown';
 
-type LocateFault = 'denied' | 'blocked' | 'lost' | 'outside';
+type LocateFault = 'denied' | 'blocked' | 'lost' | 'imprecise' | 'outside';
+
+/** A less accurate fix could put the pin on another block. */
+const MAX_ACCURACY_METERS = 100;
 
 /** Finds the phone's place in town, or why it has none. */
 export function useLocateMe(onFound: (point: Point, wasAsked: boolean) => void) {
@@ -17,11 +20,17 @@ export function useLocateMe(onFound: (point: Point, wasAsked: boolean) => void) 
           return answer;
         }
       }
-      const point = await location.current().catch(() => null);
-      if (!point || !isInBox(point, box)) {
-        return point ? 'outside' : 'lost';
+      const fix = await location.current().catch(() => null);
+      if (!fix) {
+        return 'lost';
       }
-      onFound(point, wasAsked);
+      if (fix.accuracyMeters > MAX_ACCURACY_METERS) {
+        return 'imprecise';
+      }
+      if (!isInBox(fix.point, box)) {
+        return 'outside';
+      }
+      onFound(fix.point, wasAsked);
       return null;
     },
   });

@@ -1,6 +1,7 @@
 import type { OwnStore } from '@huacal/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { ownStoreQuery, updateStore, type StoreChanges } from '../../services/store/store.service';
+import { runWithBackgroundNeed } from '../../state/background';
 import { serverNow } from '../../state/link';
 import { useMe } from '../account/useMe';
 
@@ -29,6 +30,9 @@ export function useOwnStoreId(): string {
 export function useStoreSwitch() {
   const storeId = useOwnStoreId();
   return useMutation({
-    mutationFn: (change: Pick<StoreChanges, 'isOpen' | 'paused'>) => updateStore(storeId, change),
+    mutationFn: (change: Pick<StoreChanges, 'isOpen' | 'paused'>) => {
+      const saveChange = () => updateStore(storeId, change);
+      return change.isOpen ? runWithBackgroundNeed('openingStore', saveChange) : saveChange();
+    },
   });
 }

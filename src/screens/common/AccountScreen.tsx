@@ -4,6 +4,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 import { Applications } from '../../components/account/Applications';
@@ -21,10 +22,12 @@ import { StaffLink } from '../../components/staff/StaffLink';
 import { useResident } from '../../hooks/account/useResident';
 import type { ScreenProps } from '../../navigation/routes';
 import { refreshMe } from '../../services/auth/account.service';
+import { workRoleOf } from '../../state/role';
 
 export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
-  const { t } = useTranslation(['account', 'help']);
+  const { t } = useTranslation(['account', 'help', 'phone']);
   const { me, town } = useResident();
+  const workRole = workRoleOf(me);
 
   return (
     <Screen header={<AccountBand />} statusBar="light" onRefresh={refreshMe}>
@@ -57,6 +60,14 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
           label={t('notices.title')}
           onPress={() => navigation.navigate('NoticeSettings')}
         />
+        {workRole && (
+          <ListRow
+            icon={Smartphone}
+            label={t('phone:title')}
+            detail={t('phone:summary')}
+            onPress={() => navigation.navigate('PhoneCheck', { role: workRole })}
+          />
+        )}
         <LanguageRow />
         <ListRow
           icon={LifeBuoy}

@@ -1,5 +1,4 @@
 import { formatPesosShort, type Vehicle } from '@huacal/contract';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Route from 'lucide-react-native/icons/route';
 import { useTranslation } from 'react-i18next';
@@ -7,17 +6,18 @@ import { StyleSheet } from 'react-native';
 import { SuspensionBanner } from '../../components/account/SuspensionBanner';
 import { DeliveryOutcomeBanner } from '../../components/delivery/DeliveryOutcome';
 import { LocationBanner } from '../../components/delivery/LocationBanner';
+import { LocationDisclosure } from '../../components/delivery/LocationDisclosure';
 import { RejectedDeliveries } from '../../components/delivery/RejectedDeliveries';
 import { ReleasedOrders } from '../../components/delivery/ReleasedOrders';
 import { OfferList } from '../../components/delivery/OfferList';
 import { getVehicleIcon } from '../../components/map';
 import { NotificationsOffBanner } from '../../components/order';
+import { PhoneCheckBanner } from '../../components/phone/PhoneCheckBanner';
 import {
   AppText,
   Band,
   Banner,
   Button,
-  Dialog,
   EmptyState,
   FigureTile,
   InitialDisc,
@@ -99,6 +99,7 @@ export function OffersScreen() {
         <LocationBanner wasRefused={shift.obstacle === 'refused'} />
       )}
       <NotificationsOffBanner />
+      <PhoneCheckBanner role="driver" />
       {hasOrders && (
         <Button
           compact
@@ -131,14 +132,10 @@ export function OffersScreen() {
         }
       </QueryView>
       {isShortWindow && <DayFigures />}
-      <Dialog
+      <LocationDisclosure
         visible={shift.obstacle === 'unexplained'}
-        icon={MapPin}
-        title={t('location.title')}
-        message={t('location.message')}
-        cancelLabel={t('common:notNow')}
-        onConfirm={shift.askForLocation}
-        onClose={shift.dismissObstacle}
+        onContinue={shift.askForLocation}
+        onDecline={shift.dismissObstacle}
       />
     </Screen>
   );

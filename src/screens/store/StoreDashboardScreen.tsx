@@ -12,6 +12,7 @@ import { PastOrdersButton } from '../../components/store/dashboard/PastOrdersBut
 import { ReturnList } from '../../components/store/dashboard/ReturnList';
 import { UnlistedBanner } from '../../components/store/UnlistedBanner';
 import { StoreCancellations, NotificationsOffBanner } from '../../components/order';
+import { PhoneCheckBanner } from '../../components/phone/PhoneCheckBanner';
 import {
   Banner,
   EmptyState,
@@ -73,6 +74,7 @@ export function StoreDashboardScreen({ route, navigation }: ScreenProps<'StoreDa
         />
       )}
       <NotificationsOffBanner />
+      <PhoneCheckBanner role="store" />
       <QueryView query={query}>
         {() => (
           <>

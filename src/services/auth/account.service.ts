@@ -6,11 +6,17 @@ import { isOutcomeUnknown } from '../core/ApiError';
 import { queryClient } from '../core/queries';
 import { endSignIn } from '../core/tokens';
 
+const ME_KEY = ['me'];
+const launchedAt = Date.now();
+
+/** True until the user has been fetched since the launch or the sign-in. */
+const isFirstLoad = () => (queryClient.getQueryState(ME_KEY)?.dataUpdatedAt ?? 0) < launchedAt;
+
 export const meQuery = queryOptions({
-  queryKey: ['me'],
+  queryKey: ME_KEY,
   async queryFn() {
     const me = await api('getMe');
-    settleRole(me);
+    settleRole(me, isFirstLoad());
     return me;
   },
   staleTime: Infinity,

@@ -1,12 +1,15 @@
+import { useBackgroundNeeds } from '../../state/background';
 import { meQuery } from '../auth/account.service';
 import { queryClient } from '../core/queries';
 import { driverQuery } from '../driver/driver.service';
 import { ownStoreQuery } from '../store/store.service';
 import { cachedOpenOrders } from '../orders/orderCache';
 
-export type Activity = 'delivering' | 'online' | 'store' | 'order';
+export type Activity = 'delivering' | 'online' | 'store' | 'order' | 'testOrder';
 
 export const getCachedUser = () => queryClient.getQueryData(meQuery.queryKey);
+
+export const getCachedStore = () => queryClient.getQueryData(ownStoreQuery.queryKey);
 
 export const isApprovedDriver = (): boolean => getCachedUser()?.driver?.approval === 'approved';
 
@@ -28,9 +31,21 @@ export function getActivity(): Activity | null {
     return 'online';
   }
   // `isOpen` and not the opening hours: a suspended app cannot wake itself at opening time.
-  const store = queryClient.getQueryData(ownStoreQuery.queryKey);
+  const store = getCachedStore();
   if (store?.approved && store.isOpen) {
     return 'store';
   }
   return orders.length > 0 ? 'order' : null;
+}
+
+/** Like `getActivity`, but includes what the user has started and the server has not confirmed. */
+export function getExpectedActivity(): Activity | null {
+  const { goingOnline, openingStore, testOrder } = useBackgroundNeeds.getState();
+  if (goingOnline) {
+    return 'online';
+  }
+  if (openingStore) {
+    return 'store';
+  }
+  return getActivity() ?? (testOrder ? 'testOrder' : null);
 }

@@ -3,7 +3,7 @@ import type { BackgroundNeed } from '../../ports/background';
 import { useBackgroundNeeds } from '../../state/background';
 import { onForeground } from '../core/foreground';
 import { getPorts } from '../core/ports';
-import { getActivity, type Activity } from './activity';
+import { getActivity, getExpectedActivity, type Activity } from './activity';
 import { combineCleanups, watchCache, type Cleanup } from './cacheEffects';
 import { onLanguageChange } from './languageEvents';
 
@@ -12,17 +12,26 @@ const NEEDS_BY_ACTIVITY: Record<Activity, BackgroundNeed[]> = {
   online: ['location', 'listening'],
   store: ['listening'],
   order: ['listening'],
+  testOrder: ['listening'],
 };
 
-// Android rejects a service start from the background. The next foreground event retries it.
+// The next foreground event retries.
 const ignoreError = () => {};
 
 function releaseKeepAlive() {
   getPorts().background.keepAlive([], { title: '', body: '' }).catch(ignoreError);
 }
 
+/** A customer gets none: what matters to them falls back to SMS. */
+function getResumePrompt(activity: Activity | null) {
+  const isWorking = activity === 'store' || activity === 'online' || activity === 'delivering';
+  return isWorking
+    ? { title: translator.t('notices:resume.title'), body: translator.t('notices:resume.body') }
+    : undefined;
+}
+
 function updateKeepAlive() {
-  const activity = getActivity();
+  const activity = getExpectedActivity();
   const isOnCall = useBackgroundNeeds.getState().call;
   const reason = isOnCall ? 'call' : activity;
   if (!reason) {
@@ -31,7 +40,9 @@ function updateKeepAlive() {
   const needs = (activity ? NEEDS_BY_ACTIVITY[activity] : []).concat(isOnCall ? 'call' : []);
   const title = translator.t(`notices:background.${reason}.title`);
   const body = translator.t(`notices:background.${reason}.body`);
-  getPorts().background.keepAlive(needs, { title, body }).catch(ignoreError);
+  getPorts()
+    .background.keepAlive(needs, { title, body }, getResumePrompt(activity))
+    .catch(ignoreError);
 }
 
 /** Keeps the process running on a locked phone while there is an activity or a call. */

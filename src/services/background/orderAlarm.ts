@@ -3,8 +3,11 @@ import { translator } from '../../copy';
 import type { AlertText } from '../../ports/alarm';
 import { serverNow } from '../../state/link';
 import { usePushPermission } from '../../state/notices';
+import { useTestOrder } from '../../state/phone';
 import { getPorts } from '../core/ports';
+import { scheduleTask, type CancelTask } from '../core/scheduler';
 import { cachedOpenOrders } from '../orders/orderCache';
+import { getTestOrderText } from '../phone/testOrder';
 import { combineCleanups, watchCache, type Cleanup } from './cacheEffects';
 import { onLanguageChange } from './languageEvents';
 
@@ -26,28 +29,32 @@ function formatAlarmText(deadlines: number[], timeZone: string): AlertText {
   };
 }
 
-/** Rings while any order of the user's store has status `placed`. */
+/** Rings while any order of the user's store has status `placed`, and for a test order. */
 export function startOrderAlarm(timeZone: string): Cleanup {
-  let deadlineTimer: ReturnType<typeof setTimeout> | undefined;
+  let cancelDeadline: CancelTask | undefined;
 
   function silenceAlarm() {
-    clearTimeout(deadlineTimer);
+    cancelDeadline?.();
     getPorts().alarm.silence().catch(ignoreError);
   }
 
   function updateAlarm() {
     const deadlines = getPendingDeadlines();
-    if (deadlines.length === 0) {
-      return silenceAlarm();
+    if (deadlines.length > 0) {
+      cancelDeadline?.();
+      cancelDeadline = scheduleTask(updateAlarm, Math.min(...deadlines) - serverNow());
+      getPorts().alarm.ring(formatAlarmText(deadlines, timeZone)).catch(ignoreError);
+    } else if (useTestOrder.getState().status === 'ringing') {
+      getPorts().alarm.ring(getTestOrderText()).catch(ignoreError);
+    } else {
+      silenceAlarm();
     }
-    clearTimeout(deadlineTimer);
-    deadlineTimer = setTimeout(updateAlarm, Math.min(...deadlines) - serverNow());
-    getPorts().alarm.ring(formatAlarmText(deadlines, timeZone)).catch(ignoreError);
   }
 
   return combineCleanups(
     // Joined, because `watchCache` compares by identity.
     watchCache(() => getPendingDeadlines().join(), updateAlarm),
+    useTestOrder.subscribe(updateAlarm),
     onLanguageChange(updateAlarm),
     usePushPermission.subscribe(
       (state, previous) => state.isRefused !== previous.isRefused && updateAlarm(),

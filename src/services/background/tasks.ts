@@ -21,6 +21,7 @@ import { followNotices } from '../notices/inbox';
 import { keepPushRegistered } from '../notices/registration';
 import { followOrders } from '../orders/followOrders';
 import { openOrdersQuery } from '../orders/orderCache';
+import { stopTestOrder } from '../phone/testOrder';
 import {
   getActivity,
   getCachedUser,
@@ -31,6 +32,7 @@ import {
 import { combineCleanups, keepQueryActive, watchCache } from './cacheEffects';
 import { startKeepAlive } from './keepAlive';
 import { startOrderAlarm } from './orderAlarm';
+import { startWakeLock } from './wakeLock';
 import { startWorkplaceSync } from './workplace';
 
 export type NotificationHandler = (notice: Notice) => void;
@@ -92,6 +94,8 @@ const startUserTasks = (userId: string, onNotificationOpen: NotificationHandler)
     keepPushRegistered(),
     getPorts().push.onOpen(onNotificationOpen),
     startKeepAlive(),
+    watchCache(getTimeZone, timeZone => (timeZone ? startWakeLock(timeZone) : undefined)),
+    stopTestOrder,
   );
 
 function startLanguageSync() {

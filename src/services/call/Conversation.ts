@@ -8,6 +8,7 @@ import { api } from '../core/api';
 import { isRefusal, messageOf } from '../core/ApiError';
 import { sendToServer } from '../core/connection';
 import { getPorts } from '../core/ports';
+import { scheduleTask, type CancelTask } from '../core/scheduler';
 import { VoiceLine } from './VoiceLine';
 
 // The server ends an unanswered call. This is for a phone that lost its signal meanwhile.
@@ -25,7 +26,7 @@ export class Conversation {
   private shown: ShownCall;
   private microphone?: Microphone;
   private line?: VoiceLine;
-  private ringLimit?: ReturnType<typeof setTimeout>;
+  private cancelRingTimeout?: CancelTask;
   private talkingSince?: number;
 
   constructor(parties: CallParties) {
@@ -86,7 +87,7 @@ export class Conversation {
       return;
     }
     this.call = call;
-    clearTimeout(this.ringLimit);
+    this.cancelRingTimeout?.();
     this.play('conversation');
     this.show({ phase: { status: 'connecting' } });
     this.line = new VoiceLine({
@@ -134,7 +135,7 @@ export class Conversation {
       return;
     }
     this.isOver = true;
-    clearTimeout(this.ringLimit);
+    this.cancelRingTimeout?.();
     this.line?.close();
     this.microphone?.close();
     getPorts().voice.setSound('off');
@@ -167,7 +168,7 @@ export class Conversation {
   }
 
   private limitRinging(outcome?: CallOutcome) {
-    this.ringLimit = setTimeout(() => this.finish(outcome), LONGEST_RING_MS);
+    this.cancelRingTimeout = scheduleTask(() => this.finish(outcome), LONGEST_RING_MS);
   }
 
   private show(change: Partial<ShownCall>) {

@@ -1,6 +1,7 @@
 import type { CallSignal, RelayAccess } from '@huacal/contract';
 import type { Microphone, Peer } from '../../ports/voice';
 import { getPorts } from '../core/ports';
+import { scheduleTask, type CancelTask } from '../core/scheduler';
 
 const RETRY_MS = 8_000;
 const RETRIES = 2;
@@ -22,7 +23,7 @@ export class VoiceLine {
   private describedRound = 0;
   private candidates: Extract<CallSignal, { type: 'candidate' }>[] = [];
   private steps: Promise<unknown> = Promise.resolve();
-  private patience?: ReturnType<typeof setTimeout>;
+  private cancelRetry?: CancelTask;
   private isUp = false;
 
   constructor(setup: LineSetup) {
@@ -61,7 +62,7 @@ export class VoiceLine {
 
   close(): void {
     this.isUp = false;
-    clearTimeout(this.patience);
+    this.cancelRetry?.();
     this.peer.close();
   }
 
@@ -75,7 +76,7 @@ export class VoiceLine {
     if (this.setup.makesOffers) {
       this.inTurn(() => this.describeOwnEnd('offer'));
     }
-    this.patience = setTimeout(
+    this.cancelRetry = scheduleTask(
       () => (retriesLeft > 0 ? this.connect(retriesLeft - 1) : this.setup.onChange('lost')),
       RETRY_MS,
     );
@@ -85,7 +86,7 @@ export class VoiceLine {
     const isUp = this.peer.connectionState === 'connected';
     if (isUp !== this.isUp) {
       this.isUp = isUp;
-      clearTimeout(this.patience);
+      this.cancelRetry?.();
       if (!isUp) {
         this.connect(RETRIES);
       }

@@ -38,6 +38,7 @@ export const sendToServer = <Name extends keyof ClientEvents>(
 /** Binds the single socket to the account, network and app state, until the returned function is called. */
 export function startConnection(): () => void {
   let hasInternet = true;
+  let networkType: string | undefined;
   let isFailing = false;
 
   function showStatus() {
@@ -69,8 +70,10 @@ export function startConnection(): () => void {
 
   const onEvent = sanitizeEvents(serverEvents.emit);
 
-  function onNetworkChange(isUp: boolean) {
-    if (isUp !== hasInternet) {
+  function onNetworkChange(isUp: boolean, type: string) {
+    const hasTypeChanged = networkType !== undefined && type !== networkType;
+    networkType = type;
+    if (isUp !== hasInternet || hasTypeChanged) {
       hasInternet = isUp;
       // A socket outlives its network by a whole heartbeat unless it is replaced.
       socket?.reopen();

@@ -1,9 +1,18 @@
-export type CancelTask = () => void;
+import type { CancelTask, ScheduleTask } from '../../ports/timers';
+import { getPorts } from './ports';
 
-/** Runs `task` once after `delayMs`. The socket and the outbox use no other timer. */
-export function scheduleTask(task: () => void, delayMs: number): CancelTask {
-  const timer = setTimeout(task, delayMs);
-  return () => clearTimeout(timer);
+export type { CancelTask };
+
+/** For work that must continue in the background: `setTimeout` stops while an Android phone is locked. */
+export const scheduleTask: ScheduleTask = (task, delayMs) => getPorts().scheduleTask(task, delayMs);
+
+export function scheduleRepeatingTask(task: () => void, intervalMs: number): CancelTask {
+  function runTask() {
+    cancelNextRun = scheduleTask(runTask, intervalMs);
+    task();
+  }
+  let cancelNextRun = scheduleTask(runTask, intervalMs);
+  return () => cancelNextRun();
 }
 
 export interface Backoff {

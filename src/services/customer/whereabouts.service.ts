@@ -15,7 +15,7 @@ const readPosition = (): Promise<Whereabouts> =>
   getPorts()
     .location.current()
     .then(
-      point => ({ point }),
+      ({ point }) => ({ point }),
       () => ({ trouble: 'lost' }),
     );
 

@@ -1,7 +1,7 @@
 import type { Point } from '@huacal/contract';
 
 /** The server timestamps a position on arrival, so an older fix is not used. */
-const MAX_FIX_AGE_MS = 30_000;
+export const MAX_FIX_AGE_MS = 30_000;
 
 let latestFix: { position: Point; receivedAt: number } | undefined;
 

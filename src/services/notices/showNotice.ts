@@ -1,10 +1,14 @@
 import type { Notice } from '@huacal/contract';
 import { useOpenThread } from '../../state/chat';
 import { recordEndedOrder } from '../../state/delivery';
-import { pinCancellation } from '../../state/notices';
+import { serverNow } from '../../state/link';
+import { addUnreadEnding, pinCancellation } from '../../state/notices';
 import { showToast } from '../../state/toasts';
+import { api } from '../core/api';
 import { isInForeground } from '../core/foreground';
 import { getPorts } from '../core/ports';
+import { pendingActionRules } from '../orders/pendingActions';
+import { isAlarmAudible } from '../phone/phoneChecks';
 
 /** An order's ending, or a change to it, which stays before a store or driver until dismissed. */
 const PINNED_KINDS: Notice['kind'][] = [
@@ -17,6 +21,8 @@ const PINNED_KINDS: Notice['kind'][] = [
   'delivery_under_review',
   'delivery_booked',
 ];
+
+const ENDING_KINDS: Notice['kind'][] = ['order_rejected', 'order_cancelled', 'order_timed_out'];
 
 function warnKitchen({ role, kind, orderId, title, body }: Notice) {
   if (role !== 'store' || !orderId) {
@@ -31,6 +37,39 @@ function warnKitchen({ role, kind, orderId, title, body }: Notice) {
       .alarm.chime({ title, body })
       .catch(() => {});
   }
+}
+
+const findActionRule = ({ kind }: Notice) =>
+  pendingActionRules.find(rule => rule.notificationKind === kind);
+
+/** For a phone that refuses notifications. The action bar already shows a pending action. */
+function showInApp(notice: Notice) {
+  const { kind, orderId, role, title } = notice;
+  if (orderId && ENDING_KINDS.includes(kind)) {
+    addUnreadEnding({ orderId, role, title });
+  } else if (!findActionRule(notice)) {
+    showToast(title, 'brand');
+  }
+}
+
+/**
+ * An acknowledgement cancels the SMS. So a shown notification that asks for an action gets one only
+ * if the phone can sound, or once the action is done.
+ */
+export async function canAcknowledge(notice: Notice): Promise<boolean> {
+  const rule = findActionRule(notice);
+  if (!rule || !notice.orderId) {
+    return true;
+  }
+  const isAllowed = await getPorts().push.isAllowed();
+  if (isAllowed && (rule.name !== 'newOrder' || (await isAlarmAudible()))) {
+    return true;
+  }
+  // The cached order can be older than the notification.
+  return api('getOrder', { params: { id: notice.orderId } }).then(
+    order => !rule.isPending(order, serverNow()),
+    () => false,
+  );
 }
 
 /** False when it could not be put before the person, so that the server still sends its SMS. */
@@ -49,7 +88,7 @@ export async function showNotice(notice: Notice): Promise<boolean> {
     return true;
   } catch {
     if (isInForeground()) {
-      showToast(notice.title, 'brand');
+      showInApp(notice);
     }
     return isInForeground();
   }

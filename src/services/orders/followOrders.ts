@@ -1,5 +1,6 @@
 import { useLink } from '../../state/link';
 import { onServerEvent } from '../core/connection';
+import { scheduleRepeatingTask } from '../core/scheduler';
 import { refreshReleases, refreshReleasesIfListed } from '../driver/releases.service';
 import { moveDriver } from './liveRoute';
 import { cachedOpenOrders, forgetOrder, refreshOpenOrders, rememberOrder } from './orderCache';
@@ -9,14 +10,14 @@ const SAFETY_NET_MS = 60_000;
 
 /** Keeps the cached orders current until the returned function is called. */
 export function followOrders({ hasStore }: { hasStore: boolean }): () => void {
-  const safetyNet = setInterval(() => {
+  const cancelPolling = scheduleRepeatingTask(() => {
     const expectsNews = hasStore || cachedOpenOrders().length > 0;
     if (expectsNews && useLink.getState().status !== 'noInternet') {
       void refreshOpenOrders();
     }
   }, SAFETY_NET_MS);
   const stops = [
-    () => clearInterval(safetyNet),
+    cancelPolling,
     onServerEvent('order:changed', rememberOrder),
     onServerEvent('order:gone', ({ orderId, version }) => forgetOrder(orderId, version)),
     onServerEvent('order:changed', refreshReleasesIfListed),

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { vi } from 'vitest';
+import { scheduleWithJsTimer } from '../../../platform/jsTimer';
 
 /** The app is in the background, with no React tree. */
 vi.mock('react-native', () => ({
@@ -49,7 +50,9 @@ export async function launchApp({ disk, apiUrl, httpAdapter }) {
     },
     camera: { discardAll: doNothing },
     alarm: { ring: doNothing, chime: doNothing, silence: doNothing },
-    background: { keepAlive: doNothing },
+    background: { keepAlive: doNothing, setWakeLock() {}, setAutoLockPrevented() {} },
+    scheduleTask: scheduleWithJsTimer,
+    systemSettings: { runChecks: async () => ({}) },
     location: { watch: subscribe },
     openSocket: () => ({ close() {} }),
     network: { apiUrl, appBuild: 1, httpAdapter, watch: subscribe },

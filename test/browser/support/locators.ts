@@ -1,1 +1,3 @@
 export const button = (within, name) => within.getByRole('button', { name, exact: true });
+
+export const tab = (within, name) => within.getByRole('tab', { name });

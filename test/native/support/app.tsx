@@ -1,10 +1,9 @@
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
 import { act, cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../../App';
 import { queryClient } from '../../../src/services/core/queries';
 import { endSignIn } from '../../../src/services/core/tokens';
 import { portsFor } from './ports';
+import { setUpServerProcess } from './server';
 
 configure({ asyncUtilTimeout: 30_000 });
 
@@ -13,13 +12,9 @@ const HARMLESS = /not wrapped in act/;
 
 /** Starts the server for a test file. Any console error fails the test that caused it. */
 export function withServer() {
-  const town = {};
-  let server, complaints;
+  const town = setUpServerProcess();
+  let complaints;
 
-  beforeAll(async () => {
-    server = fork('test/native/support/serverProcess.ts', { execArgv: ['--import', 'tsx'] });
-    Object.assign(town, ...(await once(server, 'message')));
-  });
   beforeEach(() => {
     complaints = jest
       .spyOn(console, 'error')
@@ -31,10 +26,6 @@ export function withServer() {
     cleanup();
     queryClient.clear();
     expect(complaints.mock.calls.filter(([first]) => !HARMLESS.test(first))).toEqual([]);
-  });
-  afterAll(async () => {
-    server.disconnect();
-    await once(server, 'exit');
   });
   return town;
 }

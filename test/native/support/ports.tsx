@@ -3,6 +3,7 @@ import { request } from 'node:http';
 import { text } from 'node:stream/consumers';
 import axios from 'axios';
 import { View } from 'react-native';
+import { scheduleWithJsTimer } from '../../../platform/jsTimer';
 
 // React Native's build of axios has no adapter for Node.
 const httpAdapter = config =>
@@ -43,7 +44,7 @@ export function portsFor(apiUrl, tokens) {
   return {
     emit: (name, payload) => socket.onEvent(name, payload),
     alarm: { ring: does(), silence: does(), chime: does() },
-    background: { keepAlive: does() },
+    background: { keepAlive: does(), setWakeLock() {}, setAutoLockPrevented() {} },
     camera: { discardAll: does() },
     device: {
       languageTag: () => 'en-US',
@@ -73,9 +74,11 @@ export function portsFor(apiUrl, tokens) {
       onMessage: neverFires,
       onOpen: neverFires,
     },
+    scheduleTask: scheduleWithJsTimer,
     secrets: { read, write, remove },
     storage: { getItem: read, setItem: write, removeItem: remove },
     surfaces: { Frost: View, Gradient: View },
+    systemSettings: { runChecks: does({}) },
     voice: {
       openMicrophone: does({ stream: { getAudioTracks: () => [] }, close() {} }),
       ring() {},

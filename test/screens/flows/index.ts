@@ -9,6 +9,7 @@ import { captureDriverChanges, captureReturn } from './endings';
 import { captureDeliveryFailures, captureLoadFailures } from './failures';
 import { captureLongNames } from './longNames';
 import { captureLostOrder } from './lostOrder';
+import { capturePhoneCheck } from './phoneCheck';
 import { captureProblems } from './problems';
 import { captureSettlement } from './settlement';
 import { captureStaff } from './staff';
@@ -33,6 +34,7 @@ export const flows = {
   staff: captureStaff,
   storefront: captureStorefront,
   settlement: captureSettlement,
+  'phone-check': capturePhoneCheck,
   problems: captureProblems,
   delivery: captureDelivery,
   dispatch: captureDispatch,
