@@ -40,11 +40,55 @@ export const cartChange = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('minimum'), minOrderCents: z.int(), shortCents: z.int() }),
   z.object({ kind: z.literal('closed'), opensAt: z.iso.datetime().nullable() }),
   z.object({ kind: z.literal('no_cards') }),
-  z.object({ kind: z.literal('cash_limit'), limitCents: z.int() }),
+  z.object({
+    kind: z.literal('cash_limit'),
+    /** The largest total that this order could have in cash. */
+    limitCents: z.int(),
+    /** Absent when the limit is the town's own. */
+    reason: z
+      .enum(['new_customer', 'open_orders', 'no_driver', 'lost_order', 'cash_off'])
+      .optional(),
+  }),
   z.object({ kind: z.literal('too_far') }),
   z.object({ kind: z.literal('no_pickup') }),
 ]);
 export type CartChange = z.infer<typeof cartChange>;
+
+function describeCashLimit(change: Extract<CartChange, { kind: 'cash_limit' }>): Bilingual {
+  const limit = formatPesos(change.limitCents);
+  switch (change.reason) {
+    case 'new_customer':
+      return {
+        es: `Hasta tu primera entrega, puedes pedir hasta ${limit} en efectivo.`,
+        en: `Until your first delivery, cash orders can be up to ${limit}.`,
+      };
+    case 'open_orders':
+      return {
+        es: `Con tus pedidos en curso, te quedan ${limit} para pedir en efectivo.`,
+        en: `With your orders under way, you have ${limit} left to order in cash.`,
+      };
+    case 'no_driver':
+      return {
+        es: `Por ahora nuestros repartidores pueden cobrar hasta ${limit} en efectivo.`,
+        en: `For now our drivers can collect up to ${limit} in cash.`,
+      };
+    case 'lost_order':
+      return {
+        es: 'Mientras revisamos un pedido que no recibiste, puedes tener solo uno en efectivo a la vez.',
+        en: 'While we look into an order that you did not receive, you can have one cash order at a time.',
+      };
+    case 'cash_off':
+      return {
+        es: 'Por ahora no puedes pagar en efectivo. Para aclararlo, comunícate con Huacal.',
+        en: 'You cannot pay in cash for now. To clear it up, contact Huacal.',
+      };
+    default:
+      return {
+        es: `En efectivo puedes pedir hasta ${limit}.`,
+        en: `Cash orders can be up to ${limit}.`,
+      };
+  }
+}
 
 function wordFault(fault: OptionFault): Bilingual {
   switch (fault.kind) {
@@ -120,10 +164,7 @@ function wordChange(change: CartChange): Bilingual {
     case 'no_cards':
       return { es: 'Esta tienda no acepta tarjeta.', en: 'This store does not take cards.' };
     case 'cash_limit':
-      return {
-        es: `En efectivo puedes pedir hasta ${formatPesos(change.limitCents)}.`,
-        en: `Cash orders can be up to ${formatPesos(change.limitCents)}.`,
-      };
+      return describeCashLimit(change);
     case 'no_pickup':
       return { es: 'Esta tienda solo entrega a domicilio.', en: 'This store only delivers.' };
     case 'too_far':

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import type { CartChange } from './cartChanges';
 import type { PaymentMethod } from './order';
 
@@ -9,21 +10,39 @@ export function findShortfall(subtotalCents: number, minOrderCents: number): Car
   return shortCents > 0 ? [{ kind: 'minimum', minOrderCents, shortCents }] : [];
 }
 
+export const cashTerms = z.object({
+  /** The largest total that the customer may add in cash. */
+  limitCents: z.int(),
+  /** Absent when `limitCents` is the town's own. */
+  reason: z.enum(['new_customer', 'open_orders', 'lost_order', 'cash_off']).optional(),
+  /** The largest subtotal that a driver could carry. Absent when no driver's limit applies. */
+  driverLimitCents: z.int().optional(),
+});
+export type CashTerms = z.infer<typeof cashTerms>;
+
 interface PaymentTerms {
   /** Undefined in a quote that has no method yet. */
   paymentMethod?: PaymentMethod;
-  totalCents: number;
+  bill: { subtotalCents: number; totalCents: number };
   acceptsCard: boolean;
-  cashLimitCents: number;
+  cash: CashTerms | null;
 }
 
 /** The change that rules out `paymentMethod`, or else an empty list. */
 export function findPaymentChanges(terms: PaymentTerms): CartChange[] {
-  if (terms.paymentMethod === 'card' && !terms.acceptsCard) {
+  const { paymentMethod, bill, acceptsCard, cash } = terms;
+  if (paymentMethod === 'card' && !acceptsCard) {
     return [{ kind: 'no_cards' }];
   }
-  if (terms.paymentMethod === 'cash' && terms.totalCents > terms.cashLimitCents) {
-    return [{ kind: 'cash_limit', limitCents: terms.cashLimitCents }];
+  if (paymentMethod !== 'cash' || !cash) {
+    return [];
   }
-  return [];
+  const { driverLimitCents = Infinity, ...customerLimit } = cash;
+  // The driver keeps fee and tip, so they do not count against the driver's limit.
+  const carriableCents = driverLimitCents + bill.totalCents - bill.subtotalCents;
+  const limit =
+    carriableCents < customerLimit.limitCents
+      ? { limitCents: carriableCents, reason: 'no_driver' as const }
+      : customerLimit;
+  return bill.totalCents > limit.limitCents ? [{ kind: 'cash_limit', ...limit }] : [];
 }

@@ -3,6 +3,7 @@ export * from './amendments';
 export * from './api/accounts';
 export * from './api/calls';
 export * from './api/cardVerification';
+export * from './api/cash';
 export * from './api/contact';
 export * from './api/drivers';
 export * from './api/endings';

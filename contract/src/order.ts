@@ -105,6 +105,8 @@ export const order = z
     driverId: id.nullable(),
     /** A name is null once its account is deleted. */
     customer: z.object({ name: z.string().nullable() }),
+    /** At placing, the customer had never had an order delivered. */
+    isNewCustomer: z.boolean(),
     store: orderStore,
     driver: z
       .object({
@@ -143,6 +145,11 @@ export const order = z
     cashPayWithCents: cents.nullable(),
     changeCents: cents.nullable(),
     cashCollectedCents: cents.nullable(),
+    /**
+     * `applied`: the driver has paid the store the subtotal, and keeps all that the customer pays.
+     * `lapsed`: a driver had paid, and then the order was cancelled or left them.
+     */
+    pickupPayment: z.enum(['applied', 'lapsed']).nullable(),
     /** What the customer has got back. */
     refundedCents: cents,
     /** Refunds that the card gateway has yet to pay. */

@@ -23,6 +23,8 @@ interface Transition {
   fulfillment?: Fulfillment;
   /** Not while the customer has a replacement to answer. */
   needsFinalLines?: true;
+  /** Not once a driver has paid the store. */
+  changesLines?: true;
   /** The operator replaces the ending of a closed order. */
   isCorrection?: true;
 }
@@ -38,7 +40,7 @@ export const orderTransitions = {
   timeOut: { by: ['system'], from: ['placed'], to: ['cancelled'] },
   extend: { by: ['store'], from: ['preparing'], to: [] },
   ready: { by: ['store'], from: ['preparing'], to: ['ready'], needsFinalLines: true },
-  amend: { by: ['store'], from: statusesBeforePickup, to: [] },
+  amend: { by: ['store'], from: statusesBeforePickup, to: [], changesLines: true },
   answerReplacement: { by: ['customer', 'admin'], from: statusesBeforePickup, to: [] },
   claim: {
     by: ['driver'],
@@ -69,6 +71,13 @@ export const orderTransitions = {
     withDriver: true,
     needsFinalLines: true,
   },
+  confirmPickupPayment: {
+    by: ['store'],
+    from: [...statusesBeforePickup, 'picked_up'],
+    to: [],
+    withDriver: true,
+    needsFinalLines: true,
+  },
   receiveTransfer: { by: ['driver'], from: ['picked_up'], to: [], withDriver: true },
   reportNobody: { by: ['driver'], from: ['picked_up'], to: [], withDriver: true },
   correctAddress: { by: ['customer'], from: openStatuses, to: [], fulfillment: 'delivery' },
@@ -94,6 +103,7 @@ export interface OrderState {
   awaitsReplacement?: boolean;
   /** `delivery` if absent. */
   fulfillment?: Fulfillment;
+  pickupPayment?: 'applied' | 'lapsed' | null;
 }
 
 export function canTransition(
@@ -101,12 +111,14 @@ export function canTransition(
   actor: OrderActor,
   name: OrderTransition,
 ): boolean {
-  const { by, from, fulfillment, needsFinalLines, withDriver }: Transition = orderTransitions[name];
+  const { by, from, fulfillment, needsFinalLines, changesLines, withDriver }: Transition =
+    orderTransitions[name];
   return (
     by.includes(actor) &&
     from.includes(order.status) &&
     (fulfillment === undefined || fulfillment === (order.fulfillment ?? 'delivery')) &&
     !(needsFinalLines && order.awaitsReplacement) &&
+    !(changesLines && order.pickupPayment) &&
     (withDriver === undefined || withDriver === (order.driverId !== null))
   );
 }

@@ -75,10 +75,13 @@ export const ending = bilingual(
       driver: {
         earned: 'Ganaste {{amount}}.',
         earnedCash: 'Ganaste {{amount}}. Del efectivo, {{subtotal}} son de {{store}}.',
+        cashShortAfterPaying:
+          'Faltan {{amount}}, que corren por tu cuenta salvo que Huacal los cubra.',
         cashShort:
           'Faltan {{amount}}, que corren por tu cuenta salvo que Huacal los cubra. Aun así, {{subtotal}} son de {{store}}.',
         cashShortUncovered:
           'Faltan {{amount}}, que Huacal no cubrió. Aun así, {{subtotal}} son de {{store}}.',
+        cashShortUncoveredAfterPaying: 'Faltan {{amount}}, que Huacal no cubrió.',
         cashOnRecord:
           'Guarda los {{cash}} que cobraste. Si se confirma la entrega, ganas {{amount}}.',
         mayEarn: 'Si se confirma la entrega, ganas {{amount}}.',
@@ -165,10 +168,12 @@ export const ending = bilingual(
       driver: {
         earned: 'You earned {{amount}}.',
         earnedCash: 'You earned {{amount}}. {{subtotal}} of the cash belongs to {{store}}.',
+        cashShortAfterPaying: '{{amount}} is missing, which you bear unless Huacal covers it.',
         cashShort:
           '{{amount}} is missing, which you bear unless Huacal covers it. {{subtotal}} still belongs to {{store}}.',
         cashShortUncovered:
           '{{amount}} is missing, which Huacal did not cover. {{subtotal}} still belongs to {{store}}.',
+        cashShortUncoveredAfterPaying: '{{amount}} is missing, which Huacal did not cover.',
         cashOnRecord:
           'Keep the {{cash}} you collected safe. If the delivery is confirmed, you earn {{amount}}.',
         mayEarn: 'If the delivery is confirmed, you earn {{amount}}.',

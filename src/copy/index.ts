@@ -5,6 +5,7 @@ import { account } from './account';
 import { amend } from './amend';
 import { call } from './call';
 import { cancellation } from './cancellation';
+import { cash } from './cash';
 import { catalog } from './catalog';
 import { chat } from './chat';
 import { common } from './common';
@@ -35,6 +36,7 @@ const topics = {
   amend,
   call,
   cancellation,
+  cash,
   catalog,
   chat,
   common,

@@ -7,6 +7,7 @@ import { NameStepScreen } from '../screens/auth/NameStepScreen';
 import { PhoneNumberScreen } from '../screens/auth/PhoneNumberScreen';
 import { ChatScreen } from '../screens/common/ChatScreen';
 import { DriverApplicationScreen } from '../screens/common/DriverApplicationScreen';
+import { HandoverHistoryScreen } from '../screens/common/HandoverHistoryScreen';
 import { HelpScreen } from '../screens/common/HelpScreen';
 import { IdentityScreen } from '../screens/common/IdentityScreen';
 import { PrivacyScreen, TermsScreen } from '../screens/common/LegalScreens';
@@ -102,7 +103,10 @@ export function StageStack({ stage, isStaff }: StageStackProps) {
         )}
         {stage === 'store' && <Stack.Screen name="PastOrders" component={PastOrdersScreen} />}
         {(stage === 'store' || stage === 'driver') && (
-          <Stack.Screen name="PastOrder" component={PastOrderScreen} getId={byOrder} />
+          <>
+            <Stack.Screen name="PastOrder" component={PastOrderScreen} getId={byOrder} />
+            <Stack.Screen name="HandoverHistory" component={HandoverHistoryScreen} />
+          </>
         )}
         {/* An owner who awaits approval is still a customer, and builds the menu from there. */}
         {(stage === 'store' || stage === 'customer') && !isStaff && (

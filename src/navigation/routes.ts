@@ -37,6 +37,7 @@ export type StackParams = {
   Receipt: { orderId: string };
   PastOrders: undefined;
   PastOrder: { orderId: string; role: 'store' | 'driver' };
+  HandoverHistory: { role: 'store' | 'driver' };
 
   MenuDraft: undefined;
   MenuImport: undefined;

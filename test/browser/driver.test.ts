@@ -1,5 +1,6 @@
 import { historyOf } from '@huacal/server/fulfillment/operator';
 import { act, beside, onlineDriver, orderAt } from '../support/orders';
+import { NO_NEW_ACCOUNT_LIMITS } from '../support/server';
 import { LOCATED, openDelivery, readSavedRoutes } from './support/delivery';
 import { expect, test } from './support/fixtures';
 import { button } from './support/locators';
@@ -215,6 +216,7 @@ test('a driver at the cash limit is told why an order is held back', async ({
   server,
   openPhone,
 }) => {
+  Object.assign(server.ctx.rules, NO_NEW_ACCOUNT_LIMITS);
   const { driver } = await orderAt(server, 'delivered', { subtotalCents: 295_000 });
   await orderAt(server, 'ready');
   const phone = await openPhone(driver, LOCATED);

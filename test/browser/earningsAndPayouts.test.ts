@@ -1,6 +1,7 @@
 import { earningsOf, handOver, openProblemsWith } from '../support/money';
 import { operator } from '../support/operator';
 import { act, orderAt } from '../support/orders';
+import { NO_NEW_ACCOUNT_LIMITS } from '../support/server';
 import { LOCATED } from './support/delivery';
 import { expect, test } from './support/fixtures';
 
@@ -17,6 +18,7 @@ test('a driver hands over part of the cash, once, and the store confirms it', as
   server,
   openPhone,
 }) => {
+  Object.assign(server.ctx.rules, NO_NEW_ACCOUNT_LIMITS);
   const { driver, owner } = await orderAt(server, 'delivered', { subtotalCents: 150_000 });
   const owners = await openPhone(owner);
   const drivers = await openAt(openPhone, driver, 'Earnings');

@@ -1,6 +1,7 @@
 import { signIn } from '../support/client';
 import { operator } from '../support/operator';
 import { beside, customerWithAddress, orderAt, saveCard } from '../support/orders';
+import { NO_NEW_ACCOUNT_LIMITS } from '../support/server';
 import { openStore } from '../support/stores';
 import { expect, test } from './support/fixtures';
 import { button, checkOut, goToCheckout, ordersOf } from './support/shopping';
@@ -253,6 +254,7 @@ test.describe('Place order is disabled', () => {
   });
 
   test('while a tip takes a cash total over $3,000', async ({ server, openPhone }) => {
+    Object.assign(server.ctx.rules, NO_NEW_ACCOUNT_LIMITS);
     await openStore(server, { products: [{ name: 'Taquiza', priceCents: 297_000 }] });
     const phone = await openPhone(await customerWithAddress(server));
     await checkOut(phone, ['Taquiza']);
@@ -262,6 +264,17 @@ test.describe('Place order is disabled', () => {
     await phone.getByRole('textbox', { name: 'Tip amount' }).fill('0.01');
 
     await expect(shown(phone, 'Cash orders can be up to $3,000.00.')).toBeVisible();
+    await expect(placeOrder(phone)).toBeDisabled();
+  });
+
+  test('while a new customer’s cash total is over $1,000', async ({ server, openPhone }) => {
+    await openStore(server, { products: [{ name: 'Taquiza', priceCents: 97_001 }] });
+    const phone = await openPhone(await customerWithAddress(server));
+    await checkOut(phone, ['Taquiza']);
+
+    await expect(
+      shown(phone, 'Until your first delivery, cash orders can be up to $1,000.00.'),
+    ).toBeVisible();
     await expect(placeOrder(phone)).toBeDisabled();
   });
 

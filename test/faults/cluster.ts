@@ -13,11 +13,14 @@ import { freePorts } from '../support/programs';
 import { startRedis } from '../support/redis';
 import { bundleServer } from './bundleServer';
 
-// A 15 s store deadline expires during the run. The other two limits must never trigger.
+// A 15 s store deadline expires during the run. The other limits must never trigger.
 const rules = {
   storeAnswerMinutes: 0.25,
   timeoutsToClose: 1000,
   requestsPerPersonPerMinute: 10_000,
+  cancellationsPerHour: 10_000,
+  newCustomerCashLimitCents: 300_000,
+  newDriverCashLimitCents: 300_000,
 };
 
 async function startServerProcess(bundlePath, port, sharedOptions, onCrash) {

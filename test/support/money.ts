@@ -12,6 +12,14 @@ export const payoutsOf = (shop, query = {}) =>
 export const handOver = (driver, shop, amountCents, id = randomUUID()) =>
   driver.call('recordHandover', { params: { id }, body: { storeId: shop.store.id, amountCents } });
 
+export const payAtPickup = ({ owner, driver, order }) =>
+  act(owner, 'confirmPickupPayment', order, {
+    driverId: driver.id,
+    amountCents: order.subtotalCents,
+  });
+
+export const listPickupDebts = async person => (await person.call('listPickupDebts')).items;
+
 /** The order, once its payment has that status. */
 export const paymentBecomes = ({ customer, order }, status) =>
   eventually(async () => {

@@ -52,3 +52,17 @@ export async function startTestServer({ cardTimeoutMs, ...overrides } = {}) {
   await server.start();
   return server;
 }
+
+/** `rules` for a test that is about something else, and gives new accounts much cash to handle. */
+export const NO_NEW_ACCOUNT_LIMITS = {
+  newCustomerCashLimitCents: 300_000,
+  newDriverCashLimitCents: 300_000,
+};
+
+/** `rules` under which no cash limit is ever reached. */
+export const NO_CASH_LIMITS = {
+  cashLimitCents: 10_000_000,
+  customerCashLimitCents: 10_000_000,
+  newCustomerCashLimitCents: 10_000_000,
+  newDriverCashLimitCents: 10_000_000,
+};

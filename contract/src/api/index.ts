@@ -6,6 +6,7 @@ import { accountRefusals, accountRoutes, accountServerEvents } from './accounts'
 import { amendmentErrors, amendmentRoutes } from './amendments';
 import { callClientEvents, callRefusals, callRoutes, callServerEvents } from './calls';
 import { cardVerificationRoutes } from './cardVerification';
+import { cashErrors, cashRoutes } from './cash';
 import { contactRefusals, contactRoutes, contactServerEvents } from './contact';
 import { driverClientEvents, driverRefusals, driverRoutes, driverServerEvents } from './drivers';
 import { endingErrors, endingRoutes } from './endings';
@@ -34,6 +35,7 @@ export const routes = {
   ...endingRoutes,
   ...pickupRoutes,
   ...moneyRoutes,
+  ...cashRoutes,
   ...cardVerificationRoutes,
   ...contactRoutes,
   ...callRoutes,
@@ -52,6 +54,7 @@ export const refusals = {
   ...endingErrors,
   ...pickupErrors,
   ...moneyRefusals,
+  ...cashErrors,
   ...contactRefusals,
   ...callRefusals,
 };

@@ -24,7 +24,7 @@ export type Wallet = z.infer<typeof wallet>;
 export const handoverForm = z.object({ amountCents: cents.min(1) });
 export const disputeForm = z.object({ note: optionalText(limits.reason) });
 
-const handover = z
+export const handover = z
   .object({
     id,
     driverId: id,
@@ -33,11 +33,22 @@ const handover = z
     storeName: z.string(),
     amountCents: cents,
     /** `settled` is the operator's word on one that was disputed or never answered. */
-    status: z.enum(['pending', 'confirmed', 'disputed', 'settled']),
+    status: z.enum(['pending', 'confirmed', 'disputed', 'settled', 'withdrawn']),
+    /** What was booked. Null unless `status` is `confirmed` or `settled`. */
+    receivedCents: cents.nullable(),
+    recordedBy: z.enum(['driver', 'store', 'platform']).default('driver'),
+    /** `platform`: the operator took the cash, and owes it to the store. */
+    receivedBy: z.enum(['store', 'platform']).default('store'),
+    /** It is disputed, and a later handover may hold the same cash, so the store cannot confirm it. */
+    isSuperseded: z.boolean(),
+    /** The operator's reason. */
+    ruling: z.string().nullable(),
     note: z.string().nullable(),
     /** The member of staff who confirmed or disputed it. Null if the owner did. */
     staffName: z.string().nullable(),
     createdAt: timestamp,
+    /** When `status` last changed. */
+    answeredAt: timestamp.nullable(),
   })
   .meta({ id: 'Handover' });
 export type Handover = z.infer<typeof handover>;
@@ -61,6 +72,9 @@ const movement = z
       'return_fee',
       'food_paid',
       'reversal',
+      'pickup_debt',
+      'pickup_repaid',
+      'cash_received',
     ]),
     /** Its effect on the balance. */
     amountCents: z.int(),
@@ -126,6 +140,10 @@ const earnings = standing
     todayCents: z.int(),
     todayDeliveries: z.int(),
     weekCents: z.int(),
+    /** The most that this driver may hold and have yet to collect. */
+    cashLimitCents: cents.default(300_000),
+    /** Deliveries until a new driver's limit rises, or else 0. */
+    deliveriesToFullLimit: z.int().default(0),
     /** The week's deliveries and paid returns, newest first. */
     items: z.array(earning),
   })
@@ -302,8 +320,8 @@ export const moneyRefusals = {
   },
   handover_recorded_again: {
     status: 409,
-    es: 'El repartidor ya registró ese efectivo en otra entrega. Huacal cerrará esta.',
-    en: 'The driver has since recorded that cash in another handover. Huacal will close this one.',
+    es: 'Ese efectivo puede estar en una entrega más reciente. Huacal cerrará esta.',
+    en: 'That cash may be in a later handover. Huacal will close this one.',
   },
   nothing_collected: {
     status: 409,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { cartChange } from '../cartChanges';
+import { cashTerms } from '../checkoutRules';
 import { cents, explained, freeText, id, optionalText, role, timestamp } from '../fields';
 import { point } from '../geo';
 import { limits } from '../limits';
@@ -86,6 +87,8 @@ const quote = z
     minOrderCents: cents,
     /** Both the store and the town take cards. */
     acceptsCard: z.boolean(),
+    /** Null when the request's method is `card`. */
+    cashTerms: cashTerms.nullable(),
     distanceMeters: z.int().nullable(),
     /** It never prevents the order. */
     driverAvailability: driverAvailability.nullable(),

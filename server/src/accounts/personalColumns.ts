@@ -93,6 +93,7 @@ export const PERSONAL_COLUMNS: PersonalColumn[] = [
     orderColumn: 'order_id',
     redactWhere: containsMention('resolution'),
   },
+  { table: 'handovers', column: 'ruling', redactWhere: containsMention('ruling') },
   { table: 'refunds', column: 'reason', redactWhere: containsMention('reason') },
   { table: 'ledger_entries', column: 'note', redactWhere: containsMention('note') },
   // These two tables do not grow with the number of orders.

@@ -1,8 +1,10 @@
 import { inTransaction } from '../core/inTransaction';
 import type { Module } from '../core/module';
 import { requireMemberStoreId } from '../stores/read';
-import { answerHandover, recordHandover } from './handovers';
-import { readOpenHandovers } from './read';
+import { answerHandover, recordCashAsStore, recordHandover, withdrawHandover } from './handovers';
+import { oldCashJob } from './oldCashJob';
+import { confirmPickupRepayment, listPickupDebts } from './pickupPayments';
+import { listHandovers, readOpenHandovers } from './read';
 import { unansweredHandoversJob } from './unansweredHandoversJob';
 
 export const cash = {
@@ -19,6 +21,22 @@ export const cash = {
     disputeHandover: inTransaction((ctx, tx, { caller, params, body }) =>
       answerHandover(ctx, tx, caller, params.id, { status: 'disputed', note: body.note ?? null }),
     ),
+    withdrawHandover: inTransaction((ctx, tx, { caller, params }) =>
+      withdrawHandover(ctx, tx, caller.userId, params.id),
+    ),
+    recordCashReceived: inTransaction((ctx, tx, call) =>
+      recordCashAsStore(ctx, tx, call.caller.userId, {
+        ...call.body,
+        id: call.params.hid,
+        storeId: requireMemberStoreId(call),
+      }),
+    ),
+    listHandovers: ({ db }, { caller, query }) => listHandovers(db, caller, query.cursor),
+
+    listPickupDebts: ({ db }, { caller }) => listPickupDebts(db, caller),
+    confirmPickupRepayment: inTransaction((ctx, tx, { caller, params }) =>
+      confirmPickupRepayment(ctx, tx, caller.userId, params.id),
+    ),
   },
-  jobs: [unansweredHandoversJob],
+  jobs: [unansweredHandoversJob, oldCashJob],
 } satisfies Module;

@@ -13,6 +13,7 @@ import type { Line } from './quote';
 
 interface NewOrder {
   customerId: string;
+  isNewCustomer: boolean;
   storeId: string;
   idempotencyKey: string;
   requestHash: string;
@@ -39,6 +40,7 @@ export async function insertOrder(ctx: Context, tx: Transaction, order: NewOrder
   const columns = {
     code: generateOrderCode(),
     customer_id: order.customerId,
+    is_new_customer: order.isNewCustomer,
     idempotency_key: order.idempotencyKey,
     request_hash: order.requestHash,
     fulfillment: order.fulfillment,

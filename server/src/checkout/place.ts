@@ -20,6 +20,7 @@ import {
   type Authorization,
 } from '../payments/authorizations';
 import { lockUser } from '../users/lockUser';
+import { requireFewCancellations } from './customerLimits';
 import { insertOrder } from './insertOrder';
 import {
   checkCart,
@@ -71,7 +72,8 @@ function requirePlaceable(
   if (checkoutData.openOrders >= limits.openOrdersPerCustomer) {
     throw new DomainError('too_many_open_orders', { limit: limits.openOrdersPerCustomer });
   }
-  if (cart.paymentMethod === 'cash' && checkoutData.isCashBlocked) {
+  requireFewCancellations(ctx, checkoutData.nthCancelledAt);
+  if (checkoutData.cash?.isOff) {
     throw new DomainError('cash_off', { contact: ctx.operator.contact });
   }
   const { lines, bill, changes } = checkCart(ctx, cart, checkoutData, distanceMeters);
@@ -120,6 +122,7 @@ export async function placeOrder(ctx: Context, attempt: Attempt): Promise<Order>
       const id = await insertOrder(ctx, tx, {
         ...requirePlaceable(ctx, attempt, checkoutData, meters),
         customerId: userId,
+        isNewCustomer: checkoutData.isNewCustomer,
         storeId: cart.storeId,
         fulfillment: cart.fulfillment ?? 'delivery',
         paymentMethod: cart.paymentMethod,

@@ -19,9 +19,9 @@ import { ORDERABLE_PRODUCT, type OrderableProduct } from '../catalog/orderablePr
 import type { Context } from '../core/context';
 import type { Sql } from '../core/database';
 import { DomainError, requireFound } from '../core/errors';
-import { buildCashBlockedSql } from '../users/carryOver';
 import { getRecentForecast } from '../dispatch/forecasts';
 import { buildSurchargeColumn, toTownFeeTerms, type SurchargeColumn } from '../stores/surcharge';
+import { buildCashDataSql, getCashTerms, type CashData } from './customerLimits';
 
 type Cart = ParsedRequestOf<'quoteOrder'>['body'];
 
@@ -34,14 +34,18 @@ export interface CheckoutData extends Schedule, Point, StoreFeeTerms, SurchargeC
   address: AddressSnapshot | null;
   products: OrderableProduct[] | null;
   openOrders: number;
-  isCashBlocked: boolean;
+  isNewCustomer: boolean;
+  /** Null for a card order. */
+  cash: CashData | null;
+  /** The time of the customer's `cancellationsPerHour`th latest cancellation. */
+  nthCancelledAt: Date | null;
   /** The order that this key has placed already. */
   placed: { id: string; requestHash: string } | null;
   isKeyRevoked: boolean;
 }
 
-// The subquery hides the length of $4 from the planner, which would otherwise replan every call.
-const CHECKOUT_DATA = `
+// Subqueries hide $7 and the length of $4 from the planner, which would otherwise replan every call.
+const buildCheckoutDataSql = (cashSql: string) => `
   select approved, lat, lng, hours, is_open, paused_until, delivery_fee_cents,
     min_order_cents, accepts_card, fee_per_km_cents, included_meters, allows_pickup,
     ${buildSurchargeColumn('$6')},
@@ -51,25 +55,41 @@ const CHECKOUT_DATA = `
     (select json_agg(${ORDERABLE_PRODUCT}) filter (where store_id = $1)
      from products p where p.id = any (array(select unnest($4::uuid[])))) as products,
     (select count(*) from orders where customer_id = $2 and closed_at is null) as open_orders,
-    ${buildCashBlockedSql('$2')} as is_cash_blocked,
+    (select created_at from orders where customer_id = $2 and status = 'delivered'
+     order by created_at limit 1) is null as is_new_customer,
+    ${cashSql} as cash,
+    (select cancelled_at from orders where customer_id = $2 and cancel_cause = 'customer'
+     order by cancelled_at desc offset (select $7::int - 1) limit 1) as nth_cancelled_at,
     (select json_build_object('id', o.id, 'requestHash', request_hash)
      from orders o where customer_id = $2 and idempotency_key = $5) as placed,
     exists (select from revoked_order_keys where customer_id = $2 and idempotency_key = $5)
       as is_key_revoked
   from stores s where id = $1`;
 
+const CARD_CHECKOUT_DATA = buildCheckoutDataSql('null');
+const CHECKOUT_DATA = buildCheckoutDataSql(buildCashDataSql('$2'));
+
 /** `lock` keeps the store from closing or changing its terms until the transaction ends. */
 export async function readCheckoutData(
-  { clock }: Context,
+  { clock, rules }: Context,
   sql: Sql,
   userId: string,
   cart: Cart,
   { key, lock }: { key?: string; lock?: boolean } = {},
 ): Promise<CheckoutData> {
   const productIds = cart.items.map(item => item.productId);
-  const values = [cart.storeId, userId, cart.addressId, productIds, key, clock.now()];
+  const values = [
+    cart.storeId,
+    userId,
+    cart.addressId,
+    productIds,
+    key,
+    clock.now(),
+    rules.cancellationsPerHour,
+  ];
+  const query = cart.paymentMethod === 'card' ? CARD_CHECKOUT_DATA : CHECKOUT_DATA;
   return requireFound(
-    await sql.row<CheckoutData>(lock ? `${CHECKOUT_DATA} for share of s` : CHECKOUT_DATA, values),
+    await sql.row<CheckoutData>(lock ? `${query} for share of s` : query, values),
   );
 }
 
@@ -190,13 +210,13 @@ export function checkCart(
   checkoutData: CheckoutData,
   distanceMeters: number | null,
 ) {
-  const { minOrderCents } = checkoutData;
-  const { cashLimitCents } = ctx.rules;
+  const { minOrderCents, cash, isNewCustomer } = checkoutData;
   const { lines, changes: lineChanges } = checkLines(cart, checkoutData);
   const isPickup = cart.fulfillment === 'pickup';
   const townFeeTerms = toTownFeeTerms(ctx, checkoutData.surchargeCents);
   const feeCents = isPickup ? 0 : computeDeliveryFee(checkoutData, townFeeTerms, distanceMeters);
   const bill = billOf(lines, feeCents, cart.tipCents);
+  const cashTerms = cash && getCashTerms(ctx.rules, cash, { isNewCustomer, isPickup });
   const acceptsCard = checkoutData.acceptsCard && ctx.gateways.cards !== null;
   const schedule = { ...checkoutData, isOpen: checkoutData.isOpen && checkoutData.approved };
   const { openNow, opensAt } = openingOf(schedule, ctx.clock.now(), ctx.town.timeZone);
@@ -217,15 +237,20 @@ export function checkCart(
     ...lineChanges,
     ...checkFee(cart, feeCents, totalCents),
     ...findShortfall(subtotalCents, minOrderCents),
-    ...findPaymentChanges({ paymentMethod, totalCents, acceptsCard, cashLimitCents }),
+    ...findPaymentChanges({ paymentMethod, bill, acceptsCard, cash: cashTerms }),
   );
-  return { lines, bill, acceptsCard, changes };
+  return { lines, bill, acceptsCard, cashTerms, changes };
 }
 
 export async function quoteOrder(ctx: Context, userId: string, cart: Cart): Promise<Quote> {
   const checkoutData = await readCheckoutData(ctx, ctx.db, userId, cart);
   const distanceMeters = measureRoadMeters(ctx, cart, checkoutData);
-  const { bill, acceptsCard, changes } = checkCart(ctx, cart, checkoutData, distanceMeters);
+  const { bill, acceptsCard, cashTerms, changes } = checkCart(
+    ctx,
+    cart,
+    checkoutData,
+    distanceMeters,
+  );
   const { driverAvailability } = (await getRecentForecast(ctx)).getCoverage(checkoutData);
   const { fulfillment = 'delivery' } = cart;
   return {
@@ -234,6 +259,7 @@ export async function quoteOrder(ctx: Context, userId: string, cart: Cart): Prom
     allowsPickup: checkoutData.allowsPickup,
     minOrderCents: checkoutData.minOrderCents,
     acceptsCard,
+    cashTerms,
     distanceMeters,
     driverAvailability: fulfillment === 'pickup' ? null : driverAvailability,
     changes,

@@ -28,6 +28,16 @@ export const defaultRules = {
   waitingAlertMinutes: 60,
   stoppedDriverMinutes: 6,
   cashLimitCents: 300_000,
+  newDriverCashLimitCents: 100_000,
+  newDriverDeliveries: 10,
+  cashReminderHours: 24,
+  cashOverdueHours: 48,
+  customerCashLimitCents: 300_000,
+  newCustomerCashLimitCents: 100_000,
+  lostOrdersToCashOff: 2,
+  lostOrderDays: 90,
+  cancellationsPerHour: 5,
+  reportsPerCustomerPerDay: 10,
   storeAnswerMinutes: 10,
   extraPrepMinutes: 10,
   replacementMinutes: 5,
@@ -57,6 +67,8 @@ export const defaultRules = {
 
   smsFallbackSeconds: 60,
   fallbackTextsPerDay: 2_000,
+  operatorTextsPerHour: 5,
+  operatorDigestMinutes: 30,
   ringSeconds: 30,
 };
 

@@ -1,6 +1,7 @@
 import { listStops, straightMeters, type OfferList, type Point } from '@huacal/contract';
 import type { OperatorContext } from '../core/context';
 import { DomainError } from '../core/errors';
+import { getDriverCashLimit } from '../drivers/cashLimit';
 import { isPositionFresh } from '../drivers/record';
 import { createPlannerModel, fromEpochSeconds, getCapacity, toEpochSeconds } from './model';
 import { findInsertion, type Insertion } from './planner/insertion';
@@ -55,8 +56,9 @@ function checkTerms({ rules }: OperatorContext, driver: DispatchDriver, order: O
   // The driver keeps fee and tip, so the subtotal is what a cash order adds to what they hold.
   const cashCents = driver.orders
     .filter(held => held.paymentMethod === 'cash' && held.status !== 'cancelled')
+    .filter(held => held.pickupPayment !== 'applied')
     .reduce((sum, held) => sum + held.subtotalCents, driver.cashHeldCents + order.subtotalCents);
-  return cashCents > rules.cashLimitCents ? 'over_cash_limit' : 'allowed';
+  return cashCents > getDriverCashLimit(rules, driver) ? 'over_cash_limit' : 'allowed';
 }
 
 /** Whether `driver` may take `order`. Offer lists, events and claims all use this rule. */
@@ -102,6 +104,7 @@ export const toFleet = <Order extends OfferTerms>(
 
 function createIneligibleError(
   { rules }: OperatorContext,
+  driver: DispatchDriver,
   status: Exclude<Eligibility['status'], 'eligible'>,
 ): DomainError {
   switch (status) {
@@ -119,7 +122,9 @@ function createIneligibleError(
     case 'off_route':
       return new DomainError('order_off_route', { minutes: rules.sharedDelayMinutes });
     case 'over_cash_limit':
-      return new DomainError('cash_limit_reached', { limitCents: rules.cashLimitCents });
+      return new DomainError('cash_limit_reached', {
+        limitCents: getDriverCashLimit(rules, driver),
+      });
   }
 }
 
@@ -131,7 +136,7 @@ export function requireEligible(
 ): Insertion {
   const eligibility = checkEligibility(ctx, driver, order);
   if (eligibility.status !== 'eligible') {
-    throw createIneligibleError(ctx, eligibility.status);
+    throw createIneligibleError(ctx, driver, eligibility.status);
   }
   return eligibility.insertion;
 }
@@ -148,6 +153,6 @@ export function requireAssignable(
   const isOwnOrder = driver.approved && driver.id === customerId;
   const status = isOwnOrder ? 'own_order' : getPauseReason(ctx, driver);
   if (status === 'not_approved' || status === 'own_order' || status === 'on_delivery') {
-    throw createIneligibleError(ctx, status);
+    throw createIneligibleError(ctx, driver, status);
   }
 }

@@ -2,6 +2,7 @@ import { limits, straightMeters, type Offer, type OfferList, type Point } from '
 import type { Context, OperatorContext } from '../core/context';
 import type { Transaction } from '../core/database';
 import { serializeDates } from '../core/serializeDates';
+import { getDriverCashLimit } from '../drivers/cashLimit';
 import type { LockedOrder } from '../orders/lock';
 import { OFFER_COLUMNS } from '../orders/read';
 import { checkEligibility, getFreshPosition, getPauseReason } from './eligibility';
@@ -77,10 +78,11 @@ export async function listOffers(ctx: Context, userId: string): Promise<OfferLis
   });
   const count = checked.filter(({ status }) => status === 'over_cash_limit').length;
   const { cashHeldCents } = driver;
+  const limitCents = getDriverCashLimit(ctx.rules, driver);
   return {
     items,
     paused: null,
-    heldBack: count > 0 ? { count, cashHeldCents, limitCents: ctx.rules.cashLimitCents } : null,
+    heldBack: count > 0 ? { count, cashHeldCents, limitCents } : null,
   };
 }
 

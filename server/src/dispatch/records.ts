@@ -1,6 +1,7 @@
-import type { OrderStatus, PaymentMethod, Point, Vehicle } from '@huacal/contract';
+import type { Order, OrderStatus, PaymentMethod, Point, Vehicle } from '@huacal/contract';
 import type { Sql } from '../core/database';
 import { DomainError, requireFound } from '../core/errors';
+import { CASH_LIMIT_FIELDS, type CashLimitData } from '../drivers/cashLimit';
 import type { LockedOrder } from '../orders/lock';
 import { IS_BEFORE_PICKUP } from '../orders/read';
 import { toEpochSeconds } from './model';
@@ -29,6 +30,7 @@ export interface OrderInHand extends OfferTerms {
   status: OrderStatus;
   pickupRank: number;
   dropoffRank: number;
+  pickupPayment?: Order['pickupPayment'];
 }
 
 export interface DriverState {
@@ -38,7 +40,7 @@ export interface DriverState {
   lastSeenAt: number | null;
 }
 
-export interface DispatchDriver extends DriverState {
+export interface DispatchDriver extends DriverState, CashLimitData {
   approved: boolean;
   online: boolean;
   cashHeldCents: number;
@@ -60,7 +62,7 @@ export const OFFER_TERMS_FIELDS = `
 
 export const ORDER_IN_HAND_FIELDS = `${OFFER_TERMS_FIELDS}, 'driverId', o.driver_id,
   'status', o.status, 'pickupRank', o.pickup_rank, 'dropoffRank', o.dropoff_rank,
-  'transfer', o.transfer_point`;
+  'transfer', o.transfer_point, 'pickupPayment', o.pickup_payment`;
 
 export const DRIVER_STATE_FIELDS = `
   'id', d.user_id, 'vehicle', d.vehicle, 'lastSeenAt', date_part('epoch', d.last_seen_at),
@@ -75,6 +77,7 @@ export const selectOrdersInHand = (condition: string, fields = ORDER_IN_HAND_FIE
 const selectDrivers = (condition: string) => `(
   select coalesce(json_agg(json_build_object(
     ${DRIVER_STATE_FIELDS}, 'approved', d.approved, 'online', d.online, 'orders', '[]'::json,
+    ${CASH_LIMIT_FIELDS},
     'cashHeldCents', (select coalesce(sum(held_cents), 0) from cash_held where driver_id = d.user_id)
   )), '[]')
   from drivers d where ${condition})`;

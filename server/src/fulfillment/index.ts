@@ -17,6 +17,7 @@ import { markCollected, switchToPickup } from './customerPickup';
 import { deadlineJobs } from './deadlines';
 import { deliverOrder, pickUpOrder } from './delivery';
 import { answerDoor, reportNobodyAtDoor } from './door';
+import { confirmPickupPayment } from './pickupPayment';
 import { postponeDeadlines } from './postponeDeadlines';
 import { listReleases } from './releases';
 import { acceptOrder, extendOrder, readyOrder, rejectOrder } from './store';
@@ -48,6 +49,9 @@ export const fulfillment = {
     claimOrder: inTransaction((ctx, tx, call) => claimOrder(ctx, tx, toOrderCommand(call))),
     releaseOrder: inTransaction((ctx, tx, call) => releaseOrder(ctx, tx, toOrderCommand(call))),
     listReleases: (ctx, { caller }) => listReleases(ctx, caller.userId),
+    confirmPickupPayment: inTransaction((ctx, tx, call) =>
+      confirmPickupPayment(ctx, tx, toOrderCommand(call), call.body),
+    ),
     pickUpOrder: inTransaction((ctx, tx, call) => pickUpOrder(ctx, tx, toOrderCommand(call))),
     deliverOrder: inTransaction((ctx, tx, call) =>
       deliverOrder(ctx, tx, toOrderCommand(call), call.body),

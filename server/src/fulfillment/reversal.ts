@@ -1,5 +1,5 @@
 import { roles } from '@huacal/contract';
-import { lockHeldCash } from '../cash/handovers';
+import { lockHeldCash } from '../cash/handoverRecords';
 import type { OperatorContext } from '../core/context';
 import type { Transaction } from '../core/database';
 import { DomainError } from '../core/errors';
@@ -25,7 +25,7 @@ const DELIVERY_ENTRY_KINDS: Entry['kind'][] = [
 
 /** Cash is pooled per driver and store, so whatever the driver still holds is taken back first. */
 async function getHandedOverCents(tx: Transaction, order: OrderMoney): Promise<number> {
-  if (order.paymentMethod !== 'cash' || !order.driverId) {
+  if (order.paymentMethod !== 'cash' || !order.driverId || order.pickupPayment === 'applied') {
     return 0;
   }
   const heldCents = await lockHeldCash(tx, { driverId: order.driverId, storeId: order.storeId });

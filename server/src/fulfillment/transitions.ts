@@ -11,6 +11,7 @@ import {
   type Point,
   type ReleaseCause,
 } from '@huacal/contract';
+import { syncPickupPayments } from '../cash/pickupPayments';
 import type { OperatorContext } from '../core/context';
 import { DomainError } from '../core/errors';
 import { publishOffer, withdrawOffer } from '../dispatch/offers';
@@ -50,6 +51,7 @@ export interface TransitionColumns {
   awaits_replacement?: boolean;
   withdrawal_deadline_at?: Date | null;
   cash_collected_cents?: number | null;
+  pickup_payment?: 'applied';
   reject_reason?: string;
   cancel_cause?: CancelCause | null;
   cancel_reason?: string | null;
@@ -84,6 +86,9 @@ function createTransitionError(order: LockedOrder, transition: OrderTransition):
   }
   if ((transition === 'pickup' || transition === 'collect') && !order.readyAt) {
     return new DomainError('not_ready_yet');
+  }
+  if (transition === 'amend' && order.pickupPayment) {
+    return new DomainError('paid_at_pickup');
   }
   if (order.awaitsReplacement && 'needsFinalLines' in rule) {
     return new DomainError('replacement_pending');
@@ -158,6 +163,10 @@ export async function applyTransition(
     ],
   );
 
+  if (order.pickupPayment && (statuses.length > 0 || updated.driverId !== order.driverId)) {
+    const payerId = updated.status === 'cancelled' ? null : updated.driverId;
+    await syncPickupPayments({ ctx, tx, order }, payerId);
+  }
   if (closes) {
     await settleOrder(ctx, tx, order.id);
   }

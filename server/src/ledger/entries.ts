@@ -16,6 +16,7 @@ type Account =
   | 'adjustments'
   | 'cash_kept'
   | 'cash_with_driver'
+  | 'paid_at_pickup'
   | 'gateway'
   | 'uncollected'
   | 'withheld'

@@ -14,9 +14,10 @@ function getReceiptLines(order: OrderMoney): Line[] {
       ['store', 'shortfalls', paidCents - totalCents],
     ];
   }
+  const cashAccount = order.pickupPayment === 'applied' ? 'paid_at_pickup' : 'cash_with_driver';
   // The driver owes the store the whole subtotal, and bears a shortfall until it is allowed.
   return [
-    ['store', 'cash_with_driver', -subtotalCents],
+    ['store', cashAccount, -subtotalCents],
     ['driver', 'cash_kept', subtotalCents - paidCents],
     ['driver', 'shortfalls', paidCents - totalCents],
   ];
@@ -42,9 +43,30 @@ export const uncollectedLines = (cents: number): Line[] => [
   ['platform', 'uncollected', -cents],
 ];
 
-export const handoverLines = (cents: number): Line[] => [
+export const handoverLines = (
+  cents: number,
+  receivedBy: 'store' | 'platform' = 'store',
+): Line[] => [
   ['store', 'cash_with_driver', cents],
-  ['store', 'cash_kept', -cents],
+  receivedBy === 'store' ? ['store', 'cash_kept', -cents] : ['platform', 'transfers', -cents],
+];
+
+/** Where a payment at pickup stands: on the store's account, or credited to either party's cash. */
+const PICKUP_PAYMENT_ACCOUNTS = {
+  unpaid: ['store', 'cash_kept'],
+  applied: ['store', 'paid_at_pickup'],
+  owed: ['driver', 'cash_kept'],
+} as const;
+type PickupPaymentState = keyof typeof PICKUP_PAYMENT_ACCOUNTS;
+
+/** Only `owed` shows in the balances: the driver's rises by `cents`, and the store's falls. */
+export const pickupPaymentLines = (
+  from: PickupPaymentState,
+  to: PickupPaymentState,
+  cents: number,
+): Line[] => [
+  [...PICKUP_PAYMENT_ACCOUNTS[from], -cents],
+  [...PICKUP_PAYMENT_ACCOUNTS[to], cents],
 ];
 
 export const compensationLines = (recipient: Party, bearer: Party, cents: number): Line[] => [

@@ -10,10 +10,25 @@ import { formatSmsBody, type StoredNotice } from './wording';
 
 /** So that one silent phone cannot spend the whole town's budget. */
 const TEXTS_PER_PERSON_PER_DAY = 200;
+/**
+ * Anyone can cause messages by placing and cancelling orders. They have this allowance of their own,
+ * so that they cannot spend the one that brings a store its real orders.
+ */
+const CANCELLED_ORDER_TEXTS_PER_PERSON_PER_DAY = 10;
+const IS_CANCELLED_BY_CUSTOMER = `coalesce(
+  (select cancel_cause = 'customer' from orders where orders.id = order_id), false
+) as is_cancelled_by_customer`;
 const BATCH_SIZE = 50;
 
-interface Unanswered extends StoredNotice {
+interface Allowance {
   userId: string;
+  isCancelledByCustomer: boolean;
+}
+
+const getAllowanceKey = (allowance: Allowance) =>
+  `${allowance.userId} ${allowance.isCancelledByCustomer}`;
+
+interface Unanswered extends StoredNotice, Allowance {
   expiresAt: Date;
   status: OrderStatus | null;
   /** Another member of the same store has acknowledged the same notification. */
@@ -28,19 +43,23 @@ function isStillTrue(notice: Unanswered, now: Date): boolean {
 async function textWithinBudget(ctx: Context, tx: Transaction, notices: Unanswered[]) {
   // Servers take turns, so that together they stay within the budget.
   await tx.run(`select pg_advisory_xact_lock(hashtext('fallback texts'))`);
-  const spending = await tx.rows<{ userId: string; count: number }>(
-    'select user_id, count(*) from texts where created_at > $1 and user_id is not null group by 1',
+  const spending = await tx.rows<Allowance & { count: number }>(
+    `select user_id, ${IS_CANCELLED_BY_CUSTOMER}, count(*) from texts
+     where created_at > $1 and user_id is not null group by 1, 2`,
     [daysAfter(ctx.clock.now(), -1)],
   );
-  const spentOn = new Map(spending.map(({ userId, count }) => [userId, count]));
+  const spentOn = new Map(spending.map(row => [getAllowanceKey(row), row.count]));
   let left = spending.reduce((rest, { count }) => rest - count, ctx.rules.fallbackTextsPerDay);
 
   for (const notice of notices) {
-    const { userId, expiresAt } = notice;
-    const spent = spentOn.get(userId) ?? 0;
-    if (left > 0 && spent < TEXTS_PER_PERSON_PER_DAY) {
-      await queueText(ctx, tx, { userId, body: formatSmsBody(notice), expiresAt });
-      spentOn.set(userId, spent + 1);
+    const { userId, orderId, expiresAt } = notice;
+    const spent = spentOn.get(getAllowanceKey(notice)) ?? 0;
+    const limit = notice.isCancelledByCustomer
+      ? CANCELLED_ORDER_TEXTS_PER_PERSON_PER_DAY
+      : TEXTS_PER_PERSON_PER_DAY;
+    if (left > 0 && spent < limit) {
+      await queueText(ctx, tx, { userId, orderId, body: formatSmsBody(notice), expiresAt });
+      spentOn.set(getAllowanceKey(notice), spent + 1);
       if (--left === 0) {
         await warnOperator(ctx, tx);
       }
@@ -71,7 +90,7 @@ async function textBatch(ctx: Context, tx: Transaction): Promise<number> {
        order by text_due_at limit $2 for update skip locked))
      returning id, user_id, role, kind, order_id, facts, expires_at,
        (select language from users where users.id = user_id),
-       (select status from orders where orders.id = order_id),
+       (select status from orders where orders.id = order_id), ${IS_CANCELLED_BY_CUSTOMER},
        role = 'store' and exists (
          select from store_members own
          join store_members colleague using (store_id)

@@ -9,6 +9,7 @@ const MAX_UNCONFIRMED_ATTEMPTS = 2;
 interface NewText {
   /** Null for the operator. */
   userId: string | null;
+  orderId?: string | null;
   body: string;
   expiresAt: Date;
 }
@@ -25,8 +26,9 @@ export async function queueText(
   text: NewText,
 ): Promise<void> {
   await tx.run(
-    'insert into texts (user_id, body, expires_at, created_at, due_at) values ($1, $2, $3, $4, $4)',
-    [text.userId, text.body, text.expiresAt, ctx.clock.now()],
+    `insert into texts (user_id, body, expires_at, created_at, due_at, order_id)
+     values ($1, $2, $3, $4, $4, $5)`,
+    [text.userId, text.body, text.expiresAt, ctx.clock.now(), text.orderId],
   );
   tx.afterCommit(() => ctx.wake(sendTexts.name));
 }

@@ -260,6 +260,55 @@ const WORDING: Record<NoticeKind, Words & Partial<Record<Notice['role'], Words>>
     es: ['El efectivo no coincide', 'Huacal revisará la entrega de {amount}.'],
     en: ['The cash does not match', 'Huacal will look into the handover of {amount}.'],
   },
+  handover_withdrawn: {
+    es: ['Entrega de efectivo retirada', 'El repartidor retiró la de {amount}.'],
+    en: ['Cash handover withdrawn', 'The driver withdrew the one of {amount}.'],
+  },
+  handover_settled: {
+    es: ['Entrega de efectivo resuelta', 'Huacal anotó {amount} como entregados.'],
+    en: ['Cash handover settled', 'Huacal recorded {amount} as handed over.'],
+  },
+  pickup_paid: {
+    es: [
+      'Pedido ya pagado',
+      'Cuentan los {amount} que te pagó el repartidor. No se los devuelvas.',
+    ],
+    en: ['Order already paid', "The driver's {amount} counts again. Do not pay it back."],
+    driver: {
+      es: ['Pago confirmado', 'Pagaste {amount} a la tienda. Lo que cobres al cliente es tuyo.'],
+      en: ['Payment confirmed', 'You paid the store {amount}. What the customer pays is yours.'],
+    },
+  },
+  pickup_debt: {
+    es: ['Devuelve el efectivo', 'Le debes al repartidor los {amount} que te pagó.'],
+    en: ['Pay the cash back', 'You owe the driver the {amount} that they paid you.'],
+    driver: {
+      es: ['La tienda te debe', 'Pídele los {amount} que pagaste y confírmalo en Ganancias.'],
+      en: ['The store owes you', 'Ask for the {amount} that you paid, and confirm it in Earnings.'],
+    },
+  },
+  cash_reminder: {
+    es: [
+      'Efectivo por entregar',
+      'Aún traes {amount} de pedidos anteriores. Llévalos a las tiendas.',
+    ],
+    en: [
+      'Cash to hand over',
+      'You still hold {amount} from earlier orders. Take it to the stores.',
+    ],
+  },
+  cash_limit_changed: {
+    es: ['Límite de efectivo', 'Ahora puedes traer hasta {amount}.'],
+    en: ['Cash limit', 'You can now carry up to {amount}.'],
+  },
+  cash_turned_off: {
+    es: ['Efectivo desactivado', 'Hubo pedidos que no recibiste. Comunícate con Huacal.'],
+    en: ['Cash turned off', 'There were orders that you did not receive. Contact Huacal.'],
+  },
+  cash_restored: {
+    es: ['Efectivo activado', 'Ya puedes volver a pagar en efectivo.'],
+    en: ['Cash turned on', 'You can pay in cash again.'],
+  },
   payout_recorded: {
     es: ['Pago registrado', 'Huacal registró un pago de {amount}.'],
     en: ['Payment recorded', 'Huacal recorded a payment of {amount}.'],

@@ -1,5 +1,5 @@
 import { id, limits, lineOfText } from '@huacal/contract';
-import { InvalidArgumentError } from 'commander';
+import { InvalidArgumentError, Option } from 'commander';
 
 export function idArgument(typed: string): string {
   const parsed = id.safeParse(typed.trim());
@@ -38,3 +38,14 @@ export const createChoiceParser =
     }
     return choice;
   };
+
+/** A mandatory option that takes one of `choices`. */
+export const createChoiceOption = (
+  flags: string,
+  description: string,
+  choices: readonly string[],
+) =>
+  new Option(flags, description)
+    .choices(choices)
+    .argParser(createChoiceParser(choices))
+    .makeOptionMandatory();

@@ -14,7 +14,10 @@ export interface Streams {
 function findAmountCents(command: Command): number | undefined {
   const option = command.options.find(({ flags }) => flags.includes('<pesos>'));
   const index = command.registeredArguments.findIndex(argument => argument.name() === 'pesos');
-  return option ? command.getOptionValue(option.attributeName()) : command.processedArgs[index];
+  const value: unknown = option
+    ? command.getOptionValue(option.attributeName())
+    : command.processedArgs[index];
+  return typeof value === 'number' ? value : undefined;
 }
 
 async function readLine(input: Readable): Promise<string> {

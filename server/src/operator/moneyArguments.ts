@@ -1,12 +1,14 @@
 import { formatPesos, parsePesos } from '@huacal/contract';
-import { InvalidArgumentError, Option } from 'commander';
+import { InvalidArgumentError } from 'commander';
 import { z } from 'zod';
 import { parties } from '../ledger/entries';
-import { createChoiceParser } from './arguments';
+import { createChoiceOption } from './arguments';
 
 const LARGEST_CENTS = 1_000_000_000;
 
 export const PESOS_HELP = 'how much, with no $: a shell reads $150 as 50';
+
+export const AGAIN = ['--again', 'do it though the same was done in the last 24 hours'] as const;
 
 export function pesosArgument(typed: string): number {
   // What a shell leaves of $5.50, $1,250 and $205.
@@ -37,7 +39,4 @@ export function dayArgument(typed: string): string {
 }
 
 export const partyOption = (flags: string, description: string) =>
-  new Option(flags, description)
-    .choices(parties)
-    .argParser(createChoiceParser(parties))
-    .makeOptionMandatory();
+  createChoiceOption(flags, description, parties);

@@ -1,5 +1,4 @@
 import type { Command } from 'commander';
-import { listOpenHandovers, settleHandover } from '../cash/handovers';
 import type { OperatorContext } from '../core/context';
 import type { Sql, Transaction } from '../core/database';
 import { listBalances } from '../ledger/balances';
@@ -15,13 +14,11 @@ import {
   recordTransfer,
 } from '../settlement/corrections';
 import type { CommandActions } from './actions';
-import { idArgument, orderCodeArgument, reasonArgument } from './arguments';
+import { orderCodeArgument, reasonArgument } from './arguments';
 import { OperatorError } from './errors';
 import { findOrderId, requireId } from './lookups';
-import { partyOption, PESOS_HELP, pesosArgument, pesosOrZeroArgument } from './moneyArguments';
+import { AGAIN, partyOption, PESOS_HELP, pesosArgument } from './moneyArguments';
 import { createReferenceParser, REFERENCE_HELP } from './references';
-
-const AGAIN = ['--again', 'do it though the same was done in the last 24 hours'] as const;
 
 async function readBalance(sql: Sql, holderId: string) {
   const { party, id, name, balanceCents } = await accountHolder(sql, holderId);
@@ -205,27 +202,6 @@ function addSettling(program: Command, actions: CommandActions): void {
         code,
         amountCents: await recordCollection(ctx, tx, await findOrderId(tx, code), note),
       })),
-    );
-
-  program
-    .command('handovers')
-    .description('list cash handovers that are disputed or await the store')
-    .action(actions.report(ctx => listOpenHandovers(ctx.db)));
-
-  program
-    .command('settle-handover')
-    .description('rule on a handover; the driver still owes whatever did not arrive')
-    .argument('<id>', 'as in `handovers`', idArgument)
-    .requiredOption(
-      '--received <pesos>',
-      'how much reached the store, with no $',
-      pesosOrZeroArgument,
-    )
-    .action(
-      actions.change(async (ctx, tx, id: string, { received }: { received: number }) => {
-        await requireId(tx, id, 'handover');
-        return { ...(await settleHandover(ctx, tx, id, received)), receivedCents: received };
-      }),
     );
 }
 

@@ -31,6 +31,7 @@ const problemRow = ({
   kind,
   orderCode,
   handoverId,
+  driverId,
   reporterRole,
   reason,
   note,
@@ -40,7 +41,7 @@ const problemRow = ({
 }: Problem) => ({
   id,
   kind,
-  about: orderCode ?? handoverId,
+  about: orderCode ?? handoverId ?? driverId,
   reportedBy: reporterRole,
   reason,
   note,

@@ -2,6 +2,7 @@ import { Command, CommanderError } from 'commander';
 import { DomainError } from '../core/errors';
 import { createCommandActions, type LoadEnvironment } from './actions';
 import { addCardCommands } from './cardCommands';
+import { addCashCommands } from './cashCommands';
 import type { Streams } from './confirmation';
 import { formatDomainError, OperatorError } from './errors';
 import { addMoneyCommands } from './moneyCommands';
@@ -40,6 +41,7 @@ export async function runOperator(
   addSurchargeCommands(program, actions);
   addSettlementCommands(program.commandsGroup('The week:'), actions);
   addMoneyCommands(program.commandsGroup('Money:'), actions);
+  addCashCommands(program.commandsGroup('Cash:'), actions);
   addCardCommands(program.commandsGroup('Cards:'), actions);
   addRecordCommands(program.commandsGroup('Records:'), actions);
   program.commandsGroup('Help:').helpCommand('help [command]', "show a command's arguments");

@@ -2,6 +2,7 @@ import type {
   AddressSnapshot,
   CancelCause,
   Fulfillment,
+  Order,
   OrderStatus,
   PaymentMethod,
   Point,
@@ -30,6 +31,7 @@ export interface LockedOrder extends Parties {
   distanceMeters: number;
   rideSeconds: number | null;
   paymentMethod: PaymentMethod;
+  pickupPayment: Order['pickupPayment'];
   subtotalCents: number;
   totalCents: number;
   driverPayoutCents: number;
@@ -67,7 +69,7 @@ export const lockOrderWhere = (tx: Transaction, { condition, values, skipLocked 
        o.distance_meters, o.ride_seconds, o.payment_method, o.subtotal_cents, o.total_cents,
        o.driver_payout_cents, o.prep_minutes, o.answer_by, o.promised_at, o.door_deadline_at,
        o.fulfillment, s.allows_pickup as store_allows_pickup, o.collect_by,
-       o.eta_at, o.accepted_at, o.ready_at, o.picked_up_at
+       o.eta_at, o.accepted_at, o.ready_at, o.picked_up_at, o.pickup_payment
      from orders o join stores s on s.id = o.store_id
      where ${condition}
      limit 1 for no key update of o ${skipLocked ? 'skip locked' : ''}`,

@@ -15,6 +15,7 @@ export type OrderMoney = Pick<
   | 'driverId'
   | 'paymentMethod'
   | 'paymentStatus'
+  | 'pickupPayment'
   | 'subtotalCents'
   | 'deliveryFeeCents'
   | 'tipCents'
@@ -33,7 +34,7 @@ export const lockOrderMoney = async (tx: Transaction, orderId: string): Promise<
     await tx.row<OrderMoney>(
       `select id, code, status, customer_id, store_id, driver_id, payment_method, payment_status,
          subtotal_cents, delivery_fee_cents, tip_cents, total_cents, driver_payout_cents,
-         commission_basis_points, commission_cents, fulfillment,
+         commission_basis_points, commission_cents, fulfillment, pickup_payment,
          coalesce(cash_collected_cents, total_cents) as paid_cents
        from orders where id = $1 for no key update`,
       [orderId],

@@ -95,6 +95,7 @@ export const WHOLE_ORDERS = `
     o.claimed_at, o.picked_up_at, o.delivered_at, o.rejected_at, o.cancelled_at,
     o.reject_reason, o.cancel_cause, o.cancel_reason, o.door_report_count, ${CANCELLATION_COLUMNS},
     o.release_cause, o.fulfillment, s.allows_pickup as store_allows_pickup, o.collect_by,
+    o.pickup_payment, o.is_new_customer,
     case when o.transfer_point is not null then o.transfer_point || (
       select jsonb_build_object('driverName', name) from users where id = o.transfer_driver_id
     ) end as transfer,

@@ -8,6 +8,7 @@ export const gatewayNote = (reference: string, answer: string): string =>
 
 const ABOUT = {
   handover: 'handover_id = $1',
+  overdueCash: `driver_id = $1 and kind = 'cash_overdue'`,
   shortfall: `order_id = $1 and kind = 'cash_short'`,
   capture: `order_id = $1 and kind = 'capture_failed'`,
   payment: 'payment_id = $1',

@@ -1,6 +1,7 @@
 import { inTransaction } from '../core/inTransaction';
 import type { Module } from '../core/module';
 import { toOrderCommand } from '../orders/transaction';
+import { digestJob } from './digestJob';
 import { listOwnReports, reportProblem } from './report';
 
 export const problems = {
@@ -10,4 +11,5 @@ export const problems = {
     ),
     listOwnReports: (ctx, call) => listOwnReports(ctx.db, toOrderCommand(call)),
   },
+  jobs: [digestJob],
 } satisfies Module;

@@ -2,11 +2,11 @@ import type { OrderProblem, ParsedRequestOf } from '@huacal/contract';
 import type { Context } from '../core/context';
 import type { Sql, Transaction } from '../core/database';
 import { DomainError } from '../core/errors';
+import { daysAfter } from '../core/time';
 import { PROBLEMS_JSON, toProblemResponse, type StoredProblem } from '../orders/problemVisibility';
 import { changeOrderAs, type OrderCommand } from '../orders/transaction';
 import { openProblem } from './open';
 
-// Each report texts the operator.
 const REPORTS_PER_PERSON_AND_ORDER = 5;
 
 export const reportProblem = (
@@ -15,17 +15,24 @@ export const reportProblem = (
   command: OrderCommand,
   report: ParsedRequestOf<'reportProblem'>['body'],
 ) =>
-  changeOrderAs(ctx, tx, 'anyone', command, async () => {
+  changeOrderAs(ctx, tx, 'anyone', command, async ({ order }) => {
     const { userId: reporterId, orderId } = command;
     if (!(await openProblem(ctx, tx, { kind: 'reported', orderId, reporterId, ...report }))) {
       return;
     }
-    const reports = await tx.run(
-      `select from problems where order_id = $1 and reporter_id = $2 and kind = 'reported'`,
-      [orderId, reporterId],
+    // Counted after the insert, which an error rolls back, so that a repeated report is not refused.
+    const { orderCount, dayCount } = await tx.one<{ orderCount: number; dayCount: number }>(
+      `select count(*) filter (where order_id = $1) as order_count,
+         count(*) filter (where reporter_role = 'customer' and opened_at > $3) as day_count
+       from problems where reporter_id = $2 and kind = 'reported'`,
+      [orderId, reporterId, daysAfter(ctx.clock.now(), -1)],
     );
-    if (reports > REPORTS_PER_PERSON_AND_ORDER) {
+    if (orderCount > REPORTS_PER_PERSON_AND_ORDER) {
       throw new DomainError('too_many_reports');
+    }
+    const limit = ctx.rules.reportsPerCustomerPerDay;
+    if (order.customerId === reporterId && dayCount > limit) {
+      throw new DomainError('too_many_reports_today', { limit, contact: ctx.operator.contact });
     }
   });
 

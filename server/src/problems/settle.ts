@@ -13,6 +13,7 @@ export interface Problem {
   orderId: string | null;
   orderCode: string | null;
   handoverId: string | null;
+  driverId: string | null;
   reporterId: string | null;
   reporterRole: Role | null;
   reason: ProblemReason | null;
@@ -24,7 +25,7 @@ export interface Problem {
 }
 
 const PROBLEMS = `
-  select p.id, p.kind, p.order_id, o.code as order_code, p.handover_id, p.reporter_id,
+  select p.id, p.kind, p.order_id, o.code as order_code, p.handover_id, p.driver_id, p.reporter_id,
     p.reporter_role, p.reason, p.note, p.amount_cents, p.opened_at, p.settled_at, p.resolution
   from problems p left join orders o on o.id = p.order_id`;
 

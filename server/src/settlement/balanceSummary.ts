@@ -29,6 +29,7 @@ export async function readBalanceSummary(
        from ledger_entries e
        where ${holder}_id = $1 and day between $2 and $3
          and kind not in ('delivery', 'capture_failed', 'handover')
+         ${holder === 'driver' ? `and kind <> 'cash_received'` : ''}
        order by e.id desc`,
       [id, span.from, span.to],
     ),

@@ -9,6 +9,12 @@ import {
 } from '@huacal/contract';
 import type { Context } from '../core/context';
 import { DomainError } from '../core/errors';
+import {
+  CASH_LIMIT_FIELDS,
+  getDeliveriesToFullLimit,
+  getDriverCashLimit,
+  type CashLimitData,
+} from '../drivers/cashLimit';
 import { readBalanceSummary } from './balanceSummary';
 
 /** The deliveries and paid returns in `span`, without those that were later reversed. */
@@ -55,12 +61,15 @@ export async function earningsOf(
 ): Promise<Earnings> {
   const today = businessDayOf(ctx.clock.now(), ctx.town.timeZone);
   const week = weekOf(today, weeksAgo);
-  const [isDriver, summary, items] = await Promise.all([
-    ctx.db.run('select from drivers where user_id = $1', [driverId]),
+  const [driver, summary, items] = await Promise.all([
+    ctx.db.row<{ limitData: CashLimitData }>(
+      `select json_build_object(${CASH_LIMIT_FIELDS}) as limit_data from drivers d where user_id = $1`,
+      [driverId],
+    ),
     readBalanceSummary(ctx, 'driver', driverId, today, week),
     listEarnings(ctx, driverId, week),
   ]);
-  if (!isDriver) {
+  if (!driver) {
     throw new DomainError('forbidden');
   }
   const todays =
@@ -72,6 +81,8 @@ export async function earningsOf(
     todayCents: sumEarnings(todays).driverPayoutCents,
     todayDeliveries: countDeliveries(todays),
     weekCents: sumEarnings(items).driverPayoutCents,
+    cashLimitCents: getDriverCashLimit(ctx.rules, driver.limitData),
+    deliveriesToFullLimit: getDeliveriesToFullLimit(ctx.rules, driver.limitData),
     items,
   };
 }

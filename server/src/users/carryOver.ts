@@ -1,9 +1,17 @@
 // For `deletionDays` after a deletion, `deletions.successor_id` links the deleted account to the
 // current account with the same number. `startSignIn` sets it by the number's keyed hash.
 
-/** An SQL condition: cash is off for `userId`, whose number was suspended before a deletion. */
-export const buildCashBlockedSql = (userId: string) =>
-  `exists (select from deletions where successor_id = ${userId} and blocks_cash)`;
+/** An SQL expression: an array of `userId` and the deleted accounts that carry over to it. */
+export const buildAccountIdsSql = (userId: string) =>
+  `array(select user_id from deletions where successor_id = ${userId}) || ${userId}::uuid`;
+
+/**
+ * An SQL condition: cash is off for `userId`, because of lost orders or because their number was
+ * suspended before a deletion.
+ */
+export const buildCashBlockedSql = (userId: string) => `(
+  exists (select from deletions where successor_id = ${userId} and blocks_cash)
+  or exists (select from users where id = any (${buildAccountIdsSql(userId)}) and is_cash_off))`;
 
 /** An SQL expression: what the operator should know of the earlier accounts of `userId`, or null. */
 export const buildCarryOverWarningSql = (userId: string) => `(

@@ -1,4 +1,4 @@
-import type { Order, Stop } from '@huacal/contract';
+import { formatPesos, type Order, type Stop } from '@huacal/contract';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -121,10 +121,27 @@ function BagDetails({ stop: { kind, order } }: { stop: Stop }) {
           <CallButton order={order} to="store" name={store} />
         </Row>
       )}
+      {kind !== 'return' && <PickupPaymentNote order={order} />}
       {kind !== 'return' && (
         <AmountRow label={t('delivery.youEarn')} cents={order.driverPayoutCents} />
       )}
     </>
+  );
+}
+
+function PickupPaymentNote({ order }: { order: Order }) {
+  const { t } = useTranslation('cash');
+  const amount = formatPesos(order.subtotalCents);
+  if (order.pickupPayment === 'applied') {
+    return <Banner tone="green" message={t('pickup.paidByYou', { amount })} />;
+  }
+  const canPay = order.paymentMethod === 'cash' && order.subtotalCents > 0 && !order.pickedUpAt;
+  return (
+    canPay && (
+      <AppText variant="caption" color="amber">
+        {t('pickup.offer', { amount })}
+      </AppText>
+    )
   );
 }
 

@@ -1,22 +1,35 @@
-import { formatPesos, formatPesosShort, type Holding, type Standing } from '@huacal/contract';
+import {
+  formatPesos,
+  formatPesosShort,
+  type Earnings,
+  type Handover,
+  type Holding,
+} from '@huacal/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTown } from '../../hooks/shared/useTown';
+import { withdrawHandover } from '../../services/money/money.service';
 import { useIsOnline } from '../../state/link';
 import { AppText, Banner, Button, Row, Tag } from '../shared';
 import { CashCard, CashSlip } from './CashCard';
+import { ConfirmedCashAction } from './ConfirmedCashAction';
 
 interface CashToHandOverProps {
-  standing: Standing;
+  standing: Earnings;
   onHandOver: (holding: Holding) => void;
 }
 
 /** What a driver holds for each store, and the handovers that are still open. */
 export function CashToHandOver({ standing, onHandOver }: CashToHandOverProps) {
-  const { t } = useTranslation('money');
-  const { cashLimitCents } = useTown();
+  const { t } = useTranslation(['money', 'cash']);
+  const town = useTown();
   const isOnline = useIsOnline();
-  const { cashHeldCents, holdings, handovers } = standing;
+  const { cashHeldCents, cashLimitCents, deliveriesToFullLimit, holdings, handovers } = standing;
+  const limit = t('cash.limit', { limit: formatPesosShort(cashLimitCents) });
+  const nextLimit = t('cash:limitRises', {
+    count: deliveriesToFullLimit,
+    limit: formatPesosShort(town.cashLimitCents),
+  });
 
   if (holdings.length + handovers.length === 0) {
     return <Banner tone="green" message={t('cash.allClear')} />;
@@ -25,7 +38,7 @@ export function CashToHandOver({ standing, onHandOver }: CashToHandOverProps) {
     <CashCard
       label={t('cash.title')}
       cents={cashHeldCents}
-      detail={t('cash.limit', { limit: formatPesosShort(cashLimitCents) })}
+      detail={deliveriesToFullLimit > 0 ? `${limit} ${nextLimit}` : limit}
     >
       {holdings.map(holding => (
         <CashSlip key={holding.storeId}>
@@ -40,24 +53,42 @@ export function CashToHandOver({ standing, onHandOver }: CashToHandOverProps) {
           </StoreAmount>
         </CashSlip>
       ))}
-      {handovers.map(({ id, storeName, amountCents, status, note }) => (
-        <CashSlip key={id} accessible>
-          <StoreAmount name={storeName} cents={amountCents}>
-            {status === 'disputed' ? (
-              <Tag tone="red" label={t('cash.disputed')} />
-            ) : (
-              <Tag tone="neutral" label={t('cash.pending')} />
-            )}
-          </StoreAmount>
-          {status === 'disputed' && (
-            <AppText variant="caption" color="muted">
-              {note ? `“${note}”\n` : ''}
-              {t('cash.stillOwed')}
-            </AppText>
-          )}
-        </CashSlip>
+      {handovers.map(handover => (
+        <OpenHandover key={handover.id} handover={handover} />
       ))}
     </CashCard>
+  );
+}
+
+function OpenHandover({ handover }: { handover: Handover }) {
+  const { t } = useTranslation(['money', 'cash']);
+  const { id, storeName, amountCents, status, note, isSuperseded } = handover;
+  const amount = formatPesos(amountCents);
+  return (
+    <CashSlip>
+      <StoreAmount name={storeName} cents={amountCents}>
+        {status === 'disputed' ? (
+          <Tag tone="red" label={t('cash.disputed')} />
+        ) : (
+          <Tag tone="neutral" label={t('cash.pending')} />
+        )}
+      </StoreAmount>
+      {status === 'disputed' && (
+        <AppText variant="caption" color="muted">
+          {note ? `“${note}”\n` : ''}
+          {t(isSuperseded ? 'cash:superseded' : 'cash.stillOwed')}
+        </AppText>
+      )}
+      <ConfirmedCashAction
+        send={() => withdrawHandover(id)}
+        label={t('cash:withdraw.action')}
+        spokenLabel={t('cash:withdraw.spoken', { amount, store: storeName })}
+        title={t('cash:withdraw.ask', { amount })}
+        message={t('cash:withdraw.detail')}
+        confirmLabel={t('cash:withdraw.confirm')}
+        successMessage={t('cash:withdraw.done')}
+      />
+    </CashSlip>
   );
 }
 

@@ -1,8 +1,10 @@
 import { formatPesos } from '@huacal/contract';
+import Motorbike from 'lucide-react-native/icons/motorbike';
 import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
 import type { HandoverForm } from '../../hooks/money/useHandovers';
 import { messageOf } from '../../services/core/ApiError';
+import { getOtherPartyName } from '../../services/money/parties';
 import { useIsOnline } from '../../state/link';
 import {
   AppText,
@@ -17,17 +19,19 @@ import {
 } from '../shared';
 
 export function HandoverSheet({ form }: { form: HandoverForm }) {
-  const { t } = useTranslation(['money', 'common']);
+  const { t } = useTranslation(['money', 'cash', 'common']);
   const isOnline = useIsOnline();
   const amount = formatPesos(form.holding?.heldCents ?? 0);
+  const isDriver = form.role === 'driver';
+  const copyGroup = isDriver ? 'handover' : 'cash:receipt';
   return (
     <Sheet
       visible={form.isOpen}
       onClose={form.close}
-      title={t('handover.title')}
+      title={t(`${copyGroup}.title`)}
       footer={
         <Button
-          label={t('handover.record')}
+          label={t(`${copyGroup}.record`)}
           busy={form.isSending}
           disabled={!isOnline}
           reason={t('common:needsConnection')}
@@ -37,11 +41,13 @@ export function HandoverSheet({ form }: { form: HandoverForm }) {
     >
       <Well>
         <Row gap="md">
-          <IconDisc icon={Store} tone="amber" square />
+          <IconDisc icon={isDriver ? Store : Motorbike} tone="amber" square />
           <Column grow>
-            <AppText weight="bold">{form.holding?.storeName}</AppText>
+            <AppText weight="bold">
+              {form.holding && getOtherPartyName(form.holding, form.role)}
+            </AppText>
             <AppText variant="caption" color="muted">
-              {t('handover.holding', { amount })}
+              {t(`${copyGroup}.holding`, { amount })}
             </AppText>
           </Column>
         </Row>
@@ -50,8 +56,8 @@ export function HandoverSheet({ form }: { form: HandoverForm }) {
         large
         control={form.control}
         name="amountCents"
-        label={t('handover.amount')}
-        hint={t('handover.hint')}
+        label={t(`${copyGroup}.amount`)}
+        hint={t(`${copyGroup}.hint`)}
         invalidMessage={t('handover.range', { amount })}
       />
       {form.error && <Banner tone="red" message={messageOf(form.error)} />}

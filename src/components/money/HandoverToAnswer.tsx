@@ -22,7 +22,7 @@ import { AmberCard } from './CashCard';
 
 /** Cash that a driver says they left at the store, for a member to confirm or dispute. */
 export function HandoverToAnswer({ handover }: { handover: Handover }) {
-  const { t } = useTranslation(['money', 'common', 'order', 'staff']);
+  const { t } = useTranslation(['money', 'cash', 'common', 'order', 'staff']);
   const townTime = useTownTime();
   const isOnline = useIsOnline();
   const [isDisputing, setDisputing] = useState(false);
@@ -60,7 +60,7 @@ export function HandoverToAnswer({ handover }: { handover: Handover }) {
           <Row wrap>
             <Tag tone="red" label={t('cash.disputed')} />
             <AppText variant="caption" color="amber">
-              {t('cash.underReview')}
+              {t(handover.isSuperseded ? 'cash:superseded' : 'cash.underReview')}
             </AppText>
           </Row>
           {handover.staffName && (
@@ -68,7 +68,9 @@ export function HandoverToAnswer({ handover }: { handover: Handover }) {
               {t('staff:cash.answeredBy', { name: handover.staffName })}
             </AppText>
           )}
-          <Button variant="quiet" compact label={t('handover.confirmAfterAll')} {...confirming} />
+          {!handover.isSuperseded && (
+            <Button variant="quiet" compact label={t('handover.confirmAfterAll')} {...confirming} />
+          )}
         </>
       ) : (
         <Row wrap>

@@ -5,6 +5,7 @@ import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useEnding } from '../../hooks/orders/useEnding';
 import { palette, size } from '../../theme';
+import { PickupDebts } from '../money/PickupDebts';
 import { AppText, Column, Row } from '../shared';
 
 /** For a closed order: its cause, what `role` does with the goods, and what they pay or get. */
@@ -15,6 +16,7 @@ export function OrderEnding({ order, role }: { order: Order; role: Role }) {
       <Statement icon={Info} text={cause} />
       {goods ? <Statement icon={ShoppingBag} text={goods} weight="bold" /> : null}
       <Statement icon={Wallet} text={money} />
+      {order.pickupPayment && role !== 'customer' && <PickupDebts role={role} orderId={order.id} />}
     </Column>
   );
 }

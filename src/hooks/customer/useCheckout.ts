@@ -35,9 +35,9 @@ export function useCheckout(cart: Cart) {
 
   const paymentObstacles = findPaymentChanges({
     paymentMethod: method,
-    totalCents: bill.totalCents,
+    bill,
     acceptsCard,
-    cashLimitCents: town.cashLimitCents,
+    cash: quote?.cashTerms ?? { limitCents: town.cashLimitCents },
   });
 
   function faultIn(cents: number | null, min: number, max: number): string | undefined {

@@ -7,7 +7,6 @@ import {
   type Handover,
   type Holding,
 } from '@huacal/contract';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,27 +14,15 @@ import { getPorts } from '../../services/core/ports';
 import {
   confirmHandover,
   disputeHandover,
+  recordCashReceived,
   recordHandover,
-  refreshMoney,
 } from '../../services/money/money.service';
-import { showToast } from '../../state/toasts';
 import { useLanguage } from '../shared/useLanguage';
+import { useCashMutation } from './useCashMutation';
 
-function useHandoverStep<Input>(step: (input: Input) => Promise<Handover>, done: string) {
-  return useMutation({
-    mutationFn: step,
-    onSuccess: () => showToast(done),
-    // Also after a failure: the server may have acted, and only its answer been lost.
-    onSettled: (_handover, error) => {
-      getPorts().device.haptic(error ? 'error' : 'success');
-      void refreshMoney();
-    },
-  });
-}
-
-/** The driver's side. Each opening makes one id, so that a second tap cannot record it twice. */
-export function useHandoverForm() {
-  const { t } = useTranslation('money');
+/** Records a handover as `role`. Each opening makes one id, so that a second tap cannot record it twice. */
+export function useHandoverForm(role: 'driver' | 'store' = 'driver') {
+  const { t } = useTranslation(['money', 'cash']);
   const [draft, setDraft] = useState<Holding & { id: string }>();
   const [isOpen, setOpen] = useState(false);
   const form = useForm({
@@ -45,13 +32,17 @@ export function useHandoverForm() {
       }),
     ),
   });
-  const record = useHandoverStep(
-    (input: Parameters<typeof recordHandover>) => recordHandover(...input),
-    t('handover.recorded'),
+  const record = useCashMutation(
+    ({ id, driverId, storeId, amountCents }: Holding & { id: string; amountCents: number }) =>
+      role === 'driver'
+        ? recordHandover(id, storeId, amountCents)
+        : recordCashReceived(id, { storeId, driverId }, amountCents),
+    t(role === 'driver' ? 'handover.recorded' : 'cash:receipt.recorded'),
   );
   const close = () => setOpen(false);
 
   return {
+    role,
     holding: draft,
     isOpen,
     control: form.control,
@@ -66,7 +57,7 @@ export function useHandoverForm() {
     },
     submit: form.handleSubmit(({ amountCents }) => {
       if (draft) {
-        record.mutate([draft.id, draft.storeId, amountCents], { onSuccess: close });
+        record.mutate({ ...draft, amountCents }, { onSuccess: close });
       }
     }),
   };
@@ -80,11 +71,11 @@ export function useHandoverAnswer({ id, amountCents }: Handover, onDisputed: () 
     resolver: zodResolver(disputeForm, issuesIn(useLanguage())),
     defaultValues: { note: '' },
   });
-  const confirm = useHandoverStep<void>(
+  const confirm = useCashMutation<void>(
     () => confirmHandover(id),
     t('handover.confirmed', { amount: formatPesos(amountCents) }),
   );
-  const dispute = useHandoverStep(
+  const dispute = useCashMutation(
     (note: string | null) => disputeHandover(id, note),
     t('handover.disputeSent'),
   );

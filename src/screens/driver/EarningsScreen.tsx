@@ -8,9 +8,11 @@ import { BalanceCard } from '../../components/money/BalanceCard';
 import { CashToHandOver } from '../../components/money/CashToHandOver';
 import { EarningRow } from '../../components/money/EarningRow';
 import { EarningsSummary } from '../../components/money/EarningsSummary';
+import { HandoverHistoryLink } from '../../components/money/HandoverHistoryLink';
 import { HandoverSheet } from '../../components/money/HandoverSheet';
 import { PaymentRequestCard } from '../../components/money/PaymentRequestCard';
 import { PeriodStepper } from '../../components/money/PeriodStepper';
+import { PickupDebts } from '../../components/money/PickupDebts';
 import { SummarySkeleton } from '../../components/money/SummarySkeleton';
 import {
   Column,
@@ -87,7 +89,9 @@ export function EarningsScreen() {
               />
             )}
           </QueryView>
+          <PickupDebts role="driver" />
           <CashToHandOver standing={standing} onHandOver={handover.open} />
+          <HandoverHistoryLink role="driver" />
           <BalanceCard holder="driver" summary={standing} movements={week?.movements} />
           {week && <RuledHeading title={t('earnings.deliveries')} />}
         </Column>

@@ -4,9 +4,11 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BalanceCard } from '../../components/money/BalanceCard';
 import { CashWithDrivers } from '../../components/money/CashWithDrivers';
+import { HandoverHistoryLink } from '../../components/money/HandoverHistoryLink';
 import { HandoverToAnswer } from '../../components/money/HandoverToAnswer';
 import { PaymentRequestCard } from '../../components/money/PaymentRequestCard';
 import { PeriodStepper } from '../../components/money/PeriodStepper';
+import { PickupDebts } from '../../components/money/PickupDebts';
 import { SummarySkeleton } from '../../components/money/SummarySkeleton';
 import { DayTakings, TakingsSummary } from '../../components/money/Takings';
 import {
@@ -57,6 +59,7 @@ export function PayoutsScreen({ navigation }: ScreenProps<'Payouts'>) {
             {standing.paymentRequest && (
               <PaymentRequestCard request={standing.paymentRequest} today={standing.today} />
             )}
+            <PickupDebts role="store" />
             <Segments
               label={t('period.label')}
               options={periods.map(value => ({ value, label: t(`period.${value}`) }))}
@@ -73,6 +76,7 @@ export function PayoutsScreen({ navigation }: ScreenProps<'Payouts'>) {
               {payouts => <TakingsSummary payouts={payouts} />}
             </QueryView>
             {standing.holdings.length > 0 && <CashWithDrivers standing={standing} />}
+            <HandoverHistoryLink role="store" />
             <BalanceCard holder="store" summary={standing} movements={shown.data?.movements} />
 
             {shown.data && <RuledHeading title={t('payouts.byDay')} />}

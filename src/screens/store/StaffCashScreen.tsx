@@ -1,6 +1,8 @@
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { useTranslation } from 'react-i18next';
+import { HandoverHistoryLink } from '../../components/money/HandoverHistoryLink';
 import { HandoverToAnswer } from '../../components/money/HandoverToAnswer';
+import { PickupDebts } from '../../components/money/PickupDebts';
 import { EmptyState, GlassHeader, QueryView, Screen } from '../../components/shared';
 import { useTabBadge } from '../../hooks/shared/useTabBadge';
 import { useStoreHandovers } from '../../hooks/store/useStaff';
@@ -22,6 +24,8 @@ export function StaffCashScreen() {
           )
         }
       </QueryView>
+      <PickupDebts role="store" />
+      <HandoverHistoryLink role="store" />
     </Screen>
   );
 }

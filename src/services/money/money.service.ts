@@ -1,5 +1,5 @@
-import type { Period } from '@huacal/contract';
-import { queryOptions } from '@tanstack/react-query';
+import type { Holding, Period } from '@huacal/contract';
+import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 import { api } from '../core/api';
 import { queryClient } from '../core/queries';
 
@@ -25,6 +25,22 @@ export const storeHandoversQuery = (id: string) =>
       (await api('listStoreHandovers', { params: { id }, signal })).items,
   });
 
+export const handoverHistoryQuery = infiniteQueryOptions({
+  queryKey: ['money', 'handoverHistory'],
+  initialPageParam: null as string | null,
+  queryFn: ({ pageParam, signal }) =>
+    api('listHandovers', { query: { cursor: pageParam ?? undefined }, signal }),
+  getNextPageParam: page => page.nextCursor,
+  select: ({ pages }) => pages.flatMap(page => page.items),
+});
+
+export const pickupDebtsQuery = queryOptions({
+  queryKey: ['money', 'pickupDebts'],
+  queryFn: async ({ signal }) => (await api('listPickupDebts', { signal })).items,
+  // `money:changed` is missed while no money screen is mounted.
+  staleTime: 0,
+});
+
 export async function refreshMoney(): Promise<void> {
   // Invalidating alone would let a first fetch finish with figures from before the change.
   await queryClient.cancelQueries({ queryKey: ['money'] });
@@ -38,3 +54,15 @@ export const confirmHandover = (id: string) => api('confirmHandover', { params: 
 
 export const disputeHandover = (id: string, note?: string | null) =>
   api('disputeHandover', { params: { id }, body: { note } });
+
+export const withdrawHandover = (id: string) => api('withdrawHandover', { params: { id } });
+
+export const recordCashReceived = (
+  id: string,
+  { storeId, driverId }: Pick<Holding, 'storeId' | 'driverId'>,
+  amountCents: number,
+) =>
+  api('recordCashReceived', { params: { id: storeId, hid: id }, body: { driverId, amountCents } });
+
+export const confirmPickupRepayment = (id: string) =>
+  api('confirmPickupRepayment', { params: { id } });

@@ -98,14 +98,21 @@ function getStoreMoney(order: Order): Ending['money'] {
 
 function getDeliveryPay(order: Order): Ending['money'] {
   const uncoveredCents = getShortfallCents(order) - order.shortfallAllowedCents;
+  const isPaidAtPickup = order.pickupPayment === 'applied';
   if (uncoveredCents > 0) {
     const isRuledOn = order.problems.some(
       ({ kind, settledAt }) => kind === 'cash_short' && settledAt,
     );
+    if (isPaidAtPickup) {
+      return [
+        isRuledOn ? 'driver.cashShortUncoveredAfterPaying' : 'driver.cashShortAfterPaying',
+        uncoveredCents,
+      ];
+    }
     return [isRuledOn ? 'driver.cashShortUncovered' : 'driver.cashShort', uncoveredCents];
   }
   return [
-    order.paymentMethod === 'cash' ? 'driver.earnedCash' : 'driver.earned',
+    order.paymentMethod === 'cash' && !isPaidAtPickup ? 'driver.earnedCash' : 'driver.earned',
     getProceedsCents(order, 'driver'),
   ];
 }

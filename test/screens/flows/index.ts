@@ -2,6 +2,7 @@ import { captureApplications, captureProfile, captureSignIn } from './account';
 import { captureAmendments, captureWeight } from './amendments';
 import { captureAppUpdate } from './appUpdate';
 import { captureCardVerification } from './cardVerification';
+import { captureCash } from './cash';
 import { captureCheckout, captureShopping } from './customer';
 import { captureDispatch } from './dispatch';
 import { captureDelivery, captureEarnings } from './driver';
@@ -41,6 +42,7 @@ export const flows = {
   return: captureReturn,
   'driver-changes': captureDriverChanges,
   earnings: captureEarnings,
+  cash: captureCash,
   'load-failures': captureLoadFailures,
   'delivery-failures': captureDeliveryFailures,
   'app-update': captureAppUpdate,

@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { act, addProduct, cartOf, placeOrder, saveCard } from '../../support/orders';
+import { listPickupDebts, payAtPickup } from '../../support/money';
+import { act, addProduct, cartOf, orderAt, placeOrder, saveCard } from '../../support/orders';
 import { plainPicture, storeApplication } from '../../support/stores';
 import { addStaffCallers } from './cast';
 
@@ -73,6 +74,16 @@ const handover = ({ shop }) => ({
 const onHandover = {
   ...only(['owner', 'staff'], 'delivered', handover),
   prepare: scene => scene.people.driver.call('recordHandover', handover(scene)),
+};
+const onPickupDebt = {
+  ...only(['releasedDriver'], 'ready', ({ debt }) => ({ params: { id: debt.id } })),
+  async prepare(scene) {
+    const driver = scene.people.releasedDriver;
+    const fixture = await orderAt(scene.server, 'claimed', { shop: scene.shop, driver });
+    await payAtPickup(fixture);
+    await act(driver, 'releaseOrder', fixture.order);
+    [scene.debt] = await listPickupDebts(driver);
+  },
 };
 const onCall = who => ({
   ...only(who, 'claimed', ({ call }) => ({ params: { id: call.id } })),
@@ -207,6 +218,18 @@ export const access = {
   recordHandover: { ...only(['driver'], 'delivered', handover), refusedWith: [403, 404, 409] },
   confirmHandover: onHandover,
   disputeHandover: onHandover,
+  withdrawHandover: { ...onHandover, who: ['driver'] },
+  recordCashReceived: only(['owner', 'staff'], 'delivered', ({ shop, people }) => ({
+    params: { id: shop.store.id, hid: randomUUID() },
+    body: { driverId: people.driver.id, amountCents: 100 },
+  })),
+  listHandovers: signedIn(),
+  confirmPickupPayment: only(['owner', 'staff'], 'claimed', ({ order, people }) => ({
+    params: { id: order.id },
+    body: { driverId: people.driver.id, amountCents: order.subtotalCents },
+  })),
+  listPickupDebts: signedIn(),
+  confirmPickupRepayment: onPickupDebt,
 
   getCard: signedIn(),
   openCardPage: signedIn(),

@@ -2,10 +2,10 @@ import { listStops } from '@huacal/contract';
 import { afterAll, describe, expect, test } from 'vitest';
 import { refusalOf } from '../../support/client';
 import { act, beside, customerWithAddress, onlineDriver, orderAt } from '../../support/orders';
-import { startTestServer } from '../../support/server';
+import { NO_NEW_ACCOUNT_LIMITS, startTestServer } from '../../support/server';
 import { openStore } from '../../support/stores';
 
-const server = await startTestServer();
+const server = await startTestServer({ rules: NO_NEW_ACCOUNT_LIMITS });
 afterAll(() => server.close());
 
 const { db, town } = server.ctx;

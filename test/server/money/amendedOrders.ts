@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { payAtPickup } from '../../support/money';
 import { act, addProduct, orderAt } from '../../support/orders';
 
 /** Each gives the lines to order, and what is done to the first so that they end at `cents`. */
@@ -22,7 +23,11 @@ const AMENDMENTS = [
 ];
 
 /** An order that was picked up at `subtotalCents`, after the amendment that `index` selects. */
-export async function pickUpAmendedOrder(server, index, { subtotalCents, ...options }) {
+export async function pickUpAmendedOrder(
+  server,
+  index,
+  { subtotalCents, isPaidAtPickup, ...options },
+) {
   const { lines, amendment, replacementCents } =
     AMENDMENTS[index % AMENDMENTS.length](subtotalCents);
   for (const line of lines) {
@@ -41,6 +46,9 @@ export async function pickUpAmendedOrder(server, index, { subtotalCents, ...opti
     const id = randomUUID();
     await act(owner, 'proposeReplacement', order, { id, itemId, productId });
     await act(customer, 'answerReplacement', order, { proposalId: id, accept: true });
+  }
+  if (isPaidAtPickup) {
+    await payAtPickup({ owner, driver, order: { ...order, subtotalCents } });
   }
   return act(driver, 'pickUpOrder', order);
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { limits } from '@huacal/contract';
 import { cashHeldBy } from '@huacal/server/ledger/balances';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { refusalOf } from '../../support/client';
@@ -135,4 +136,165 @@ test('a day with no answer opens one problem, which a late confirmation closes',
 
   await act(owner, 'confirmHandover', handover);
   expect(await openProblemsWith(server, handover)).toEqual([]);
+});
+
+const listHistory = async (person, query) => person.call('listHandovers', { query });
+
+const recordAsStore = ({ owner, driver, shop }, amountCents, hid = randomUUID()) =>
+  owner.call('recordCashReceived', {
+    params: { id: shop.store.id, hid },
+    body: { driverId: driver.id, amountCents },
+  });
+
+/** $200 is disputed, recorded again and confirmed. The driver then collects $300 more. */
+async function createSupersededHandover() {
+  const fixture = await holding200();
+  const { driver, shop, owner } = fixture;
+  const disputed = await act(owner, 'disputeHandover', await handOver(driver, shop, 20_000), {});
+  await act(owner, 'confirmHandover', await handOver(driver, shop, 20_000));
+  await orderAt(server, 'delivered', { driver, shop, subtotalCents: 30_000 });
+  return { ...fixture, disputed };
+}
+
+test('a store cannot confirm the same cash twice once the driver holds more', async () => {
+  const fixture = await createSupersededHandover();
+
+  const error = await refusalOf(act(fixture.owner, 'confirmHandover', fixture.disputed));
+
+  expect(error.code).toBe('handover_recorded_again');
+  expect(await held(fixture)).toBe(30_000);
+  expect((await payoutsOf(fixture.shop)).handovers).toMatchObject([{ isSuperseded: true }]);
+});
+
+test('the operator cannot book cash that a later handover holds', async () => {
+  const fixture = await createSupersededHandover();
+
+  const settling = operator(server, 'settle-handover', fixture.disputed.id, '--received', '200');
+
+  await expect(settling).rejects.toThrow('can have held $0.00 at most');
+  expect(await held(fixture)).toBe(30_000);
+});
+
+test('the operator books a disputed handover that a later one left room for', async () => {
+  const fixture = await holding200();
+  const { driver, shop, owner } = fixture;
+  const disputed = await act(owner, 'disputeHandover', await handOver(driver, shop, 5_000), {});
+  await act(owner, 'confirmHandover', await handOver(driver, shop, 15_000));
+
+  await operator(server, 'settle-handover', disputed.id, '--received', '50');
+
+  expect(await held(fixture)).toBe(0);
+});
+
+test('a withdrawn handover does not supersede a disputed one', async () => {
+  const fixture = await holding200();
+  const { driver, shop, owner } = fixture;
+  const disputed = await act(owner, 'disputeHandover', await handOver(driver, shop, 20_000), {});
+  await act(driver, 'withdrawHandover', await handOver(driver, shop, 20_000));
+
+  await act(owner, 'confirmHandover', disputed);
+
+  expect(await held(fixture)).toBe(0);
+});
+
+test('a withdrawn handover counts as held, and the store can no longer confirm it', async () => {
+  const fixture = await holding200();
+  const { driver, shop, owner } = fixture;
+  const mistyped = await handOver(driver, shop, 2_000);
+
+  await act(driver, 'withdrawHandover', mistyped);
+
+  expect((await act(driver, 'withdrawHandover', mistyped)).status).toBe('withdrawn');
+  expect((await refusalOf(act(owner, 'confirmHandover', mistyped))).code).toBe(
+    'handover_withdrawn',
+  );
+  expect(await held(fixture)).toBe(20_000);
+});
+
+test('withdrawing a disputed handover closes its problem', async () => {
+  const { driver, shop, owner } = await holding200();
+  const disputed = await act(owner, 'disputeHandover', await handOver(driver, shop, 2_000), {});
+
+  await act(driver, 'withdrawHandover', disputed);
+
+  expect(await openProblemsWith(server, disputed)).toEqual([]);
+});
+
+test('of a concurrent withdrawal and confirmation, exactly one succeeds', async () => {
+  const fixture = await holding200();
+  const handover = await handOver(fixture.driver, fixture.shop, 20_000);
+
+  const [withdrawal, confirmation] = await Promise.allSettled([
+    act(fixture.driver, 'withdrawHandover', handover),
+    act(fixture.owner, 'confirmHandover', handover),
+  ]);
+
+  expect([withdrawal.status, confirmation.status].sort()).toEqual(['fulfilled', 'rejected']);
+  expect(await held(fixture)).toBe(withdrawal.status === 'fulfilled' ? 20_000 : 0);
+});
+
+test('a store records cash from a suspended driver, once for each id', async () => {
+  const fixture = await holding200();
+  await operator(server, 'suspend', fixture.driver.id, '--reason', 'Fraude');
+  const id = randomUUID();
+
+  await Promise.all([recordAsStore(fixture, 5_000, id), recordAsStore(fixture, 5_000, id)]);
+
+  expect((await payoutsOf(fixture.shop)).cashHeldCents).toBe(15_000);
+  expect((await refusalOf(recordAsStore(fixture, 15_001))).code).toBe('more_than_owed');
+});
+
+test('a store must answer a pending handover before it records cash itself', async () => {
+  const fixture = await holding200();
+  await handOver(fixture.driver, fixture.shop, 5_000);
+
+  expect((await refusalOf(recordAsStore(fixture, 5_000))).code).toBe('handover_pending');
+});
+
+test.each([
+  ['store', -2_000],
+  ['platform', 18_000],
+])(
+  'the operator records a deleted driver’s cash that the %s received',
+  async (party, balanceCents) => {
+    const { driver, shop } = await holding200();
+    await driver.call('deleteMe', { body: { acceptOpenBalance: true } });
+
+    const parties = ['--driver', driver.id, '--store', shop.store.id, '--received-by', party];
+    await operator(server, 'record-cash', '200', ...parties, '--reason', 'Lo trajo su hermana');
+
+    expect(await payoutsOf(shop)).toMatchObject({ cashHeldCents: 0, balanceCents });
+  },
+);
+
+test('both sides read the same dated history, with the operator’s ruling', async () => {
+  const { driver, shop, owner, customer } = await holding200();
+  await act(driver, 'withdrawHandover', await handOver(driver, shop, 100));
+  await act(owner, 'confirmHandover', await handOver(driver, shop, 2_000));
+  const disputed = await act(owner, 'disputeHandover', await handOver(driver, shop, 18_000), {});
+  await operator(server, 'settle-handover', disputed.id, '--received', '150', '--reason', 'Video');
+
+  const history = await listHistory(driver);
+
+  const answeredAt = expect.any(String);
+  expect(history.items).toMatchObject([
+    { status: 'settled', amountCents: 18_000, receivedCents: 15_000, ruling: 'Video', answeredAt },
+    { status: 'confirmed', receivedCents: 2_000, answeredAt },
+    { status: 'withdrawn', receivedCents: null, answeredAt },
+  ]);
+  expect(await listHistory(owner)).toEqual(history);
+  expect((await listHistory(customer)).items).toEqual([]);
+});
+
+test('the history continues on a second page', async () => {
+  const { driver, shop } = await holding200();
+  for (let cents = 1; cents <= limits.pageSize + 1; cents++) {
+    await handOver(driver, shop, cents);
+  }
+
+  const { nextCursor } = await listHistory(driver);
+
+  expect(await listHistory(driver, { cursor: nextCursor })).toEqual({
+    items: [expect.objectContaining({ amountCents: 1 })],
+  });
 });

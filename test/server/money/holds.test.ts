@@ -17,7 +17,7 @@ import { openStore } from '../../support/stores';
 
 let server;
 beforeAll(async () => {
-  server = await startTestServer({ cardTimeoutMs: 4_000 });
+  server = await startTestServer({ cardTimeoutMs: 4_000, rules: { operatorTextsPerHour: 100 } });
 });
 afterEach(() => server.cards.clearFaults());
 afterAll(() => server?.close());

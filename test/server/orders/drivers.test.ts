@@ -3,10 +3,10 @@ import { reassignOrder } from '@huacal/server/fulfillment/operator';
 import { afterAll, expect, test } from 'vitest';
 import { refusalOf, signIn } from '../../support/client';
 import { act, beside, onlineDriver, orderAt } from '../../support/orders';
-import { startTestServer } from '../../support/server';
+import { NO_NEW_ACCOUNT_LIMITS, startTestServer } from '../../support/server';
 import { resetDispatch } from '../dispatch/support';
 
-const server = await startTestServer();
+const server = await startTestServer({ rules: NO_NEW_ACCOUNT_LIMITS });
 afterAll(() => server.close());
 
 const { ctx } = server;

@@ -7,7 +7,7 @@ import { act, customerWithAddress, onlineDriver, orderAt, placeOrder } from '../
 import { startTestServer } from '../../support/server';
 import { openStore } from '../../support/stores';
 
-const server = await startTestServer();
+const server = await startTestServer({ rules: { cancellationsPerHour: 100 } });
 afterAll(() => server.close());
 
 const codeOf = async pending => (await refusalOf(pending)).code;

@@ -10,10 +10,12 @@ import {
   placeOrder,
   saveCard,
 } from '../../support/orders';
-import { startTestServer } from '../../support/server';
+import { NO_NEW_ACCOUNT_LIMITS, startTestServer } from '../../support/server';
 import { openStore } from '../../support/stores';
 
-const server = await startTestServer();
+const server = await startTestServer({
+  rules: { ...NO_NEW_ACCOUNT_LIMITS, cancellationsPerHour: 100 },
+});
 afterAll(() => server.close());
 
 const cast = async store => [await customerWithAddress(server), await openStore(server, store)];

@@ -4,7 +4,7 @@ import { eventually, refusalOf, signIn } from '../../support/client';
 import { act, orderAt } from '../../support/orders';
 import { startTestServer } from '../../support/server';
 
-const server = await startTestServer();
+const server = await startTestServer({ rules: { operatorTextsPerHour: 100 } });
 afterAll(() => server.close());
 
 const { ctx } = server;

@@ -1,4 +1,4 @@
-import { canReportCannotPrepare, canTransition, formatPesos, type Order } from '@huacal/contract';
+import { canReportCannotPrepare, canTransition, type Order } from '@huacal/contract';
 import Check from 'lucide-react-native/icons/check';
 import Motorbike from 'lucide-react-native/icons/motorbike';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
@@ -18,6 +18,7 @@ import { ReportProblem } from '../../problem/ReportProblem';
 import { AppText, Banner, Button, IconDisc, Row, Rule, Well } from '../../shared';
 import { AmendableLines } from '../amend/AmendableLines';
 import { CountdownRing } from './CountdownRing';
+import { PickupPayment } from './PickupPayment';
 import { RejectOrder } from './RejectOrder';
 
 function useMilestone({ pickedUpAt, readyAt, promisedAt }: Order): string | undefined {
@@ -66,11 +67,7 @@ export const AcceptedOrderCard = memo(function AcceptedOrderCardBody({ order }: 
       {order.awaitsReplacement && <Banner message={t('amend:waiting')} />}
       <DriverWell order={order} />
       <NoDriverBanner order={order} role="store" />
-      {readyAt && !isPickup && order.paymentMethod === 'cash' ? (
-        <AppText variant="caption" color="amber">
-          {t('cashLater', { amount: formatPesos(order.subtotalCents) })}
-        </AppText>
-      ) : null}
+      {!isPickup && order.paymentMethod === 'cash' && <PickupPayment order={order} />}
       {canTransition({ ...order, awaitsReplacement: false }, 'store', 'ready') && (
         <Row top wrap>
           {canTransition(order, 'store', 'extend') && (

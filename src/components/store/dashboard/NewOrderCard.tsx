@@ -8,7 +8,7 @@ import { useOrderStep } from '../../../hooks/orders/useOrderStep';
 import { useTownTime } from '../../../hooks/shared/useTownTime';
 import { ChatButton, OrderCard, OrderLines, PaymentTag } from '../../order';
 import { PickupTag } from '../../pickup/PickupTag';
-import { AppText, Button, Chip, ChipRow, Column, Row, Rule, Stepper } from '../../shared';
+import { AppText, Button, Chip, ChipRow, Column, Row, Rule, Stepper, Tag } from '../../shared';
 import { CountdownRing } from './CountdownRing';
 import { RejectOrder } from './RejectOrder';
 
@@ -24,7 +24,7 @@ export const NewOrderCard = memo(function NewOrderCardBody({
   order: Order;
   isFirst: boolean;
 }) {
-  const { t } = useTranslation('kitchen');
+  const { t } = useTranslation(['kitchen', 'cash']);
   const townTime = useTownTime();
   const isWideWindow = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON;
   const isShortWindow = useIsShortWindow();
@@ -40,6 +40,7 @@ export const NewOrderCard = memo(function NewOrderCardBody({
         <>
           <PaymentTag method={order.paymentMethod} />
           <PickupTag order={order} />
+          {order.isNewCustomer && <Tag tone="neutral" label={t('cash:newCustomer')} />}
         </>
       }
       heading={order.customer.name}
