@@ -5,7 +5,7 @@ import { recordCashAsOperator, settleHandover } from '../cash/handovers';
 import { listLostOrders, restoreCash, settleLostOrder } from '../cash/lostOrders';
 import { listOpenHandovers } from '../cash/read';
 import type { CommandActions } from './actions';
-import { createChoiceOption, idArgument, orderCodeArgument, reasonArgument } from './arguments';
+import { createChoiceOption, orderCodeArgument, reasonArgument } from './arguments';
 import { OperatorError } from './errors';
 import { findOrderId, requireId, requireUndeleted } from './lookups';
 import { AGAIN, PESOS_HELP, pesosArgument, pesosOrZeroArgument } from './moneyArguments';
@@ -37,7 +37,11 @@ function addHandoverCommands(program: Command, actions: CommandActions): void {
   program
     .command('settle-handover')
     .description('rule on a handover; the driver still owes whatever did not arrive')
-    .argument('<id>', 'as in `handovers`', idArgument)
+    .argument(
+      '<handover>',
+      'its id in `handovers`, or its driver or store',
+      createReferenceParser('handover'),
+    )
     .requiredOption(
       '--received <pesos>',
       'how much reached the store, with no $',
