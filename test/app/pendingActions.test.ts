@@ -16,6 +16,8 @@ test.each([
   ['store', { awaitsReplacement: true }, []],
   ['customer', { withdrawalDeadlineAt: FUTURE }, ['withdrawal']],
   ['customer', { withdrawalDeadlineAt: PAST }, []],
+  ['customer', { status: 'ready', fulfillment: 'pickup' }, ['collect']],
+  ['customer', { status: 'ready', fulfillment: 'delivery' }, []],
   ['store', withReturn('handed_back'), ['return']],
   ['store', withReturn('returning'), []],
   ['driver', withReturn('returning'), ['delivery']],

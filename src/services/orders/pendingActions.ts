@@ -1,7 +1,7 @@
 import { isOpenOrder, type NoticeKind, type Order, type Role } from '@huacal/contract';
 
 interface PendingActionRule {
-  name: 'door' | 'newOrder' | 'replacement' | 'withdrawal' | 'return' | 'delivery';
+  name: 'door' | 'newOrder' | 'replacement' | 'withdrawal' | 'collect' | 'return' | 'delivery';
   role: Role;
   /** The notification that asks for the action, if it falls back to SMS. */
   notificationKind?: NoticeKind;
@@ -35,6 +35,12 @@ export const pendingActionRules: PendingActionRule[] = [
     name: 'withdrawal',
     role: 'customer',
     isPending: (order, now) => isOpenOrder(order) && isFuture(order.withdrawalDeadlineAt, now),
+  },
+  {
+    name: 'collect',
+    role: 'customer',
+    notificationKind: 'ready_to_collect',
+    isPending: order => order.fulfillment === 'pickup' && order.status === 'ready',
   },
   { name: 'return', role: 'store', isPending: order => order.return?.status === 'handed_back' },
   {
