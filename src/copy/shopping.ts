@@ -125,6 +125,8 @@ export const shopping = bilingual(
     },
     attempt: {
       sending: 'Estamos enviando tu pedido. Mientras tanto, el carrito no se puede cambiar.',
+      verifying: 'Para cambiar el carrito, primero confirma o cancela tu pago.',
+      seePayment: 'Ver el pago',
       notPlaced: 'Tu pedido de {{amount}} no llegó a la tienda y no se te cobrará.',
       rejected: 'La tienda rechazó tu pedido',
       cancelled: 'Tu pedido se canceló',
@@ -285,6 +287,8 @@ export const shopping = bilingual(
     },
     attempt: {
       sending: 'We are sending your order. Meanwhile, the cart cannot be changed.',
+      verifying: 'To change the cart, first confirm or cancel your payment.',
+      seePayment: 'See the payment',
       notPlaced: 'Your {{amount}} order never reached the store, and you will not be charged.',
       rejected: 'The store rejected your order',
       cancelled: 'Your order was cancelled',

@@ -2,6 +2,7 @@ import type { Fulfillment, PaymentMethod } from '@huacal/contract';
 import { translator } from '../copy';
 import { createPersistedSlice } from '../services/core/persisted';
 import { getQuantity, withQuantity, type Cart } from '../services/customer/cart';
+import { useCardVerification } from './cardVerification';
 import { useIsSendingOrder } from './placing';
 import { showToast } from './toasts';
 
@@ -49,10 +50,14 @@ export function setCart(cart: Cart | null): void {
   );
 }
 
-/** Applies an edit by the customer. Returns false, and says why, while the cart is being sent. */
+/**
+ * Applies an edit by the customer. Returns false, and says why, while the cart is being sent or
+ * awaits 3-D Secure: the order would not include the edit.
+ */
 export function editCart(cart: Cart | null): boolean {
-  if (useIsSendingOrder.getState()) {
-    showToast(translator.t('shopping:attempt.sending'), 'amber');
+  const isVerifying = useCardVerification.getState().pending !== null;
+  if (isVerifying || useIsSendingOrder.getState()) {
+    showToast(translator.t(`shopping:attempt.${isVerifying ? 'verifying' : 'sending'}`), 'amber');
     return false;
   }
   setCart(cart);
