@@ -28,10 +28,11 @@ function SignedIn({ storeLink }: { storeLink: IncomingStoreLink }) {
   const isNamed = resident.me.name !== null;
   return (
     <ResidentContext value={resident}>
-      <ActionBarProvider>
-        <StageStack stage={isNamed ? role : 'unnamed'} isStaff={Boolean(resident.me.workplace)} />
-      </ActionBarProvider>
-      {isNamed && <CallOverlay />}
+      <CallOverlay>
+        <ActionBarProvider>
+          <StageStack stage={isNamed ? role : 'unnamed'} isStaff={Boolean(resident.me.workplace)} />
+        </ActionBarProvider>
+      </CallOverlay>
       {isNamed && <StoreLinkOpener {...storeLink} />}
     </ResidentContext>
   );

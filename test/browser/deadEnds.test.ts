@@ -58,11 +58,12 @@ test('a minimized call leaves the map usable, and can be restored', async ({
   const phone = await openPhone(driver, { ...LOCATED, size: sizes.small });
   await callFromDelivery(phone, 'customer');
   await expect(callScreen(phone)).toContainText('Calling…');
-  await phone.screenshot({ path: '/tmp/team/shots/taps/call.png' }); // SHOT
 
   await pressCallKey(phone, 'Minimize the call');
   await expect(callScreen(phone)).toBeHidden();
-  await phone.screenshot({ path: '/tmp/team/shots/taps/pill.png' }); // SHOT
+  const bar = await button(phone, 'Return to the call').boundingBox();
+  const title = await phone.getByRole('heading', { name: 'Active delivery' }).boundingBox();
+  expect(title.y).toBeGreaterThanOrEqual(bar.y + bar.height);
 
   await button(phone, 'Return to the call').click();
   await expect(callScreen(phone)).toContainText('Calling…');

@@ -90,7 +90,6 @@ test('the stage tabs stay in view at the end of a long list', async ({ server, o
 
   await button(cardOf(phone, last), 'Reject').waitFor();
   await button(phone, 'Reject').last().scrollIntoViewIfNeeded();
-  await phone.screenshot({ path: '/tmp/team/shots/taps/tabs.png' }); // SHOT
 
   await expect(phone.getByRole('tab', { name: 'New, 2' })).toBeInViewport({ ratio: 1 });
 });
@@ -101,7 +100,6 @@ test('the dashboard pauses and resumes the store', async ({ server, openPhone })
 
   await button(phone, 'Pausar').click();
   await expect(phone.getByRole('switch', { name: 'Tienda en pausa' })).toBeVisible();
-  await phone.screenshot({ path: '/tmp/team/shots/taps/paused.png' }); // SHOT
   expect((await owner.call('getOwnStore')).openNow).toBe(false);
 
   await button(phone, 'Reanudar').click();

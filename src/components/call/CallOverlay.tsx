@@ -1,6 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import Minimize2 from 'lucide-react-native/icons/minimize-2';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, Platform, ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,34 +11,41 @@ import { palette, size, space } from '../../theme';
 import { MapMark } from '../map';
 import { AppText, CodeTicket, Column, IconButton, Row } from '../shared';
 import { CallActions } from './CallActions';
-import { CallPill } from './CallPill';
+import { CallBar, CallBarInset } from './CallBar';
 import { CallStatus } from './CallStatus';
 
 const MARK = 104;
 const FAREWELL_MS = 2_000;
 
-/** Shows the call that rings or runs. Mount it once, while someone is signed in. */
-export function CallOverlay() {
+/** Shows the call that rings or runs over `children`. Mount it once, while someone is signed in. */
+export function CallOverlay({ children }: { children: ReactNode }) {
   const call = useCall();
-  return call ? <CallWindow call={call} /> : null;
-}
-
-function CallWindow({ call }: { call: ShownCall }) {
-  const { t } = useTranslation('call');
-  const { close } = useCallControls();
   const [isMinimized, setMinimized] = useState(false);
-  const { status } = call.phase;
-  const canMinimize = status !== 'incoming' && status !== 'over';
+  const canMinimize = call && call.phase.status !== 'incoming' && call.phase.status !== 'over';
 
   if (isMinimized && !canMinimize) {
     setMinimized(false);
   }
-  if (isMinimized) {
-    return <CallPill phase={call.phase} onPress={() => setMinimized(false)} />;
-  }
+  return (
+    <>
+      <CallBarInset hasBar={isMinimized}>{children}</CallBarInset>
+      {call && isMinimized && <CallBar phase={call.phase} onPress={() => setMinimized(false)} />}
+      {call && !isMinimized && (
+        <CallWindow call={call} onMinimize={canMinimize ? () => setMinimized(true) : undefined} />
+      )}
+    </>
+  );
+}
 
-  const minimize = canMinimize ? () => setMinimized(true) : undefined;
-  const screen = <CallScreen call={call} onMinimize={minimize} />;
+interface CallScreenProps {
+  call: ShownCall;
+  onMinimize?: () => void;
+}
+
+function CallWindow({ call, onMinimize }: CallScreenProps) {
+  const { t } = useTranslation('call');
+  const { close } = useCallControls();
+  const screen = <CallScreen call={call} onMinimize={onMinimize} />;
   // iOS will not present a modal over an open sheet, and a call cannot wait its turn.
   return Platform.OS === 'ios' ? (
     <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{screen}</FullWindowOverlay>
@@ -47,14 +54,14 @@ function CallWindow({ call }: { call: ShownCall }) {
       aria-label={t('title')}
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={status === 'over' ? close : minimize}
+      onRequestClose={call.phase.status === 'over' ? close : onMinimize}
     >
       {screen}
     </Modal>
   );
 }
 
-function CallScreen({ call, onMinimize }: { call: ShownCall; onMinimize?: () => void }) {
+function CallScreen({ call, onMinimize }: CallScreenProps) {
   const { t } = useTranslation('call');
   const { close } = useCallControls();
   const { top, bottom } = useSafeAreaInsets();

@@ -35,6 +35,7 @@ export { Column, Row } from './Stacks';
 export { AddControl, Stepper } from './Stepper';
 export { TabBar, tabIcon } from './TabBar';
 export { CodeTicket, Tag } from './Tag';
+export { TapScope } from './TapScope';
 export { Tappable } from './Tappable';
 export { ToastHost } from './ToastHost';
 export { Toggle, ToggleRow } from './Toggle';
