@@ -1,5 +1,6 @@
 import { handOver } from '../support/money';
 import { act, customerWithAddress, onlineDriver, orderAt } from '../support/orders';
+import { addStaff } from '../support/staff';
 import { openStore } from '../support/stores';
 import { callFromDelivery } from './support/call';
 import { LOCATED } from './support/delivery';
@@ -156,6 +157,21 @@ test('a double tap on Received confirms one handover', async ({ server, openPhon
 
   await expect(button(phone, 'Received')).toBeEnabled();
   await expect(getTab(phone, 'Payouts, 1')).toBeVisible();
+});
+
+test("a handover that the owner confirms says so on the staff's phone", async ({
+  server,
+  openPhone,
+}) => {
+  const { owner, driver, shop } = await orderAt(server, 'delivered');
+  const handover = await handOver(driver, shop, 4000);
+  const phone = await openPhone(await addStaff(server, shop));
+  await getTab(phone, 'Cash').click();
+  const finger = await aimAt(phone, button(phone, 'Received'));
+
+  await act(owner, 'confirmHandover', handover);
+
+  await finger.waitFor(phone.getByText('Handover of $40.00 settled'));
 });
 
 test('a double tap in the sold-out list restocks one product', async ({ server, openPhone }) => {

@@ -4,7 +4,7 @@ import Minimize2 from 'lucide-react-native/icons/minimize-2';
 import Route from 'lucide-react-native/icons/route';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DeliveryMap } from '../../components/delivery/DeliveryMap';
 import { DeliveryOutcome, DeliveryOutcomeBanner } from '../../components/delivery/DeliveryOutcome';
 import { LocationBanner } from '../../components/delivery/LocationBanner';
@@ -15,6 +15,7 @@ import { StopList } from '../../components/delivery/StopList';
 import {
   CodeTicket,
   EmptyState,
+  FormScroll,
   GlassHeader,
   IconButton,
   QueryView,
@@ -110,7 +111,7 @@ function UnderWay({ orders, endedOrderIds }: { orders: Order[]; endedOrderIds: s
       <View style={[styles.sheet, isMapLarge ? styles.folded : sheetStyle]}>
         <SheetHandle />
         {/* The key returns it to the top, where each new stage's news is. */}
-        <ScrollView
+        <FormScroll
           key={`${stopKey} ${order.doorDeadlineAt} ${endedOrderIds.length}`}
           contentContainerStyle={styles.details}
         >
@@ -121,7 +122,7 @@ function UnderWay({ orders, endedOrderIds }: { orders: Order[]; endedOrderIds: s
             <DeliveryOutcomeBanner key={orderId} orderId={orderId} hidesDelivered />
           ))}
           <StopList {...route} />
-        </ScrollView>
+        </FormScroll>
       </View>
     </Screen>
   );

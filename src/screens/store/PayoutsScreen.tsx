@@ -1,11 +1,11 @@
-import { formatPesos, periods, type Period } from '@huacal/contract';
+import { periods, type Period } from '@huacal/contract';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BalanceCard } from '../../components/money/BalanceCard';
 import { CashWithDrivers } from '../../components/money/CashWithDrivers';
 import { HandoverHistoryLink } from '../../components/money/HandoverHistoryLink';
-import { HandoverToAnswer } from '../../components/money/HandoverToAnswer';
+import { HandoversToAnswer } from '../../components/money/HandoversToAnswer';
 import { PaymentRequestCard } from '../../components/money/PaymentRequestCard';
 import { PeriodStepper } from '../../components/money/PeriodStepper';
 import { PickupDebts } from '../../components/money/PickupDebts';
@@ -19,7 +19,6 @@ import {
   RuledHeading,
   Screen,
   Segments,
-  StableList,
 } from '../../components/shared';
 import { usePayouts } from '../../hooks/store/usePayouts';
 import type { ScreenProps } from '../../navigation/routes';
@@ -48,14 +47,7 @@ export function PayoutsScreen({ navigation }: ScreenProps<'Payouts'>) {
       <QueryView query={present} skeleton={<SummarySkeleton />}>
         {standing => (
           <>
-            <StableList
-              items={standing.handovers}
-              renderItem={handover => <HandoverToAnswer handover={handover} />}
-              getRemovalReason={({ amountCents }) => ({
-                message: t('handover.settled', { amount: formatPesos(amountCents) }),
-                tone: 'green',
-              })}
-            />
+            <HandoversToAnswer handovers={standing.handovers} />
             {standing.paymentRequest && (
               <PaymentRequestCard request={standing.paymentRequest} today={standing.today} />
             )}

@@ -1,7 +1,7 @@
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { useTranslation } from 'react-i18next';
 import { HandoverHistoryLink } from '../../components/money/HandoverHistoryLink';
-import { HandoverToAnswer } from '../../components/money/HandoverToAnswer';
+import { HandoversToAnswer } from '../../components/money/HandoversToAnswer';
 import { PickupDebts } from '../../components/money/PickupDebts';
 import { EmptyState, GlassHeader, QueryView, Screen } from '../../components/shared';
 import { useTabBadge } from '../../hooks/shared/useTabBadge';
@@ -16,13 +16,14 @@ export function StaffCashScreen() {
   return (
     <Screen header={<GlassHeader title={t('cash.title')} back={false} />} onRefresh={query.refetch}>
       <QueryView query={query}>
-        {handovers =>
-          handovers.length === 0 ? (
-            <EmptyState icon={HandCoins} title={t('cash.empty')} message={t('cash.emptyHint')} />
-          ) : (
-            handovers.map(handover => <HandoverToAnswer key={handover.id} handover={handover} />)
-          )
-        }
+        {handovers => (
+          <HandoversToAnswer
+            handovers={handovers}
+            emptyState={
+              <EmptyState icon={HandCoins} title={t('cash.empty')} message={t('cash.emptyHint')} />
+            }
+          />
+        )}
       </QueryView>
       <PickupDebts role="store" />
       <HandoverHistoryLink role="store" />
