@@ -1,13 +1,5 @@
-import { id, limits, lineOfText } from '@huacal/contract';
+import { limits, lineOfText } from '@huacal/contract';
 import { InvalidArgumentError, Option } from 'commander';
-
-export function idArgument(typed: string): string {
-  const parsed = id.safeParse(typed.trim());
-  if (!parsed.success) {
-    throw new InvalidArgumentError('That is not an id.');
-  }
-  return parsed.data;
-}
 
 /** As people read it off a screen: `#k7m4qd` is `K7M4QD`. */
 export const orderCodeArgument = (typed: string): string =>

@@ -1,16 +1,18 @@
 import type { OperatorContext } from '../core/context';
 import { minutesAfter } from '../core/time';
+import { CASH_LIMIT_FIELDS, getDriverCashLimit, type CashLimitData } from '../drivers/cashLimit';
 
 /** Every approved driver, and any other who still carries an order or holds cash. Online ones first. */
-export const listDrivers = ({ db, clock, rules }: OperatorContext) =>
-  db.rows<object>(
+export async function listDrivers({ db, clock, rules }: OperatorContext) {
+  const drivers = await db.rows<{ limitData: CashLimitData }>(
     `select d.user_id, coalesce(name, kept_name) as name, coalesce(phone, kept_phone) as phone,
        vehicle, plate,
        case when deletion_requested_at is not null then 'deleted'
          when not approved then approval::text
          when not online then 'offline'
          when last_seen_at > $1 then 'online' else 'no signal' end as status,
-       carrying, cash_held_cents, nullif(unconfirmed_cents, 0) as awaiting_store_cents
+       carrying, cash_held_cents, nullif(unconfirmed_cents, 0) as awaiting_store_cents,
+       json_build_object(${CASH_LIMIT_FIELDS}) as limit_data
      from drivers d
      join users on id = d.user_id
      left join deletions using (user_id)
@@ -31,3 +33,8 @@ export const listDrivers = ({ db, clock, rules }: OperatorContext) =>
      order by (online and last_seen_at > $1) is true desc, online desc, name`,
     [minutesAfter(clock.now(), -rules.stalePositionMinutes)],
   );
+  return drivers.map(({ limitData, ...driver }) => ({
+    ...driver,
+    cashLimitCents: getDriverCashLimit(rules, limitData),
+  }));
+}

@@ -1,6 +1,7 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { handOver } from '../../support/money';
 import { operator, runCommand } from '../../support/operator';
-import { onlineDriver } from '../../support/orders';
+import { onlineDriver, orderAt } from '../../support/orders';
 import { startTestServer } from '../../support/server';
 import { openStore } from '../../support/stores';
 
@@ -34,6 +35,13 @@ test("a store's full name outranks a longer name that contains it", async () => 
     ...buildAdjustment('1', 'store', 'panaderia la espiga'),
   );
   expect(balances).toMatchObject([{ id: shop.store.id }]);
+});
+
+test("an open handover is found by its driver's name", async () => {
+  await orderAt(server, 'delivered', { shop, driver });
+  await handOver(driver, shop, 5000);
+  await operator(server, 'settle-handover', 'nunez', '--received', '50');
+  expect(await operator(server, 'handovers')).toEqual([]);
 });
 
 test('several matches are listed, and nothing changes', async () => {

@@ -12,6 +12,7 @@ import {
 import { operator } from '../../support/operator';
 import { act, customerWithAddress, onlineDriver, orderAt } from '../../support/orders';
 import { NO_CASH_LIMITS, startTestServer } from '../../support/server';
+import { recordSettlement, writeSettlement } from '../../support/settlement';
 import { openStore } from '../../support/stores';
 import { pickUpAmendedOrder } from './amendedOrders';
 
@@ -44,6 +45,9 @@ async function openBooks() {
     stores.push({ shop, id: shop.store.id, owed: 0, card: takings(), cash: takings() });
     const person = await onlineDriver(server);
     drivers.push({ person, id: person.id, owed: 0, earned: 0, returnFees: 0, holds: [0, 0] });
+    // The legal name identifies each party's row in a settlement file.
+    await shop.owner.call('updateIdentity', { body: { legalName: shop.store.id } });
+    await person.call('updateIdentity', { body: { legalName: person.id } });
   }
   return {
     stores,
@@ -51,6 +55,7 @@ async function openBooks() {
     customer: await customerWithAddress(server),
     paid: [],
     pickupDebts: [],
+    unrecorded: [],
     atGateway: 0,
   };
 }
@@ -332,7 +337,42 @@ const STEPS = {
     holders[bearer].owed -= cents;
   },
 
+  /** Writes a file. The bank moves part of each amount, which a later step records. */
+  async settlement(books, { which, percent, withheldPercent }) {
+    await STEPS.recordSettlement(books);
+    const { rows } = await writeSettlement(server);
+    const open = [...books.stores, ...books.drivers].filter(holder => holder.owed !== 0);
+    const ownRows = open.map(holder => rows.find(row => row.legal_name === holder.id));
+    expect(ownRows.map(row => centsIn(row.amount))).toEqual(open.map(holder => holder.owed));
+
+    books.unrecorded = open
+      .map((holder, index) => {
+        const cents = part(Math.abs(holder.owed), percent);
+        const withheld = Math.floor((cents * withheldPercent) / 100);
+        const cells = { paid: formatPesos(cents - withheld), withheld: formatPesos(withheld) };
+        return {
+          holder,
+          cents: Math.sign(holder.owed) * cents,
+          row: { ...ownRows[index], ...cells },
+        };
+      })
+      .filter((_, index) => index !== which % 5);
+  },
+
+  async recordSettlement(books) {
+    const payments = books.unrecorded.splice(0);
+    if (payments.length > 0) {
+      const rows = payments.map(payment => payment.row);
+      await Promise.all([recordSettlement(server, rows), recordSettlement(server, rows)]);
+      for (const { holder, cents } of payments) {
+        holder.owed -= cents;
+        settlePickupDebts(books, holder);
+      }
+    }
+  },
+
   async transfer(books, { which, percent }) {
+    await STEPS.recordSettlement(books);
     const open = [...books.stores, ...books.drivers].filter(each => each.owed !== 0);
     const holder = open[which % open.length];
     if (holder) {
@@ -393,6 +433,7 @@ const anyStep = fc.oneof(
     parties: fc.shuffledSubarray(['store', 'driver', 'platform'], { minLength: 2 }),
   }),
   stepOf('transfer', 1),
+  stepOf('settlement', 1, { withheldPercent: fc.constantFrom(0, 5, 10) }),
 );
 
 /** Reaches the rare kinds of entry, whatever the seed. */
@@ -401,6 +442,7 @@ const FIXED_MIX = [
   { name: 'repayment' },
   { name: 'order', ending: 'paid', paysAtPickup: true },
   { name: 'reversal' },
+  { name: 'settlement', which: 4, percent: 50, withheldPercent: 10 },
   { name: 'transfer' },
   { name: 'transfer', which: 1 },
   { name: 'order', ending: 'unpaid' },
@@ -476,7 +518,7 @@ async function expectAgreement(books, from) {
   expect(booked(line => line.account === 'gateway') + books.atGateway).toBe(0);
 }
 
-test('any mix of orders, amendments, returns, refunds, reversals and payouts agrees with books kept apart', async () => {
+test('any mix of orders, amendments, returns, refunds, reversals, payouts and settlements agrees with books kept apart', async () => {
   // Each mix gets a week of its own, from a Monday noon.
   let monday = Date.parse('2031-03-03T18:00:00Z');
   const mixes = fc.asyncProperty(
@@ -489,6 +531,7 @@ test('any mix of orders, amendments, returns, refunds, reversals and payouts agr
         await STEPS[step.name](books, step);
         await server.advance(step.hoursLater * 3600);
       }
+      await STEPS.recordSettlement(books);
       await expectAgreement(books, new Date(monday).toISOString().slice(0, 10));
     },
   );

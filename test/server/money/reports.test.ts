@@ -133,6 +133,7 @@ test('`drivers` shows who is online, what they carry and what they hold', async 
     carrying: `${order.code} picked_up`,
     cashHeldCents: 6000,
     awaitingStoreCents: 4000,
+    cashLimitCents: 100_000,
   });
   expect(others.map(other => other.status)).not.toContain('online');
 });
