@@ -11,6 +11,7 @@ import { captureDeliveryFailures, captureLoadFailures } from './failures';
 import { captureLongNames } from './longNames';
 import { captureLostOrder } from './lostOrder';
 import { capturePhoneCheck } from './phoneCheck';
+import { capturePickup } from './pickup';
 import { captureProblems } from './problems';
 import { captureSettlement } from './settlement';
 import { captureStaff } from './staff';
@@ -25,6 +26,7 @@ export const flows = {
   'card-verification': captureCardVerification,
   'lost-order': captureLostOrder,
   tracking: captureTracking,
+  pickup: capturePickup,
   profile: captureProfile,
   applications: captureApplications,
   kitchen: captureKitchen,
