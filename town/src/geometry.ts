@@ -27,6 +27,13 @@ export function boxAround(points: readonly Point[]): Box {
   return box;
 }
 
+export const expandBox = ({ west, south, east, north }: Box, degrees: number): Box => ({
+  west: west - degrees,
+  south: south - degrees,
+  east: east + degrees,
+  north: north + degrees,
+});
+
 export const middleOf = ({ west, south, east, north }: Box): Point => ({
   lat: (south + north) / 2,
   lng: (west + east) / 2,

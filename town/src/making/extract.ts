@@ -6,6 +6,7 @@ import { pipeline } from 'node:stream/promises';
 import { isInBox, type Box } from '@huacal/contract';
 import { OSMTransform } from 'osm-pbf-parser-node';
 import type { MapEntities, MapRelation, Tags } from '../entities';
+import { expandBox } from '../geometry';
 import { TownError } from '../townError';
 import type { Progress } from './progress';
 import { BOX_HELP, checkedBox } from './serviceArea';
@@ -47,13 +48,6 @@ function boxInHeader(file: string, header: Entry): Box {
   return checkedBox({ west: left / 1e9, south: bottom / 1e9, east: right / 1e9, north: top / 1e9 });
 }
 
-const withMargin = ({ west, south, east, north }: Box): Box => ({
-  west: west - MARGIN_DEGREES,
-  south: south - MARGIN_DEGREES,
-  east: east + MARGIN_DEGREES,
-  north: north + MARGIN_DEGREES,
-});
-
 /** Extracts list nodes, then ways, then relations, so each can be judged by those already kept. */
 function keepIfWithin(reach: Box, entry: Entry, { nodes, ways, relations }: MapEntities) {
   if (entry.type === 'node') {
@@ -85,7 +79,7 @@ export async function readExtract(file: string, chosenBox: Box | undefined, prog
         // Kept aside, since the pipeline reports only that its streams were cut short.
         throw (refusal = error);
       }
-      const reach = withMargin(box);
+      const reach = expandBox(box, MARGIN_DEGREES);
       batch.forEach(entry => keepIfWithin(reach, entry, entities));
     }
   }

@@ -66,7 +66,7 @@ export async function makeTown(plan: TownPlan, progress: Progress): Promise<Town
     );
   }
   advance(1);
-  const scenery = surveyScenery(entities);
+  const scenery = surveyScenery(entities, box);
   advance(1);
 
   const facts = { name, timeZone, box, center: findCenter(entities, box) };

@@ -12,9 +12,23 @@ export interface Graph {
   vertexCount: number;
   /** The vertex where each lane ends, or NONE for the wrong way up a one-way link. */
   laneEnd: Int32Array;
+  /** The `gatedArea` of each link, or 0. */
+  linkArea: Uint32Array;
+  /** The gated area that each lane enters from a public road, or 0. */
+  laneEntersArea: Uint32Array;
   firstArcInto: Uint32Array;
   arcStart: Uint32Array;
   arcLane: Uint32Array;
+}
+
+function findAreaEntries(links: Streets['links']): Uint32Array {
+  const publicJunctions = new Set(links.flatMap(link => (link.gatedArea ? [] : [link.from, link.to])));
+  const laneEntersArea = new Uint32Array(links.length * 2);
+  links.forEach(({ from, to, gatedArea = 0 }, link) => {
+    laneEntersArea[forwardLane(link)] = publicJunctions.has(from) ? gatedArea : 0;
+    laneEntersArea[backwardLane(link)] = publicJunctions.has(to) ? gatedArea : 0;
+  });
+  return laneEntersArea;
 }
 
 export function buildGraph({ links, junctionCount, bannedTurns }: Streets): Graph {
@@ -59,5 +73,5 @@ export function buildGraph({ links, junctionCount, bannedTurns }: Streets): Grap
       arcLane[arc] = lane;
     }
   });
-  return { vertexCount, laneEnd, firstArcInto, arcStart, arcLane };
+  return { vertexCount, laneEnd, linkArea: Uint32Array.from(links, link => link.gatedArea ?? 0), laneEntersArea: findAreaEntries(links), firstArcInto, arcStart, arcLane };
 }

@@ -27,10 +27,14 @@ export function routedTown(facts: TownFacts, streets: Streets): Town {
   const streetNames = streets.links.map(link => link.name);
   const { neighbourhoods } = streets;
 
+  const hasAddresses = streets.links.map(link => !link.throughOnly);
+  const snapAddress = (pin: Point): Kerb =>
+    shapes.nearest(pin, Infinity, link => hasAddresses[link]!) ?? shapes.kerbOf(pin);
+
   // Home passes the same store objects on every request, so each is snapped to its road once.
   const kerbsByOrigin = new WeakMap<Point, Kerb>();
   function getOriginKerb(origin: Point): Kerb {
-    const kerb = kerbsByOrigin.get(origin) ?? shapes.kerbOf(origin);
+    const kerb = kerbsByOrigin.get(origin) ?? snapAddress(origin);
     kerbsByOrigin.set(origin, kerb);
     return kerb;
   }
@@ -46,7 +50,7 @@ export function routedTown(facts: TownFacts, streets: Streets): Town {
     if (near.length === 0 || !isInBox(destination, facts.box)) {
       return answers;
     }
-    const end = shapes.kerbOf(destination);
+    const end = snapAddress(destination);
     const kerbs = near.map(({ kerb }) => kerb);
     const driven = byMeters.costs(kerbs, end, limitMeters + 1);
     near.forEach(({ index, kerb }, nth) => {
@@ -56,8 +60,9 @@ export function routedTown(facts: TownFacts, streets: Streets): Town {
     return answers;
   }
 
-  function quickestTrip(from: Point, to: Point): Trip {
-    const [first, last] = [shapes.kerbOf(from), shapes.kerbOf(to)];
+  function quickestTrip(from: Point, to: Point, { isFromVehicle = false } = {}): Trip {
+    const first = isFromVehicle ? shapes.kerbOf(from) : snapAddress(from);
+    const last = snapAddress(to);
     const path = straightMeters(from, to) > ARRIVED_METERS && bySeconds.path(first, last);
     // Faulty turn restrictions can also seal a street off; its driver still needs a line and an ETA.
     if (!path) {

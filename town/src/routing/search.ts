@@ -140,7 +140,8 @@ export class Search {
   private explore(origins: readonly Kerb[], wanted: Departure[], destination: Kerb, limit: number) {
     const { queue, costFrom, nextLane, reachedIn, settledIn, wantedIn, arcCost } = this;
     const { vertexX, vertexY, cheapestMeter } = this;
-    const { firstArcInto, arcStart, arcLane } = this.graph;
+    const { firstArcInto, arcStart, arcLane, laneEntersArea, linkArea } = this.graph;
+    const destinationArea = linkArea[destination.link];
     const run = ++this.run;
 
     let unsettled = 0;
@@ -194,7 +195,10 @@ export class Search {
         unsettled--;
       }
       for (let arc = firstArcInto[vertex]!; arc < firstArcInto[vertex + 1]!; arc++) {
+        const enteredArea = laneEntersArea[arcLane[arc]!];
+        if (enteredArea === 0 || enteredArea === destinationArea) {
         offer(arcStart[arc]!, costFrom[vertex]! + arcCost[arc]!, arcLane[arc]!);
+}
       }
     }
   }

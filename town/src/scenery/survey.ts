@@ -1,13 +1,14 @@
-import type { Point } from '@huacal/contract';
+import type { Box, Point } from '@huacal/contract';
 import { pointsOf, type MapEntities, type Tags } from '../entities';
 import { boxAround, flatten, middleOf } from '../geometry';
 import { joinEndToEnd } from './chains';
 import { areaKindOf, lineKindOf, signKindOf } from './kinds';
 import type { LineKind, Scenery } from './scenery';
+import { findSeaRings } from './sea';
 
 const isClosed = (refs: number[]) => refs.length > 3 && refs[0] === refs.at(-1);
 
-export function surveyScenery(entities: MapEntities): Scenery {
+export function surveyScenery(entities: MapEntities, box: Box = boxAround([...entities.nodes.values()])): Scenery {
   const scenery: Scenery = { areas: [], lines: [], signs: [] };
 
   function addSign(tags: Tags | undefined, around: Point[]) {
@@ -27,6 +28,10 @@ export function surveyScenery(entities: MapEntities): Scenery {
     return kind !== undefined;
   }
 
+  const seaRings = findSeaRings(entities, box);
+  if (seaRings.length > 0) {
+    scenery.areas.push({ kind: 'water', rings: seaRings.map(flatten) });
+  }
   for (const node of entities.nodes.values()) {
     addSign(node.tags, [node]);
   }

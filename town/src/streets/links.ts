@@ -1,6 +1,6 @@
 import { pointsOf, type MapEntities } from '../entities';
 import { flatten } from '../geometry';
-import { cutsRoad, drivingKmh, trafficFlow } from './roadRules';
+import { cutsRoad, drivingKmh, isShutGate, isThroughOnly, trafficFlow } from './roadRules';
 import type { Link } from './streets';
 
 export interface WayLink {
@@ -21,18 +21,25 @@ export function cutIntoLinks(entities: MapEntities) {
 
   const junctionByNode = new Map<number, number>();
   let junctionCount = 0;
-  const isBarrier = (ref: number) => cutsRoad(entities.nodes.get(ref)?.tags);
+  const junctionsByGate = new Map<number, number[]>();
+  const isGate = (ref: number) => isShutGate(entities.nodes.get(ref)?.tags);
+  const isBarrier = (ref: number) => isGate(ref) || cutsRoad(entities.nodes.get(ref)?.tags);
   function junctionAt(ref: number): number {
     // Each side of a barrier is a dead end of its own.
     if (isBarrier(ref) || !junctionByNode.has(ref)) {
       junctionByNode.set(ref, junctionCount++);
     }
-    return junctionByNode.get(ref)!;
+    const junction = junctionByNode.get(ref)!;
+    if (isGate(ref)) {
+      junctionsByGate.set(ref, [...(junctionsByGate.get(ref) ?? []), junction]);
+    }
+    return junction;
   }
 
   const wayLinks: WayLink[] = [];
   for (const { wayId, kmh, refs, tags } of roads) {
     const flow = trafficFlow(tags);
+    const throughOnly = isThroughOnly(tags) || undefined;
     let stretch: number[] = [];
     const endStretch = (next: number[]) => {
       if (stretch.length > 1) {
@@ -40,7 +47,7 @@ export function cutIntoLinks(entities: MapEntities) {
         const line = flatten(pointsOf(stretch, entities));
         wayLinks.push({
           wayId,
-          link: { ...ends, kmh, oneWay: flow !== 'both', name: tags.name, line },
+          link: { ...ends, kmh, oneWay: flow !== 'both', name: tags.name, throughOnly, line },
         });
       }
       stretch = next;
@@ -57,5 +64,5 @@ export function cutIntoLinks(entities: MapEntities) {
     }
     endStretch([]);
   }
-  return { wayLinks, junctionCount, junctionByNode };
+  return { wayLinks, junctionCount, junctionByNode, gates: [...junctionsByGate.values()] };
 }

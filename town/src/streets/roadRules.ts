@@ -15,9 +15,15 @@ const KMH_BY_CLASS = new Map([
   ['track', 12],
 ]);
 
-// Private roads and gates stay open: customers live behind them.
+const UNPAVED_SURFACES = new Set(['unpaved','compacted','fine_gravel','gravel','pebblestone','rock','ground','dirt','earth','grass','mud','sand']);
+const UNPAVED_SPEED_FACTOR = 0.6;
+const MIN_KMH = 10;
+
+// Private roads stay open: customers live on them.
 const CLOSED_ACCESS = new Set(['no', 'agricultural', 'forestry', 'emergency']);
-const SOLID_BARRIERS = new Set(['bollard', 'block', 'wall', 'fence', 'jersey_barrier']);
+const SOLID_BARRIERS = new Set(['bollard', 'block', 'wall', 'fence', 'jersey_barrier', 'guard_rail', 'retaining_wall', 'hedge', 'ditch', 'debris', 'log', 'planter', 'stile', 'turnstile', 'kissing_gate', 'cycle_barrier', 'motorcycle_barrier']);
+const PASSABLE_BARRIERS = new Set(['no', 'entrance', 'toll_booth', 'cattle_grid', 'bump_gate', 'border_control', 'checkpoint', 'height_restrictor', 'kerb']);
+const PUBLIC_ACCESS = new Set(['yes', 'permissive', 'designated']);
 
 export const roadClassOf = (tags: Tags) => tags.highway?.replace(/_link$/, '') ?? '';
 
@@ -26,7 +32,28 @@ const accessOf = (tags: Tags) => tags.motorcar ?? tags.motor_vehicle ?? tags.veh
 /** Undefined for a way that cannot be driven. */
 export function drivingKmh(tags: Tags): number | undefined {
   const isClosed = tags.area === 'yes' || CLOSED_ACCESS.has(accessOf(tags) ?? '');
-  return isClosed ? undefined : KMH_BY_CLASS.get(roadClassOf(tags));
+  const kmh = isClosed ? undefined : KMH_BY_CLASS.get(roadClassOf(tags));
+  return kmh && UNPAVED_SURFACES.has(tags.surface ?? '')
+    ? Math.max(MIN_KMH, Math.round(kmh * UNPAVED_SPEED_FACTOR))
+    : kmh;
+}
+
+const isTagSet = (value: string | undefined) => value !== undefined && value !== 'no';
+
+/** A road that no address opens onto: a motorway, a ramp, a bridge or a tunnel. */
+export const isThroughOnly = (tags: Tags): boolean =>
+  tags.highway === 'motorway' ||
+  tags.motorroad === 'yes' ||
+  Boolean(tags.highway?.endsWith('_link')) ||
+  isTagSet(tags.bridge) ||
+  (isTagSet(tags.tunnel) && tags.tunnel !== 'building_passage');
+
+/** A barrier that opens only for those with business behind it, such as a gate, a boom or a chain. */
+export function isShutGate(tags: Tags | undefined): boolean {
+  if (!tags?.barrier || SOLID_BARRIERS.has(tags.barrier) || PASSABLE_BARRIERS.has(tags.barrier)) {
+    return false;
+  }
+  return tags.locked === 'yes' || !PUBLIC_ACCESS.has(accessOf(tags) ?? '');
 }
 
 export const cutsRoad = (tags: Tags | undefined): boolean =>

@@ -8,6 +8,10 @@ export interface Link {
   kmh: number;
   oneWay: boolean;
   name?: string;
+  /** No address opens onto it. */
+  throughOnly?: true;
+  /** The id, from 1, of the area behind shut gates that it lies in. No route passes through one. */
+  gatedArea?: number;
   line: FlatLine;
 }
 

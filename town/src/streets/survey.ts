@@ -1,17 +1,16 @@
 import type { MapEntities } from '../entities';
 import { largestNetwork } from './connected';
+import { connectGatedAreas } from './gates';
 import { cutIntoLinks } from './links';
 import { findNeighbourhoods } from './places';
 import type { Streets } from './streets';
 import { findBannedTurns } from './turns';
 
 export function surveyStreets(entities: MapEntities): Streets {
-  const { wayLinks, junctionCount, junctionByNode } = cutIntoLinks(entities);
-  const network = largestNetwork(
-    wayLinks.map(({ link }) => link),
-    junctionCount,
-  );
-  const kept = wayLinks.filter(({ link }) => network.has(link.from) && network.has(link.to));
+  const { wayLinks, junctionCount, junctionByNode, gates } = cutIntoLinks(entities);
+  const links = connectGatedAreas(wayLinks.map(({ link }) => link), junctionCount, gates);
+  const network = largestNetwork(links, junctionCount);
+  const kept = wayLinks.map(({ wayId }, index) => ({ wayId, link: links[index]! })).filter(({ link }) => network.has(link.from) && network.has(link.to));
   return {
     junctionCount,
     links: kept.map(({ link }) => link),
