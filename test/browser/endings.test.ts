@@ -205,6 +205,28 @@ const ENDINGS = [
     store: ['It left with the driver', FOOD_PENDING],
     driver: [`If you still have it, take it back to ${STORE}.`, NO_TRIP[1]],
   },
+  {
+    name: 'collected',
+    stage: 'ready',
+    fulfillment: 'pickup',
+    end: ({ owner, order }) => act(owner, 'markCollected', order, {}),
+    cause: 'collected',
+    customer: ['You paid $200.00.'],
+    store: DELIVERED.store,
+    isStoreUnalerted: true,
+  },
+  {
+    name: 'not_collected',
+    stage: 'ready',
+    fulfillment: 'pickup',
+    async end({ server, owner, order }) {
+      await server.advance(60 * 60);
+      await act(owner, 'reportNotCollected', order);
+    },
+    cause: 'It was not collected in time.',
+    customer: ['It can no longer be collected.', 'You pay nothing.'],
+    store: ['You no longer need to keep it.', NO_SALE[1]],
+  },
   // Last, since a customer who owes for a card order cannot place another.
   {
     name: 'delivered after the cancellation, and booked',
@@ -265,7 +287,7 @@ for (const paymentMethod of ['cash', 'card']) {
   }) => {
     test.slow();
     const [shop, customer, driver] = await Promise.all([
-      openStore(server, { products: [{ name: 'Tacos', priceCents: 5_000 }] }),
+      openStore(server, { allowsPickup: true, products: [{ name: 'Tacos', priceCents: 5_000 }] }),
       customerWithAddress(server),
       onlineDriver(server),
     ]);
@@ -290,6 +312,7 @@ for (const paymentMethod of ['cash', 'card']) {
           shop,
           customer,
           driver,
+          fulfillment: ending.fulfillment,
           paymentMethod,
           lines,
         });

@@ -17,7 +17,10 @@ async function openReadyOrders(openPhone, owner) {
 test('a customer with no driver switches to pickup and collects', async ({ server, openPhone }) => {
   const shop = await openStore(server, { allowsPickup: true });
   const { customer, order } = await orderAt(server, 'ready', { shop, tipCents: 1_000 });
-  const [phone, storePhone] = await Promise.all([openTracking(openPhone, customer), openReadyOrders(openPhone, shop.owner)]);
+  const [phone, storePhone] = await Promise.all([
+    openTracking(openPhone, customer),
+    openReadyOrders(openPhone, shop.owner),
+  ]);
   await expect(getText(phone, 'Finding a driver')).toBeVisible();
 
   await button(phone, 'Collect it myself').click();
@@ -30,7 +33,10 @@ test('a customer with no driver switches to pickup and collects', async ({ serve
   await button(storePhone, 'Hand to customer').click();
   await button(storePhone, 'I collected $100.00').click();
   await expect(getText(phone, 'You paid $100.00.')).toBeVisible();
-  expect(await act(customer, 'getOrder', order)).toMatchObject({ status: 'delivered', cashCollectedCents: 10_000 });
+  expect(await act(customer, 'getOrder', order)).toMatchObject({
+    status: 'delivered',
+    cashCollectedCents: 10_000,
+  });
 });
 
 test('Checkout offers pickup only once the owner turns it on', async ({ server, openPhone }) => {
@@ -53,13 +59,19 @@ test('Checkout offers pickup only once the owner turns it on', async ({ server, 
   expect(await ordersOf(customer)).toMatchObject([{ fulfillment: 'pickup', totalCents: 5_000 }]);
 });
 
-test('Home and Checkout follow the fee by distance and the surcharge', async ({ server, openPhone }) => {
+test('Home and Checkout follow the fee by distance and the surcharge', async ({
+  server,
+  openPhone,
+}) => {
   const shop = await openStore(server);
   // The address is between 1 and 2 km from the store by road.
   const phone = await openPhone(await customerWithAddress(server));
   await expect(storeCard(phone)).toContainText('$30');
 
-  await shop.owner.call('updateStore', { params: shop.params, body: { feePerKmCents: 500, allowsPickup: true } });
+  await shop.owner.call('updateStore', {
+    params: shop.params,
+    body: { feePerKmCents: 500, allowsPickup: true },
+  });
   await expect(storeCard(phone)).toContainText('$40');
   await operator(server, 'set-surcharge', '15', '--hours', '2');
   await expect(storeCard(phone)).toContainText('$55');

@@ -12,7 +12,10 @@ beforeAll(async () => {
   if (REFERENCE_DIR) {
     const out = await mkdtemp(join(tmpdir(), 'huacal-oaxaca-'));
     const file = join(REFERENCE_DIR, 'oaxaca.osm.pbf');
-    await makeTown({ file, out, name: 'Oaxaca', timeZone: 'America/Mexico_City', tiles: false }, () => () => {});
+    await makeTown(
+      { file, out, name: 'Oaxaca', timeZone: 'America/Mexico_City', tiles: false },
+      () => () => {},
+    );
     town = await openTown(out);
     await rm(out, { recursive: true });
   }
@@ -23,7 +26,6 @@ test.skipIf(!REFERENCE_DIR).each([
   ['around a shut gate', [17.017242, -96.72991], [17.017322, -96.731882], 990],
 ])('the trip %s (skipped without REFERENCE_DIR)', (_, [fromLat, fromLng], [lat, lng], expected) => {
   const [meters] = town.roadMeters([{ lat: fromLat, lng: fromLng }], { lat, lng }, 8_000);
-  console.info('METERS', meters); //SHOT
   expect(meters / expected).toBeCloseTo(1, 1);
 });
 

@@ -1,7 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { at, sketchTown } from '../support/sketchedTown';
 
-const getMeters = (sketch, from, to, limit = Infinity) => sketch.routed().roadMeters([from], to, limit)[0];
+const getMeters = (sketch, from, to, limit = Infinity) =>
+  sketch.routed().roadMeters([from], to, limit)[0];
 
 /** A block of 1,000 by 400 m, whose south side has `tags`. */
 function sketchBlock(tags) {
@@ -36,8 +37,19 @@ describe.each([
   });
 
   test('is where a driver on it starts', () => {
-    expect(sketch.routed().quickestTrip(house, at(1000, 100), { isFromVehicle: true }).meters).toBe(400);
+    expect(sketch.routed().quickestTrip(house, at(1000, 100), { isFromVehicle: true }).meters).toBe(
+      400,
+    );
   });
+});
+
+test.each([
+  ['a street that is almost as near', at(700, 9), 1478],
+  ['a divided highway that is clearly nearer', at(300, 9), 300],
+])('a pin snaps to %s', (_, pin, expected) => {
+  const sketch = sketchBlock({ highway: 'primary', oneway: 'yes' });
+  sketch.street('700,400 700,22');
+  expect(getMeters(sketch, at(0, 0), pin)).toBe(expected);
 });
 
 test.each([
@@ -93,7 +105,11 @@ describe('a street with a shut gate at each end', () => {
   });
 });
 
-test.each([['asphalt', 164], ['dirt', 277], ['gravel', 277]])('a kilometre of %s street takes %i s', (surface, seconds) => {
+test.each([
+  ['asphalt', 164],
+  ['dirt', 277],
+  ['gravel', 277],
+])('a kilometre of %s street takes %i s', (surface, seconds) => {
   const trip = sketchBlock({ surface }).routed().quickestTrip(at(0, 0), at(1000, 0));
   expect(trip).toMatchObject({ meters: 1000, seconds });
 });

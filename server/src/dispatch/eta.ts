@@ -21,7 +21,9 @@ export const getValidPosition = ({ position }: DriverState, store: Point): Point
 /** The delivery time of each order of `driver`, by id. `driver.stops` must not be empty. */
 export function estimateDeliveries(ctx: Context, driver: PlannerDriver) {
   const model = createPlannerModel(ctx.rules);
-  const firstLeg: Trip = ctx.town.quickestTrip(driver.position, getStopPoint(driver.stops[0]!), { isFromVehicle: true });
+  const firstLeg: Trip = ctx.town.quickestTrip(driver.position, getStopPoint(driver.stops[0]!), {
+    isFromVehicle: true,
+  });
   const times = scheduleStops(
     {
       ...model,

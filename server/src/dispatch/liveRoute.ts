@@ -59,7 +59,9 @@ function buildLiveRoutes(ctx: Context, driver: TrackedDriver) {
     const destination = isToCustomer ? order.customer : getStopPoint(stop);
     const leg = isSamePoint(destination, getStopPoint(firstStop))
       ? firstLeg
-      : ctx.town.quickestTrip(position ?? order.store, destination, { isFromVehicle: Boolean(position) });
+      : ctx.town.quickestTrip(position ?? order.store, destination, {
+          isFromVehicle: Boolean(position),
+        });
     const driverRoute: LiveRoute = {
       orderId: order.id,
       driver: position && { lat: roundDegrees(position.lat), lng: roundDegrees(position.lng) },

@@ -22,7 +22,9 @@ export interface Graph {
 }
 
 function findAreaEntries(links: Streets['links']): Uint32Array {
-  const publicJunctions = new Set(links.flatMap(link => (link.gatedArea ? [] : [link.from, link.to])));
+  const publicJunctions = new Set(
+    links.flatMap(link => (link.gatedArea ? [] : [link.from, link.to])),
+  );
   const laneEntersArea = new Uint32Array(links.length * 2);
   links.forEach(({ from, to, gatedArea = 0 }, link) => {
     laneEntersArea[forwardLane(link)] = publicJunctions.has(from) ? gatedArea : 0;
@@ -73,5 +75,13 @@ export function buildGraph({ links, junctionCount, bannedTurns }: Streets): Grap
       arcLane[arc] = lane;
     }
   });
-  return { vertexCount, laneEnd, linkArea: Uint32Array.from(links, link => link.gatedArea ?? 0), laneEntersArea: findAreaEntries(links), firstArcInto, arcStart, arcLane };
+  return {
+    vertexCount,
+    laneEnd,
+    linkArea: Uint32Array.from(links, link => link.gatedArea ?? 0),
+    laneEntersArea: findAreaEntries(links),
+    firstArcInto,
+    arcStart,
+    arcLane,
+  };
 }

@@ -11,6 +11,10 @@ const UNMAPPED_LANE_METERS = 150;
 const UNMAPPED_LANE_KMH = 12;
 // A driver this near has arrived. GPS noise must not send them round the block of a one-way.
 const ARRIVED_METERS = 40;
+// A one-way road this fast is one side of a divided highway, and reaching it can take a long loop.
+const CARRIAGEWAY_KMH = 40;
+// A pin is too imprecise to choose between two roads whose distances differ by less.
+const PIN_TOLERANCE_METERS = 10;
 const NEIGHBOURHOOD_METERS = 800;
 const NAMED_STREET_METERS = 500;
 
@@ -28,8 +32,20 @@ export function routedTown(facts: TownFacts, streets: Streets): Town {
   const { neighbourhoods } = streets;
 
   const hasAddresses = streets.links.map(link => !link.throughOnly);
-  const snapAddress = (pin: Point): Kerb =>
-    shapes.nearest(pin, Infinity, link => hasAddresses[link]!) ?? shapes.kerbOf(pin);
+  const isLocalStreet = streets.links.map(
+    link => !link.throughOnly && !(link.oneWay && link.kmh >= CARRIAGEWAY_KMH),
+  );
+
+  function snapAddress(pin: Point): Kerb {
+    const nearest =
+      shapes.nearest(pin, Infinity, link => hasAddresses[link]!) ?? shapes.kerbOf(pin);
+    if (isLocalStreet[nearest.link]) {
+      return nearest;
+    }
+    const maxMeters = nearest.gap + PIN_TOLERANCE_METERS;
+    const local = shapes.nearest(pin, maxMeters, link => isLocalStreet[link]!);
+    return local && local.gap <= maxMeters ? local : nearest;
+  }
 
   // Home passes the same store objects on every request, so each is snapped to its road once.
   const kerbsByOrigin = new WeakMap<Point, Kerb>();

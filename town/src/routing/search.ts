@@ -197,8 +197,8 @@ export class Search {
       for (let arc = firstArcInto[vertex]!; arc < firstArcInto[vertex + 1]!; arc++) {
         const enteredArea = laneEntersArea[arcLane[arc]!];
         if (enteredArea === 0 || enteredArea === destinationArea) {
-        offer(arcStart[arc]!, costFrom[vertex]! + arcCost[arc]!, arcLane[arc]!);
-}
+          offer(arcStart[arc]!, costFrom[vertex]! + arcCost[arc]!, arcLane[arc]!);
+        }
       }
     }
   }

@@ -90,6 +90,8 @@ export function findSeaRings(entities: MapEntities, box: Box): Point[][] {
   const rings = coastlines.map(coastline => closeAlongFrame(coastline, box, frame));
   // The rings enclose either the sea or the land. A box that no coast passes through is land.
   const seaPoint = coastlines.flatMap(listOffshorePoints).find(point => isInBox(point, box));
-  const enclosesSea = seaPoint ? isInsideRings(seaPoint, rings) : !isInsideRings(middleOf(box), rings);
+  const enclosesSea = seaPoint
+    ? isInsideRings(seaPoint, rings)
+    : !isInsideRings(middleOf(box), rings);
   return enclosesSea ? rings : [listCorners(frame), ...rings];
 }

@@ -8,7 +8,10 @@ import { findSeaRings } from './sea';
 
 const isClosed = (refs: number[]) => refs.length > 3 && refs[0] === refs.at(-1);
 
-export function surveyScenery(entities: MapEntities, box: Box = boxAround([...entities.nodes.values()])): Scenery {
+export function surveyScenery(
+  entities: MapEntities,
+  box: Box = boxAround([...entities.nodes.values()]),
+): Scenery {
   const scenery: Scenery = { areas: [], lines: [], signs: [] };
 
   function addSign(tags: Tags | undefined, around: Point[]) {

@@ -29,7 +29,11 @@ export function largestNetwork(links: readonly Link[], junctionCount: number): S
   return largest;
 }
 
-export function reachedFrom(start: number, neighbours: number[][], within: Set<number>): Set<number> {
+export function reachedFrom(
+  start: number,
+  neighbours: number[][],
+  within: Set<number>,
+): Set<number> {
   const reached = new Set([start]);
   for (const junction of reached) {
     for (const next of neighbours[junction]!) {

@@ -2,7 +2,11 @@ import { largestNetwork, reachedFrom } from './connected';
 import type { Link } from './streets';
 
 /** Labels each junction outside `publicJunctions` with the id of its connected component. */
-function labelGatedAreas(links: readonly Link[], junctionCount: number, publicJunctions: Set<number>) {
+function labelGatedAreas(
+  links: readonly Link[],
+  junctionCount: number,
+  publicJunctions: Set<number>,
+) {
   const neighbours = Array.from({ length: junctionCount }, (): number[] => []);
   for (const { from, to } of links) {
     neighbours[from]!.push(to);
@@ -25,7 +29,11 @@ function labelGatedAreas(links: readonly Link[], junctionCount: number, publicJu
  * A gate with public road on every side stays cut. Any other is joined again, and the links that
  * need it get a `gatedArea`. Returns the links in the same order.
  */
-export function connectGatedAreas(links: readonly Link[], junctionCount: number, gates: readonly number[][]): Link[] {
+export function connectGatedAreas(
+  links: readonly Link[],
+  junctionCount: number,
+  gates: readonly number[][],
+): Link[] {
   const publicJunctions = largestNetwork(links, junctionCount);
   const isPublic = (junction: number) => publicJunctions.has(junction);
   const mergedJunctions = new Map(

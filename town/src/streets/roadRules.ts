@@ -15,14 +15,55 @@ const KMH_BY_CLASS = new Map([
   ['track', 12],
 ]);
 
-const UNPAVED_SURFACES = new Set(['unpaved','compacted','fine_gravel','gravel','pebblestone','rock','ground','dirt','earth','grass','mud','sand']);
+const UNPAVED_SURFACES = new Set([
+  'unpaved',
+  'compacted',
+  'fine_gravel',
+  'gravel',
+  'pebblestone',
+  'rock',
+  'ground',
+  'dirt',
+  'earth',
+  'grass',
+  'mud',
+  'sand',
+]);
 const UNPAVED_SPEED_FACTOR = 0.6;
 const MIN_KMH = 10;
 
 // Private roads stay open: customers live on them.
 const CLOSED_ACCESS = new Set(['no', 'agricultural', 'forestry', 'emergency']);
-const SOLID_BARRIERS = new Set(['bollard', 'block', 'wall', 'fence', 'jersey_barrier', 'guard_rail', 'retaining_wall', 'hedge', 'ditch', 'debris', 'log', 'planter', 'stile', 'turnstile', 'kissing_gate', 'cycle_barrier', 'motorcycle_barrier']);
-const PASSABLE_BARRIERS = new Set(['no', 'entrance', 'toll_booth', 'cattle_grid', 'bump_gate', 'border_control', 'checkpoint', 'height_restrictor', 'kerb']);
+const SOLID_BARRIERS = new Set([
+  'bollard',
+  'block',
+  'wall',
+  'fence',
+  'jersey_barrier',
+  'guard_rail',
+  'retaining_wall',
+  'hedge',
+  'ditch',
+  'debris',
+  'log',
+  'planter',
+  'stile',
+  'turnstile',
+  'kissing_gate',
+  'cycle_barrier',
+  'motorcycle_barrier',
+]);
+const PASSABLE_BARRIERS = new Set([
+  'no',
+  'entrance',
+  'toll_booth',
+  'cattle_grid',
+  'bump_gate',
+  'border_control',
+  'checkpoint',
+  'height_restrictor',
+  'kerb',
+]);
 const PUBLIC_ACCESS = new Set(['yes', 'permissive', 'designated']);
 
 export const roadClassOf = (tags: Tags) => tags.highway?.replace(/_link$/, '') ?? '';
