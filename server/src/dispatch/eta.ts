@@ -7,7 +7,7 @@ import type { OrderTransaction } from '../orders/transaction';
 import { toPlannerDriver } from './eligibility';
 import { forecastNewOrder } from './forecasts';
 import { createPlannerModel, fromEpochSeconds, getRideSeconds, toEpochSeconds } from './model';
-import { getEarliestDelivery, getStopPoint, scheduleStops } from './planner/schedule';
+import { countOrders, getEarliestDelivery, getStopPoint, scheduleStops } from './planner/schedule';
 import type { PlannerDriver } from './planner/types';
 import { readDispatchDriver, toOfferTerms, type DriverState } from './records';
 
@@ -34,9 +34,12 @@ export function estimateDeliveries(ctx: Context, driver: PlannerDriver) {
     },
     driver,
   );
+  // Exact times from several positions would give the distances to another customer's stop.
+  const isShared = countOrders(driver.stops) > 1;
+  const reportedTimes = isShared ? times.map(time => Math.round(time / 60) * 60) : times;
   // An order's last stop overwrites its pickup.
   const etas = new Map(
-    driver.stops.map(({ order }, index) => [order.id, fromEpochSeconds(times[index]!)]),
+    driver.stops.map(({ order }, index) => [order.id, fromEpochSeconds(reportedTimes[index]!)]),
   );
   return { firstLeg, etas };
 }

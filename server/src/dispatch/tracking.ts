@@ -1,8 +1,9 @@
-import { straightMeters, type LiveRoute, type Point, type Stop } from '@huacal/contract';
-import type { OperatorContext } from '../core/context';
+import type { LiveRoute, Point, Stop } from '@huacal/contract';
+import type { Context, OperatorContext } from '../core/context';
 import { toEpochSeconds } from './model';
 import { getPointKey } from './planner/candidates';
 import { getStopPoint, isSamePoint } from './planner/schedule';
+import { isInPrivacyZone } from './privacyZone';
 import {
   DRIVER_STATE_FIELDS,
   ORDER_IN_HAND_FIELDS,
@@ -68,7 +69,7 @@ function listEarlierStops(stops: Stop<TrackedOrder>[], order: TrackedOrder) {
 
 /** `route` as the customer of `order` may see it: with nothing that locates another customer. */
 export function toCustomerRoute(
-  { rules }: OperatorContext,
+  ctx: Context,
   route: LiveRoute,
   order: TrackedOrder,
   stops: Stop<TrackedOrder>[],
@@ -79,7 +80,7 @@ export function toCustomerRoute(
     .concat(order.visitedAddresses ?? []);
   const { driver } = route;
   const isNearOther = otherAddresses.some(
-    address => driver && straightMeters(driver, address) <= rules.privacyMeters,
+    address => driver && isInPrivacyZone(ctx, address, driver),
   );
   const earlierPoints = listEarlierStops(stops, order).map(getStopPoint);
   const stopsBefore = new Set(earlierPoints.map(getPointKey)).size;
