@@ -2,7 +2,7 @@ import { listNearbyStores, readStore } from '../catalog/nearby';
 import type { Module } from '../core/module';
 import { updateDriver } from '../drivers/profile';
 import { readDriver } from '../drivers/record';
-import { getRecentForecast, invalidateForecast } from './forecasts';
+import { getRecentForecast, invalidateSmallForecast } from './forecasts';
 import { readLiveRoute } from './liveRoute';
 import { listOffers } from './offers';
 import { reportPosition } from './positions';
@@ -27,7 +27,7 @@ export const dispatch = {
         await reportPosition(ctx, caller.userId, { lat, lng });
       }
       if (body.online !== undefined) {
-        invalidateForecast(ctx);
+        invalidateSmallForecast(ctx);
       }
       return readDriver(ctx.db, caller.userId);
     },

@@ -1,5 +1,6 @@
-import { straightMeters, type Point, type Vehicle } from '@huacal/contract';
+import type { Point, Vehicle } from '@huacal/contract';
 import type { Rules } from '../core/rules';
+import { getFlatMeters } from './planner/distance';
 import type { PlannerModel, PlannerOrder } from './planner/types';
 
 const BIKE_METERS_PER_SECOND = 15 / 3.6;
@@ -15,7 +16,7 @@ export const getRideSeconds = ({ meters, seconds }: PlannerOrder['ride'], vehicl
   vehicle === 'bike' ? Math.max(seconds, meters / BIKE_METERS_PER_SECOND) : seconds;
 
 const getTravelSeconds = (from: Point, to: Point, vehicle: Vehicle) =>
-  (straightMeters(from, to) * ROAD_METERS_PER_STRAIGHT_METER) /
+  (getFlatMeters(from, to) * ROAD_METERS_PER_STRAIGHT_METER) /
   (vehicle === 'bike' ? BIKE_METERS_PER_SECOND : MOTOR_METERS_PER_SECOND);
 
 export const createPlannerModel = (rules: Rules): PlannerModel => ({

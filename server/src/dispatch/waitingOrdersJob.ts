@@ -4,11 +4,11 @@ import type { Job } from '../core/module';
 import { minutesAfter } from '../core/time';
 import { queueNotification } from '../notifications/outbox';
 import { readAndPublishOrder } from '../orders/publish';
-import { toFleet } from './eligibility';
-import { createPlannerModel, fromEpochSeconds } from './model';
-import { Forecast, type Eta } from './planner/forecast';
+import { refreshForecast } from './forecasts';
+import { createPlannerModel, fromEpochSeconds, toEpochSeconds } from './model';
+import type { Eta } from './planner/forecast';
 import { getEarliestDelivery } from './planner/schedule';
-import { readDispatchState, type WaitingOrder } from './records';
+import type { WaitingOrder } from './records';
 
 const ETA_DRIFT_SECONDS = 120;
 /** An order needs more drivers if it is ready within this time, and none can come within it. */
@@ -42,15 +42,13 @@ async function alertOfflineDrivers(ctx: Context, tx: Transaction) {
   await queueNotification(ctx, tx, ...notifications);
 }
 
-/** Keeps the ETA of each order without a driver current, and calls for drivers in a shortage. */
+/** Keeps the forecast and the ETAs of unclaimed orders current, and calls for drivers in a shortage. */
 export const waitingOrdersJob: Job = {
   name: 'waiting orders',
   everySeconds: 30,
   async run(ctx) {
-    const { drivers, waitingOrders } = await readDispatchState(ctx.db);
+    const { forecast, waitingOrders } = await refreshForecast(ctx);
     const model = createPlannerModel(ctx.rules);
-    const fleet = toFleet(ctx, drivers, waitingOrders);
-    const forecast = new Forecast(model, fleet);
 
     for (const order of waitingOrders) {
       const eta = forecast.getEta(order.id);
@@ -63,7 +61,7 @@ export const waitingOrdersJob: Job = {
     const hasShortage = waitingOrders.some(order => {
       const { etaAt, isEarliest } = forecast.getEta(order.id);
       const waitSeconds = etaAt - getEarliestDelivery(model, order);
-      const isDue = order.readyAt <= fleet.now + SHORTAGE_SECONDS;
+      const isDue = order.readyAt <= toEpochSeconds(ctx.clock.now()) + SHORTAGE_SECONDS;
       return isDue && (isEarliest || waitSeconds > SHORTAGE_SECONDS);
     });
     if (hasShortage) {

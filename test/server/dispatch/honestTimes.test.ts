@@ -1,4 +1,5 @@
-import { afterAll, afterEach, expect, test } from 'vitest';
+import { getRecentForecast } from '@huacal/server/dispatch/forecasts';
+import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import {
   act,
   beside,
@@ -72,6 +73,26 @@ test("a queue makes the drivers busy, and lengthens Home's time", async () => {
 
   await expectAvailability('busy');
   expect((await readListedStore()).etaMinutes).toBeGreaterThanOrEqual(etaMinutes + 20);
+});
+
+test('concurrent requests share one forecast', async () => {
+  await onlineDriver(server);
+
+  const [first, second] = await Promise.all([server.ctx, server.ctx].map(getRecentForecast));
+
+  expect(first).toBe(second);
+});
+
+test("with a large fleet, a request reads the job's forecast and makes none", async () => {
+  await Promise.all(Array.from({ length: 21 }, () => onlineDriver(server)));
+  await server.runJobs();
+  server.ctx.clock.advance(20);
+  const db = { one: vi.fn() };
+
+  const forecast = await getRecentForecast({ ...server.ctx, db });
+
+  expect(forecast.getSize()).toBe(21);
+  expect(db.one).not.toHaveBeenCalled();
 });
 
 test('an order that must wait for a third trip is promised later than the first', async () => {

@@ -120,3 +120,13 @@ test('an order that is added to a forecast waits behind the queue', () => {
 
   expect(forecast.getEta('d').etaAt).toBeGreaterThan(forecast.getEta('c').etaAt + 10 * 60);
 });
+
+test('a preview gives the ETA that adding the order would, however often it is asked', () => {
+  const forecast = new Forecast(model, createFleet([createDriver('driver')], [createOrder('a')]));
+  const order = createOrder('b', { customer: beside(CENTER, -1_500) });
+  const previews = [forecast.previewEta(order), forecast.previewEta(order)];
+
+  forecast.addOrder(order);
+
+  expect(previews).toEqual(Array(2).fill(forecast.getEta('b')));
+});

@@ -1,4 +1,5 @@
-import { straightMeters, type Point } from '@huacal/contract';
+import type { Point } from '@huacal/contract';
+import { getFlatMeters } from './distance';
 import type { PlannerDriver, PlannerModel } from './types';
 
 // Of each kind, free and busy. It bounds the insertions that are tried for one order.
@@ -13,15 +14,27 @@ export function indexByStore<Driver>(
   getPosition: (driver: Driver) => Point,
 ): (store: Point) => Driver[] {
   const driversByStore = new Map<string, Driver[]>();
+
+  function listInReach(store: Point): Driver[] {
+    // Each key packs a distance and an index, since a typed array sorts without a comparator.
+    const sortKeys = new Uint32Array(drivers.length);
+    let count = 0;
+    for (let index = 0; index < drivers.length; index++) {
+      const meters = getFlatMeters(getPosition(drivers[index]!), store);
+      if (meters <= model.radiusMeters) {
+        sortKeys[count++] = Math.round(meters) * drivers.length + index;
+      }
+    }
+    const inReach: Driver[] = [];
+    for (const sortKey of sortKeys.subarray(0, count).sort()) {
+      inReach.push(drivers[sortKey % drivers.length]!);
+    }
+    return inReach;
+  }
+
   return store => {
     const key = getPointKey(store);
-    const inReach =
-      driversByStore.get(key) ??
-      drivers
-        .map(driver => ({ driver, meters: straightMeters(getPosition(driver), store) }))
-        .filter(({ meters }) => meters <= model.radiusMeters)
-        .sort((left, right) => left.meters - right.meters)
-        .map(({ driver }) => driver);
+    const inReach = driversByStore.get(key) ?? listInReach(store);
     driversByStore.set(key, inReach);
     return inReach;
   };

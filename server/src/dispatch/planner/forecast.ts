@@ -8,6 +8,8 @@ import type { Fleet, PlannerDriver, PlannerModel, PlannerOrder } from './types';
 const RESPONSE_SECONDS = 120;
 /** A driver who finishes within this time counts as available. */
 const NEARLY_FREE_SECONDS = 5 * 60;
+/** No store is expected to have an order ready sooner, so a shorter wait changes no time. */
+const NEGLIGIBLE_WAIT_SECONDS = 10 * 60;
 
 export interface Eta {
   etaAt: number;
@@ -34,6 +36,9 @@ function finishStops(model: PlannerModel, driver: PlannerDriver): PlannerDriver 
   return { ...driver, position: getStopPoint(lastStop), startAt, stops: [] };
 }
 
+export const sortByReadyTime = <Order extends PlannerOrder>(orders: readonly Order[]): Order[] =>
+  orders.toSorted((left, right) => left.readyAt - right.readyAt);
+
 /** Plays the queue forward: each waiting order, by ready time, goes to its cheapest driver. */
 export class Forecast<Driver extends PlannerDriver, Order extends PlannerOrder> {
   private readonly etas = new Map<string, Eta>();
@@ -49,14 +54,25 @@ export class Forecast<Driver extends PlannerDriver, Order extends PlannerOrder> 
       return { id, vehicle, capacity, position, startAt, stops, driver };
     });
     this.listInReach = indexByStore(model, projections, ({ driver }) => driver.position);
-    for (const order of fleet.orders.toSorted((left, right) => left.readyAt - right.readyAt)) {
+    for (const order of sortByReadyTime(fleet.orders)) {
       this.addOrder(order);
     }
+  }
+
+  /** The number of drivers and waiting orders. */
+  getSize(): number {
+    return this.fleet.drivers.length + this.etas.size;
   }
 
   /** `orderId` must be that of an order in the fleet, or of one added since. */
   getEta(orderId: string): Eta {
     return this.etas.get(orderId)!;
+  }
+
+  /** The ETA that `addOrder` would give `order`. It changes nothing. */
+  previewEta(order: Order): Eta {
+    const best = this.findCheapestTrip(order, driver => this.fleet.isAllowed(driver, order));
+    return this.toEta(order, best?.insertion.deliveryAt);
   }
 
   /** Puts `order` at the end of the queue. */
@@ -65,7 +81,7 @@ export class Forecast<Driver extends PlannerDriver, Order extends PlannerOrder> 
     const { id, store, customer, readyAt, ride } = order;
     const plannedOrder: PlannerOrder = { id, store, customer, readyAt, ride, plannedAt: null };
     const best = this.findCheapestTrip(plannedOrder, driver => fleet.isAllowed(driver, order));
-    this.etas.set(id, { etaAt: getEarliestDelivery(model, order, fleet.now), isEarliest: !best });
+    this.etas.set(id, this.toEta(order, best?.insertion.deliveryAt));
     if (!best) {
       return;
     }
@@ -74,9 +90,8 @@ export class Forecast<Driver extends PlannerDriver, Order extends PlannerOrder> 
     Object.assign(projection, trip, { stops: insertion.stops });
     const times = scheduleStops(model, projection);
     insertion.stops.forEach((stop, index) => {
-      const eta = this.etas.get(stop.order.id);
-      if (eta && stop.kind === 'dropoff') {
-        eta.etaAt = times[index]! + RESPONSE_SECONDS;
+      if (stop.kind === 'dropoff' && this.etas.has(stop.order.id)) {
+        this.etas.set(stop.order.id, this.toEta(stop.order, times[index]));
       }
     });
   }
@@ -89,11 +104,23 @@ export class Forecast<Driver extends PlannerDriver, Order extends PlannerOrder> 
     return coverage;
   }
 
+  /** `deliveryAt` is undefined if no driver can take `order`. */
+  private toEta(order: PlannerOrder, deliveryAt: number | undefined): Eta {
+    return deliveryAt === undefined
+      ? { etaAt: getEarliestDelivery(this.model, order, this.fleet.now), isEarliest: true }
+      : { etaAt: deliveryAt + RESPONSE_SECONDS, isEarliest: false };
+  }
+
   private computeCoverage({ lat, lng }: Point): StoreCoverage {
     const { now } = this.fleet;
     const store = { lat, lng };
     const ride = { meters: 0, seconds: 0 };
     const probe = { id: '', store, customer: store, readyAt: now, ride, plannedAt: null };
+    const nearestFree = this.listInReach(store).find(({ stops }) => stops.length === 0);
+    const pickupAt = nearestFree && findInsertion(this.model, nearestFree, probe)!.pickupAt;
+    if (pickupAt !== undefined && pickupAt - now <= NEGLIGIBLE_WAIT_SECONDS) {
+      return { driverAvailability: 'available', waitSeconds: pickupAt - now };
+    }
     const best = this.findCheapestTrip(probe, () => true);
     if (!best) {
       return { driverAvailability: 'none', waitSeconds: 0 };

@@ -42,6 +42,22 @@ const exceedsPlan = (model: PlannerModel, stops: readonly PlannerStop[], times: 
       times[index]! > order.plannedAt + model.maxDelaySeconds,
   );
 
+/** The indexes are those in the result. A loop, since `splice` is slow on this hot path. */
+function insertStops(
+  stops: readonly PlannerStop[],
+  order: PlannerOrder,
+  pickupIndex: number,
+  dropoffIndex: number,
+): PlannerStop[] {
+  const result = new Array<PlannerStop>(stops.length + 2);
+  result[pickupIndex] = { kind: 'pickup', order };
+  result[dropoffIndex] = { kind: 'dropoff', order };
+  for (let index = 0, nextIndex = 0; index < result.length; index++) {
+    result[index] ??= stops[nextIndex++]!;
+  }
+  return result;
+}
+
 /**
  * The insertion of `order` into `driver.stops` with the least cost. Null if the driver is at
  * capacity, or if every insertion delays an order in hand past its `plannedAt`, or lengthens the
@@ -69,11 +85,10 @@ export function findInsertion(
   let best: Insertion | null = null;
   for (let pickupIndex = driver.stops.length; pickupIndex >= firstIndex; pickupIndex--) {
     for (let dropoffIndex = driver.stops.length + 1; dropoffIndex > pickupIndex; dropoffIndex--) {
-      const stops = [...driver.stops];
-      stops.splice(pickupIndex, 0, { kind: 'pickup', order });
-      stops.splice(dropoffIndex, 0, { kind: 'dropoff', order });
+      const stops = insertStops(driver.stops, order, pickupIndex, dropoffIndex);
       const times = scheduleStops(model, driver, stops);
-      const [pickupAt, deliveryAt] = [times[pickupIndex]!, times[dropoffIndex]!];
+      const pickupAt = times[pickupIndex]!;
+      const deliveryAt = times[dropoffIndex]!;
       const cost =
         sumDeliveryCosts(model, stops, times) -
         baseCost +
