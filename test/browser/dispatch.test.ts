@@ -72,7 +72,11 @@ test('one driver carries three orders from two stores, with every figure right',
 
   const pickups = phone.getByRole('group', { name: 'Pick up at' });
   for (const remainingCount of [2, 1, 0]) {
+    const [code] = (await pickups.first().getAttribute('aria-label')).match(/#\w+/);
     await button(phone, 'Picked up').click();
+    await expect(phone.getByText(`Do you have order ${code}?`)).toBeVisible();
+    await button(phone, 'Yes, I have it').click();
+    await expect(phone.getByRole('dialog')).toHaveCount(0);
     await expect(pickups).toHaveCount(remainingCount);
   }
   for (const fixture of fixtures) {

@@ -6,6 +6,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFinishDelivery } from '../../hooks/driver/useActiveDelivery';
+import { useOpenOrders } from '../../hooks/orders/useOrders';
 import { useOrderStep } from '../../hooks/orders/useOrderStep';
 import { useIsOnline } from '../../state/link';
 import { ConfirmedAction } from '../order';
@@ -13,22 +14,46 @@ import { Banner, Button, Dialog } from '../shared';
 import { CashSheet } from './CashSheet';
 import { FarFromPinBanner } from './FarFromPinBanner';
 
+/** With several orders it asks which bag, since the next order's button appears in its place. */
 export function PickUpButton({ order }: { order: Order }) {
   const { t } = useTranslation(['driver', 'common', 'amend']);
-  const { take, button } = useOrderStep('pickUpOrder', order.id);
+  const hasSeveralOrders = (useOpenOrders('driver').data?.length ?? 0) > 1;
+  const [isConfirming, setConfirming] = useState(false);
+  const { take, button, failure, reset } = useOrderStep('pickUpOrder', order.id, {
+    inModal: isConfirming,
+  });
   const waitReason = order.awaitsReplacement ? 'amend:waiting' : 'delivery.notReady';
+
+  function openConfirmation() {
+    reset();
+    setConfirming(true);
+  }
+
   return (
-    <Button
-      label={t('delivery.pickUp')}
-      icon={ShoppingBag}
-      busy={button.busy}
-      disabled={
-        button.disabled ||
-        !canTransition(order, 'driver', order.transfer ? 'receiveTransfer' : 'pickup')
-      }
-      reason={t(button.disabled ? 'common:needsConnection' : waitReason)}
-      onPress={() => take()}
-    />
+    <>
+      <Button
+        label={t('delivery.pickUp')}
+        icon={ShoppingBag}
+        busy={button.busy}
+        disabled={
+          button.disabled ||
+          !canTransition(order, 'driver', order.transfer ? 'receiveTransfer' : 'pickup')
+        }
+        reason={t(button.disabled ? 'common:needsConnection' : waitReason)}
+        onPress={hasSeveralOrders ? openConfirmation : () => take()}
+      />
+      <Dialog
+        visible={isConfirming}
+        icon={ShoppingBag}
+        title={t('delivery.hasBag', { code: order.code })}
+        message={`${order.store.name} · ${order.customer.name ?? t('customer')}`}
+        confirmLabel={t('delivery.confirmBag')}
+        busy={button.busy}
+        error={failure}
+        onConfirm={() => take()}
+        onClose={() => setConfirming(false)}
+      />
+    </>
   );
 }
 
