@@ -1,13 +1,11 @@
 import { AndroidForegroundServiceType as ServiceType } from '@notifee/react-native';
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState, Platform } from 'react-native';
 import type { BackgroundNeed, BackgroundWork } from '../src/ports/background';
+import { setAutoLockPrevented } from './autoLock';
 import { getBackgroundModule } from './backgroundModule';
 import { createChannel } from './notifications/show';
 import { isPermitted } from './permissions';
 import { createSerialQueue } from './serialQueue';
-
-const KEEP_AWAKE_TAG = 'openStore';
 
 /** A mask of distinct bits. Android rejects a type that needs a permission that the app lacks. */
 async function getPermittedTypes(needs: BackgroundNeed[]): Promise<number> {
@@ -57,10 +55,7 @@ function createAndroidBackgroundWork(): BackgroundWork {
 const iosBackgroundWork: BackgroundWork = {
   async keepAlive() {},
   setWakeLock() {},
-  setAutoLockPrevented(isPrevented) {
-    const update = isPrevented ? activateKeepAwakeAsync : deactivateKeepAwake;
-    update(KEEP_AWAKE_TAG).catch(() => undefined);
-  },
+  setAutoLockPrevented,
 };
 
 export const createBackgroundWork = (): BackgroundWork =>

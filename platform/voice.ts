@@ -3,6 +3,7 @@ import InCallManager from 'react-native-incall-manager';
 import { PERMISSIONS, request } from 'react-native-permissions';
 import { mediaDevices, RTCPeerConnection } from 'react-native-webrtc';
 import type { Voice } from '../src/ports/voice';
+import { isAutoLockPrevented } from './autoLock';
 import { announceCall, withdrawCall } from './notifications/incomingCall';
 import { askPermission } from './permissions';
 import { queuePermissionRequest } from './serialQueue';
@@ -39,6 +40,10 @@ export const voice: Voice = {
     InCallManager.stopRingback();
     if (sound === 'off') {
       InCallManager.stop();
+      // `stop` clears iOS's `idleTimerDisabled`, and expo-keep-awake sets it only for a new tag.
+      if (isAutoLockPrevented()) {
+        InCallManager.setKeepScreenOn(true);
+      }
     } else {
       InCallManager.start({ media: 'audio', ringback: sound === 'ringback' ? '_DTMF_' : '' });
     }
