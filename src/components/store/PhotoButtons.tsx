@@ -2,8 +2,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { usePhotoPicker } from '../../hooks/store/usePhotoPicker';
-import type { LocalFile } from '../../ports/files';
+import type { PhotoPicker } from '../../hooks/store/usePhotoPicker';
 import { Banner, Button, Column, Row } from '../shared';
 
 const SOURCES = [
@@ -11,9 +10,9 @@ const SOURCES = [
   { source: 'gallery', icon: Images },
 ] as const;
 
-export function PhotoButtons({ onPicked }: { onPicked: (file: LocalFile) => void }) {
+export function PhotoButtons({ picker }: { picker: PhotoPicker }) {
   const { t } = useTranslation(['catalog', 'common']);
-  const { pick, busySource, outcome, openSettings } = usePhotoPicker(onPicked);
+  const { pick, busySource, outcome, openSettings } = picker;
   return (
     <Column gap="sm">
       <Row>

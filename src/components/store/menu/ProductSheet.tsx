@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { usePhotoPicker } from '../../../hooks/store/usePhotoPicker';
 import { useProductForm, type ProductStart } from '../../../hooks/store/useProductForm';
 import { space } from '../../../theme';
 import {
@@ -39,6 +40,7 @@ export function ProductSheet({ visible, start, sections, onClose }: ProductSheet
   const { control, firstSection, ...form } = useProductForm(start, sections, onClose);
   const { field: sectionId } = useController({ control, name: 'sectionId' });
   const { field: available } = useController({ control, name: 'available' });
+  const photoPicker = usePhotoPicker(form.replacePhoto);
 
   return (
     <Sheet
@@ -67,7 +69,7 @@ export function ProductSheet({ visible, start, sections, onClose }: ProductSheet
             </AppText>
           </Row>
         )}
-        <PhotoButtons onPicked={form.replacePhoto} />
+        <PhotoButtons picker={photoPicker} />
       </DashedWell>
       <FormField
         control={control}

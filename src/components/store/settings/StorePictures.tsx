@@ -3,6 +3,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useEditQueue } from '../../../hooks/store/useEditQueue';
+import { usePhotoPicker } from '../../../hooks/store/usePhotoPicker';
 import { useSheet } from '../../../hooks/shared/useSheet';
 import type { LocalFile } from '../../../ports/files';
 import { depth, palette, radius, size, space } from '../../../theme';
@@ -64,17 +65,35 @@ export function StorePictures({ store, onPicked }: StorePicturesProps) {
         />
       ))}
       {chosen && (
-        <Sheet visible={sheet.visible} title={t(`settings.${chosen}`)} onClose={sheet.close}>
-          <AppText color="muted">{t(`settings.advice.${chosen}`)}</AppText>
-          <PhotoButtons
-            onPicked={file => {
-              onPicked(chosen, file);
-              sheet.close();
-            }}
-          />
-        </Sheet>
+        <PictureSheet
+          key={sheet.key}
+          kind={chosen}
+          visible={sheet.visible}
+          onPicked={onPicked}
+          onClose={sheet.close}
+        />
       )}
     </>
+  );
+}
+
+interface PictureSheetProps extends Pick<StorePicturesProps, 'onPicked'> {
+  kind: Kind;
+  visible: boolean;
+  onClose: () => void;
+}
+
+function PictureSheet({ kind, visible, onPicked, onClose }: PictureSheetProps) {
+  const { t } = useTranslation('catalog');
+  const photoPicker = usePhotoPicker(file => {
+    onPicked(kind, file);
+    onClose();
+  });
+  return (
+    <Sheet visible={visible} title={t(`settings.${kind}`)} onClose={onClose}>
+      <AppText color="muted">{t(`settings.advice.${kind}`)}</AppText>
+      <PhotoButtons picker={photoPicker} />
+    </Sheet>
   );
 }
 
