@@ -18,13 +18,17 @@ afterAll(() => server?.close());
 const loadPage = async url => (await fetch(url)).text();
 
 async function createCheckout() {
-  const [store, customer] = await Promise.all([openStore(server), customerWithAddress(server)]);
+  const [store, customer] = await Promise.all([
+    openStore(server, { allowsPickup: true }),
+    customerWithAddress(server),
+  ]);
   await saveCard(customer, 'challenged');
   const key = randomUUID();
   return {
     store,
     customer,
     submit: changes => placeOrder(customer, store, { paymentMethod: 'card', key, ...changes }),
+    resolveKey: () => customer.call('resolveOrderKey', { headers: { 'idempotency-key': key } }),
     listStoreOrders: async () =>
       (await store.owner.call('listOrders', { query: { role: 'store' } })).items,
     async listGatewayStatuses() {
@@ -34,9 +38,9 @@ async function createCheckout() {
   };
 }
 
-async function startVerification() {
+async function startVerification(cart = {}) {
   const checkout = await createCheckout();
-  const error = await refusalOf(checkout.submit());
+  const error = await refusalOf(checkout.submit(cart));
   const params = { id: error.details.verificationId };
   return {
     ...checkout,
@@ -66,6 +70,32 @@ test('returning from the gateway’s page after five minutes places the order', 
   ]);
   expect(await listGatewayStatuses()).toEqual(['failed', 'requires_capture']);
 });
+
+test('an approved pickup order is placed as a pickup', async () => {
+  const { url, read } = await startVerification({ fulfillment: 'pickup' });
+  await submitCardPage(url, 'challenged');
+
+  expect(await read()).toMatchObject({
+    order: { fulfillment: 'pickup', deliveryFeeCents: 0, paymentStatus: 'authorized' },
+  });
+});
+
+test.each(['cancel', 'resolveKey'])(
+  'an approval that races with %s is either placed or voided, as reported',
+  async action => {
+    const verification = await startVerification();
+    const returnUrl = await submitCardPage(verification.url, 'challenged');
+
+    const [, result] = await Promise.all([loadPage(returnUrl), verification[action]()]);
+
+    const isPlaced = result.status === 'placed';
+    expect(await verification.listStoreOrders()).toHaveLength(isPlaced ? 1 : 0);
+    expect(await verification.listGatewayStatuses()).toEqual([
+      'failed',
+      isPlaced ? 'requires_capture' : 'cancelled',
+    ]);
+  },
+);
 
 test('a processor that redirects to the bank needs no second payment', async () => {
   const { customer, submit, listGatewayStatuses } = await createCheckout();
@@ -158,6 +188,7 @@ test.each([
     ({ store: { owner, store } }) =>
       owner.call('updateStore', { params: { id: store.id }, body: { isOpen: false } }),
   ],
+  ['the key is revoked', ({ resolveKey }) => resolveKey()],
   ['the customer orders in cash', ({ submit }) => submit({ paymentMethod: 'cash' })],
   [
     'the customer orders in cash with a new key',
