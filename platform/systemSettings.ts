@@ -1,17 +1,16 @@
 import notifee, { IOSNotificationSetting } from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
-import type { PhoneCheck, SystemSettings } from '../src/ports/systemSettings';
+import type { SystemSettings } from '../src/ports/systemSettings';
 import { getBackgroundModule } from './backgroundModule';
 
 /** From Android 9 the alarm stream's lowest step is above 0, but too quiet for a kitchen. */
 const MIN_ALARM_VOLUME = 0.3;
 
-const ANDROID_PAGES: Record<PhoneCheck, () => Promise<void>> = {
+const ANDROID_PAGES = {
   notifications: () => notifee.openNotificationSettings(),
   alarmChannel: () => notifee.openNotificationSettings('orderAlarm'),
   alarmVolume: () => Linking.sendIntent('android.settings.SOUND_SETTINGS'),
   battery: () => notifee.openBatteryOptimizationSettings(),
-  location: () => Linking.openSettings(),
 };
 
 const androidSettings: SystemSettings = {

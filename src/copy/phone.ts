@@ -32,12 +32,7 @@ export const phone = bilingual(
         advice: 'Busca Huacal en la lista de todas las apps y quítale la restricción.',
         action: 'Ajustar batería',
       },
-      location: {
-        label: 'Ubicación',
-        problem: 'Falta el permiso de ubicación.',
-        advice: 'Para repartir hace falta tu ubicación precisa, todo el tiempo.',
-        action: 'Ajustar ubicación',
-      },
+      location: { label: 'Ubicación' },
     },
     test: {
       title: 'Pedido de prueba',
@@ -88,12 +83,7 @@ export const phone = bilingual(
         advice: 'Find Huacal in the list of all apps and remove its restriction.',
         action: 'Battery settings',
       },
-      location: {
-        label: 'Location',
-        problem: 'Location permission is missing.',
-        advice: 'Delivering needs your precise location, all the time.',
-        action: 'Location settings',
-      },
+      location: { label: 'Location' },
     },
     test: {
       title: 'Test order',

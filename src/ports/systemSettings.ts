@@ -8,5 +8,5 @@ export interface SystemSettings {
   /** Whether each check passes. A check that this system cannot answer is omitted. */
   runChecks(): Promise<Partial<Record<SystemCheck, boolean>>>;
   /** Opens the page of Settings that fixes `check`. */
-  openPage(check: PhoneCheck): Promise<void>;
+  openPage(check: Exclude<PhoneCheck, 'location'>): Promise<void>;
 }

@@ -66,8 +66,10 @@ test("a driver's approximate location fails the check", async ({ server, openPho
     isLocationPrecise: false,
   });
   await openPhoneCheck(phone);
-  await button(phone, 'Location settings').click();
-  await pollHandset(phone, 'lastSettingsPage').toBe('location');
+  await expect(phone.getByText('even with the app closed').last()).toBeVisible();
+  await button(phone, 'Continue').click();
+  await button(phone, 'Open settings').click();
+  await pollHandset(phone, 'settingsOpened').toBe(1);
 });
 
 test('an approximate location sets no pin', async ({ server, openPhone }) => {

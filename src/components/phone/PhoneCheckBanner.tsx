@@ -1,23 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { usePhoneChecks } from '../../hooks/account/usePhoneChecks';
-import type { PhoneCheck } from '../../ports/systemSettings';
+import type { PhoneCheck, SystemCheck } from '../../ports/systemSettings';
 import type { WorkRole } from '../../services/phone/phoneChecks';
 import { Banner } from '../shared';
 
-const CHECKS_WITH_OWN_BANNER: PhoneCheck[] = ['notifications', 'location'];
+/** The other two have banners of their own. */
+const isSystemCheck = (check: PhoneCheck): check is SystemCheck =>
+  check !== 'notifications' && check !== 'location';
 
 /** Renders while a system setting could make the phone miss an order. */
 export function PhoneCheckBanner({ role }: { role: WorkRole }) {
   const { t } = useTranslation('phone');
   const navigation = useNavigation();
-  const failure = usePhoneChecks(role).data?.find(
-    ({ check, isPassing }) => !isPassing && !CHECKS_WITH_OWN_BANNER.includes(check),
-  );
-  return failure ? (
+  const failingCheck = usePhoneChecks(role)
+    .data?.flatMap(({ check, isPassing }) => (isPassing ? [] : check))
+    .find(isSystemCheck);
+  return failingCheck ? (
     <Banner
       title={t('warning')}
-      message={t(`checks.${failure.check}.problem`)}
+      message={t(`checks.${failingCheck}.problem`)}
       action={{ label: t('review'), onPress: () => navigation.navigate('PhoneCheck', { role }) }}
     />
   ) : null;

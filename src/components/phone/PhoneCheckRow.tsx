@@ -6,8 +6,9 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { PhoneCheck } from '../../ports/systemSettings';
-import { fixPhoneCheck } from '../../services/phone/phoneChecks';
+import { openSettingsPage } from '../../services/phone/phoneChecks';
 import { space } from '../../theme';
+import { LocationBanner } from '../delivery/LocationBanner';
 import { Banner, ListRow, Tag, Column } from '../shared';
 
 const ICONS = {
@@ -34,12 +35,20 @@ export function PhoneCheckRow({ check, isPassing }: { check: PhoneCheck; isPassi
         }
       />
       {!isPassing && (
-        <Banner
-          title={t(`checks.${check}.problem`)}
-          message={t(`checks.${check}.advice`)}
-          action={{ label: t(`checks.${check}.action`), onPress: () => fixPhoneCheck(check) }}
-          style={styles.problem}
-        />
+        <Column style={styles.problem}>
+          {check === 'location' ? (
+            <LocationBanner />
+          ) : (
+            <Banner
+              title={t(`checks.${check}.problem`)}
+              message={t(`checks.${check}.advice`)}
+              action={{
+                label: t(`checks.${check}.action`),
+                onPress: () => openSettingsPage(check),
+              }}
+            />
+          )}
+        </Column>
       )}
     </>
   );

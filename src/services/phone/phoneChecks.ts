@@ -1,7 +1,6 @@
 import { queryOptions } from '@tanstack/react-query';
-import type { PhoneCheck } from '../../ports/systemSettings';
+import type { PhoneCheck, SystemSettings } from '../../ports/systemSettings';
 import { getPorts } from '../core/ports';
-import { queryClient } from '../core/queries';
 
 const CHECKS_BY_ROLE = {
   store: ['notifications', 'alarmChannel', 'alarmVolume', 'battery'],
@@ -41,12 +40,5 @@ export const isAlarmAudible = (): Promise<boolean> =>
       () => false,
     );
 
-/** Opens the page of Settings for `check`. iOS lists no location setting until the app has asked. */
-export async function fixPhoneCheck(check: PhoneCheck): Promise<void> {
-  const { location, systemSettings } = getPorts();
-  if (check === 'location' && (await location.ask('background')) === 'granted') {
-    await queryClient.invalidateQueries({ queryKey: ['phoneChecks'] });
-  } else {
-    await systemSettings.openPage(check);
-  }
-}
+export const openSettingsPage: SystemSettings['openPage'] = check =>
+  getPorts().systemSettings.openPage(check);
