@@ -28,7 +28,7 @@ function restoreSlice(name, migrations) {
 }
 
 async function signInAfresh() {
-  const { phone } = await app.requestCode(newPhone());
+  const { phone } = await app.requestCode({ phone: newPhone() });
   await app.signInWithCode(phone, server.sms.read(phone)[0].text.slice(0, 6));
 }
 
@@ -99,7 +99,7 @@ test('what the last person’s unfinished work wrote does not reach the next', a
 });
 
 test('a refusal carries its code and a message in the person’s language', async () => {
-  await expect(app.requestCode('123')).rejects.toMatchObject({
+  await expect(app.requestCode({ phone: '123' })).rejects.toMatchObject({
     status: 400,
     code: 'invalid_phone',
     message: 'Revisa el número: son 10 dígitos.',

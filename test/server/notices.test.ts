@@ -33,7 +33,10 @@ test('each step reaches the right people once, by socket and push, in their lang
   const sockets = await Promise.all(people.map(person => person.connect()));
   const pushes = await Promise.all(people.map(person => listenForPush(server, person)));
 
-  const { order } = await orderAt(server, 'preparing', { shop, customer });
+  const { order } = await orderAt(server, 'placed', { shop, customer });
+  // A driver is notified only when the order is almost ready.
+  await act(shop.owner, 'acceptOrder', order, { prepMinutes: 5 });
+  await server.runJobs();
   await sockets[2].waitFor('notice');
   await act(driver, 'claimOrder', order);
   await act(customer, 'sendMessage', order, { body: 'Soy Mariana, de Hidalgo 214' });
@@ -59,7 +62,7 @@ test('each step reaches the right people once, by socket and push, in their lang
   expect(sockets[0].received('notice')[0]).toMatchObject({
     orderId: order.id,
     title: `Pedido aceptado #${order.code}`,
-    body: 'Ya lo están preparando. Estará listo en 20 min.',
+    body: 'Ya lo están preparando. Estará listo en 5 min.',
   });
   expect(sockets[2].received('notice')[0].body).toBe('Earn $30.00 for delivering it.');
   await driver.call('updateDriver', { body: { online: false } });

@@ -21,8 +21,13 @@ export async function startTestServer({ cardTimeoutMs, ...overrides } = {}) {
     photoDir,
     clock: movableClock(),
     ...overrides,
-    // Every test signs in from the same address.
-    rules: { codesPerNetworkPerHour: 100_000, ...overrides.rules },
+    rules: {
+      // Every test signs in from the same address.
+      codesPerNetworkPerHour: 100_000,
+      // A refresh raises order versions, so it runs only when a test runs the jobs.
+      etaRefreshSeconds: 3600,
+      ...overrides.rules,
+    },
     gateways: {
       cards: createHyperswitch({ ...cards, timeoutMs: cardTimeoutMs }),
       ...overrides.gateways,

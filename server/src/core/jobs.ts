@@ -32,7 +32,9 @@ function scheduleJob(ctx: Context, job: Job) {
     return latestRun;
   }
 
-  const timer = setInterval(queueRun, (job.everySeconds ?? 1) * 1000);
+  const { everySeconds = 1 } = job;
+  const intervalSeconds = typeof everySeconds === 'number' ? everySeconds : everySeconds(ctx.rules);
+  const timer = setInterval(queueRun, intervalSeconds * 1000);
   function stopRuns() {
     isStopped = true;
     clearInterval(timer);

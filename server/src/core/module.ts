@@ -54,7 +54,7 @@ export type Listeners = {
 export interface Job {
   name: string;
   /** One second unless given. */
-  everySeconds?: number;
+  everySeconds?: number | ((rules: Context['rules']) => number);
   /** Also runs once before the server takes its first request. */
   runsAtStartup?: boolean;
   run(ctx: Context): Promise<unknown>;

@@ -26,6 +26,7 @@ export const defaultRules = {
   privacyMeters: 300,
   recommendationSeconds: 20,
   waitingAlertMinutes: 60,
+  etaRefreshSeconds: 30,
   stoppedDriverMinutes: 6,
   cashLimitCents: 300_000,
   newDriverCashLimitCents: 100_000,

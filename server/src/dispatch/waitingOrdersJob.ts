@@ -45,7 +45,7 @@ async function alertOfflineDrivers(ctx: Context, tx: Transaction) {
 /** Keeps the forecast and the ETAs of unclaimed orders current, and calls for drivers in a shortage. */
 export const waitingOrdersJob: Job = {
   name: 'waiting orders',
-  everySeconds: 30,
+  everySeconds: rules => rules.etaRefreshSeconds,
   async run(ctx) {
     const { forecast, waitingOrders } = await refreshForecast(ctx);
     const model = createPlannerModel(ctx.rules);

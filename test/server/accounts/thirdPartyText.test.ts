@@ -35,6 +35,9 @@ async function createReleasedOrder(driverName) {
   await sendMessage(driver, fixture.order, 'Se me ponchó la llanta');
   await sendMessage(fixture.customer, fixture.order, `Suerte, ${driverName}`);
   await act(driver, 'releaseOrder', fixture.order);
+  // Her going offline changes the ETA, which is not the deletion's doing.
+  await driver.call('updateDriver', { body: { online: false } });
+  await server.runJobs();
   const orderBeforeDeletion = await act(shop.owner, 'getOrder', fixture.order);
   await deleteAccount(driver);
   await server.runJobs();

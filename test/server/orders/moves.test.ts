@@ -200,6 +200,10 @@ test('in any sequence of calls, an order changes exactly when the table allows i
       if (canTransition(order, 'admin', 'abort')) {
         await abort(order);
       }
+      // An open return would take one of the driver's places in the next run.
+      if (order.status === 'picked_up') {
+        await act(shop.owner, 'confirmReturn', order);
+      }
     }),
     { seed: 3, numRuns: 20 },
   );

@@ -116,7 +116,10 @@ describe('collected', () => {
     const { owner, shop, order } = await createPickup('ready');
     await act(owner, 'markCollected', order, {});
     await operator(server, 'cancel', order.code, ...REASON);
-    expect(await payoutsOf(shop)).toMatchObject({ balanceCents: 0, total: { orders: 0 } });
+    expect(await payoutsOf(shop)).toMatchObject({
+      balanceCents: 0,
+      total: { orders: 1, reversedOrders: 1, salesCents: 0 },
+    });
   });
 
   test.each([
