@@ -123,6 +123,8 @@ export const handsetNamed = (phoneName: string) =>
 interface Remote {
   handset: ReturnType<typeof handsetNamed>;
   tapNotification(id: string): void;
+  /** Leaves the screen, as Android's back button does. */
+  goBack(): void;
 }
 
 declare global {

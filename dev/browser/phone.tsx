@@ -1,6 +1,7 @@
 import { createRoot } from 'react-dom/client';
 import { AppRegistry } from 'react-native';
 import { App } from '../../App';
+import { navigationRef } from '../../src/navigation/shortcuts';
 import { loadFonts } from './fonts';
 import { HeadsUp } from './HeadsUp';
 import { obeyDesk } from './obeyDesk';
@@ -9,7 +10,13 @@ import { startInTown } from './standIns/locator';
 import { handset } from './standIns/thisPhone';
 import { tapNotification } from './standIns/tray';
 
-globalThis.remote = { handset, tapNotification };
+function goBack() {
+  if (navigationRef.canGoBack()) {
+    navigationRef.goBack();
+  }
+}
+
+globalThis.remote = { handset, tapNotification, goBack };
 
 await Promise.all([loadFonts(), startInTown()]);
 

@@ -3,18 +3,20 @@ import { expect } from '@playwright/test';
 /** For `openPhone`: animations run. */
 export const WITH_MOTION = { reducedMotion: 'no-preference' };
 
-/**
- * Stops the page's clock once `control` has been at rest for a while, so that intervals are exact
- * on a loaded machine. The returned finger stays at the control's present position.
- */
-export async function aimAt(phone, control) {
-  await control.click({ trial: true });
+/** Stops the page's clock, so that the intervals between taps are exact on a loaded machine. */
+export async function pauseClock(phone) {
   await phone.set({ simulatesPauses: false });
   await phone.clock.install();
   await expect(async () =>
     phone.clock.pauseAt(await phone.evaluate(() => Date.now() + 1000)),
   ).toPass();
   await phone.clock.runFor(1000);
+}
+
+/** Pauses the clock once `control` is at rest. The returned finger stays at that position. */
+export async function aimAt(phone, control) {
+  await control.click({ trial: true });
+  await pauseClock(phone);
   const { x, y, width, height } = await control.boundingBox();
 
   return {
