@@ -1,6 +1,6 @@
 import { textsTo } from '../support/notices';
 import { operator } from '../support/operator';
-import { act, orderAt } from '../support/orders';
+import { act, onlineDriver, orderAt } from '../support/orders';
 import { openStore } from '../support/stores';
 import { openDelivery } from './support/delivery';
 import { expect, test } from './support/fixtures';
@@ -75,6 +75,23 @@ test('with notifications refused, a rejection stays until its order is opened', 
   await expect(phone.getByText('Out of gas')).toBeVisible();
   await button(phone, 'Back').click();
   await expect(tab(phone, 'Home')).toBeVisible();
+  await expect(bar).toBeHidden();
+});
+
+test('with notifications refused, a reassignment stays until the driver opens it', async ({
+  server,
+  openPhone,
+}) => {
+  const { driver, order } = await orderAt(server, 'picked_up');
+  const nextDriver = await onlineDriver(server);
+  const phone = await openPhone(driver, NOTIFICATIONS_REFUSED);
+  await tab(phone, 'Profile').click();
+  await operator(server, 'reassign', order.code, nextDriver.id);
+  const bar = phone.getByRole('button', { name: 'Order reassigned' });
+
+  await bar.click();
+
+  await expect(phone.getByRole('tab', { name: 'Delivery', selected: true })).toBeVisible();
   await expect(bar).toBeHidden();
 });
 

@@ -22,7 +22,13 @@ const PINNED_KINDS: Notice['kind'][] = [
   'delivery_booked',
 ];
 
-const ENDING_KINDS: Notice['kind'][] = ['order_rejected', 'order_cancelled', 'order_timed_out'];
+/** The order has ended for the recipient. For a driver, a reassignment after pickup ends it too. */
+const ENDING_KINDS: Notice['kind'][] = [
+  'order_rejected',
+  'order_cancelled',
+  'order_timed_out',
+  'bag_to_hand_over',
+];
 
 function warnKitchen({ role, kind, orderId, title, body }: Notice) {
   if (role !== 'store' || !orderId) {
