@@ -43,6 +43,7 @@ export const noticeKinds = [
   'void_failed',
   'refund_owed',
   'refund_issued',
+  'refund_charged',
   'missed_call',
   'chat_message',
   'store_approved',

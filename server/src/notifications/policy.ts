@@ -60,6 +60,7 @@ const POLICIES: Record<NoticeKind, Policy & Partial<Record<Role, Policy>>> = {
   void_failed: standing,
   refund_owed: standing,
   refund_issued: standing,
+  refund_charged: standing,
   missed_call: { lifeMinutes: 60 },
   chat_message: { setting: 'chat', lifeMinutes: 60 },
   store_approved: standing,

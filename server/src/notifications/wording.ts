@@ -208,6 +208,13 @@ const WORDING: Record<NoticeKind, Words & Partial<Record<Notice['role'], Words>>
     es: ['Reembolso', 'Te devolvimos {amount}.'],
     en: ['Refund', 'We refunded you {amount}.'],
   },
+  refund_charged: {
+    es: ['Reembolso a tu cargo', 'Descontamos {amount} de tu saldo por un reembolso al cliente.'],
+    en: [
+      'Refund charged to you',
+      'We took {amount} off your balance for a refund to the customer.',
+    ],
+  },
   missed_call: {
     es: ['Llamada perdida', 'Te llamaron por este pedido.'],
     en: ['Missed call', 'Someone called you about this order.'],

@@ -4,7 +4,7 @@ import { DomainError } from '../core/errors';
 import type { AttemptResult, LeasedRow } from '../core/leasedJob';
 import { daysAfter } from '../core/time';
 import type { CardGateway } from '../gateways/cards';
-import { post, type Party } from '../ledger/entries';
+import { post, type Line, type Party } from '../ledger/entries';
 import { refundLines } from '../ledger/postings';
 import { queueNotification } from '../notifications/outbox';
 import { lockOrderMoney, setPaymentStatus, type OrderMoney } from '../orders/money';
@@ -39,6 +39,24 @@ export const closeRefund = (tx: Transaction, refund: Refund, state: 'paid' | 're
     state,
   ]);
 
+/** Tells the driver, or the store's owner, what `lines` take off their balance. */
+async function notifyBearer(
+  ctx: OperatorContext,
+  tx: Transaction,
+  order: OrderMoney,
+  role: 'store' | 'driver',
+  lines: Line[],
+) {
+  const { userId } = await tx.one<{ userId: string }>(
+    'select coalesce($2, owner_id) as user_id from stores where id = $1',
+    [order.storeId, role === 'driver' ? order.driverId : null],
+  );
+  const amountCents = lines
+    .filter(([party]) => party === role)
+    .reduce((total, [, , cents]) => total - cents, 0);
+  await queueNotification(ctx, tx, { userId, role, kind: 'refund_charged', order, amountCents });
+}
+
 export async function bookPaid(
   ctx: OperatorContext,
   tx: Transaction,
@@ -68,6 +86,10 @@ export async function bookPaid(
     order,
     amountCents,
   });
+  const lines = refundLines(order, bearer, amountCents, before.borne);
+  if (bearer !== 'platform') {
+    await notifyBearer(ctx, tx, order, bearer, lines);
+  }
   await post(ctx, tx, {
     kind: 'refund',
     order,
@@ -75,7 +97,7 @@ export async function bookPaid(
     storeId: bearer === 'store' ? order.storeId : null,
     sourceId: refund.id,
     note: refund.reason,
-    lines: refundLines(order, bearer, amountCents, before.borne),
+    lines,
   });
 }
 

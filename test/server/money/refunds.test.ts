@@ -6,9 +6,11 @@ import {
   paymentBecomes,
   payoutsOf,
 } from '../../support/money';
+import { kindsMissedBy, missedBy } from '../../support/notices';
 import { operator } from '../../support/operator';
 import { act, orderAt } from '../../support/orders';
 import { startTestServer } from '../../support/server';
+import { addStaff } from '../../support/staff';
 
 let server;
 beforeAll(async () => {
@@ -169,3 +171,22 @@ test('an order that has not been paid cannot be refunded', async () => {
   const scene = await orderAt(server, 'preparing', { paymentMethod: 'card' });
   await expect(refund(scene, '10')).rejects.toThrow('its payment is "authorized"');
 });
+
+test.each([
+  { bearer: 'store', notified: 'owner', other: 'driver', amount: '$18.00' },
+  { bearer: 'driver', notified: 'driver', other: 'owner', amount: '$20.00' },
+])(
+  'only the $notified is told what a refund took off their balance',
+  async ({ bearer, notified, other, amount }) => {
+    const fixture = await orderAt(server, 'delivered');
+    const staff = await addStaff(server, fixture.shop);
+
+    await refund(fixture, '20', bearer);
+
+    expect(
+      (await missedBy(fixture[notified])).filter(({ kind }) => kind === 'refund_charged'),
+    ).toMatchObject([{ orderId: fixture.order.id, body: expect.stringContaining(amount) }]);
+    expect(await kindsMissedBy(fixture[other])).not.toContain('refund_charged');
+    expect(await kindsMissedBy(staff)).not.toContain('refund_charged');
+  },
+);
