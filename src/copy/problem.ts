@@ -71,9 +71,10 @@ export const problem = bilingual(
         driver: 'El cliente debe {{uncovered}} mientras Huacal decide.',
       },
       denied: {
-        customer: 'Huacal no cubrió {{uncovered}}.',
-        store: 'Huacal no cubrió {{uncovered}}.',
-        driver: 'Huacal no cubrió {{uncovered}}.',
+        customer: 'Huacal no cubrió {{uncovered}}: se los debes al repartidor.',
+        store: 'Huacal no cubrió {{uncovered}}: el cliente se los debe al repartidor.',
+        driver:
+          'Huacal no cubrió {{uncovered}}: te los debe el cliente. Si no paga, corren por tu cuenta.',
       },
     },
     reason: {
@@ -163,9 +164,10 @@ export const problem = bilingual(
         driver: 'The customer owes {{uncovered}} while Huacal decides.',
       },
       denied: {
-        customer: 'Huacal did not cover {{uncovered}}.',
-        store: 'Huacal did not cover {{uncovered}}.',
-        driver: 'Huacal did not cover {{uncovered}}.',
+        customer: 'Huacal did not cover {{uncovered}}: you owe it to the driver.',
+        store: 'Huacal did not cover {{uncovered}}: the customer owes it to the driver.',
+        driver:
+          'Huacal did not cover {{uncovered}}: the customer owes it to you. If they do not pay, the loss is yours.',
       },
     },
     reason: {
