@@ -38,7 +38,11 @@ export const cashRoutes = {
     method: 'put',
     path: '/stores/:id/handovers/:hid',
     summary: 'Record, as the store, cash that a driver handed over without recording it',
-    body: handoverForm.extend({ driverId: id }),
+    body: handoverForm.extend({
+      driverId: id,
+      /** What the store saw the driver holding. If that has changed, nothing is recorded. */
+      expectedHeldCents: z.int().optional(),
+    }),
     reply: handover,
   }),
 
@@ -77,6 +81,11 @@ export const cashErrors = {
     status: 409,
     es: 'El repartidor ya registró una entrega de {amountCents}. Respóndela primero.',
     en: 'The driver has recorded a handover of {amountCents}. Answer it first.',
+  },
+  held_cash_changed: {
+    status: 409,
+    es: 'Ahora trae {heldCents}. Cierra y revisa el historial: puede que ya esté anotado.',
+    en: 'They now hold {heldCents}. Close this and check the history: it may be recorded already.',
   },
   pickup_payment_differs: {
     status: 409,

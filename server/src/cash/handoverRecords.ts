@@ -11,7 +11,10 @@ import { listStoreMemberIds } from '../stores/members';
 import { findHandover, HANDOVER_COLUMNS } from './read';
 
 type Pair = Pick<Handover, 'driverId' | 'storeId'>;
-export type NewHandover = Pair & Pick<Handover, 'id' | 'amountCents'>;
+export interface NewHandover extends Pair, Pick<Handover, 'id' | 'amountCents'> {
+  /** Refuses a record from a stale screen, which may repeat one that another phone has made. */
+  expectedHeldCents?: number;
+}
 
 /** Every change to a handover takes this lock first, so the same cash is never handed over twice. */
 export async function lockHeldCash(tx: Transaction, { driverId, storeId }: Pair): Promise<number> {
@@ -80,6 +83,9 @@ export async function insertHandover(
   }
   if (recordedBy !== 'driver') {
     await requireNonePending(tx, request);
+  }
+  if ((request.expectedHeldCents ?? heldCents) !== heldCents) {
+    throw new DomainError('held_cash_changed', { heldCents });
   }
   if (amountCents > heldCents) {
     throw recordedBy === 'driver'

@@ -33,10 +33,10 @@ export function useHandoverForm(role: 'driver' | 'store' = 'driver') {
     ),
   });
   const record = useCashMutation(
-    ({ id, driverId, storeId, amountCents }: Holding & { id: string; amountCents: number }) =>
+    ({ id, amountCents, ...holding }: Holding & { id: string; amountCents: number }) =>
       role === 'driver'
-        ? recordHandover(id, storeId, amountCents)
-        : recordCashReceived(id, { storeId, driverId }, amountCents),
+        ? recordHandover(id, holding.storeId, amountCents)
+        : recordCashReceived(id, holding, amountCents),
     t(role === 'driver' ? 'handover.recorded' : 'cash:receipt.recorded'),
   );
   const close = () => setOpen(false);

@@ -59,10 +59,13 @@ export const withdrawHandover = (id: string) => api('withdrawHandover', { params
 
 export const recordCashReceived = (
   id: string,
-  { storeId, driverId }: Pick<Holding, 'storeId' | 'driverId'>,
+  { storeId, driverId, heldCents }: Holding,
   amountCents: number,
 ) =>
-  api('recordCashReceived', { params: { id: storeId, hid: id }, body: { driverId, amountCents } });
+  api('recordCashReceived', {
+    params: { id: storeId, hid: id },
+    body: { driverId, amountCents, expectedHeldCents: heldCents },
+  });
 
 export const confirmPickupRepayment = (id: string) =>
   api('confirmPickupRepayment', { params: { id } });

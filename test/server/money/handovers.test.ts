@@ -166,6 +166,20 @@ test('a store cannot confirm the same cash twice once the driver holds more', as
   expect((await payoutsOf(fixture.shop)).handovers).toMatchObject([{ isSuperseded: true }]);
 });
 
+test('two of a store’s phones cannot both record the same cash', async () => {
+  const fixture = await holding200();
+  const { owner, driver, shop } = fixture;
+  const recordCash = () =>
+    owner.call('recordCashReceived', {
+      params: { id: shop.store.id, hid: randomUUID() },
+      body: { driverId: driver.id, amountCents: 5_000, expectedHeldCents: 20_000 },
+    });
+  await recordCash();
+
+  expect((await refusalOf(recordCash())).code).toBe('held_cash_changed');
+  expect(await held(fixture)).toBe(15_000);
+});
+
 test('the operator cannot book cash that a later handover holds', async () => {
   const fixture = await createSupersededHandover();
 
