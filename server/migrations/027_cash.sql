@@ -43,11 +43,16 @@ alter type ledger_account add value 'paid_at_pickup';
 alter type ledger_kind add value 'pickup_debt';
 alter type ledger_kind add value 'pickup_repaid';
 
--- Once either balance has been paid, the store must not repay the driver in cash as well.
+-- Once either balance has been paid, the store must not repay the driver in cash as well. A row of a
+-- settlement file does not include a debt that arose after it was written.
 create function settle_pickup_debts() returns trigger language plpgsql as $$
 begin
-  update pickup_payments set status = 'settled'
-  where status = 'owed' and (driver_id = new.driver_id or store_id = new.store_id);
+  update pickup_payments p set status = 'settled'
+  where status = 'owed' and (driver_id = new.driver_id or store_id = new.store_id)
+    and not exists (
+      select from ledger_entries e
+      where e.order_id = p.order_id and e.driver_id = p.driver_id and e.kind = 'pickup_debt'
+        and e.id > (select last_entry_id from settlement_rows r where r.id = new.source_id));
   return null;
 end $$;
 

@@ -86,9 +86,10 @@ function addPickupDebt(books, debt) {
   books.pickupDebts.push(debt);
 }
 
-/** Once `holder` has settled with the platform, their debts can no longer be repaid in cash. */
-function settlePickupDebts(books, holder) {
-  books.pickupDebts = books.pickupDebts.filter(debt => ![debt.store, debt.driver].includes(holder));
+/** Once `holder` has settled with the platform, their `includedDebts` cannot be repaid in cash. */
+function settlePickupDebts(books, holder, includedDebts = books.pickupDebts) {
+  const settled = includedDebts.filter(debt => [debt.store, debt.driver].includes(holder));
+  books.pickupDebts = books.pickupDebts.filter(debt => !settled.includes(debt));
 }
 
 const STEPS = {
@@ -354,6 +355,7 @@ const STEPS = {
           holder,
           cents: Math.sign(holder.owed) * cents,
           row: { ...ownRows[index], ...cells },
+          includedDebts: [...books.pickupDebts],
         };
       })
       .filter((_, index) => index !== which % 5);
@@ -364,9 +366,9 @@ const STEPS = {
     if (payments.length > 0) {
       const rows = payments.map(payment => payment.row);
       await Promise.all([recordSettlement(server, rows), recordSettlement(server, rows)]);
-      for (const { holder, cents } of payments) {
+      for (const { holder, cents, includedDebts } of payments) {
         holder.owed -= cents;
-        settlePickupDebts(books, holder);
+        settlePickupDebts(books, holder, includedDebts);
       }
     }
   },

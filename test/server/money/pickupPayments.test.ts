@@ -6,6 +6,7 @@ import { kindsMissedBy } from '../../support/notices';
 import { operator } from '../../support/operator';
 import { act, onlineDriver, orderAt } from '../../support/orders';
 import { startTestServer } from '../../support/server';
+import { recordSettlement, writeSettlement } from '../../support/settlement';
 
 const server = await startTestServer();
 afterAll(() => server.close());
@@ -122,6 +123,18 @@ test.each(Object.keys(OTHER_ENDINGS))('after %s the store owes the payment back'
   expect(await kindsMissedBy(fixture.owner)).toContain('pickup_debt');
 });
 
+test('the debt stands when the customer collects a released order', async () => {
+  const fixture = await createPaidOrder('claimed');
+  const { driver, customer, owner, order, shop } = fixture;
+  await owner.call('updateStore', { params: shop.params, body: { allowsPickup: true } });
+  await act(driver, 'releaseOrder', order);
+  await act(customer, 'switchToPickup', order);
+
+  await act(owner, 'markCollected', order, {});
+
+  expect(await readMoney(fixture)).toEqual({ ...PAYMENT_OWED_BACK, store: -22_000 });
+});
+
 test('a reversal leaves the driver’s other cash for that store alone', async () => {
   const fixture = await createPaidOrder('picked_up');
   await deliverOrder(fixture);
@@ -196,4 +209,17 @@ test('a debt that went into a settlement cannot be repaid in cash too', async ()
   const error = await refusalOf(act(fixture.driver, 'confirmPickupRepayment', debt));
   expect(error.code).toBe('pickup_debt_closed');
   expect(await readMoney(fixture)).toEqual({ ...NOTHING_OWED, store: -20_000 });
+});
+
+test('a debt that is newer than the recorded settlement file can still be repaid', async () => {
+  const { shop, owner } = await createOrder('delivered');
+  await owner.call('updateIdentity', { body: { legalName: shop.store.id } });
+  const row = (await writeSettlement(server)).rows.find(each => each.legal_name === shop.store.id);
+  const fixture = await orderAt(server, 'claimed', { shop, subtotalCents: 20_000 });
+  await payAtPickup(fixture);
+  await cancelOrder(fixture);
+
+  await recordSettlement(server, [{ ...row, paid: '20' }]);
+
+  expect(await readMoney(fixture)).toEqual(PAYMENT_OWED_BACK);
 });
