@@ -94,9 +94,13 @@ function parseRow(headings: string[], cells: string[]): Omit<FilePayment, 'rowNu
   if (isTotalsRow) {
     return null;
   }
-  // A spreadsheet pads the header to the widest row, so this happens only in a text editor.
-  if (cells.length > headings.length) {
-    throw new OperatorError('it has more cells than the header: write amounts with no commas');
+  // An unquoted comma splits an amount over two cells.
+  const mayBeSplit = (heading: string) =>
+    /\d$/.test(getCell(heading)) && /^\d/.test(cells[headings.indexOf(heading) + 1] ?? '');
+  if (cells.length > headings.length && ['paid', 'withheld'].some(mayBeSplit)) {
+    throw new OperatorError(
+      'it has more cells than the header: give each column a heading, and write amounts with no commas',
+    );
   }
   const paidCents = parseAmount('paid', getCell('paid'));
   const withheldCents = Math.abs(parseAmount('withheld', getCell('withheld')));

@@ -52,8 +52,18 @@ function getAccountWarning({ isDeleted, amountCents, clabe, isClabeChanged }: Op
   return getBankName(clabe) ? null : 'unknown bank';
 }
 
-function getEarlierRowWarning(previous: SettlementRow | undefined, today: BusinessDay) {
-  if (!previous || getOutstandingCents(previous) === 0) {
+/** The party's rows, oldest first, from the last one that was recorded or had the opposite sign. */
+const listRecentRows = (tx: Transaction, { partyId, amountCents }: OpenBalance) =>
+  tx.rows<SettlementRow>(
+    `${SELECT_ROWS} where r.party_id = $1 and reference >= (
+       select coalesce(max(reference), 0) from settlement_rows
+       where party_id = $1 and (paid_cents is not null or (amount_cents > 0) <> $2))
+     order by reference`,
+    [partyId, amountCents > 0],
+  );
+
+function getEarlierRowWarning(previous: SettlementRow, today: BusinessDay) {
+  if (getOutstandingCents(previous) === 0) {
     return null;
   }
   if (previous.dueOn) {
@@ -125,15 +135,16 @@ export async function prepareSettlement(
   );
   const rows = [];
   for (const balance of balances) {
-    const previous = await tx.row<SettlementRow>(
-      `${SELECT_ROWS} where r.party_id = $1 order by reference desc limit 1`,
-      [balance.partyId],
-    );
+    const recentRows = await listRecentRows(tx, balance);
+    const previous = recentRows.at(-1);
     const { reference, dueOn } =
       previous && isReusable(previous, balance)
         ? previous
         : await insertRow(ctx, tx, balance, today);
-    const warnings = [getAccountWarning(balance), getEarlierRowWarning(previous, today)];
+    const warnings = [
+      getAccountWarning(balance),
+      recentRows.map(row => getEarlierRowWarning(row, today)).find(Boolean),
+    ];
     rows.push({ ...balance, reference, dueOn, warning: warnings.filter(Boolean).join('. ') });
   }
   return rows;

@@ -28,10 +28,29 @@ interface Booking {
   withheldCents: number;
 }
 
+/** The most that can be booked against the unrecorded `row`. */
+async function getPaymentLimit(tx: Transaction, row: SettlementRow): Promise<number> {
+  if (row.transferredCents <= 0) {
+    // The bank has moved the row's amount even if later orders have reduced the balance.
+    return Math.max(row.unpaidCents, row.currentCents);
+  }
+  // Another transfer may be this same payment, so later orders must not make room for it again.
+  const next = await tx.row<SettlementRow>(
+    `${SELECT_ROWS} where r.party_id = $1 and reference > $2 order by reference limit 1`,
+    [row.partyId, row.reference],
+  );
+  if (!next || Math.sign(next.amountCents) !== Math.sign(row.amountCents)) {
+    return row.unpaidCents;
+  }
+  const carriedCents = Math.abs(row.amountCents) - row.transferredCents + next.transferredCents;
+  return Math.max(row.unpaidCents, Math.min(carriedCents, next.unpaidCents));
+}
+
 /** Returns why `payment` cannot be booked against the unrecorded `row`, or null if it can. */
 function findPaymentError(
   { paidCents, withheldCents }: FilePayment,
   row: SettlementRow,
+  limitCents: number,
   earlier: Booking[],
 ) {
   // A later settlement includes what an earlier one left unpaid.
@@ -41,15 +60,13 @@ function findPaymentError(
   if (paidCents < 0 && row.amountCents > 0) {
     return '`paid` is negative, but you pay this row';
   }
-  // The bank has moved the row's amount even if later orders have reduced the balance.
-  const limitCents = Math.max(row.unpaidCents, row.currentCents);
   const totalCents = Math.abs(paidCents) + withheldCents;
   if (totalCents <= limitCents) {
     return null;
   }
   const cause =
-    row.unpaidCents < Math.abs(row.amountCents)
-      ? ', since another payment was recorded after this file was written'
+    row.transferredCents > 0
+      ? ', since another payment was recorded after this file was written. If it was this one, empty `paid`'
       : '';
   return `\`paid\` plus \`withheld\` is ${formatPesos(totalCents)}, but only ${formatPesos(limitCents)} is owed${cause}`;
 }
@@ -82,7 +99,7 @@ export async function checkPayments(tx: Transaction, payments: FilePayment[]) {
     const holder = await accountHolder(tx, row.partyId);
     const paidCents = Math.abs(payment.paidCents);
     if (row.paidCents === null) {
-      const message = findPaymentError(payment, row, bookings);
+      const message = findPaymentError(payment, row, await getPaymentLimit(tx, row), bookings);
       if (message) {
         errors.push({ rowNumber, name: holder.name, message });
       } else {

@@ -14,7 +14,9 @@ export interface SettlementRow {
   /** Null until the row is recorded. */
   paidCents: number | null;
   withheldCents: number | null;
-  /** The row's amount less the transfers booked since it was written. Never negative. */
+  /** Paid or withheld since the row was written, under any reference, in the row's direction. */
+  transferredCents: number;
+  /** The row's amount less `transferredCents`. Never negative. */
   unpaidCents: number;
   /** The party's current balance in the row's direction. Never negative. */
   currentCents: number;
@@ -23,16 +25,16 @@ export interface SettlementRow {
 /** Selects `SettlementRow`s from `settlement_rows r`. */
 export const SELECT_ROWS = `
   select r.id, r.reference, r.party_id, r.amount_cents, r.clabe_version, r.due_on, r.remind_at,
-    r.written_on, r.paid_cents, r.withheld_cents,
+    r.written_on, r.paid_cents, r.withheld_cents, transferred_cents,
     greatest(0, sign(r.amount_cents::numeric) * b.cents) as current_cents,
-    greatest(0, sign(r.amount_cents::numeric) * (r.amount_cents + (
-      select coalesce(sum(l.cents), 0)
-      from ledger_entries e join ledger_lines l on l.entry_id = e.id
-      where (e.store_id = r.party_id or e.driver_id = r.party_id) and e.day >= r.written_on
-        and e.kind not in ('delivery', 'capture_failed', 'handover') and e.id > r.last_entry_id
-        and l.party = b.party and l.account in ('transfers', 'withheld')
-    ))) as unpaid_cents
-  from settlement_rows r join balances b using (party_id)`;
+    greatest(0, abs(r.amount_cents) - transferred_cents) as unpaid_cents
+  from settlement_rows r join balances b using (party_id), lateral (
+    select -sign(r.amount_cents::numeric) * coalesce(sum(l.cents), 0) as transferred_cents
+    from ledger_entries e join ledger_lines l on l.entry_id = e.id
+    where (e.store_id = r.party_id or e.driver_id = r.party_id) and e.day >= r.written_on
+      and e.kind not in ('delivery', 'capture_failed', 'handover') and e.id > r.last_entry_id
+      and l.party = b.party and l.account in ('transfers', 'withheld')
+  ) transfers`;
 
 /** What is left of `row` after both transfers and later sales or commission. */
 export const getOutstandingCents = (row: SettlementRow): number =>

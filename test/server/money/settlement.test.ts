@@ -147,9 +147,34 @@ describe('recording', () => {
     const { shop, row } = await createRow(-100);
     await adjustBalance(shop, -20);
     await recordSettlement(server, [{ ...(await writeRow(shop)), paid: '120' }]);
+    await adjustBalance(shop, -150);
     await expect(recordSettlement(server, [{ ...row, paid: '100' }])).rejects.toThrow(
       'another payment was recorded',
     );
+  });
+
+  test('a payment booked with record-payment cannot be booked from the file too', async () => {
+    const { shop, row } = await createRow(-100);
+    await operator(server, 'record-payment', shop.store.id, '100');
+    await adjustBalance(shop, -150);
+    await writeRow(shop);
+    await expect(recordSettlement(server, [{ ...row, paid: '100' }])).rejects.toThrow(
+      'another payment was recorded',
+    );
+  });
+
+  test('an older file books what the newer one left unpaid', async () => {
+    const { shop, row } = await createRow(-100);
+    await adjustBalance(shop, -120);
+    await recordSettlement(server, [{ ...(await writeRow(shop)), paid: '120' }]);
+    await recordSettlement(server, [{ ...row, paid: '100' }]);
+    expect(await readBalance(shop)).toBe(0);
+  });
+
+  test('a note in a column with no heading is ignored', async () => {
+    const { shop, row } = await createRow(100);
+    await recordSettlement(server, `reference,paid,withheld\n${row.reference},100,,el martes\n`);
+    expect(await readBalance(shop)).toBe(0);
   });
 
   describe('with one invalid row', () => {
@@ -216,5 +241,13 @@ describe('a party that owes', () => {
 test("next week's file warns of a payout that was never recorded", async () => {
   const { shop } = await createRow(500);
   await server.advance(7 * DAY_SECONDS);
+  expect((await writeRow(shop)).warning).toContain('includes the unrecorded payout');
+});
+
+test('writing the file again keeps the warning of an unrecorded payout', async () => {
+  const { shop } = await createRow(500);
+  await server.advance(7 * DAY_SECONDS);
+  await adjustBalance(shop, 300);
+  await writeRow(shop);
   expect((await writeRow(shop)).warning).toContain('includes the unrecorded payout');
 });
