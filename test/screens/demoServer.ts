@@ -42,13 +42,15 @@ export async function serveDemoCopy(demo, buildDirectory) {
   const database = await createTemporaryDatabase({ isMigrated: false, copyOf: demo.databaseUrl });
   const filesDir = await mkdtemp(`${demo.filesDir}-`);
   await cp(demo.filesDir, filesDir, { recursive: true });
-  const server = await startDemoServer({
+  const options = {
     databaseUrl: database.url,
     filesDir,
     clock: createAfternoonClock(),
     routers: [tileRouter],
     rules: { codesPerNetworkPerHour: 100_000 },
-  });
+  };
+  // `operator` reads the database and the clock from `server.options`.
+  const server = { ...(await startDemoServer(options)), options };
   const web = await serveBuiltEntry(buildDirectory, { port: 0, apiUrl: server.url });
   async function close() {
     await web.close();

@@ -33,6 +33,7 @@ export function PagedListScreen<Item extends { id: string }>({
   return (
     <Screen header={<GlassHeader title={title} />} scroll={false}>
       <List
+        tabIndex={0}
         data={query.data}
         renderItem={({ item }) => <View style={styles.row}>{renderItem(item)}</View>}
         keyExtractor={item => item.id}
