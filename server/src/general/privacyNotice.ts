@@ -15,7 +15,7 @@ export function buildPrivacyNotice({ operator, rules, publicUrl }: Context, lang
       ],
       [
         'Si vendes o repartes',
-        'De una tienda guardamos su nombre, dirección, ubicación, horario, menú, fotos y ventas. De un repartidor, su vehículo, última ubicación, ganancias y efectivo. Si una tienda te invita a su personal, guardamos el número que escribió. Si aceptas, la tienda ve tu nombre y número, y sus clientes y repartidores, tu nombre.',
+        'De una tienda guardamos su nombre, dirección, ubicación, horario, menú, fotos y ventas. Mientras una tienda aparece en Huacal, su nombre, dirección, horario, menú y fotos están en una página pública de internet. De un repartidor, su vehículo, última ubicación, ganancias y efectivo. Si una tienda te invita a su personal, guardamos el número que escribió. Si aceptas, la tienda ve tu nombre y número, y sus clientes y repartidores, tu nombre.',
       ],
       [
         'Identidad y cuenta bancaria',
@@ -65,7 +65,7 @@ export function buildPrivacyNotice({ operator, rules, publicUrl }: Context, lang
       ],
       [
         'If you sell or deliver',
-        'For a store we keep its name, address, location, hours, menu, photos and sales. For a driver, their vehicle, last position, earnings and cash. If a store invites you to its staff, we keep the number that it typed. If you accept, the store sees your name and number, and its customers and drivers your name.',
+        'For a store we keep its name, address, location, hours, menu, photos and sales. While a store is listed on Huacal, its name, address, hours, menu and photos are on a public web page. For a driver, their vehicle, last position, earnings and cash. If a store invites you to its staff, we keep the number that it typed. If you accept, the store sees your name and number, and its customers and drivers your name.',
       ],
       [
         'Identity and bank account',
