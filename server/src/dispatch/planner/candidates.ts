@@ -1,9 +1,10 @@
 import type { Point } from '@huacal/contract';
-import { getFlatMeters } from './distance';
+import { getFlatMeters, getLongitudeScale } from './distance';
 import type { PlannerDriver, PlannerModel } from './types';
 
-// Of each kind, free and busy. It bounds the insertions that are tried for one order.
-const MAX_CANDIDATE_COUNT = 12;
+// These bound the insertions tried for one order. Distance says less about a busy driver's cost.
+const MAX_FREE_CANDIDATE_COUNT = 5;
+const MAX_BUSY_CANDIDATE_COUNT = 12;
 
 export const getPointKey = ({ lat, lng }: Point): string => `${lat},${lng}`;
 
@@ -13,14 +14,16 @@ export function indexByStore<Driver>(
   drivers: readonly Driver[],
   getPosition: (driver: Driver) => Point,
 ): (store: Point) => Driver[] {
+  const positions = drivers.map(getPosition);
   const driversByStore = new Map<string, Driver[]>();
 
   function listInReach(store: Point): Driver[] {
     // Each key packs a distance and an index, since a typed array sorts without a comparator.
     const sortKeys = new Uint32Array(drivers.length);
+    const scale = getLongitudeScale(store);
     let count = 0;
     for (let index = 0; index < drivers.length; index++) {
-      const meters = getFlatMeters(getPosition(drivers[index]!), store);
+      const meters = getFlatMeters(positions[index]!, store, scale);
       if (meters <= model.radiusMeters) {
         sortKeys[count++] = Math.round(meters) * drivers.length + index;
       }
@@ -49,7 +52,8 @@ export function selectCandidates<Driver extends Pick<PlannerDriver, 'stops'>>(
   const busy: Driver[] = [];
   for (const driver of drivers) {
     const group = driver.stops.length === 0 ? free : busy;
-    if (group.length < MAX_CANDIDATE_COUNT && isEligible(driver)) {
+    const maxCount = group === free ? MAX_FREE_CANDIDATE_COUNT : MAX_BUSY_CANDIDATE_COUNT;
+    if (group.length < maxCount && isEligible(driver)) {
       group.push(driver);
     }
   }

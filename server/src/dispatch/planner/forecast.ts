@@ -24,7 +24,7 @@ export interface StoreCoverage {
 }
 
 /** The last trip of `driver`, given the waiting orders that the forecast has assigned so far. */
-type Projection<Driver> = PlannerDriver & { driver: Driver };
+type Projection<Driver> = PlannerDriver & { driver: Driver; finished: PlannerDriver };
 
 /** The position, start time and stops of `driver` after their last stop. */
 function finishStops(model: PlannerModel, driver: PlannerDriver): PlannerDriver {
@@ -33,7 +33,8 @@ function finishStops(model: PlannerModel, driver: PlannerDriver): PlannerDriver 
     return driver;
   }
   const startAt = scheduleStops(model, driver).at(-1)! + model.stopSeconds / 2;
-  return { ...driver, position: getStopPoint(lastStop), startAt, stops: [] };
+  const { id, vehicle, capacity } = driver;
+  return { id, vehicle, capacity, position: getStopPoint(lastStop), startAt, stops: [] };
 }
 
 export const sortByReadyTime = <Order extends PlannerOrder>(orders: readonly Order[]): Order[] =>
@@ -51,7 +52,8 @@ export class Forecast<Driver extends PlannerDriver, Order extends PlannerOrder> 
   ) {
     const projections = fleet.drivers.map(driver => {
       const { id, vehicle, capacity, position, startAt, stops } = driver;
-      return { id, vehicle, capacity, position, startAt, stops, driver };
+      const finished = finishStops(model, driver);
+      return { id, vehicle, capacity, position, startAt, stops, driver, finished };
     });
     this.listInReach = indexByStore(model, projections, ({ driver }) => driver.position);
     for (const order of sortByReadyTime(fleet.orders)) {
@@ -88,6 +90,7 @@ export class Forecast<Driver extends PlannerDriver, Order extends PlannerOrder> 
     const { projection, trip, insertion } = best;
     plannedOrder.plannedAt = insertion.deliveryAt;
     Object.assign(projection, trip, { stops: insertion.stops });
+    projection.finished = finishStops(model, projection);
     const times = scheduleStops(model, projection);
     insertion.stops.forEach((stop, index) => {
       if (stop.kind === 'dropoff' && this.etas.has(stop.order.id)) {
@@ -126,7 +129,7 @@ export class Forecast<Driver extends PlannerDriver, Order extends PlannerOrder> 
       return { driverAvailability: 'none', waitSeconds: 0 };
     }
     const isAnyFree = this.listInReach(store).some(
-      projection => finishStops(this.model, projection).startAt <= now + NEARLY_FREE_SECONDS,
+      ({ finished }) => finished.startAt <= now + NEARLY_FREE_SECONDS,
     );
     return {
       driverAvailability: isAnyFree ? 'available' : 'busy',
@@ -139,7 +142,7 @@ export class Forecast<Driver extends PlannerDriver, Order extends PlannerOrder> 
     return selectCandidates(this.listInReach(order.store), ({ driver }) => isAllowed(driver))
       .map(projection => {
         const shared = findInsertion(this.model, projection, order);
-        const trip = shared ? projection : finishStops(this.model, projection);
+        const trip = shared ? projection : projection.finished;
         const insertion = shared ?? findInsertion(this.model, trip, order)!;
         return { projection, trip, insertion, cost: insertion.cost };
       })

@@ -1,4 +1,4 @@
-import { countOrders, getEarliestDelivery, scheduleStops } from './schedule';
+import { countOrders, getEarliestDelivery, isSamePoint, scheduleStops } from './schedule';
 import type { PlannerDriver, PlannerModel, PlannerOrder, PlannerStop } from './types';
 
 // These are tuned with `npm run bench -- dispatch`; docs/dispatch.md has the method.
@@ -81,10 +81,12 @@ export function findInsertion(
     model.stopSeconds + model.getRideSeconds(order.ride, driver.vehicle) + model.maxDelaySeconds;
   // A driver who is heading for a door is not diverted.
   const firstIndex = driver.stops[0]?.kind === 'dropoff' ? 1 : 0;
+  const hasRide = !isSamePoint(order.store, order.customer);
 
   let best: Insertion | null = null;
   for (let pickupIndex = driver.stops.length; pickupIndex >= firstIndex; pickupIndex--) {
-    for (let dropoffIndex = driver.stops.length + 1; dropoffIndex > pickupIndex; dropoffIndex--) {
+    const lastIndex = hasRide ? driver.stops.length + 1 : pickupIndex + 1;
+    for (let dropoffIndex = lastIndex; dropoffIndex > pickupIndex; dropoffIndex--) {
       const stops = insertStops(driver.stops, order, pickupIndex, dropoffIndex);
       const times = scheduleStops(model, driver, stops);
       const pickupAt = times[pickupIndex]!;

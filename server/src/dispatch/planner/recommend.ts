@@ -50,20 +50,25 @@ export function recommendOffers<Driver extends PlannerDriver, Order extends Plan
     driver => driver.position,
   );
 
-  const matches = orders.flatMap(order => {
-    const options = selectCandidates(listInReach(order.store), driver => isAllowed(driver, order))
-      .flatMap(driver => {
-        const insertion = findInsertion(model, driver, order);
-        return insertion ? { driver, order, insertion, cost: insertion.cost } : [];
-      })
-      .sort(compareCosts);
-    const [best, second] = options;
+  // Loops, since `flatMap` is slow on this hot path.
+  const matches: Match<Driver, Order>[] = [];
+  for (const order of orders) {
+    const options: Match<Driver, Order>[] = [];
+    for (const driver of selectCandidates(listInReach(order.store), each =>
+      isAllowed(each, order),
+    )) {
+      const insertion = findInsertion(model, driver, order);
+      if (insertion) {
+        options.push({ driver, order, insertion, cost: insertion.cost });
+      }
+    }
+    const [best, second] = options.sort(compareCosts);
     if (best) {
       const regretSeconds = Math.min((second?.cost ?? Infinity) - best.cost, MAX_REGRET_SECONDS);
       best.cost -= REGRET_WEIGHT * regretSeconds;
     }
-    return options;
-  });
+    matches.push(...options);
+  }
 
   const matched = new Set<Driver | Order>();
   const selected: Match<Driver, Order>[] = [];
