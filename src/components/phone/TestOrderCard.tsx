@@ -20,9 +20,11 @@ export function TestOrderCard({ role }: { role: WorkRole }) {
       <AppText role="heading" weight="bold">
         {t('test.title')}
       </AppText>
-      <AppText variant="caption" color="muted">
-        {t(`test.${instructions}`, { seconds: TEST_DELAY_SECONDS })}
-      </AppText>
+      {status !== 'ringing' && (
+        <AppText variant="caption" color="muted">
+          {t(`test.${instructions}`, { seconds: TEST_DELAY_SECONDS })}
+        </AppText>
+      )}
       {status !== 'idle' && <Banner tone={TONES[status]} message={t(`test.${status}`)} />}
       {status === 'waiting' || status === 'ringing' ? (
         <Button variant="quiet" label={t('test.stop')} onPress={stopTestOrder} />
