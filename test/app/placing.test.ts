@@ -1,7 +1,8 @@
 import { getAdapter } from 'axios';
 import { afterAll, afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { submitCardPage } from '../../dev/cards';
 import { refusalOf } from '../support/client';
-import { act, cartOf, customerWithAddress, placeOrder } from '../support/orders';
+import { act, cartOf, customerWithAddress, placeOrder, saveCard } from '../support/orders';
 import { startTestServer } from '../support/server';
 import { openStore } from '../support/stores';
 import { launchApp } from './support/launchApp';
@@ -39,8 +40,10 @@ beforeEach(async () => {
   const disk = new Map([['tokens', JSON.stringify(customer.connection.tokens)]]);
   app = {
     ...(await launchApp({ disk, apiUrl: server.url, httpAdapter: request => send(request) })),
+    ...(await import('../../src/services/customer/cardVerification.service')),
     ...(await import('../../src/services/customer/cart')),
     ...(await import('../../src/services/customer/checkout.service')),
+    ...(await import('../../src/state/cardVerification')),
     ...(await import('../../src/state/cart')),
     ...(await import('../../src/state/placing')),
     ...(await import('../../src/state/toasts')),
@@ -91,6 +94,18 @@ test('a cart that was edited since is kept when the lost order is found', async 
 
   expect(app.currentCart().lines).toMatchObject([{ qty: 3 }]);
   expect(app.useToasts.getState().current.message).toContain('Tu pedido anterior sí llegó');
+});
+
+test('an order that 3-D Secure placed before a late cancel is announced', async () => {
+  await saveCard(customer, 'challenged');
+  await submitOrder({ paymentMethod: 'card' });
+  const { id, url } = app.useCardVerification.getState().pending;
+  await fetch(await submitCardPage(url, 'challenged'));
+
+  await app.cancelVerification(id);
+
+  expect(app.currentCart()).toBeNull();
+  expect(app.useToasts.getState().current.message).toBe('Tu pedido sí llegó a la tienda.');
 });
 
 test('two submissions at once place one order', async () => {

@@ -1,4 +1,9 @@
-import { refusalMessage, type CardVerification, type Language } from '@huacal/contract';
+import {
+  refusalMessage,
+  type Bilingual,
+  type CardVerification,
+  type Language,
+} from '@huacal/contract';
 import type { Context } from '../core/context';
 import { DomainError, requireFound } from '../core/errors';
 import type { GatewayPayment } from '../gateways/cards';
@@ -11,6 +16,11 @@ import {
   type Verification,
 } from '../payments/verifications';
 import { placeOrder } from './place';
+
+const NO_CHARGE: Bilingual = {
+  es: 'No se te cobrará este pago.',
+  en: "You won't be charged for this payment.",
+};
 
 export async function getOwnVerification(ctx: Context, customerId: string, id: string) {
   const verification = await findVerification(ctx.db, id);
@@ -71,7 +81,10 @@ async function readResult(ctx: Context, id: string, language: Language): Promise
     };
   }
   const code = error?.code ?? 'card_verification_ended';
-  return { status: 'failed', code, message: refusalMessage(code, language, error?.details) };
+  const cause = refusalMessage(code, language, error?.details);
+  // Any other error follows the bank's approval, and says nothing about the money.
+  const message = code.startsWith('card_') ? cause : `${cause} ${NO_CHARGE[language]}`;
+  return { status: 'failed', code, message };
 }
 
 /** Asks the gateway about a pending `verification`, and places its order if the bank has approved. */

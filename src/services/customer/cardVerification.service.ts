@@ -1,6 +1,8 @@
 import type { CardVerification } from '@huacal/contract';
+import { translator } from '../../copy';
 import { useCardVerification } from '../../state/cardVerification';
 import { useAttempt } from '../../state/placing';
+import { showToast } from '../../state/toasts';
 import { api } from '../core/api';
 import { isRefusal } from '../core/ApiError';
 import { onConnected, onServerEvent } from '../core/connection';
@@ -30,7 +32,10 @@ function applyResult(id: string, result: CardVerification | null): void {
     return;
   }
   if (result?.status === 'placed') {
-    reportOrder(result.order);
+    // After a restart, Checkout is not there to open Tracking.
+    if (reportOrder(result.order)) {
+      showToast(translator.t('shopping:checkout.arrived'));
+    }
   } else if (result) {
     useAttempt.setState({ failure: { status: 'notVerified', message: result.message } });
   }

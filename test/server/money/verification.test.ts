@@ -205,6 +205,7 @@ test.each([
   const page = await loadPage(await submitCardPage(verification.url, 'challenged'));
 
   expect(page).toContain('The order was not placed');
+  expect(page).toMatch(/won\S+t be charged/);
   expect(await verification.listGatewayStatuses()).toEqual(['failed', 'cancelled']);
 });
 
