@@ -97,11 +97,14 @@ test.each(STAGES)('with an order %s, events reach only their own people', async 
     await customer.call('answerCall', { params: scene.call });
   }
 
+  // On a return, the driver's position still draws their own route back to the store.
+  const getExpectedSenders = name =>
+    isUnderWay || (stage === 'returning' && name === 'driver:position') ? SENT_BY[name].who : [];
   const sendersHeard = row =>
     [...new Set(apps.flatMap(row.marksIn))].map(mark => apps[mark - 1].kind).sort();
   for (const [name, row] of Object.entries(SENT_BY)) {
     apps.forEach(app => app.socket.emit(name, row.payload(scene, app.mark)));
-    await eventually(() => !isUnderWay || sendersHeard(row).length >= row.who.length);
+    await eventually(() => sendersHeard(row).length >= getExpectedSenders(name).length);
   }
   await saveCard(customer);
   await owner.call('updateStore', { params: shop.params, body: { paused: true } });
@@ -115,9 +118,11 @@ test.each(STAGES)('with an order %s, events reach only their own people', async 
   await server.advance(0);
   await Promise.all(apps.map(app => app.waitFor('resync')));
 
-  for (const row of Object.values(SENT_BY)) {
-    expect(sendersHeard(row)).toEqual(isUnderWay ? row.who : []);
+  for (const [name, row] of Object.entries(SENT_BY)) {
+    expect(sendersHeard(row)).toEqual(getExpectedSenders(name));
   }
+  const customerApp = apps.find(app => app.kind === 'customer');
+  expect(customerApp.received('order:position').length > 0).toBe(isUnderWay);
   for (const { kind, events, socket } of apps) {
     socket.close();
     expect(

@@ -74,6 +74,10 @@ test.each(['placed', 'preparing', 'ready', 'picked_up'])(
   },
 );
 
+test('an empty list prints None', async () => {
+  expect((await runCommand(server, 'refunds-owed')).out).toBe('None.\n');
+});
+
 test('an order is reassigned, and a problem is listed and settled', async () => {
   const { order, driver } = await orderAt(server, 'picked_up');
   await act(driver, 'reportProblem', order, { reason: 'breakdown', note: 'Llanta ponchada' });
@@ -83,10 +87,12 @@ test('an order is reassigned, and a problem is listed and settled', async () => 
   });
   expect((await refusalOf(act(driver, 'getOrder', order))).status).toBe(404);
 
-  const [problem] = await operator(server, 'problems');
-  expect(problem).toMatchObject({ about: order.code, note: 'Llanta ponchada' });
+  const listOrderProblems = async () =>
+    (await operator(server, 'problems')).filter(({ about }) => about === order.code);
+  const [problem] = await listOrderProblems();
+  expect(problem).toMatchObject({ note: 'Llanta ponchada' });
   await operator(server, 'settle-problem', String(problem.id), '--note', 'Reasignado');
-  expect((await runCommand(server, 'problems')).out).toBe('None.\n');
+  expect(await listOrderProblems()).toEqual([]);
   expect((await runCommand(server, 'order', order.code)).out).toMatch(/total +│ \$130\.00/);
 });
 
