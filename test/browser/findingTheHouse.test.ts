@@ -1,5 +1,5 @@
 import { operator } from '../support/operator';
-import { beside, orderAt } from '../support/orders';
+import { act, beside, orderAt } from '../support/orders';
 import { LOCATED } from './support/delivery';
 import { expect, test } from './support/fixtures';
 import { button } from './support/locators';
@@ -36,4 +36,20 @@ test('the driver gets the corrected address, opens Maps, and is asked when far f
   expect(await operator(server, 'order', order.code)).toMatchObject({
     deliveredMetersFromPin: 400,
   });
+});
+
+test('a correction whose response is lost closes as saved', async ({ server, openPhone }) => {
+  const { customer, order } = await orderAt(server, 'picked_up');
+  const phone = await openTracking(openPhone, customer);
+  await phone.route(`**/orders/${order.id}/address`, async route => {
+    await route.fetch();
+    await route.abort();
+  });
+
+  await button(phone, 'Correct the address').click();
+  await phone.getByRole('dialog').locator('textarea').fill('Portón azul');
+  await button(phone, 'Save correction').click();
+
+  await expect(phone.getByRole('dialog')).toBeHidden();
+  expect((await act(customer, 'getOrder', order)).addressSnapshot.reference).toBe('Portón azul');
 });

@@ -10,6 +10,7 @@ import {
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { diffAddress, isCorrectionApplied } from '../../services/orders/addressChanges';
 import { useOrderStep } from '../orders/useOrderStep';
 import { useLanguage } from '../shared/useLanguage';
 import { useTown } from '../shared/useTown';
@@ -32,6 +33,7 @@ export function useAddressCorrection(
   const step = useOrderStep('correctAddress', orderId, {
     done: t('correction.saved'),
     inModal: true,
+    isApplied: isCorrectionApplied,
     onDone,
   });
   const pin = movedPin ?? address;
@@ -48,7 +50,7 @@ export function useAddressCorrection(
     submitButton: {
       busy: step.button.busy,
       disabled: step.button.disabled || !isPinValid,
-      onPress: () => handleSubmit(fields => step.take({ ...fields, lat: pin.lat, lng: pin.lng }))(),
+      onPress: () => handleSubmit(fields => step.take(diffAddress(address, fields, movedPin)))(),
     },
   };
 }

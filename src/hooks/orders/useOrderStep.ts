@@ -1,27 +1,40 @@
+import type { Order } from '@huacal/contract';
 import { useMutation } from '@tanstack/react-query';
-import { messageOf } from '../../services/core/ApiError';
+import { api } from '../../services/core/api';
+import { isOutcomeUnknown, messageOf } from '../../services/core/ApiError';
 import { getPorts } from '../../services/core/ports';
 import { showFailure } from '../../services/core/showFailure';
 import { actOnOrder, type ActionBody, type OrderAction } from '../../services/orders/orderActions';
 import { useIsOnline } from '../../state/link';
 import { showToast } from '../../state/toasts';
 
-interface StepOptions {
+interface StepOptions<Name extends OrderAction> {
   /** The toast that says it worked. */
   done?: string;
   onDone?: () => void;
   /** A sheet or dialog shows `failure` itself, so there is no error toast. */
   inModal?: boolean;
+  /** After a lost response, the action counts as done if this is true of the refetched `order`. */
+  isApplied?: (order: Order, body: ActionBody<Name>) => boolean;
 }
 
 /** An order's button: its action, its busy and offline states, and how the outcome is told. */
 export function useOrderStep<Name extends OrderAction>(
   name: Name,
   orderId: string,
-  { done, onDone, inModal }: StepOptions = {},
+  { done, onDone, inModal, isApplied }: StepOptions<Name> = {},
 ) {
   const action = useMutation({
-    mutationFn: (body: ActionBody<Name>) => actOnOrder(name, orderId, body),
+    mutationFn: (body: ActionBody<Name>) =>
+      actOnOrder(name, orderId, body).catch(async (error: unknown) => {
+        const isDone =
+          isApplied &&
+          isOutcomeUnknown(error) &&
+          isApplied(await api('getOrder', { params: { id: orderId } }), body);
+        if (!isDone) {
+          throw error;
+        }
+      }),
   });
   const isOnline = useIsOnline();
 
