@@ -83,6 +83,19 @@ test('an order goes from New to Ready with its own minutes, extra time and a dri
   await expect(kitchen.getByText('No new orders')).toBeVisible();
 });
 
+test('the last card of a tab says why it leaves', async ({ server, openPhone }) => {
+  const { owner, driver, order } = await orderAt(server, 'picked_up');
+  const phone = await openPhone(owner);
+  await expect(cardOf(phone, order)).toBeVisible();
+
+  await Promise.all([
+    phone.getByText(`#${order.code}: Delivered`).waitFor(),
+    act(driver, 'deliverOrder', order, { cashCollectedCents: order.totalCents }),
+  ]);
+
+  await expect(phone.getByText('No new orders')).toBeVisible();
+});
+
 test('the stage tabs stay in view at the end of a long list', async ({ server, openPhone }) => {
   const { shop, owner, customer } = await orderAt(server, 'placed');
   const last = await placeOrder(customer, shop);

@@ -1,6 +1,8 @@
 import type { Order } from '@huacal/contract';
 import { useMemo, useState } from 'react';
+import { motion } from '../../theme';
 import { useOpenOrders } from '../orders/useOrders';
+import { useStableItems } from '../shared/useStableItems';
 
 export const dashboardStages = ['new', 'preparing', 'ready'] as const;
 type DashboardStage = (typeof dashboardStages)[number];
@@ -16,7 +18,7 @@ function getStage({ status, readyAt }: Order): DashboardStage {
 const urgentFrom = (order: Order) =>
   Date.parse(order.readyAt ?? order.promisedAt ?? order.answerBy);
 
-function byStage(orders: Order[] = []): Record<DashboardStage, Order[]> {
+function byStage(orders: readonly Order[] = []): Record<DashboardStage, Order[]> {
   const inStage = (stage: DashboardStage) =>
     orders
       .filter(order => !order.return && getStage(order) === stage)
@@ -30,12 +32,16 @@ export function useStoreDashboard(sought?: { orderId: string }) {
   const board = useMemo(() => byStage(query.data), [query.data]);
   const [stage, setStage] = useState<DashboardStage>('new');
 
+  // An order that has ended counts in its stage for as long as its card says why.
+  const openOrders = query.data?.filter(order => !order.return) ?? [];
+  const cards = byStage(useStableItems(openOrders, motion.removalMs));
+
   // An empty stage gives way when orders move. One with cards never does: a tap may be on its way.
-  const counts = dashboardStages.map(each => board[each].length).join();
+  const counts = dashboardStages.map(each => cards[each].length).join();
   const [lastCounts, setLastCounts] = useState('');
   if (counts !== lastCounts) {
     setLastCounts(counts);
-    if (board[stage].length === 0) {
+    if (cards[stage].length === 0) {
       setStage(dashboardStages.find(each => board[each].length > 0) ?? 'new');
     }
   }
@@ -50,5 +56,5 @@ export function useStoreDashboard(sought?: { orderId: string }) {
   }
 
   const returns = query.data?.filter(order => order.return) ?? [];
-  return { query, board, returns, stage, setStage };
+  return { query, board, returns, stage, setStage, hasCards: cards[stage].length > 0 };
 }

@@ -36,9 +36,8 @@ export function StoreDashboardScreen({ route, navigation }: ScreenProps<'StoreDa
   const { t } = useTranslation(['kitchen', 'staff']);
   const isStaff = useIsStaff();
   const { data: store, refetch: refetchStore } = useOwnStore();
-  const { query, board, returns, stage, setStage } = useStoreDashboard(route.params);
+  const { query, board, returns, stage, setStage, hasCards } = useStoreDashboard(route.params);
   const emptyState = stage === 'new' && store?.openNow === false ? 'closed' : stage;
-  const hasOrders = board[stage].length > 0;
   useTabBadge(board.new.length);
 
   return (
@@ -78,11 +77,11 @@ export function StoreDashboardScreen({ route, navigation }: ScreenProps<'StoreDa
       <QueryView query={query}>
         {() => (
           <>
-            {hasOrders && <Cards key={stage} orders={board[stage]} />}
+            {hasCards && <Cards key={stage} orders={board[stage]} />}
             <ReturnList
               orders={returns}
               emptyState={
-                !hasOrders && (
+                !hasCards && (
                   <EmptyState
                     icon={EMPTY_ICONS[emptyState]}
                     title={t(`empty.${emptyState}.title`)}
