@@ -28,7 +28,10 @@ interface Booking {
   withheldCents: number;
 }
 
-/** The most that can be booked against the unrecorded `row`. */
+/** Covers an amount that was rounded up or transferred twice, but not an extra digit. */
+const MAX_OVERPAYMENT_FACTOR = 2;
+
+/** The most that is owed on the unrecorded `row`. Anything above it is an overpayment. */
 async function getPaymentLimit(tx: Transaction, row: SettlementRow): Promise<number> {
   if (row.transferredCents <= 0) {
     // The bank has moved the row's amount even if later orders have reduced the balance.
@@ -64,11 +67,18 @@ function findPaymentError(
   if (totalCents <= limitCents) {
     return null;
   }
-  const cause =
-    row.transferredCents > 0
-      ? ', since another payment was recorded after this file was written. If it was this one, empty `paid`'
-      : '';
-  return `\`paid\` plus \`withheld\` is ${formatPesos(totalCents)}, but only ${formatPesos(limitCents)} is owed${cause}`;
+  const summary = `\`paid\` plus \`withheld\` is ${formatPesos(totalCents)}, but only ${formatPesos(limitCents)} is owed`;
+  if (row.transferredCents > 0) {
+    return `${summary}, since another payment was recorded after this file was written. If it was this one, empty \`paid\``;
+  }
+  const amountCents = Math.abs(row.amountCents);
+  if (totalCents > amountCents * MAX_OVERPAYMENT_FACTOR) {
+    return `${summary}. That is over ${MAX_OVERPAYMENT_FACTOR} times the row's amount, so it looks like a typing error`;
+  }
+  if (withheldCents > 0 && Math.max(Math.abs(paidCents), withheldCents) >= amountCents) {
+    return `${summary}. Write what moved in \`paid\`, and only the part that was kept back in \`withheld\``;
+  }
+  return null;
 }
 
 /** Locks the balances of `payments`, and sorts them into new, repeated and invalid ones. */
@@ -99,11 +109,17 @@ export async function checkPayments(tx: Transaction, payments: FilePayment[]) {
     const holder = await accountHolder(tx, row.partyId);
     const paidCents = Math.abs(payment.paidCents);
     if (row.paidCents === null) {
-      const message = findPaymentError(payment, row, await getPaymentLimit(tx, row), bookings);
-      if (message) {
-        errors.push({ rowNumber, name: holder.name, message });
-      } else {
-        bookings.push({ row, holder, paidCents, withheldCents });
+      const limitCents = await getPaymentLimit(tx, row);
+      const error = findPaymentError(payment, row, limitCents, bookings);
+      if (error) {
+        errors.push({ rowNumber, name: holder.name, message: error });
+        continue;
+      }
+      bookings.push({ row, holder, paidCents, withheldCents });
+      const excessCents = paidCents + withheldCents - limitCents;
+      if (excessCents > 0) {
+        const message = `Overpaid by ${formatPesos(excessCents)}, which stays in the balance.`;
+        warnings.push({ rowNumber, name: holder.name, message });
       }
     } else if (row.paidCents !== paidCents || row.withheldCents !== withheldCents) {
       const message = `Not changed: it was recorded with ${formatPesos(row.paidCents)} paid and ${formatPesos(row.withheldCents ?? 0)} withheld. Book a difference with record-payment, record-payout or adjust.`;

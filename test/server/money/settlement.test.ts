@@ -143,6 +143,16 @@ describe('recording', () => {
     expect(await readBalance(shop)).toBe(-2000);
   });
 
+  test.each([
+    [-480.5, 1950],
+    [480.5, -1950],
+  ])('$500 paid on a balance of %d leaves %i centavos', async (pesos, expectedCents) => {
+    const { shop, row } = await createRow(pesos);
+    const { warnings } = await recordSettlement(server, [{ ...row, paid: '500' }]);
+    expect(warnings[0].message).toContain('Overpaid by $19.50');
+    expect(await readBalance(shop)).toBe(expectedCents);
+  });
+
   test('one payment cannot be booked from two files', async () => {
     const { shop, row } = await createRow(-100);
     await adjustBalance(shop, -20);
@@ -189,6 +199,8 @@ describe('recording', () => {
       ['REF,1.250,', 'could be read two ways'],
       ['REF,1,250.50,', 'more cells than the header'],
       ['REF,20000,', 'only $2,000.00 is owed'],
+      ['REF,4000.01,', 'looks like a typing error'],
+      ['REF,1790,2100', 'only the part that was kept back'],
       ['REF,2000,100', 'only $2,000.00 is owed'],
       ['REF,-2000,', 'is negative'],
       ['REF,"2000,', 'unpaired quotation mark'],
