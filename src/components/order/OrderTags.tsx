@@ -2,6 +2,7 @@ import { formatPesos, type Order, type OrderStatus, type PaymentMethod } from '@
 import Banknote from 'lucide-react-native/icons/banknote';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useTranslation } from 'react-i18next';
+import { getStatusKey } from '../../services/orders/statusKey';
 import type { Tone } from '../../theme';
 import { Tag } from '../shared';
 
@@ -13,10 +14,10 @@ const ENDING_TONES: Partial<Record<OrderStatus, Tone>> = {
 
 export const methodIcons = { cash: Banknote, card: CreditCard };
 
-export function StatusTag({ order: { status } }: { order: Pick<Order, 'status'> }) {
+export function StatusTag({ order }: { order: Pick<Order, 'status' | 'fulfillment'> }) {
   const { t } = useTranslation('order');
-  const ending = ENDING_TONES[status];
-  return <Tag label={t(`status.${status}`)} tone={ending ?? 'brand'} dot={!ending} />;
+  const ending = ENDING_TONES[order.status];
+  return <Tag label={t(getStatusKey(order))} tone={ending ?? 'brand'} dot={!ending} />;
 }
 
 interface PaymentTagProps {

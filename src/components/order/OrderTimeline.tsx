@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTownTime } from '../../hooks/shared/useTownTime';
+import { getStatusKey } from '../../services/orders/statusKey';
 import { palette, radius, size, space } from '../../theme';
 import { AppText, Row } from '../shared';
 
@@ -53,7 +54,7 @@ export function OrderTimeline({ order }: { order: Order }) {
   return (
     <View role="list" aria-label={t('timeline.label')}>
       {steps.map(({ status, at, progress }, index) => {
-        const name = t(`status.${status}`);
+        const name = t(getStatusKey({ status, fulfillment: order.fulfillment }));
         const time = at && townTime(at);
         const isLatest = progress === 'current' || progress === 'stopped';
         const color = TEXT_COLORS[progress];
