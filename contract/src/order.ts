@@ -179,6 +179,8 @@ export const order = z
     doorDeadlineAt: maybeTime,
     /** How often the driver has reported nobody at the door. An answer stops only the first timer. */
     doorReportCount: z.int().default(0),
+    /** The customer has answered the report whose timer is running. */
+    isDoorAnswered: z.boolean().default(false),
 
     createdAt: timestamp,
     placedAt: timestamp,

@@ -11,6 +11,7 @@ test.each([
   ['store', { status: 'placed', answerBy: PAST }, []],
   ['customer', { status: 'placed', answerBy: FUTURE }, []],
   ['customer', { status: 'picked_up', doorDeadlineAt: PAST }, ['door']],
+  ['customer', { status: 'picked_up', doorDeadlineAt: FUTURE, isDoorAnswered: true }, []],
   ['customer', { status: 'delivered', doorDeadlineAt: FUTURE }, []],
   ['customer', { awaitsReplacement: true }, ['replacement']],
   ['store', { awaitsReplacement: true }, []],

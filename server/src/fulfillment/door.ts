@@ -1,9 +1,10 @@
-import { straightMeters, type OrderTransition } from '@huacal/contract';
+import { straightMeters } from '@huacal/contract';
 import type { Context } from '../core/context';
 import type { Transaction } from '../core/database';
 import { DomainError, requireFound } from '../core/errors';
 import { minutesAfter } from '../core/time';
 import { freshPositionOf, readDriver } from '../drivers/record';
+import { IS_DOOR_ANSWERED } from '../orders/read';
 import {
   changeOrderAs,
   changeOrderWhere,
@@ -39,12 +40,11 @@ export const reportNobodyAtDoor = (ctx: Context, tx: Transaction, command: Order
   });
 
 async function isLastReportAnswered({ tx, order }: OrderTransaction): Promise<boolean> {
-  const latest = await tx.row<{ move: OrderTransition }>(
-    `select move from order_history where order_id = $1 and move in ('reportNobody', 'answerDoor')
-     order by id desc limit 1`,
+  const { isAnswered } = await tx.one<{ isAnswered: boolean }>(
+    `select ${IS_DOOR_ANSWERED} as is_answered from orders o where o.id = $1`,
     [order.id],
   );
-  return latest?.move === 'answerDoor';
+  return isAnswered;
 }
 
 /** Only the first timer stops, or a customer who never comes out could hold the driver for ever. */

@@ -83,6 +83,13 @@ const REFUND_COLUMNS = `
     select coalesce(sum(amount_cents), 0) from refunds where order_id = o.id and state = 'pending'
   ) else 0 end as refund_pending_cents`;
 
+/** An SQL condition over `orders o`. Its subquery runs only while a door timer does. */
+export const IS_DOOR_ANSWERED = `
+  case when o.door_deadline_at is not null then (
+    select move = 'answerDoor' from order_history
+    where order_id = o.id and move in ('reportNobody', 'answerDoor') order by id desc limit 1
+  ) is true else false end`;
+
 export const WHOLE_ORDERS = `
   select ${OFFER_COLUMNS},
     o.version, o.customer_id, o.store_id, o.driver_id, o.address_snapshot,
@@ -95,7 +102,7 @@ export const WHOLE_ORDERS = `
     o.claimed_at, o.picked_up_at, o.delivered_at, o.rejected_at, o.cancelled_at,
     o.reject_reason, o.cancel_cause, o.cancel_reason, o.door_report_count, ${CANCELLATION_COLUMNS},
     o.release_cause, o.fulfillment, s.allows_pickup as store_allows_pickup, o.collect_by,
-    o.pickup_payment, o.is_new_customer,
+    o.pickup_payment, o.is_new_customer, ${IS_DOOR_ANSWERED} as is_door_answered,
     case when o.transfer_point is not null then o.transfer_point || (
       select jsonb_build_object('driverName', name) from users where id = o.transfer_driver_id
     ) end as transfer,

@@ -18,7 +18,8 @@ export const pendingActionRules: PendingActionRule[] = [
     name: 'door',
     role: 'customer',
     notificationKind: 'nobody_at_door',
-    isPending: order => isOpenOrder(order) && order.doorDeadlineAt !== null,
+    isPending: order =>
+      isOpenOrder(order) && order.doorDeadlineAt !== null && !order.isDoorAnswered,
   },
   {
     name: 'newOrder',

@@ -61,6 +61,14 @@ test('an answer does not stop the second timer', async () => {
   expect((await act(fixture.customer, 'answerDoor', fixture.order)).version).toBe(answered.version);
 });
 
+test('a second report is unanswered until the customer answers it', async () => {
+  const fixture = await createUnansweredDoor();
+  await act(fixture.customer, 'answerDoor', fixture.order);
+
+  expect((await actAtDoor(fixture, 'reportNobodyAtDoor')).isDoorAnswered).toBe(false);
+  expect((await act(fixture.customer, 'answerDoor', fixture.order)).isDoorAnswered).toBe(true);
+});
+
 test('a customer who appears 10 minutes and 10 seconds after the report gets the order', async () => {
   const { driver, order } = await createUnansweredDoor();
   await server.advance(610);
