@@ -63,6 +63,10 @@ function showInApp(notice: Notice) {
  * if the phone can sound, or once the action is done.
  */
 export async function canAcknowledge(notice: Notice): Promise<boolean> {
+  // The handover happens outside the app, so no action can prove that the driver has read it.
+  if (notice.kind === 'bag_to_hand_over') {
+    return getPorts().push.isAllowed();
+  }
   const rule = findActionRule(notice);
   if (!rule || !notice.orderId) {
     return true;
