@@ -64,10 +64,10 @@ export function createCommandActions(loadEnvironment: LoadEnvironment, streams: 
       },
     /** Runs `work` in an audited transaction, and prints what it returns. */
     change: <Args extends unknown[]>(work: Work<[Transaction, ...Args], Outcome>) =>
-      async function (this: Command, ...args: Args) {
-        await confirmAmount(this, streams);
+      function (this: Command, ...args: Args) {
         return withContext(async ctx => {
           const resolvedArgs = await resolveReferences(ctx, this, args);
+          await confirmAmount(this, streams);
           print(ctx, this, await runWithAudit(ctx, this, tx => work(ctx, tx, ...resolvedArgs)));
         });
       },

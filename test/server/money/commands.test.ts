@@ -116,6 +116,15 @@ test.each([
   },
 );
 
+test('at a terminal, an unknown name is refused before the amount prompt', async () => {
+  const stdin = Object.assign(Readable.from(['y\n']), { isTTY: true });
+
+  const { errors } = await runCommandWithStdin(server, stdin, ['record-payout', 'Nadie', '50']);
+
+  expect(errors).toContain('No store or driver has the name');
+  expect(errors).not.toContain('the right amount?');
+});
+
 test('an export goes by business day, in pesos and town time', async () => {
   server.clock.set('2031-03-05T04:00:00-06:00');
   const later = await orderAt(server, 'delivered');
