@@ -60,6 +60,7 @@ export type UnsureImportLayout = z.infer<typeof unsureImportLayout>;
 const importedValues = z.object({
   description: z.string().nullable(),
   priceCents: cents,
+  salePriceCents: cents.optional().describe('What customers pay instead, during a sale'),
   available: z.boolean(),
   code: z.string().nullable(),
   soldBy,

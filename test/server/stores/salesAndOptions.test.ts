@@ -1,7 +1,7 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 import { refusalOf } from '../../support/client';
 import { PRODUCT_ON_SALE, switchOptions, TACO_WITH_MEATS } from '../../support/menuFixtures';
-import { importFile, listProducts } from '../../support/menuImport';
+import { importFile, listProducts, previewFile } from '../../support/menuImport';
 import { customerWithAddress, placeOrder } from '../../support/orders';
 import { startTestServer } from '../../support/server';
 import { addStaff } from '../../support/staff';
@@ -80,5 +80,13 @@ describe('a sale', () => {
     const store = await openSale();
     await importFile(store, `Nombre,Precio\nTlayuda,${price}`);
     expect(await listProducts(store)).toMatchObject([expected]);
+  });
+
+  test.each([
+    [95, 7000],
+    [65, undefined],
+  ])('is reported, on importing a price of %i, with the sale price %s', async (price, expected) => {
+    const { changes } = await previewFile(await openSale(), `Nombre,Precio\nTlayuda,${price}`);
+    expect([changes[0].before.salePriceCents, changes[0].salePriceCents]).toEqual([7000, expected]);
   });
 });

@@ -28,6 +28,7 @@ export interface ImportPlan {
 const NEW_PRODUCT: ProductValues = {
   description: null,
   priceCents: 0,
+  salePriceCents: null,
   available: true,
   code: null,
   soldBy: 'unit',
@@ -49,8 +50,12 @@ function mergeValues({ listed, product }: Match): ProductValues {
   if (soldBy === 'weight' && listed.variantRows.some(row => row.priceCents !== listed.priceCents)) {
     throw new RowError(causes.weighedVariants(listed.name));
   }
+  const { priceCents, optionGroups } = applyVariants(current, listed);
+  const keepsSale = (current.salePriceCents ?? Infinity) < priceCents && soldBy === current.soldBy;
   return {
-    ...applyVariants(current, listed),
+    priceCents,
+    salePriceCents: keepsSale ? current.salePriceCents : null,
+    optionGroups,
     description: isSameText(description, current.description) ? current.description : description,
     code: getCodeKey({ code }) === getCodeKey(current) ? current.code : code,
     available: listed.available ?? current.available,
@@ -61,7 +66,8 @@ function mergeValues({ listed, product }: Match): ProductValues {
 function toImportedValues(values: ProductValues, { variantRows }: ListedProduct): ImportedValues {
   const { description, priceCents, available, code, soldBy } = values;
   const variants = listVariants(values, variantRows);
-  return { description, priceCents, available, code, soldBy, variants };
+  const salePriceCents = values.salePriceCents ?? undefined;
+  return { description, priceCents, salePriceCents, available, code, soldBy, variants };
 }
 
 /** A file's section name also finds the section that its products are in now, under another name. */

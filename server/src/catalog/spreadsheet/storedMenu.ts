@@ -5,7 +5,11 @@ import type { SavedLayout } from './layout';
 export type ProductUpdate = Pick<
   Product,
   'id' | 'description' | 'priceCents' | 'available' | 'soldBy' | 'optionGroups'
-> & { code: string | null };
+> & {
+  code: string | null;
+  /** What customers pay during a sale. `priceCents` is always the regular price here. */
+  salePriceCents: number | null;
+};
 
 export interface StoredProduct extends ProductUpdate {
   name: string;
@@ -35,6 +39,7 @@ export const readStoredMenu = (sql: Sql, storeId: string) =>
            'originalSection', coalesce(p.original_section, s.name),
            'description', p.description, 'available', p.available,
            'priceCents', coalesce(p.regular_price_cents, p.price_cents),
+           'salePriceCents', case when p.regular_price_cents is not null then p.price_cents end,
            'soldBy', p.sold_by, 'optionGroups', p.option_groups)
          from products p join menu_sections s on s.id = p.section_id
          where p.store_id = $1 and not p.archived order by p.position, p.id),
@@ -44,22 +49,16 @@ export const readStoredMenu = (sql: Sql, storeId: string) =>
     [storeId],
   );
 
-const KEEPS_SALE = `p.regular_price_cents is not null and p.price_cents < n."priceCents"
-  and p.sold_by = n."soldBy"`;
-
-/**
- * `updatesJson` is an array of `ProductUpdate`. A file holds regular prices, so a sale continues
- * for as long as its price is the lower one.
- */
+/** `updatesJson` is an array of `ProductUpdate`. */
 export const updateImportedProducts = (tx: Transaction, updatesJson: string): Promise<number> =>
   tx.run(
     `update products p
      set description = n.description, available = n.available,
-       price_cents = case when ${KEEPS_SALE} then p.price_cents else n."priceCents" end,
-       regular_price_cents = case when ${KEEPS_SALE} then n."priceCents" end,
+       price_cents = coalesce(n."salePriceCents", n."priceCents"),
+       regular_price_cents = case when n."salePriceCents" is not null then n."priceCents" end,
        code = n.code, sold_by = n."soldBy", option_groups = n."optionGroups"
      from jsonb_to_recordset($1) as n (id uuid, description text, "priceCents" int,
-       available boolean, code text, "soldBy" text, "optionGroups" jsonb)
+       "salePriceCents" int, available boolean, code text, "soldBy" text, "optionGroups" jsonb)
      where p.id = n.id`,
     [updatesJson],
   );

@@ -24,6 +24,9 @@ export function ImportChangeRow({ change }: { change: ImportChange }) {
     before &&
       before.priceCents !== priceCents &&
       t('import.wasPrice', { price: formatPesosShort(before.priceCents) }),
+    change.salePriceCents === undefined
+      ? before?.salePriceCents !== undefined && t('import.saleEnds')
+      : t('import.saleContinues', { price: formatPesosShort(change.salePriceCents) }),
     (before?.available ?? true) !== available &&
       t(available ? 'product.available' : 'menu.soldOutTag'),
     before &&
