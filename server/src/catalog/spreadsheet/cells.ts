@@ -24,7 +24,7 @@ const TRUE = /^(si|s|yes|y|true|verdadero|1|1\.0|x|✓|✔)$/;
 const FALSE = /^(no|n|false|falso|0|0\.0)$/;
 const AVAILABLE = /^(disponible|available|activ[oae]|hay|(in|en|con) stock|publicado)$/;
 const UNAVAILABLE =
-  /^((agotad|inactiv|bloquead|descontinuad|pausad)[oa]|no (disponible|hay)|sin stock|baja|borrador|sold out|unavailable|out of stock|inactive|draft|archived)$/;
+  /^((agotad|inactiv|bloquead|descontinuad|pausad)[oa]|no (disponible|hay)|sin (stock|existencias?|precio)|baja|borrador|sold out|unavailable|out of stock|inactive|draft|archived)$/;
 
 const BY_WEIGHT = /^((a )?granel|(por )?(peso|kgs?|kilos?|kilogramos?)|kgm|weight)$/;
 const OTHER_MEASURE = /^(m|mts?|metros?|l|lts?|litros?|g|grs?|gramos?|lbs?|libras?)$/;

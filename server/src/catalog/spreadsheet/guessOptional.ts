@@ -1,4 +1,5 @@
 import type { ImportField } from '@huacal/contract';
+import { findNumberedAttributes } from './attributeColumns';
 import {
   isAvailability,
   isCode,
@@ -82,11 +83,11 @@ const guessSoldBy: Guesser = columns =>
 
 const guessVariant: Guesser = (columns, nameColumn) => {
   const repeatsNames = countDistinct(nameColumn) <= 0.75 * nameColumn.values.length;
-  return filterByHeading(
-    columns,
-    patterns.variant,
-    ...(repeatsNames ? [patterns.attribute] : []),
-  ).find(({ values }) => values.length > 0);
+  const [numbered] = findNumberedAttributes(columns);
+  return [
+    ...(numbered ? [numbered.valueColumn] : []),
+    ...filterByHeading(columns, patterns.variant, ...(repeatsNames ? [patterns.attribute] : [])),
+  ].find(({ values }) => values.length > 0);
 };
 
 const guessStock: Guesser = columns =>

@@ -96,6 +96,8 @@ export const headingPatterns = {
   ),
   /** Holds variants only in a file that repeats product names. */
   attribute: matchAny('tamano|talla|presentacion|sabor|size'),
+  /** Tells apart the variants that share an `attribute`. */
+  secondaryAttribute: matchAny('color|genero'),
   handle: matchAny('handle|url handle|identificador url'),
   stock: matchAny(
     '(existencias?|inventario|stock|cantidad)( actual| disponible| total)?',
@@ -105,8 +107,12 @@ export const headingPatterns = {
 
 /** The headings of the columns that hold the name and the value of variant attribute `ordinal`. */
 export const getAttributePatterns = (ordinal: number) => ({
-  name: matchAny(`(opcion|option) ${ordinal} (nombre|name)|nombre (propiedad|atributo) ${ordinal}`),
-  value: matchAny(`(opcion|option) ${ordinal} (valor|value)|valor (propiedad|atributo) ${ordinal}`),
+  name: matchAny(
+    `(opcion|option) ${ordinal} (nombre|name)|(nombre )?(propiedad|atributo) ${ordinal}`,
+  ),
+  value: matchAny(
+    `(opcion|option) ${ordinal} (valor|value)|valor( propiedad| atributo)? ${ordinal}`,
+  ),
 });
 
 const { name, product, description, retailPrice, salePrice, anyPrice } = headingPatterns;

@@ -52,7 +52,12 @@ export const groupTables = (allTables: Table[]): TableGroup[] =>
     const price = guessPrice(columns);
     const name = guessName(columns.filter(column => column !== price.candidates[0]));
     const isOwnExport = EXPORT_HASHES.includes(headingsHash);
-    const guesses = { name, price };
+    // With a name heading given twice, the likeliest price may belong to the other list.
+    const nameHeading = name.candidates[0]?.heading;
+    const repeatsName =
+      columns.filter(({ heading }) => heading && heading === nameHeading).length > 1;
+    const isPriceSure = price.isSure && !(repeatsName && price.candidates.length > 1);
+    const guesses = { name, price: { ...price, isSure: isPriceSure } };
     return { headingsHash, tables, rowCount: rows.length, columns, guesses, isOwnExport };
   });
 
@@ -107,7 +112,8 @@ function guessColumns(group: TableGroup): ImportColumns {
 
 /**
  * Carries `mainColumns` over to a group with other headings, by heading. Undefined if the group
- * lacks the price's heading: the owner sees only the main group's columns, and could not check it.
+ * lacks the price's heading, since the owner sees only the main group's columns and could not check
+ * it. In the main group's first sheet, a sure guess of the price also suffices.
  */
 export function transferColumns(
   mainGroup: TableGroup,
@@ -126,10 +132,16 @@ export function transferColumns(
       columns.push(column);
     }
   }
-  const { isSure, candidates } = guessName(columns);
-  const { name = isSure ? candidates[0]?.index : undefined, price } = chosen;
-  const isNameTaken = chosen.name === undefined && importFields.some(each => chosen[each] === name);
-  if (name === undefined || price === undefined || isNameTaken) {
+  const getUnusedIndex = ({ isSure, candidates: [best] }: Guess) =>
+    isSure && best && columns.includes(best) && !Object.values(chosen).includes(best.index)
+      ? best.index
+      : undefined;
+  const sharesSheet = group.tables.every(({ sheet }) => sheet === mainGroup.tables[0]?.sheet);
+  const {
+    name = getUnusedIndex(guessName(columns)),
+    price = sharesSheet ? getUnusedIndex(group.guesses.price) : undefined,
+  } = chosen;
+  if (name === undefined || price === undefined || name === price) {
     return undefined;
   }
   return completeColumns({ ...group, columns }, { ...chosen, name, price });

@@ -45,7 +45,7 @@ export function readTable(
   const sectionRows = findSectionRows(table, columns);
   const isMerged = hasMergedSections(table, columns);
   let headingSection: string | undefined;
-  let inferredSectionCell: Cell = getSheetSection(sheetName);
+  let inferredSectionCell: Cell = table.title ?? getSheetSection(sheetName);
   let lastNamedCells: Cell[] | undefined;
 
   /** Only the first row of a product with variants has its name, section and description. */

@@ -6,6 +6,7 @@ import {
   type ImportColumns,
   type SoldBy,
 } from '@huacal/contract';
+import { findVariantAttributes } from './attributeColumns';
 import {
   getCellText,
   isBlank,
@@ -17,7 +18,7 @@ import {
   readText,
   toText,
 } from './cells';
-import { getAttributePatterns, headingPatterns, type Cell } from './headings';
+import { headingPatterns, type Cell } from './headings';
 import type { TableGroup } from './layout';
 import { stripMarkup } from './markup';
 import { detectPriceFormat, readPrice } from './prices';
@@ -77,13 +78,7 @@ export function createRowReader(group: TableGroup, columns: ImportColumns, follo
   const isPricePerKilo = hasHeading(columns.price, headingPatterns.pricePerKilo);
   const unitIndex = findIndex(headingPatterns.unit);
   const handleIndex = findIndex(headingPatterns.handle);
-  const attributes = (getColumn(columns.variant) ? [1, 2, 3] : []).map(ordinal => {
-    const { name, value } = getAttributePatterns(ordinal);
-    return {
-      nameIndex: findIndex(name),
-      valueIndex: ordinal === 1 ? columns.variant : findIndex(value),
-    };
-  });
+  const attributes = findVariantAttributes(group.columns, columns);
 
   return {
     columns,
@@ -117,9 +112,9 @@ export function createRowReader(group: TableGroup, columns: ImportColumns, follo
     /** Several attributes make one name, such as "Chico / Fresa" in the group "Tamaño / Sabor". */
     readVariantName(cells: Cell[], productCells: Cell[]): VariantName | undefined {
       const given = attributes
-        .map(({ nameIndex, valueIndex }) => ({
-          title: toText(getCell(productCells, nameIndex)) || getColumn(valueIndex)?.title,
-          value: getCellText('variant', getCell(cells, valueIndex)),
+        .map(({ nameColumn, valueColumn }) => ({
+          title: toText(getCell(productCells, nameColumn?.index)) || valueColumn.title,
+          value: getCellText('variant', getCell(cells, valueColumn.index)),
         }))
         .filter(({ value }) => !NO_VARIANT.test(normalizeText(value)));
       if (given.length === 0) {

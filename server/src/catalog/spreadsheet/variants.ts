@@ -52,8 +52,14 @@ function selectValidVariants(rows: VariantRow[], notes: RowNotes): VariantRow[] 
 
 /** Joins the rows that are variants of one product. */
 export function joinVariantRows(rows: ProductRow[], notes: RowNotes): ListedProduct[] {
-  const getProductKey = ({ variant, location, handle, section = '', name }: ProductRow) =>
-    JSON.stringify(variant ? [handle, normalizeText(section), normalizeText(name)] : location);
+  // A row's number does not identify it, since lists that stand side by side share row numbers.
+  const rowIndexes = new Map(rows.map((row, index) => [row, index]));
+  function getProductKey(row: ProductRow): string {
+    const { variant, handle, section = '', name } = row;
+    return JSON.stringify(
+      variant ? [handle, normalizeText(section), normalizeText(name)] : rowIndexes.get(row),
+    );
+  }
 
   return [...groupBy(rows, getProductKey).values()].flatMap(productRows => {
     if (!productRows[0].variant) {
