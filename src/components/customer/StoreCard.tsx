@@ -1,4 +1,4 @@
-import { formatProductPrice, type NearbyStore } from '@huacal/contract';
+import { getInitials, formatProductPrice, type NearbyStore } from '@huacal/contract';
 import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import { memo } from 'react';
@@ -35,7 +35,7 @@ interface StoreCardProps {
 
 /** A store on Home, with the products that a search found in it. */
 export const StoreCard = memo(function StoreCardBody({ store, showsCover }: StoreCardProps) {
-  const { t } = useTranslation(['shopping', 'common']);
+  const { t } = useTranslation(['shopping', 'common', 'pickup']);
   const navigation = useNavigation();
   const openingWords = useOpeningWords(store);
   const { id: storeId, name, category, openNow } = store;
@@ -44,12 +44,15 @@ export const StoreCard = memo(function StoreCardBody({ store, showsCover }: Stor
   const shortage = useDriverShortageLabel(store.driverAvailability);
   const minutes =
     store.driverAvailability !== 'none' && t('store.minutes', { minutes: store.etaMinutes });
+  const pickup = store.allowsPickup && t('pickup:offered');
+  // Voice control matches the visible text, so the label holds all of it, in order.
   const spoken = [
+    !store.logoUrl && getInitials(name),
     name,
     spokenRating(store),
     kindAndDistance,
     t(openNow ? 'store.open' : 'store.closed'),
-    ...(openNow ? [minutes, `${t('store.fee')} ${fee}`, shortage] : [openingWords]),
+    ...(openNow ? [minutes, `${t('store.fee')} ${fee}`, pickup, shortage] : [openingWords]),
   ];
 
   return (
