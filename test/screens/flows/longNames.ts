@@ -54,7 +54,7 @@ export async function captureLongNames({
 
   await driver.moveTo();
   phone = await openPhone(driver, { ...LOCATED, position: driver.position });
-  await phone.captureAfterText(order.code, 'offer');
+  await phone.captureAfterText(STORE, 'offer');
   await phone.tapControl(t('driver:accept'));
   await phone.captureAfterText(t('driver:delivery.next.store'), 'to-store');
   await phone.tapControl(t('driver:delivery.pickUp'));

@@ -14,5 +14,5 @@ export async function capturePickup({ openPhone, owner, customer, shop, createOr
   const ownerPhone = await openPhone(owner);
   await ownerPhone.tapControl(t('kitchen:stage.ready'));
   await ownerPhone.captureAfterText(t('pickup:store.customerComing'), 'store');
-  await ownerPhone.captureModal(t('pickup:store.collected'), 'collected');
+  await ownerPhone.captureModal(t('pickup:store.collected'), 'collected', t('cancel'));
 }
