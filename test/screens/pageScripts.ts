@@ -43,6 +43,14 @@ export function setFontScale(fontScale) {
   document.head.append(Object.assign(document.createElement('style'), attributes));
 }
 
+/** Resolves when the main thread is idle, so that no transition is still rendering a screen's body. */
+export function waitForIdle() {
+  const TIMEOUT_MS = 2000;
+  return new Promise(resolve =>
+    globalThis.requestIdleCallback(() => resolve(), { timeout: TIMEOUT_MS }),
+  );
+}
+
 /** Resolves when images are loaded and two consecutive layout samples are equal. */
 export async function waitForStableLayout() {
   const { document, requestAnimationFrame } = globalThis;

@@ -5,7 +5,7 @@ import { signInDemoUsers } from './demoUsers';
 import { findViolations } from './findViolations';
 import { flows } from './flows';
 import { createPageObject } from './pageObject';
-import { setFontScale, waitForStableLayout } from './pageScripts';
+import { setFontScale, waitForIdle, waitForStableLayout } from './pageScripts';
 import { pauseRequests } from './pauseRequests';
 import { createStrictTranslate } from './translations';
 
@@ -45,6 +45,7 @@ export async function runFlow(
 
   async function captureScreen(screenName) {
     const fileName = `${flowName}-${String(++screenCount).padStart(2, '0')}-${screenName}`;
+    await page.evaluate(waitForIdle);
     for (const viewportName of viewportNames) {
       await applyViewport(page, devTools, viewports[viewportName]);
       const location = `${viewportName}/${fileName}`;

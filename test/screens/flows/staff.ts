@@ -26,7 +26,7 @@ export async function captureStaff({
   await phone.captureAfterText(t('staff:invitation.message'), 'invitation');
   await phone.tapControl(t('staff:invitation.accept'));
   await phone.getControl(t('staff:cash.title')).waitFor();
-  await phone.captureAfterText(shop.store.name, 'dashboard');
+  await phone.captureAfterText(t('kitchen:empty.new.message'), 'dashboard');
   await phone.openTab('MenuEditor');
   await phone.captureAfterText(shop.products[0].name, 'menu');
   await phone.tapControl(t('staff:cash.title'));
