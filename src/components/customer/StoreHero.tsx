@@ -45,12 +45,7 @@ export const StoreHero = memo(function StoreHeroBody({
       />
       {store.coverUrl ? <StatusBarShade height={top + space.xl} /> : null}
       <Column gap="md" style={styles.panel}>
-        <Tappable
-          label={spoken.filter(Boolean).join(', ')}
-          feedback="dim"
-          onPress={() => setShowsHours(true)}
-          style={styles.identity}
-        >
+        <Row gap="md">
           <Picture
             path={store.logoUrl}
             name={store.name}
@@ -58,7 +53,12 @@ export const StoreHero = memo(function StoreHeroBody({
             size={size.button}
             thumbnail
           />
-          <Column grow gap="xs">
+          <Tappable
+            label={spoken.filter(Boolean).join(', ')}
+            feedback="dim"
+            onPress={() => setShowsHours(true)}
+            style={styles.identity}
+          >
             <AppText variant="heading" numberOfLines={3}>
               {store.name}
             </AppText>
@@ -72,8 +72,8 @@ export const StoreHero = memo(function StoreHeroBody({
               </Row>
               <RatingFact rating={store.rating} />
             </Row>
-          </Column>
-        </Tappable>
+          </Tappable>
+        </Row>
         <Well style={styles.terms}>
           <DeliveryFacts {...store} />
           {store.minOrderCents > 0 ? (
@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
     backgroundColor: palette.white,
   },
-  identity: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  identity: { flex: 1, gap: space.xs },
   shrink: { flexShrink: 1 },
   status: { rowGap: space.xs },
   terms: {

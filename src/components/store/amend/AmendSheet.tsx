@@ -8,6 +8,7 @@ import {
 } from '@huacal/contract';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useAmendmentForm, type AmendmentForm } from '../../../hooks/store/useAmendmentForm';
 import {
   AmountRow,
@@ -80,6 +81,7 @@ export function AmendSheet({ order, item, visible, onClose }: AmendSheetProps) {
         <ToggleRow
           label={t('sheet.soldOut')}
           detail={t('sheet.soldOutDetail', { name: item.nameSnapshot })}
+          style={styles.toggle}
           {...form.soldOut}
         />
       )}
@@ -152,3 +154,7 @@ function ModeFields({ storeId, item, form }: ModeFieldsProps) {
       );
   }
 }
+
+const styles = StyleSheet.create({
+  toggle: { paddingHorizontal: 0 },
+});
