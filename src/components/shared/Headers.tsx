@@ -14,15 +14,17 @@ interface BandProps {
   title?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
+  compact?: boolean;
   /** The white row under the heading. */
   children?: ReactNode;
 }
 
 /** The flat orange band atop each role's first tab. */
-export function Band({ title, leading, trailing, children }: BandProps) {
+export function Band({ title, leading, trailing, compact, children }: BandProps) {
   const { top } = useSafeAreaInsets();
+  const paddingTop = top + (compact ? space.sm : space.md);
   return (
-    <Column gap="md" style={[styles.band, { paddingTop: top + space.md }]}>
+    <Column gap="md" style={[styles.band, compact && styles.compactBand, { paddingTop }]}>
       {title !== undefined && (
         <Row gap="md">
           {leading}
@@ -84,6 +86,7 @@ export const BackButton = memo(function BackButtonBody() {
 
 const styles = StyleSheet.create({
   band: { padding: space.lg, backgroundColor: palette.brand },
+  compactBand: { paddingBottom: space.sm },
   glass: { borderBottomWidth: 1, borderBottomColor: palette.hairline },
   bar: { minHeight: size.header, paddingHorizontal: space.lg },
 });

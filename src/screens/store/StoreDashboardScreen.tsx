@@ -3,8 +3,9 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import Moon from 'lucide-react-native/icons/moon';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import { useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { SuspensionBanner } from '../../components/account/SuspensionBanner';
 import { DashboardHeader } from '../../components/store/dashboard/DashboardHeader';
 import { OrderList } from '../../components/store/dashboard/OrderList';
@@ -40,9 +41,16 @@ export function StoreDashboardScreen({ route, navigation }: ScreenProps<'StoreDa
   const emptyState = stage === 'new' && store?.openNow === false ? 'closed' : stage;
   useTabBadge(board.new.length);
 
+  // The stages share one scroll view, and each has its most urgent order first.
+  const scrollRef = useRef<ScrollView>(null);
+  useLayoutEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [stage]);
+
   return (
     <Screen
       statusBar="light"
+      scrollRef={scrollRef}
       contentStyle={styles.content}
       header={
         <>
@@ -111,6 +119,6 @@ function Cards({ orders }: { orders: Order[] }) {
 }
 
 const styles = StyleSheet.create({
-  stages: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.sm },
+  stages: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.xs },
   content: { paddingTop: space.xs },
 });

@@ -50,7 +50,7 @@ export const DashboardHeader = memo(function DashboardHeaderBody({ store }: { st
 
   if (openControls && isShortWindow) {
     return (
-      <Band>
+      <Band compact>
         <Row>
           {openControls}
           {settingsButton}

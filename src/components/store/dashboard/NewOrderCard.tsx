@@ -50,8 +50,12 @@ export const NewOrderCard = memo(function NewOrderCardBody({
     >
       <Rule dashed />
       <OrderLines items={order.items} />
-      <Rule dashed />
-      {!isShortWindow && <NetAmountRow order={order} />}
+      {!isShortWindow && (
+        <>
+          <Rule dashed />
+          <NetAmountRow order={order} />
+        </>
+      )}
       <PrepMinutes minutes={minutes} onChange={setMinutes} />
       <Row top wrap>
         {canTransition(order, 'store', 'reject') && <RejectOrder order={order} />}
