@@ -115,6 +115,37 @@ describe('the quickest trip', () => {
     expect(quickestTrip(at(100, 0), at(0, 250)).meters).toBe(350);
     expect(quickestTrip(at(0, 250), at(-100, 0)).meters).toBe(350);
   });
+
+  test('does not depend on earlier trips to the same destination', () => {
+    const sketch = sketchTown();
+    const west = sketch.street('-500,0 0,0');
+    const north = sketch.street('0,0 0,300');
+    sketch.street('0,0 300,0 300,300 0,300');
+    sketch.street('300,300 600,300 600,0 300,0', { oneway: 'yes' });
+    sketch.entities.relations.push({
+      tags: { type: 'restriction', restriction: 'no_left_turn' },
+      members: [
+        { type: 'way', role: 'from', ref: west },
+        { type: 'node', role: 'via', ref: sketch.node('0,0') },
+        { type: 'way', role: 'to', ref: north },
+      ],
+    });
+    const destination = at(0, 250);
+    const alongRoute = [-400, -100, 0, 100, 300].map(east => at(east, 0));
+    const origins = [
+      ...alongRoute,
+      at(300, 150),
+      at(450, 300),
+      at(600, 150),
+      at(150, 300),
+      at(0, 100),
+    ];
+    const town = sketch.routed();
+
+    const trips = origins.map(origin => town.quickestTrip(origin, destination));
+
+    expect(trips).toEqual(origins.map(origin => sketch.routed().quickestTrip(origin, destination)));
+  });
 });
 
 test('a place is named by its neighbourhood, else by the nearest street', () => {

@@ -5,6 +5,8 @@ import type { Kerb, Shapes } from './shapes';
 
 // A pin this near a junction is on the corner: any of the streets that meet there will do.
 const CORNER_METERS = 1;
+// About 10 KB each, and one for each stop that a driver is heading to.
+const MAX_CACHED_TREES = 1_000;
 
 /** A run along one link, between two distances from its start. */
 export interface Stretch {
@@ -17,6 +19,12 @@ export interface Stretch {
 interface Departure extends Stretch {
   vertex: number;
 }
+
+/** For some vertices, the first step of their best path to one destination. */
+type PathTree = Map<number, { stretch: Stretch; nextVertex: number; remainingCost: number }>;
+
+const coversDepartures = (tree: PathTree, departures: Departure[]) =>
+  departures.every(({ vertex }) => vertex === NONE || tree.has(vertex));
 
 /** A* from one destination back to many origins, by whatever a metre of each link costs. */
 export class Search {
@@ -34,6 +42,7 @@ export class Search {
   private readonly settledIn: Float64Array;
   private readonly wantedIn: Float64Array;
   private run = 0;
+  private readonly treesByDestination = new Map<string, PathTree>();
 
   constructor(
     private readonly graph: Graph,
@@ -73,18 +82,51 @@ export class Search {
     return choices.map(departures => Math.min(...departures.map(one => this.totalCost(one))));
   }
 
+  /** A driver who follows the previous path to `destination` needs no new search. */
   path(origin: Kerb, destination: Kerb): Stretch[] | null {
     const departures = this.departures(origin, destination);
-    this.explore([origin], departures, destination, Infinity);
-    const best = departures.reduce((a, b) => (this.totalCost(b) < this.totalCost(a) ? b : a));
-    if (this.totalCost(best) === Infinity) {
+    const cacheKey = `${destination.link} ${destination.along}`;
+    let tree = this.treesByDestination.get(cacheKey);
+    if (!tree || !coversDepartures(tree, departures)) {
+      this.explore([origin], departures, destination, Infinity);
+      tree = this.extractTree(departures);
+      if (this.treesByDestination.size >= MAX_CACHED_TREES) {
+        this.treesByDestination.clear();
+      }
+      this.treesByDestination.set(cacheKey, tree);
+    }
+    return this.followTree(tree, departures);
+  }
+
+  /** The best paths from `departures`, as the latest search found them. */
+  private extractTree(departures: Departure[]): PathTree {
+    const tree: PathTree = new Map();
+    for (let { vertex } of departures) {
+      while (vertex !== NONE && this.reachedIn[vertex] === this.run && !tree.has(vertex)) {
+        const lane = this.nextLane[vertex]!;
+        const stretch = lane === NONE ? this.arrivals.get(vertex)! : this.wholeLane(lane);
+        const nextVertex = lane === NONE ? NONE : this.graph.laneEnd[lane]!;
+        tree.set(vertex, { stretch, nextVertex, remainingCost: this.costFrom[vertex]! });
+        vertex = nextVertex;
+      }
+    }
+    return tree;
+  }
+
+  private followTree(tree: PathTree, departures: Departure[]): Stretch[] | null {
+    const costs = departures.map(
+      departure =>
+        this.costOf(departure) +
+        (departure.vertex === NONE ? 0 : (tree.get(departure.vertex)?.remainingCost ?? Infinity)),
+    );
+    const minCost = Math.min(...costs);
+    if (minCost === Infinity) {
       return null;
     }
+    const best = departures[costs.indexOf(minCost)]!;
     const path: Stretch[] = [best];
-    for (let { vertex } = best; vertex !== NONE;) {
-      const lane = this.nextLane[vertex]!;
-      path.push(lane === NONE ? this.arrivals.get(vertex)! : this.wholeLane(lane));
-      vertex = lane === NONE ? NONE : this.graph.laneEnd[lane]!;
+    for (let step = tree.get(best.vertex); step; step = tree.get(step.nextVertex)) {
+      path.push(step.stretch);
     }
     return path;
   }
