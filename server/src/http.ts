@@ -12,6 +12,7 @@ import { PreparedReply } from './core/preparedReply';
 import type { ProxyTrust } from './core/proxy';
 import { perMinute } from './core/rateLimit';
 import { requestReader } from './core/readRequest';
+import { MIN_COMPRESSED_BYTES, sendJson } from './core/sendJson';
 import { handlers, modules } from './modules';
 import { callerOf } from './users/caller';
 
@@ -47,10 +48,14 @@ function mountRoutes(app: Express, ctx: Context): void {
 
       if (reply instanceof PreparedReply) {
         reply.send(req, res);
+        return;
+      }
+      // A phone's HTTP cache would keep an account's data past its sign-out.
+      res.setHeader('Cache-Control', 'no-store');
+      if (route.reply) {
+        sendJson(req, res.status(route.status ?? 200), reply);
       } else {
-        // A phone's HTTP cache would keep an account's data past its sign-out.
-        res.setHeader('Cache-Control', 'no-store');
-        res.status(route.reply ? (route.status ?? 200) : 204).json(reply);
+        res.status(204).end();
       }
     });
   }
@@ -72,7 +77,7 @@ const recordRequests =
 
 export function createHttpApp(ctx: Context, metrics: Metrics, proxies: ProxyTrust): Express {
   const app = express().set('trust proxy', proxies.isTrusted).set('etag', false);
-  app.use(recordRequests(ctx, metrics), helmet(), compression({ threshold: '2kb' }));
+  app.use(recordRequests(ctx, metrics), helmet(), compression({ threshold: MIN_COMPRESSED_BYTES }));
   app.use((req, res, next) => {
     // Phones set their countdowns by this header, since their own clocks are often wrong.
     res.setHeader('Date', ctx.clock.now().toUTCString());

@@ -63,6 +63,12 @@ export const databaseLimits = {
   },
 } satisfies Record<string, DatabaseLimits>;
 
+/**
+ * An SQL expression that lets its transaction commit before the disk is flushed. A crash of PostgreSQL
+ * can lose the last second of such writes, so it is only for a lone statement that would be redone.
+ */
+export const COMMIT_WITHOUT_FLUSH = `set_config('synchronous_commit', 'off', true)`;
+
 export class DatabaseUnavailable extends Error {}
 
 /** Another transaction held a lock for too long. Nothing was changed, so the caller may retry. */
@@ -74,6 +80,8 @@ const LOCK_TIMEOUT_MS = 100;
 // contended keeps changing hands, so its waiters go on until `statementTimeoutMs`.
 const LOCK_RETRY_MS = 4_000;
 const MIN_LOCK_ATTEMPTS = 3;
+// A new connection parses and plans every statement again, which costs more than running it.
+const IDLE_CONNECTION_MS = 300_000;
 
 // Deadlock, lock timeout, query canceled. PostgreSQL reports a lock timeout as the last if it fires
 // between two lock waits of one statement.
@@ -134,6 +142,7 @@ function createPool(connectionString: string, log: Logger, limits: DatabaseLimit
     types,
     max,
     keepAlive: true,
+    idleTimeoutMillis: IDLE_CONNECTION_MS,
     connectionTimeoutMillis: 15_000,
     lock_timeout: LOCK_TIMEOUT_MS,
     statement_timeout: limits.statementTimeoutMs,

@@ -114,10 +114,14 @@ export async function readLiveRoute(
 export async function publishLiveRoutes(ctx: Context, driver: TrackedDriver) {
   const routes = buildLiveRoutes(ctx, driver);
   for (const { order, driverRoute, customerRoute } of routes) {
-    if (isOpenOrder(order)) {
-      ctx.events.publish([order.customerId], 'order:position', customerRoute);
+    const customerIds = isOpenOrder(order) ? [order.customerId] : [];
+    if (customerRoute === driverRoute) {
+      // One event for both is serialized once.
+      ctx.events.publish([...customerIds, driver.id], 'order:position', driverRoute);
+    } else {
+      ctx.events.publish(customerIds, 'order:position', customerRoute);
+      ctx.events.publish([driver.id], 'order:position', driverRoute);
     }
-    ctx.events.publish([driver.id], 'order:position', driverRoute);
   }
   for (const { order, driverRoute } of routes.filter(route => isOpenOrder(route.order))) {
     const { etaAt } = driverRoute;

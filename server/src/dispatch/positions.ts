@@ -1,5 +1,6 @@
 import type { Point } from '@huacal/contract';
 import type { Context } from '../core/context';
+import { COMMIT_WITHOUT_FLUSH } from '../core/database';
 import { publishLiveRoutes } from './liveRoute';
 import { TRACKED_DRIVER, type TrackedDriver } from './tracking';
 
@@ -17,7 +18,7 @@ export async function reportPosition(ctx: Context, driverId: string, { lat, lng 
            lateral (select total <-> point(0, 0) < ${MOVED_DEGREES} as is_still) as test
        )
      where user_id = $1 and (online or exists (select from orders_in_hand where driver_id = $1))
-     returning ${TRACKED_DRIVER} as driver`,
+     returning ${TRACKED_DRIVER} as driver, ${COMMIT_WITHOUT_FLUSH}`,
     [driverId, lat, lng, ctx.clock.now()],
   );
   if (row) {

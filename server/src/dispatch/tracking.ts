@@ -67,7 +67,10 @@ function listEarlierStops(stops: Stop<TrackedOrder>[], order: TrackedOrder) {
   });
 }
 
-/** `route` as the customer of `order` may see it: with nothing that locates another customer. */
+/**
+ * `route` as the customer of `order` may see it: with nothing that locates another customer.
+ * Returns `route` itself when there is nothing to hide.
+ */
 export function toCustomerRoute(
   ctx: Context,
   route: LiveRoute,
@@ -84,10 +87,15 @@ export function toCustomerRoute(
   );
   const earlierPoints = listEarlierStops(stops, order).map(getStopPoint);
   const stopsBefore = new Set(earlierPoints.map(getPointKey)).size;
+  if (!isNearOther && stopsBefore === 0) {
+    return route;
+  }
   return {
     ...route,
     ...(stopsBefore > 0 && { stopsBefore }),
-    ...((isNearOther || stopsBefore > 0) && { line: [], meters: 0, seconds: 0 }),
+    line: [],
+    meters: 0,
+    seconds: 0,
     driver: isNearOther ? null : driver,
   };
 }

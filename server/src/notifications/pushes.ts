@@ -1,4 +1,5 @@
 import type { Context } from '../core/context';
+import { COMMIT_WITHOUT_FLUSH } from '../core/database';
 import { createLeasedJob, type AttemptResult } from '../core/leasedJob';
 import type { PushMessage } from '../gateways/push';
 import { notificationLeasePolicy } from './leasePolicy';
@@ -49,7 +50,11 @@ function asPush(due: DuePush, token: string, now: Date): PushMessage {
 }
 
 const finishPush = (ctx: Context, { id }: DuePush) =>
-  ctx.db.run(`update notices set push_to = '{}', push_due_at = null where id = $1`, [id]);
+  ctx.db.run(
+    `update notices set push_to = '{}', push_due_at = null where id = $1
+     returning ${COMMIT_WITHOUT_FLUSH}`,
+    [id],
+  );
 
 async function pushToPhones(ctx: Context, due: DuePush): Promise<AttemptResult> {
   const { phones, failedSignInIds } = due;
