@@ -16,8 +16,9 @@ import { eventually } from './client';
 const NODE_ARGUMENTS = serverPackage.scripts.start.split(' ').slice(1, -1);
 
 /** Runs one of the server's real entries with nothing but these settings. */
-export function runEntry(entry, settings, args = []) {
+export function runEntry(entry, settings, args = [], checkoutDirectory = '.') {
   const child = spawn(process.execPath, [...NODE_ARGUMENTS, `server/src/${entry}.ts`, ...args], {
+    cwd: checkoutDirectory,
     env: settings,
   });
   let output = '';
@@ -87,9 +88,9 @@ export async function prepareProduction() {
   return {
     settings,
     texts: inbox.texts,
-    async start(changes = {}) {
+    async start(changes = {}, checkoutDirectory = '.') {
       const given = { ...settings, ...changes };
-      const entry = runEntry('main', given);
+      const entry = runEntry('main', given, [], checkoutDirectory);
       started.push(entry);
       const [ready] = await eventually(() => {
         if (entry.child.exitCode !== null) {
