@@ -16,10 +16,11 @@ export async function missedNotices(ctx: Context, caller: Caller): Promise<Notic
 }
 
 export async function acknowledgeNotices(ctx: Context, caller: Caller, ids: string[]) {
+  // The subquery hides the length of `ids` from the planner, which would otherwise replan every call.
   await ctx.db.run(
     `update notices set unseen_by = array_remove(unseen_by, $3), text_due_at = null,
        acknowledged_at = coalesce(acknowledged_at, $4)
-     where id = any ($1) and user_id = $2`,
+     where id = any (array(select unnest($1::uuid[]))) and user_id = $2`,
     [ids, caller.userId, caller.signInId, ctx.clock.now()],
   );
 }
