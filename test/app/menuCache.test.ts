@@ -45,6 +45,9 @@ function createMenu(productCount) {
     available: false,
     position,
     optionGroups: [],
+    regularPriceCents: null,
+    soldBy: 'unit',
+    stepGrams: 50,
   }));
   return { version: 1, sections: [{ ...section, products }] };
 }

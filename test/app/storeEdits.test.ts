@@ -74,12 +74,20 @@ describe("the editor's list", () => {
     {
       id: 'tacos',
       name: 'Tacos',
-      products: [{ id: 'pastor', name: 'Al pastor', description: 'Con piña', available: true }],
+      products: [
+        {
+          id: 'pastor',
+          name: 'Al pastor',
+          description: 'Con piña',
+          available: true,
+          optionGroups: [],
+        },
+      ],
     },
     {
       id: 'drinks',
       name: 'Bebidas',
-      products: [{ id: 'water', name: 'Agua de piña', available: false }],
+      products: [{ id: 'water', name: 'Agua de piña', available: false, optionGroups: [] }],
     },
   ];
   const keys = view =>
