@@ -1,8 +1,5 @@
 import type { OptionGroup, Product } from './api/menus';
-
-/** An option that was never switched has no `available`. */
-export const isOptionAvailable = (option: { available?: boolean }): boolean =>
-  option.available !== false;
+import { isOptionAvailable } from './linePrice';
 
 /** False also when sold-out options leave a required group with too few to choose from. */
 export const isOrderable = (product: Pick<Product, 'available' | 'optionGroups'>): boolean =>

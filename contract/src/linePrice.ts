@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { isOptionAvailable } from './availability';
 import { priceWeight } from './weight';
 
 /** As much of a product as its price depends on. */
@@ -13,6 +12,10 @@ export interface Priced {
     options: readonly { id: string; name: string; priceCents: number; available?: boolean }[];
   }[];
 }
+
+/** An option that was never switched has no `available`. */
+export const isOptionAvailable = (option: { available?: boolean }): boolean =>
+  option.available !== false;
 
 /** Copied onto the line, so that later edits to the menu leave the order as it was. */
 export const chosenOption = z.object({

@@ -1,6 +1,7 @@
 import type { MenuSection, Product } from './api/menus';
 import type { Store, StoreCategory } from './api/stores';
-import { isOptionAvailable } from './availability';
+import { isOrderable } from './availability';
+import { isOptionAvailable } from './linePrice';
 import { foldText } from './text';
 
 const LINKING_WORDS = new Set(['a', 'al', 'con', 'de', 'del', 'el', 'en', 'la', 'las', 'los', 'y']);

@@ -74,15 +74,17 @@ test("the Rate sheet gives way to another order's driver at the door", async ({
   openPhone,
 }) => {
   const { customer, driver, shop, order } = await orderAt(server, 'picked_up');
-  const phone = await openPhone(customer);
+  const phone = await openPhone(customer, { answers: { notifications: 'blocked' } });
   await phone.getByRole('tab', { name: /^Orders/ }).click();
   await phone.getByRole('button', { name: /^Track/ }).click();
   await act(driver, 'deliverOrder', order, { cashCollectedCents: order.totalCents });
   const sheet = phone.getByRole('dialog');
   await expect(sheet).toBeVisible();
 
-  const other = await orderAt(server, 'picked_up', { customer, driver, shop });
-  await expect(sheet.getByRole('status')).toBeVisible();
+  const [other] = await Promise.all([
+    orderAt(server, 'picked_up', { customer, driver, shop }),
+    expect(sheet.getByRole('status')).toBeVisible(),
+  ]);
 
   await driver.moveTo(customer.address);
   await act(driver, 'reportNobodyAtDoor', other.order);

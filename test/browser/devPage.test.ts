@@ -58,7 +58,8 @@ testFromSource(
       shop: await openStore(server, { owner: await signIn(server, demoPeople.owner) }),
       driver: await onlineDriver(server, { ...demoPeople.driver, at: server.ctx.town.center }),
     });
-    await press(desk, 'Sign in all three');
+    // On its first start, Vite compiles every dependency before a phone can load.
+    await button(desk, 'Sign in all three').click({ timeout: 90_000 });
     await expect(app(desk, 'Store').getByRole('tab', { name: 'Menú' })).toBeVisible();
     await expect(app(desk, 'Driver').getByRole('tab', { name: 'Ganancias' })).toBeVisible();
 
