@@ -1,6 +1,5 @@
 import type { MenuSection, Product } from './api/menus';
 import type { Store, StoreCategory } from './api/stores';
-import { isOrderable } from './availability';
 import { isOptionAvailable } from './linePrice';
 import { foldText } from './text';
 
