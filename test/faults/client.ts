@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { isOpenOrder, routes } from '@huacal/contract';
+import { isActiveOrder, isOpenOrder, isOpenReturn, routes } from '@huacal/contract';
 import { apiClient, Refused } from '../../dev/server/apiClient';
 import { socketTo } from '../../platform/socket';
 import { OrderVersions } from '../../src/services/orders/OrderVersions';
@@ -18,36 +18,40 @@ export function createClient(user, servers, reportError) {
   let shouldDropResponse = false;
   let placementController;
   let socket;
+  let isClosed = false;
 
   function getNextServerUrl() {
     requestCount += 1;
     return servers[requestCount % servers.length].url;
   }
 
-  /** Retries on network errors and 5xx. Returns undefined for a 4xx, or once `signal` aborts. */
-  async function callRoute(routeName, request, signal) {
+  /** Retries on network errors and 5xx. Returns `response`, a 4xx `error`, or neither if aborted. */
+  async function sendRequest(routeName, request, signal) {
     for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) {
       if (signal?.aborted) {
-        return undefined;
+        return {};
       }
       user.connection.url = getNextServerUrl();
       try {
         const response = await apiClient(user.connection)(routeName, request);
         if (!shouldDropResponse || routes[routeName].method === 'get') {
-          return response;
+          return { response };
         }
         shouldDropResponse = false;
       } catch (error) {
         if (error.status === 500) {
           reportError(`${routeName} returned 500`);
         } else if (error instanceof Refused && error.status < 500) {
-          return undefined;
+          return { error };
         }
       }
       await sleep(RETRY_DELAY_MS);
     }
     throw new Error(`${routeName} got no response in ${MAX_ATTEMPTS} attempts`);
   }
+
+  /** Returns undefined for a 4xx. */
+  const callRoute = async (routeName, request) => (await sendRequest(routeName, request)).response;
 
   function cacheOrder(order) {
     knownOrderIds.add(order.id);
@@ -57,9 +61,9 @@ export function createClient(user, servers, reportError) {
   const getCachedOrders = () =>
     [...knownOrderIds].flatMap(orderId => versions.newest(orderId) ?? []);
 
-  async function callOrderRoute(routeName, request, signal) {
-    const order = await callRoute(routeName, request, signal);
-    if (order?.version) {
+  async function callOrderRoute(routeName, { id }, body) {
+    const order = await callRoute(routeName, { params: { id }, body });
+    if (order) {
       cacheOrder(order);
     }
     return order;
@@ -69,18 +73,30 @@ export function createClient(user, servers, reportError) {
     placementController = new AbortController();
     const { signal } = placementController;
     const request = { headers: { 'idempotency-key': idempotencyKey }, body: cart };
-    const order = await callOrderRoute('placeOrder', request, signal);
-    return { order, isAborted: !order && signal.aborted };
+    const { response: order, error } = await sendRequest('placeOrder', request, signal);
+    if (order) {
+      cacheOrder(order);
+    }
+    return { order, error, isAborted: !order && !error };
   }
 
-  async function refetchOpenOrders() {
+  async function refetchOrders() {
     const requestedAt = versions.moment;
-    const { items } = await callRoute('listOrders', { query: { state: 'open' } });
-    versions.settleOpen(items, requestedAt).forEach(order => knownOrderIds.add(order.id));
+    const page = await callRoute('listOrders', { query: { state: 'active' } });
+    // The account was deleted while the request was in flight.
+    if (!page) {
+      return;
+    }
+    versions.settleOpen(page.items, requestedAt).forEach(order => knownOrderIds.add(order.id));
+    // A cancelled order with an open return can still change, and its screen would refetch it.
+    const openReturns = getCachedOrders().filter(
+      order => order.return && isOpenReturn(order.return),
+    );
+    await Promise.all(openReturns.map(order => callOrderRoute('getOrder', order)));
   }
 
   const eventHandlers = {
-    resync: refetchOpenOrders,
+    resync: refetchOrders,
     'order:changed': cacheOrder,
     'order:gone': ({ orderId, version }) => versions.lose(orderId, version),
     'order:position': ({ orderId, driver }) =>
@@ -88,28 +104,40 @@ export function createClient(user, servers, reportError) {
   };
 
   function connectSocket() {
+    if (isClosed) {
+      return;
+    }
     socket = socketTo(getNextServerUrl())(user.connection.tokens.accessToken, {
-      onOpen: refetchOpenOrders,
+      onOpen: refetchOrders,
       onClose: () => setTimeout(connectSocket, RETRY_DELAY_MS),
       onEvent: (eventName, payload) => eventHandlers[eventName]?.(payload),
     });
   }
 
   connectSocket();
-  setInterval(refetchOpenOrders, POLL_INTERVAL_MS);
+  const pollTimer = setInterval(refetchOrders, POLL_INTERVAL_MS);
 
   return {
     user,
     receivedPositions,
+    sendRequest,
     callRoute,
+    cacheOrder,
     placeOrder,
     abortPlacement: () => placementController?.abort(),
-    updateOrder: (routeName, { id }, body) => callOrderRoute(routeName, { params: { id }, body }),
+    updateOrder: callOrderRoute,
     sendEvent: (eventName, payload) => socket.send(eventName, payload),
     dropNextResponse() {
       shouldDropResponse = true;
     },
     getCachedOrders,
     getOpenOrders: () => getCachedOrders().filter(isOpenOrder),
+    getActiveOrders: () => getCachedOrders().filter(order => isActiveOrder(order)),
+    isClosed: () => isClosed,
+    close() {
+      isClosed = true;
+      clearInterval(pollTimer);
+      socket.close();
+    },
   };
 }

@@ -12,16 +12,25 @@ import { cuttableProxy } from '../support/cuttableProxy';
 import { freePorts } from '../support/programs';
 import { startRedis } from '../support/redis';
 import { bundleServer } from './bundleServer';
+import { rules } from './rules';
 
-// A 15 s store deadline expires during the run. The other limits must never trigger.
-const rules = {
-  storeAnswerMinutes: 0.25,
-  timeoutsToClose: 1000,
-  requestsPerPersonPerMinute: 10_000,
-  cancellationsPerHour: 10_000,
-  newCustomerCashLimitCents: 300_000,
-  newDriverCashLimitCents: 300_000,
-};
+/** Returns a process that has loaded its code, and starts its server once it is sent the options. */
+async function forkStandby(bundlePath, onCrash) {
+  const child = fork(bundlePath, { execArgv: [] });
+  child.on('exit', (exitCode, signal) => {
+    if (signal !== 'SIGKILL') {
+      onCrash(exitCode);
+    }
+  });
+  await once(child, 'message');
+  return child;
+}
+
+async function killProcess(child) {
+  if (child.kill('SIGKILL')) {
+    await once(child, 'exit');
+  }
+}
 
 async function startServerProcess(bundlePath, port, sharedOptions, onCrash) {
   const proxies = {
@@ -36,23 +45,18 @@ async function startServerProcess(bundlePath, port, sharedOptions, onCrash) {
     redisUrl: proxies.redis.url,
   };
   let child;
+  // Loading takes most of a restart, so the next process loads while this one serves.
+  let standby = forkStandby(bundlePath, onCrash);
   const server = {
     url: new URL(proxies.clients.url).origin,
     proxies,
     async start() {
-      child = fork(bundlePath, [JSON.stringify(options)], { execArgv: [] });
-      child.on('exit', (exitCode, signal) => {
-        if (signal !== 'SIGKILL') {
-          onCrash(exitCode);
-        }
-      });
+      child = await standby;
+      child.send(options);
       await once(child, 'message');
+      standby = forkStandby(bundlePath, onCrash);
     },
-    async kill() {
-      if (child.kill('SIGKILL')) {
-        await once(child, 'exit');
-      }
-    },
+    kill: () => killProcess(child),
   };
   await server.start();
   return server;

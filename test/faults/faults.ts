@@ -1,7 +1,13 @@
+import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { OUTAGE_SECONDS } from './rules';
 
+const QUEUE_POLL_INTERVAL_MS = 100;
 const GATEWAY_FAULT_CALL_COUNT = 4;
 const GATEWAY_CALL_TIMEOUT_MS = 5000;
+const COUNTDOWN_START_TIMEOUT_MS = 20_000;
+// Longer than the 4 s for which a request retries a lock.
+const LOCK_DURATION_MS = 5000;
 
 async function disconnectProxy(proxy, durationMs) {
   proxy.cut();
@@ -18,6 +24,9 @@ async function restartServer(server) {
   await server.start();
 }
 
+const killServers = cluster => Promise.all(cluster.servers.map(server => server.kill()));
+const startServers = cluster => Promise.all(cluster.servers.map(server => server.start()));
+
 /** Kills both servers when the gateway receives `operation`, which then succeeds uncommitted. */
 async function killServersDuring(cluster, operation, onKill) {
   let killPromise;
@@ -27,7 +36,7 @@ async function killServersDuring(cluster, operation, onKill) {
       operation,
       before() {
         onKill?.();
-        killPromise = Promise.all(cluster.servers.map(server => server.kill()));
+        killPromise = killServers(cluster);
         resolve();
         return killPromise;
       },
@@ -39,8 +48,28 @@ async function killServersDuring(cluster, operation, onKill) {
     return 'skipped';
   }
   await killPromise;
-  await Promise.all(cluster.servers.map(server => server.start()));
+  await startServers(cluster);
 }
+
+/** Acts as a forgotten `psql` session would. */
+const holdLocks = ({ cluster }) =>
+  cluster.db.transaction(async tx => {
+    await tx.run('select from orders where closed_at is null limit 3 for update skip locked');
+    await tx.run('select from balances limit 3 for update skip locked');
+    await sleep(LOCK_DURATION_MS);
+  });
+
+/** Kills both servers just after a countdown starts, so that its deadline passes in the outage. */
+async function causeOutage({ cluster, events, outages }) {
+  await Promise.race([once(events, 'countdown'), sleep(COUNTDOWN_START_TIMEOUT_MS)]);
+  await killServers(cluster);
+  const startTime = Date.now();
+  await sleep(OUTAGE_SECONDS * 1000);
+  outages.push({ startTime, endTime: Date.now() });
+  await startServers(cluster);
+}
+
+export const OUTAGE_FAULT_NAME = 'outage of both servers';
 
 const faultInjectors = {
   'drop responses': ({ clients }) => clients.forEach(client => client.dropNextResponse()),
@@ -58,22 +87,30 @@ const faultInjectors = {
   'kill during authorization, no retry': ({ cluster, clients }) =>
     killServersDuring(cluster, 'hold', () => clients.forEach(client => client.abortPlacement())),
   'kill during capture': ({ cluster }) => killServersDuring(cluster, 'capture'),
+  'hold locks': holdLocks,
+  [OUTAGE_FAULT_NAME]: causeOutage,
 };
 
 export const faultNames = Object.keys(faultInjectors);
+export const roundFaultNames = faultNames.filter(name => name !== OUTAGE_FAULT_NAME);
 
-/** Injects `faults` in order until `signal` aborts. Returns the injection count by fault name. */
-export async function injectFaults(faults, { cluster, clients }, signal) {
+/**
+ * Gives each step's orders to the customers as it injects the step's fault, so that a slow machine
+ * meets the same faults as a fast one. Returns the injection count by fault name.
+ */
+export async function runSteps(steps, state) {
+  const { cluster, orderQueue } = state;
   const countsByName = Object.fromEntries(faultNames.map(name => [name, 0]));
-  for (const { name, serverIndex, delayMs, durationMs } of faults) {
-    await sleep(delayMs);
-    if (signal.aborted) {
-      break;
-    }
+  for (const { orders, faultName, serverIndex, durationMs } of steps) {
+    console.log(`${Math.round(process.uptime())} s, order ${orders[0].index}: ${faultName}`);
+    orderQueue.push(...orders);
     const server = cluster.servers[serverIndex];
-    const result = await faultInjectors[name]({ cluster, clients, server, durationMs });
+    const result = await faultInjectors[faultName]({ ...state, server, durationMs });
     if (result !== 'skipped') {
-      countsByName[name] += 1;
+      countsByName[faultName] += 1;
+    }
+    while (orderQueue.length > 0) {
+      await sleep(QUEUE_POLL_INTERVAL_MS);
     }
   }
   cluster.cards.clearFaults();

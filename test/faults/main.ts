@@ -1,7 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { parseArgs } from 'node:util';
 import { startCluster } from './cluster';
-import { faultNames } from './faults';
 import { runScenario } from './runScenario';
 import { generateScenario } from './scenario';
 
@@ -22,16 +21,19 @@ const aborted = new Promise((_resolve, reject) => {
 });
 const timeoutMs = 900_000 + orderCount * 1500;
 setTimeout(() => abortRun(`The fault run timed out after ${timeoutMs} ms.`), timeoutMs);
-process.once('SIGINT', () => abortRun('The fault run received SIGINT.'));
+for (const signalName of ['SIGINT', 'SIGTERM']) {
+  process.on(signalName, () => abortRun(`The fault run received ${signalName}.`));
+}
 
 const cluster = await startCluster(exitCode => abortRun(`A server exited with code ${exitCode}.`));
-const { faultCounts, orderCounts, violationsByInvariant } = await Promise.race([
-  runScenario(cluster, generateScenario(seed, orderCount, faultNames)),
+const { faultCounts, orderCounts, activityCounts, violationsByInvariant } = await Promise.race([
+  runScenario(cluster, generateScenario(seed, orderCount)),
   aborted,
 ]).finally(cluster.close);
 
 console.table(faultCounts);
 console.table(orderCounts);
+console.table(activityCounts);
 const results = Object.entries(violationsByInvariant);
 for (const [invariant, violations] of results) {
   console.log(`${violations.length > 0 ? 'FAILED' : 'ok'}: ${invariant}`);

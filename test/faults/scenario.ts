@@ -1,45 +1,110 @@
 import fc from 'fast-check';
+import { faultNames, OUTAGE_FAULT_NAME, roundFaultNames } from './faults';
 
 export const STORE_COUNT = 10;
-export const DRIVER_COUNT = 15;
+const MAX_DRIVER_COUNT = 15;
+// With fewer drivers than customers, each carries several orders.
+const MIN_CUSTOMERS_PER_DRIVER = 3;
+const MIN_CUSTOMER_COUNT = 9;
 const MAX_CUSTOMER_COUNT = 50;
-// Fewer concurrent customers keep a short run active for at least one round of faults.
-const MIN_ORDERS_PER_CUSTOMER = 12;
-const FAULT_ROUND_COUNT = 500;
+const ORDERS_PER_CUSTOMER = 12;
+const MAX_ORDERS_PER_FAULT = 20;
+const ROUNDS_PER_OUTAGE = 3;
+// Not first, so that orders have reached every stage.
+const OUTAGE_INDEX = 3;
+// Gives each outage a countdown to interrupt.
+const COUNTDOWN_PLAN = {
+  paymentMethod: 'cash',
+  amendment: 'replacement ignored',
+  outcome: 'delivered',
+};
 
-const orderArbitrary = fc.record({
+const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
+
+const createWeightedArbitrary = weightsByValue =>
+  fc.oneof(
+    ...Object.entries(weightsByValue).map(([value, weight]) => ({
+      weight,
+      arbitrary: fc.constant(value),
+    })),
+  );
+
+const createFlagArbitrary = percent => fc.nat(99).map(value => value < percent);
+
+// A field that does not apply to an order, such as `handover` to a card order, is ignored.
+const planArbitrary = fc.record({
   storeIndex: fc.nat(STORE_COUNT - 1),
-  quantities: fc.array(fc.integer({ min: 1, max: 3 }), { minLength: 1, maxLength: 3 }),
+  // An amendment changes the first line, so the order always keeps a second one.
+  quantities: fc.array(fc.integer({ min: 1, max: 3 }), { minLength: 2, maxLength: 3 }),
   tipCents: fc.nat(3000),
   paymentMethod: fc.constantFrom('card', 'cash'),
-  outcome: fc.oneof(
-    { weight: 70, arbitrary: fc.constant('delivered') },
-    { weight: 8, arbitrary: fc.constant('released') },
-    { weight: 5, arbitrary: fc.constant('underpaid') },
-    { weight: 7, arbitrary: fc.constant('rejected') },
-    { weight: 7, arbitrary: fc.constant('cancelled') },
-    { weight: 3, arbitrary: fc.constant('timed out') },
-  ),
+  verification: createWeightedArbitrary({ approved: 4, rejected: 1, cancelled: 1 }),
+  fulfillment: createWeightedArbitrary({ delivery: 82, pickup: 12, 'switched to pickup': 6 }),
+  amendment: createWeightedArbitrary({
+    none: 76,
+    reduced: 8,
+    'replacement accepted': 6,
+    'replacement declined': 4,
+    'replacement ignored': 6,
+  }),
+  outcome: createWeightedArbitrary({
+    delivered: 52,
+    released: 7,
+    underpaid: 5,
+    rejected: 5,
+    cancelled: 5,
+    'timed out': 3,
+    'customer absent': 9,
+    'refused to pay': 6,
+    'delivered after cancellation': 8,
+  }),
+  paysAtPickup: createFlagArbitrary(30),
+  handover: createWeightedArbitrary({ confirmed: 3, disputed: 1, withdrawn: 1, 'by store': 1 }),
+  deletesAccount: createFlagArbitrary(4),
 });
 
 const faultTimingArbitrary = fc.record({
   serverIndex: fc.nat(1),
-  delayMs: fc.integer({ min: 500, max: 3000 }),
   durationMs: fc.integer({ min: 200, max: 2500 }),
 });
 
 /** `seed` fixes the orders and the fault sequence. Process scheduling is not deterministic. */
-export function generateScenario(seed, orderCount, faultNames) {
+export function generateScenario(seed, orderCount) {
   const sampleValues = (arbitrary, numRuns) => fc.sample(fc.noBias(arbitrary), { seed, numRuns });
 
-  // Each round is a permutation of `faultNames`, so every kind occurs before any repeats.
-  const roundArbitrary = fc.shuffledSubarray(faultNames, { minLength: faultNames.length });
-  const faultSequence = sampleValues(roundArbitrary, FAULT_ROUND_COUNT).flat();
-  const timings = sampleValues(faultTimingArbitrary, faultSequence.length);
+  const ordersPerFault = clamp(Math.floor(orderCount / faultNames.length), 1, MAX_ORDERS_PER_FAULT);
+  const faultCount = Math.ceil(orderCount / ordersPerFault);
+  const roundCount = Math.ceil(faultCount / roundFaultNames.length);
 
+  // Each round is a permutation of `roundFaultNames`, so every kind occurs before any repeats.
+  const roundArbitrary = fc.shuffledSubarray(roundFaultNames, {
+    minLength: roundFaultNames.length,
+  });
+  const faultSequence = sampleValues(roundArbitrary, roundCount).flatMap((round, index) =>
+    index % ROUNDS_PER_OUTAGE === 0 ? round.toSpliced(OUTAGE_INDEX, 0, OUTAGE_FAULT_NAME) : round,
+  );
+  const orders = sampleValues(planArbitrary, orderCount).map((plan, index) => {
+    const startsOutage =
+      index % ordersPerFault === 0 && faultSequence[index / ordersPerFault] === OUTAGE_FAULT_NAME;
+    return { ...plan, ...(startsOutage && COUNTDOWN_PLAN), index };
+  });
+  const steps = sampleValues(faultTimingArbitrary, faultCount).map((timing, index) => ({
+    ...timing,
+    faultName: faultSequence[index],
+    orders: orders.slice(index * ordersPerFault, (index + 1) * ordersPerFault),
+  }));
+
+  const customerCount = clamp(
+    Math.ceil(orderCount / ORDERS_PER_CUSTOMER),
+    MIN_CUSTOMER_COUNT,
+    MAX_CUSTOMER_COUNT,
+  );
   return {
-    customerCount: Math.min(MAX_CUSTOMER_COUNT, Math.ceil(orderCount / MIN_ORDERS_PER_CUSTOMER)),
-    orders: sampleValues(orderArbitrary, orderCount),
-    faults: faultSequence.map((name, index) => ({ name, ...timings[index] })),
+    customerCount,
+    // One more, who deletes their account during the run.
+    driverCount:
+      Math.min(MAX_DRIVER_COUNT, Math.ceil(customerCount / MIN_CUSTOMERS_PER_DRIVER)) + 1,
+    orders,
+    steps,
   };
 }

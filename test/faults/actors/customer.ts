@@ -1,0 +1,100 @@
+import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { canTransition } from '@huacal/contract';
+import { submitCardPage } from '../../../dev/cards';
+import { cartOf } from '../../support/orders';
+import { deleteAccount, getPlan, POLL_INTERVAL_MS } from './common';
+
+const ORDER_TIMEOUT_MS = 90_000;
+const RETRY_DELAY_MS = 1000;
+
+function buildCart(customer, shop, { index, quantities, paymentMethod, fulfillment, tipCents }) {
+  const lines = quantities.map((qty, lineIndex) => ({
+    product: shop.products[lineIndex],
+    qty,
+    note: String(index),
+  }));
+  const terms = fulfillment === 'pickup' ? { fulfillment } : { tipCents };
+  return cartOf(customer, shop, { lines, paymentMethod, ...terms });
+}
+
+/** Goes through 3-D Secure, and returns the order if that placed one. */
+async function verifyCard(client, { verificationId, url }, { verification }) {
+  const decision = verification === 'rejected' ? 'reject' : 'approve';
+  // The page takes no card if a server has meanwhile voided the payment.
+  const returnUrl = await submitCardPage(url, 'challenged', decision).catch(() => undefined);
+  const isCancelled = !returnUrl || verification === 'cancelled';
+  const routeName = isCancelled ? 'cancelCardVerification' : 'getCardVerification';
+  while (true) {
+    const { status, order } = await client.callRoute(routeName, { params: { id: verificationId } });
+    if (status === 'failed') {
+      return undefined;
+    }
+    if (status === 'placed') {
+      client.cacheOrder(order);
+      return order;
+    }
+    await sleep(RETRY_DELAY_MS);
+  }
+}
+
+async function placeOrder(client, plan, { shops, placements }) {
+  const cart = buildCart(client.user, shops[plan.storeIndex], plan);
+  const idempotencyKey = randomUUID();
+  const { error, isAborted, ...result } = await client.placeOrder(idempotencyKey, cart);
+  const order =
+    error?.code === 'card_verification_required'
+      ? await verifyCard(client, error.details, plan)
+      : result.order;
+  placements.push({ idempotencyKey, cart, plan, orderId: order?.id, isAborted });
+  return order;
+}
+
+async function advanceOrder(client, order, { outcome, fulfillment, amendment }) {
+  const canSwitch = order.acceptedAt && canTransition(order, 'customer', 'switchToPickup');
+  if (outcome === 'cancelled' && order.status === 'placed') {
+    await client.updateOrder('cancelOrder', order);
+  } else if (order.awaitsReplacement && amendment !== 'replacement ignored') {
+    await client.updateOrder('answerReplacement', order, {
+      proposalId: order.items[0].proposal.id,
+      accept: amendment === 'replacement accepted',
+    });
+  } else if (fulfillment === 'switched to pickup' && canSwitch) {
+    // After the accept, so that it races with the drivers' claims.
+    await client.updateOrder('switchToPickup', order);
+  }
+}
+
+/** Also follows an order that an aborted placement has committed. */
+async function followOpenOrders(client, state) {
+  const deadline = Date.now() + ORDER_TIMEOUT_MS;
+  while (client.getOpenOrders().length > 0 && Date.now() < deadline) {
+    await Promise.all(
+      client.getOpenOrders().map(order => advanceOrder(client, order, getPlan(order, state))),
+    );
+    await sleep(POLL_INTERVAL_MS);
+  }
+}
+
+/** Places queued orders until `signal` has aborted and the queue is empty. */
+export async function runCustomer(firstClient, state, signal) {
+  const { orderQueue, spareCustomers } = state;
+  let client = firstClient;
+  while (!signal.aborted || orderQueue.length > 0) {
+    const plan = orderQueue.shift();
+    if (!plan) {
+      await sleep(POLL_INTERVAL_MS);
+      continue;
+    }
+    if (!(await placeOrder(client, plan, state))) {
+      orderQueue.push({ ...plan, verification: 'approved' });
+      await sleep(RETRY_DELAY_MS);
+      continue;
+    }
+    await followOpenOrders(client, state);
+    // At once, so that the order's capture, void or return is still pending.
+    if (plan.deletesAccount && (await deleteAccount(client, state))) {
+      client = spareCustomers.pop();
+    }
+  }
+}
