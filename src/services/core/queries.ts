@@ -20,9 +20,9 @@ export const queryClient = new QueryClient({
       // The connection decides when to fetch again; with none, a query fails at once and says so.
       networkMode: 'always',
       refetchOnWindowFocus: false,
-      // A hook rerenders only for the fields that were read, and a deferred screen body may first read
-      // `error` after the query has failed. With this option set, `error` is always observed.
-      throwOnError: () => false,
+      // By default only properties that were already read cause a render. A screen's body mounts
+      // late, so a response that arrived before it would leave its skeleton showing.
+      notifyOnChangeProps: ['data', 'error', 'fetchStatus'],
       retry: (failures, error) =>
         failures < 1 &&
         error instanceof ApiError &&
