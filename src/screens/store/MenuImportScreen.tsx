@@ -21,7 +21,7 @@ import { ImportColumnsCard } from '../../components/store/menu/ImportColumnsCard
 import { ImportFilePicker } from '../../components/store/menu/ImportFilePicker';
 import { ImportGuide } from '../../components/store/menu/ImportGuide';
 import { ImportNoteRow } from '../../components/store/menu/ImportNoteRow';
-import { ImportSummary } from '../../components/store/menu/ImportSummary';
+import { ImportCounts, ImportSummary } from '../../components/store/menu/ImportSummary';
 import { useMenuImport } from '../../hooks/store/useMenuImport';
 import type { ScreenProps } from '../../navigation/routes';
 import { useIsOnline } from '../../state/link';
@@ -105,6 +105,7 @@ export function MenuImportScreen({ navigation }: ScreenProps<'MenuImport'>) {
                 onChoose={job.chooseColumn}
               />
             )}
+            {layout && (report || job.isReading) && <ImportCounts report={report} />}
             {layout && (
               <ImportColumnsCard layout={layout} disabled={isLocked} onChoose={job.chooseColumn} />
             )}

@@ -7,6 +7,18 @@ const MAX_LISTED_NAMES = 12;
 const formatNames = (names: string[]) =>
   names.slice(0, MAX_LISTED_NAMES).join(', ') + (names.length > MAX_LISTED_NAMES ? '…' : '');
 
+/** Shows dashes without `report`, so that nothing moves while the file is read again. */
+export function ImportCounts({ report }: { report?: ImportReport }) {
+  const { t } = useTranslation('catalog');
+  return (
+    <Row>
+      <FigureTile tone="green" label={t('import.added')} value={report?.added ?? '—'} />
+      <FigureTile tone="brand" label={t('import.changed')} value={report?.changed ?? '—'} />
+      <FigureTile tone="neutral" label={t('import.unchanged')} value={report?.unchanged ?? '—'} />
+    </Row>
+  );
+}
+
 export function ImportSummary({ report }: { report: ImportReport }) {
   const { t } = useTranslation('catalog');
   const { added, changed, unchanged, faulty, newSections, ignoredSheets } = report;
@@ -22,11 +34,6 @@ export function ImportSummary({ report }: { report: ImportReport }) {
     .join(', ');
   return (
     <>
-      <Row>
-        <FigureTile tone="green" label={t('import.added')} value={added} />
-        <FigureTile tone="brand" label={t('import.changed')} value={changed} />
-        <FigureTile tone="neutral" label={t('import.unchanged')} value={unchanged} />
-      </Row>
       <AppText variant="caption" color="muted">
         {t('import.rows.total', { count: report.rowCount, breakdown })}
       </AppText>
