@@ -42,6 +42,7 @@ export const Stepper = memo(function StepperBody({
 }: StepperProps) {
   const { t } = useTranslation();
   const id = useId();
+  const compactValueStyle = wide ? styles.wideValue : styles.compactValue;
 
   const stepButton = (icon: LucideIcon, spoken: string, next: number, repeatKey: string) => (
     <Tappable
@@ -65,7 +66,7 @@ export const Stepper = memo(function StepperBody({
     <Row gap="none" spread style={compact ? [styles.compact, wide && styles.wide] : styles.full}>
       {compact && <View style={styles.box} />}
       {stepButton(Minus, t('less', { label }), Math.max(min, value - step), `${id}-`)}
-      <View style={compact && !wide ? styles.compactValue : styles.value}>
+      <View style={compact ? compactValueStyle : styles.value}>
         <AppText
           variant={compact ? 'body' : 'title'}
           weight="bold"
@@ -143,5 +144,7 @@ const styles = StyleSheet.create({
   },
   step: { alignItems: 'center' },
   value: { minWidth: space.xl },
+  // Overlaps the empty edges of the touch targets, so that large text fits a product tile.
+  wideValue: { marginHorizontal: -space.sm, pointerEvents: 'none' },
   compactValue: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
 });

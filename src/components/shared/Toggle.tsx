@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { motion, palette, radius, size, space } from '../../theme';
+import { motion, NARROW_MAX_FONT_SCALE, palette, radius, size, space } from '../../theme';
 import { AppText } from './AppText';
 import { IconDisc } from './Discs';
 import { Column } from './Stacks';
@@ -37,11 +37,14 @@ export function Toggle(toggle: ToggleProps) {
 interface ToggleRowProps extends ToggleProps {
   detail?: string;
   icon?: LucideIcon;
+  /** Limits large text, for a switch that shares its row with other controls. */
+  narrow?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A white row that is one switch from edge to edge, on the band or on a page. */
-export function ToggleRow({ detail, icon, style, ...toggle }: ToggleRowProps) {
+export function ToggleRow({ detail, icon, narrow, style, ...toggle }: ToggleRowProps) {
+  const textProps = narrow ? { maxFontSizeMultiplier: NARROW_MAX_FONT_SCALE } : {};
   return (
     <Tappable
       {...asSwitch(toggle)}
@@ -52,9 +55,11 @@ export function ToggleRow({ detail, icon, style, ...toggle }: ToggleRowProps) {
         <IconDisc icon={icon} square size={size.chip} tone={toggle.value ? 'green' : 'neutral'} />
       )}
       <Column grow>
-        <AppText weight="bold">{toggle.label}</AppText>
+        <AppText weight="bold" {...textProps}>
+          {toggle.label}
+        </AppText>
         {detail ? (
-          <AppText variant="caption" color="muted">
+          <AppText variant="caption" color="muted" {...textProps}>
             {detail}
           </AppText>
         ) : null}

@@ -80,6 +80,7 @@ function OpenSwitch({ store, hasIcon }: { store: OwnStore; hasIcon: boolean }) {
   const openingLine = useOpeningWords(store);
   return (
     <ToggleRow
+      narrow
       icon={hasIcon ? Store : undefined}
       label={t(standingOf(store))}
       detail={store.isOpen ? openingLine : t('notTaking')}
