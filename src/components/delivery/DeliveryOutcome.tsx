@@ -27,7 +27,7 @@ function useOutcomeHeading({ status, code }: Order) {
 export function OutcomeBanner({ order, onDismiss }: { order: Order; onDismiss?: () => void }) {
   return (
     <Banner {...useOutcomeHeading(order)} onDismiss={onDismiss}>
-      <OrderEnding order={order} role="driver" />
+      <OrderEnding order={order} role="driver" hidesCause={order.status === 'delivered'} />
     </Banner>
   );
 }
@@ -64,7 +64,7 @@ function OutcomePage({ order, action }: { order: Order; action: Action }) {
     <>
       <EmptyState {...useOutcomeHeading(order)}>
         <Well style={styles.fullWidth}>
-          <OrderEnding order={order} role="driver" />
+          <OrderEnding order={order} role="driver" hidesCause={order.status === 'delivered'} />
         </Well>
         <Button {...action} style={styles.fullWidth} />
       </EmptyState>

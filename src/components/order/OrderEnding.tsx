@@ -8,12 +8,19 @@ import { palette, size } from '../../theme';
 import { PickupDebts } from '../money/PickupDebts';
 import { AppText, Column, Row } from '../shared';
 
+interface OrderEndingProps {
+  order: Order;
+  role: Role;
+  /** For use under a heading that already states the cause. */
+  hidesCause?: boolean;
+}
+
 /** For a closed order: its cause, what `role` does with the goods, and what they pay or get. */
-export function OrderEnding({ order, role }: { order: Order; role: Role }) {
+export function OrderEnding({ order, role, hidesCause }: OrderEndingProps) {
   const { cause, goods, money } = useEnding(order, role);
   return (
     <Column gap="sm">
-      <Statement icon={Info} text={cause} />
+      {!hidesCause && <Statement icon={Info} text={cause} />}
       {goods ? <Statement icon={ShoppingBag} text={goods} weight="bold" /> : null}
       <Statement icon={Wallet} text={money} />
       {order.pickupPayment && role !== 'customer' && <PickupDebts role={role} orderId={order.id} />}

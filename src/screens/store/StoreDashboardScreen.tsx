@@ -38,7 +38,8 @@ export function StoreDashboardScreen({ route, navigation }: ScreenProps<'StoreDa
   const isStaff = useIsStaff();
   const { data: store, refetch: refetchStore } = useOwnStore();
   const { query, board, returns, stage, setStage, hasCards } = useStoreDashboard(route.params);
-  const emptyState = stage === 'new' && store?.openNow === false ? 'closed' : stage;
+  const isClosed = store && !(store.approved && store.openNow);
+  const emptyState = stage === 'new' && isClosed ? 'closed' : stage;
   useTabBadge(board.new.length);
 
   // The stages share one scroll view, and each has its most urgent order first.
