@@ -107,6 +107,22 @@ test('the stage tabs stay in view at the end of a long list', async ({ server, o
   await expect(phone.getByRole('tab', { name: 'New, 2' })).toBeInViewport({ ratio: 1 });
 });
 
+test('a stage opens at its first order, however far the last stage was scrolled', async ({
+  server,
+  openPhone,
+}) => {
+  const { shop, owner, customer, order } = await orderAt(server, 'preparing');
+  await orderAt(server, 'preparing', { shop });
+  await placeOrder(customer, shop);
+  await placeOrder(await customerWithAddress(server), shop);
+  const phone = await openPhone(owner, { size: sizes.small });
+  await button(phone, 'Reject').nth(1).scrollIntoViewIfNeeded();
+
+  await phone.getByRole('tab', { name: 'Preparing, 2' }).click();
+
+  await expect(cardOf(phone, order).getByText(`#${order.code}`)).toBeInViewport({ ratio: 1 });
+});
+
 test('the dashboard pauses and resumes the store', async ({ server, openPhone }) => {
   const { owner } = await openStore(server);
   const phone = await openPhone(owner, { size: sizes.small, language: 'es' });
