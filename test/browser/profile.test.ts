@@ -110,11 +110,15 @@ for (const airplane of [false, true]) {
     await expect
       .poll(phone.read)
       .toMatchObject({ ringing: null, keptAliveFor: [], notifications: [] });
-    expect(Object.keys(await phone.stored())).toEqual(['phone/test/secrets/deviceKey']);
-    if (!airplane) {
-      const refresh = () => owner.call('refreshTokens', { body: { refreshToken } });
-      await expect.poll(() => refresh().catch(refusal => refusal.status)).toBe(401);
-    }
+    expect(JSON.stringify(await phone.stored())).not.toContain(owner.phone);
+
+    // An offline sign-out waits in the Keychain until the server has it.
+    await phone.set({ airplane: false });
+    await expect
+      .poll(async () => Object.keys(await phone.stored()))
+      .toEqual(['phone/test/secrets/deviceKey']);
+    const refresh = () => owner.call('refreshTokens', { body: { refreshToken } });
+    await expect.poll(() => refresh().catch(refusal => refusal.status)).toBe(401);
   });
 }
 

@@ -71,6 +71,7 @@ test('a driver is located in the background, and calls the customer', async () =
   expect(phone.background.keepAlive).toHaveBeenLastCalledWith(
     ['location', 'listening'],
     expect.anything(),
+    expect.objectContaining({ title: 'Huacal has stopped' }),
   );
 
   await press('button', 'Call the customer');
