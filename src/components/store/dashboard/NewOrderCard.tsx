@@ -32,6 +32,11 @@ export const NewOrderCard = memo(function NewOrderCardBody({
   const accept = useOrderStep('acceptOrder', order.id, {
     done: t('accepted', { code: order.code }),
   });
+  // A short window has no room for another row of tags, and the countdown shows the deadline too.
+  const caption =
+    order.isNewCustomer && isShortWindow
+      ? t('cash:newCustomer')
+      : t('answerBy', { time: townTime(order.answerBy) });
 
   return (
     <OrderCard
@@ -40,11 +45,13 @@ export const NewOrderCard = memo(function NewOrderCardBody({
         <>
           <PaymentTag method={order.paymentMethod} />
           <PickupTag order={order} />
-          {order.isNewCustomer && <Tag tone="neutral" label={t('cash:newCustomer')} />}
+          {order.isNewCustomer && !isShortWindow && (
+            <Tag tone="neutral" label={t('cash:newCustomer')} />
+          )}
         </>
       }
       heading={order.customer.name}
-      caption={t('answerBy', { time: townTime(order.answerBy) })}
+      caption={caption}
       aside={<CountdownRing from={order.placedAt} to={order.answerBy} />}
       urgent={isFirst}
     >
