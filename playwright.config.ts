@@ -1,9 +1,11 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 
 export default defineConfig({
   testDir: 'test/browser',
   globalSetup: './test/browser/support/buildOnce.ts',
-  workers: 2,
+  // A third worker pays off from four cores on.
+  workers: availableParallelism() >= 4 ? 3 : 2,
   retries: 0,
   forbidOnly: true,
   reporter: 'list',

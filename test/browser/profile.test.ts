@@ -169,7 +169,7 @@ test('notification settings are saved', async ({ server, openPhone }) => {
 
   await expect
     .poll(async () => (await driver.call('getMe')).notifications)
-    .toEqual({ orderUpdates: true, chat: false, offers: false });
+    .toEqual({ orderUpdates: true, chat: false, offers: false, waitingOrders: false });
   await expect(phone.getByRole('switch', { name: 'Messages' })).not.toBeChecked();
   expect(await phone.accessFaults()).toEqual([]);
 });
