@@ -154,7 +154,13 @@ test('Orders starts empty, and pages back to the oldest order', async ({ server,
 
   const codes = [];
   while (codes.length < 32) {
-    codes.push((await act(customer, 'cancelOrder', await placeOrder(customer, shop))).code);
+    codes.push(
+      (
+        await act(shop.owner, 'rejectOrder', await placeOrder(customer, shop), {
+          reason: 'Sin gas',
+        })
+      ).code,
+    );
   }
   const card = code => phone.getByRole('group', { name: `Order ${code}` });
   await expect(card(codes.at(-1))).toBeInViewport();

@@ -1,4 +1,4 @@
-import { getInitials, formatProductPrice, type NearbyStore } from '@huacal/contract';
+import { formatProductPrice, type NearbyStore } from '@huacal/contract';
 import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import { memo } from 'react';
@@ -27,6 +27,9 @@ import {
   useFeeWords,
 } from './StoreFacts';
 
+const COVER_HEIGHT = 116;
+const LOGO_INSET = space.sm + space.xs;
+
 interface StoreCardProps {
   store: NearbyStore;
   /** A cover is about ten times the download of a logo, so Home shows only one. */
@@ -44,10 +47,10 @@ export const StoreCard = memo(function StoreCardBody({ store, showsCover }: Stor
   const shortage = useDriverShortageLabel(store.driverAvailability);
   const minutes =
     store.driverAvailability !== 'none' && t('store.minutes', { minutes: store.etaMinutes });
+  const hasCover = showsCover && openNow && Boolean(store.coverUrl) && store.matches.length === 0;
   const pickup = store.allowsPickup && t('pickup:offered');
   // Voice control matches the visible text, so the label holds all of it, in order.
   const spoken = [
-    !store.logoUrl && getInitials(name),
     name,
     spokenRating(store),
     kindAndDistance,
@@ -62,18 +65,10 @@ export const StoreCard = memo(function StoreCardBody({ store, showsCover }: Stor
         feedback="dim"
         onPress={() => navigation.navigate('StoreMenu', { storeId })}
       >
-        {showsCover && openNow && store.coverUrl && store.matches.length === 0 ? (
+        {hasCover ? (
           <Picture path={store.coverUrl} category={category} thumbnail style={styles.cover} />
         ) : null}
-        <Row gap="md" top style={styles.facts}>
-          <Picture
-            path={store.logoUrl}
-            name={store.name}
-            category={category}
-            size={size.logo}
-            thumbnail
-            faded={!openNow}
-          />
+        <Row top style={styles.facts}>
           <Column grow gap="xxs">
             <Row>
               <AppText weight="bold" color={openNow ? 'ink' : 'muted'} grow numberOfLines={3}>
@@ -102,6 +97,16 @@ export const StoreCard = memo(function StoreCardBody({ store, showsCover }: Stor
           </Column>
         </Row>
       </Tappable>
+      {/* Outside the button, so that a missing logo's initials are not part of its label. */}
+      <Picture
+        path={store.logoUrl}
+        name={store.name}
+        category={category}
+        size={size.logo}
+        thumbnail
+        faded={!openNow}
+        style={[styles.logo, hasCover && styles.logoUnderCover]}
+      />
       {store.matches.map(product => (
         <Column key={product.id} style={styles.match}>
           <Rule dashed />
@@ -120,8 +125,14 @@ export const StoreCard = memo(function StoreCardBody({ store, showsCover }: Stor
 const styles = StyleSheet.create({
   card: { gap: space.none, padding: space.sm, marginHorizontal: space.lg, marginBottom: space.md },
   closed: { boxShadow: 'none' },
-  cover: { height: 116, marginBottom: space.sm, borderRadius: radius.photo },
-  facts: { padding: space.xs },
+  cover: { height: COVER_HEIGHT, marginBottom: space.sm, borderRadius: radius.photo },
+  facts: {
+    minHeight: size.logo + 2 * space.xs,
+    padding: space.xs,
+    paddingLeft: space.xs + size.logo + space.md,
+  },
+  logo: { position: 'absolute', top: LOGO_INSET, left: LOGO_INSET, pointerEvents: 'none' },
+  logoUnderCover: { top: LOGO_INSET + COVER_HEIGHT + space.sm },
   summary: { rowGap: space.xxs },
   terms: { rowGap: space.xxs },
   match: { marginTop: space.sm, marginBottom: -space.sm, paddingHorizontal: space.xs },

@@ -12,7 +12,6 @@ export async function captureStorefront({ openPhone, server, language, customer,
   await switchOptions(owner, products[0], [0], false);
 
   let phone = await openPhone(customer);
-  // The label of a store without a logo starts with its initials.
   await phone.page.getByRole('button', { name: store.name }).click();
   await phone.captureAfterText(PRODUCT_ON_SALE.name, 'sale');
   await phone.captureModal(TACO_WITH_MEATS.name, 'sold-out-option');
