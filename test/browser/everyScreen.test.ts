@@ -3,6 +3,9 @@ import { flows } from '../screens/flows';
 import { runFlow } from '../screens/runFlow';
 import { expect, test } from './support/fixtures';
 
+// In one worker, these flows would outlast all the other files together.
+test.describe.configure({ mode: 'parallel' });
+
 let demo;
 test.beforeAll(async () => {
   demo = await seedDemo();
