@@ -12,13 +12,13 @@ import { driverClientEvents, driverRefusals, driverRoutes, driverServerEvents } 
 import { endingErrors, endingRoutes } from './endings';
 import { generalRefusals, generalRoutes, generalServerEvents } from './general';
 import { identityRoutes } from './identity';
-import { menuImportRefusals, menuImportRoutes } from './menuImport';
+import { menuImportErrors, menuImportRoutes } from './menuImport';
 import { menuRefusals, menuRoutes, menuServerEvents } from './menus';
 import { moneyRefusals, moneyRoutes, moneyServerEvents } from './money';
 import { orderRefusals, orderRoutes, orderServerEvents } from './orders';
 import { pickupErrors, pickupRoutes } from './pickup';
 import type { PathParams } from './route';
-import { staffRefusals, staffRoutes, staffServerEvents } from './staff';
+import { staffErrors, staffRoutes, staffServerEvents } from './staff';
 import { storeClientEvents, storeRefusals, storeRoutes, storeServerEvents } from './stores';
 
 export const routes = {
@@ -45,9 +45,9 @@ export const refusals = {
   ...generalRefusals,
   ...accountRefusals,
   ...storeRefusals,
-  ...staffRefusals,
+  ...staffErrors,
   ...menuRefusals,
-  ...menuImportRefusals,
+  ...menuImportErrors,
   ...orderRefusals,
   ...amendmentErrors,
   ...driverRefusals,

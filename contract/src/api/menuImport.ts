@@ -122,7 +122,7 @@ export const menuImportRoutes = {
   }),
 };
 
-export const menuImportRefusals = {
+export const menuImportErrors = {
   import_not_utf8: {
     status: 422,
     es: 'No pudimos leer el texto del archivo. Guárdalo como XLSX o como "CSV UTF-8".',

@@ -50,7 +50,7 @@ export const staffRoutes = {
   }),
 };
 
-export const staffRefusals = {
+export const staffErrors = {
   staff_needs_approval: {
     status: 409,
     es: 'Solo una tienda aprobada puede sumar personal.',

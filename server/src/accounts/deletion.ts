@@ -1,5 +1,5 @@
 import type { ReplyOf, User } from '@huacal/contract';
-import { unlistStoreOf } from '../catalog/archive';
+import { unlistOwnedStore } from '../catalog/archive';
 import type { Context } from '../core/context';
 import type { Sql, Transaction } from '../core/database';
 import { DomainError } from '../core/errors';
@@ -97,7 +97,7 @@ export async function applyDeletion(
   await insertDeletion(ctx, tx, user, requestedAt);
   await endAllSignIns(ctx, tx, userId);
   await deleteStaffRecords(ctx, tx, user);
-  await unlistStoreOf(ctx, tx, userId);
+  await unlistOwnedStore(ctx, tx, userId);
   await forgetNotices(tx, userId);
   await forgetCards(ctx, tx, userId);
   await deleteIdentity(tx, userId);

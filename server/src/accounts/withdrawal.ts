@@ -1,5 +1,5 @@
 import { isWithdrawable } from '@huacal/contract';
-import { unlistStoreOf } from '../catalog/archive';
+import { unlistOwnedStore } from '../catalog/archive';
 import type { Context } from '../core/context';
 import type { Transaction } from '../core/database';
 import { DomainError } from '../core/errors';
@@ -18,7 +18,7 @@ async function hasLedgerEntries(tx: Transaction, userId: string, storeId?: strin
 
 async function deleteStore(ctx: Context, tx: Transaction, ownerId: string, storeId: string) {
   // Locks the store against concurrent menu edits, and removes its photo files.
-  await unlistStoreOf(ctx, tx, ownerId);
+  await unlistOwnedStore(ctx, tx, ownerId);
   await tx.run('delete from products where store_id = $1', [storeId]);
   await tx.run('delete from menu_sections where store_id = $1', [storeId]);
   await tx.run('delete from stores where id = $1', [storeId]);

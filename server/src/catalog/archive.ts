@@ -81,7 +81,11 @@ export async function archiveSection(
 }
 
 /** For an owner who deletes their data. The store's name stays, since past orders show it. */
-export async function unlistStoreOf(ctx: Context, tx: Transaction, ownerId: string): Promise<void> {
+export async function unlistOwnedStore(
+  ctx: Context,
+  tx: Transaction,
+  ownerId: string,
+): Promise<void> {
   const store = await tx.row<{ id: string }>(
     `update stores
      set approval = 'suspended', approval_reason = null, is_open = false, address_text = null
