@@ -43,7 +43,7 @@ test('a correction whose response is lost closes as saved', async ({ server, ope
   const phone = await openTracking(openPhone, customer);
   await phone.route(`**/orders/${order.id}/address`, async route => {
     await route.fetch();
-    await route.abort();
+    await route.fulfill({ status: 502 });
   });
 
   await button(phone, 'Correct the address').click();
