@@ -14,15 +14,20 @@ export async function listedStores(
   now: Date,
 ): Promise<SurchargeColumn & { stores: readonly StoreRow[] }> {
   const known = lastRead.get(sql);
-  // One statement, so that the stamp and the rows come from the same moment.
+  // One statement, so that the stamp and the rows come from the same moment. `offset 0` keeps
+  // the subquery from being flattened, so that an unchanged stamp skips it and reads no product.
   const rows = await sql.rows<StoreRow & SurchargeColumn & { stamp: string }>(
     `with present as (
        select md5(coalesce(string_agg(id || xmin::text, '' order by id), '')) as stamp
        from stores where approved
      )
-     select stamp, ${buildSurchargeColumn('$2')}, ${STORE_COLUMNS}
-     from present left join stores on approved and stamp is distinct from $1
-       and exists (select from products where store_id = stores.id and not archived)`,
+     select stamp, ${buildSurchargeColumn('$2')}, listed.*
+     from present left join lateral (
+       select ${STORE_COLUMNS} from stores
+       where stamp is distinct from $1 and approved
+         and (select true from products where store_id = stores.id and not archived limit 1)
+       offset 0
+     ) listed on true`,
     [known?.stamp, now],
   );
   const { stamp, surchargeCents } = rows[0]!;
