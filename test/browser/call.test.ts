@@ -106,11 +106,10 @@ test('two phones in one browser talk with no relay, until one hangs up', async (
 }) => {
   const { driver, customer } = await orderAt(server, 'picked_up');
   const beto = await openPhone(driver, onTheRoad);
-  const tokens = [
-    `${shelfOf('second', 'secrets')}/tokens`,
-    JSON.stringify(customer.connection.tokens),
-  ];
-  await beto.evaluate(entry => globalThis.localStorage.setItem(...entry), tokens);
+  await beto.evaluate(entries => void Object.assign(globalThis.localStorage, entries), {
+    [shelfOf('second', 'handset')]: JSON.stringify({ state: { simulatesPauses: true } }),
+    [`${shelfOf('second', 'secrets')}/tokens`]: JSON.stringify(customer.connection.tokens),
+  });
   const mariana = await beto.context().newPage();
   await mariana.goto(`${webUrl}/phone.html?phone=second`);
 
