@@ -177,3 +177,15 @@ test("the resizer's patch fits the installed version, and removes what iOS no lo
     expect(read(join(folder, resizer, file))).not.toMatch(/RCT-Folly|AssetsLibrary/);
   }
 });
+
+test.each([
+  ['CURRENT_PROJECT_VERSION', /versionCode (\d+)/],
+  ['MARKETING_VERSION', /versionName "(.+)"/],
+])('%s is the same as on Android', (setting, gradlePattern) => {
+  const [, expected] = gradlePattern.exec(read('android/app/build.gradle'));
+  const values = all('XCBuildConfiguration').flatMap(
+    ({ buildSettings }) => buildSettings[setting] ?? [],
+  );
+
+  expect(values.map(String)).toEqual([expected, expected]);
+});
