@@ -6,7 +6,7 @@ export async function listenForPush(
   person,
   token = `up${randomBytes(16).toString('hex')}`,
 ) {
-  await person.call('setPushToken', { body: { token } });
+  await person.call('setPushToken', { body: { token, appBuild: 2 } });
   return async () => {
     await server.runJobs();
     return server.push.sent.filter(message => message.token === token);

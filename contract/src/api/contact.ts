@@ -115,6 +115,8 @@ export const contactRoutes = {
         .string()
         .regex(/^[\w-]{16,64}$/)
         .nullable(),
+      /** Every app but release 1.0.0 sends it. Without it, a driver gets one order at a time. */
+      appBuild: z.int().optional(),
     }),
   }),
   listMissedNotices: route({

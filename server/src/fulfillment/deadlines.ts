@@ -79,6 +79,14 @@ const deadlines: Deadline[] = [
     enforce: orderTx => cancelWithCause(orderTx, 'nobody_at_door'),
   },
   {
+    // That app cannot give up, and tells its driver that the order is cancelled at the deadline.
+    name: 'unanswered doors with the 1.0.0 app',
+    isDue: `o.status = 'picked_up' and o.door_deadline_at <= $1
+      and (select uses_v1_app from users where id = o.driver_id)`,
+    minutes: () => 0,
+    enforce: orderTx => cancelWithCause(orderTx, 'nobody_at_door'),
+  },
+  {
     name: 'late deliveries',
     isDue: `o.status = 'picked_up' and o.eta_at_pickup <= $1
       and not exists (select from problems where order_id = o.id and kind = 'late_on_road')`,

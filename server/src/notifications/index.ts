@@ -9,9 +9,7 @@ import { sendTexts } from './texts';
 
 export const notifications = {
   handlers: {
-    setPushToken: inTransaction((_ctx, tx, { caller, body }) =>
-      setPushToken(tx, caller.signInId, body.token),
-    ),
+    setPushToken: inTransaction((_ctx, tx, { caller, body }) => setPushToken(tx, caller, body)),
     listMissedNotices: async (ctx, { caller }) => ({ items: await missedNotices(ctx, caller) }),
     acknowledgeNotices: (ctx, { caller, body }) => acknowledgeNotices(ctx, caller, body.ids),
   },

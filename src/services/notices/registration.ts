@@ -6,7 +6,7 @@ import { getPorts } from '../core/ports';
 
 /** Asks for notifications once, and sees that the server has this sign-in's token. */
 export function keepPushRegistered(): () => void {
-  const { push } = getPorts();
+  const { push, network } = getPorts();
   let isStopped = false;
   let token: string | null | undefined;
   let tokenOnServer: typeof token;
@@ -14,7 +14,7 @@ export function keepPushRegistered(): () => void {
   async function tellServer() {
     const sent = token;
     if (!isStopped && sent !== undefined && sent !== tokenOnServer) {
-      await api('setPushToken', { body: { token: sent } });
+      await api('setPushToken', { body: { token: sent, appBuild: network.appBuild } });
       tokenOnServer = sent;
     }
   }
