@@ -53,6 +53,13 @@ function getJsonBody(req: Request, { upload }: Route): unknown {
   }
 }
 
+/** The app sends `lat` and `lng` in headers, because a proxy logs query strings. */
+const getQuery = (req: Request) => ({
+  lat: req.headers['x-lat'],
+  lng: req.headers['x-lng'],
+  ...req.query,
+});
+
 /** Reads and validates every part of a request that its route declares. */
 export function requestReader(route: Route) {
   const { body, query, headers, upload } = route;
@@ -69,7 +76,7 @@ export function requestReader(route: Route) {
     ]);
     return {
       params: Object.fromEntries(ids),
-      query: query && validated(query, req.query, language),
+      query: query && validated(query, getQuery(req), language),
       headers: headers && validated(headers, req.headers, language),
       body: body && validated(body, getJsonBody(req, route), language),
       file:
