@@ -13,22 +13,33 @@ type Eligibility =
   | { status: PauseReason | 'own_order' | 'out_of_reach' | 'off_route' | 'over_cash_limit' }
   | { status: 'eligible'; metersToStore: number; insertion: Insertion };
 
+type DriverWithOrders = DriverState & { orders: OrderInHand[] };
 export type FleetDriver = PlannerDriver & { record: DispatchDriver };
 
 export const getFreshPosition = (ctx: OperatorContext, driver: DriverState): Point | null =>
   isPositionFresh(ctx, fromEpochSeconds(driver.lastSeenAt ?? 0)) ? driver.position : null;
 
+function getDriverCapacity({ rules }: OperatorContext, driver: DriverWithOrders): number {
+  const capacity = getCapacity(rules, driver.vehicle);
+  if (!driver.usesV1App) {
+    return capacity;
+  }
+  // The 1.0.0 app shows one open order, and no returns.
+  const returnCount = driver.orders.filter(order => order.status === 'cancelled').length;
+  return Math.min(capacity, 1 + returnCount);
+}
+
 export const toPlannerDriver = (
-  { rules, clock }: OperatorContext,
-  { id, vehicle, orders }: DriverState & { orders: OrderInHand[] },
+  ctx: OperatorContext,
+  driver: DriverWithOrders,
   position: Point,
 ): PlannerDriver => ({
-  id,
-  vehicle,
-  capacity: getCapacity(rules, vehicle),
+  id: driver.id,
+  vehicle: driver.vehicle,
+  capacity: getDriverCapacity(ctx, driver),
   position,
-  startAt: toEpochSeconds(clock.now()),
-  stops: listStops(orders),
+  startAt: toEpochSeconds(ctx.clock.now()),
+  stops: listStops(driver.orders),
 });
 
 /** Why `driver` can be offered no order now, if so. */
@@ -36,7 +47,7 @@ export function getPauseReason(ctx: OperatorContext, driver: DispatchDriver): Pa
   if (!driver.approved) {
     return 'not_approved';
   }
-  if (driver.orders.length >= getCapacity(ctx.rules, driver.vehicle)) {
+  if (driver.orders.length >= getDriverCapacity(ctx, driver)) {
     return 'on_delivery';
   }
   if (!driver.online) {

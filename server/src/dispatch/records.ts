@@ -38,6 +38,7 @@ export interface DriverState {
   vehicle: Vehicle;
   position: Point | null;
   lastSeenAt: number | null;
+  usesV1App?: boolean;
 }
 
 export interface DispatchDriver extends DriverState, CashLimitData {
@@ -77,7 +78,7 @@ export const selectOrdersInHand = (condition: string, fields = ORDER_IN_HAND_FIE
 const selectDrivers = (condition: string) => `(
   select coalesce(json_agg(json_build_object(
     ${DRIVER_STATE_FIELDS}, 'approved', d.approved, 'online', d.online, 'orders', '[]'::json,
-    ${CASH_LIMIT_FIELDS},
+    ${CASH_LIMIT_FIELDS}, 'usesV1App', (select uses_v1_app from users where id = d.user_id),
     'cashHeldCents', (select coalesce(sum(held_cents), 0) from cash_held where driver_id = d.user_id)
   )), '[]')
   from drivers d where ${condition})`;
