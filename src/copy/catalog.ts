@@ -130,6 +130,7 @@ export const catalog = bilingual(
       fields: {
         name: 'Nombre',
         price: 'Precio',
+        salePrice: 'Precio de oferta',
         section: 'Sección',
         description: 'Descripción',
         available: 'Disponible',
@@ -141,6 +142,7 @@ export const catalog = bilingual(
       questions: {
         name: '¿Qué columna tiene el nombre?',
         price: '¿Qué columna tiene el precio de venta?',
+        salePrice: '¿Qué columna tiene el precio de oferta?',
         section: '¿Qué columna tiene la sección?',
         description: '¿Qué columna tiene la descripción?',
         available: '¿Qué columna dice si está disponible?',
@@ -169,6 +171,7 @@ export const catalog = bilingual(
       nameInFile: 'En el archivo: {{name}}',
       wasByWeight: 'Antes por kilo',
       wasPrice: 'Antes {{price}}',
+      saleStarts: 'En oferta a {{price}}',
       saleContinues: 'Sigue en oferta a {{price}}',
       saleEnds: 'Termina la oferta',
       newDescription: 'Nueva descripción',
@@ -431,6 +434,7 @@ export const catalog = bilingual(
       fields: {
         name: 'Name',
         price: 'Price',
+        salePrice: 'Sale price',
         section: 'Section',
         description: 'Description',
         available: 'Available',
@@ -442,6 +446,7 @@ export const catalog = bilingual(
       questions: {
         name: 'Which column has the name?',
         price: 'Which column has the selling price?',
+        salePrice: 'Which column has the reduced price?',
         section: 'Which column has the section?',
         description: 'Which column has the description?',
         available: 'Which column says if it is available?',
@@ -470,6 +475,7 @@ export const catalog = bilingual(
       nameInFile: 'In the file: {{name}}',
       wasByWeight: 'Was by the kilo',
       wasPrice: 'Was {{price}}',
+      saleStarts: 'On sale at {{price}}',
       saleContinues: 'Still on sale at {{price}}',
       saleEnds: 'The sale ends',
       newDescription: 'New description',

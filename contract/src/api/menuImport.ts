@@ -11,6 +11,7 @@ const importColumns = z
   .object({
     name: columnIndex,
     price: columnIndex,
+    salePrice: optionalColumn,
     section: optionalColumn,
     description: optionalColumn,
     available: optionalColumn,
@@ -20,7 +21,7 @@ const importColumns = z
     stock: optionalColumn,
   })
   .describe(
-    'Column indexes, from 0; null reads none. If omitted, `soldBy`, `variant` and `stock` are guessed, and the others are not read',
+    'Column indexes, from 0; null reads none. If omitted, `salePrice`, `soldBy`, `variant` and `stock` are guessed, and the others are not read',
   );
 export type ImportColumns = z.infer<typeof importColumns>;
 

@@ -90,3 +90,56 @@ describe('a sale', () => {
     expect([changes[0].before.salePriceCents, changes[0].salePriceCents]).toEqual([7000, expected]);
   });
 });
+
+describe('a sale price column', () => {
+  const openEmptyStore = () => openStore(server, { products: [] });
+
+  test.each(['Precio rebajado', 'Precio promocional', 'P. Oferta', 'Oferta', 'Sale price'])(
+    'is recognized by the heading %s',
+    async heading => {
+      const csv = `Nombre,${heading},Precio\nTlayuda,70,90`;
+      const { columns } = await previewFile(await openEmptyStore(), csv);
+      expect(columns).toMatchObject({ salePrice: 1, price: 2 });
+    },
+  );
+
+  test.each([
+    ['Oferta', '1'],
+    ['Oferta', '0.15'],
+    ['Oferta', '2x1'],
+    ['% Oferta', '15'],
+  ])('is not the column %s that holds %s', async (heading, value) => {
+    const csv = `Nombre,Precio,${heading}\nTlayuda,90,${value}`;
+    expect((await previewFile(await openEmptyStore(), csv)).columns.salePrice).toBeNull();
+  });
+
+  test('puts a new product on sale', async () => {
+    const store = await openEmptyStore();
+    await importFile(store, 'Nombre,Precio,Precio oferta\nTlayuda,90,70');
+    expect(await listProducts(store)).toMatchObject([PRODUCT_ON_SALE]);
+  });
+
+  test.each([
+    ['60', { priceCents: 6000, regularPriceCents: 9000 }],
+    ['', { priceCents: 9000, regularPriceCents: null }],
+    ['$0.00', { priceCents: 9000, regularPriceCents: null }],
+    ['90', { priceCents: 9000, regularPriceCents: null }],
+  ])('with the value "%s" changes a sale to %j', async (value, expected) => {
+    const store = await openStore(server, { products: [PRODUCT_ON_SALE] });
+    await importFile(store, `Nombre,Precio,Precio oferta\nTlayuda,90,${value}`);
+    expect(await listProducts(store)).toMatchObject([expected]);
+  });
+
+  test('makes a row faulty if it exceeds the price', async () => {
+    const csv = 'Nombre,Precio,Precio oferta\nTlayuda,90,95';
+    expect(await previewFile(await openEmptyStore(), csv)).toMatchObject({ added: 0, faulty: 1 });
+  });
+
+  test('sets what each variant costs', async () => {
+    const store = await openEmptyStore();
+    await importFile(store, 'Nombre,Variante,Precio,Oferta\nAgua,Chica,30,25\nAgua,Grande,45,');
+    expect(await listProducts(store)).toMatchObject([
+      { priceCents: 2500, optionGroups: [{ options: [{ priceCents: 0 }, { priceCents: 2000 }] }] },
+    ]);
+  });
+});

@@ -16,8 +16,8 @@ import {
   holdsMostly,
   isWords,
 } from './guessRequired';
-import { headingPatterns as patterns } from './headings';
-import { isAmount } from './prices';
+import { headingPatterns as patterns, type Cell } from './headings';
+import { isAmount, isNoSale } from './prices';
 
 export type OptionalField = Exclude<ImportField, 'name' | 'price'>;
 
@@ -27,6 +27,14 @@ const RETAIL_BARCODE = /^\d{12,13}$/;
 
 const holdsQuantities = ({ values }: Column) =>
   values.some(cell => isAmount(cell) && !isAvailability(cell));
+
+/** "Oferta" can also head flags, percentages, or labels such as "2x1". */
+const guessSalePrice: Guesser = columns =>
+  filterByHeading(columns, patterns.salePrice).find(({ title, values }) => {
+    const sales = values.filter(cell => !isNoSale(cell));
+    const isPrice = (cell: Cell) => isAmount(cell) && !(Number(cell) <= 1);
+    return !title.includes('%') && (sales.length === 0 || sales.some(isPrice));
+  });
 
 const guessSection: Guesser = (columns, nameColumn) =>
   filterByHeading(columns, patterns.section).find(({ values }) => values.length > 0) ??
@@ -94,6 +102,7 @@ const guessStock: Guesser = columns =>
   filterByHeading(columns, patterns.stock).find(({ values }) => values.length > 0);
 
 export const optionalGuessers: [OptionalField, Guesser][] = [
+  ['salePrice', guessSalePrice],
   ['section', guessSection],
   ['description', guessDescription],
   ['available', guessAvailable],

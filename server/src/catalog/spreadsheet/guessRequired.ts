@@ -86,13 +86,13 @@ export function guessName(columns: Column[]): Guess {
 }
 
 export function guessPrice(allColumns: Column[]): Guess {
-  const { retailPrice, salePrice, code, stock } = headingPatterns;
+  const { retailPrice, sellingPrice, code, stock } = headingPatterns;
   const columns = allColumns.filter(({ heading }) => !isNameHeading(heading));
   const amountColumns = columns.filter(
     column => holdsMostly(column, isAmount) && !holdsFlags(column) && !holdsBarcodes(column),
   );
   const priceColumns = amountColumns.filter(({ heading }) => isPriceHeading(heading));
-  const [best] = filterByHeading(priceColumns, retailPrice, salePrice);
+  const [best] = filterByHeading(priceColumns, retailPrice, sellingPrice);
   if (best) {
     const others = priceColumns.filter(column => column !== best);
     const isRival = (other: Column) =>
@@ -102,7 +102,7 @@ export function guessPrice(allColumns: Column[]): Guess {
   }
 
   // The only price heading stands even over bad values, so that each row is told its own error.
-  const headed = filterByHeading(columns, retailPrice, salePrice);
+  const headed = filterByHeading(columns, retailPrice, sellingPrice);
   const isFlag = (column: Column) =>
     column.values.length >= MIN_EVIDENCE_COUNT &&
     holdsFlags(column) &&

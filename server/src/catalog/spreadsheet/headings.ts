@@ -7,6 +7,7 @@ export const fieldTitles: Record<ImportField, Bilingual> = {
   name: { es: 'Nombre', en: 'Name' },
   description: { es: 'Descripción', en: 'Description' },
   price: { es: 'Precio', en: 'Price' },
+  salePrice: { es: 'Precio de oferta', en: 'Sale price' },
   available: { es: 'Disponible', en: 'Available' },
   code: { es: 'Código', en: 'Code' },
   soldBy: { es: 'Se vende por', en: 'Sold by' },
@@ -67,7 +68,11 @@ export const headingPatterns = {
     '((unit|selling|retail|regular|variant|default) )?prices?( per (kg|kilo))?',
   ),
   /** The selling price, unless the file also has a retail price. */
-  salePrice: matchAny('sale prices?|venta'),
+  sellingPrice: matchAny('sale prices?|venta'),
+  salePrice: matchAny(
+    `((precio|p) )?(oferta|promo|promocion|promocional|rebajado|con descuento)( ${WITH_TAX})?`,
+    '(online )?(sale|offer|promo|promotional|discounted) prices?',
+  ),
   anyPrice: /precio|price|^p |^pvp|cost|mayoreo|importe|valor/,
   pricePerKilo: /\b(kg|kilo)$/,
   section: matchAny('seccion(es)?|sections?'),
@@ -115,10 +120,10 @@ export const getAttributePatterns = (ordinal: number) => ({
   ),
 });
 
-const { name, product, description, retailPrice, salePrice, anyPrice } = headingPatterns;
+const { name, product, description, retailPrice, sellingPrice, anyPrice } = headingPatterns;
 
 export const isNameHeading = (heading: string): boolean =>
   [name, product, description].some(pattern => pattern.test(heading));
 
 export const isPriceHeading = (heading: string): boolean =>
-  [retailPrice, salePrice, anyPrice].some(pattern => pattern.test(heading));
+  [retailPrice, sellingPrice, anyPrice].some(pattern => pattern.test(heading));

@@ -33,7 +33,7 @@ export interface SavedLayout extends Pick<ImportLayout, 'columns' | 'followStock
 }
 
 /** Ignoring these would misread prices, so a request must turn them off explicitly, with null. */
-const GUESSED_IF_OMITTED: OptionalField[] = ['soldBy', 'variant', 'stock'];
+const GUESSED_IF_OMITTED: OptionalField[] = ['salePrice', 'soldBy', 'variant', 'stock'];
 
 const hashHeadings = (header: Cell[]) =>
   hash('sha1', header.map(normalizeHeading).join('\n').trimEnd());

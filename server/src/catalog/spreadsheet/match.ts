@@ -45,6 +45,7 @@ const getDuplicateKey = (identity: Identity) => getCodeAndNameKey(identity) ?? g
 /** Whether `listed` says nothing that `other` does not. */
 const agreesWith = (listed: RowValues, other: Omit<RowValues, 'code'>) =>
   listed.priceCents === other.priceCents &&
+  (listed.salePriceCents === undefined || listed.salePriceCents === other.salePriceCents) &&
   (listed.available === undefined || listed.available === other.available) &&
   (listed.soldBy === undefined || listed.soldBy === other.soldBy) &&
   (listed.description === undefined || isSameText(listed.description, other.description));

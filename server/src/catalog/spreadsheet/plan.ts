@@ -52,9 +52,10 @@ function mergeValues({ listed, product }: Match): ProductValues {
   }
   const { priceCents, optionGroups } = applyVariants(current, listed);
   const keepsSale = (current.salePriceCents ?? Infinity) < priceCents && soldBy === current.soldBy;
+  const { salePriceCents = keepsSale ? current.salePriceCents : null } = listed;
   return {
     priceCents,
-    salePriceCents: keepsSale ? current.salePriceCents : null,
+    salePriceCents,
     optionGroups,
     description: isSameText(description, current.description) ? current.description : description,
     code: getCodeKey({ code }) === getCodeKey(current) ? current.code : code,

@@ -17,6 +17,7 @@ const SINGLE_SEPARATOR = /^\D*[1-9]\d{0,2}([.,])\d{3}\D*$/;
 /** Captures the text up to the second decimal, the third decimal, and any suffix. */
 const EXCESS_DECIMALS = /^(.*\d[.,]\d\d)(\d)\d*(\D*)$/;
 const MAX_PRICE_LENGTH = 40;
+const NO_SALE = /^([-$\s0.,]*|n\/a|no|null)$/i;
 
 export function detectPriceFormat(cells: Cell[]): PriceFormat {
   const texts = cells.filter(cell => typeof cell === 'string');
@@ -69,3 +70,6 @@ export function readPrice(cell: Cell, format: PriceFormat, productName: string):
   }
   return price.cents;
 }
+
+/** Whether `cell` of a sale price column is blank, zero or a placeholder. */
+export const isNoSale = (cell: Cell): boolean => NO_SALE.test(toText(cell));

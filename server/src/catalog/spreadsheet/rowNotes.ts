@@ -74,6 +74,10 @@ export const causes = {
     es: `${quote(name)} quedaría en $0. Si de verdad es gratis, ponle ese precio desde el menú.`,
     en: `${quote(name)} would cost $0. If it really is free, set that price in the menu editor.`,
   }),
+  salePriceHigher: (name: string) => ({
+    es: `el precio de oferta de ${quote(name)} es mayor que su precio.`,
+    en: `the sale price of ${quote(name)} is higher than its price.`,
+  }),
   notYesOrNo: (cellText: string) => ({
     es: `en Disponible dice ${quote(cellText)}. Escribe "sí" o "no".`,
     en: `Available says ${quote(cellText)}. Write "yes" or "no".`,

@@ -21,7 +21,7 @@ import {
 import { headingPatterns, type Cell } from './headings';
 import type { TableGroup } from './layout';
 import { stripMarkup } from './markup';
-import { detectPriceFormat, readPrice } from './prices';
+import { detectPriceFormat, isNoSale, readPrice } from './prices';
 import { causes, RowError } from './rowNotes';
 import type { Table } from './tables';
 
@@ -29,6 +29,8 @@ import type { Table } from './tables';
 export interface RowValues {
   description?: string | null;
   priceCents: number;
+  /** Lower than `priceCents`. Null ends a sale. */
+  salePriceCents?: number | null;
   available?: boolean;
   code?: string;
   soldBy?: SoldBy;
@@ -73,12 +75,26 @@ export function createRowReader(group: TableGroup, columns: ImportColumns, follo
   const getPlainCell = (cells: Cell[], index?: number | null) =>
     group.isOwnExport ? getCell(cells, index) : stripMarkup(getCell(cells, index));
 
-  const priceFormat = detectPriceFormat(getColumn(columns.price)?.values ?? []);
+  const priceFormat = detectPriceFormat(
+    [columns.price, columns.salePrice].flatMap(index => getColumn(index)?.values ?? []),
+  );
   const isAvailableNegated = hasHeading(columns.available, headingPatterns.inactive);
   const isPricePerKilo = hasHeading(columns.price, headingPatterns.pricePerKilo);
   const unitIndex = findIndex(headingPatterns.unit);
   const handleIndex = findIndex(headingPatterns.handle);
   const attributes = findVariantAttributes(group.columns, columns);
+
+  function readSalePrice(cells: Cell[], name: string, priceCents: number) {
+    if (!getColumn(columns.salePrice)) {
+      return undefined;
+    }
+    const cell = getCell(cells, columns.salePrice);
+    const salePriceCents = isNoSale(cell) ? 0 : readPrice(cell, priceFormat, name);
+    if (salePriceCents > priceCents) {
+      throw new RowError(causes.salePriceHigher(name));
+    }
+    return salePriceCents > 0 && salePriceCents < priceCents ? salePriceCents : null;
+  }
 
   return {
     columns,
@@ -133,6 +149,7 @@ export function createRowReader(group: TableGroup, columns: ImportColumns, follo
       const soldBy = readSoldBy(getCell(cells, columns.soldBy), getCell(cells, unitIndex));
       return {
         priceCents,
+        salePriceCents: readSalePrice(cells, name, priceCents),
         available: isActive === false ? false : (isInStock ?? isActive),
         code: readCode(getCell(cells, columns.code)),
         soldBy: soldBy ?? (isPricePerKilo ? 'weight' : undefined),

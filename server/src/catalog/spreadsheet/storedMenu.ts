@@ -49,16 +49,22 @@ export const readStoredMenu = (sql: Sql, storeId: string) =>
     [storeId],
   );
 
-/** `updatesJson` is an array of `ProductUpdate`. */
+/** Converts to the prices of `Product`, in which `priceCents` is what customers pay. */
+export const toStoredPrices = ({ salePriceCents, ...values }: Omit<ProductUpdate, 'id'>) => ({
+  ...values,
+  priceCents: salePriceCents ?? values.priceCents,
+  regularPriceCents: salePriceCents === null ? null : values.priceCents,
+});
+
+/** `updatesJson` is an array of `ProductUpdate`, after `toStoredPrices`. */
 export const updateImportedProducts = (tx: Transaction, updatesJson: string): Promise<number> =>
   tx.run(
     `update products p
      set description = n.description, available = n.available,
-       price_cents = coalesce(n."salePriceCents", n."priceCents"),
-       regular_price_cents = case when n."salePriceCents" is not null then n."priceCents" end,
+       price_cents = n."priceCents", regular_price_cents = n."regularPriceCents",
        code = n.code, sold_by = n."soldBy", option_groups = n."optionGroups"
      from jsonb_to_recordset($1) as n (id uuid, description text, "priceCents" int,
-       "salePriceCents" int, available boolean, code text, "soldBy" text, "optionGroups" jsonb)
+       "regularPriceCents" int, available boolean, code text, "soldBy" text, "optionGroups" jsonb)
      where p.id = n.id`,
     [updatesJson],
   );

@@ -30,6 +30,10 @@ export function noteEveryRow(notes: RowNote[], listed: ListedProduct, cause: Bil
 const isRepeat = (row: VariantRow, earlier: VariantRow) =>
   (['priceCents', 'available', 'code'] as const).every(field => row[field] === earlier[field]);
 
+/** An option has a single price, so a variant that is on sale is listed at its sale price. */
+const applySalePrice = (row: VariantRow): VariantRow =>
+  row.salePriceCents ? { ...row, priceCents: row.salePriceCents, salePriceCents: null } : row;
+
 function selectValidVariants(rows: VariantRow[], notes: RowNotes): VariantRow[] {
   const rowsByName = new Map<string, VariantRow>();
   for (const row of rows) {
@@ -65,7 +69,10 @@ export function joinVariantRows(rows: ProductRow[], notes: RowNotes): ListedProd
     if (!productRows[0].variant) {
       return { ...productRows[0], variantRows: [] };
     }
-    const variantRows = selectValidVariants(productRows.filter(isVariantRow), notes);
+    const variantRows = selectValidVariants(
+      productRows.filter(isVariantRow).map(applySalePrice),
+      notes,
+    );
     const [first] = variantRows;
     if (!first) {
       return [];

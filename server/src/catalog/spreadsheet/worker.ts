@@ -4,7 +4,7 @@ import type { SavedLayout } from './layout';
 import { readListing } from './listing';
 import { planImport, type ImportPlan } from './plan';
 import { readSheets } from './sheets';
-import type { StoredMenu } from './storedMenu';
+import { toStoredPrices, type StoredMenu } from './storedMenu';
 
 export interface ImportRequest {
   file: Uint8Array;
@@ -15,9 +15,9 @@ export interface ImportRequest {
 
 /** The large parts are JSON text, since receiving them as objects would block the main thread. */
 export interface SerializedPlan extends Pick<ImportPlan, 'newSections'> {
-  /** Each is an array of `ImportPlan['additions']`. */
+  /** Each is an array of `ImportPlan['additions']`, after `toStoredPrices`. */
   additionBatches: string[];
-  /** Each is an array of `ImportPlan['updates']`. */
+  /** Each is an array of `ImportPlan['updates']`, after `toStoredPrices`. */
   updateBatches: string[];
   reportJson: Uint8Array;
   /** Undefined if they do not change. */
@@ -52,8 +52,8 @@ async function planFile(request: ImportRequest, menu: StoredMenu): Promise<Seria
   }
   return {
     newSections,
-    additionBatches: serializeInBatches(isPreview ? [] : additions),
-    updateBatches: serializeInBatches(isPreview ? [] : updates),
+    additionBatches: serializeInBatches(isPreview ? [] : additions.map(toStoredPrices)),
+    updateBatches: serializeInBatches(isPreview ? [] : updates.map(toStoredPrices)),
     reportJson: new TextEncoder().encode(JSON.stringify(report)),
     savedLayouts: listing.layoutToSave && prependLayout(menu.savedLayouts, listing.layoutToSave),
   };

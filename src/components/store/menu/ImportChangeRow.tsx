@@ -26,7 +26,12 @@ export function ImportChangeRow({ change }: { change: ImportChange }) {
       t('import.wasPrice', { price: formatPesosShort(before.priceCents) }),
     change.salePriceCents === undefined
       ? before?.salePriceCents !== undefined && t('import.saleEnds')
-      : t('import.saleContinues', { price: formatPesosShort(change.salePriceCents) }),
+      : t(
+          before?.salePriceCents === change.salePriceCents
+            ? 'import.saleContinues'
+            : 'import.saleStarts',
+          { price: formatPesosShort(change.salePriceCents) },
+        ),
     (before?.available ?? true) !== available &&
       t(available ? 'product.available' : 'menu.soldOutTag'),
     before &&
