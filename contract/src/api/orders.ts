@@ -168,7 +168,7 @@ export const orderRoutes = {
   listOrders: route({
     method: 'get',
     path: '/orders',
-    summary: "List the caller's orders, newest first; open ones all come in one page",
+    summary: "List the caller's orders, newest first; open ones come up to 500 a page",
     query: z.object({
       /** With none, the orders of every role that the caller holds. */
       role: role.optional(),

@@ -86,6 +86,14 @@ export function resetStoreOrders(): void {
 export const refreshOrder = (orderId: string): Promise<void> =>
   queryClient.invalidateQueries({ queryKey: orderKey(orderId) });
 
+async function fetchActiveOrders(signal: AbortSignal, cursor?: string): Promise<Order[]> {
+  const { items, nextCursor } = await api('listOrders', {
+    query: { state: 'active', cursor },
+    signal,
+  });
+  return nextCursor ? [...items, ...(await fetchActiveOrders(signal, nextCursor))] : items;
+}
+
 /**
  * Of every role that the person holds, so that the alarm and the driver's reports outlast a role
  * switch. It includes the cancelled orders whose return waits for them.
@@ -94,8 +102,7 @@ export const openOrdersQuery = queryOptions({
   queryKey: OPEN_KEY,
   async queryFn({ signal }) {
     const askedAt = versions.moment;
-    const { items } = await api('listOrders', { query: { state: 'active' }, signal });
-    const open = versions.settleOpen(items, askedAt);
+    const open = versions.settleOpen(await fetchActiveOrders(signal), askedAt);
     open.forEach(spread);
     pruneSavedRoutes(open);
     const endedUnseen = cachedOpenOrders().filter(({ id }) => !open.some(now => now.id === id));

@@ -2,7 +2,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { refusalOf } from '../../support/client';
 import { copyProduct, LARGEST_OPTION_GROUPS } from '../../support/largeMenus';
 import { importFile, listProducts } from '../../support/menuImport';
-import { customerWithAddress, placeOrder } from '../../support/orders';
+import { customerWithAddress, orderAt, placeOrder } from '../../support/orders';
 import { startTestServer } from '../../support/server';
 import { openStore } from '../../support/stores';
 
@@ -70,6 +70,31 @@ describe('a menu that was stored over the size limit', () => {
     const error = await refusalOf(updateSmallProduct(store, { description: 'Fría' }));
     expect(error.code).toBe('menu_too_large');
   });
+});
+
+test('a list of very large orders comes in shorter pages', async () => {
+  const optionGroups = LARGEST_OPTION_GROUPS.map(group => ({
+    ...group,
+    max: group.options.length,
+  }));
+  const store = await openStore(server, { products: [{ ...LARGE_PRODUCT, optionGroups }] });
+  const [product] = store.products;
+  const optionIds = product.optionGroups.flatMap(group => group.options.map(({ id }) => id));
+  const cart = { lines: Array(8).fill({ product, optionIds }), paymentMethod: 'card' };
+  const orderIds = [];
+  for (let count = 0; count < 4; count++) {
+    orderIds.unshift((await orderAt(server, 'placed', { shop: store, ...cart })).order.id);
+  }
+  const listPage = cursor => store.owner.call('listOrders', { query: { state: 'active', cursor } });
+
+  const first = await listPage();
+  const second = await listPage(first.nextCursor);
+
+  expect([first, second].map(({ items }) => items.map(({ id }) => id))).toEqual([
+    orderIds.slice(0, 3),
+    orderIds.slice(3),
+  ]);
+  expect(second.nextCursor).toBeUndefined();
 });
 
 test('importing and deleting repeatedly stores only the last batch and what was ordered', async () => {
