@@ -67,15 +67,29 @@ function parseTerms(query: string, allowsTypos: boolean): SearchTerm[] {
   return significantTerms.length > 0 ? significantTerms : terms;
 }
 
-/** Calls `find` with the terms of `query`. If it finds nothing, each word is allowed one typo. */
+/** Yields the terms of `query`, and then, for when they find nothing, terms that allow one typo a word. */
+export function* generateSearchAttempts(query: string): Generator<SearchTerm[]> {
+  const terms = parseTerms(query, false);
+  if (terms.length > 0) {
+    yield terms;
+  }
+  if (terms.some(({ word }) => CORRECTABLE_WORD.test(word))) {
+    yield parseTerms(query, true);
+  }
+}
+
+/** Returns the results of the first attempt for which `find` has any. */
 export function runSearch<Result>(
   query: string,
   find: (terms: SearchTerm[]) => Result[],
 ): Result[] {
-  const terms = parseTerms(query, false);
-  const results = terms.length > 0 ? find(terms) : [];
-  const isCorrectable = terms.some(({ word }) => CORRECTABLE_WORD.test(word));
-  return results.length === 0 && isCorrectable ? find(parseTerms(query, true)) : results;
+  for (const terms of generateSearchAttempts(query)) {
+    const results = find(terms);
+    if (results.length > 0) {
+      return results;
+    }
+  }
+  return [];
 }
 
 const matchesTerm = (searchableText: string, { pattern }: SearchTerm) =>

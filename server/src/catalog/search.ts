@@ -1,5 +1,6 @@
-import { matchesStore, runSearch, type NearbyStore } from '@huacal/contract';
+import { generateSearchAttempts, matchesStore, type NearbyStore } from '@huacal/contract';
 import type { Sql } from '../core/database';
+import { forEachInSlices } from '../core/timeSlices';
 import { findProductIds, loadIndexes } from './searchIndex';
 
 type Matches = NearbyStore['matches'];
@@ -17,23 +18,35 @@ async function readMatches(sql: Sql, productIds: string[]): Promise<Map<string, 
   return new Map(rows.map(({ storeId, matches }) => [storeId, matches]));
 }
 
+async function findStores(sql: Sql, stores: NearbyStore[], query: string) {
+  const indexes = await loadIndexes(
+    sql,
+    stores.map(({ id }) => id),
+  );
+  const results: { store: NearbyStore; productIds: string[] }[] = [];
+  for (const terms of generateSearchAttempts(query)) {
+    // A menu's size is limited, but the number of menus is not.
+    await forEachInSlices(stores, store => {
+      const index = indexes.get(store.id);
+      const productIds = index ? findProductIds(index, terms) : [];
+      if (productIds.length > 0 || matchesStore(store, terms)) {
+        results.push({ store, productIds });
+      }
+    });
+    if (results.length > 0) {
+      break;
+    }
+  }
+  return results;
+}
+
 /** The `stores` that match `query` by name, category or product, each with its best products. */
 export async function searchStores(
   sql: Sql,
   stores: NearbyStore[],
   query: string,
 ): Promise<NearbyStore[]> {
-  const indexes = await loadIndexes(
-    sql,
-    stores.map(({ id }) => id),
-  );
-  const results = runSearch(query, terms =>
-    stores.flatMap(store => {
-      const index = indexes.get(store.id);
-      const productIds = index ? findProductIds(index, terms) : [];
-      return productIds.length > 0 || matchesStore(store, terms) ? { store, productIds } : [];
-    }),
-  );
+  const results = await findStores(sql, stores, query);
   const matches = await readMatches(
     sql,
     results.flatMap(({ productIds }) => productIds),

@@ -1,4 +1,4 @@
-import { MATCHES_PER_STORE, matchesTerms, type SearchTerm } from '@huacal/contract';
+import { limits, MATCHES_PER_STORE, matchesTerms, type SearchTerm } from '@huacal/contract';
 import type { Sql } from '../core/database';
 import { AVAILABLE_OPTION_NAMES, IS_ORDERABLE } from './availabilitySql';
 
@@ -15,19 +15,21 @@ export interface SearchIndex {
   productIds: Buffer;
 }
 
+/** A menu stored before `limits.menuBytes` may exceed it. Its options past the limit are not indexed. */
 async function buildIndex(sql: Sql, storeId: string): Promise<SearchIndex> {
   const { text, productIds } = await sql.one<Omit<SearchIndex, 'lineOffsets'>>(
     `select coalesce(string_agg(line, ''), '') as text,
        coalesce(string_agg(uuid_send(id), ''), '') as product_ids
      from (
        select p.id, concat(p.search_text, chr(9), s.search_text,
-         case when p.option_groups <> '[]' then searchable(${AVAILABLE_OPTION_NAMES}::text) end,
+         case when p.option_groups <> '[]' and sum(size_bytes) over (order by s.position, p.position) <= $2
+           then searchable(${AVAILABLE_OPTION_NAMES}::text) end,
          chr(10)) as line
        from products p join menu_sections s on s.store_id = $1 and s.id = p.section_id
        where p.store_id = $1 and not p.archived and ${IS_ORDERABLE}
        order by s.position, p.position
      ) lines`,
-    [storeId],
+    [storeId, limits.menuBytes],
   );
   const lineEnds = Array.from(text.matchAll(/\n/g), match => match.index + 1);
   return { text, productIds, lineOffsets: Uint32Array.from([0, ...lineEnds]) };

@@ -15,6 +15,7 @@ const QUALITY = limits.photo.quality * 100;
 const QUALITY_STEP = 15;
 /** Exceeds the longest possible delay between writing an upload's files and committing its URL. */
 const CLEANUP_DELAY_MINUTES = 60;
+const REMOVAL_BATCH_SIZE = 50;
 
 /** In pixels: the aspect ratio that the app displays, at 2 to 3 times its size in a list. */
 const THUMBNAIL_SIZES = {
@@ -80,8 +81,13 @@ export async function savePhotoFiles(ctx: Context, kind: PhotoKind, upload: Buff
 }
 
 export async function removePhotoFiles(ctx: Context, urls: string[]): Promise<void> {
-  const paths = [...urls, ...urls.map(thumbnailOf)].map(url => getFilePath(ctx, url));
-  await Promise.all(paths.map(path => rm(path, { force: true })));
+  // In batches: starting thousands at once would block the event loop and fill the thread pool.
+  for (let start = 0; start < urls.length; start += REMOVAL_BATCH_SIZE) {
+    const batch = urls
+      .slice(start, start + REMOVAL_BATCH_SIZE)
+      .flatMap(url => [url, thumbnailOf(url)]);
+    await Promise.all(batch.map(url => rm(getFilePath(ctx, url), { force: true })));
+  }
 }
 
 /** Removes the files of `urls` once `tx` commits. The scheduled cleanup covers a crash in between. */
