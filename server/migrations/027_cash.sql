@@ -106,6 +106,7 @@ where payment_method = 'cash' and cancel_cause in ('nobody_at_door', 'refused_to
 
 create index lost_orders_of_customer on orders (customer_id)
   where payment_method = 'cash' and cancel_cause in ('nobody_at_door', 'refused_to_pay', 'not_collected');
+create index upheld_losses on orders (cancelled_at) where is_loss_upheld;
 create index cancellations_by_customer on orders (customer_id, cancelled_at)
   where cancel_cause = 'customer';
 

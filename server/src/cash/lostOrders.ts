@@ -22,7 +22,12 @@ export const listLostOrders = (ctx: OperatorContext) =>
      from lost_orders l
      join orders o on o.id = l.order_id
      join users u on u.id = ${CURRENT_CUSTOMER_ID}
-     where l.open_problem_id is not null or l.is_upheld and (l.lost_at > $1 or u.is_cash_off)
+     where l.order_id = any (array(
+       select order_id from problems join lost_orders using (order_id)
+       where settled_at is null and id = open_problem_id
+       union all select order_id from lost_orders where is_upheld and lost_at > $1
+       union all select order_id from users blocked, lost_orders
+       where is_cash_off and is_upheld and customer_id = any (${buildAccountIdsSql('blocked.id')})))
      order by l.lost_at`,
     [getWindowStart(ctx)],
   );
