@@ -73,7 +73,11 @@ export interface CardGateway {
   getPayment(reference: string): Promise<GatewayPayment>;
   /** `amountCents` is from 1 to the authorized amount. The rest is released. */
   capturePayment(reference: string, amountCents: number): Promise<GatewayPayment>;
-  voidPayment(reference: string): Promise<GatewayPayment>;
+  /**
+   * A void cannot close the bank's 3-D Secure page, and the gateway ignores an approval that follows
+   * it. With `waitsForBank`, a payment that has reached that page is returned unchanged.
+   */
+  voidPayment(reference: string, options?: { waitsForBank: boolean }): Promise<GatewayPayment>;
   refundPayment(request: {
     reference: string;
     paymentReference: string;

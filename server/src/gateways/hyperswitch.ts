@@ -7,12 +7,17 @@ import {
   isRejection,
   type HyperswitchSettings,
 } from './hyperswitchClient';
-import { toCardSetup, toGatewayPayment, toRefundState } from './hyperswitchResponses';
+import { isAtBank, toCardSetup, toGatewayPayment, toRefundState } from './hyperswitchResponses';
 
 /** Covers a whole capture, void or refund, including its reads. A job retries them. */
 const SHORT_TIMEOUT_MS = 8_000;
 
 const VOIDABLE_STATES: GatewayPayment['state'][] = ['authorized', 'challenged', 'incomplete'];
+
+const isCapturable = ({ state }: GatewayPayment) => state === 'authorized';
+
+const isVoidable = (payment: GatewayPayment, waitsForBank = false) =>
+  VOIDABLE_STATES.includes(payment.state) && !(waitsForBank && isAtBank(payment));
 
 const ignoreErrorCodes =
   (...codes: string[]) =>
@@ -66,19 +71,19 @@ export function createHyperswitch(settings: HyperswitchSettings): CardGateway {
     );
 
   /**
-   * Posts `action` only if a sync finds the payment in one of `fromStates`. Acting on a stale record
+   * Posts `action` only if `isApplicable` is true of the synced payment. Acting on a stale record
    * is final: the switch fails a payment that the processor has already captured or cancelled, and
    * marks a conflicted or partly captured one as cancelled without telling the processor.
    */
   async function updatePayment(
     reference: string,
-    fromStates: GatewayPayment['state'][],
+    isApplicable: (payment: GatewayPayment) => boolean,
     action: 'capture' | 'cancel',
     body: object,
   ): Promise<GatewayPayment> {
     const signal = createShortTimeout();
     const payment = await getPayment(reference, signal);
-    if (!fromStates.includes(payment.state)) {
+    if (!isApplicable(payment)) {
       return payment;
     }
     try {
@@ -160,9 +165,10 @@ export function createHyperswitch(settings: HyperswitchSettings): CardGateway {
     authorizePayment,
     getPayment,
     capturePayment: (reference, amountCents) =>
-      updatePayment(reference, ['authorized'], 'capture', { amount_to_capture: amountCents }),
+      updatePayment(reference, isCapturable, 'capture', { amount_to_capture: amountCents }),
     // No reason is sent: it is passed on, and some processors take only fixed words.
-    voidPayment: reference => updatePayment(reference, VOIDABLE_STATES, 'cancel', {}),
+    voidPayment: (reference, options) =>
+      updatePayment(reference, payment => isVoidable(payment, options?.waitsForBank), 'cancel', {}),
 
     async refundPayment({ reference, paymentReference, amountCents }) {
       const body = { payment_id: paymentReference, refund_id: reference, amount: amountCents };

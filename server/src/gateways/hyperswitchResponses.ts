@@ -63,6 +63,10 @@ export function toGatewayPayment(body: unknown): GatewayPayment {
     : { state: STATE_BY_STATUS[raw.status] ?? 'stuck', raw };
 }
 
+/** True once the card is submitted, while the bank waits for the cardholder. */
+export const isAtBank = ({ raw }: GatewayPayment): boolean =>
+  paymentResponse.safeParse(raw).data?.status === 'requires_customer_action';
+
 /** Reads the zero-amount payment by which a card is saved. */
 export function toCardSetup(body: unknown): CardSetup {
   const { state, raw } = toGatewayPayment(body);

@@ -1,6 +1,7 @@
 import type { Context, OperatorContext } from '../core/context';
 import type { Transaction } from '../core/database';
 import type { AttemptResult } from '../core/leasedJob';
+import { minutesAfter, secondsAfter } from '../core/time';
 import type { CardGateway, GatewayPayment } from '../gateways/cards';
 import { post } from '../ledger/entries';
 import { uncollectedLines } from '../ledger/postings';
@@ -9,7 +10,7 @@ import { lockOrderMoney, setPaymentStatus, type OrderMoney } from '../orders/mon
 import { closeProblems, gatewayNote } from '../problems/close';
 import { openProblem, type NewProblem } from '../problems/open';
 import { createGatewayJob } from './gatewayJob';
-import { PAYMENTS_JOB } from './timing';
+import { BANK_PAGE_HOURS, LATE_MINUTES, PAYMENTS_JOB } from './timing';
 
 export interface UnfinishedPayment {
   id: string;
@@ -22,11 +23,13 @@ export interface UnfinishedPayment {
 interface DuePayment extends UnfinishedPayment {
   attempts: number;
   isLate: boolean;
+  ageSeconds: number;
 }
 
 type Ending = 'captured' | 'voided' | 'failed';
 
 const MAX_CAPTURE_ATTEMPTS = 3;
+const MIN_BANK_POLL_SECONDS = 20;
 
 /** How the gateway's answer ends a payment, if it does. */
 function endingOf(due: DuePayment, { state }: GatewayPayment): Ending | undefined {
@@ -142,19 +145,35 @@ async function reportIfLate(ctx: Context, due: DuePayment, answer?: GatewayPayme
   });
 }
 
+/** The interval is a tenth of the attempt's age, so a whole day takes under 80 requests. */
+async function scheduleBankPoll(ctx: Context, due: DuePayment): Promise<void> {
+  const dueAt = secondsAfter(ctx.clock.now(), Math.max(MIN_BANK_POLL_SECONDS, due.ageSeconds / 10));
+  await ctx.db.run(
+    `update payment_records
+     set due_at = $2, late_at = case when late_at is not null then $3::timestamptz end
+     where id = $1 and state = 'voiding'`,
+    [due.id, dueAt, minutesAfter(dueAt, LATE_MINUTES)],
+  );
+}
+
 async function settleHold(
   ctx: Context,
   gateway: CardGateway,
   due: DuePayment,
 ): Promise<AttemptResult> {
+  const waitsForBank = !due.orderId && due.ageSeconds < BANK_PAGE_HOURS * 3600;
   const call =
     due.state === 'capturing'
       ? gateway.capturePayment(due.providerRef, due.amountCents)
-      : gateway.voidPayment(due.providerRef);
+      : gateway.voidPayment(due.providerRef, { waitsForBank });
   const answer = await call.catch(async error => {
     await reportIfLate(ctx, due);
     throw error;
   });
+  if (waitsForBank && (answer.state === 'challenged' || answer.state === 'incomplete')) {
+    await scheduleBankPoll(ctx, due);
+    return 'done';
+  }
   const ending = endingOf(due, answer);
   if (!ending) {
     await reportIfLate(ctx, due, answer);
@@ -175,7 +194,7 @@ export const paymentsJob = createGatewayJob<DuePayment>({
       select id from payment_records where due_at <= $1
       order by due_at limit $3 for update skip locked))
     returning id, provider_ref, order_id, amount_cents, state, tries as attempts,
-      coalesce(late_at <= $1, true) as is_late`,
+      coalesce(late_at <= $1, true) as is_late, date_part('epoch', $1 - created_at) as age_seconds`,
   rescheduleQuery: 'update payment_records set due_at = $2 where id = $1 and due_at is not null',
   processRow: settleHold,
 });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
+import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
 import { submitCardPage, submitChallenge } from '../../../dev/cards';
 import { refusalOf } from '../../support/client';
 import { holdsOf } from '../../support/money';
@@ -172,6 +172,38 @@ test('a cancelled verification is voided, and its return page places nothing', a
 
   expect(await loadPage(returnUrl)).toContain('The order was not placed');
   expect(await listGatewayStatuses()).toEqual(['failed', 'cancelled']);
+});
+
+describe('a verification that is cancelled while the bank’s page is open', () => {
+  async function cancelAtBankPage() {
+    const checkout = await createCheckout();
+    const { customer, submit } = checkout;
+    server.cards.planFault({ customerId: customer.id, operation: 'hold', fault: 'redirect' });
+    const { details } = await refusalOf(submit());
+    await customer.call('cancelCardVerification', { params: { id: details.verificationId } });
+    await server.runJobs();
+    return { ...checkout, url: details.url };
+  }
+
+  test('releases an approval that comes an hour later', async () => {
+    const { url, listGatewayStatuses } = await cancelAtBankPage();
+    await server.advance(3600);
+
+    expect(await submitChallenge(url, 'approve')).toContain('status=requires_capture');
+
+    await server.advance(400);
+    expect(await listGatewayStatuses()).toEqual(['cancelled']);
+  });
+
+  test('is closed after a day, with no problem for the operator', async () => {
+    const { listGatewayStatuses } = await cancelAtBankPage();
+
+    await server.advance(3600);
+    await server.advance(23 * 3600 + 1);
+
+    expect(await listGatewayStatuses()).toEqual(['cancelled']);
+    expect(await server.ctx.db.rows(`select from problems where kind = 'void_failed'`)).toEqual([]);
+  });
 });
 
 test('cancelling from a stale screen returns the placed order and voids nothing', async () => {
