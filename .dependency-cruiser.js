@@ -34,7 +34,8 @@ const SERVER_LAYERS = [
   ['catalog', 'ledger', 'problems'],
   ['orders'],
   ['drivers', 'stores'],
-  ['general', 'notifications', 'users'],
+  ['general', 'users'],
+  ['notifications'],
   // Base
   ['settings'],
   ['core'],

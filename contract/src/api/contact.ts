@@ -69,6 +69,7 @@ export const noticeKinds = [
   'payment_requested',
   'payment_reminder',
   'balance_adjusted',
+  'clabe_changed',
 ] as const;
 export type NoticeKind = (typeof noticeKinds)[number];
 

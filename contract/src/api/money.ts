@@ -368,6 +368,11 @@ export const moneyRefusals = {
     es: 'No hay nada por cobrar: el pedido está en «{status}» y su pago en «{paymentStatus}».',
     en: 'Nothing is left to collect: the order is "{status}" and its payment "{paymentStatus}".',
   },
+  too_many_clabe_changes: {
+    status: 429,
+    es: 'Tu CLABE cambió muchas veces en estos días. Escribe a {contact}.',
+    en: 'Your CLABE has changed many times in the last few days. Contact {contact}.',
+  },
 } satisfies RefusalTable;
 
 export const moneyServerEvents = {

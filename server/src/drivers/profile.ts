@@ -30,7 +30,7 @@ export async function applyAsDriver(
        where drivers.approval in ('pending', 'refused')`,
     [userId, vehicle, ctx.clock.now()],
   );
-  await saveIdentity(tx, userId, identity);
+  await saveIdentity(ctx, tx, userId, identity);
   tx.afterCommit(() => ctx.events.publish([userId], 'account:changed', {}));
   return readDriver(tx, userId);
 }

@@ -86,6 +86,7 @@ const POLICIES: Record<NoticeKind, Policy & Partial<Record<Role, Policy>>> = {
   payment_requested: standing,
   payment_reminder: standing,
   balance_adjusted: standing,
+  clabe_changed: { ...standing, alwaysSms: true },
 };
 
 export const policyOf = ({ kind, role }: Pick<Notice, 'kind' | 'role'>): Policy =>

@@ -162,8 +162,8 @@ const WORDING: Record<NoticeKind, Words & Partial<Record<Notice['role'], Words>>
     en: ['Return closed', 'Huacal ruled that the order did not get back to the store.'],
   },
   food_settled: {
-    es: ['Decisión sobre la comida', 'Abre el pedido para ver quién la paga.'],
-    en: ['Decision on the food', 'Open the order to see who pays for it.'],
+    es: ['Decisión sobre los productos', 'Abre el pedido para ver quién los paga.'],
+    en: ['Decision on the goods', 'Open the order to see who pays for them.'],
   },
   delivery_under_review: {
     es: ['Entrega en revisión', 'El repartidor dice que sí lo entregó. Huacal lo revisará.'],
@@ -327,6 +327,10 @@ const WORDING: Record<NoticeKind, Words & Partial<Record<Notice['role'], Words>>
   payment_reminder: {
     es: ['Recordatorio de pago', 'Huacal aún no registra tu pago de {amount}.'],
     en: ['Payment reminder', 'Huacal has not yet recorded your payment of {amount}.'],
+  },
+  clabe_changed: {
+    es: ['Tienes una CLABE nueva', 'Si no la pusiste tú, corrígela en Perfil y avísanos.'],
+    en: ['You have a new CLABE', 'If you did not enter it, correct it in Profile and tell us.'],
   },
   balance_adjusted: {
     es: ['Ajuste de saldo', 'Huacal ajustó tu saldo en {amount}.'],

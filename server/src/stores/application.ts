@@ -62,6 +62,6 @@ export async function applyAsStore(
   if (!store) {
     throw new DomainError('store_already_registered');
   }
-  await saveIdentity(tx, ownerId, form);
+  await saveIdentity(ctx, tx, ownerId, form);
   await publishApplication(ctx, tx, store.id);
 }

@@ -24,10 +24,10 @@ export const users = {
     },
 
     getIdentity: (ctx, { caller }) => readIdentity(ctx.db, caller.userId),
-    updateIdentity: inTransaction(async ({ events }, tx, { caller, body }) => {
+    updateIdentity: inTransaction(async (ctx, tx, { caller, body }) => {
       await lockUser(tx, caller.userId);
-      await saveIdentity(tx, caller.userId, body);
-      tx.afterCommit(() => events.publish([caller.userId], 'account:changed', {}));
+      await saveIdentity(ctx, tx, caller.userId, body);
+      tx.afterCommit(() => ctx.events.publish([caller.userId], 'account:changed', {}));
       return readIdentity(tx, caller.userId);
     }),
     listAddresses: async ({ db }, { caller }) => ({

@@ -1,6 +1,7 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { signIn } from '../../support/client';
+import { refusalOf, signIn } from '../../support/client';
 import { tablesHolding } from '../../support/everyTable';
+import { textsTo } from '../../support/notices';
 import { operator } from '../../support/operator';
 import { act, onlineDriver, orderAt } from '../../support/orders';
 import { startTestServer } from '../../support/server';
@@ -75,6 +76,30 @@ test('only the customer sees the plate, and only while the order is open', async
   expect((await readDriver(owner)).plate).toBeNull();
   await act(driver, 'deliverOrder', order, { cashCollectedCents: order.totalCents });
   expect((await readDriver(customer)).plate).toBeNull();
+});
+
+test.each([
+  ['updateIdentity', {}],
+  ['applyAsDriver', { vehicle: 'motorbike' }],
+])('a CLABE changed with %s after approval is reported by SMS', async (route, fields) => {
+  const driver = await onlineDriver(server);
+
+  await driver.call(route, { body: { ...fields, clabe: IDENTITY.clabe } });
+
+  await server.runJobs();
+  expect(textsTo(server, driver.phone)).toEqual([expect.stringContaining('new CLABE')]);
+});
+
+test('a sixth change of the CLABE in three days is refused', async () => {
+  const driver = await onlineDriver(server);
+  const clabes = [IDENTITY.clabe, '012180001183597198'];
+  const changeClabe = index =>
+    driver.call('updateIdentity', { body: { clabe: clabes[index % 2] } });
+  for (let index = 0; index < 5; index++) {
+    await changeClabe(index);
+  }
+
+  expect((await refusalOf(changeClabe(5))).code).toBe('too_many_clabe_changes');
 });
 
 test('a deletion erases the details from every table, even with money owed', async () => {
