@@ -50,6 +50,9 @@ create table online_periods (
 );
 create index on online_periods (ended_at);
 
+-- The moves by which an order leaves a driver, whose time with it still counts as worked.
+create index on order_history (at) where move in ('reassign', 'release');
+
 alter table drivers add online_since timestamptz;
 
 create function track_online_period() returns trigger language plpgsql as $$

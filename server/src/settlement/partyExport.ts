@@ -1,10 +1,4 @@
-import {
-  buildPesosSql,
-  buildPlainTextSql,
-  buildSelectList,
-  DAY_START,
-  IS_CLOSED_IN_SPAN,
-} from './exportSql';
+import { buildPesosSql, buildPlainTextSql, buildSelectList, DAY_START } from './exportSql';
 import { PARTIES_WITH_IDENTITY } from './rows';
 
 /** Each column's sum over a party's ledger lines. What the party is charged or paid reads as positive. */
@@ -40,18 +34,44 @@ const COLUMNS = {
   minutes_online: `case party when 'driver' then coalesce(online.minutes, 0) end`,
 };
 
-/** The minutes that `periods` cover for each driver and month. Overlapping periods count once. */
+const buildDayStartSql = (day: string) => `((${day} + ${DAY_START}) at time zone $3)`;
+const buildMonthSql = (time: string) =>
+  `date_trunc('month', (${time} at time zone $3) - ${DAY_START})`;
+
+const SPAN_START = buildDayStartSql('$1::date');
+const SPAN_END = buildDayStartSql('$2::date + 1');
+
+/**
+ * The minutes that `periods` cover for each driver and month. A period is cut at the limits of the
+ * months and of the span, and overlapping periods count once.
+ */
 const buildMinutesSql = (periods: string) => `
   select party_id, month, round(extract(epoch from sum(upper(period) - lower(period))) / 60) as minutes
   from (
-    select driver_id as party_id, date_trunc('month', day::timestamp) as month,
-      unnest(range_agg(tstzrange(started_at, ended_at))) as period
+    select driver_id as party_id, month, unnest(range_agg(
+      tstzrange(started_at, ended_at) * tstzrange(${SPAN_START}, ${SPAN_END})
+        * tstzrange(${buildDayStartSql('month')}, ${buildDayStartSql(`month + interval '1 month'`)})
+    )) as period
     from (${periods}) periods,
-      lateral (select ((ended_at at time zone $3) - ${DAY_START})::date as day) business
-    where started_at < ended_at and day between $1 and $2
+      generate_series(${buildMonthSql('started_at')}, ${buildMonthSql('ended_at')}, '1 month') as month
+    where started_at < ended_at and ended_at > ${SPAN_START} and started_at < ${SPAN_END}
     group by 1, 2
   ) merged
   group by 1, 2`;
+
+/** The time for which a driver had an order that then left them, from the move that gave it to them. */
+const RELEASED_PERIODS = `
+  select given.driver_id, given.at, taken.at
+  from order_history taken, lateral (
+    select driver_id, at, move from order_history
+    where order_id = taken.order_id and id < taken.id and move in ('claim', 'reassign', 'release')
+    order by id desc limit 1
+  ) given
+  where taken.move in ('reassign', 'release') and taken.at > ${SPAN_START}
+    and given.move <> 'release'
+  union all
+  select r.driver_id, claimed_at, released_at
+  from order_releases r join orders o on o.id = order_id where cause = 'order_ended'`;
 
 const WORKED_PERIODS = 'select * from worked_periods';
 
@@ -73,7 +93,8 @@ export const PARTY_SHEET = {
       group by 1, 2
     ), worked_periods as (
       select driver_id, claimed_at as started_at, coalesce(delivered_at, closed_at) as ended_at
-      from orders where ${IS_CLOSED_IN_SPAN} and driver_id is not null
+      from orders where coalesce(closed_at, 'infinity') > ${SPAN_START} and driver_id is not null
+      union all ${RELEASED_PERIODS}
     )
     ${buildSelectList(COLUMNS)}
     from money

@@ -122,6 +122,34 @@ test('minutes online leave out time offline and time with no signal', async () =
   expect((await exportParty(driver.id)).minutes_online).toBe(String(4 + 4 + 3 + 1));
 });
 
+test('minutes worked include an order that the driver gave back', async () => {
+  const { order, driver } = await orderAt(server, 'claimed');
+  advanceMinutes(7);
+  await act(driver, 'releaseOrder', order);
+
+  expect((await exportParty(driver.id)).minutes_worked).toBe('7');
+});
+
+test('minutes worked include an order that the operator reassigned', async () => {
+  const { order, driver } = await orderAt(server, 'picked_up');
+  advanceMinutes(8);
+  const nextDriver = await onlineDriver(server);
+  await operator(server, 'reassign', order.code, nextDriver.id);
+
+  expect((await exportParty(driver.id)).minutes_worked).toBe('8');
+});
+
+test('a shift is split where the business month ends', async () => {
+  server.clock.set(new Date(`${month}-01T03:59:00-06:00`));
+  const driver = await onlineDriver(server);
+  advanceMinutes(4);
+  await driver.moveTo();
+
+  const rows = (await exported(server, 'parties')).filter(row => row.id === driver.id);
+
+  expect(rows.map(row => row.minutes_online)).toEqual(['1', '3']);
+});
+
 test('`drivers` shows who is online, what they carry and what they hold', async () => {
   const { driver, shop } = await orderAt(server, 'delivered');
   await handOver(driver, shop, 4000);
