@@ -39,9 +39,11 @@ export type PreparedRow = OpenBalance & WrittenRow & { warning: string };
 export const lockSettlements = (tx: Transaction) =>
   tx.run(`select pg_advisory_xact_lock(hashtext('settlement_rows'))`);
 
-function getAccountWarning({ isDeleted, amountCents, clabe, isClabeChanged }: OpenBalance) {
+function getAccountWarning({ isDeleted, phone, amountCents, clabe, isClabeChanged }: OpenBalance) {
   if (isDeleted) {
-    return 'account deleted';
+    return amountCents > 0 && phone
+      ? 'account deleted: call to ask for a CLABE'
+      : 'account deleted';
   }
   if (!clabe) {
     return amountCents > 0 ? 'no CLABE' : null;
