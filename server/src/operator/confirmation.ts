@@ -37,16 +37,22 @@ export async function askToConfirm({ stdin, stderr }: Streams, question: string)
 }
 
 /**
- * When `stdin` is a terminal, shows the parsed amount and throws unless the operator confirms it.
- * A shell expands `$150` to `50`, which no parser can detect, and a ledger entry is permanent.
+ * When `stdin` is a terminal, shows the parsed amount, and a reason or note that has a number, and
+ * throws unless the operator confirms them. A shell expands `$150` to `50`, also in double quotes,
+ * which no parser can detect, and neither a ledger entry nor a notification can be taken back.
  */
 export async function confirmAmount(command: Command, streams: Streams): Promise<void> {
   const amountCents = findAmountCents(command);
-  if (amountCents === undefined) {
+  const { reason, note } = command.opts<{ reason?: string; note?: string }>();
+  const text = reason ?? note ?? '';
+  const subjects = [
+    amountCents !== undefined && `${formatPesos(amountCents)} the right amount`,
+    /\d/.test(text) && `"${text}" the right text`,
+  ].filter(Boolean);
+  if (subjects.length === 0) {
     return;
   }
-  const question = `${command.name()}: is ${formatPesos(amountCents)} the right amount?`;
-  if (!(await askToConfirm(streams, question))) {
+  if (!(await askToConfirm(streams, `${command.name()}: is ${subjects.join(', and ')}?`))) {
     throw new OperatorError('Nothing was changed. Write the amount with no $.');
   }
 }

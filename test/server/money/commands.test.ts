@@ -116,6 +116,16 @@ test.each([
   },
 );
 
+test('at a terminal, a reason that has a number is shown before anyone reads it', async () => {
+  const { store } = await openStore(server);
+  const stdin = Object.assign(Readable.from(['n\n']), { isTTY: true });
+  const args = ['suspend-store', store.id, '--reason', 'Faltan 8'];
+
+  const { errors } = await runCommandWithStdin(server, stdin, args);
+
+  expect(errors).toMatch(/is "Faltan 8" the right text\?.*Nothing was changed/);
+});
+
 test('at a terminal, an unknown name is refused before the amount prompt', async () => {
   const stdin = Object.assign(Readable.from(['y\n']), { isTTY: true });
 
