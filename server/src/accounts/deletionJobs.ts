@@ -74,11 +74,17 @@ export const replayDeletionsJob: Job = {
   runsAtStartup: true,
   async run(ctx) {
     const logged = await readDeletionLog(ctx);
+    const loggedIds = logged.map(({ userId }) => userId);
+    // The log may itself come from an older backup. What it lacks is written to it again.
+    await ctx.db.run(
+      'update deletions set is_logged = false where is_logged and user_id <> all ($1)',
+      [loggedIds],
+    );
     const restored = await ctx.db.rows<{ userId: string; requestedAt: Date }>(
       `select user_id, requested_at
        from unnest($1::uuid[], $2::timestamptz[]) as logged (user_id, requested_at)
        join users on id = user_id where deletion_requested_at is null`,
-      [logged.map(({ userId }) => userId), logged.map(({ requestedAt }) => requestedAt)],
+      [loggedIds, logged.map(({ requestedAt }) => requestedAt)],
     );
     for (const { userId, requestedAt } of restored) {
       await ctx.db.transaction(async tx => {

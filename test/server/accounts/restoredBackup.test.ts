@@ -1,4 +1,4 @@
-import { readdir } from 'node:fs/promises';
+import { readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createTemporaryDatabase } from '../../../dev/server/databases';
@@ -55,4 +55,15 @@ test('the deletion log is not served with the photos', async () => {
   const fileNames = await readdir(join(server.ctx.photoDir, '.deletions'));
   expect(fileNames).toHaveLength(2);
   expect((await fetch(`${server.url}/photos/.deletions/${fileNames[0]}`)).status).toBe(404);
+});
+
+test('a deletion log that was lost is written again from the database', async () => {
+  const logDirectory = join(server.ctx.photoDir, '.deletions');
+  await server.stop();
+  await rm(logDirectory, { recursive: true });
+
+  await server.start();
+  await server.runJobs();
+
+  expect(await readdir(logDirectory)).toHaveLength(2);
 });
