@@ -1,7 +1,8 @@
-import { getAdapter } from 'axios';
+import axios, { getAdapter } from 'axios';
 import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 import { newPhone } from '../support/client';
 import { startTestServer } from '../support/server';
+import { openStore } from '../support/stores';
 import { launchApp } from './support/launchApp';
 
 let server, disk, calls, intercept, app;
@@ -104,6 +105,20 @@ test('a refusal carries its code and a message in the person’s language', asyn
     code: 'invalid_phone',
     message: 'Revisa el número: son 10 dígitos.',
   });
+});
+
+test('a position reaches the server without being in the URL', async () => {
+  const { store } = await openStore(server);
+  const urls = [];
+  intercept = (request, response) => {
+    urls.push(axios.getUri(request));
+    return response;
+  };
+
+  const { items } = await app.api('listStores', { query: server.ctx.town.center });
+
+  expect(items).toMatchObject([{ id: store.id }]);
+  expect(urls).toContain(`${server.url}/stores`);
 });
 
 test('the app keeps the server’s time', async () => {

@@ -32,7 +32,7 @@ test('Home, Store, Cart and Checkout follow a store as it changes', async ({
   await test.step('Home, with no request', async () => {
     await updateStore(shop, { paused: true });
     await expect(storeCard(phone)).toContainText('Opens');
-    await phone.route(/api\/stores\?/, () => {});
+    await phone.route(/api\/stores(\?|$)/, () => {});
     await updateStore(shop, { paused: false, deliveryFeeCents: 3500 });
     await expect(storeCard(phone)).toContainText('$35');
     await expect(storeCard(phone)).not.toContainText('Opens');

@@ -13,7 +13,7 @@ const UPLOAD_TIMEOUT_MS = 120_000;
 
 export interface Sendable {
   params?: Record<string, string>;
-  query?: unknown;
+  query?: Record<string, unknown>;
   headers?: object;
   body?: unknown;
   /** For an upload route, from the files port's `toForm`. */
@@ -46,6 +46,7 @@ export async function send<Name extends RouteName>(
 ): Promise<ReplyOf<Name>> {
   const { apiUrl, appBuild, httpAdapter } = getPorts().network;
   const { method, path } = routes[name];
+  const { lat, lng, ...urlQuery } = query ?? {};
   const sentAt = Date.now();
   const response = await axios
     .request({
@@ -53,12 +54,14 @@ export async function send<Name extends RouteName>(
       baseURL: apiUrl,
       url: fillPath(path, params),
       method,
-      params: query,
+      params: urlQuery,
       data: form ?? body,
       headers: {
         ...headers,
         'Accept-Language': translator.language,
         [APP_BUILD_HEADER]: appBuild,
+        // A proxy logs the URL, so a position travels in headers.
+        ...(lat !== undefined && { 'X-Lat': String(lat), 'X-Lng': String(lng) }),
         ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
         // Left alone, axios labels a React Native form as URL-encoded, which Android refuses.
         ...(form && { 'Content-Type': 'multipart/form-data' }),
