@@ -16,6 +16,7 @@ export const account = bilingual(
     failure: {
       storeUnlisted: 'Esta tienda no está en Huacal por ahora.',
       unreachable: 'No hay conexión con Huacal. Revisa tu señal.',
+      unconfirmed: 'Huacal no respondió. Puede que sí se haya guardado: revísalo al tener señal.',
       unexpected: 'Algo salió mal. Intenta de nuevo.',
     },
     role: { label: 'Usar Huacal como', customer: 'Cliente', store: 'Tienda', driver: 'Repartidor' },
@@ -127,6 +128,7 @@ export const account = bilingual(
     failure: {
       storeUnlisted: 'This store is not on Huacal at the moment.',
       unreachable: 'Cannot reach Huacal. Check your signal.',
+      unconfirmed: 'No answer from Huacal. It may have worked: check when you have signal.',
       unexpected: 'Something went wrong. Try again.',
     },
     role: { label: 'Use Huacal as', customer: 'Customer', store: 'Store', driver: 'Driver' },

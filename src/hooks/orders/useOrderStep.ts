@@ -4,7 +4,11 @@ import { api } from '../../services/core/api';
 import { isOutcomeUnknown, messageOf } from '../../services/core/ApiError';
 import { getPorts } from '../../services/core/ports';
 import { showFailure } from '../../services/core/showFailure';
-import { actOnOrder, type ActionBody, type OrderAction } from '../../services/orders/orderActions';
+import {
+  actOnOrderWithRetry,
+  type ActionBody,
+  type OrderAction,
+} from '../../services/orders/orderActions';
 import { useIsOnline } from '../../state/link';
 import { showToast } from '../../state/toasts';
 
@@ -26,7 +30,7 @@ export function useOrderStep<Name extends OrderAction>(
 ) {
   const action = useMutation({
     mutationFn: (body: ActionBody<Name>) =>
-      actOnOrder(name, orderId, body).catch(async (error: unknown) => {
+      actOnOrderWithRetry(name, orderId, body).catch(async (error: unknown) => {
         const isDone =
           isApplied &&
           isOutcomeUnknown(error) &&

@@ -1,5 +1,7 @@
 import type { Order, ReplyOf, RequestOf, RouteName, routes } from '@huacal/contract';
+import { translator } from '../../copy';
 import { api } from '../core/api';
+import { ApiError } from '../core/ApiError';
 import { refreshOpenOrders, refreshOrder, rememberOrder } from './orderCache';
 
 export type OrderAction =
@@ -37,3 +39,22 @@ export async function actOnOrder<Name extends OrderAction>(
     throw error;
   }
 }
+
+const hasNoResponse = (error: unknown): error is ApiError =>
+  error instanceof ApiError && error.code === 'unreachable';
+
+/**
+ * An action with no response may have worked. Each is safe to repeat, so a second request finds out.
+ * If that has no response either, the error's message says that the outcome is unknown.
+ */
+export const actOnOrderWithRetry: typeof actOnOrder = (name, orderId, body) =>
+  actOnOrder(name, orderId, body)
+    .catch(error =>
+      hasNoResponse(error) ? actOnOrder(name, orderId, body) : Promise.reject(error),
+    )
+    .catch(error => {
+      if (hasNoResponse(error)) {
+        error.message = translator.t('account:failure.unconfirmed');
+      }
+      throw error;
+    });
