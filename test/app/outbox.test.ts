@@ -179,6 +179,26 @@ describe('Delivered', () => {
   });
 });
 
+describe('an order action that is not queued', () => {
+  test('succeeds when only its response is lost', async () => {
+    const { owner, order } = await orderAt(server, 'placed');
+    await openApp(owner);
+    const body = { prepMinutes: 20 };
+    const failures = [() => act(owner, 'acceptOrder', order, body).then(failNetwork)];
+    intercept = ({ url }) => (url.endsWith('/accept') ? failures.pop()?.() : undefined);
+
+    expect((await app.actOnOrderWithRetry('acceptOrder', order.id, body)).status).toBe('preparing');
+  });
+
+  test('says that it may have worked when no response arrives', async () => {
+    const { owner, order } = await orderAt(server, 'preparing');
+    await openApp(owner);
+    intercept = failNetwork;
+
+    await expect(app.actOnOrderWithRetry('readyOrder', order.id)).rejects.toThrow('Puede que sí');
+  });
+});
+
 describe('sign-out', () => {
   test('made offline, it takes the driver offline on the server after a restart', async () => {
     const driver = await onlineDriver(server);
@@ -208,5 +228,42 @@ describe('sign-out', () => {
     await restartApp();
 
     expect(app.useLostEntries.getState().kinds).toEqual(['delivery']);
+  });
+});
+
+describe('after the tokens become unreadable, an unsent Delivered', () => {
+  async function loseTokens() {
+    const fixture = await orderAt(server, 'picked_up');
+    await openApp(fixture.driver);
+    await app.queryClient.fetchQuery(app.meQuery);
+    await waitUntil(() => expect(disk.get('kept/queries')).toContain(fixture.driver.phone));
+    intercept = failNetwork;
+    await confirmDelivery(fixture.order);
+    disk.delete('tokens');
+    await restartApp();
+    intercept = passThrough;
+    return fixture;
+  }
+
+  async function signInAs({ phone }) {
+    await app.requestCode({ phone });
+    await app.signInWithCode(phone, server.sms.read(phone)[0].text.slice(0, 6));
+  }
+
+  test('is sent when its driver signs in again', async () => {
+    const { driver, order } = await loseTokens();
+
+    await signInAs(driver);
+
+    await waitUntilSent();
+    expect(await act(driver, 'getOrder', order)).toMatchObject({ status: 'delivered' });
+  });
+
+  test('is deleted when someone else signs in', async () => {
+    const { order } = await loseTokens();
+
+    await signInAs(await onlineDriver(server));
+
+    expect([...disk.values()].join()).not.toContain(order.id);
   });
 });

@@ -8,9 +8,10 @@ import { getPorts } from '../core/ports';
 import { queryClient } from '../core/queries';
 import { beginSignIn, currentSignIn, endSignIn, loadTokens } from '../core/tokens';
 import { townQuery } from '../core/town.service';
-import { addEntry, removeEntries, waitForAttempt } from '../outbox/entries';
+import { addEntry, removeEntries, resumeStalledEntries, waitForAttempt } from '../outbox/entries';
 import { clearLostEntries, restoreLostEntries } from '../outbox/lostEntries';
 import { migrateQueuesToOutbox } from '../outbox/migrateQueues';
+import { resolveOrphanedOutbox, saveOrphanedOutbox } from '../outbox/orphanedOutbox';
 import type { EntryHandler } from '../outbox/OutboxWorker';
 import { flushPendingSignOuts, restorePendingSignOuts } from '../outbox/pendingSignOuts';
 import { meQuery } from './account.service';
@@ -23,8 +24,8 @@ async function deviceKey(): Promise<string> {
   return key;
 }
 
-async function openAccountStorage() {
-  await accountStorage.open();
+/** Requires `accountStorage` to be open. */
+async function restoreAccountState() {
   await restorePersistedQueries();
   await migrateQueuesToOutbox();
   restorePersistedSlices();
@@ -41,8 +42,14 @@ export async function resumeSignIn(): Promise<void> {
     restorePendingSignOuts(),
     restoreLostEntries(),
   ]);
-  // With no tokens, wiping finishes a sign-out that was cut short.
-  await (isSignedIn ? openAccountStorage() : accountStorage.wipe());
+  await accountStorage.open();
+  if (isSignedIn) {
+    await restoreAccountState();
+  } else {
+    // With no tokens, wiping finishes a sign-out that was cut short.
+    await saveOrphanedOutbox();
+    await accountStorage.wipe();
+  }
   useAccount.setState({ isSignedIn });
 }
 
@@ -53,13 +60,16 @@ export async function signInWithCode(
   code: string,
   attemptId: string,
 ): Promise<void> {
-  const { accessToken, refreshToken } = await api('verifyCode', {
+  const { accessToken, refreshToken, isNew } = await api('verifyCode', {
     body: { phone: phoneNumber, code, attemptId, deviceKey: await deviceKey() },
   });
   await beginSignIn({ accessToken, refreshToken });
-  await Promise.all([openAccountStorage(), clearLostEntries()]);
+  await accountStorage.open();
+  await resolveOrphanedOutbox({ phone: phoneNumber, isNew });
+  await Promise.all([restoreAccountState(), clearLostEntries()]);
   await Promise.all([queryClient.prefetchQuery(meQuery), queryClient.prefetchQuery(townQuery)]);
   useAccount.setState({ isSignedIn: true, suspension: undefined });
+  resumeStalledEntries();
 }
 
 /** Deletes the account from the phone at once. The outbox tells the server, now or when it can. */

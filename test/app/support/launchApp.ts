@@ -8,6 +8,7 @@ vi.mock('react-native', () => ({
 }));
 
 const importApp = async () => ({
+  ...(await import('../../../src/services/auth/account.service')),
   ...(await import('../../../src/services/auth/signIn.service')),
   ...(await import('../../../src/services/background/session')),
   ...(await import('../../../src/services/chat/outgoingMessages')),
@@ -16,6 +17,7 @@ const importApp = async () => ({
   ...(await import('../../../src/services/core/ports')),
   ...(await import('../../../src/services/core/queries')),
   ...(await import('../../../src/services/driver/finishDelivery')),
+  ...(await import('../../../src/services/orders/orderActions')),
   ...(await import('../../../src/services/outbox/entries')),
   ...(await import('../../../src/services/store/edits.service')),
   ...(await import('../../../src/state/account')),
