@@ -1,29 +1,31 @@
-import { signIn } from '../support/client';
-import { operator } from '../support/operator';
-import { beside, customerWithAddress, saveCard } from '../support/orders';
+import { eventually } from '../support/client';
+import { beside, customerWithAddress, onlineDriver, saveCard } from '../support/orders';
 import { openStore } from '../support/stores';
 import { STORE_COUNT } from './scenario';
+import { TIMER_CUSTOMER_COUNT } from './timerFixtures';
 
+export const KILO_PRICE_CENTS = 21_999;
 const DRIVER_SPACING_METERS = 5;
 const CUSTOMERS_PER_CHALLENGED_CARD = 3;
 
 // No price is a multiple of 10 cents, so the 10% commission needs rounding.
-const products = [4995, 1805, 7333].map(priceCents => ({
-  name: `Platillo ${priceCents}`,
-  priceCents,
-}));
+const products = [
+  { name: 'Mole', priceCents: 4995 },
+  { name: 'Tamal', priceCents: 1805 },
+  { name: 'Tlayuda', priceCents: 7333 },
+  { name: 'Tasajo', priceCents: KILO_PRICE_CENTS, soldBy: 'weight' },
+];
 
-async function createShop(cluster) {
-  const shop = await openStore(cluster, { products, allowsPickup: true, approved: false });
-  await operator(cluster, 'approve-store', shop.store.id);
-  return shop;
-}
+const createShop = cluster =>
+  openStore(cluster, { products, allowsPickup: true, addressText: 'Morelos 12' });
 
 const getDoorPosition = cluster => beside(cluster.ctx.town.center, 600, 500);
 
 async function createCustomer(cluster, index) {
   const customer = await customerWithAddress(cluster, { at: getDoorPosition(cluster) });
-  await saveCard(customer, index % CUSTOMERS_PER_CHALLENGED_CARD === 0 ? 'challenged' : 'approves');
+  const cardName = index % CUSTOMERS_PER_CHALLENGED_CARD === 0 ? 'challenged' : 'approves';
+  // A loaded machine can exceed the run's short gateway timeout.
+  await eventually(() => saveCard(customer, cardName).catch(console.error));
   return customer;
 }
 
@@ -33,15 +35,10 @@ async function createCustomer(cluster, index) {
  */
 async function createDriver(cluster, index) {
   const position = beside(getDoorPosition(cluster), index * DRIVER_SPACING_METERS);
-  const driver = await signIn(cluster);
-  await driver.call('applyAsDriver', { body: { vehicle: 'motorbike' } });
-  await operator(cluster, 'approve-driver', driver.id);
-  await driver.call('updateDriver', { body: { online: true, ...position } });
-  return { ...driver, position };
+  return { ...(await onlineDriver(cluster, { at: position })), position };
 }
 
 export async function createAccounts(cluster, { customerCount, driverCount, orders }) {
-  // Sequential, because each operator command opens its own connection pool.
   async function createMany(count, createOne) {
     const created = [];
     while (created.length < count) {
@@ -57,5 +54,10 @@ export async function createAccounts(cluster, { customerCount, driverCount, orde
     createMany(spareCount, createCustomer),
     createMany(driverCount, createDriver),
   ]);
-  return { shops, customers, spareCustomers, drivers };
+  const timerAccounts = {
+    shop: await createShop(cluster),
+    customers: await createMany(TIMER_CUSTOMER_COUNT, createCustomer),
+    driver: await createDriver(cluster, driverCount),
+  };
+  return { shops, customers, spareCustomers, drivers, timerAccounts };
 }

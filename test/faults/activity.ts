@@ -2,8 +2,12 @@
 export async function countActivity(db) {
   const rows = await db.rows(
     `select 'transition: ' || move as name, count(*) from order_history
-       where move in ('amend', 'answerReplacement', 'switchToPickup', 'collect', 'release', 'bookDelivery')
+       where move in ('amend', 'answerReplacement', 'switchToPickup', 'collect', 'release', 'reassign',
+         'receiveTransfer', 'bookDelivery')
        group by 1
+     union all select 'silent drivers released', count(*) from order_history where note = 'silent_driver'
+     union all select 'lines sold by weight', count(grams) from order_items
+     union all select 'returns disputed', count(*) from problems where kind = 'return_disputed'
      union all select 'cancelled: ' || cancel_cause, count(*) from orders
        where cancel_cause is not null group by 1
      union all select 'return: ' || status, count(*) from order_returns group by 1

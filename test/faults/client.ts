@@ -7,6 +7,7 @@ import { OrderVersions } from '../../src/services/orders/OrderVersions';
 // The app polls every 60 s. The interval is scaled down with the store deadline.
 const POLL_INTERVAL_MS = 8000;
 const RETRY_DELAY_MS = 300;
+const RECONNECT_DELAY_MS = 1000;
 const MAX_ATTEMPTS = 400;
 
 /** A simulated phone. It uses the app's socket adapter and order cache, and alternates `servers`. */
@@ -109,7 +110,7 @@ export function createClient(user, servers, reportError) {
     }
     socket = socketTo(getNextServerUrl())(user.connection.tokens.accessToken, {
       onOpen: refetchOrders,
-      onClose: () => setTimeout(connectSocket, RETRY_DELAY_MS),
+      onClose: () => setTimeout(connectSocket, RECONNECT_DELAY_MS),
       onEvent: (eventName, payload) => eventHandlers[eventName]?.(payload),
     });
   }

@@ -4,12 +4,13 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { databaseLimits, openDatabase } from '@huacal/server/core/database';
+import { createEventPublisher } from '@huacal/server/core/events';
 import { createLog } from '@huacal/server/core/log';
+import { readServerSettings } from '@huacal/server/operator/serverSettings';
 import { startCardStandIn } from '../../dev/cards';
 import { createTemporaryDatabase } from '../../dev/server/databases';
-import { demoTown } from '../../dev/town';
+import { demoPlaces } from '../../dev/town';
 import { cuttableProxy } from '../support/cuttableProxy';
-import { freePorts } from '../support/programs';
 import { startRedis } from '../support/redis';
 import { bundleServer } from './bundleServer';
 import { rules } from './rules';
@@ -32,15 +33,13 @@ async function killProcess(child) {
   }
 }
 
-async function startServerProcess(bundlePath, port, sharedOptions, onCrash) {
+async function startServerProcess(bundlePath, sharedOptions, onCrash) {
   const proxies = {
-    clients: await cuttableProxy(`http://127.0.0.1:${port}`),
     database: await cuttableProxy(sharedOptions.databaseUrl, 5432),
     redis: await cuttableProxy(sharedOptions.redisUrl),
   };
   const options = {
     ...sharedOptions,
-    port,
     databaseUrl: proxies.database.url,
     redisUrl: proxies.redis.url,
   };
@@ -48,18 +47,36 @@ async function startServerProcess(bundlePath, port, sharedOptions, onCrash) {
   // Loading takes most of a restart, so the next process loads while this one serves.
   let standby = forkStandby(bundlePath, onCrash);
   const server = {
-    url: new URL(proxies.clients.url).origin,
     proxies,
+    // Each start takes a new port, because another program may bind that of a killed server.
     async start() {
       child = await standby;
       child.send(options);
-      await once(child, 'message');
+      const [url] = await once(child, 'message');
+      proxies.clients = await cuttableProxy(url);
+      server.url = new URL(proxies.clients.url).origin;
       standby = forkStandby(bundlePath, onCrash);
     },
-    kill: () => killProcess(child),
+    async kill() {
+      proxies.clients.cut();
+      await killProcess(child);
+    },
   };
   await server.start();
   return server;
+}
+
+/** What test/support needs of a server's context to place and approve stores and drivers. */
+async function createSetupContext(databaseUrl, db) {
+  const settings = await readServerSettings(databaseUrl);
+  return {
+    db,
+    rules: settings.rules,
+    town: { ...settings.town, center: demoPlaces.plaza },
+    clock: { now: () => new Date() },
+    events: createEventPublisher(() => undefined),
+    wake: () => undefined,
+  };
 }
 
 /** Starts two server processes on one database. Every connection passes through a loopback proxy. */
@@ -78,18 +95,18 @@ export async function startCluster(onCrash) {
     cards: { url: cards.url, apiKey: cards.apiKey, timeoutMs: 3000 },
     rules,
   };
-  const ports = await freePorts(2);
-  const servers = await Promise.all(
-    ports.map(port => startServerProcess(bundlePath, port, sharedOptions, onCrash)),
-  );
+  const startServer = () => startServerProcess(bundlePath, sharedOptions, onCrash);
+  const servers = await Promise.all([startServer(), startServer()]);
+  const db = openDatabase(database.url, createLog('silent'), databaseLimits.operator);
+  const ctx = await createSetupContext(database.url, db);
   return {
     servers,
     cards,
-    db: openDatabase(database.url, createLog('silent'), databaseLimits.operator),
-    // The functions in test/support read `url`, `ctx.town` and `options` from their `server`.
+    db,
+    // The functions in test/support read `url`, `ctx` and `options` from their `server`.
     url: servers[0].url,
-    ctx: { town: demoTown() },
-    options: { databaseUrl: database.url, photoDir },
+    ctx,
+    options: { databaseUrl: database.url, photoDir, town: ctx.town },
     async close() {
       await Promise.all(servers.map(server => server.kill()));
       await Promise.all([redis.stop(), cards.close(), database.drop()]);

@@ -1,11 +1,10 @@
-import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { OUTAGE_SECONDS } from './rules';
+import { startTimers } from './timerFixtures';
 
 const QUEUE_POLL_INTERVAL_MS = 100;
 const GATEWAY_FAULT_CALL_COUNT = 4;
 const GATEWAY_CALL_TIMEOUT_MS = 5000;
-const COUNTDOWN_START_TIMEOUT_MS = 20_000;
 // Longer than the 4 s for which a request retries a lock.
 const LOCK_DURATION_MS = 5000;
 
@@ -59,9 +58,10 @@ const holdLocks = ({ cluster }) =>
     await sleep(LOCK_DURATION_MS);
   });
 
-/** Kills both servers just after a countdown starts, so that its deadline passes in the outage. */
-async function causeOutage({ cluster, events, outages }) {
-  await Promise.race([once(events, 'countdown'), sleep(COUNTDOWN_START_TIMEOUT_MS)]);
+/** Kills both servers just after each kind of timer starts, so that all fall due in the outage. */
+async function causeOutage(state) {
+  const { cluster, outages } = state;
+  await startTimers(state);
   await killServers(cluster);
   const startTime = Date.now();
   await sleep(OUTAGE_SECONDS * 1000);
@@ -70,6 +70,7 @@ async function causeOutage({ cluster, events, outages }) {
 }
 
 export const OUTAGE_FAULT_NAME = 'outage of both servers';
+export const ABANDONED_HOLD_FAULT_NAME = 'kill during authorization, no retry';
 
 const faultInjectors = {
   'drop responses': ({ clients }) => clients.forEach(client => client.dropNextResponse()),
@@ -84,7 +85,7 @@ const faultInjectors = {
   'kill server': ({ server }) => restartServer(server),
   'kill during authorization': ({ cluster }) => killServersDuring(cluster, 'hold'),
   // Without a retry, only the server's sweep can void the hold.
-  'kill during authorization, no retry': ({ cluster, clients }) =>
+  [ABANDONED_HOLD_FAULT_NAME]: ({ cluster, clients }) =>
     killServersDuring(cluster, 'hold', () => clients.forEach(client => client.abortPlacement())),
   'kill during capture': ({ cluster }) => killServersDuring(cluster, 'capture'),
   'hold locks': holdLocks,
@@ -92,7 +93,6 @@ const faultInjectors = {
 };
 
 export const faultNames = Object.keys(faultInjectors);
-export const roundFaultNames = faultNames.filter(name => name !== OUTAGE_FAULT_NAME);
 
 /**
  * Gives each step's orders to the customers as it injects the step's fault, so that a slow machine

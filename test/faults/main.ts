@@ -4,7 +4,7 @@ import { startCluster } from './cluster';
 import { runScenario } from './runScenario';
 import { generateScenario } from './scenario';
 
-const MAX_PRINTED_VIOLATIONS = 5;
+const MAX_PRINTED_VIOLATIONS = 10;
 
 const { values } = parseArgs({ options: { seed: { type: 'string' }, orders: { type: 'string' } } });
 const seed = Number(values.seed ?? randomInt(1_000_000));

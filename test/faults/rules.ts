@@ -1,8 +1,11 @@
 import { NO_CASH_LIMITS } from '../support/server';
 
 const STORE_ANSWER_SECONDS = 15;
-/** The deadlines that apps count down to: the door, a replacement and a collection. */
-export const COUNTDOWN_SECONDS = 6;
+/**
+ * The deadlines that apps count down to: the door, a replacement and a collection. Well above the
+ * time of a restart, which counts as uptime and would hide a penalty that came too early.
+ */
+export const COUNTDOWN_SECONDS = 12;
 /** The deadlines that only a background job enforces. */
 export const JOB_DEADLINE_SECONDS = 20;
 /** Longer than each of those, and than the 15 s heartbeat gap that still counts as uptime. */
@@ -21,6 +24,8 @@ export const rules = {
   // These limits must never trigger.
   ...NO_CASH_LIMITS,
   timeoutsToClose: 1000,
+  accessTokenMinutes: 10_000,
   requestsPerPersonPerMinute: 10_000,
+  requestsPerNetworkPerMinute: 1_000_000,
   cancellationsPerHour: 10_000,
 };

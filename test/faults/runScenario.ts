@@ -1,15 +1,14 @@
-import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createAccounts } from './accounts';
 import { countActivity } from './activity';
 import { runCustomer } from './actors/customer';
-import { runDriver } from './actors/driver';
+import { runDriver, runSilentDriver } from './actors/driver';
 import { bookLateDeliveries, runSettlements } from './actors/operator';
 import { runOwner } from './actors/owner';
 import { createClient } from './client';
 import { runSteps } from './faults';
 import { checkInvariants } from './invariants';
-import { recordStoreTimeouts } from './invariants/outages';
+import { recordStoreTimeouts, recordTransactionStarts } from './invariants/outages';
 
 // The servers must settle all pending work within 60 s of the last fault.
 const RECOVERY_TIMEOUT_MS = 60_000;
@@ -35,17 +34,25 @@ export async function runScenario(cluster, scenario) {
     console.error(message);
     errors.push(message);
   }
-  const connectUser = user => createClient(user, cluster.servers, reportError);
+  const clients = [];
+  function connectUser(user) {
+    const client = createClient(user, cluster.servers, reportError);
+    clients.push(client);
+    return client;
+  }
 
   await recordStoreTimeouts(cluster.db);
-  const accounts = await createAccounts(cluster, scenario);
+  await recordTransactionStarts(cluster.db);
+  const { timerAccounts, ...accounts } = await createAccounts(cluster, scenario);
   const ownersByStoreId = new Map(
-    accounts.shops.map(shop => [shop.store.id, connectUser(shop.owner)]),
+    [...accounts.shops, timerAccounts.shop].map(shop => [shop.store.id, connectUser(shop.owner)]),
   );
   const owners = [...ownersByStoreId.values()];
   const customers = accounts.customers.map(connectUser);
   const spareCustomers = accounts.spareCustomers.map(connectUser);
-  const [leavingDriver, ...drivers] = accounts.drivers.map(connectUser);
+  const drivers = accounts.drivers.map(connectUser);
+  const leavingOwner = owners[scenario.orders.find(plan => plan.deletesStore).storeIndex];
+  const [leavingDriver, ...stayingDrivers] = drivers;
 
   const actorController = new AbortController();
   const state = {
@@ -53,12 +60,23 @@ export async function runScenario(cluster, scenario) {
     shops: accounts.shops,
     ownersByStoreId,
     spareCustomers,
-    clients: [...owners, ...customers, ...spareCustomers, leavingDriver, ...drivers],
-    plans: scenario.orders,
+    drivers,
+    clients,
+    leavingOwner,
+    leavingDriver,
+    isStoreLeaving: false,
+    timerAccounts: {
+      shop: timerAccounts.shop,
+      owner: ownersByStoreId.get(timerAccounts.shop.store.id),
+      customers: timerAccounts.customers.map(connectUser),
+      driver: connectUser(timerAccounts.driver),
+    },
+    plans: [...scenario.orders],
+    plansByOrderId: new Map(),
+    bagHoldersByOrderId: new Map(),
     orderQueue: [],
     releasedOrderIds: new Set(),
     keysByOrderId: new Map(),
-    events: new EventEmitter(),
     signal: actorController.signal,
 
     // What happened outside the servers. The invariants compare the database with these.
@@ -70,16 +88,23 @@ export async function runScenario(cluster, scenario) {
     deletedUserIds: [],
     outages: [],
   };
+  const stepController = new AbortController();
+  const isDriverLeaving = () =>
+    stepController.signal.aborted ||
+    state.deliveries.filter(({ driverId }) => driverId === leavingDriver.user.id).length >=
+      DELIVERIES_BEFORE_DELETION;
   const backgroundActors = [
-    ...owners.map(client => runOwner(client, state)),
-    ...drivers.map(client => runDriver(client, state)),
-    runDriver(leavingDriver, state, DELIVERIES_BEFORE_DELETION),
+    ...owners.map(client =>
+      runOwner(client, state, () => client === leavingOwner && state.isStoreLeaving),
+    ),
+    ...stayingDrivers.map(client => runDriver(client, state)),
+    runDriver(leavingDriver, state, isDriverLeaving),
+    runSilentDriver(state.timerAccounts.driver, state),
     bookLateDeliveries(state),
   ];
   const reportCrash = error => reportError(error.stack);
   backgroundActors.forEach(actor => actor.catch(reportCrash));
 
-  const stepController = new AbortController();
   const [faultCounts] = await Promise.all([
     runSteps(scenario.steps, state).finally(() => stepController.abort()),
     runSettlements(state, stepController.signal).catch(reportCrash),
@@ -88,6 +113,7 @@ export async function runScenario(cluster, scenario) {
   console.log(`${Math.round(process.uptime())} s: the customers have finished`);
 
   const violationsByInvariant = await waitForInvariants(state);
+  console.log(`${Math.round(process.uptime())} s: the invariants have been checked`);
   actorController.abort();
   return {
     faultCounts,

@@ -1,23 +1,19 @@
 import fc from 'fast-check';
-import { faultNames, OUTAGE_FAULT_NAME, roundFaultNames } from './faults';
+import { ABANDONED_HOLD_FAULT_NAME, faultNames, OUTAGE_FAULT_NAME } from './faults';
 
 export const STORE_COUNT = 10;
 const MAX_DRIVER_COUNT = 15;
 // With fewer drivers than customers, each carries several orders.
 const MIN_CUSTOMERS_PER_DRIVER = 3;
-const MIN_CUSTOMER_COUNT = 9;
+const MIN_CUSTOMER_COUNT = 12;
 const MAX_CUSTOMER_COUNT = 50;
 const ORDERS_PER_CUSTOMER = 12;
 const MAX_ORDERS_PER_FAULT = 20;
 const ROUNDS_PER_OUTAGE = 3;
 // Not first, so that orders have reached every stage.
 const OUTAGE_INDEX = 3;
-// Gives each outage a countdown to interrupt.
-const COUNTDOWN_PLAN = {
-  paymentMethod: 'cash',
-  amendment: 'replacement ignored',
-  outcome: 'delivered',
-};
+// Late, so that the store has a balance and its drivers hold its cash.
+const STORE_DELETION_PROGRESS = 0.7;
 
 const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
 
@@ -41,12 +37,15 @@ const planArbitrary = fc.record({
   verification: createWeightedArbitrary({ approved: 4, rejected: 1, cancelled: 1 }),
   fulfillment: createWeightedArbitrary({ delivery: 82, pickup: 12, 'switched to pickup': 6 }),
   amendment: createWeightedArbitrary({
-    none: 76,
+    none: 64,
+    weighed: 12,
     reduced: 8,
     'replacement accepted': 6,
     'replacement declined': 4,
     'replacement ignored': 6,
   }),
+  // The customer orders 750 g.
+  weighedGrams: fc.integer({ min: 500, max: 850 }),
   outcome: createWeightedArbitrary({
     delivered: 52,
     released: 7,
@@ -58,6 +57,8 @@ const planArbitrary = fc.record({
     'refused to pay': 6,
     'delivered after cancellation': 8,
   }),
+  reassignment: createWeightedArbitrary({ none: 80, transferred: 10, unnoticed: 10 }),
+  returnDispute: createWeightedArbitrary({ none: 1, received: 1, lost: 1 }),
   paysAtPickup: createFlagArbitrary(30),
   handover: createWeightedArbitrary({ confirmed: 3, disputed: 1, withdrawn: 1, 'by store': 1 }),
   deletesAccount: createFlagArbitrary(4),
@@ -68,30 +69,38 @@ const faultTimingArbitrary = fc.record({
   durationMs: fc.integer({ min: 200, max: 2500 }),
 });
 
+const roundFaultNames = faultNames.filter(name => name !== OUTAGE_FAULT_NAME);
+
+// Each round is a permutation, so every kind occurs before any repeats. An abandoned hold is voided
+// only after 50 s, so that fault comes early and the others fill the wait.
+const roundArbitrary = fc
+  .shuffledSubarray(roundFaultNames, { minLength: roundFaultNames.length })
+  .filter(round => round.indexOf(ABANDONED_HOLD_FAULT_NAME) < OUTAGE_INDEX);
+
 /** `seed` fixes the orders and the fault sequence. Process scheduling is not deterministic. */
 export function generateScenario(seed, orderCount) {
   const sampleValues = (arbitrary, numRuns) => fc.sample(fc.noBias(arbitrary), { seed, numRuns });
 
-  const ordersPerFault = clamp(Math.floor(orderCount / faultNames.length), 1, MAX_ORDERS_PER_FAULT);
-  const faultCount = Math.ceil(orderCount / ordersPerFault);
+  const faultCount = clamp(
+    Math.ceil(orderCount / MAX_ORDERS_PER_FAULT),
+    faultNames.length,
+    orderCount,
+  );
+  const getFirstOrderIndex = stepIndex => Math.floor((stepIndex * orderCount) / faultCount);
   const roundCount = Math.ceil(faultCount / roundFaultNames.length);
 
-  // Each round is a permutation of `roundFaultNames`, so every kind occurs before any repeats.
-  const roundArbitrary = fc.shuffledSubarray(roundFaultNames, {
-    minLength: roundFaultNames.length,
-  });
   const faultSequence = sampleValues(roundArbitrary, roundCount).flatMap((round, index) =>
     index % ROUNDS_PER_OUTAGE === 0 ? round.toSpliced(OUTAGE_INDEX, 0, OUTAGE_FAULT_NAME) : round,
   );
-  const orders = sampleValues(planArbitrary, orderCount).map((plan, index) => {
-    const startsOutage =
-      index % ordersPerFault === 0 && faultSequence[index / ordersPerFault] === OUTAGE_FAULT_NAME;
-    return { ...plan, ...(startsOutage && COUNTDOWN_PLAN), index };
-  });
+  const orders = sampleValues(planArbitrary, orderCount).map((plan, index) => ({
+    ...plan,
+    index,
+    deletesStore: index === Math.floor(orderCount * STORE_DELETION_PROGRESS),
+  }));
   const steps = sampleValues(faultTimingArbitrary, faultCount).map((timing, index) => ({
     ...timing,
     faultName: faultSequence[index],
-    orders: orders.slice(index * ordersPerFault, (index + 1) * ordersPerFault),
+    orders: orders.slice(getFirstOrderIndex(index), getFirstOrderIndex(index + 1)),
   }));
 
   const customerCount = clamp(

@@ -7,13 +7,20 @@ import { deleteAccount, getPlan, POLL_INTERVAL_MS } from './common';
 
 const ORDER_TIMEOUT_MS = 90_000;
 const RETRY_DELAY_MS = 1000;
+const ORDERED_GRAMS = 750;
 
-function buildCart(customer, shop, { index, quantities, paymentMethod, fulfillment, tipCents }) {
+function buildCart(customer, shop, plan) {
+  const { index, quantities, amendment, paymentMethod, fulfillment, tipCents } = plan;
+  const note = String(index);
   const lines = quantities.map((qty, lineIndex) => ({
     product: shop.products[lineIndex],
     qty,
-    note: String(index),
+    note,
   }));
+  if (amendment === 'weighed') {
+    const product = shop.products.find(({ soldBy }) => soldBy === 'weight');
+    lines[0] = { product, grams: ORDERED_GRAMS, note };
+  }
   const terms = fulfillment === 'pickup' ? { fulfillment } : { tipCents };
   return cartOf(customer, shop, { lines, paymentMethod, ...terms });
 }
@@ -38,8 +45,8 @@ async function verifyCard(client, { verificationId, url }, { verification }) {
   }
 }
 
-async function placeOrder(client, plan, { shops, placements }) {
-  const cart = buildCart(client.user, shops[plan.storeIndex], plan);
+export async function placeOrder(client, shop, plan, { placements }) {
+  const cart = buildCart(client.user, shop, plan);
   const idempotencyKey = randomUUID();
   const { error, isAborted, ...result } = await client.placeOrder(idempotencyKey, cart);
   const order =
@@ -76,9 +83,18 @@ async function followOpenOrders(client, state) {
   }
 }
 
+/** The store may be deleted, and a card is blocked after too many failed attempts. */
+const createRetryPlan = (plan, { shops }) => ({
+  ...plan,
+  isRetry: true,
+  storeIndex: (plan.storeIndex + 1) % shops.length,
+  paymentMethod: plan.isRetry ? 'cash' : plan.paymentMethod,
+  verification: 'approved',
+});
+
 /** Places queued orders until `signal` has aborted and the queue is empty. */
 export async function runCustomer(firstClient, state, signal) {
-  const { orderQueue, spareCustomers } = state;
+  const { shops, orderQueue, spareCustomers } = state;
   let client = firstClient;
   while (!signal.aborted || orderQueue.length > 0) {
     const plan = orderQueue.shift();
@@ -86,8 +102,10 @@ export async function runCustomer(firstClient, state, signal) {
       await sleep(POLL_INTERVAL_MS);
       continue;
     }
-    if (!(await placeOrder(client, plan, state))) {
-      orderQueue.push({ ...plan, verification: 'approved' });
+    // The owner's deletion races with this order.
+    state.isStoreLeaving ||= plan.deletesStore;
+    if (!(await placeOrder(client, shops[plan.storeIndex], plan, state))) {
+      orderQueue.push(createRetryPlan(plan, state));
       await sleep(RETRY_DELAY_MS);
       continue;
     }

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { collectPickupDebt, handOverCash, payAtPickup } from './cash';
-import { deleteAccount, getPlan, isPast } from './common';
-import { cancelAsOperator } from './operator';
+import { getPlan, isPast, runOrderLoop } from './common';
+import { cancelAsOperator, reassignAsOperator } from './operator';
 
 const STEP_INTERVAL_MS = 400;
 const CLAIM_INTERVAL_MS = 600;
@@ -13,7 +13,7 @@ const CONCURRENT_CLAIM_COUNT = 4;
 async function pickUpOrder(client, order, plan, state) {
   const isPaid = state.pickupPayments.some(({ orderId }) => orderId === order.id);
   if (plan.paysAtPickup && order.paymentMethod === 'cash' && !isPaid) {
-    await payAtPickup(order, state);
+    await payAtPickup(client, order, state);
   }
   if (plan.outcome === 'released' && !state.releasedOrderIds.has(order.id)) {
     state.releasedOrderIds.add(order.id);
@@ -43,10 +43,9 @@ async function deliverOrder(client, order, plan, state) {
   }
 }
 
-async function waitAtDoor(client, order, { events }) {
+async function waitAtDoor(client, order) {
   if (!order.doorDeadlineAt) {
     await client.updateOrder('reportNobodyAtDoor', order);
-    events.emit('countdown');
   } else if (isPast(order.doorDeadlineAt)) {
     await client.updateOrder('giveUpAtDoor', order);
   }
@@ -54,7 +53,7 @@ async function waitAtDoor(client, order, { events }) {
 
 async function finishAtDoor(client, order, plan, state) {
   if (plan.outcome === 'customer absent') {
-    await waitAtDoor(client, order, state);
+    await waitAtDoor(client, order);
   } else if (plan.outcome === 'refused to pay' && order.paymentMethod === 'cash') {
     await client.updateOrder('reportRefusalToPay', order);
   } else {
@@ -65,36 +64,58 @@ async function finishAtDoor(client, order, plan, state) {
   }
 }
 
-async function advanceOrder(client, order, state) {
+/** A driver who does not notice the reassignment delivers if they can, and else gives up the bag. */
+async function reassignOnRoad(client, order, plan, state) {
+  const newDriver = await reassignAsOperator(state, order);
+  if (plan.reassignment === 'unnoticed') {
+    await finishAtDoor(client, order, plan, state);
+  }
+  state.bagHoldersByOrderId.set(order.id, newDriver ?? client);
+}
+
+/** A cached order may be stale, so only the driver who really has the bag acts on it. */
+async function carryOrder(client, order, plan, state) {
+  const { bagHoldersByOrderId } = state;
+  if (!bagHoldersByOrderId.has(order.id)) {
+    bagHoldersByOrderId.set(order.id, client);
+    if (plan.reassignment !== 'none') {
+      await reassignOnRoad(client, order, plan, state);
+      return;
+    }
+  }
+  if (bagHoldersByOrderId.get(order.id) !== client) {
+    return;
+  }
+  if (order.transfer) {
+    await client.updateOrder('pickUpOrder', order);
+  } else {
+    await finishAtDoor(client, order, plan, state);
+  }
+}
+
+async function advanceOrder(client, order, plan, state) {
   if (order.status === 'ready') {
-    await pickUpOrder(client, order, getPlan(order, state), state);
+    await pickUpOrder(client, order, plan, state);
   } else if (order.status === 'picked_up') {
-    await finishAtDoor(client, order, getPlan(order, state), state);
+    await carryOrder(client, order, plan, state);
   } else if (order.return) {
     await client.updateOrder('handBackReturn', order);
     await collectPickupDebt(client, order, state);
   }
 }
 
+const isClaimable = ({ isInSetup, outcome }) => !isInSetup && outcome !== 'no driver';
+
 /** All drivers claim the same offers concurrently, to race on both the order and the capacity. */
-async function claimOffers(client, shouldStop) {
-  while (!shouldStop()) {
-    const offers = (await client.callRoute('listOffers'))?.items ?? [];
+async function claimOffers(client, state, isLeaving) {
+  while (!state.signal.aborted && !isLeaving()) {
+    const allOffers = (await client.callRoute('listOffers'))?.items ?? [];
+    const offers = allOffers.filter(offer => isClaimable(getPlan(offer, state)));
     await Promise.all(
       offers.slice(0, CONCURRENT_CLAIM_COUNT).map(offer => client.updateOrder('claimOrder', offer)),
     );
     // To a multiple of the interval, so that the drivers' claims coincide.
     await sleep(CLAIM_INTERVAL_MS - (Date.now() % CLAIM_INTERVAL_MS));
-  }
-}
-
-async function advanceOrders(client, state, isLeaving) {
-  while (!state.signal.aborted && !client.isClosed()) {
-    await Promise.all(client.getActiveOrders().map(order => advanceOrder(client, order, state)));
-    if (isLeaving()) {
-      await deleteAccount(client, state);
-    }
-    await sleep(STEP_INTERVAL_MS);
   }
 }
 
@@ -105,13 +126,22 @@ async function reportPositions(client, { signal }) {
   }
 }
 
-/** After `deliveryLimit` deliveries, the driver finishes their orders and deletes their account. */
-export function runDriver(client, state, deliveryLimit = Infinity) {
-  const isLeaving = () =>
-    state.deliveries.filter(({ driverId }) => driverId === client.user.id).length >= deliveryLimit;
-  return Promise.all([
-    claimOffers(client, () => state.signal.aborted || isLeaving()),
-    advanceOrders(client, state, isLeaving),
+export const runDriver = (client, state, isLeaving = () => false) =>
+  Promise.all([
+    claimOffers(client, state, isLeaving),
+    runOrderLoop(client, state, { advanceOrder, intervalMs: STEP_INTERVAL_MS, isLeaving }),
     reportPositions(client, state),
   ]);
+
+async function advanceOrderAfterPickup(client, order, plan, state) {
+  if (order.pickedUpAt) {
+    await advanceOrder(client, order, plan, state);
+  }
 }
+
+/** Reports no position, and neither claims nor picks up an order. */
+export const runSilentDriver = (client, state) =>
+  runOrderLoop(client, state, {
+    advanceOrder: advanceOrderAfterPickup,
+    intervalMs: STEP_INTERVAL_MS,
+  });

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { LockTimeout } from '@huacal/server/core/database';
-import { operator } from '../../support/operator';
+import { operator, runCommand } from '../../support/operator';
 import { recordSettlement, writeSettlement } from '../../support/settlement';
 
 const REVIEW_INTERVAL_MS = 1000;
@@ -9,10 +9,10 @@ const DELIVERIES_PER_SETTLEMENT = 8;
 const BANK_DELAY_MS = 2000;
 
 /** The commands connect to PostgreSQL directly, so a held lock is the only fault that they meet. */
-async function retryOnLock(runCommand) {
+async function retryOnLock(runAttempt) {
   while (true) {
     try {
-      return await runCommand();
+      return await runAttempt();
     } catch (error) {
       if (!(error instanceof LockTimeout)) {
         throw error;
@@ -23,6 +23,24 @@ async function retryOnLock(runCommand) {
 
 export const cancelAsOperator = (cluster, { code }) =>
   retryOnLock(() => operator(cluster, 'cancel', code, '--reason', 'El repartidor no contesta'));
+
+/** Returns the first of the other drivers who has room and is not deleted, if any. */
+export async function reassignAsOperator({ cluster, drivers }, { code, driverId }) {
+  for (const driver of drivers.filter(({ user }) => user.id !== driverId)) {
+    const { exitCode } = await retryOnLock(() =>
+      runCommand(cluster, 'reassign', code, driver.user.id),
+    );
+    if (exitCode === 0) {
+      return driver;
+    }
+  }
+}
+
+/** Does nothing if the store has confirmed the return first. */
+export const settleReturn = (cluster, { code }, outcome) =>
+  retryOnLock(() =>
+    runCommand(cluster, 'settle-return', code, '--outcome', outcome, '--reason', 'Hablé con ambos'),
+  );
 
 /** Books each Delivered that followed a cancellation, once the order's hold has been voided. */
 export async function bookLateDeliveries({ cluster, signal }) {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
-import { getPlan, isPast, POLL_INTERVAL_MS } from './common';
+import { isPast, POLL_INTERVAL_MS, runOrderLoop } from './common';
+import { settleReturn } from './operator';
 
 async function answerOrder(client, order, { outcome }) {
   if (outcome === 'rejected') {
@@ -10,21 +10,23 @@ async function answerOrder(client, order, { outcome }) {
   }
 }
 
-async function prepareOrder(client, order, { amendment }, { events }) {
+export async function prepareOrder(client, order, { amendment, weighedGrams }) {
   const [line, cheaperLine] = order.items;
   if (order.awaitsReplacement) {
     return;
   }
-  if (amendment === 'none' || line.original) {
+  const isAmended = amendment === 'weighed' ? line.grams === weighedGrams : line.original;
+  if (amendment === 'none' || isAmended) {
     await client.updateOrder('readyOrder', order);
+  } else if (amendment === 'weighed') {
+    await client.updateOrder('amendOrder', order, {
+      items: [{ id: line.id, grams: weighedGrams }],
+    });
   } else if (amendment === 'reduced') {
     await client.updateOrder('amendOrder', order, { items: [{ id: line.id, qty: line.qty - 1 }] });
   } else {
     const proposal = { id: randomUUID(), itemId: line.id, productId: cheaperLine.productId };
     await client.updateOrder('proposeReplacement', order, proposal);
-    if (amendment === 'replacement ignored') {
-      events.emit('countdown');
-    }
   }
 }
 
@@ -40,21 +42,32 @@ async function closePickupOrder(client, order, { outcome }, { deliveries }) {
   }
 }
 
-async function advanceOrder(client, order, state) {
-  if (order.status === 'placed') {
-    await answerOrder(client, order, getPlan(order, state));
-  } else if (order.status === 'preparing') {
-    await prepareOrder(client, order, getPlan(order, state), state);
-  } else if (order.status === 'ready' && order.fulfillment === 'pickup') {
-    await closePickupOrder(client, order, getPlan(order, state), state);
-  } else if (order.return?.status === 'handed_back') {
-    await client.updateOrder('confirmReturn', order);
+async function answerReturn(client, order, { returnDispute }, { cluster }) {
+  const confirmReturn = () => client.updateOrder('confirmReturn', order);
+  if (returnDispute === 'none') {
+    await confirmReturn();
+    return;
+  }
+  await client.updateOrder('disputeReturn', order, {});
+  if (returnDispute === 'lost') {
+    await settleReturn(cluster, order, 'lost');
+  } else {
+    // Both at once, and the driver's fee must be booked once.
+    await Promise.all([settleReturn(cluster, order, 'received'), confirmReturn()]);
   }
 }
 
-export async function runOwner(client, state) {
-  while (!state.signal.aborted) {
-    await Promise.all(client.getActiveOrders().map(order => advanceOrder(client, order, state)));
-    await sleep(POLL_INTERVAL_MS);
+async function advanceOrder(client, order, plan, state) {
+  if (order.status === 'placed') {
+    await answerOrder(client, order, plan);
+  } else if (order.status === 'preparing') {
+    await prepareOrder(client, order, plan);
+  } else if (order.status === 'ready' && order.fulfillment === 'pickup') {
+    await closePickupOrder(client, order, plan, state);
+  } else if (order.return?.status === 'handed_back') {
+    await answerReturn(client, order, plan, state);
   }
 }
+
+export const runOwner = (client, state, isLeaving) =>
+  runOrderLoop(client, state, { advanceOrder, intervalMs: POLL_INTERVAL_MS, isLeaving });

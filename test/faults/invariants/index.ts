@@ -36,7 +36,7 @@ export async function checkInvariants(state) {
     'Every hold was captured once, voided or escalated': await checkHolds(snapshot),
     'No order outlived its deadline': checkDeadlines(snapshot),
     'Every client matches the server, and no position leaked': checkClients(snapshot),
-    'Every deleted account is erased': await checkDeletions(snapshot),
+    'Every deleted account is erased, and left no open order': await checkDeletions(snapshot),
     'No Delivered that a client sent is lost': checkDeliveries(snapshot),
     'Cash collected equals cash kept, held and handed over': await checkCash(snapshot),
     'Nobody is penalized for an outage': await checkOutagePenalties(snapshot),

@@ -1,5 +1,6 @@
 import { isLegalPath } from '@huacal/contract';
-import { measureUptimeSeconds } from './outages';
+import { KILO_PRICE_CENTS } from '../accounts';
+import { getTransactionStart, measureUptimeSeconds } from './outages';
 import { compareValues, sumBy } from './values';
 
 // Consecutive faults can keep both servers down for this long.
@@ -7,9 +8,15 @@ const TIMEOUT_TOLERANCE_SECONDS = 45;
 const ACCEPT_TOLERANCE_SECONDS = 1;
 
 /** Applies to the first line of `cart` the planned amendment, as far as `history` records it. */
-function amendFirstLine({ items: [line, replacementLine] }, { amendment }, history) {
-  if (amendment === 'reduced' && history.some(({ move }) => move === 'amend')) {
+function amendFirstLine({ items: [line, replacementLine] }, { amendment, weighedGrams }, history) {
+  const isAmended = history.some(({ move }) => move === 'amend');
+  if (amendment === 'reduced' && isAmended) {
     return { ...line, qty: line.qty - 1 };
+  }
+  if (amendment === 'weighed' && isAmended) {
+    // A heavier cut costs the customer no more than what they ordered.
+    const weighedCents = Math.round((KILO_PRICE_CENTS * weighedGrams) / 1000);
+    return { ...line, unitPriceCents: Math.min(line.unitPriceCents, weighedCents) };
   }
   const answer = history.find(({ move }) => move === 'answerReplacement');
   if (!answer) {
@@ -72,8 +79,8 @@ export function checkDriverAssignments({ orders }) {
   const driverIdByOrderId = new Map();
   const violations = [];
   for (const { move, order_id: orderId, driver_id: driverId } of entries) {
-    if (move === 'claim') {
-      if (driverIdByOrderId.has(orderId)) {
+    if (move === 'claim' || move === 'reassign') {
+      if (move === 'claim' && driverIdByOrderId.has(orderId)) {
         violations.push(`order ${orderId} was assigned a second driver, ${driverId}`);
       }
       if ([...driverIdByOrderId.values()].filter(id => id === driverId).length >= 3) {
@@ -87,16 +94,17 @@ export function checkDriverAssignments({ orders }) {
   return violations;
 }
 
-function checkDeadline(order, outages) {
-  const { code, status, closedAt, acceptedAt, answerBy, returnStatus } = order;
+function checkDeadline(order, { outages, plansByOrderId }) {
+  const { id, code, status, closedAt, acceptedAt, answerBy, returnStatus, history } = order;
   if (!closedAt) {
     return [`order ${code} is still ${status}`];
   }
-  if (returnStatus && returnStatus !== 'received') {
-    return [`the return of order ${code} is still ${returnStatus}`];
+  const expectedStatus = plansByOrderId.get(id)?.returnDispute === 'lost' ? 'lost' : 'received';
+  if (returnStatus && returnStatus !== expectedStatus) {
+    return [`the return of order ${code} is ${returnStatus}, expected ${expectedStatus}`];
   }
   const overdueSeconds = acceptedAt
-    ? (acceptedAt - answerBy) / 1000
+    ? (getTransactionStart(history.find(({ move }) => move === 'accept')) - answerBy) / 1000
     : measureUptimeSeconds(answerBy, closedAt, outages);
   const toleranceSeconds = acceptedAt ? ACCEPT_TOLERANCE_SECONDS : TIMEOUT_TOLERANCE_SECONDS;
   if (overdueSeconds > toleranceSeconds) {
@@ -105,8 +113,8 @@ function checkDeadline(order, outages) {
   return [];
 }
 
-export const checkDeadlines = ({ orders, outages }) =>
-  orders.flatMap(order => checkDeadline(order, outages));
+export const checkDeadlines = snapshot =>
+  snapshot.orders.flatMap(order => checkDeadline(order, snapshot));
 
 /** The operator books each Delivered that follows a cancellation, so all must end as deliveries. */
 export function checkDeliveries({ ordersById, deliveries }) {

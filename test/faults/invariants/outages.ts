@@ -1,7 +1,7 @@
 import { COUNTDOWN_SECONDS, JOB_DEADLINE_SECONDS } from '../rules';
 import { sumBy } from './values';
 
-// A deadline is computed a few statements before its history entry is timestamped.
+// PostgreSQL's clock may differ from the servers'.
 const TOLERANCE_SECONDS = 1;
 
 /** By the cause of each penalty: the transition that starts its timer, and the uptime it must allow. */
@@ -38,6 +38,12 @@ export async function recordStoreTimeouts(db) {
   );
 }
 
+/** A deadline is computed or checked after its transaction starts, and before the entry's `at`. */
+export const recordTransactionStarts = db =>
+  db.run('alter table order_history add column transaction_started_at timestamptz default now()');
+
+export const getTransactionStart = entry => new Date(entry.transaction_started_at);
+
 function checkTimers({ code, history }, outages) {
   return history.flatMap((entry, index) => {
     const cause = entry.move === 'answerReplacement' ? 'replacement_expired' : entry.note;
@@ -46,7 +52,11 @@ function checkTimers({ code, history }, outages) {
       return [];
     }
     const startEntry = history.slice(0, index).findLast(({ move }) => move === timer.startMove);
-    const seconds = measureUptimeSeconds(new Date(startEntry.at), new Date(entry.at), outages);
+    const seconds = measureUptimeSeconds(
+      getTransactionStart(startEntry),
+      new Date(entry.at),
+      outages,
+    );
     return seconds < timer.seconds - TOLERANCE_SECONDS
       ? [`order ${code}: ${cause} after ${seconds} s of uptime, expected ${timer.seconds} s`]
       : [];
