@@ -110,8 +110,10 @@ export async function placeOrder(ctx: Context, attempt: Attempt): Promise<Order>
   try {
     const placed = await ctx.db.transaction(async tx => {
       // One customer's attempts take turns here, so a twin finds the order that came first.
-      await lockUser(tx, userId);
-      const checkoutData = await readCheckoutData(ctx, tx, userId, cart, { key, lock: true });
+      const [, checkoutData] = await Promise.all([
+        lockUser(tx, userId),
+        readCheckoutData(ctx, tx, userId, cart, { key, lock: true }),
+      ]);
       if (checkoutData.placed) {
         return readPlaced(tx, attempt, checkoutData.placed);
       }
@@ -129,10 +131,10 @@ export async function placeOrder(ctx: Context, attempt: Attempt): Promise<Order>
         idempotencyKey: key,
         requestHash: hashRequest(attempt),
       });
-      if (authorization) {
-        await attachAuthorization(tx, authorization, id);
-      }
-      const order = await readOrder(tx, id);
+      const [, order] = await Promise.all([
+        authorization && attachAuthorization(tx, authorization, id),
+        readOrder(tx, id),
+      ]);
       tx.afterCommit(() => {
         isInserted = true;
         publishOrder(ctx, order);

@@ -11,6 +11,7 @@ export interface Sql {
   run(text: string, values?: unknown[]): Promise<number>;
 }
 
+/** Statements that are started together run in that order, and share one round trip. */
 export interface Transaction extends Sql {
   /** Runs, and is awaited, after the commit. A failure is logged: the change stands. */
   afterCommit(effect: () => unknown): void;
@@ -142,6 +143,7 @@ function createPool(connectionString: string, log: Logger, limits: DatabaseLimit
     types,
     max,
     keepAlive: true,
+    pipeline: true,
     idleTimeoutMillis: IDLE_CONNECTION_MS,
     connectionTimeoutMillis: 15_000,
     lock_timeout: LOCK_TIMEOUT_MS,
@@ -172,16 +174,28 @@ async function runStatement(pool: pg.Pool, query: pg.QueryArrayConfig) {
   }
 }
 
+/** Sends all the statements of the current tick in one system call. */
+function corkUntilNextTick({ connection: { stream } }: pg.PoolClient) {
+  stream.cork();
+  process.nextTick(() => stream.uncork());
+}
+
 async function runTransaction<Result>(pool: pg.Pool, work: (tx: Transaction) => Promise<Result>) {
   const client = await pool.connect().catch(rethrow);
   const effects: (() => unknown)[] = [];
+  // Later statements fail with this error too, since their own would not name the cause.
+  let firstError: unknown;
+  const sql = createSql(query => {
+    if (firstError) {
+      rethrow(firstError);
+    }
+    corkUntilNextTick(client);
+    return client.query(query).catch(error => rethrow((firstError ??= error)));
+  });
+  const runWork = async () => work({ ...sql, afterCommit: effect => effects.push(effect) });
   try {
-    await client.query('begin').catch(rethrow);
-    const result = await work({
-      ...createSql(query => client.query(query).catch(rethrow)),
-      afterCommit: effect => effects.push(effect),
-    });
-    await client.query('commit').catch(rethrow);
+    const [, result] = await Promise.all([sql.run('begin'), runWork()]);
+    await sql.run('commit');
     client.release();
     return { result, effects };
   } catch (error) {

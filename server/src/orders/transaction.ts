@@ -75,8 +75,8 @@ export async function changeOrderFor(
   { userId, orderId }: OrderCommand,
   work: Work,
 ) {
-  await lockUser(tx, userId);
-  return changeOrder(ctx, tx, orderId, orderTx => work({ ...orderTx, userId }));
+  const [, order] = await Promise.all([lockUser(tx, userId), lockOrder(tx, orderId)]);
+  return runAndPublish({ ctx, tx, order, userId }, work);
 }
 
 /** A stranger is told that there is no such order. */
