@@ -10,6 +10,7 @@ import {
 import type { Trip } from '@huacal/town';
 import simplify from 'simplify-js';
 import type { Context } from '../core/context';
+import { COMMIT_WITHOUT_FLUSH } from '../core/database';
 import { requireFound } from '../core/errors';
 import { getFreshPosition, toPlannerDriver } from './eligibility';
 import { estimateDeliveries, getValidPosition } from './eta';
@@ -127,11 +128,11 @@ export async function publishLiveRoutes(ctx: Context, driver: TrackedDriver) {
     const { etaAt } = driverRoute;
     // `version` is not incremented: the apps already have this ETA from `order:position`.
     if (etaAt && Math.abs(Date.parse(etaAt) / 1000 - order.etaAt) >= ETA_DRIFT_SECONDS) {
-      await ctx.db.run('update orders set eta_at = $3 where id = $1 and version = $2', [
-        order.id,
-        order.version,
-        etaAt,
-      ]);
+      await ctx.db.run(
+        `update orders set eta_at = $3 where id = $1 and version = $2
+         returning ${COMMIT_WITHOUT_FLUSH}`,
+        [order.id, order.version, etaAt],
+      );
     }
   }
 }

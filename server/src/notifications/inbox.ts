@@ -1,5 +1,6 @@
 import { NOTICE_BATCH, type Notice } from '@huacal/contract';
 import type { Context } from '../core/context';
+import { COMMIT_WITHOUT_FLUSH } from '../core/database';
 import type { Caller } from '../core/module';
 import { wordNotice, type StoredNotice } from './wording';
 
@@ -19,8 +20,10 @@ export async function acknowledgeNotices(ctx: Context, caller: Caller, ids: stri
   // The subquery hides the length of `ids` from the planner, which would otherwise replan every call.
   await ctx.db.run(
     `update notices set unseen_by = array_remove(unseen_by, $3), text_due_at = null,
-       acknowledged_at = coalesce(acknowledged_at, $4)
-     where id = any (array(select unnest($1::uuid[]))) and user_id = $2`,
+       acknowledged_at = coalesce(acknowledged_at, $4), push_to = array_remove(push_to, $3),
+       push_due_at = case when array_remove(push_to, $3) <> '{}' then push_due_at end
+     where id = any (array(select unnest($1::uuid[]))) and user_id = $2
+     returning ${COMMIT_WITHOUT_FLUSH}`,
     [ids, caller.userId, caller.signInId, ctx.clock.now()],
   );
 }

@@ -78,7 +78,8 @@ export async function queueNotification(
   }
   tx.afterCommit(() => {
     queued.forEach(notice => ctx.events.publish([notice.userId], 'notice', wordNotice(notice)));
-    if (queued.some(notice => notice.hasPush)) {
+    // A progress update waits for the job's next run, by which time an open app has acknowledged it.
+    if (queued.some(notice => notice.hasPush && policyOf(notice).setting !== 'orderUpdates')) {
       ctx.wake(sendPushes.name);
     }
   });

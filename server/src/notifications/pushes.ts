@@ -1,3 +1,4 @@
+import { batchCalls } from '../core/batch';
 import type { Context } from '../core/context';
 import { COMMIT_WITHOUT_FLUSH } from '../core/database';
 import { createLeasedJob, type AttemptResult } from '../core/leasedJob';
@@ -20,8 +21,8 @@ async function claimPushes(ctx: Context, values: unknown[]): Promise<DuePush[]> 
     `with claimed as (
        update notices set push_due_at = $2, push_attempts = push_attempts + 1
        where id = any (array(
-         select id from notices where push_due_at <= $1
-         order by push_due_at, serial limit $3 for update skip locked))
+         select id from notices where push_due_at <= (select $1::timestamptz)
+         order by push_due_at, serial limit (select $3::int) for update skip locked))
        returning *
      )
      select n.id, n.user_id, n.role, n.kind, n.order_id, n.facts, n.expires_at,
@@ -49,12 +50,20 @@ function asPush(due: DuePush, token: string, now: Date): PushMessage {
   };
 }
 
-const finishPush = (ctx: Context, { id }: DuePush) =>
-  ctx.db.run(
-    `update notices set push_to = '{}', push_due_at = null where id = $1
+// A locked row is being acknowledged or deleted. If it stays due, it is claimed again.
+const clearDueTime = batchCalls(async (db, ids: readonly string[]) => {
+  await db.run(
+    `update notices set push_to = '{}', push_due_at = null
+     where id = any (array(
+       select id from notices where id = any (array(select unnest($1::uuid[])))
+       for no key update skip locked))
      returning ${COMMIT_WITHOUT_FLUSH}`,
-    [id],
+    [ids],
   );
+  return [...ids];
+});
+
+const finishPush = (ctx: Context, { id }: DuePush) => clearDueTime(ctx.db, id);
 
 async function pushToPhones(ctx: Context, due: DuePush): Promise<AttemptResult> {
   const { phones, failedSignInIds } = due;
