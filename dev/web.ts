@@ -97,10 +97,12 @@ export async function startBrowserEntry(addresses: Addresses): Promise<WebServer
   return handleOf(await server.listen());
 }
 
-export async function buildBrowserEntry(outDir: string): Promise<void> {
+/** The pages load their scripts, styles and fonts from the URL `base`. */
+export async function buildBrowserEntry(outDir: string, base = '/'): Promise<void> {
   const input = ['index.html', 'phone.html', 'elsewhere.html'].map(page => join(root, page));
   await build({
     ...config,
+    base,
     build: {
       outDir,
       emptyOutDir: true,

@@ -11,7 +11,7 @@ const findOnPath = names =>
     .flatMap(name => process.env.PATH.split(delimiter).map(dir => join(dir, name)))
     .find(existsSync);
 
-export function launchChromium({ headless = true } = {}) {
+export function launchChromium({ headless = true, args = [] } = {}) {
   const executablePath =
     process.env.CHROMIUM_PATH ?? findOnPath(headless ? [HEADLESS_SHELL, ...NAMES] : NAMES);
   if (!executablePath) {
@@ -27,6 +27,7 @@ export function launchChromium({ headless = true } = {}) {
       '--allow-loopback-in-peer-connection',
       // Software compositing is cheaper than an emulated GPU.
       ...(headless ? ['--disable-gpu'] : []),
+      ...args,
     ],
   });
 }

@@ -3,20 +3,29 @@ import { tileRoutes } from '../../../dev/town/tiles';
 import { serveBuiltEntry } from '../../../dev/web';
 import { startTestServer } from '../../support/server';
 import { launchChromium } from './chromium';
-import { openPhoneIn } from './phone';
+import { createPagePool } from './pagePool';
+import { openPooledPhone } from './phone';
 
 export { expect };
 export { sizes } from './phone';
 
+// A test's page lives for seconds: too briefly to repay V8's mid-tier optimizer or a small heap.
+const LOW_CPU_ARGS = [
+  '--js-flags=--no-maglev --no-flush-bytecode --min-semi-space-size=32 --initial-old-space-size=400',
+  '--in-process-gpu',
+];
+
 export const test = base.extend({
   browser: [
     async ({ headless }, provide) => {
-      const browser = await launchChromium({ headless });
+      const browser = await launchChromium({ headless, args: LOW_CPU_ARGS });
       await provide(browser);
       await browser.close();
     },
     { scope: 'worker' },
   ],
+
+  pagePool: [({ browser }, provide) => provide(createPagePool(browser)), { scope: 'worker' }],
 
   /** For `startTestServer`; set them with `test.use`. */
   serverOptions: [{}, { option: true }],
@@ -38,17 +47,17 @@ export const test = base.extend({
   },
 
   /** `openPhone(person, options)`. A console error on any phone fails the test. */
-  async openPhone({ browser, server, webUrl }, provide) {
+  async openPhone({ pagePool, server, webUrl }, provide) {
     const phones = [];
     await provide(async (person, options) => {
       // On a loaded machine, a click can miss a control in a sheet that is still sliding in.
       const phoneOptions = { reducedMotion: 'reduce', ...options };
-      const phone = await openPhoneIn(browser, { server, webUrl }, person, phoneOptions);
+      const phone = await openPooledPhone(pagePool, { server, webUrl }, person, phoneOptions);
       phones.push(phone);
       return phone;
     });
     const errors = phones.flatMap(phone => phone.errors);
-    await Promise.all(phones.map(phone => phone.context().close()));
+    await Promise.all(phones.map(pagePool.releasePage));
     expect(errors, 'console errors').toEqual([]);
   },
 });

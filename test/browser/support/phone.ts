@@ -1,6 +1,7 @@
 import axe from 'axe-core';
 import { shelfOf } from '../../../dev/browser/handset';
 import { signInByInbox } from '../../../dev/server/apiClient';
+import { createPage } from './pagePool';
 
 export const sizes = {
   large: { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
@@ -36,12 +37,22 @@ async function secretsOf(server, { phone, language, deviceKey }) {
   return { tokens: JSON.stringify(connection.tokens), ...(deviceKey && { deviceKey }) };
 }
 
+/** Replaces the local storage of `webUrl` with `items`, from a page that does not start the app. */
+async function replaceStorage(page, webUrl, items) {
+  await page.goto(`${webUrl}/elsewhere.html`, { waitUntil: 'commit' });
+  await page.evaluate(newItems => {
+    globalThis.localStorage.clear();
+    newItems.forEach(({ name, value }) => globalThis.localStorage.setItem(name, value));
+  }, items);
+}
+
 /**
  * A Playwright page that shows the app, signed in as `person` or, with null, freshly installed.
  * `stored` is an earlier result of `stored()`, and `controls` are those of dev/browser/handset.ts.
+ * `beforeLaunch` receives the page before the app starts.
  */
-export async function openPhoneIn(
-  browser,
+export async function openPooledPhone(
+  { acquirePage },
   { server, webUrl },
   person,
   {
@@ -49,6 +60,7 @@ export async function openPhoneIn(
     size = sizes.large,
     timeZone,
     reducedMotion,
+    beforeLaunch,
     stored = {},
     ...controls
   } = {},
@@ -66,18 +78,15 @@ export async function openPhoneIn(
     ...secrets.map(([name, value]) => ({ name: `${shelfOf('test', 'secrets')}/${name}`, value })),
     ...Object.entries(stored).map(([name, value]) => ({ name, value })),
   ];
-  const context = await browser.newContext({
-    viewport: { width: size.width, height: size.height },
-    deviceScaleFactor: size.scale,
-    timezoneId: timeZone,
-    reducedMotion,
-    storageState: { cookies: [], origins: [{ origin: webUrl, localStorage }] },
-  });
-
-  const page = await context.newPage();
+  const page = await acquirePage({ deviceScaleFactor: size.scale, timezoneId: timeZone });
   const errors = consoleErrorsOf(page);
-  const devTools = await context.newCDPSession(page);
-  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: size.insets ?? {} });
+  await replaceStorage(page, webUrl, localStorage);
+  await Promise.all([
+    page.setViewportSize({ width: size.width, height: size.height }),
+    page.emulateMedia({ reducedMotion }),
+    page.devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: size.insets ?? {} }),
+    beforeLaunch?.(page),
+  ]);
   await page.goto(`${webUrl}/phone.html?phone=test`);
 
   return Object.assign(page, {
@@ -110,3 +119,7 @@ export async function openPhoneIn(
     },
   });
 }
+
+/** Like `openPooledPhone`, in a new context with empty caches. The caller closes that context. */
+export const openPhoneIn = (browser, ...args) =>
+  openPooledPhone({ acquirePage: contextOptions => createPage(browser, contextOptions) }, ...args);
