@@ -1,5 +1,6 @@
 import { getAdapter } from 'axios';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
+import { placeLargeOrders } from '../support/largeMenus';
 import { customerWithAddress } from '../support/orders';
 import { startTestServer } from '../support/server';
 import { launchApp } from './support/launchApp';
@@ -18,6 +19,7 @@ async function openApp(user) {
     ...(await import('../../src/services/auth/language.service')),
     ...(await import('../../src/services/customer/addresses.service')),
     ...(await import('../../src/services/money/dayRollover')),
+    ...(await import('../../src/services/orders/orderCache')),
     ...(await import('../../src/state/languageSync')),
   };
   await vi.waitUntil(() => app.useLanguageSync.getState().sentLanguage, 30_000);
@@ -75,4 +77,13 @@ test('money figures become stale at 04:00 town time, and not before', async () =
   await vi.advanceTimersByTimeAsync(20_000);
   expect(isStale()).toBe(true);
   stop();
+});
+
+test('the open orders include those past the first page', async () => {
+  const { store, orderIds } = await placeLargeOrders(server, 4);
+  await openApp(store.owner);
+
+  const orders = await app.queryClient.fetchQuery(app.openOrdersQuery);
+
+  expect(orders.map(({ id }) => id)).toEqual(orderIds);
 });

@@ -4,7 +4,7 @@ import type { Sql } from '../core/database';
 export const PRODUCT_COLUMNS = `id, store_id, section_id, name, description, price_cents,
   regular_price_cents, photo_url, available, position, option_groups, sold_by, step_grams`;
 
-const BATCH_BYTES = 2 ** 19;
+export const BATCH_BYTES = 2 ** 19;
 
 /** Yields a menu's products in order, about `BATCH_BYTES` at a time. */
 async function* readProductBatches(sql: Sql, storeId: string): AsyncGenerator<Product[]> {

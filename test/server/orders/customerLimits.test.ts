@@ -202,3 +202,22 @@ test('an upheld loss stops counting after 90 days', async () => {
 
   expect((await settleLostOrder(await loseOrder(customer), 'upheld')).isCashOff).toBe(false);
 });
+
+test('an upheld loss is listed for 90 days, or while it keeps cash off', async () => {
+  const [customer, blockedCustomer] = [
+    await customerWithAddress(server),
+    await createCustomerWithCashOff(),
+  ];
+  await settleLostOrder(await loseOrder(customer), 'upheld');
+  async function countListed() {
+    const rows = await operator(server, 'lost-orders');
+    return [customer, blockedCustomer].map(
+      ({ id }) => rows.filter(row => row.customerId === id).length,
+    );
+  }
+  expect(await countListed()).toEqual([1, 2]);
+
+  await server.advance(91 * 24 * 3600);
+
+  expect(await countListed()).toEqual([0, 2]);
+});

@@ -7,7 +7,7 @@ async function previewRows(rows) {
     options: {},
     language: 'en',
     isPreview: true,
-    menuJson: JSON.stringify({ sections: [], products: [], savedLayouts: [] }),
+    menu: { outlineJson: JSON.stringify({ sections: [], savedLayouts: [] }), productBatches: [] },
   });
   return result.plan ? JSON.parse(Buffer.from(result.plan.reportJson).toString()) : result;
 }

@@ -1,8 +1,8 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 import { refusalOf } from '../../support/client';
-import { copyProduct, LARGEST_OPTION_GROUPS } from '../../support/largeMenus';
+import { copyProduct, LARGEST_OPTION_GROUPS, placeLargeOrders } from '../../support/largeMenus';
 import { importFile, listProducts } from '../../support/menuImport';
-import { customerWithAddress, orderAt, placeOrder } from '../../support/orders';
+import { customerWithAddress, placeOrder } from '../../support/orders';
 import { startTestServer } from '../../support/server';
 import { openStore } from '../../support/stores';
 
@@ -73,18 +73,7 @@ describe('a menu that was stored over the size limit', () => {
 });
 
 test('a list of very large orders comes in shorter pages', async () => {
-  const optionGroups = LARGEST_OPTION_GROUPS.map(group => ({
-    ...group,
-    max: group.options.length,
-  }));
-  const store = await openStore(server, { products: [{ ...LARGE_PRODUCT, optionGroups }] });
-  const [product] = store.products;
-  const optionIds = product.optionGroups.flatMap(group => group.options.map(({ id }) => id));
-  const cart = { lines: Array(8).fill({ product, optionIds }), paymentMethod: 'card' };
-  const orderIds = [];
-  for (let count = 0; count < 4; count++) {
-    orderIds.unshift((await orderAt(server, 'placed', { shop: store, ...cart })).order.id);
-  }
+  const { store, orderIds } = await placeLargeOrders(server, 4);
   const listPage = cursor => store.owner.call('listOrders', { query: { state: 'active', cursor } });
 
   const first = await listPage();

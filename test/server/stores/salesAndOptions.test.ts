@@ -1,7 +1,7 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 import { refusalOf } from '../../support/client';
 import { PRODUCT_ON_SALE, switchOptions, TACO_WITH_MEATS } from '../../support/menuFixtures';
-import { importFile, listProducts, previewFile } from '../../support/menuImport';
+import { importFile, listProducts, openEmptyStore, previewFile } from '../../support/menuImport';
 import { customerWithAddress, placeOrder } from '../../support/orders';
 import { startTestServer } from '../../support/server';
 import { addStaff } from '../../support/staff';
@@ -92,13 +92,11 @@ describe('a sale', () => {
 });
 
 describe('a sale price column', () => {
-  const openEmptyStore = () => openStore(server, { products: [] });
-
   test.each(['Precio rebajado', 'Precio promocional', 'P. Oferta', 'Oferta', 'Sale price'])(
     'is recognized by the heading %s',
     async heading => {
       const csv = `Nombre,${heading},Precio\nTlayuda,70,90`;
-      const { columns } = await previewFile(await openEmptyStore(), csv);
+      const { columns } = await previewFile(await openEmptyStore(server), csv);
       expect(columns).toMatchObject({ salePrice: 1, price: 2 });
     },
   );
@@ -110,11 +108,11 @@ describe('a sale price column', () => {
     ['% Oferta', '15'],
   ])('is not the column %s that holds %s', async (heading, value) => {
     const csv = `Nombre,Precio,${heading}\nTlayuda,90,${value}`;
-    expect((await previewFile(await openEmptyStore(), csv)).columns.salePrice).toBeNull();
+    expect((await previewFile(await openEmptyStore(server), csv)).columns.salePrice).toBeNull();
   });
 
   test('puts a new product on sale', async () => {
-    const store = await openEmptyStore();
+    const store = await openEmptyStore(server);
     await importFile(store, 'Nombre,Precio,Precio oferta\nTlayuda,90,70');
     expect(await listProducts(store)).toMatchObject([PRODUCT_ON_SALE]);
   });
@@ -132,11 +130,14 @@ describe('a sale price column', () => {
 
   test('makes a row faulty if it exceeds the price', async () => {
     const csv = 'Nombre,Precio,Precio oferta\nTlayuda,90,95';
-    expect(await previewFile(await openEmptyStore(), csv)).toMatchObject({ added: 0, faulty: 1 });
+    expect(await previewFile(await openEmptyStore(server), csv)).toMatchObject({
+      added: 0,
+      faulty: 1,
+    });
   });
 
   test('sets what each variant costs', async () => {
-    const store = await openEmptyStore();
+    const store = await openEmptyStore(server);
     await importFile(store, 'Nombre,Variante,Precio,Oferta\nAgua,Chica,30,25\nAgua,Grande,45,');
     expect(await listProducts(store)).toMatchObject([
       { priceCents: 2500, optionGroups: [{ options: [{ priceCents: 0 }, { priceCents: 2000 }] }] },

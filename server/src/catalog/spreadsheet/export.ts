@@ -1,8 +1,8 @@
-import { setImmediate } from 'node:timers/promises';
 import { searchable, type Language, type ReplyOf } from '@huacal/contract';
 import Papa from 'papaparse';
 import type { Context } from '../../core/context';
 import { PreparedReply } from '../../core/preparedReply';
+import { forEachInSlices } from '../../core/timeSlices';
 import { FORMULA_START } from './cells';
 import { exportedFields, fieldTitles } from './headings';
 import { enqueueSpreadsheetTask } from './queue';
@@ -15,7 +15,6 @@ type ExportedProduct = Pick<
 
 const YES = { es: 'sí', en: 'yes' };
 const SOLD_BY = { unit: { es: 'pieza', en: 'unit' }, weight: { es: 'kilo', en: 'kilo' } };
-const BATCH_SIZE = 500;
 
 function toCells(product: ExportedProduct, language: Language) {
   const cells = {
@@ -29,16 +28,15 @@ function toCells(product: ExportedProduct, language: Language) {
 
 const escapeForJson = (text: string) => Buffer.from(JSON.stringify(text).slice(1, -1));
 
-/** The CSV as the content of a JSON string, built in batches so that other requests are served. */
+/** The CSV as the content of a JSON string, built in slices so that other requests are served. */
 async function serializeCsv(products: ExportedProduct[], language: Language): Promise<Buffer[]> {
   const header = Papa.unparse([exportedFields.map(field => fieldTitles[field][language])]);
   // Without the byte order mark, Excel garbles the accents.
   const chunks = [escapeForJson(Papa.BYTE_ORDER_MARK + header)];
-  for (let start = 0; start < products.length; start += BATCH_SIZE) {
-    const rows = products.slice(start, start + BATCH_SIZE).map(each => toCells(each, language));
-    chunks.push(escapeForJson(`\r\n${Papa.unparse(rows, { escapeFormulae: FORMULA_START })}`));
-    await setImmediate();
-  }
+  await forEachInSlices(products, product => {
+    const row = Papa.unparse([toCells(product, language)], { escapeFormulae: FORMULA_START });
+    chunks.push(escapeForJson(`\r\n${row}`));
+  });
   return chunks;
 }
 

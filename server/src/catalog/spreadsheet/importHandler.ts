@@ -14,8 +14,8 @@ import { planInWorker } from './workerPool';
 async function planAgainstMenu(sql: Sql, storeId: string, request: ImportRequest) {
   // Bounds what `readStoredMenu` loads.
   await checkMenuSize(sql, storeId);
-  const { version, menuJson } = await readStoredMenu(sql, storeId);
-  return { version, plan: await planInWorker(request, menuJson) };
+  const { version, menu } = await readStoredMenu(sql, storeId);
+  return { version, plan: await planInWorker(request, menu) };
 }
 
 async function savePlan(tx: Transaction, storeId: string, plan: SerializedPlan): Promise<void> {

@@ -1,5 +1,6 @@
 import type { Product } from '@huacal/contract';
 import type { Sql, Transaction } from '../../core/database';
+import { BATCH_BYTES } from '../menuJson';
 import type { SavedLayout } from './layout';
 
 export type ProductUpdate = Pick<
@@ -25,29 +26,54 @@ export interface StoredMenu {
   savedLayouts: SavedLayout[];
 }
 
-/** Reads a `StoredMenu` as JSON text, which the worker parses so that the main thread does not. */
-export const readStoredMenu = (sql: Sql, storeId: string) =>
-  sql.one<{ version: number; menuJson: string }>(
+/** A `StoredMenu` as JSON text, which the worker parses so that the main thread does not. */
+export interface SerializedMenu {
+  /** All of it except `products`. */
+  outlineJson: string;
+  /** Arrays of about `BATCH_BYTES`, since decoding a single text would block the main thread. */
+  productBatches: string[];
+}
+
+export const parseStoredMenu = ({ outlineJson, productBatches }: SerializedMenu): StoredMenu => ({
+  ...JSON.parse(outlineJson),
+  products: productBatches.flatMap(batch => JSON.parse(batch)),
+});
+
+/** `version` is read first, so `menu` is consistent if the version is still the same afterwards. */
+export async function readStoredMenu(
+  sql: Sql,
+  storeId: string,
+): Promise<{ version: number; menu: SerializedMenu }> {
+  const { version, outlineJson } = await sql.one<{ version: number; outlineJson: string }>(
     `select menu_version as version, json_build_object(
        'sections', array(
          select json_build_object('id', id, 'name', name) from menu_sections
          where store_id = $1 and not archived order by position, id),
-       'products', array(
-         select json_build_object(
+       'savedLayouts', coalesce((select layouts from import_layouts where store_id = $1), '[]')
+     )::text as outline_json
+     from stores where id = $1`,
+    [storeId],
+  );
+  const batches = await sql.rows<{ json: string }>(
+    `select json_agg(product order by position, id)::text as json
+     from (
+       select p.id, p.position, sum(size_bytes) over (order by p.position, p.id) / $2 as batch,
+         json_build_object(
            'id', p.id, 'name', p.name, 'sectionId', s.id, 'section', s.name, 'code', p.code,
            'originalName', coalesce(p.original_name, p.name),
            'originalSection', coalesce(p.original_section, s.name),
            'description', p.description, 'available', p.available,
            'priceCents', coalesce(p.regular_price_cents, p.price_cents),
            'salePriceCents', case when p.regular_price_cents is not null then p.price_cents end,
-           'soldBy', p.sold_by, 'optionGroups', p.option_groups)
-         from products p join menu_sections s on s.id = p.section_id
-         where p.store_id = $1 and not p.archived order by p.position, p.id),
-       'savedLayouts', coalesce((select layouts from import_layouts where store_id = $1), '[]')
-     )::text as menu_json
-     from stores where id = $1`,
-    [storeId],
+           'soldBy', p.sold_by, 'optionGroups', p.option_groups) as product
+       from products p join menu_sections s on s.id = p.section_id
+       where p.store_id = $1 and not p.archived
+     ) numbered
+     group by batch order by batch`,
+    [storeId, BATCH_BYTES],
   );
+  return { version, menu: { outlineJson, productBatches: batches.map(({ json }) => json) } };
+}
 
 /** Converts to the prices of `Product`, in which `priceCents` is what customers pay. */
 export const toStoredPrices = ({ salePriceCents, ...values }: Omit<ProductUpdate, 'id'>) => ({

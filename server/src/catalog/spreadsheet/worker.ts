@@ -4,7 +4,12 @@ import type { SavedLayout } from './layout';
 import { readListing } from './listing';
 import { planImport, type ImportPlan } from './plan';
 import { readSheets } from './sheets';
-import { toStoredPrices, type StoredMenu } from './storedMenu';
+import {
+  parseStoredMenu,
+  toStoredPrices,
+  type SerializedMenu,
+  type StoredMenu,
+} from './storedMenu';
 
 export interface ImportRequest {
   file: Uint8Array;
@@ -61,10 +66,10 @@ async function planFile(request: ImportRequest, menu: StoredMenu): Promise<Seria
 
 /** The entry point of the worker thread that workerPool.ts starts. */
 export default async function runTask(
-  task: ImportRequest & { menuJson: string },
+  task: ImportRequest & { menu: SerializedMenu },
 ): Promise<WorkerResult> {
   try {
-    return { plan: await planFile(task, JSON.parse(task.menuJson)) };
+    return { plan: await planFile(task, parseStoredMenu(task.menu)) };
   } catch (error) {
     if (error instanceof DomainError) {
       return { code: error.code, details: error.details };

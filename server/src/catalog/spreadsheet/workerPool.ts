@@ -2,12 +2,13 @@ import { createRequire } from 'node:module';
 import { pathToFileURL } from 'node:url';
 import { Piscina } from 'piscina';
 import { DomainError } from '../../core/errors';
+import type { SerializedMenu } from './storedMenu';
 import type { ImportRequest, SerializedPlan, WorkerResult } from './worker';
 
 const IDLE_TIMEOUT_MS = 120_000;
 const TASK_TIMEOUT_MS = 120_000;
 
-let pool: Piscina<ImportRequest & { menuJson: string }, WorkerResult> | undefined;
+let pool: Piscina<ImportRequest & { menu: SerializedMenu }, WorkerResult> | undefined;
 
 function createPool(): NonNullable<typeof pool> {
   // Resolved by package name, which holds in a bundle of the server as a relative path does not.
@@ -24,11 +25,11 @@ function createPool(): NonNullable<typeof pool> {
 /** Reading a large file takes seconds of CPU time, so it runs on a thread with its own heap. */
 export async function planInWorker(
   request: ImportRequest,
-  menuJson: string,
+  menu: SerializedMenu,
 ): Promise<SerializedPlan> {
   pool ??= createPool();
   const signal = AbortSignal.timeout(TASK_TIMEOUT_MS);
-  const result = await pool.run({ ...request, menuJson }, { signal }).catch(error => {
+  const result = await pool.run({ ...request, menu }, { signal }).catch(error => {
     const isOverLimit = signal.aborted || error.code === 'ERR_WORKER_OUT_OF_MEMORY';
     throw isOverLimit ? new DomainError('import_too_large') : error;
   });
