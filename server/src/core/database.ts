@@ -83,6 +83,9 @@ const LOCK_RETRY_MS = 4_000;
 const MIN_LOCK_ATTEMPTS = 3;
 // A new connection parses and plans every statement again, which costs more than running it.
 const IDLE_CONNECTION_MS = 300_000;
+// A town's tables fit in memory, so an index is cheaper than the default assumes. Compiling a plan
+// takes longer than any request may.
+const PLANNER_OPTIONS = '-c random_page_cost=1.1 -c jit=off';
 
 // Deadlock, lock timeout, query canceled. PostgreSQL reports a lock timeout as the last if it fires
 // between two lock waits of one statement.
@@ -144,6 +147,7 @@ function createPool(connectionString: string, log: Logger, limits: DatabaseLimit
     max,
     keepAlive: true,
     pipeline: true,
+    options: PLANNER_OPTIONS,
     idleTimeoutMillis: IDLE_CONNECTION_MS,
     connectionTimeoutMillis: 15_000,
     lock_timeout: LOCK_TIMEOUT_MS,

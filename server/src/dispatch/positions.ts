@@ -7,6 +7,7 @@ import { TRACKED_DRIVER, type TrackedDriver } from './tracking';
 
 // About 55 m, which is more than GPS noise.
 const MOVED_DEGREES = 0.0005;
+const BATCH_WINDOW_MS = 10;
 
 interface PositionReport extends Point {
   id: string;
@@ -37,8 +38,9 @@ async function storePositions(
   return reports.map(({ id }) => rows.find(({ driver }) => driver.id === id)?.driver);
 }
 
-const storePositionUnlessLocked = batchCalls((db, reports: readonly PositionReport[]) =>
-  storePositions(db, reports, { skipLocked: true }),
+const storePositionUnlessLocked = batchCalls(
+  (db, reports: readonly PositionReport[]) => storePositions(db, reports, { skipLocked: true }),
+  BATCH_WINDOW_MS,
 );
 
 /** Stores the position only while the driver is online or has an order in hand. */

@@ -51,10 +51,11 @@ export interface DispatchDriver extends DriverState, CashLimitData {
 /** An SQL condition over `orders o`: the order waits for a driver. */
 export const IS_ON_OFFER = `${IS_BEFORE_PICKUP} and o.driver_id is null and o.fulfillment = 'delivery'`;
 
-// Each `_FIELDS` is an argument list for `json_build_object`, over `orders o` and `stores s`, or
-// over `drivers d`. JSON lets one statement return both drivers and orders.
+// Each `_FIELDS` is an argument list for `json_build_object`, over `orders o` or `drivers d`.
+// JSON lets one statement return both drivers and orders.
 export const OFFER_TERMS_FIELDS = `
-  'id', o.id, 'store', json_build_object('lat', s.lat, 'lng', s.lng),
+  'id', o.id,
+  'store', (select json_build_object('lat', lat, 'lng', lng) from stores where id = o.store_id),
   'customer', json_build_object('lat', o.address_snapshot -> 'lat', 'lng', o.address_snapshot -> 'lng'),
   'readyAt', date_part('epoch', coalesce(o.ready_at, o.promised_at)),
   'ride', json_build_object('meters', o.distance_meters, 'seconds', o.ride_seconds),
@@ -72,8 +73,7 @@ export const DRIVER_STATE_FIELDS = `
 /** An SQL expression: a JSON array of the orders in hand that match `condition` on `driver_id`. */
 export const selectOrdersInHand = (condition: string, fields = ORDER_IN_HAND_FIELDS) => `(
   select coalesce(json_agg(json_build_object(${fields})), '[]')
-  from orders o join stores s on s.id = o.store_id
-  where o.id = any (array(select order_id from orders_in_hand where ${condition})))`;
+  from orders o where o.id = any (array(select order_id from orders_in_hand where ${condition})))`;
 
 const selectDrivers = (condition: string) => `(
   select coalesce(json_agg(json_build_object(
@@ -89,7 +89,7 @@ const WAITING_ORDERS = `(
     'isEtaEarliest', o.is_eta_earliest, 'askedDriverIds', o.asked_driver_ids,
     'recommendedAt', date_part('epoch', o.recommended_at)
   )), '[]')
-  from orders o join stores s on s.id = o.store_id where ${IS_ON_OFFER})`;
+  from orders o where ${IS_ON_OFFER})`;
 
 /** The online drivers, and the orders that wait for one. */
 export async function readDispatchState(sql: Sql) {

@@ -18,11 +18,12 @@ export async function missedNotices(ctx: Context, caller: Caller): Promise<Notic
 
 export async function acknowledgeNotices(ctx: Context, caller: Caller, ids: string[]) {
   // The subquery hides the length of `ids` from the planner, which would otherwise replan every call.
+  // `=` on user_id would let it scan all the user's rows, and a store has hundreds.
   await ctx.db.run(
     `update notices set unseen_by = array_remove(unseen_by, $3), text_due_at = null,
        acknowledged_at = coalesce(acknowledged_at, $4), push_to = array_remove(push_to, $3),
        push_due_at = case when array_remove(push_to, $3) <> '{}' then push_due_at end
-     where id = any (array(select unnest($1::uuid[]))) and user_id = $2
+     where id = any (array(select unnest($1::uuid[]))) and user_id is not distinct from $2
      returning ${COMMIT_WITHOUT_FLUSH}`,
     [ids, caller.userId, caller.signInId, ctx.clock.now()],
   );
