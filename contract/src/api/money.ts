@@ -123,7 +123,7 @@ const earning = z.object({
   paymentMethod: z.enum(['card', 'cash']),
   day,
   deliveredAt: timestamp,
-  /** From taking the order to delivering it. */
+  /** From taking the order to delivering it, less the time shared with an earlier delivery. */
   workedSeconds: z.int(),
   deliveryFeeCents: cents,
   tipCents: cents,

@@ -17,9 +17,30 @@ import {
 } from '../drivers/cashLimit';
 import { readBalanceSummary } from './balanceSummary';
 
+interface EarningRow extends Omit<Earning, 'deliveredAt'> {
+  deliveredAt: Date;
+  /** When `workedSeconds` end, in seconds since the epoch. */
+  workEnd: number;
+}
+
+/** Time in which orders were carried together stays only in the `workedSeconds` of the first to end. */
+function subtractSharedTime(rows: EarningRow[]): void {
+  const countedPeriods: { start: number; end: number }[] = [];
+  for (const row of [...rows].sort((first, second) => first.workEnd - second.workEnd)) {
+    const start = row.workEnd - row.workedSeconds;
+    const overlaps = countedPeriods.splice(
+      countedPeriods.findLastIndex(({ end }) => end <= start) + 1,
+    );
+    for (const period of overlaps) {
+      row.workedSeconds -= Math.floor(period.end - Math.max(period.start, start));
+    }
+    countedPeriods.push({ start: Math.min(start, overlaps[0]?.start ?? start), end: row.workEnd });
+  }
+}
+
 /** The deliveries and paid returns in `span`, without those that were later reversed. */
 async function listEarnings(ctx: Context, driverId: string, span: DaySpan): Promise<Earning[]> {
-  const rows = await ctx.db.rows<Omit<Earning, 'deliveredAt'> & { deliveredAt: Date }>(
+  const rows = await ctx.db.rows<EarningRow>(
     // The union lets each kind of entry use its own partial index.
     `select e.order_id, e.method as payment_method, e.day, e.at as delivered_at, o.*, earned.*,
        e.kind = 'return_fee' as is_return
@@ -30,6 +51,7 @@ async function listEarnings(ctx: Context, driverId: string, span: DaySpan): Prom
        select code, store_name,
          greatest(0, round(extract(epoch from coalesce(delivered_at, cancelled_at) - claimed_at)))::int
            as worked_seconds,
+         date_part('epoch', coalesce(delivered_at, cancelled_at)) as work_end,
          case when status = 'delivered' and cash_collected_cents < total_cents
          then total_cents - cash_collected_cents - (
            select coalesce(sum(cents), 0) from ledger_entries join ledger_lines on entry_id = id
@@ -50,7 +72,11 @@ async function listEarnings(ctx: Context, driverId: string, span: DaySpan): Prom
      order by e.at desc`,
     [driverId, span.from, span.to],
   );
-  return rows.map(row => ({ ...row, deliveredAt: row.deliveredAt.toISOString() }));
+  subtractSharedTime(rows);
+  return rows.map(({ workEnd: _workEnd, ...row }) => ({
+    ...row,
+    deliveredAt: row.deliveredAt.toISOString(),
+  }));
 }
 
 /** A suspended driver still sees what they earned and owe. */

@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
-import { exported, handOver } from '../../support/money';
+import { earningsOf, exported, handOver } from '../../support/money';
 import { operator } from '../../support/operator';
 import { act, onlineDriver, orderAt } from '../../support/orders';
 import { startTestServer } from '../../support/server';
@@ -106,6 +106,20 @@ test('minutes worked count orders that were carried together once', async () => 
     minutes_worked: '20',
     minutes_online: '20',
   });
+});
+
+test('Earnings count the time of orders that were carried together once', async () => {
+  const { order: first, shop, driver } = await orderAt(server, 'picked_up');
+  advanceMinutes(1);
+  const { order: second } = await orderAt(server, 'picked_up', { shop, driver });
+  for (const order of [second, first]) {
+    advanceMinutes(10);
+    await act(driver, 'deliverOrder', order, { cashCollectedCents: order.totalCents });
+  }
+
+  const { items } = await earningsOf(driver);
+
+  expect(items.map(item => Math.round(item.workedSeconds / 60))).toEqual([11, 10]);
 });
 
 test('minutes online leave out time offline and time with no signal', async () => {
