@@ -34,7 +34,10 @@ async function writeSettlement(ctx: OperatorContext, tx: Transaction, path: stri
     rows: rows.length,
     toPayCents: sum(amounts.filter(cents => cents > 0)),
     toCollectCents: Math.abs(sum(amounts.filter(cents => cents < 0))),
-    next: 'After the bank, fill in `paid` and run this again with --record.',
+    next:
+      rows.length > 0
+        ? 'After the bank, fill in `paid` and run this again with --record.'
+        : 'Nothing to settle: every balance is zero.',
     warnings: rows
       .filter(row => row.warning)
       .map(({ name, phone, amountCents, warning }) => ({ name, phone, amountCents, warning })),

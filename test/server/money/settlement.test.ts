@@ -42,6 +42,12 @@ const readBalance = async shop => (await payoutsOf(shop)).balanceCents;
 const readRequest = async shop => (await payoutsOf(shop)).paymentRequest;
 
 describe('writing', () => {
+  test('with no balances, there is nothing to settle and nothing to record', () =>
+    withTemporaryPath('week.csv', async path => {
+      expect((await operator(server, 'settlement', path)).next).toContain('Nothing to settle');
+      expect((await operator(server, 'settlement', path, '--record')).recorded).toBe(0);
+    }));
+
   test('the CLABE is text to a spreadsheet, with all 18 digits', async () => {
     const { row } = await createRow(100);
     expect(row).toMatchObject({ clabe: '002 010 07777777777 1', bank: 'BANAMEX', warning: '' });
