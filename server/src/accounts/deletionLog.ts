@@ -30,6 +30,7 @@ export async function readDeletionLog(ctx: Context): Promise<LoggedDeletion[]> {
 export const writeDeletionLogJob: Job = {
   name: 'writeDeletionLog',
   everySeconds: 60,
+  runsAtStartup: true,
   async run(ctx) {
     const deletions = await ctx.db.rows<LoggedDeletion>(
       'select user_id, requested_at from deletions where not is_logged',
