@@ -73,3 +73,9 @@ create trigger online_period before update of online, last_seen_at on drivers
     or new.last_seen_at > old.last_seen_at + interval '5 minutes'
   )
   execute function track_online_period();
+
+-- A report, an export and the check for a repeated command read only their own days.
+create index on store_days (day);
+create index on order_history (at) where move in ('reassign', 'release');
+create index on order_releases (released_at);
+create index on operator_actions (at);
