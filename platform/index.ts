@@ -7,7 +7,7 @@ import { camera } from './camera';
 import { device } from './device';
 import { files } from './files';
 import { locator } from './locator';
-import { MapSurface } from './map/MapSurface';
+import { MapSurface, tileBaseUri } from './map/MapSurface';
 import { networkTo } from './network';
 import { alarm } from './notifications/alarm';
 import { deleteObsoleteChannel } from './notifications/show';
@@ -40,6 +40,7 @@ export function phonePorts(apiUrl: string, push: PushChannel): Ports {
     storage: AsyncStorage,
     surfaces: { Frost, Gradient },
     systemSettings,
+    tileBaseUri,
     voice,
   };
 }

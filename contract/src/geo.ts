@@ -26,3 +26,9 @@ export function straightMeters(from: Point, to: Point): number {
   const narrowing = Math.cos(from.lat * RADIANS) * Math.cos(to.lat * RADIANS);
   return 2 * EARTH_RADIUS_METERS * Math.asin(Math.sqrt(alongLat + narrowing * alongLng));
 }
+
+/** Web Mercator: the offset from the north-west corner of a square world of side `worldSize`. */
+export function projectMercator({ lat, lng }: Point, worldSize: number): [x: number, y: number] {
+  const stretchedLat = Math.atanh(Math.sin(lat * RADIANS));
+  return [(0.5 + lng / 360) * worldSize, (0.5 - stretchedLat / (2 * Math.PI)) * worldSize];
+}

@@ -28,5 +28,6 @@ export const ports: Ports = {
   storage,
   surfaces,
   systemSettings,
+  tileBaseUri: `${network.apiUrl}/dev/`,
   voice,
 };

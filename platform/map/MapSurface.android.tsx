@@ -20,6 +20,8 @@ import {
   type Viewpoint,
 } from '../../src/ports/map';
 
+export const tileBaseUri = 'file:///android_asset/';
+
 type Bounds = [west: number, south: number, east: number, north: number];
 
 // MapLibre's world is 512 points wide at zoom 0, so its zooms are one less than the tiles'.

@@ -1,2 +1,2 @@
-// Metro picks the file for each system. TypeScript does not, and both have this type.
-export { MapSurface } from './MapSurface.android';
+// Metro picks the file for each system. TypeScript does not, and both have these types.
+export { MapSurface, tileBaseUri } from './MapSurface.android';

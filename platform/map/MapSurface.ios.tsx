@@ -12,6 +12,8 @@ import {
   type Viewpoint,
 } from '../../src/ports/map';
 
+export const tileBaseUri = Paths.bundle.uri;
+
 // MapKit limits zoom by the camera's height, which is about 1.9 times the ground that it shows.
 const CAMERA_METERS_PER_DEGREE = 1.9 * 111_195;
 
@@ -76,7 +78,7 @@ export function MapSurface({ viewpoint, onGrab, onRest, children }: MapSurfacePr
       onRegionChangeComplete={region => onRest?.({ lat: region.latitude, lng: region.longitude })}
     >
       <UrlTile
-        urlTemplate={`${Paths.bundle.uri}${tileSet.path}`}
+        urlTemplate={tileBaseUri + tileSet.path}
         tileSize={tileSet.pixels}
         maximumNativeZ={tileSet.maxZoom}
         shouldReplaceMapContent

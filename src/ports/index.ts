@@ -32,5 +32,7 @@ export interface Ports {
   storage: KeyValueStorage;
   surfaces: Surfaces;
   systemSettings: SystemSettings;
+  /** Prefixed to a `tileSet.path`, it gives the URI that an image loads the tile from. */
+  tileBaseUri: string;
   voice: Voice;
 }

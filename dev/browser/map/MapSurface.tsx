@@ -17,7 +17,7 @@ export function MapSurface({ viewpoint, townBox, onGrab, onRest, children }: Map
   });
   const open = useEffectEvent((element: HTMLElement) => {
     const bounds = latLngBounds([townBox.south, townBox.west], [townBox.north, townBox.east]);
-    const tiles = tileLayer(`${getPorts().network.apiUrl}/dev/${tileSet.path}`, {
+    const tiles = tileLayer(getPorts().tileBaseUri + tileSet.path, {
       bounds,
       maxNativeZoom: tileSet.maxZoom,
     });

@@ -2,10 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { tileSet } from '../../ports/map';
 import { palette, space } from '../../theme';
-import { AppText } from '../shared';
-
-// The data's licence asks for these words on every map.
-const CREDIT = '© OpenStreetMap contributors';
+import { MapCredit } from './MapCredit';
 
 export interface MapSize {
   width: number;
@@ -34,9 +31,7 @@ export function MapFrame({ bottom = 0, style, children }: MapFrameProps) {
     >
       {size && children(size)}
       <View style={[styles.credit, { bottom: bottom + space.xs }]}>
-        <AppText variant="tag" weight="regular" color="muted" maxFontSizeMultiplier={1}>
-          {CREDIT}
-        </AppText>
+        <MapCredit />
       </View>
     </View>
   );

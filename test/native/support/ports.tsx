@@ -79,6 +79,7 @@ export function portsFor(apiUrl, tokens) {
     storage: { getItem: read, setItem: write, removeItem: remove },
     surfaces: { Frost: View, Gradient: View },
     systemSettings: { runChecks: does({}) },
+    tileBaseUri: 'file:///bundle/',
     voice: {
       openMicrophone: does({ stream: { getAudioTracks: () => [] }, close() {} }),
       ring() {},

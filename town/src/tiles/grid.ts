@@ -1,4 +1,4 @@
-import type { Box, Point } from '@huacal/contract';
+import { projectMercator, type Box, type Point } from '@huacal/contract';
 
 export const ZOOMS = [11, 12, 13, 14, 15, 16];
 /** A tile is laid out in points, and drawn at two pixels to the point for dense screens. */
@@ -14,11 +14,8 @@ export interface Tile {
 export type Spot = [x: number, y: number];
 
 /** Web Mercator: points from the world's north-west corner. */
-export function spotOf({ lat, lng }: Point, zoom: number): Spot {
-  const world = TILE_POINTS * 2 ** zoom;
-  const stretched = Math.atanh(Math.sin((lat * Math.PI) / 180));
-  return [(0.5 + lng / 360) * world, (0.5 - stretched / (2 * Math.PI)) * world];
-}
+export const spotOf = (point: Point, zoom: number): Spot =>
+  projectMercator(point, TILE_POINTS * 2 ** zoom);
 
 export function tilesCovering({ west, south, east, north }: Box): Tile[] {
   return ZOOMS.flatMap(z => {
