@@ -1,9 +1,11 @@
 import { storeCategories, type StoreCategory } from '@huacal/contract';
+import { Image } from 'expo-image';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { categoryPictures } from '../../assets/categories';
 import { palette, pastels, radius, size, space } from '../../theme';
-import { AppText, Picture, Row, SpringIn, Tappable } from '../shared';
+import { AppText, Row, SpringIn, Tappable } from '../shared';
 
 const STAGGER_MS = 100;
 
@@ -38,7 +40,12 @@ export const CategoryTiles = memo(function CategoryTilesBody({
               category === chosen && styles.chosen,
             ]}
           >
-            <Picture category={category} style={styles.picture} />
+            <Image
+              source={categoryPictures[category]}
+              accessibilityLabel=""
+              contentFit="contain"
+              style={styles.picture}
+            />
             <AppText
               variant="tag"
               align="center"
@@ -64,5 +71,5 @@ const styles = StyleSheet.create({
     borderColor: palette.clear,
   },
   chosen: { borderColor: palette.brand },
-  picture: { height: size.logo + space.xs, borderRadius: radius.tile },
+  picture: { height: size.disc, marginVertical: space.md },
 });

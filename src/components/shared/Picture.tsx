@@ -2,7 +2,7 @@ import { getInitials, thumbnailOf } from '@huacal/contract';
 import { Image } from 'expo-image';
 import { memo, useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { categoryPictures } from '../../assets/categories';
+import { placeholderPictures } from '../../assets/categories';
 import { getPorts } from '../../services/core/ports';
 import { useIsOnline } from '../../state/link';
 import { palette, pastels, radius } from '../../theme';
@@ -30,7 +30,7 @@ function addressOf(path: string, thumbnail?: boolean): string {
   return getPorts().network.apiUrl + (thumbnail ? thumbnailOf(path) : path);
 }
 
-/** A cached photo. One that is missing or fails shows initials, or else its category's picture. */
+/** A cached photo. One that is missing or fails shows initials, or else a placeholder. */
 export const Picture = memo(function PictureBody({
   path,
   category = 'other',
@@ -73,7 +73,7 @@ export const Picture = memo(function PictureBody({
         </AppText>
       ) : (
         <Image
-          source={categoryPictures[category]}
+          source={placeholderPictures[category]}
           accessibilityLabel=""
           contentFit="contain"
           style={styles.standIn}
