@@ -121,7 +121,7 @@ export const money = bilingual(
       noneYet: 'Cada pedido cuenta en cuanto se entrega.',
     },
     request: {
-      title: 'Paga {{amount}}',
+      title: 'Paga {{amount}} a Huacal',
       due: 'Fecha límite: {{date}}',
       overdue: 'Venció: {{date}}',
       payee: 'A nombre de',
@@ -138,6 +138,7 @@ export const money = bilingual(
       even: 'Saldo con Huacal',
       driver: 'Lo que ganas en pedidos con tarjeta, menos lo que ya te pagamos.',
       store: 'Tus ventas con tarjeta, menos comisiones y lo que ya se liquidó.',
+      storeOwing: 'La comisión de tus ventas en efectivo y otros cargos, menos lo que te debíamos.',
       netRefund: 'Reembolso sin comisión',
       kind: {
         refund: 'Reembolso',
@@ -148,7 +149,7 @@ export const money = bilingual(
         payment_received: 'Pagaste a Huacal',
         withholding: 'Impuestos retenidos',
         return_fee: 'Viaje de devolución',
-        food_paid: 'Comida de un pedido cancelado',
+        food_paid: 'Productos de un pedido cancelado',
         reversal: 'Corrección de un pedido',
         pickup_debt: 'Pago al recoger, por devolver',
         pickup_repaid: 'Pago al recoger, saldado',
@@ -276,7 +277,7 @@ export const money = bilingual(
       noneYet: 'An order counts as soon as it is delivered.',
     },
     request: {
-      title: 'Pay {{amount}}',
+      title: 'Pay {{amount}} to Huacal',
       due: 'Due: {{date}}',
       overdue: 'Overdue since {{date}}',
       payee: 'Pay to',
@@ -293,6 +294,7 @@ export const money = bilingual(
       even: 'Balance with Huacal',
       driver: 'What you earn on card orders, less what we have paid you.',
       store: 'Your card sales, less commission and what has been settled.',
+      storeOwing: 'The commission on your cash sales and any other charges, less what we owed you.',
       netRefund: 'Refund less commission',
       kind: {
         refund: 'Refund',
@@ -303,7 +305,7 @@ export const money = bilingual(
         payment_received: 'You paid Huacal',
         withholding: 'Tax withheld',
         return_fee: 'Return trip',
-        food_paid: 'Food of a cancelled order',
+        food_paid: 'Goods of a cancelled order',
         reversal: 'Order corrected',
         pickup_debt: 'Paid at pickup, owed back',
         pickup_repaid: 'Paid at pickup, cleared',

@@ -1,4 +1,5 @@
 import { newPhone } from '../support/client';
+import { paymentBecomes } from '../support/money';
 import { operator } from '../support/operator';
 import { onlineDriver, orderAt } from '../support/orders';
 import { recordSettlement, writeSettlement } from '../support/settlement';
@@ -70,4 +71,18 @@ test('a store sees how to pay until its payment is recorded', async ({ server, o
   await recordSettlement(server, [{ ...row, paid: '10' }]);
   await expect(phone.getByText('You paid Huacal')).toBeVisible();
   await expect(phone.getByText('Pay $10.00')).toBeHidden();
+});
+
+test('a store that is owed money is asked for its CLABE', async ({ server, openPhone }) => {
+  const fixture = await orderAt(server, 'delivered', { paymentMethod: 'card' });
+  await paymentBecomes(fixture, 'captured');
+  const phone = await openPhone(fixture.owner);
+  await openTab(phone, 'Payouts');
+
+  await button(phone, 'Add my CLABE').click();
+  await field(phone, 'CLABE').fill('002010077777777771');
+  await button(phone, 'Save').click();
+
+  await expect(phone.getByText('Huacal owes you')).toBeVisible();
+  await expect(button(phone, 'Add my CLABE')).toBeHidden();
 });

@@ -1,16 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { useTranslation } from 'react-i18next';
-import { useIdentity } from '../../hooks/account/useIdentityForm';
-import { useRefreshOn } from '../../hooks/shared/useRefreshOn';
-import { refreshIdentity } from '../../services/auth/identity.service';
+import { useIsClabeMissing } from '../../hooks/account/useIdentityForm';
 import { ListRow } from '../shared';
 
 export function IdentityRow({ role }: { role: 'store' | 'driver' }) {
   const { t } = useTranslation('identity');
   const navigation = useNavigation();
-  const isClabeMissing = useIdentity().data?.clabe === null;
-  useRefreshOn('account:changed', refreshIdentity);
+  const isClabeMissing = useIsClabeMissing();
   return (
     <ListRow
       icon={Landmark}

@@ -3,6 +3,7 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import { useTranslation } from 'react-i18next';
 import { useTownTime } from '../../hooks/shared/useTownTime';
 import { balanceWord } from '../../services/money/statement';
+import { MissingClabeBanner } from '../identity/MissingClabeBanner';
 import { AppText, Card, Column, IconDisc, Row, Rule } from '../shared';
 import { Headline } from './Headline';
 
@@ -24,8 +25,9 @@ export function BalanceCard({ holder, summary, movements = [] }: BalanceCardProp
         <IconDisc icon={Landmark} tone={owed ?? 'neutral'} square />
       </Row>
       <AppText variant="caption" color="muted">
-        {t(`balance.${holder}`)}
+        {t(holder === 'store' && cents < 0 ? 'balance.storeOwing' : `balance.${holder}`)}
       </AppText>
+      {cents > 0 && <MissingClabeBanner />}
       {cents < 0 && !paymentRequest && (
         <AppText variant="caption" color="muted">
           {t('request.notYet')}
@@ -47,6 +49,9 @@ function MovementRow({ holder, movement }: MovementRowProps) {
   const { kind, amountCents, orderCode, note, at } = movement;
   const { t } = useTranslation('money');
   const townTime = useTownTime();
+  // A transfer's label gives its direction. Its sign on the balance would read as the opposite.
+  const isTransfer = kind === 'payout' || kind === 'payment_received';
+  const isCredit = !isTransfer && amountCents > 0;
   return (
     <Column accessible>
       <Row spread wrap gap="xs">
@@ -55,9 +60,9 @@ function MovementRow({ holder, movement }: MovementRowProps) {
             holder === 'store' && kind === 'refund' ? 'balance.netRefund' : `balance.kind.${kind}`,
           )}
         </AppText>
-        <AppText weight="bold" color={amountCents > 0 ? 'green' : 'ink'}>
-          {amountCents > 0 ? '+' : ''}
-          {formatPesos(amountCents)}
+        <AppText weight="bold" color={isCredit ? 'green' : 'ink'}>
+          {isCredit ? '+' : ''}
+          {formatPesos(isTransfer ? Math.abs(amountCents) : amountCents)}
         </AppText>
       </Row>
       <AppText variant="caption" color="muted">

@@ -3,10 +3,16 @@ import { identityFields, identityForm, issuesIn, type IdentityChanges } from '@h
 import { useQuery } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { identityQuery } from '../../services/auth/identity.service';
+import { identityQuery, refreshIdentity } from '../../services/auth/identity.service';
 import { useLanguage } from '../shared/useLanguage';
+import { useRefreshOn } from '../shared/useRefreshOn';
 
-export const useIdentity = () => useQuery(identityQuery);
+const useIdentity = () => useQuery(identityQuery);
+
+export function useIsClabeMissing(): boolean {
+  useRefreshOn('account:changed', refreshIdentity);
+  return useIdentity().data?.clabe === null;
+}
 
 /** The legal, bank and emergency fields of an application or of Profile. */
 export function useIdentityForm({ requiresLegalName }: { requiresLegalName: boolean }) {
