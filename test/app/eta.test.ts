@@ -24,6 +24,13 @@ test('a late kitchen, or no driver, is never shown as minutes away', () => {
   expect(outlook({ status: 'ready', driver: {} })).toMatchObject({ kind: 'expected', minutes: 3 });
 });
 
+test('a driver who waits at the door is not shown as minutes away', () => {
+  const order = { status: 'picked_up', driver: {}, doorDeadlineAt: '2027-03-09T18:10:00Z' };
+  expect(estimateEta(order, { etaAt: '2027-03-09T18:02:00Z' }, after(0))).toEqual({
+    kind: 'atDoor',
+  });
+});
+
 test.each([
   ['expected', { etaAt: '2027-03-09T18:10:00Z' }, 119],
   ['noSignal', { etaAt: '2027-03-09T18:10:00Z' }, 120],

@@ -42,6 +42,14 @@ export function ArrivalCard({ order }: { order: Order }) {
 function Countdown({ estimate, isLate }: { estimate: EtaEstimate; isLate: boolean }) {
   const { t } = useTranslation('tracking');
   const townTime = useTownTime();
+  if (estimate.kind === 'atDoor') {
+    return (
+      <AppText variant="heading" color="green" style={styles.countdown}>
+        {t('eta.atDoor')}
+      </AppText>
+    );
+  }
+  const minutesKey = estimate.kind === 'earliest' ? 'eta.minutesAtLeast' : 'eta.minutes';
   const isUnknown = !isLate && (estimate.kind === 'noSignal' || estimate.kind === 'stopped');
   return (
     <Column style={styles.countdown}>
@@ -53,7 +61,7 @@ function Countdown({ estimate, isLate }: { estimate: EtaEstimate; isLate: boolea
       {'minutes' in estimate ? (
         <>
           <AppText variant="display" color="brand">
-            {t('eta.minutes', { minutes: estimate.minutes })}
+            {t(minutesKey, { minutes: estimate.minutes })}
           </AppText>
           {isLate && <Tag tone="amber" label={t('eta.late')} />}
         </>

@@ -9,7 +9,7 @@ const NO_COUNTDOWN_AFTER_MS = 2 * MINUTE_MS;
 export type EtaEstimate =
   | { kind: 'expected' | 'earliest'; etaAt: string; minutes: number }
   | { kind: 'overdue'; etaAt: string }
-  | { kind: 'kitchenLate' | 'noSignal' | 'stopped' };
+  | { kind: 'atDoor' | 'kitchenLate' | 'noSignal' | 'stopped' };
 
 const hasPassed = (moment: string, now: number) => now - Date.parse(moment) > MINUTE_MS;
 
@@ -26,6 +26,9 @@ export function estimateEta(
   route: LiveRoute | undefined,
   now: number,
 ): EtaEstimate | null {
+  if (order.doorDeadlineAt) {
+    return { kind: 'atDoor' };
+  }
   if (order.status === 'preparing' && order.promisedAt && hasPassed(order.promisedAt, now)) {
     return { kind: 'kitchenLate' };
   }
