@@ -2,8 +2,10 @@ import { bilingual } from './bilingual';
 
 export const amend = bilingual(
   {
+    start: 'Modificar o cancelar',
     line: {
       edit: 'Modificar {{name}}',
+      weigh: 'Pesar {{name}}',
       ordered: 'Se pidió: {{line}}',
       proposed: 'Propuesta: {{line}}',
       state: {
@@ -19,6 +21,7 @@ export const amend = bilingual(
     changed: {
       title: 'La tienda modificó el pedido',
       total: 'El total ahora es {{total}}, no {{originalTotal}}.',
+      removed: 'Ya no lleva: {{names}}.',
       sameTotal: 'El total sigue siendo {{total}}.',
     },
     waiting: 'Falta que el cliente responda al cambio de producto.',
@@ -65,8 +68,10 @@ export const amend = bilingual(
     },
   },
   {
+    start: 'Change or cancel',
     line: {
       edit: 'Change {{name}}',
+      weigh: 'Weigh {{name}}',
       ordered: 'Ordered: {{line}}',
       proposed: 'Offered: {{line}}',
       state: {
@@ -82,6 +87,7 @@ export const amend = bilingual(
     changed: {
       title: 'The store changed the order',
       total: 'The total is now {{total}}, not {{originalTotal}}.',
+      removed: 'No longer included: {{names}}.',
       sameTotal: 'The total is still {{total}}.',
     },
     waiting: 'The customer has yet to answer a replacement.',

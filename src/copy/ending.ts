@@ -68,9 +68,9 @@ export const ending = bilingual(
       store: {
         earned: 'Ganas {{amount}}, ya sin la comisión.',
         nothing: 'No hay venta ni comisión.',
-        foodPending: 'Huacal aún debe decidir quién paga la comida.',
-        foodPaid: 'Sumamos {{amount}} a tu saldo por la comida.',
-        foodBorne: 'Huacal decidió que la comida corre por cuenta de la tienda.',
+        foodPending: 'Huacal aún debe decidir quién paga los productos.',
+        foodPaid: 'Sumamos {{amount}} a tu saldo por los productos.',
+        foodBorne: 'Huacal decidió que los productos corren por cuenta de la tienda.',
       },
       driver: {
         earned: 'Ganaste {{amount}}.',
@@ -88,7 +88,7 @@ export const ending = bilingual(
         nothing: 'Este pedido no te deja ganancia ni deuda.',
         feePending: 'Ganas {{amount}} cuando se confirme la devolución.',
         feeOwed: 'Sumamos {{amount}} a tu saldo por el viaje.',
-        foodBorne: 'Huacal descontó {{amount}} de tu saldo por la comida.',
+        foodBorne: 'Huacal descontó {{amount}} de tu saldo por los productos.',
       },
     },
   },
@@ -161,9 +161,9 @@ export const ending = bilingual(
       store: {
         earned: 'You earn {{amount}} after commission.',
         nothing: 'There is no sale and no commission.',
-        foodPending: 'Huacal has yet to decide who pays for the food.',
-        foodPaid: 'We added {{amount}} to your balance for the food.',
-        foodBorne: 'Huacal decided that the store bears the cost of the food.',
+        foodPending: 'Huacal has yet to decide who pays for the goods.',
+        foodPaid: 'We added {{amount}} to your balance for the goods.',
+        foodBorne: 'Huacal decided that the store bears the cost of the goods.',
       },
       driver: {
         earned: 'You earned {{amount}}.',
@@ -180,7 +180,7 @@ export const ending = bilingual(
         nothing: 'You earn nothing and owe nothing for it.',
         feePending: 'You earn {{amount}} once the return is confirmed.',
         feeOwed: 'We added {{amount}} to your balance for the trip.',
-        foodBorne: 'Huacal took {{amount}} off your balance for the food.',
+        foodBorne: 'Huacal took {{amount}} off your balance for the goods.',
       },
     },
   },

@@ -16,7 +16,10 @@ async function openOrder(server, openPhone) {
   const { customer } = await orderAt(server, 'preparing', { shop, lines });
   const storePhone = await openPhone(shop.owner);
   await storePhone.getByRole('tab', { name: /^Preparing/ }).click();
-  const editLine = name => storePhone.getByRole('button', { name: `Change ${name}` }).click();
+  async function editLine(name) {
+    await button(storePhone, 'Change or cancel').click();
+    await storePhone.getByRole('button', { name: `Change ${name}` }).click();
+  }
   return { shop, storePhone, editLine, customerPhone: await openTracking(openPhone, customer) };
 }
 
@@ -49,13 +52,14 @@ test('the customer sees each new total, and can withdraw once over half is gone'
 }) => {
   const { storePhone, editLine, customerPhone } = await openOrder(server, openPhone);
 
-  await editLine('Quesillo');
+  await storePhone.getByRole('button', { name: 'Weigh Quesillo' }).click();
   await storePhone.getByLabel('Real weight in grams').fill('0.43');
   await button(storePhone, 'Save change').click();
   await expect(customerPhone.getByText('The total is now $181.60, not $190.00.')).toBeVisible();
   await editLine('Tacos al pastor');
   await storePhone.getByRole('tab', { name: 'Remove' }).click();
   await button(storePhone, 'Remove from order').click();
+  await expect(customerPhone.getByText('No longer included: Tacos al pastor.')).toBeVisible();
   await button(customerPhone, 'Cancel order').click();
   await button(customerPhone, 'Yes, cancel').click();
 

@@ -15,7 +15,7 @@ test.use({
 const STORE = 'Taquería Doña Lupe';
 const NO_SALE = ['Do not prepare it or hand it over.', 'There is no sale and no commission.'];
 const NO_TRIP = ['It no longer needs picking up.', 'You earn nothing and owe nothing for it.'];
-const FOOD_PENDING = 'Huacal has yet to decide who pays for the food.';
+const FOOD_PENDING = 'Huacal has yet to decide who pays for the goods.';
 const BEFORE_PICKUP = { store: NO_SALE };
 const WITH_DRIVER = { store: NO_SALE, driver: NO_TRIP };
 const RETURN = {
@@ -264,11 +264,13 @@ async function checkStore(phone, order, texts) {
     .getByRole('alert')
     .or(phone.getByRole('status'))
     .filter({ hasText: order.code });
-  await expectTexts(
-    order.return?.status === 'returning' ? getOrderCard(phone, order) : alert,
-    texts,
-  );
-  await button(alert, 'Dismiss').click();
+  if (order.return?.status === 'returning') {
+    await expectTexts(getOrderCard(phone, order), texts);
+    await expect(button(alert, 'Dismiss')).toBeHidden();
+  } else {
+    await expectTexts(alert, texts);
+    await button(alert, 'Dismiss').click();
+  }
 }
 
 async function checkPastOrder(phone, order, texts) {

@@ -21,6 +21,7 @@ test('a store cancels an accepted order that it cannot prepare', async ({ server
   const { owner } = await orderAt(server, 'preparing');
   const phone = await openPhone(owner);
 
+  await button(phone, 'Change or cancel').click();
   await button(phone, 'I cannot prepare it').click();
   await phone.getByText('An item ran out').click();
   await button(phone, 'Cancel order').click();

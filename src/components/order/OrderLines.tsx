@@ -7,49 +7,36 @@ import {
   type OrderItem,
 } from '@huacal/contract';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
-import Pencil from 'lucide-react-native/icons/pencil';
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { palette, radius, size, space, tones } from '../../theme';
-import { AppText, Column, IconButton, Row } from '../shared';
+import { AppText, Column, Row } from '../shared';
 import { LineChange } from './LineChange';
 
 interface OrderLinesProps {
   items: OrderItem[];
   prices?: boolean;
-  /** Gives each line an edit button. */
-  onEdit?: (itemId: string) => void;
+  /** Renders a control at the end of each line. */
+  renderAction?: (item: OrderItem) => ReactNode;
 }
 
 export const OrderLines = memo(function OrderLinesBody({
   items,
   prices = true,
-  onEdit,
+  renderAction,
 }: OrderLinesProps) {
   return (
     <Column role="list" gap="sm">
       {items.map(item => (
         <Row key={item.id} role="listitem" top>
           <Line item={item} prices={prices} />
-          {onEdit && <EditButton item={item} onEdit={onEdit} />}
+          {renderAction?.(item)}
         </Row>
       ))}
     </Column>
   );
 });
-
-function EditButton({ item, onEdit }: { item: OrderItem; onEdit: (itemId: string) => void }) {
-  const { t } = useTranslation('amend');
-  return (
-    <IconButton
-      icon={Pencil}
-      variant="tint"
-      label={t('line.edit', { name: `${item.nameSnapshot}, ${item.sectionName}` })}
-      onPress={() => onEdit(item.id)}
-    />
-  );
-}
 
 function Line({ item, prices }: { item: OrderItem; prices: boolean }) {
   const { t } = useTranslation('order');
@@ -101,7 +88,7 @@ function Line({ item, prices }: { item: OrderItem; prices: boolean }) {
             {choicesByGroup(item)}
           </AppText>
         )}
-        {item.note ? (
+        {item.note && !isRemoved ? (
           <Row top aria-label={t('note', { note: item.note })} role="note" style={styles.note}>
             <MessageSquareText size={size.smallIcon} color={palette.amber} />
             <AppText variant="caption" color="amber" style={styles.noteText}>

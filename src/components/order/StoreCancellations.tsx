@@ -1,13 +1,18 @@
-import { isActiveOrder, summarizeItems } from '@huacal/contract';
+import { isActiveOrder, summarizeItems, type Order } from '@huacal/contract';
 import Ban from 'lucide-react-native/icons/ban';
 import { useOrder } from '../../hooks/orders/useOrders';
 import { dismissCancellation, useCancellations, type Cancellation } from '../../state/notices';
 import { AppText, Banner, Column } from '../shared';
 import { OrderEnding } from './OrderEnding';
 
-/** Each cancelled order stays before the kitchen until someone dismisses it. */
-export function StoreCancellations() {
-  const cancellations = useCancellations(state => state.items);
+/**
+ * Each cancelled order stays before the kitchen until someone dismisses it.
+ * An order in `returns` has a card of its own, so its banner waits until the return closes.
+ */
+export function StoreCancellations({ returns }: { returns: Order[] }) {
+  const cancellations = useCancellations(state => state.items).filter(
+    ({ orderId }) => !returns.some(({ id }) => id === orderId),
+  );
   if (cancellations.length === 0) {
     return null;
   }
@@ -22,7 +27,7 @@ export function StoreCancellations() {
 
 function CancelledOrder({ orderId, title, body }: Cancellation) {
   const { data: order } = useOrder(orderId);
-  // The notification's own text stands in until the ending has loaded, and while a return's card shows it.
+  // The notification's own text stands in until the ending has loaded.
   const endedOrder = order && !isActiveOrder(order, ['store']) ? order : undefined;
   // A cook knows an order by its dishes and its customer, not by its code.
   const dishes = order && summarizeItems(order.items);

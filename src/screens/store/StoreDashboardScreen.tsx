@@ -48,6 +48,9 @@ export function StoreDashboardScreen({ route, navigation }: ScreenProps<'StoreDa
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [stage]);
 
+  // Only a new order is more urgent than a return, which has no banner to announce it.
+  const cards = hasCards && <Cards key={stage} orders={board[stage]} />;
+
   return (
     <Screen
       statusBar="light"
@@ -74,7 +77,7 @@ export function StoreDashboardScreen({ route, navigation }: ScreenProps<'StoreDa
     >
       <SuspensionBanner role="store" />
       {!isStaff && <UnlistedBanner onAddProducts={() => navigation.navigate('MenuEditor')} />}
-      <StoreCancellations />
+      <StoreCancellations returns={returns} />
       {store?.closedByTimeouts && (
         <Banner
           title={t('closedByTimeouts.title')}
@@ -86,7 +89,7 @@ export function StoreDashboardScreen({ route, navigation }: ScreenProps<'StoreDa
       <QueryView query={query}>
         {() => (
           <>
-            {hasCards && <Cards key={stage} orders={board[stage]} />}
+            {stage === 'new' && cards}
             <ReturnList
               orders={returns}
               emptyState={
@@ -99,6 +102,7 @@ export function StoreDashboardScreen({ route, navigation }: ScreenProps<'StoreDa
                 )
               }
             />
+            {stage !== 'new' && cards}
           </>
         )}
       </QueryView>

@@ -35,14 +35,15 @@ export async function captureAmendments({ openPhone, owner, customer, shop, crea
   ];
   const order = await createOrder('preparing', { lines });
   const ownerPhone = await openPhone(owner);
-  const editLine = name => ownerPhone.tapControl(t('amend:line.edit', { name }));
   await ownerPhone.tapControl(t('kitchen:stage.preparing'));
-  await editLine('Quesillo');
+  await ownerPhone.tapControl(t('amend:line.weigh', { name: 'Quesillo' }));
   await ownerPhone.fillField(t('amend:sheet.grams'), '430');
   await ownerPhone.captureScreen('weight');
   await ownerPhone.closeModal(t('amend:sheet.save'));
   await act(owner, 'amendOrder', order, { items: [{ id: order.items[0].id, qty: 0 }] });
-  await editLine('Café de olla');
+  await ownerPhone.tapControl(t('amend:start'));
+  await ownerPhone.captureAfterText(t('amend:line.state.removed'), 'editing');
+  await ownerPhone.tapControl(t('amend:line.edit', { name: 'Café de olla' }));
   await ownerPhone.captureAfterText(t('amend:sheet.removal'), 'remove');
   await ownerPhone.tapModalControl(t('amend:sheet.mode.replace'));
   await ownerPhone.captureAfterText('Tamal de rajas', 'search');

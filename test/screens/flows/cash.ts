@@ -13,6 +13,7 @@ export async function captureCash({ server, openPhone, owner, driver, shop, crea
   const payLabel = t('cash:pickup.action', { amount });
   await ownerPhone.captureModal(payLabel, 'confirm-payment', t('cash:pickup.confirm'));
   await ownerPhone.captureAfterText(t('cash:pickup.paidToYou', { amount }), 'paid');
+  await ownerPhone.captureModal(t('cancellation:cannotPrepare.action'), 'cancel-after-payment');
 
   await act(driver, 'releaseOrder', order);
   await ownerPhone.openTab('Payouts');

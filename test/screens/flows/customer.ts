@@ -1,7 +1,8 @@
 import { saveCard } from '../../support/orders';
 import { PHARMACY, TAQUERIA } from '../demoUsers';
 
-export async function captureShopping({ openPhone, customer, pharmacy, t }) {
+export async function captureShopping({ openPhone, customer, driver, pharmacy, t }) {
+  await driver.moveTo();
   const phone = await openPhone(customer, { pausedRoutes: ['listStores'] });
   const addProduct = name => phone.tapControl(`${t('shopping:product.add')} ${name}`);
   await phone.captureLoadStates(phone.pausedRequests, 'home');
@@ -41,7 +42,8 @@ export async function captureShopping({ openPhone, customer, pharmacy, t }) {
   await phone.captureAfterText(t('shopping:clear.title'), 'clear-cart');
 }
 
-export async function captureCheckout({ openPhone, customer, shop, t }) {
+export async function captureCheckout({ openPhone, customer, driver, shop, t }) {
+  await driver.moveTo();
   const phone = await openPhone(customer);
   const incrementQuantity = label => phone.tapControl(t('more', { label }));
   await phone.tapControl(TAQUERIA);

@@ -50,6 +50,7 @@ export async function captureDriverChanges({ openPhone, server, driver, owner, c
   const storePhone = await openPhone(owner);
   await storePhone.scrollToControl(t('cancellation:noDriver.action'));
   await storePhone.captureScreen('no-driver');
+  await storePhone.tapControl(t('amend:start'));
   await storePhone.captureModal(t('cancellation:cannotPrepare.action'), 'cannot-prepare');
   await storePhone.captureModal(
     t('cancellation:noDriver.action'),

@@ -3,6 +3,7 @@ export async function capturePickup({ openPhone, owner, customer, shop, createOr
   await createOrder('ready');
 
   const phone = await openPhone(customer);
+  await phone.captureAfterText(t('shopping:drivers.none.title'), 'no-drivers');
   await phone.openTab('OrderHistory');
   await phone.tapControl(t('tracking:history.follow'));
   await phone.captureAfterText(t('pickup:switch.banner'), 'offer');

@@ -30,12 +30,16 @@ export async function captureKitchen({
   await act(owner, 'acceptOrder', order, { prepMinutes: 15 });
   await phone.tapControl(t('kitchen:stage.preparing'));
   await phone.captureAfterText(customer.name, 'preparing');
+  await phone.scrollToControl(t('amend:start'));
+  await phone.captureScreen('preparing-actions');
   await phone.captureModal(t('problem:report'), 'problem');
   await act(owner, 'readyOrder', order);
   await driver.moveTo();
   await act(driver, 'claimOrder', order);
   await phone.tapControl(t('kitchen:stage.ready'));
-  await phone.captureAfterText(t('kitchen:driverComing'), 'ready');
+  await phone.waitForText(t('kitchen:driverComing'));
+  await phone.scrollToControl(t('amend:start'));
+  await phone.captureScreen('ready');
   await phone.tapControl(t('kitchen:stage.new'));
   await phone.tapControl(t('kitchen:open'));
   await phone.captureAfterText(t('kitchen:empty.closed.message'), 'closed');

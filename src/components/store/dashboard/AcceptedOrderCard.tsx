@@ -1,4 +1,4 @@
-import { canReportCannotPrepare, canTransition, type Order } from '@huacal/contract';
+import { canTransition, type Order } from '@huacal/contract';
 import Check from 'lucide-react-native/icons/check';
 import Motorbike from 'lucide-react-native/icons/motorbike';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
@@ -19,7 +19,6 @@ import { AppText, Banner, Button, IconDisc, Row, Rule, Well } from '../../shared
 import { AmendableLines } from '../amend/AmendableLines';
 import { CountdownRing } from './CountdownRing';
 import { PickupPayment } from './PickupPayment';
-import { RejectOrder } from './RejectOrder';
 
 function useMilestone({ pickedUpAt, readyAt, promisedAt }: Order): string | undefined {
   const { t } = useTranslation('kitchen');
@@ -89,7 +88,6 @@ export const AcceptedOrderCard = memo(function AcceptedOrderCardBody({ order }: 
         </Row>
       )}
       <CollectionActions order={order} />
-      {canReportCannotPrepare(order) && <RejectOrder order={order} />}
       <ReportProblem order={order} role="store" />
     </OrderCard>
   );

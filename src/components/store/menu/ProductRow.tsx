@@ -125,8 +125,9 @@ export const ProductRow = memo(function ProductRowContent(props: ProductRowProps
       </Row>
       {optionsNote && !rank && (
         <Button
-          variant={soldOutCount > 0 ? 'quietDanger' : 'quiet'}
+          variant={soldOutCount > 0 ? 'quietDanger' : 'link'}
           compact
+          style={soldOutCount === 0 && styles.optionsLink}
           label={
             soldOutCount > 0
               ? t('storefront:options.soldOut', { count: soldOutCount })
@@ -143,5 +144,7 @@ export const ProductRow = memo(function ProductRowContent(props: ProductRowProps
 const styles = StyleSheet.create({
   card: { gap: space.sm, padding: space.sm, paddingRight: space.md, marginBottom: space.sm },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  // The link's touch target overlaps the card's gap and padding.
+  optionsLink: { marginVertical: -space.sm },
   facts: { rowGap: space.xs },
 });
