@@ -114,7 +114,7 @@ export const cash = bilingual(
       action: 'Record',
       spoken: 'Record cash from {{driver}}',
       title: 'Record cash received',
-      holding: "Holds {{amount}} of your store's",
+      holding: "Holds {{amount}} of your store's cash",
       amount: 'How much did they give you?',
       hint: 'For when the driver cannot record it. It cannot be undone.',
       record: 'I have the cash',

@@ -71,7 +71,7 @@ export const shopping = bilingual(
       quantity: 'Cantidad',
       note: 'Nota para la tienda',
       dishNoteHint: 'Sin cebolla, salsa aparte…',
-      noteHint: 'Marca, tamaño, color…',
+      noteHint: 'Marca, tamaño, cómo lo quieres…',
     },
     options: {
       exactly: 'Elige {{min}}',
@@ -120,7 +120,7 @@ export const shopping = bilingual(
         label: 'Sin repartidores',
         title: 'No hay repartidores en línea',
         message:
-          'Puedes pedir, pero no sabemos cuándo llegará. Si nadie lo recoge, se cancela sin costo.',
+          'Puedes pedir, pero no sabemos cuándo llegará. Si ninguno lo toma, se cancela sin costo.',
       },
     },
     attempt: {
@@ -233,7 +233,7 @@ export const shopping = bilingual(
       quantity: 'Quantity',
       note: 'Note for the store',
       dishNoteHint: 'No onion, salsa on the side…',
-      noteHint: 'Brand, size, colour…',
+      noteHint: 'Brand, size, how you want it…',
     },
     options: {
       exactly: 'Choose {{min}}',
@@ -282,7 +282,7 @@ export const shopping = bilingual(
         label: 'No drivers',
         title: 'No driver is online',
         message:
-          'You can order, but we cannot say when it will arrive. If nobody picks it up, it is cancelled at no cost.',
+          'You can order, but we cannot say when it will arrive. If no driver takes it, it is cancelled at no cost.',
       },
     },
     attempt: {

@@ -65,7 +65,7 @@ test('a short number, a wrong code and an expired code each say so in place', as
 }) => {
   const phone = await openPhone(null);
   await askForCode(phone, '951 123');
-  await expect(phone.getByRole('alert')).toHaveText('Check the number: it has 10 digits.');
+  await expect(phone.getByRole('alert')).toHaveText('Check the number: it needs 10 digits.');
 
   await askForCode(phone);
   const code = await newestCode(server);

@@ -171,7 +171,7 @@ export const accountRefusals = {
   invalid_phone: {
     status: 400,
     es: 'Revisa el número: son 10 dígitos.',
-    en: 'Check the number: it has 10 digits.',
+    en: 'Check the number: it needs 10 digits.',
   },
   country_not_served: {
     status: 400,

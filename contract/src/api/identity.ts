@@ -51,7 +51,10 @@ export const identityForm = payeeForm.extend({
   emergencyName: createOptionalLine(limits.personName.max),
   emergencyPhone: createOptionalLine(MAX_CODE_LENGTH, text => readPhone(text)?.e164 ?? text).refine(
     phone => !phone || readPhone(phone) !== null,
-    explained({ es: 'Revisa el número: son 10 dígitos', en: 'Check the number: it has 10 digits' }),
+    explained({
+      es: 'Revisa el número: son 10 dígitos',
+      en: 'Check the number: it needs 10 digits',
+    }),
   ),
 });
 export type IdentityChanges = z.infer<typeof identityForm>;

@@ -127,5 +127,10 @@ const styles = StyleSheet.create({
   face: { flexGrow: 1, justifyContent: 'flex-start', gap: 6 },
   photo: { aspectRatio: 5 / 3 },
   words: { paddingHorizontal: space.xs },
-  foot: { minHeight: size.touch, alignContent: 'center', paddingLeft: space.xs },
+  foot: {
+    minHeight: size.touch,
+    alignContent: 'center',
+    columnGap: space.xs,
+    paddingLeft: space.xs,
+  },
 });

@@ -1,6 +1,5 @@
 import { formatPesosShort, type StoreDetail } from '@huacal/contract';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Receipt from 'lucide-react-native/icons/receipt';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +22,7 @@ export const StoreHero = memo(function StoreHeroBody({
   store: StoreDetail;
   isOutOfReach: boolean;
 }) {
-  const { t } = useTranslation(['shopping', 'order']);
+  const { t } = useTranslation('shopping');
   const { top } = useSafeAreaInsets();
   const openingWords = useOpeningWords(store);
   const [showsHours, setShowsHours] = useState(false);
@@ -85,7 +84,6 @@ export const StoreHero = memo(function StoreHeroBody({
           ) : (
             <Fact icon={ShoppingBag} value={t('store.noMinimum')} />
           )}
-          <Fact icon={Receipt} value={t('order:bill.taxIncluded')} />
         </Well>
         {isOutOfReach && <Banner message={t('store.outOfReach')} />}
         {!isOutOfReach && !store.openNow && (

@@ -8,9 +8,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBack } from '../../hooks/shared/useAndroidBack';
 import { useSectionScroll } from '../../hooks/customer/useSectionScroll';
 import type { useStorefront } from '../../hooks/customer/useStorefront';
-import { palette } from '../../theme';
+import { palette, space } from '../../theme';
 import { shelve, type ShelfRow } from '../../services/customer/shelves';
-import { EmptyState, List, QueryView, Screen, usePullToRefresh } from '../shared';
+import { AppText, EmptyState, List, QueryView, Screen, usePullToRefresh } from '../shared';
 import { CartPill, CAPSULE_CLEARANCE } from './CartPill';
 import { SECTION_CHIPS_HEIGHT, SectionChips } from './SectionChips';
 import { ShelfRowView, ShelvesSkeleton } from './ShelfRowView';
@@ -35,7 +35,7 @@ export const StoreMenu = memo(function StoreMenuBody({
   onOpen,
   onAddOne,
 }: StoreMenuProps) {
-  const { t } = useTranslation(['shopping', 'common']);
+  const { t } = useTranslation(['shopping', 'common', 'order']);
   const { top, bottom } = useSafeAreaInsets();
   const refreshControl = usePullToRefresh(refresh);
 
@@ -115,6 +115,13 @@ export const StoreMenu = memo(function StoreMenuBody({
             }
           </QueryView>
         }
+        ListFooterComponent={
+          rows.length > 0 ? (
+            <AppText variant="caption" color="muted" align="center" style={styles.taxNote}>
+              {t('order:bill.taxIncluded')}
+            </AppText>
+          ) : null
+        }
         maintainVisibleContentPosition={{ disabled: isSearching }}
         onScroll={onScroll}
         refreshControl={refreshControl}
@@ -126,5 +133,6 @@ export const StoreMenu = memo(function StoreMenuBody({
 });
 
 const styles = StyleSheet.create({
+  taxNote: { padding: space.sm },
   chipsSlot: { height: SECTION_CHIPS_HEIGHT, backgroundColor: palette.white },
 });

@@ -24,7 +24,8 @@ export function DeliveryMap({ order }: { order: Order }) {
     route?.nextStop === 'store' && !order.pickedUpAt ? route.storeToCustomer : undefined;
   const onwardLine = useMemo(() => onward && decodeLine(onward), [onward]);
   const store = order.pickedUpAt && !order.return ? null : order.store;
-  const nextStop = order.transfer ?? store ?? order.addressSnapshot;
+  const { transfer } = order;
+  const nextStop = transfer ?? store ?? order.addressSnapshot;
   const currentLeg = useMemo(
     () => [position, line, nextStop].flatMap(points => points ?? []),
     [position, line, nextStop],
@@ -33,11 +34,8 @@ export function DeliveryMap({ order }: { order: Order }) {
   return (
     <>
       <TownMap
-        store={
-          order.transfer
-            ? { ...order.transfer, label: order.transfer.driverName ?? undefined }
-            : store
-        }
+        store={transfer ? null : store}
+        previousDriver={transfer && { ...transfer, label: transfer.driverName ?? undefined }}
         customer={order.addressSnapshot && { ...order.addressSnapshot, label: undefined }}
         driver={position && { ...position, vehicle: order.driver?.vehicle }}
         route={line}

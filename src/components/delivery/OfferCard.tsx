@@ -20,7 +20,7 @@ export const OfferCard = memo(function OfferCardBody({ offer }: { offer: Offer }
   const approach =
     addedMinutes === null
       ? t('away', { distance: formatDistance(offer.metersToStore) })
-      : t('addedMinutes', { minutes: addedMinutes });
+      : t(addedMinutes === 0 ? 'onRoute' : 'addedMinutes', { minutes: addedMinutes });
   const itemCount = t('itemCount', { count: offer.itemCount });
 
   return (

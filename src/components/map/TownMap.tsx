@@ -23,6 +23,8 @@ interface TownMapProps {
   store?: Stop | null;
   customer?: Stop | null;
   driver?: Rider | null;
+  /** The driver who still has the bag of a reassigned order. */
+  previousDriver?: Stop | null;
   /** The way being driven. */
   route?: readonly Point[];
   /** A leg that nobody is driving yet. */
@@ -44,7 +46,8 @@ export function TownMap({ style, ...shown }: TownMapProps) {
 }
 
 function FollowingMap(props: TownMapProps & MapSize) {
-  const { store, customer, driver, route, dottedRoute, focus, width, height } = props;
+  const { store, customer, driver, previousDriver, route, dottedRoute, focus, width, height } =
+    props;
   const { top = 0, bottom = 0 } = props.padding ?? {};
   const { t } = useTranslation('map');
   const { box, center } = useTown();
@@ -52,9 +55,10 @@ function FollowingMap(props: TownMapProps & MapSize) {
 
   const points = useMemo(() => {
     const all =
-      focus ?? [store, customer, driver, route, dottedRoute].flatMap(thing => thing ?? []);
+      focus ??
+      [store, customer, driver, previousDriver, route, dottedRoute].flatMap(thing => thing ?? []);
     return all.length > 0 ? all : [center];
-  }, [store, customer, driver, route, dottedRoute, focus, center]);
+  }, [store, customer, driver, previousDriver, route, dottedRoute, focus, center]);
   const frame = useMemo(
     () => ({
       width,
@@ -93,6 +97,11 @@ function FollowingMap(props: TownMapProps & MapSize) {
             {store && (
               <Marker at={store} layer={1}>
                 <Signpost kind="store" label={store.label} />
+              </Marker>
+            )}
+            {previousDriver && (
+              <Marker at={previousDriver} layer={1}>
+                <Signpost kind="driver" label={previousDriver.label} />
               </Marker>
             )}
             {customer && (

@@ -92,7 +92,7 @@ export function PhoneNumberScreen({ navigation }: ScreenProps<'PhoneNumber'>) {
 }
 
 const styles = StyleSheet.create({
-  links: { justifyContent: 'center' },
+  links: { justifyContent: 'center', columnGap: space.xl },
   capsule: {
     minHeight: size.chip,
     paddingHorizontal: space.lg,
