@@ -14,3 +14,28 @@ test.each([
 
   await expect.poll(() => listener.mock.lastCall?.[0].status).toBe(status);
 });
+
+test('a refetch that returns the same data notifies no screen', async () => {
+  const options = { queryKey: ['unchanged'], queryFn: async () => ({ totalCents: 5_000 }) };
+  await queryClient.fetchQuery(options);
+  const observer = new QueryObserver(queryClient, options);
+  const listener = vi.fn();
+  onTestFinished(observer.subscribe(listener));
+
+  await observer.refetch();
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
+test('a retry after a failure notifies the screen that it is fetching', async () => {
+  const queryFn = () => Promise.reject(new Error('Failed.'));
+  const observer = new QueryObserver(queryClient, { queryKey: ['retried'], queryFn });
+  const listener = vi.fn();
+  onTestFinished(observer.subscribe(listener));
+  await observer.refetch();
+  listener.mockClear();
+
+  await observer.refetch();
+
+  expect(listener.mock.calls.map(([result]) => result.isFetching)).toEqual([true, false]);
+});

@@ -6,7 +6,11 @@ import { useChosenAddress } from './useAddresses';
 /** Where the customer wants things brought. Only one with no address is asked for their location. */
 export function useOrigin() {
   const { address, isPending } = useChosenAddress();
-  const whereabouts = useQuery({ ...whereaboutsQuery, enabled: !isPending && !address });
+  const whereabouts = useQuery({
+    ...whereaboutsQuery,
+    enabled: !isPending && !address,
+    notifyOnChangeProps: 'all',
+  });
   const origin: Origin = address
     ? { name: `${address.lat},${address.lng}`, point: { lat: address.lat, lng: address.lng } }
     : { name: 'phone', point: whereabouts.data?.point };

@@ -8,7 +8,7 @@ import { useRefreshOn } from '../shared/useRefreshOn';
 
 export function useHandoverHistory() {
   useRefreshOn('money:changed', refreshMoney);
-  return useInfiniteQuery(handoverHistoryQuery);
+  return useInfiniteQuery({ ...handoverHistoryQuery, notifyOnChangeProps: 'all' });
 }
 
 export function usePickupDebts() {

@@ -17,6 +17,6 @@ const inOneList = ({ pages }: InfiniteData<{ items: Order[] }>) =>
   pages.flatMap(page => page.items);
 
 export const usePastOrders = (role: Role) =>
-  useInfiniteQuery({ ...pastOrdersQuery(role), select: inOneList });
+  useInfiniteQuery({ ...pastOrdersQuery(role), select: inOneList, notifyOnChangeProps: 'all' });
 
 export const useOrder = (orderId: string) => useQuery(orderQuery(orderId));

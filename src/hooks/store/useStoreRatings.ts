@@ -6,4 +6,5 @@ export const useStoreRatings = () =>
   useInfiniteQuery({
     ...storeRatingsQuery(useOwnStoreId()),
     select: ({ pages }) => pages.flatMap(page => page.items),
+    notifyOnChangeProps: 'all',
   });

@@ -22,7 +22,8 @@ export const queryClient = new QueryClient({
       refetchOnWindowFocus: false,
       // By default only properties that were already read cause a render. A screen's body mounts
       // late, so a response that arrived before it would leave its skeleton showing.
-      notifyOnChangeProps: ['data', 'error', 'fetchStatus'],
+      // A refetch of loaded data renders nothing, so a hook that shows one must pass 'all'.
+      notifyOnChangeProps: ['data', 'error', 'isLoading'],
       retry: (failures, error) =>
         failures < 1 &&
         error instanceof ApiError &&
