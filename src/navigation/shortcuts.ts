@@ -67,12 +67,6 @@ export function openTabAs(role: Role, screen: keyof TabParams): void {
 
 /** Going back from a new order leads to the tabs, not to its spent checkout. */
 export function showPlacedOrder(orderId: string): void {
-  const tabs = navigationRef.getRootState()?.routes[0];
-  navigationRef.reset({
-    index: 1,
-    routes: [
-      { name: 'Tabs', key: tabs?.key, params: { screen: 'OrderHistory' } },
-      { name: 'Tracking', params: { orderId } },
-    ],
-  });
+  openTab('OrderHistory');
+  navigationRef.navigate('Tracking', { orderId });
 }
