@@ -4,20 +4,37 @@ import {
   type FlashListRef,
   type ListRenderItemInfo,
 } from '@shopify/flash-list';
-import { useCallback, type Ref } from 'react';
+import { useCallback, type ReactNode, type Ref } from 'react';
+import { View } from 'react-native';
+import { useShiftDetector } from '../../hooks/shared/useTapGuard';
 import { TapScope } from './TapScope';
 
-type ListProps<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
+interface ListProps<Item> extends Omit<FlashListProps<Item>, 'ListHeaderComponent'> {
+  ref?: Ref<FlashListRef<Item>>;
+  ListHeaderComponent?: ReactNode;
+}
 
 /**
  * The app's FlashList. After `data` shrinks, FlashList still measures the rows past its end, and
- * passes an undefined item for them. A row that changes its index ignores taps for a moment.
+ * passes an undefined item for them. A row ignores taps for a moment after it changes its index,
+ * or the header changes its height.
  */
-export function List<Item>({ renderItem, getItemType, keyExtractor, ...rest }: ListProps<Item>) {
+export function List<Item>({
+  renderItem,
+  getItemType,
+  keyExtractor,
+  ListHeaderComponent: header,
+  ...rest
+}: ListProps<Item>) {
+  const { shiftedAt, reportOffset } = useShiftDetector();
   const renderRow = useCallback(
     (row: ListRenderItemInfo<Item>) =>
-      row.item === undefined ? null : <TapScope resetKey={row.index}>{renderItem?.(row)}</TapScope>,
-    [renderItem],
+      row.item === undefined ? null : (
+        <TapScope resetKey={row.index} shiftedAt={shiftedAt}>
+          {renderItem?.(row)}
+        </TapScope>
+      ),
+    [renderItem, shiftedAt],
   );
   const getRowType = useCallback(
     (item: Item | undefined, index: number) =>
@@ -32,6 +49,13 @@ export function List<Item>({ renderItem, getItemType, keyExtractor, ...rest }: L
   return (
     <FlashList
       {...rest}
+      ListHeaderComponent={
+        header ? (
+          <View onLayout={({ nativeEvent }) => reportOffset(nativeEvent.layout.height)}>
+            {header}
+          </View>
+        ) : null
+      }
       keyExtractor={keyExtractor && getRowKey}
       renderItem={renderRow}
       getItemType={getRowType}

@@ -13,6 +13,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsKeyboardUp } from '../../hooks/shared/useIsKeyboardUp';
+import { useShiftDetector } from '../../hooks/shared/useTapGuard';
 import { useIsOnline } from '../../state/link';
 import { depth, palette, space } from '../../theme';
 import { ActionBar, useActionBarItem } from './ActionBar';
@@ -93,7 +94,12 @@ export function Screen({
   const isOverTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const refreshControl = usePullToRefresh(onRefresh);
   const footerClearance = isOverTabs ? bottom + space.md : Math.max(bottom, space.md);
-  const content = <DeferredContent>{children}</DeferredContent>;
+  const { shiftedAt, reportOffset } = useShiftDetector();
+  const content = (
+    <TapScope shiftedAt={shiftedAt}>
+      <DeferredContent>{children}</DeferredContent>
+    </TapScope>
+  );
 
   return (
     <KeyboardAvoidingView
@@ -105,7 +111,10 @@ export function Screen({
         {header === undefined ? <View style={{ height: top }} /> : header}
         {offlineBanner && <OfflineBanner />}
         {offlineBanner && <ActionBar />}
-        <View style={styles.fill}>
+        <View
+          style={styles.fill}
+          onLayout={({ nativeEvent }) => reportOffset(nativeEvent.layout.y)}
+        >
           {scroll ? (
             <FormScroll
               ref={scrollRef}

@@ -6,6 +6,7 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDragToDismiss } from '../../hooks/shared/useDragToDismiss';
 import { useIsKeyboardUp } from '../../hooks/shared/useIsKeyboardUp';
+import { useShiftDetector } from '../../hooks/shared/useTapGuard';
 import { palette, radius, size, space } from '../../theme';
 import { AppText } from './AppText';
 import { DiscardDialog } from './DiscardGuard';
@@ -13,6 +14,7 @@ import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Row } from './Stacks';
+import { TapScope } from './TapScope';
 
 interface SheetProps {
   visible: boolean;
@@ -28,23 +30,40 @@ interface SheetProps {
 }
 
 /** A bottom sheet whose body scrolls and whose footer stays above the keyboard. */
-export function Sheet({
-  visible,
+export function Sheet({ visible, onClose, dirty, ...panel }: SheetProps) {
+  const [isAsking, setAsking] = useState(false);
+  const close = dirty ? () => setAsking(true) : onClose;
+
+  return (
+    <Overlay visible={visible} label={panel.title} place="foot" onClose={close}>
+      <SheetPanel {...panel} onClose={close} />
+      <DiscardDialog
+        visible={isAsking}
+        onKeep={() => setAsking(false)}
+        onDiscard={() => {
+          setAsking(false);
+          onClose();
+        }}
+      />
+    </Overlay>
+  );
+}
+
+/** Mounted only while the sheet is open, so that a closed one holds no listener or animation. */
+function SheetPanel({
   onClose,
   title,
   hero,
   footer,
-  dirty,
   scrollRef,
   children,
-}: SheetProps) {
+}: Omit<SheetProps, 'visible' | 'dirty'>) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const paddingBottom = useIsKeyboardUp() ? space.md : Math.max(bottom, space.lg);
-  const [isAsking, setAsking] = useState(false);
-  const close = dirty ? () => setAsking(true) : onClose;
-  const { dragHandlers, dragStyle } = useDragToDismiss(close);
-  const closeButton = <IconButton icon={X} label={t('close')} onPress={close} />;
+  const { dragHandlers, dragStyle } = useDragToDismiss(onClose);
+  const { shiftedAt, reportOffset } = useShiftDetector();
+  const closeButton = <IconButton icon={X} label={t('close')} onPress={onClose} />;
   const heading = (
     <AppText role="heading" variant="heading" grow numberOfLines={hero ? undefined : 3}>
       {title}
@@ -52,8 +71,12 @@ export function Sheet({
   );
 
   return (
-    <Overlay visible={visible} label={title} place="foot" onClose={close}>
-      <Animated.View style={[styles.sheet, { paddingBottom }, dragStyle]}>
+    <Animated.View
+      style={[styles.sheet, { paddingBottom }, dragStyle]}
+      onLayout={({ nativeEvent }) => reportOffset(nativeEvent.layout.y)}
+    >
+      {/* The panel grows upward, which moves everything except the footer. */}
+      <TapScope shiftedAt={shiftedAt}>
         <View {...dragHandlers}>
           <SheetHandle />
           {!hero && (
@@ -69,17 +92,9 @@ export function Sheet({
           {children}
         </FormScroll>
         {hero && <View style={styles.overHero}>{closeButton}</View>}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </Animated.View>
-      <DiscardDialog
-        visible={isAsking}
-        onKeep={() => setAsking(false)}
-        onDiscard={() => {
-          setAsking(false);
-          onClose();
-        }}
-      />
-    </Overlay>
+      </TapScope>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </Animated.View>
   );
 }
 

@@ -23,6 +23,19 @@ export function useChangedAt(value: unknown) {
   return changedAt;
 }
 
+/** Sets `shiftedAt` to the current time whenever `reportOffset` gets a distant `offset`, in dp. */
+export function useShiftDetector() {
+  const shiftedAt = useRef(-Infinity);
+  const lastOffset = useRef<number>(undefined);
+  const reportOffset = useCallback((offset: number) => {
+    if (Math.abs(offset - (lastOffset.current ?? offset)) >= MIN_SHIFT) {
+      shiftedAt.current = getTime();
+    }
+    lastOffset.current = offset;
+  }, []);
+  return { shiftedAt, reportOffset };
+}
+
 /**
  * `acceptTap` rejects the second half of a double tap, and a tap just after the control appeared,
  * moved or changed its `actionName`. Moves are detected only with `ref` attached to the control.
@@ -32,21 +45,16 @@ export function useTapGuard(actionName: string, repeatKey?: string) {
   const ref = useRef<View>(null);
   const changedAt = useChangedAt(actionName);
   const getScopeChangedAt = useContext(TapScopeContext);
-  const lastOffset = useRef<number>(undefined);
+  const { shiftedAt, reportOffset } = useShiftDetector();
 
   const checkPosition = useCallback(
     (originY: number) => {
       const rectangle = ref.current?.getBoundingClientRect();
-      if (!rectangle) {
-        return;
+      if (rectangle) {
+        reportOffset(rectangle.y - originY);
       }
-      const offset = rectangle.y - originY;
-      if (Math.abs(offset - (lastOffset.current ?? offset)) >= MIN_SHIFT) {
-        changedAt.current = getTime();
-      }
-      lastOffset.current = offset;
     },
-    [changedAt],
+    [reportOffset],
   );
   useLayoutShift(checkPosition);
 
@@ -56,7 +64,7 @@ export function useTapGuard(actionName: string, repeatKey?: string) {
       x: event?.nativeEvent.pageX,
       y: event?.nativeEvent.pageY,
       controlId,
-      changedAt: Math.max(changedAt.current, getScopeChangedAt()),
+      changedAt: Math.max(changedAt.current, shiftedAt.current, getScopeChangedAt()),
       repeatKey,
     });
 
