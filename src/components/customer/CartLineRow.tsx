@@ -1,7 +1,7 @@
 import { formatPesos, limits, type StoreCategory } from '@huacal/contract';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { LineEditor } from '../../hooks/customer/useLineEditor';
 import { setLineQuantity } from '../../state/cart';
 import { size, space } from '../../theme';
 import { getQuantity, type CartLine } from '../../services/customer/cart';
@@ -11,17 +11,26 @@ import { AppText, Picture, Row, Stepper, Tappable } from '../shared';
 interface CartLineRowProps {
   line: CartLine;
   category: StoreCategory;
-  editor: LineEditor;
+  /** Its product is being fetched for `onEdit`. */
+  isLoading: boolean;
   disabled: boolean;
+  onEdit: (line: CartLine) => void;
 }
 
-export function CartLineRow({ line, category, editor, disabled }: CartLineRowProps) {
+/** Memoized, because the Cart stays mounted under Checkout and renders with it. */
+export const CartLineRow = memo(function CartLineRowBody({
+  line,
+  category,
+  isLoading,
+  disabled,
+  onEdit,
+}: CartLineRowProps) {
   const { t } = useTranslation(['shopping', 'common']);
   const quantity = getQuantity(line);
   const options = line.options.map(option => option.name).join(', ');
   const label = [line.name, options, line.note].filter(Boolean).join(', ');
   const price = formatPesos(line.unitPriceCents * line.qty);
-  const actionLabel = t(editor.loadingLineKey === line.key ? 'common:loading' : 'cart.edit');
+  const actionLabel = t(isLoading ? 'common:loading' : 'cart.edit');
   return (
     <Row role="listitem" aria-label={label} gap="md" wrap style={styles.row}>
       <Picture
@@ -35,7 +44,7 @@ export function CartLineRow({ line, category, editor, disabled }: CartLineRowPro
         label={`${label}, ${price}, ${actionLabel}`}
         feedback="dim"
         disabled={disabled}
-        onPress={() => editor.open(line)}
+        onPress={() => onEdit(line)}
         style={styles.details}
       >
         <AppText weight="bold">{line.name}</AppText>
@@ -64,7 +73,7 @@ export function CartLineRow({ line, category, editor, disabled }: CartLineRowPro
       />
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { justifyContent: 'flex-end', rowGap: space.none },

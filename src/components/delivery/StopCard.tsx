@@ -2,6 +2,7 @@ import { formatPesos, type Order, type Stop } from '@huacal/contract';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getStopParty } from '../../hooks/driver/useStops';
@@ -28,7 +29,13 @@ interface StopCardProps {
 }
 
 /** One stop of one order. Every card repeats the order's code, so that bags are not mixed up. */
-export function StopCard({ stop, number, isCurrent, isUnsent, onSelect }: StopCardProps) {
+export const StopCard = memo(function StopCardBody({
+  stop,
+  number,
+  isCurrent,
+  isUnsent,
+  onSelect,
+}: StopCardProps) {
   const { t } = useTranslation('driver');
   const { kind, order } = stop;
   const party = getStopParty(stop);
@@ -71,7 +78,7 @@ export function StopCard({ stop, number, isCurrent, isUnsent, onSelect }: StopCa
       {onSelect && <SelectButton order={order} onPress={onSelect} />}
     </Well>
   );
-}
+});
 
 function StoreDetails({ order }: { order: Order }) {
   const { store, status, promisedAt } = order;

@@ -1,6 +1,6 @@
-import { formatPesos, type Standing } from '@huacal/contract';
+import { formatPesos, type Holding, type Standing } from '@huacal/contract';
 import { useTranslation } from 'react-i18next';
-import { useHandoverForm } from '../../hooks/money/useHandovers';
+import { useSheet } from '../../hooks/shared/useSheet';
 import { getOtherPartyName } from '../../services/money/parties';
 import { useIsOnline } from '../../state/link';
 import { size } from '../../theme';
@@ -12,7 +12,7 @@ import { HandoverSheet } from './HandoverSheet';
 export function CashWithDrivers({ standing }: { standing: Standing }) {
   const { t } = useTranslation(['money', 'cash']);
   const isOnline = useIsOnline();
-  const form = useHandoverForm('store');
+  const sheet = useSheet<Holding>();
   return (
     <CashCard
       label={t('payouts.withDrivers')}
@@ -37,7 +37,7 @@ export function CashWithDrivers({ standing }: { standing: Standing }) {
                     label={t('cash:receipt.action')}
                     spokenLabel={t('cash:receipt.spoken', { driver: name })}
                     disabled={!isOnline}
-                    onPress={() => form.open(holding)}
+                    onPress={() => sheet.open(holding)}
                   />
                 </Row>
               </Column>
@@ -45,7 +45,15 @@ export function CashWithDrivers({ standing }: { standing: Standing }) {
           </CashSlip>
         );
       })}
-      <HandoverSheet form={form} />
+      {sheet.subject && (
+        <HandoverSheet
+          key={sheet.key}
+          role="store"
+          holding={sheet.subject}
+          visible={sheet.visible}
+          onClose={sheet.close}
+        />
+      )}
     </CashCard>
   );
 }

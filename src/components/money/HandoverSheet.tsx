@@ -1,8 +1,8 @@
-import { formatPesos } from '@huacal/contract';
+import { formatPesos, type Holding } from '@huacal/contract';
 import Motorbike from 'lucide-react-native/icons/motorbike';
 import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
-import type { HandoverForm } from '../../hooks/money/useHandovers';
+import { useHandoverForm } from '../../hooks/money/useHandovers';
 import { messageOf } from '../../services/core/ApiError';
 import { getOtherPartyName } from '../../services/money/parties';
 import { useIsOnline } from '../../state/link';
@@ -18,16 +18,25 @@ import {
   Well,
 } from '../shared';
 
-export function HandoverSheet({ form }: { form: HandoverForm }) {
+interface HandoverSheetProps {
+  role: 'driver' | 'store';
+  holding: Holding;
+  visible: boolean;
+  onClose: () => void;
+}
+
+/** Records one handover. Give it a new `key` each time that it opens. */
+export function HandoverSheet({ role, holding, visible, onClose }: HandoverSheetProps) {
   const { t } = useTranslation(['money', 'cash', 'common']);
   const isOnline = useIsOnline();
-  const amount = formatPesos(form.holding?.heldCents ?? 0);
-  const isDriver = form.role === 'driver';
+  const form = useHandoverForm(role, holding, onClose);
+  const amount = formatPesos(holding.heldCents);
+  const isDriver = role === 'driver';
   const copyGroup = isDriver ? 'handover' : 'cash:receipt';
   return (
     <Sheet
-      visible={form.isOpen}
-      onClose={form.close}
+      visible={visible}
+      onClose={onClose}
       title={t(`${copyGroup}.title`)}
       footer={
         <Button
@@ -43,9 +52,7 @@ export function HandoverSheet({ form }: { form: HandoverForm }) {
         <Row gap="md">
           <IconDisc icon={isDriver ? Store : Motorbike} tone="amber" square />
           <Column grow>
-            <AppText weight="bold">
-              {form.holding && getOtherPartyName(form.holding, form.role)}
-            </AppText>
+            <AppText weight="bold">{getOtherPartyName(holding, role)}</AppText>
             <AppText variant="caption" color="muted">
               {t(`${copyGroup}.holding`, { amount })}
             </AppText>

@@ -7,6 +7,7 @@ import {
   type Takings,
   type TakingsByMethod,
 } from '@huacal/contract';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../hooks/shared/useLanguage';
@@ -105,7 +106,11 @@ function MethodTile({ method, takings }: { method: PaymentMethod; takings: Takin
 }
 
 /** One day, as a small table with a column for each method. */
-export function DayTakings({ takings }: { takings: Payouts['days'][number] }) {
+export const DayTakings = memo(function DayTakingsBody({
+  takings,
+}: {
+  takings: Payouts['days'][number];
+}) {
   const { t } = useTranslation('money');
   const day = formatBusinessDay(takings.day, useLanguage());
   const net = formatPesos(takings.total.netCents);
@@ -142,7 +147,7 @@ export function DayTakings({ takings }: { takings: Payouts['days'][number] }) {
       </Column>
     </Card>
   );
-}
+});
 
 function StepRow({ step, takings }: { step: keyof typeof STEPS; takings: TakingsByMethod }) {
   const { t } = useTranslation('money');

@@ -8,10 +8,11 @@ import {
   type Role,
 } from '@huacal/contract';
 import Flag from 'lucide-react-native/icons/flag';
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../hooks/shared/useLanguage';
+import { useSheet } from '../../hooks/shared/useSheet';
 import { useOrderStep } from '../../hooks/orders/useOrderStep';
 import { CancelInsteadOfReport } from '../cancellation/CancelInsteadOfReport';
 import { AppText, Banner, Button, Chip, ChipRow, FieldError, FormField, Sheet } from '../shared';
@@ -28,9 +29,35 @@ export const ReportProblem = memo(function ReportProblemBody({
   /** False on a screen that shows `OrderProblems` higher up. */
   listsProblems?: boolean;
 }) {
+  const { t } = useTranslation('problem');
+  const sheet = useSheet<void>();
+  return (
+    <>
+      {listsProblems && <OrderProblems order={order} role={role} />}
+      <Button label={t('report')} icon={Flag} variant="link" compact onPress={sheet.open} />
+      {sheet.hasOpened && (
+        <ProblemSheet
+          key={sheet.key}
+          order={order}
+          role={role}
+          visible={sheet.visible}
+          onClose={sheet.close}
+        />
+      )}
+    </>
+  );
+});
+
+interface ProblemSheetProps {
+  order: Order;
+  role: Role;
+  visible: boolean;
+  onClose: () => void;
+}
+
+function ProblemSheet({ order, role, visible, onClose }: ProblemSheetProps) {
   const { t } = useTranslation(['problem', 'common']);
-  const [isOpen, setOpen] = useState(false);
-  const { control, handleSubmit, reset, formState } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(problemForm, issuesIn(useLanguage())),
     defaultValues: { note: '' },
   });
@@ -38,64 +65,48 @@ export const ReportProblem = memo(function ReportProblemBody({
   const report = useOrderStep('reportProblem', order.id, {
     inModal: true,
     done: t('sent'),
-    onDone: close,
+    onDone: onClose,
   });
 
-  function close() {
-    setOpen(false);
-    reset();
-    report.reset();
-  }
-
   return (
-    <>
-      {listsProblems && <OrderProblems order={order} role={role} />}
-      <Button
-        label={t('report')}
-        icon={Flag}
-        variant="link"
-        compact
-        onPress={() => setOpen(true)}
+    <Sheet
+      visible={visible}
+      title={t('report')}
+      dirty={formState.dirtyFields.note}
+      onClose={onClose}
+      footer={
+        <>
+          {report.failure ? <Banner tone="red" message={report.failure} /> : null}
+          <Button
+            label={t('send')}
+            reason={t('common:needsConnection')}
+            onPress={() => handleSubmit(report.take)()}
+            {...report.button}
+          />
+        </>
+      }
+    >
+      <AppText weight="bold">{t('what')}</AppText>
+      <ChipRow label={t('what')}>
+        {listProblemReasons(role, order.fulfillment).map(reason => (
+          <Chip
+            key={reason}
+            label={t(`reason.${reason}`)}
+            selected={chosen.field.value === reason}
+            onPress={() => chosen.field.onChange(reason)}
+          />
+        ))}
+      </ChipRow>
+      {chosen.fieldState.error && <FieldError message={t('chooseOne')} />}
+      <CancelInsteadOfReport order={order} reason={chosen.field.value} onDone={onClose} />
+      <FormField
+        control={control}
+        name="note"
+        label={t('note')}
+        maxLength={limits.comment}
+        multiline
+        showCount
       />
-      <Sheet
-        visible={isOpen}
-        title={t('report')}
-        dirty={formState.dirtyFields.note}
-        onClose={close}
-        footer={
-          <>
-            {report.failure ? <Banner tone="red" message={report.failure} /> : null}
-            <Button
-              label={t('send')}
-              reason={t('common:needsConnection')}
-              onPress={() => handleSubmit(report.take)()}
-              {...report.button}
-            />
-          </>
-        }
-      >
-        <AppText weight="bold">{t('what')}</AppText>
-        <ChipRow label={t('what')}>
-          {listProblemReasons(role, order.fulfillment).map(reason => (
-            <Chip
-              key={reason}
-              label={t(`reason.${reason}`)}
-              selected={chosen.field.value === reason}
-              onPress={() => chosen.field.onChange(reason)}
-            />
-          ))}
-        </ChipRow>
-        {chosen.fieldState.error && <FieldError message={t('chooseOne')} />}
-        <CancelInsteadOfReport order={order} reason={chosen.field.value} onDone={close} />
-        <FormField
-          control={control}
-          name="note"
-          label={t('note')}
-          maxLength={limits.comment}
-          multiline
-          showCount
-        />
-      </Sheet>
-    </>
+    </Sheet>
   );
-});
+}

@@ -3,6 +3,7 @@ import {
   useContext,
   useId,
   useLayoutEffect,
+  useRef,
   useState,
   type Dispatch,
   type ReactNode,
@@ -44,10 +45,14 @@ export function Overlay(props: OverlayProps) {
 
 function NestedOverlay({ layer, setLayers }: { layer: OverlayProps; setLayers: SetLayers }) {
   const id = useId();
-  useLayoutEffect(
-    () => setLayers(layers => new Map(layers).set(id, layer)),
-    [id, layer, setLayers],
-  );
+  // Every sheet holds a hidden dialog, whose layer would render the modal again at each update.
+  const hasOpened = useRef(false);
+  useLayoutEffect(() => {
+    hasOpened.current ||= layer.visible;
+    if (hasOpened.current) {
+      setLayers(layers => new Map(layers).set(id, layer));
+    }
+  }, [id, layer, setLayers]);
   useLayoutEffect(
     () => () => setLayers(layers => new Map([...layers].filter(([layerId]) => layerId !== id))),
     [id, setLayers],

@@ -3,7 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
-import { useContext } from 'react';
+import { useContext, useLayoutEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { getPorts } from '../../services/core/ports';
@@ -12,6 +12,8 @@ import { motion, palette, radius, size, space } from '../../theme';
 import { AppText } from './AppText';
 import { MemoizedIcon } from './MemoizedIcon';
 import { Tappable } from './Tappable';
+
+const BORDER_WIDTH = 1;
 
 /** Makes a tab's `tabBarIcon` option. */
 export const tabIcon =
@@ -24,6 +26,10 @@ export const tabIcon =
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const { Frost } = getPorts().surfaces;
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const paddingBottom = Math.max(insets.bottom - space.sm, 0);
+  // Computed, because a measured height arrives after the screens' bodies and renders them again.
+  const height = BORDER_WIDTH + size.tabBar + paddingBottom;
+  useLayoutEffect(() => reportHeight?.(height), [reportHeight, height]);
   const isTucked = useTabBar(bar => bar.isTucked);
   const drop = isTucked ? size.tabBar + insets.bottom + space.sm : 0;
   const slide = useAnimatedStyle(() => ({
@@ -31,11 +37,8 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   }));
 
   return (
-    <View style={styles.dock} onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}>
-      <Animated.View
-        role="tablist"
-        style={[styles.bar, { paddingBottom: Math.max(insets.bottom - space.sm, 0) }, slide]}
-      >
+    <View style={styles.dock}>
+      <Animated.View role="tablist" style={[styles.bar, { paddingBottom }, slide]}>
         <Frost blur={20} />
         {state.routes.map((route, index) => {
           const {
@@ -101,8 +104,8 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     pointerEvents: 'box-none',
   },
-  bar: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: palette.chip },
-  tab: { flex: 1, minHeight: size.tabBar, alignItems: 'center', gap: space.xs },
+  bar: { flexDirection: 'row', borderTopWidth: BORDER_WIDTH, borderTopColor: palette.chip },
+  tab: { flex: 1, height: size.tabBar, alignItems: 'center', gap: space.xs },
   badge: {
     position: 'absolute',
     top: space.xxs,

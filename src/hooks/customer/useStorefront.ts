@@ -1,7 +1,7 @@
 import { openingOf } from '@huacal/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { replaceEqualDeep, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import {
   nearbyStoresQuery,
   shelvesQuery,
@@ -21,7 +21,7 @@ export function useStorefront(storeId: string) {
   const { origin } = useOrigin();
   const now = useNow(30_000);
   const whileFocused = { subscribed: useIsFocused(), staleTime: STALE_MS };
-  const menu = useQuery({ ...shelvesQuery(storeId), ...whileFocused });
+  const menuQuery = useQuery({ ...shelvesQuery(storeId), ...whileFocused });
   const {
     data: loaded,
     error,
@@ -39,10 +39,21 @@ export function useStorefront(storeId: string) {
     [loaded, now, timeZone],
   );
 
+  // `menu` and `refresh` keep their identities, so that the memoized list does not render.
+  const { data: menuData, error: menuError, isLoading, refetch: refetchMenu } = menuQuery;
+  const menu = useMemo(
+    () => ({ data: menuData, error: menuError, isFetching: isLoading, refetch: refetchMenu }),
+    [menuData, menuError, isLoading, refetchMenu],
+  );
+  const refresh = useCallback(
+    () => Promise.all([refetch(), refetchMenu()]),
+    [refetch, refetchMenu],
+  );
+
   return {
     store: { data, error, isFetching, refetch },
     menu,
     isOutOfReach: origin.point !== undefined && loaded?.etaMinutes === null,
-    refresh: () => Promise.all([refetch(), menu.refetch()]),
+    refresh,
   };
 }

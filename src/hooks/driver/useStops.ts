@@ -1,5 +1,5 @@
 import { listStops, type Order, type Role, type Stop } from '@huacal/contract';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useOutboxEntries } from '../../state/outbox';
 
 export const getStopKey = ({ kind, order }: Stop): string => `${kind} ${order.id}`;
@@ -26,7 +26,7 @@ export function useStops(orders: Order[]) {
     !isUnsent(stop) &&
     (stop.kind !== 'dropoff' || (stop.order.pickedUpAt !== null && !stop.order.transfer));
 
-  const planned = listStops(orders);
+  const planned = useMemo(() => listStops(orders), [orders]);
   const actionable = planned.filter(isActionable);
   const currentStop =
     actionable.find(stop => getStopKey(stop) === selectedKey) ?? actionable[0] ?? planned[0]!;

@@ -20,49 +20,37 @@ import {
 import { useLanguage } from '../shared/useLanguage';
 import { useCashMutation } from './useCashMutation';
 
-/** Records a handover as `role`. Each opening makes one id, so that a second tap cannot record it twice. */
-export function useHandoverForm(role: 'driver' | 'store' = 'driver') {
+/** Records a handover as `role`. Each mount makes one id, so that a second tap cannot record it twice. */
+export function useHandoverForm(
+  role: 'driver' | 'store',
+  holding: Holding,
+  onRecorded: () => void,
+) {
   const { t } = useTranslation(['money', 'cash']);
-  const [draft, setDraft] = useState<Holding & { id: string }>();
-  const [isOpen, setOpen] = useState(false);
+  const [id] = useState(() => getPorts().device.randomId());
   const form = useForm({
     resolver: zodResolver(
-      handoverForm.extend({
-        amountCents: handoverForm.shape.amountCents.max(draft?.heldCents ?? 0),
-      }),
+      handoverForm.extend({ amountCents: handoverForm.shape.amountCents.max(holding.heldCents) }),
     ),
+    defaultValues: { amountCents: holding.heldCents },
   });
   const record = useCashMutation(
-    ({ id, amountCents, ...holding }: Holding & { id: string; amountCents: number }) =>
+    (amountCents: number) =>
       role === 'driver'
         ? recordHandover(id, holding.storeId, amountCents)
         : recordCashReceived(id, holding, amountCents),
     t(role === 'driver' ? 'handover.recorded' : 'cash:receipt.recorded'),
   );
-  const close = () => setOpen(false);
 
   return {
-    role,
-    holding: draft,
-    isOpen,
     control: form.control,
     isSending: record.isPending,
     error: record.error,
-    close,
-    open(holding: Holding) {
-      setDraft({ ...holding, id: getPorts().device.randomId() });
-      form.reset({ amountCents: holding.heldCents });
-      record.reset();
-      setOpen(true);
-    },
-    submit: form.handleSubmit(({ amountCents }) => {
-      if (draft) {
-        record.mutate({ ...draft, amountCents }, { onSuccess: close });
-      }
-    }),
+    submit: form.handleSubmit(({ amountCents }) =>
+      record.mutate(amountCents, { onSuccess: onRecorded }),
+    ),
   };
 }
-export type HandoverForm = ReturnType<typeof useHandoverForm>;
 
 /** The store's side. */
 export function useHandoverAnswer({ id, amountCents }: Handover, onDisputed: () => void) {

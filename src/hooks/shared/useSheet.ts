@@ -11,5 +11,5 @@ export function useSheet<Subject>() {
     [],
   );
   const close = useCallback(() => setState(before => ({ ...before, visible: false })), []);
-  return { ...state, open, close };
+  return { ...state, hasOpened: state.key > 0, open, close };
 }

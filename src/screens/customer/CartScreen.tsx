@@ -101,8 +101,9 @@ function FilledCart({ navigation, cart }: ScreenProps<'Cart'> & { cart: Cart }) 
             key={line.key}
             line={line}
             category={store.category}
-            editor={editor}
+            isLoading={editor.loadingLineKey === line.key}
             disabled={isSending}
+            onEdit={editor.open}
           />
         ))}
       </Column>

@@ -19,7 +19,8 @@ export function NearbyStoresScreen({ navigation }: ScreenProps<'NearbyStores'>) 
   const { origin, address, trouble: locationError } = useOrigin();
   const [category, setCategory] = useState<StoreCategory>();
   const [search, setSearch] = useState('');
-  const stores = useNearbyStores(origin, useDeferredValue(category), search);
+  const deferredSearch = useDeferredValue(search);
+  const stores = useNearbyStores(origin, useDeferredValue(category), deferredSearch);
   usePositionRefresh(origin);
 
   const listRef = useRef<FlashListRef<NearbyStore>>(null);
@@ -28,7 +29,7 @@ export function NearbyStoresScreen({ navigation }: ScreenProps<'NearbyStores'>) 
   const tabBarHeight = useBottomInset();
   const { bottom } = useSafeAreaInsets();
   const isTucked = useTabBar(bar => bar.isTucked);
-  useEffect(() => listRef.current?.scrollToTop(), [search, origin.name]);
+  useEffect(() => listRef.current?.scrollToTop(), [deferredSearch, origin.name]);
 
   const changeAddress = useCallback(
     () => navigation.navigate(address ? 'AddressBook' : 'AddressEditor', { choosing: true }),
@@ -68,7 +69,7 @@ export function NearbyStoresScreen({ navigation }: ScreenProps<'NearbyStores'>) 
           stores={stores}
           hasLocationError={locationError !== undefined}
           category={category}
-          isSearching={search.trim() !== ''}
+          isSearching={deferredSearch.trim() !== ''}
           bandHeight={bandHeight}
           onChangeCategory={setCategory}
           onClearFilters={clearFilters}

@@ -17,6 +17,7 @@ import {
   Button,
   CodeTicket,
   Column,
+  DeferredContent,
   GlassHeader,
   QueryView,
   Row,
@@ -112,12 +113,15 @@ export function TrackingScreen({ route, navigation }: ScreenProps<'Tracking'>) {
               <OrderTimeline order={order} />
               <PaymentStrip order={order} />
               {isOpenOrder(order) && <NotificationsOffBanner />}
-              <RuledHeading title={t('receipt.items')} />
-              <OrderLines items={order.items} />
-              <BillWell bill={order} />
-              <OrderStops order={order} />
-              <CorrectAddress order={order} />
-              <ReportProblem order={order} role="customer" />
+              {/* Below the fold, so it mounts after the order's status. */}
+              <DeferredContent>
+                <RuledHeading title={t('receipt.items')} />
+                <OrderLines items={order.items} />
+                <BillWell bill={order} />
+                <OrderStops order={order} />
+                <CorrectAddress order={order} />
+                <ReportProblem order={order} role="customer" />
+              </DeferredContent>
             </Column>
           </>
         )}

@@ -1,7 +1,7 @@
-import type { Earning } from '@huacal/contract';
+import type { Earning, Holding } from '@huacal/contract';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BalanceCard } from '../../components/money/BalanceCard';
@@ -28,7 +28,7 @@ import {
   usePullToRefresh,
 } from '../../components/shared';
 import { useEarnings, useShareStatement } from '../../hooks/driver/useEarnings';
-import { useHandoverForm } from '../../hooks/money/useHandovers';
+import { useSheet } from '../../hooks/shared/useSheet';
 import { openTab } from '../../navigation/shortcuts';
 import { space } from '../../theme';
 
@@ -39,13 +39,35 @@ const renderEarning = ({ item }: { item: Earning }) => (
 );
 
 export function EarningsScreen() {
+  const sheet = useSheet<Holding>();
+  return (
+    <>
+      <EarningsList onHandOver={sheet.open} />
+      {sheet.subject && (
+        <HandoverSheet
+          key={sheet.key}
+          role="driver"
+          holding={sheet.subject}
+          visible={sheet.visible}
+          onClose={sheet.close}
+        />
+      )}
+    </>
+  );
+}
+
+/** Memoized, so that opening the sheet does not render the list. */
+const EarningsList = memo(function EarningsListBody({
+  onHandOver,
+}: {
+  onHandOver: (holding: Holding) => void;
+}) {
   const { t } = useTranslation('money');
   const [view, setView] = useState<'today' | 'week'>('today');
   const [weeksAgo, setWeeksAgo] = useState(0);
   // Cash and balance come from the present week, so they stay put while an earlier one loads.
   const present = useEarnings();
   const shown = useEarnings(weeksAgo);
-  const handover = useHandoverForm();
   const share = useShareStatement();
   const refreshControl = usePullToRefresh(() => Promise.all([present.refetch(), shown.refetch()]));
   const bottom = useBottomInset();
@@ -90,7 +112,7 @@ export function EarningsScreen() {
             )}
           </QueryView>
           <PickupDebts role="driver" />
-          <CashToHandOver standing={standing} onHandOver={handover.open} />
+          <CashToHandOver standing={standing} onHandOver={onHandOver} />
           <HandoverHistoryLink role="driver" />
           <BalanceCard holder="driver" summary={standing} movements={week?.movements} />
           {week && <RuledHeading title={t('earnings.deliveries')} />}
@@ -128,10 +150,9 @@ export function EarningsScreen() {
           )
         }
       />
-      <HandoverSheet form={handover} />
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { paddingTop: space.md },

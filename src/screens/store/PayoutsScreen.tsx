@@ -13,6 +13,7 @@ import { SummarySkeleton } from '../../components/money/SummarySkeleton';
 import { DayTakings, TakingsSummary } from '../../components/money/Takings';
 import {
   AppText,
+  DeferredContent,
   EmptyState,
   GlassHeader,
   QueryView,
@@ -72,9 +73,12 @@ export function PayoutsScreen({ navigation }: ScreenProps<'Payouts'>) {
             <BalanceCard holder="store" summary={standing} movements={shown.data?.movements} />
 
             {shown.data && <RuledHeading title={t('payouts.byDay')} />}
-            {shown.data?.days.map(takings => (
-              <DayTakings key={takings.day} takings={takings} />
-            ))}
+            {/* Below the fold, so it mounts after the summary. */}
+            <DeferredContent>
+              {shown.data?.days.map(takings => (
+                <DayTakings key={takings.day} takings={takings} />
+              ))}
+            </DeferredContent>
             {shown.data?.days.length === 0 && (
               <EmptyState icon={Wallet} title={t('payouts.none')} message={t('payouts.noneYet')} />
             )}

@@ -2,7 +2,7 @@ import { formatProductPrice, type OrderItem } from '@huacal/contract';
 import { useTranslation } from 'react-i18next';
 import type { ReplacementDraft } from '../../../hooks/store/useAmendmentForm';
 import { useReplacementSearch } from '../../../hooks/store/useReplacementSearch';
-import { AppText, Column, ListRow, QueryView, SearchBox } from '../../shared';
+import { AppText, Column, DeferredContent, ListRow, QueryView, SearchBox } from '../../shared';
 
 interface ReplacementSearchProps {
   storeId: string;
@@ -16,26 +16,28 @@ export function ReplacementSearch({ storeId, item, onChoose }: ReplacementSearch
   return (
     <Column gap="sm">
       <SearchBox label={t('replace.search')} value={search} onChangeText={setSearch} />
-      <QueryView query={query}>
-        {() => (
-          <Column>
-            {products.map(product => (
-              <ListRow
-                key={product.id}
-                label={product.name}
-                detail={product.sectionName}
-                value={formatProductPrice(product)}
-                onPress={() => onChoose({ product })}
-              />
-            ))}
-            {(hasMore || products.length === 0) && (
-              <AppText variant="caption" color="muted">
-                {t(hasMore ? 'replace.more' : 'replace.noMatch')}
-              </AppText>
-            )}
-          </Column>
-        )}
-      </QueryView>
+      <DeferredContent>
+        <QueryView query={query}>
+          {() => (
+            <Column>
+              {products.map(product => (
+                <ListRow
+                  key={product.id}
+                  label={product.name}
+                  detail={product.sectionName}
+                  value={formatProductPrice(product)}
+                  onPress={() => onChoose({ product })}
+                />
+              ))}
+              {(hasMore || products.length === 0) && (
+                <AppText variant="caption" color="muted">
+                  {t(hasMore ? 'replace.more' : 'replace.noMatch')}
+                </AppText>
+              )}
+            </Column>
+          )}
+        </QueryView>
+      </DeferredContent>
     </Column>
   );
 }

@@ -3,7 +3,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSheet } from '../../../hooks/shared/useSheet';
@@ -48,37 +48,59 @@ export function MenuList({ editor, onProduct, onSection }: MenuListProps) {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [search, filter, sorting]);
 
-  function renderRow(row: EditorRow) {
-    switch (row.kind) {
-      case 'section':
-        return (
-          <SectionRow
-            section={row.section}
-            marks={marks.get(row.key)}
-            rank={sorting === 'sections' ? row.rank : undefined}
-            onOpen={onSection}
-            onMove={editor.changeSection}
-          />
-        );
-      case 'product':
-        return (
-          <ProductRow
-            product={row.product}
-            category={category}
-            marks={marks.get(row.key)}
-            rank={sorting && row.rank}
-            isRestocked={editor.restockedIds.includes(row.key)}
-            onOpen={onProduct}
-            onSwitch={editor.setAvailable}
-            onOpenOptions={optionsSheet.open}
-            onMove={editor.moveProduct}
-            onRetry={retry}
-          />
-        );
-      case 'add':
-        return onProduct && <AddProductRow section={row.section} onOpen={onProduct} />;
-    }
-  }
+  const { restockedIds, changeSection, setAvailable, moveProduct } = editor;
+  const openOptions = optionsSheet.open;
+  const renderRow = useCallback(
+    (row: EditorRow) => {
+      switch (row.kind) {
+        case 'section':
+          return (
+            <SectionRow
+              section={row.section}
+              marks={marks.get(row.key)}
+              rank={sorting === 'sections' ? row.rank : undefined}
+              onOpen={onSection}
+              onMove={changeSection}
+            />
+          );
+        case 'product':
+          return (
+            <ProductRow
+              product={row.product}
+              category={category}
+              marks={marks.get(row.key)}
+              rank={sorting && row.rank}
+              isRestocked={restockedIds.includes(row.key)}
+              onOpen={onProduct}
+              onSwitch={setAvailable}
+              onOpenOptions={openOptions}
+              onMove={moveProduct}
+              onRetry={retry}
+            />
+          );
+        case 'add':
+          return onProduct && <AddProductRow section={row.section} onOpen={onProduct} />;
+      }
+    },
+    [
+      marks,
+      sorting,
+      category,
+      restockedIds,
+      onSection,
+      onProduct,
+      changeSection,
+      setAvailable,
+      openOptions,
+      moveProduct,
+      retry,
+    ],
+  );
+  // Stable, so that opening a sheet over the list renders none of its rows.
+  const renderItem = useCallback(
+    ({ item }: { item: EditorRow }) => <View style={styles.gutter}>{renderRow(item)}</View>,
+    [renderRow],
+  );
 
   return (
     <>
@@ -90,7 +112,7 @@ export function MenuList({ editor, onProduct, onSection }: MenuListProps) {
         data={editor.rows}
         keyExtractor={row => row.key}
         getItemType={row => row.kind}
-        renderItem={({ item }) => <View style={styles.gutter}>{renderRow(item)}</View>}
+        renderItem={renderItem}
         maintainVisibleContentPosition={STAY_PUT}
         keyboardShouldPersistTaps="handled"
         refreshControl={usePullToRefresh(editor.query.refetch)}
