@@ -203,6 +203,8 @@ async function runTransaction<Result>(pool: pg.Pool, work: (tx: Transaction) => 
     client.release();
     return { result, effects };
   } catch (error) {
+    // A branch of `work` that is still running must not use the connection after its release.
+    firstError ??= error;
     await client.query('rollback').then(() => client.release(), client.release);
     throw error;
   }

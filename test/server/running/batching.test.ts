@@ -54,6 +54,20 @@ describe('simultaneous positions', () => {
   });
 });
 
+test('a transaction that has rolled back runs no further statement', async () => {
+  let transaction;
+  await ctx.db
+    .transaction(async tx => {
+      transaction = tx;
+      throw new Error('rejected');
+    })
+    .catch(() => undefined);
+
+  await expect(transaction.run('select 1')).rejects.toMatchObject({
+    cause: { message: 'rejected' },
+  });
+});
+
 describe('after a statement of a transaction fails', () => {
   const DIVISION_BY_ZERO = { code: '22012' };
 
