@@ -1,22 +1,27 @@
 import { seedDemo } from '../screens/demoServer';
 import { flows } from '../screens/flows';
 import { runFlow } from '../screens/runFlow';
-import { expect, test } from './support/fixtures';
+import { test as base, expect } from './support/fixtures';
 
-// In one worker, these flows would outlast all the other files together.
-test.describe.configure({ mode: 'parallel' });
-
-let demo;
-test.beforeAll(async () => {
-  demo = await seedDemo();
+const test = base.extend({
+  demo: [
+    async ({ pendingCleanups }, provide) => {
+      const demo = await seedDemo();
+      await provide(demo);
+      pendingCleanups.push(demo.remove());
+    },
+    { scope: 'worker' },
+  ],
 });
-test.afterAll(() => demo?.remove());
 
 // Spanish has the longer texts, and 360×640 is the smallest supported screen.
 for (const flowName of Object.keys(flows)) {
-  test(`the ${flowName} screens have no layout or accessibility violation`, async ({ browser }) => {
+  test(`the ${flowName} screens have no layout or accessibility violation`, async ({
+    pagePool,
+    demo,
+  }) => {
     const violations = await runFlow(flowName, {
-      browser,
+      pagePool,
       demo,
       buildDirectory: process.env.HUACAL_BUILT_DIR,
       language: 'es',

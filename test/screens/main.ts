@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 import { languages } from '@huacal/contract';
 import buildOnce from '../browser/support/buildOnce';
 import { launchChromium } from '../browser/support/chromium';
+import { createPagePool } from '../browser/support/pagePool';
 import { seedDemo } from './demoServer';
 import { flows } from './flows';
 import { writeOverview } from './overview';
@@ -53,7 +54,7 @@ const { outputDirectory, ...filters } = parseArguments();
 const browser = await launchChromium();
 const [removeBuild, demo] = await Promise.all([buildOnce(), seedDemo()]);
 const flowOptions = {
-  browser,
+  pagePool: createPagePool(browser),
   demo,
   buildDirectory: process.env.HUACAL_BUILT_DIR,
   viewportNames: filters.size,

@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { openPhoneIn, sizes } from '../browser/support/phone';
+import { openPooledPhone, sizes } from '../browser/support/phone';
 import { serveDemoCopy } from './demoServer';
 import { signInDemoUsers } from './demoUsers';
 import { findViolations } from './findViolations';
@@ -15,10 +15,10 @@ export const viewports = {
   'large-text': { ...sizes.small, fontScale: 2 },
 };
 
-async function applyViewport(page, devTools, { width, height, insets, fontScale = 1 }) {
+async function applyViewport(page, { width, height, insets, fontScale = 1 }) {
   await page.setViewportSize({ width, height });
   // In a browser the safe area frame is measured when the insets change, so they change last.
-  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await page.devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.evaluate(setFontScale, fontScale);
   await page.evaluate(waitForStableLayout);
 }
@@ -30,14 +30,13 @@ async function applyViewport(page, devTools, { width, height, insets, fontScale 
  */
 export async function runFlow(
   flowName,
-  { browser, demo, buildDirectory, language, viewportNames, outputDirectory, pixelRatio },
+  { pagePool, demo, buildDirectory, language, viewportNames, outputDirectory, pixelRatio },
 ) {
   const demoCopy = await serveDemoCopy(demo, buildDirectory);
   const t = createStrictTranslate(language);
   const baseViewport = { ...viewports[viewportNames[0]], fontScale: 1, scale: pixelRatio };
   const violations = [];
   let page;
-  let devTools;
   let screenCount = 0;
 
   const addViolations = (location, messages) =>
@@ -47,7 +46,7 @@ export async function runFlow(
     const fileName = `${flowName}-${String(++screenCount).padStart(2, '0')}-${screenName}`;
     await page.evaluate(waitForIdle);
     for (const viewportName of viewportNames) {
-      await applyViewport(page, devTools, viewports[viewportName]);
+      await applyViewport(page, viewports[viewportName]);
       const location = `${viewportName}/${fileName}`;
       addViolations(location, await findViolations(page));
       if (outputDirectory) {
@@ -58,26 +57,27 @@ export async function runFlow(
         addViolations(location, await page.accessFaults());
       }
     }
-    await applyViewport(page, devTools, baseViewport);
+    await applyViewport(page, baseViewport);
   }
 
   async function closePhone() {
-    addViolations(flowName, page?.errors ?? []);
-    await page?.context().close();
+    if (page) {
+      addViolations(flowName, page.errors);
+      await pagePool.releasePage(page);
+      page = undefined;
+    }
   }
 
   /** Replaces the open phone with one signed in as `user`, with `pausedRoutes` paused at launch. */
   async function openPhone(user, { pausedRoutes, ...controls } = {}) {
     await closePhone();
     let pausedRequests;
-    async function newContext(options) {
-      const context = await browser.newContext({ ...options, reducedMotion: 'reduce' });
-      pausedRequests = pausedRoutes && (await pauseRequests(context, pausedRoutes, language));
-      return context;
+    async function beforeLaunch(newPage) {
+      pausedRequests =
+        pausedRoutes && (await pauseRequests(newPage.context(), pausedRoutes, language));
     }
-    const phoneOptions = { language, size: baseViewport, ...controls };
-    page = await openPhoneIn({ newContext }, demoCopy, user, phoneOptions);
-    devTools = await page.context().newCDPSession(page);
+    const defaults = { language, size: baseViewport, reducedMotion: 'reduce', beforeLaunch };
+    page = await openPooledPhone(pagePool, demoCopy, user, { ...defaults, ...controls });
     return { ...createPageObject(page, { t, language, captureScreen }), pausedRequests };
   }
 

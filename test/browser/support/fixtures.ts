@@ -27,14 +27,25 @@ export const test = base.extend({
 
   pagePool: [({ browser }, provide) => provide(createPagePool(browser)), { scope: 'worker' }],
 
+  /** Promises that the worker awaits before it exits. */
+  pendingCleanups: [
+    async ({}, provide) => {
+      const pendingCleanups = [];
+      await provide(pendingCleanups);
+      await Promise.all(pendingCleanups);
+    },
+    { scope: 'worker' },
+  ],
+
   /** For `startTestServer`; set them with `test.use`. */
   serverOptions: [{}, { option: true }],
 
   /** Each test has a server, a database and a clock of its own. */
-  async server({ serverOptions }, provide) {
+  async server({ serverOptions, pendingCleanups }, provide) {
     const server = await startTestServer({ routers: [tileRoutes()], ...serverOptions });
     await provide(server);
-    await server.close();
+    // Dropping a database waits for a checkpoint, so the next test starts meanwhile.
+    pendingCleanups.push(server.close());
   },
 
   async webUrl({ server }, provide) {
