@@ -76,6 +76,5 @@ create trigger online_period before update of online, last_seen_at on drivers
 
 -- A report, an export and the check for a repeated command read only their own days.
 create index on store_days (day);
-create index on order_history (at) where move in ('reassign', 'release');
 create index on order_releases (released_at);
 create index on operator_actions (at);

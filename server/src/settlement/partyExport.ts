@@ -71,7 +71,8 @@ const RELEASED_PERIODS = `
     and given.move <> 'release'
   union all
   select r.driver_id, claimed_at, released_at
-  from order_releases r join orders o on o.id = order_id where cause = 'order_ended'`;
+  from order_releases r join orders o on o.id = order_id
+  where cause = 'order_ended' and released_at > ${SPAN_START}`;
 
 const WORKED_PERIODS = 'select * from worked_periods';
 
