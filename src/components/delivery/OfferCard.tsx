@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useOrderStep } from '../../hooks/orders/useOrderStep';
+import { useIsShortWindow } from '../../hooks/shared/useIsShortWindow';
 import { openTab } from '../../navigation/shortcuts';
 import { refreshOffers } from '../../services/driver/offers.service';
 import { palette, size, space } from '../../theme';
@@ -11,10 +12,11 @@ import { methodIcons } from '../order/OrderTags';
 import { AppText, Button, Card, Column, Row } from '../shared';
 import { Readiness } from './Readiness';
 
-/** Compact, so that three fit on a small phone. */
+/** Compact in a short window, so that three fit on a small phone. */
 export const OfferCard = memo(function OfferCardBody({ offer }: { offer: Offer }) {
   const { t } = useTranslation(['driver', 'order']);
   const claim = useOrderStep('claimOrder', offer.id, { onDone: () => openTab('ActiveDelivery') });
+  const isShortWindow = useIsShortWindow();
   const { addedMinutes, largestLines } = offer;
   const loadSummary = largestLines.map(line => `${formatMeasure(line)} ${line.name}`).join(', ');
   const approach =
@@ -27,7 +29,10 @@ export const OfferCard = memo(function OfferCardBody({ offer }: { offer: Offer }
     <Card
       role="group"
       aria-label={t('order:named', { code: offer.code })}
-      style={[styles.card, offer.isRecommended && styles.recommended]}
+      style={[
+        isShortWindow ? styles.compactCard : styles.card,
+        offer.isRecommended && styles.recommended,
+      ]}
     >
       {offer.isRecommended && (
         <AppText variant="tag" color="brandText" caps>
@@ -43,7 +48,7 @@ export const OfferCard = memo(function OfferCardBody({ offer }: { offer: Offer }
         </AppText>
       </Row>
       <Row wrap>
-        <Column style={styles.trip}>
+        <Column gap={isShortWindow ? 'none' : 'xs'} style={styles.trip}>
           <AppText variant="caption" color="muted">
             {`${approach} · `}
             <Readiness status={offer.status} promisedAt={offer.promisedAt} />
@@ -87,7 +92,8 @@ function PaymentLine({ offer: { paymentMethod, totalCents, changeCents } }: { of
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.xxs, paddingVertical: space.sm },
+  card: { gap: space.sm },
+  compactCard: { gap: space.xxs, paddingVertical: space.sm },
   recommended: { borderColor: palette.brand },
   trip: { flexGrow: 1, flexShrink: 1, flexBasis: 170, minWidth: 0 },
 });

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
+  canTransition,
   issuesIn,
   limits,
   listProblemReasons,
@@ -56,7 +57,7 @@ interface ProblemSheetProps {
 }
 
 function ProblemSheet({ order, role, visible, onClose }: ProblemSheetProps) {
-  const { t } = useTranslation(['problem', 'common']);
+  const { t } = useTranslation(['problem', 'common', 'amend']);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(problemForm, issuesIn(useLanguage())),
     defaultValues: { note: '' },
@@ -98,6 +99,9 @@ function ProblemSheet({ order, role, visible, onClose }: ProblemSheetProps) {
         ))}
       </ChipRow>
       {chosen.fieldState.error && <FieldError message={t('chooseOne')} />}
+      {chosen.field.value === 'out_of_stock' && canTransition(order, role, 'amend') && (
+        <Banner message={t('amendInstead', { action: t('amend:start') })} />
+      )}
       <CancelInsteadOfReport order={order} reason={chosen.field.value} onDone={onClose} />
       <FormField
         control={control}

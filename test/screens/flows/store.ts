@@ -32,13 +32,16 @@ export async function captureKitchen({
   await phone.captureAfterText(customer.name, 'preparing');
   await phone.scrollToControl(t('amend:start'));
   await phone.captureScreen('preparing-actions');
-  await phone.captureModal(t('problem:report'), 'problem');
+  await phone.tapControl(t('problem:report'));
+  await phone.tapModalControl(t('problem:reason.out_of_stock'));
+  await phone.captureScreen('problem');
+  await phone.closeModal();
   await act(owner, 'readyOrder', order);
   await driver.moveTo();
   await act(driver, 'claimOrder', order);
   await phone.tapControl(t('kitchen:stage.ready'));
   await phone.waitForText(t('kitchen:driverComing'));
-  await phone.scrollToControl(t('amend:start'));
+  await phone.scrollToControl(t('problem:report'));
   await phone.captureScreen('ready');
   await phone.tapControl(t('kitchen:stage.new'));
   await phone.tapControl(t('kitchen:open'));
