@@ -283,7 +283,7 @@ export const catalog = bilingual(
         terms:
           'Huacal cobra el {{percent}}% de los productos de cada pedido entregado. Tus precios deben incluir impuestos. No puedes vender productos con restricción de edad ni medicamentos con receta. Nadie ve tu tienda hasta que la aprobemos.',
         pending: 'Te avisaremos en cuanto haya respuesta. Mientras, puedes armar tu menú.',
-        approved: 'Tus clientes ya pueden ver tu tienda y pedir.',
+        approved: 'Con productos en tu menú, tus clientes ya pueden verte y pedir.',
         start: 'Ir a mi tienda',
         buildMenu: 'Armar mi menú',
         adjust: 'Logo, portada y datos',
@@ -588,7 +588,7 @@ export const catalog = bilingual(
           'Huacal takes {{percent}}% of the products in each delivered order. Your prices must include tax. You may not sell age-restricted goods or prescription medicine. Nobody sees your store until we approve it.',
         pending:
           'We will tell you as soon as there is an answer. Meanwhile, you can build your menu.',
-        approved: 'Customers can now see your store and order.',
+        approved: 'With products in your menu, customers can now see you and order.',
         start: 'Go to my store',
         buildMenu: 'Build my menu',
         adjust: 'Logo, cover and details',
