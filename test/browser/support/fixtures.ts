@@ -9,11 +9,15 @@ import { openPooledPhone } from './phone';
 export { expect };
 export { sizes } from './phone';
 
-// A test's page lives for seconds: too briefly to repay V8's mid-tier optimizer or a small heap.
-const LOW_CPU_ARGS = [
-  '--js-flags=--no-maglev --no-flush-bytecode --min-semi-space-size=32 --initial-old-space-size=400',
-  '--in-process-gpu',
+const V8_FLAGS = [
+  // A test's document lives for seconds, too briefly to repay the optimizing compilers.
+  '--no-maglev --no-opt',
+  // A pooled page has the bundle's bytecode already, but streaming would parse it again.
+  '--no-flush-bytecode --no-script-streaming',
+  // Fewer garbage collections. Sizes are in MB.
+  '--min-semi-space-size=32 --initial-old-space-size=400',
 ];
+const LOW_CPU_ARGS = [`--js-flags=${V8_FLAGS.join(' ')}`, '--in-process-gpu'];
 
 export const test = base.extend({
   browser: [
