@@ -12,5 +12,7 @@ const asSystem = system => ({
 module.exports = {
   projects: ['android', 'ios'].map(asSystem),
   maxWorkers: 2,
+  // With this set, a single worker also runs in a child process, which Jest restarts and ends.
+  workerIdleMemoryLimit: '2GB',
   testTimeout: 180_000,
 };
