@@ -23,7 +23,7 @@ const THUMBNAIL_SIZES = {
   logo: { width: 160, height: 160 },
   cover: { width: 800, height: 400 },
 };
-const THUMBNAIL_QUALITY = 50;
+const THUMBNAIL_QUALITY = 45;
 export type PhotoKind = keyof typeof THUMBNAIL_SIZES;
 
 const getFilePath = (ctx: Context, url: string) => join(ctx.photoDir, basename(url));
