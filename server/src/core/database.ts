@@ -147,7 +147,8 @@ function createPool(connectionString: string, log: Logger, limits: DatabaseLimit
     max,
     keepAlive: true,
     pipeline: true,
-    options: PLANNER_OPTIONS,
+    // pg reads PGOPTIONS only when `options` is unset.
+    options: `${PLANNER_OPTIONS} ${process.env.PGOPTIONS ?? ''}`,
     idleTimeoutMillis: IDLE_CONNECTION_MS,
     connectionTimeoutMillis: 15_000,
     lock_timeout: LOCK_TIMEOUT_MS,
