@@ -139,7 +139,9 @@ test('a cancellation of one of several orders stays above the other stops', asyn
 
   await server.ctx.db.transaction(tx => cancelAsOperator(server.ctx, tx, order.id, 'Sin gas'));
 
-  await expect(phone.getByText(`Order #${order.code} was cancelled`)).toBeInViewport();
+  // The covered Available tab has the same banner, which only a role locator skips.
+  const banner = phone.getByRole('alert').getByText(`Order #${order.code} was cancelled`);
+  await expect(banner).toBeInViewport();
   await expect(phone.getByText('2 orders · 4 stops')).toBeVisible();
 });
 
