@@ -190,6 +190,23 @@ describe('an order action that is not queued', () => {
     expect((await app.actOnOrderWithRetry('acceptOrder', order.id, body)).status).toBe('preparing');
   });
 
+  test('is not repeated after a later action on its order', async () => {
+    const { order } = await orderAt(server, 'preparing');
+    const driver = await onlineDriver(server);
+    await openApp(driver);
+    const failures = [
+      () =>
+        act(driver, 'claimOrder', order)
+          .then(() => app.actOnOrderWithRetry('releaseOrder', order.id))
+          .then(failNetwork),
+    ];
+    intercept = ({ url }) => (url.endsWith('/claim') ? failures.pop()?.() : undefined);
+
+    await expect(app.actOnOrderWithRetry('claimOrder', order.id)).rejects.toThrow();
+
+    expect((await driver.call('listOrders', { query: { state: 'open' } })).items).toEqual([]);
+  });
+
   test('says that it may have worked when no response arrives', async () => {
     const { owner, order } = await orderAt(server, 'preparing');
     await openApp(owner);

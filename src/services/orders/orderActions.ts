@@ -15,8 +15,9 @@ export type OrderAction =
         : never;
     }[RouteName];
 
-export type ActionBody<Name extends OrderAction> =
-  RequestOf<Name> extends { body: infer Body } ? Body : void;
+export type ActionBody<Name extends OrderAction> = {
+  [Each in Name]: RequestOf<Each> extends { body: infer Body } ? Body : void;
+}[Name];
 
 export async function actOnOrder<Name extends OrderAction>(
   name: Name,
@@ -43,18 +44,29 @@ export async function actOnOrder<Name extends OrderAction>(
 const hasNoResponse = (error: unknown): error is ApiError =>
   error instanceof ApiError && error.code === 'unreachable';
 
+/** By order id, a token of the most recent action, for as long as that action is in flight. */
+const latestActions = new Map<string, symbol>();
+
 /**
- * An action with no response may have worked. Each is safe to repeat, so a second request finds out.
- * If that has no response either, the error's message says that the outcome is unknown.
+ * An action with no response may have worked, so it is sent again to find out, unless that could
+ * undo a later action on the order. Without any response, the error says that the outcome is unknown.
  */
-export const actOnOrderWithRetry: typeof actOnOrder = (name, orderId, body) =>
-  actOnOrder(name, orderId, body)
-    .catch(error =>
-      hasNoResponse(error) ? actOnOrder(name, orderId, body) : Promise.reject(error),
-    )
-    .catch(error => {
-      if (hasNoResponse(error)) {
-        error.message = translator.t('account:failure.unconfirmed');
-      }
-      throw error;
-    });
+export const actOnOrderWithRetry: typeof actOnOrder = async (name, orderId, body) => {
+  const token = Symbol(name);
+  const isLatest = () => latestActions.get(orderId) === token;
+  latestActions.set(orderId, token);
+  try {
+    return await actOnOrder(name, orderId, body).catch(error =>
+      hasNoResponse(error) && isLatest() ? actOnOrder(name, orderId, body) : Promise.reject(error),
+    );
+  } catch (error) {
+    if (hasNoResponse(error)) {
+      error.message = translator.t('account:failure.unconfirmed');
+    }
+    throw error;
+  } finally {
+    if (isLatest()) {
+      latestActions.delete(orderId);
+    }
+  }
+};
