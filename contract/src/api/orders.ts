@@ -211,7 +211,13 @@ export const orderRoutes = {
     summary: 'Give an order back before pickup',
   }),
   pickUpOrder: action('pickup', 'Mark an order picked up'),
-  reportNobodyAtDoor: action('nobody-at-door', 'Alert the customer and start the door timer'),
+  reportNobodyAtDoor: route({
+    ...action('nobody-at-door', 'Alert the customer and start the door timer'),
+    body: z.object({
+      /** `doorReportCount` as the driver saw it, so that a repeat after an answer is no new report. */
+      fromReportCount: z.int().min(0).optional(),
+    }),
+  }),
   deliverOrder: route({
     ...action('deliver', 'Mark an order delivered'),
     body: z.object({

@@ -8,6 +8,7 @@ import { IS_DOOR_ANSWERED } from '../orders/read';
 import {
   changeOrderAs,
   changeOrderWhere,
+  isRepeat,
   notify,
   type OrderCommand,
   type OrderTransaction,
@@ -23,10 +24,15 @@ export async function requireDriverAtDoor({ ctx, tx, order }: OrderTransaction):
   }
 }
 
-export const reportNobodyAtDoor = (ctx: Context, tx: Transaction, command: OrderCommand) =>
+export const reportNobodyAtDoor = (
+  ctx: Context,
+  tx: Transaction,
+  command: OrderCommand,
+  fromReportCount = Infinity,
+) =>
   changeOrderAs(ctx, tx, 'driver', command, async orderTx => {
     const { order } = orderTx;
-    if (order.doorDeadlineAt) {
+    if (order.doorDeadlineAt || isRepeat(orderTx, order.doorReportCount > fromReportCount)) {
       return;
     }
     requireTransition(order, 'driver', 'reportNobody');

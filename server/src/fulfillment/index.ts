@@ -57,7 +57,7 @@ export const fulfillment = {
       deliverOrder(ctx, tx, toOrderCommand(call), call.body),
     ),
     reportNobodyAtDoor: inTransaction((ctx, tx, call) =>
-      reportNobodyAtDoor(ctx, tx, toOrderCommand(call)),
+      reportNobodyAtDoor(ctx, tx, toOrderCommand(call), call.body.fromReportCount),
     ),
 
     switchToPickup: inTransaction((ctx, tx, call) => switchToPickup(ctx, tx, toOrderCommand(call))),

@@ -36,6 +36,7 @@ export function NobodyAtDoor({ order }: { order: Order }) {
   return order.doorDeadlineAt ? null : (
     <ConfirmedAction
       action="reportNobodyAtDoor"
+      body={{ fromReportCount: order.doorReportCount }}
       orderId={order.id}
       icon={DoorClosed}
       label={t('door.action')}

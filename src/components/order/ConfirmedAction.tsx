@@ -5,12 +5,13 @@ import type { ActionBody, OrderAction } from '../../services/orders/orderActions
 import type { Tone } from '../../theme';
 import { Button, Dialog } from '../shared';
 
-type ActionWithoutBody = {
-  [Name in OrderAction]: ActionBody<Name> extends void ? Name : never;
+type ActionRequest = {
+  [Name in OrderAction]: ActionBody<Name> extends void
+    ? { action: Name; body?: undefined }
+    : { action: Name; body: ActionBody<Name> };
 }[OrderAction];
 
 interface ConfirmedActionProps {
-  action: ActionWithoutBody;
   orderId: string;
   label: string;
   icon: LucideIcon;
@@ -26,12 +27,13 @@ interface ConfirmedActionProps {
 /** A button that asks in a dialog before it acts on the order. */
 export function ConfirmedAction({
   action,
+  body,
   orderId,
   label,
   button,
   onDone,
   ...dialog
-}: ConfirmedActionProps) {
+}: ActionRequest & ConfirmedActionProps) {
   const [isAsking, setAsking] = useState(false);
   const step = useOrderStep(action, orderId, { inModal: true, onDone });
   return (
@@ -53,7 +55,7 @@ export function ConfirmedAction({
         visible={isAsking}
         busy={step.button.busy}
         error={step.failure}
-        onConfirm={() => step.take()}
+        onConfirm={() => step.take(body)}
         onClose={() => setAsking(false)}
       />
     </>

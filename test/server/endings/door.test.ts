@@ -50,6 +50,16 @@ test.each([
   expect((await refusalOf(actAtDoor(fixture, 'giveUpAtDoor'))).code).toBe('no_door_timer');
 });
 
+test('a report that is repeated after the answer starts no second timer', async () => {
+  const { customer, driver, order } = await createUnansweredDoor();
+  await act(customer, 'answerDoor', order);
+
+  expect(await act(driver, 'reportNobodyAtDoor', order, { fromReportCount: 0 })).toMatchObject({
+    doorDeadlineAt: null,
+    doorReportCount: 1,
+  });
+});
+
 test('an answer does not stop the second timer', async () => {
   const fixture = await createUnansweredDoor();
   await act(fixture.customer, 'answerDoor', fixture.order);
