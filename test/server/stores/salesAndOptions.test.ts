@@ -136,6 +136,14 @@ describe('a sale price column', () => {
     });
   });
 
+  test.each(['20', '0.15', '1'])('makes a row faulty if %s may be a discount', async value => {
+    const csv = `Nombre,Precio,Oferta\nTlayuda,90,${value}\nMemela,40,30`;
+    expect(await previewFile(await openEmptyStore(server), csv)).toMatchObject({
+      added: 1,
+      faulty: 1,
+    });
+  });
+
   test('sets what each variant costs', async () => {
     const store = await openEmptyStore(server);
     await importFile(store, 'Nombre,Variante,Precio,Oferta\nAgua,Chica,30,25\nAgua,Grande,45,');

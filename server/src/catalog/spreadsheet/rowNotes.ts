@@ -78,6 +78,10 @@ export const causes = {
     es: `el precio de oferta de ${quote(name)} es mayor que su precio.`,
     en: `the sale price of ${quote(name)} is higher than its price.`,
   }),
+  salePriceTooLow: (cellText: string, name: string) => ({
+    es: `la oferta de ${quote(name)} dice ${quote(cellText)}, que parece un descuento y no un precio. Importa sin esa columna y pon la oferta desde el menú.`,
+    en: `the sale of ${quote(name)} says ${quote(cellText)}, which looks like a discount, not a price. Import without that column, and set the sale in the menu editor.`,
+  }),
   notYesOrNo: (cellText: string) => ({
     es: `en Disponible dice ${quote(cellText)}. Escribe "sí" o "no".`,
     en: `Available says ${quote(cellText)}. Write "yes" or "no".`,

@@ -25,6 +25,9 @@ import { detectPriceFormat, isNoSale, readPrice } from './prices';
 import { causes, RowError } from './rowNotes';
 import type { Table } from './tables';
 
+/** Below this share of the price, a "sale price" is more likely a percentage, a discount or a flag. */
+const MIN_SALE_PRICE_RATIO = 0.3;
+
 /** A value that is undefined was not given, and stays as it is on the menu. */
 export interface RowValues {
   description?: string | null;
@@ -92,6 +95,9 @@ export function createRowReader(group: TableGroup, columns: ImportColumns, follo
     const salePriceCents = isNoSale(cell) ? 0 : readPrice(cell, priceFormat, name);
     if (salePriceCents > priceCents) {
       throw new RowError(causes.salePriceHigher(name));
+    }
+    if (salePriceCents > 0 && salePriceCents < priceCents * MIN_SALE_PRICE_RATIO) {
+      throw new RowError(causes.salePriceTooLow(toText(cell), name));
     }
     return salePriceCents > 0 && salePriceCents < priceCents ? salePriceCents : null;
   }
