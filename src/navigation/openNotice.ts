@@ -68,6 +68,8 @@ export async function openNotice(notice: Notice): Promise<void> {
   }
   if (!holds(role)) {
     openTabAs('customer', 'Account');
+  } else if (kind === 'clabe_changed') {
+    openTabAs(role, 'Account');
   } else if (ABOUT_MONEY.includes(kind)) {
     openTabAs(role, MONEY_TABS[role]);
   } else if (!orderId || kind === 'offer_nearby') {

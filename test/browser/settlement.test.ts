@@ -55,6 +55,19 @@ test('a driver changes vehicle and corrects a mistyped CLABE', async ({ server, 
   });
 });
 
+test('the notification of a new CLABE opens Profile', async ({ server, openPhone }) => {
+  const driver = await onlineDriver(server);
+  const phone = await openPhone(driver);
+  await driver.call('updateIdentity', { body: { clabe: '002010077777777771' } });
+  const findNotification = async () =>
+    (await phone.read()).notifications.find(({ notice }) => notice.kind === 'clabe_changed');
+  await expect.poll(findNotification).toBeDefined();
+
+  await phone.tapNotification((await findNotification()).id);
+
+  await expect(phone.getByRole('button', { name: 'Vehicle and bank' })).toBeVisible();
+});
+
 test('a store sees how to pay until its payment is recorded', async ({ server, openPhone }) => {
   const { owner } = await orderAt(server, 'delivered');
   const phone = await openPhone(owner);
