@@ -20,7 +20,6 @@ export function CardVerificationStep({ id, totalCents, url }: PendingVerificatio
   // The main action is last, where a second tap on Place order lands.
   const footer = (
     <>
-      <Banner tone="neutral" message={t(url ? 'verification.hint' : 'verification.processing')} />
       <Button
         variant="quiet"
         label={t('verification.cancel')}
@@ -50,6 +49,7 @@ export function CardVerificationStep({ id, totalCents, url }: PendingVerificatio
         title={t('verification.title')}
         message={t('verification.message', { amount: formatPesos(totalCents) })}
       />
+      <Banner tone="neutral" message={t(url ? 'verification.hint' : 'verification.processing')} />
     </Screen>
   );
 }
