@@ -65,3 +65,43 @@ test('the customer sees each new total, and can withdraw once over half is gone'
 
   await expect(storePhone.getByText(/Order cancelled/).first()).toBeVisible();
 });
+
+/** Saves a weight and closes its sheet while the request hangs. Returns that request's route. */
+async function leaveWeightInFlight(storePhone) {
+  const routes = [];
+  await storePhone.route('**/amend', route => routes.push(route), { times: 1 });
+  await storePhone.getByRole('button', { name: 'Weigh Quesillo' }).click();
+  await storePhone.getByLabel('Real weight in grams').fill('430');
+  await button(storePhone, 'Save change').click();
+  await expect.poll(() => routes.length).toBe(1);
+  await button(storePhone.getByRole('dialog'), 'Close').last().click();
+  return routes[0];
+}
+
+test('an amendment that fails after its sheet was closed says so', async ({
+  server,
+  openPhone,
+}) => {
+  const { storePhone } = await openOrder(server, openPhone);
+  const route = await leaveWeightInFlight(storePhone);
+
+  const error = { code: 'unavailable', message: 'Try again in a moment.' };
+  await route.fulfill({ status: 503, json: { error } });
+
+  await expect(storePhone.getByText(error.message)).toBeVisible();
+});
+
+test('the late response to an amendment leaves the next sheet open', async ({
+  server,
+  openPhone,
+}) => {
+  const { storePhone, editLine } = await openOrder(server, openPhone);
+  const route = await leaveWeightInFlight(storePhone);
+  await editLine('Tacos al pastor');
+
+  await route.continue();
+
+  await expect(storePhone.getByText('Order updated')).toBeVisible();
+  await storePhone.getByRole('tab', { name: 'Remove' }).click();
+  await button(storePhone, 'Remove from order').click();
+});

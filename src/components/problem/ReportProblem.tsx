@@ -64,7 +64,7 @@ function ProblemSheet({ order, role, visible, onClose }: ProblemSheetProps) {
   });
   const chosen = useController({ control, name: 'reason' });
   const report = useOrderStep('reportProblem', order.id, {
-    inModal: true,
+    inModal: visible,
     done: t('sent'),
     onDone: onClose,
   });

@@ -48,7 +48,7 @@ interface CorrectionSheetProps {
 function CorrectionSheet({ orderId, address, visible, onClose }: CorrectionSheetProps) {
   const { t } = useTranslation(['door', 'map']);
   const meters = useTown().pinCorrectionMeters;
-  const { control, ...form } = useAddressCorrection(orderId, address, onClose);
+  const { control, ...form } = useAddressCorrection(orderId, address, visible, onClose);
   return (
     <Sheet
       visible={visible}

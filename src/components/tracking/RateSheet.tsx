@@ -19,7 +19,7 @@ interface RateSheetProps {
 
 export function RateSheet({ order, visible, onClose }: RateSheetProps) {
   const { t } = useTranslation(['tracking', 'common']);
-  const rate = useOrderStep('rateOrder', order.id, { done: t('rate.thanks'), inModal: true });
+  const rate = useOrderStep('rateOrder', order.id, { done: t('rate.thanks'), inModal: visible });
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(ratingForm, issuesIn(useLanguage())),
     defaultValues: { stars: 0, comment: '' },

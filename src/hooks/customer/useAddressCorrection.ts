@@ -20,6 +20,7 @@ const textFields = addressForm.pick({ text: true, reference: true });
 export function useAddressCorrection(
   orderId: string,
   address: AddressSnapshot,
+  isVisible: boolean,
   onDone: () => void,
 ) {
   const { t } = useTranslation('door');
@@ -32,7 +33,7 @@ export function useAddressCorrection(
   });
   const step = useOrderStep('correctAddress', orderId, {
     done: t('correction.saved'),
-    inModal: true,
+    inModal: isVisible,
     isApplied: isCorrectionApplied,
     onDone,
   });

@@ -1,5 +1,6 @@
 import type { Order } from '@huacal/contract';
 import { useMutation } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
 import { api } from '../../services/core/api';
 import { isOutcomeUnknown, messageOf } from '../../services/core/ApiError';
 import { getPorts } from '../../services/core/ports';
@@ -16,7 +17,7 @@ interface StepOptions<Name extends OrderAction> {
   /** The toast that says it worked. */
   done?: string;
   onDone?: () => void;
-  /** A sheet or dialog shows `failure` itself, so there is no error toast. */
+  /** True while an open sheet or dialog shows `failure` itself. Otherwise an error is a toast. */
   inModal?: boolean;
   /** After a lost response, the action counts as done if this is true of the refetched `order`. */
   isApplied?: (order: Order, body: ActionBody<Name>) => boolean;
@@ -42,12 +43,21 @@ export function useOrderStep<Name extends OrderAction>(
   });
   const isOnline = useIsOnline();
 
+  // The user can close a sheet while its request is in flight.
+  const isInModal = useRef(inModal);
+  useEffect(() => {
+    isInModal.current = inModal;
+    return () => {
+      isInModal.current = false;
+    };
+  }, [inModal]);
+
   // Awaited, since `mutate` drops its callbacks when the change takes the card off the screen.
   async function take(body: ActionBody<Name>): Promise<void> {
     try {
       await action.mutateAsync(body);
     } catch (error) {
-      return inModal ? getPorts().device.haptic('error') : showFailure(error);
+      return isInModal.current ? getPorts().device.haptic('error') : showFailure(error);
     }
     getPorts().device.haptic('success');
     if (done) {

@@ -10,6 +10,10 @@ export function useSheet<Subject>() {
     (subject: Subject) => setState(({ key }) => ({ subject, key: key + 1, visible: true })),
     [],
   );
-  const close = useCallback(() => setState(before => ({ ...before, visible: false })), []);
+  // Bound to one opening, so that the late response to an earlier one does not close it.
+  const close = useCallback(
+    () => setState(before => (before.key === state.key ? { ...before, visible: false } : before)),
+    [state.key],
+  );
   return { ...state, hasOpened: state.key > 0, open, close };
 }

@@ -34,7 +34,12 @@ function listModes(item: OrderItem): Mode[] {
 }
 
 /** The store's change to one line: its inputs, its preview and its submission. */
-export function useAmendmentForm(order: Order, item: OrderItem, onClose: () => void) {
+export function useAmendmentForm(
+  order: Order,
+  item: OrderItem,
+  isVisible: boolean,
+  onClose: () => void,
+) {
   const { t } = useTranslation('amend');
   const agreed = getAgreedValues(item);
   // Fixed when the sheet opens, so that it does not change while the sheet slides away.
@@ -68,7 +73,7 @@ export function useAmendmentForm(order: Order, item: OrderItem, onClose: () => v
     onClose();
   }
 
-  const options = { inModal: true, done: t('sheet.saved'), onDone: finish };
+  const options = { inModal: isVisible, done: t('sheet.saved'), onDone: finish };
   const amend = useOrderStep('amendOrder', order.id, options);
   const restore = useOrderStep('amendOrder', order.id, { ...options, onDone: onClose });
   const propose = useOrderStep('proposeReplacement', order.id, {

@@ -42,7 +42,7 @@ const SUBMIT_LABELS = {
 /** Lowers, weighs, replaces or removes one line of an accepted order. */
 export function AmendSheet({ order, item, visible, onClose }: AmendSheetProps) {
   const { t } = useTranslation('amend');
-  const form = useAmendmentForm(order, item, onClose);
+  const form = useAmendmentForm(order, item, visible, onClose);
   const { mode, preview, cancelsOrder } = form;
 
   return (

@@ -43,7 +43,7 @@ function RejectionSheet({ order, visible, onClose }: RejectionSheetProps) {
   const isAccepted = order.acceptedAt !== null;
   const action = isAccepted ? 'reportCannotPrepare' : 'rejectOrder';
   const copyGroup = isAccepted ? 'cancellation:cannotPrepare' : 'rejection';
-  const reject = useOrderStep(action, order.id, { inModal: true });
+  const reject = useOrderStep(action, order.id, { inModal: visible });
   const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(rejectionForm),
     defaultValues: { reason: '' },

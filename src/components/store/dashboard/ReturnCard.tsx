@@ -46,7 +46,7 @@ export const ReturnCard = memo(function ReturnCardBody({ order }: { order: Order
 function DisputeReturn({ order }: { order: Order }) {
   const { t } = useTranslation(['cancellation', 'common']);
   const [isOpen, setOpen] = useState(false);
-  const dispute = useOrderStep('disputeReturn', order.id, { inModal: true });
+  const dispute = useOrderStep('disputeReturn', order.id, { inModal: isOpen });
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(disputeForm),
     defaultValues: { note: '' },
