@@ -6,7 +6,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useLocateMe } from '../../hooks/map/useLocateMe';
 import { useTown } from '../../hooks/shared/useTown';
 import { getPorts } from '../../services/core/ports';
-import { depth, palette, radius, size as sizes, space } from '../../theme';
+import { depth, NARROW_MAX_FONT_SCALE, palette, radius, size as sizes, space } from '../../theme';
 import { viewpointAt } from '../../utils/viewpoint';
 import { AppText, Banner, Tappable } from '../shared';
 import { MapFrame, type MapSize } from './MapFrame';
@@ -104,7 +104,8 @@ function PinnedMap(props: PinPickerProps & { size: MapSize }) {
         style={[styles.capsule, { bottom: bottom + space.xxl }]}
       >
         <LocateFixed size={sizes.icon} color={palette.brand} />
-        <AppText variant="caption" weight="bold">
+        {/* Any wider, the button would cover the pin's tip on a short map. */}
+        <AppText variant="caption" weight="bold" maxFontSizeMultiplier={NARROW_MAX_FONT_SCALE}>
           {t(isLocating ? 'pin.locating' : 'pin.myLocation')}
         </AppText>
       </Tappable>
