@@ -106,10 +106,13 @@ test('two phones in one browser talk with no relay, until one hangs up', async (
 }) => {
   const { driver, customer } = await orderAt(server, 'picked_up');
   const beto = await openPhone(driver, onTheRoad);
-  await beto.evaluate(entries => void Object.assign(globalThis.localStorage, entries), {
+  const storageItems = {
     [shelfOf('second', 'handset')]: JSON.stringify({ state: { simulatesPauses: true } }),
     [`${shelfOf('second', 'secrets')}/tokens`]: JSON.stringify(customer.connection.tokens),
-  });
+  };
+  await beto.evaluate(items => {
+    Object.assign(globalThis.localStorage, items);
+  }, storageItems);
   const mariana = await beto.context().newPage();
   await mariana.goto(`${webUrl}/phone.html?phone=second`);
 
