@@ -28,7 +28,7 @@ export const HistoryCard = memo(({ order }: { order: Order }) => {
         </AppText>
       }
     >
-      <Row gap="md" wrap>
+      <Row gap="md">
         <Picture
           path={store.logoUrl}
           name={store.name}
@@ -36,15 +36,17 @@ export const HistoryCard = memo(({ order }: { order: Order }) => {
           size={48}
           thumbnail
         />
-        <Column gap="xxs" style={styles.summary}>
-          <AppText weight="bold" numberOfLines={2}>
-            {store.name}
-          </AppText>
+        <Column grow gap="xxs">
+          <Row spread wrap>
+            <AppText weight="bold" numberOfLines={2} style={styles.storeName}>
+              {store.name}
+            </AppText>
+            <AppText variant="title">{formatPesosShort(order.totalCents)}</AppText>
+          </Row>
           <AppText variant="caption" color="muted" numberOfLines={2}>
             {summarizeItems(items)}
           </AppText>
         </Column>
-        <AppText variant="title">{formatPesosShort(order.totalCents)}</AppText>
       </Row>
       {doorDeadline && <DoorAlert orderId={orderId} deadline={doorDeadline} />}
       <Rule />
@@ -72,5 +74,5 @@ export const HistoryCard = memo(({ order }: { order: Order }) => {
 });
 
 const styles = StyleSheet.create({
-  summary: { flexGrow: 1, flexBasis: '50%' },
+  storeName: { flexShrink: 1 },
 });
