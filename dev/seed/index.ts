@@ -8,7 +8,7 @@ import { startDemoServer, type DemoServer } from '../demoServer';
 import { claimDatabase, createDemoDatabase, markSeeded } from './demoDatabase';
 import { doorFinder } from './doorways';
 import { moveTown } from './moveTown';
-import { playPastWeek, weekAgo } from './pastWeek';
+import { getWeekStart, playPastWeek } from './pastWeek';
 import { hangPictures } from './pictures';
 import { settleTownsfolk } from './townsfolk';
 
@@ -18,6 +18,8 @@ interface DemoPlan {
   streets: Streets;
   /** Each database gets a folder here, for its photos and the card stand-in's records. */
   filesRoot: string;
+  /** When the past week of orders ends. Its time of day decides which orders there are. */
+  now?: Date;
   onSeeding?: () => void;
 }
 
@@ -26,6 +28,7 @@ export async function prepareDemo({
   databaseUrl,
   town,
   streets,
+  now = new Date(),
   ...plan
 }: DemoPlan): Promise<string> {
   await createDemoDatabase(databaseUrl);
@@ -49,9 +52,9 @@ export async function prepareDemo({
 
     if (!center) {
       await backstage(async server => {
-        server.clock.set(weekAgo());
+        server.clock.set(getWeekStart(now));
         const townsfolk = await settleTownsfolk(server, doorNear);
-        await Promise.all([playPastWeek(server, townsfolk), hangPictures(server.ctx)]);
+        await Promise.all([playPastWeek(server, townsfolk, now), hangPictures(server.ctx)]);
       });
     } else if (!existsSync(picturesHung)) {
       // The database outlives a checkout; the pictures do not.

@@ -10,16 +10,19 @@ const WEEK_HOURS = 7 * 24;
 const RECENT_HOURS = 3;
 const REJECTED_ORDER = 20;
 
-export const weekAgo = () => new Date(Date.now() - (WEEK_HOURS + 1) * HOUR_MS);
+export const getWeekStart = (now: Date) => new Date(now.getTime() - (WEEK_HOURS + 1) * HOUR_MS);
 
 /** A week of trade, made by the server's own rules, so that earnings and payouts are true. */
-export async function playPastWeek(server: DevServer, { owners, drivers, customers }: Townsfolk) {
+export async function playPastWeek(
+  server: DevServer,
+  { owners, drivers, customers }: Townsfolk,
+  now: Date,
+) {
   const { timeZone } = server.ctx.town;
-  const now = Date.now();
   let seed = 0;
 
   for (let hoursAgo = WEEK_HOURS; hoursAgo > 0; hoursAgo--) {
-    const moment = new Date(now - (hoursAgo - chance(hoursAgo) / 4) * HOUR_MS);
+    const moment = new Date(now.getTime() - (hoursAgo - chance(hoursAgo) / 4) * HOUR_MS);
     const isRecent = hoursAgo <= RECENT_HOURS;
     if (!isRecent && (inTown(moment, timeZone).getHours() < 9 || chance(hoursAgo, 0) > 0.36)) {
       continue;
@@ -42,6 +45,6 @@ export async function playPastWeek(server: DevServer, { owners, drivers, custome
   }
   // No phone was on to see the week's notices, and they must not greet the first one that is.
   await server.ctx.db.run('delete from notices');
-  server.clock.set(new Date());
+  server.clock.set(now);
   await server.runJobs();
 }

@@ -10,29 +10,28 @@ import { demoStreets, demoTown } from '../../dev/town';
 import { tileRoutes } from '../../dev/town/tiles';
 import { serveBuiltEntry } from '../../dev/web';
 
+/** The next 14:05 in town, so that neither the data nor a flow depends on the run's time of day. */
+function getNextAfternoon() {
+  const afternoon = inTown(Date.now(), demoTown().timeZone);
+  afternoon.setHours(14, 5, 0, 0);
+  if (afternoon.getTime() < Date.now()) {
+    afternoon.setDate(afternoon.getDate() + 1);
+  }
+  return new Date(afternoon.getTime());
+}
+
 /** Seeds a temporary database and files directory with the demo data of `npm run dev`. */
 export async function seedDemo() {
   const database = await createTemporaryDatabase({ isMigrated: false });
   const filesRoot = await mkdtemp(join(tmpdir(), 'huacal-screens-'));
   const remove = () => Promise.all([database.drop(), rm(filesRoot, { recursive: true })]);
   const plan = { databaseUrl: database.url, town: demoTown(), streets: demoStreets(), filesRoot };
-  const filesDir = await prepareDemo(plan).catch(async error => {
+  const now = getNextAfternoon();
+  const filesDir = await prepareDemo({ ...plan, now }).catch(async error => {
     await remove();
     throw error;
   });
-  return { databaseUrl: database.url, filesDir, remove };
-}
-
-/** Starts at the next 14:05 in town, so that no flow depends on the time of day of the run. */
-function createAfternoonClock() {
-  const startTime = inTown(Date.now(), demoTown().timeZone);
-  startTime.setHours(14, 5, 0, 0);
-  if (startTime.getTime() < Date.now()) {
-    startTime.setDate(startTime.getDate() + 1);
-  }
-  const clock = movableClock();
-  clock.set(startTime);
-  return clock;
+  return { databaseUrl: database.url, filesDir, now, remove };
 }
 
 const tileRouter = tileRoutes();
@@ -42,10 +41,12 @@ export async function serveDemoCopy(demo, buildDirectory) {
   const database = await createTemporaryDatabase({ isMigrated: false, copyOf: demo.databaseUrl });
   const filesDir = await mkdtemp(`${demo.filesDir}-`);
   await cp(demo.filesDir, filesDir, { recursive: true });
+  const clock = movableClock();
+  clock.set(demo.now);
   const options = {
     databaseUrl: database.url,
     filesDir,
-    clock: createAfternoonClock(),
+    clock,
     routers: [tileRouter],
     rules: { codesPerNetworkPerHour: 100_000 },
   };
