@@ -22,7 +22,13 @@ export async function shareSockets(
     );
   });
   io.adapter(createAdapter(publisher, subscriber));
-  // While the link was down, events were lost in both directions.
-  clients.forEach(client => client.on('ready', () => io.emit('resync', {})));
+  // While the link was down, events were lost in both directions. They are lost until the
+  // subscriptions are renewed, which precedes the reply to this ping.
+  const resync = () =>
+    subscriber.ping().then(
+      () => io.emit('resync', {}),
+      err => log.warn({ err }, 'lost Redis'),
+    );
+  clients.forEach(client => client.on('ready', resync));
   return () => clients.forEach(client => client.disconnect());
 }
